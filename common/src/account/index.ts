@@ -1,0 +1,4 @@
+export * from './age';
+export * from './api';
+export * from './preferences';
+export * from './user';

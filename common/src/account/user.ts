@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../api/primitives';
+import { tierSchema } from '../billing/tiers';
+import { calendarDateSchema } from '../time';
+
+export const accountStatusSchema = z.enum(['onboarding', 'active', 'ineligible', 'suspended', 'deleted']);
+
+export type AccountStatus = z.infer<typeof accountStatusSchema>;
+
+/** users/{userId}. Read by its owner; written only by the server. */
+export const userSchema = z.object({
+  id: idSchema,
+  authSubject: z.string(),
+  status: accountStatusSchema,
+  birthDate: calendarDateSchema.nullable(),
+  timeZone: z.string(),
+  /** The purchased tier. Use getEffectiveTier, which also applies tierExpiresAt. */
+  tier: tierSchema,
+  tierExpiresAt: timestampSchema.nullable(),
+  tierWillRenew: z.boolean(),
+  verified: z.boolean(),
+  verificationState: z.enum(['none', 'pending', 'verified', 'failed']),
+  suspensionReason: z.string().nullable(),
+  termsAcceptedAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+  deletedAt: timestampSchema.nullable(),
+});
+
+export type User = z.infer<typeof userSchema>;

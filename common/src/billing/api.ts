@@ -1,0 +1,3 @@
+export const billingEndpoints = {};
+
+export const billingErrorReasons = [] as const;

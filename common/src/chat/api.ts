@@ -1,0 +1,3 @@
+export const chatEndpoints = {};
+
+export const chatErrorReasons = [] as const;

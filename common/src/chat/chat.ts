@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { countSchema, idSchema, timestampSchema } from '../api/primitives';
+
+/** chats/{chatId}. Read by userA and userB while it is open. */
+export const chatSchema = z.object({
+  id: idSchema,
+  /** The sender of the Spark. */
+  userA: idSchema,
+  userB: idSchema,
+  state: z.enum(['open', 'closed']),
+  /** The number of text messages, by sender id. */
+  textCounts: z.record(z.string(), countSchema),
+  sparkId: idSchema,
+  /** The Moment that the Spark was about. */
+  momentId: idSchema.nullable(),
+  createdAt: timestampSchema,
+  closedAt: timestampSchema.nullable(),
+});
+
+export type Chat = z.infer<typeof chatSchema>;
+
+export const messageKindSchema = z.enum(['text', 'image', 'voice']);
+
+/** users/{userId}/chatSummaries/{chatId}. Read by its owner, and deleted when the chat closes. */
+export const chatSummarySchema = z.object({
+  chatId: idSchema,
+  otherUserId: idSchema,
+  lastMessage: z.object({ id: idSchema, senderId: idSchema, kind: messageKindSchema, preview: z.string() }).nullable(),
+  unreadCount: countSchema,
+  updatedAt: timestampSchema,
+});
+
+export type ChatSummary = z.infer<typeof chatSummarySchema>;

@@ -1,0 +1,3 @@
+export * from './api';
+export * from './chat';
+export * from './message';

@@ -1,0 +1,3 @@
+export const mediaEndpoints = {};
+
+export const mediaErrorReasons = [] as const;

@@ -1,0 +1,3 @@
+export const momentsEndpoints = {};
+
+export const momentsErrorReasons = [] as const;

@@ -1,0 +1,3 @@
+export const notificationsEndpoints = {};
+
+export const notificationsErrorReasons = [] as const;

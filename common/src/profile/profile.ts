@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { idSchema } from '../api/primitives';
+import { hasFeature, type Subscription } from '../billing/tiers';
+import { moderationStateSchema } from '../moderation/moderationState';
+import { intentionSchema, interestSchema, languageSchema, profileColourSchema } from './catalog';
+
+export const paidSettingsSchema = z.object({
+  colour: profileColourSchema.nullable(),
+  invisible: z.boolean(),
+  appearOffline: z.boolean(),
+  verifiedOnlySparks: z.boolean(),
+});
+
+export type PaidSettings = z.infer<typeof paidSettingsSchema>;
+
+export const DEFAULT_PAID_SETTINGS: PaidSettings = {
+  colour: null,
+  invisible: false,
+  appearOffline: false,
+  verifiedOnlySparks: false,
+};
+
+/** profiles/{userId}. Read by its owner; written only by the server. */
+export const profileSchema = paidSettingsSchema.extend({
+  userId: idSchema,
+  displayName: z.string(),
+  bio: z.string(),
+  interests: z.array(interestSchema),
+  intentions: z.array(intentionSchema),
+  languages: z.array(languageSchema),
+  moderationState: moderationStateSchema,
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+
+/** A stored setting applies only while the subscription includes it. */
+export function getEffectiveSettings(settings: PaidSettings, subscription: Subscription, now: number): PaidSettings {
+  return {
+    colour: hasFeature(subscription, 'profileColour', now) ? settings.colour : null,
+    invisible: settings.invisible && hasFeature(subscription, 'invisible', now),
+    appearOffline: settings.appearOffline && hasFeature(subscription, 'appearOffline', now),
+    verifiedOnlySparks: settings.verifiedOnlySparks && hasFeature(subscription, 'verifiedOnlySparks', now),
+  };
+}

@@ -1,0 +1,3 @@
+export const pulseEndpoints = {};
+
+export const pulseErrorReasons = [] as const;

@@ -1,0 +1,4 @@
+export * from './api';
+export * from './grid';
+export * from './matchScore';
+export * from './pulseFeed';

@@ -1,0 +1,3 @@
+export const sparksEndpoints = {};
+
+export const sparksErrorReasons = [] as const;

@@ -1,0 +1,3 @@
+export const splitEndpoints = {};
+
+export const splitErrorReasons = [] as const;

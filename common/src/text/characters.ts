@@ -1,0 +1,11 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Counts grapheme clusters. Hermes has no Intl.Segmenter, so the device and the server share this library. */
+export function countCharacters(text: string): number {
+  return countGraphemes(text);
+}
+
+export function getFirstCharacter(text: string): string {
+  const [firstCharacter = ''] = splitGraphemes(text);
+  return firstCharacter;
+}

@@ -1,0 +1,3 @@
+export const verificationEndpoints = {};
+
+export const verificationErrorReasons = [] as const;
