@@ -1,0 +1,53 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const WORKSPACES = ['common', 'server', 'client', 'admin', 'dev', 'e2e', 'bench'];
+
+/** Production source imports only its own workspace and `common`, and never test support. */
+function createImportBoundary(workspace) {
+  const otherWorkspaces = WORKSPACES.filter((name) => name !== workspace && name !== 'common').join('|');
+  return {
+    files: [`${workspace}/**`],
+    ignores: ['**/*.test.*', `${workspace}/test/**`],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: `^(@nearlight/|(\\.\\./)+)(${otherWorkspaces})(/|$)`,
+              message: `${workspace} may import only itself and @nearlight/common.`,
+            },
+            { regex: '^(\\.\\.?/)+test/', message: 'Only tests may import test support.' },
+          ],
+        },
+      ],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'client/ios/', 'client/android/', 'test-results/', 'screenshots/']),
+  expoConfig,
+  {
+    rules: {
+      // These rules resolve or parse every imported module, and TypeScript reports the same errors.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    // Playwright's fixtures call a function named `use`, which is not the React hook.
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  ...['common', 'server', 'client', 'admin'].map(createImportBoundary),
+]);
