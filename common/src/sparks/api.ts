@@ -1,3 +1,52 @@
-export const sparksEndpoints = {};
+import { z } from 'zod';
+import { emptySchema, idSchema } from '../api/primitives';
+import { distanceBandSchema } from '../pulse/grid';
+import { createTextSchema } from '../text/textFields';
+import { sparkBalanceSchema, sparkPaymentSchema } from './allowance';
 
-export const sparksErrorReasons = [] as const;
+export const sparkSourceSchema = z.enum(['pulse', 'moment', 'notification', 'split']);
+
+export type SparkSource = z.infer<typeof sparkSourceSchema>;
+
+export const sparksEndpoints = {
+  sendSpark: {
+    request: z.object({
+      toId: idSchema,
+      /** Never stored, since it would reveal Split picks. */
+      source: sparkSourceSchema,
+      /** The band that the sender was shown. The server computes none, which would locate a user by id. */
+      band: distanceBandSchema.nullable().default(null),
+      /** A Moment by either user. */
+      momentId: idSchema.nullable().default(null),
+      /** Makes it an Ultra Spark. */
+      ultraMessage: createTextSchema('ultraMessage').nullable().default(null),
+    }),
+    response: z.discriminatedUnion('outcome', [
+      z.object({
+        outcome: z.literal('sent'),
+        sparkId: idSchema,
+        payment: sparkPaymentSchema,
+        balance: sparkBalanceSchema,
+        /** True when the request named a Moment that no longer exists. The Spark is sent without it. */
+        isMomentGone: z.boolean(),
+      }),
+      z.object({ outcome: z.literal('alreadyPending') }),
+      /** The recipient's own Spark was pending, and this request accepted it. */
+      z.object({ outcome: z.literal('accepted'), chatId: idSchema }),
+      z.object({ outcome: z.literal('chatOpen'), chatId: idSchema }),
+    ]),
+  },
+  acceptSpark: { request: z.object({ sparkId: idSchema }), response: z.object({ chatId: idSchema }) },
+  declineSpark: { request: z.object({ sparkId: idSchema }), response: emptySchema },
+};
+
+export const sparksErrorReasons = [
+  'sparkToSelf',
+  'sparkBalanceEmpty',
+  'ultraBalanceEmpty',
+  // The recipient declined a Spark from this sender less than SPARK_COOLDOWN_MS ago.
+  'sparkCooldown',
+  'verificationRequired',
+  'sparkSplitLocked',
+  'sparkNotPending',
+] as const;

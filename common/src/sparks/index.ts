@@ -1,3 +1,4 @@
+export * from './allowance';
 export * from './api';
 export * from './spark';
 export * from './wallet';

@@ -2,6 +2,15 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
 import { moderationStateSchema } from '../moderation/moderationState';
 import { distanceBandSchema } from '../pulse/grid';
+import { DAY_MS, HOUR_MS } from '../time/durations';
+
+export const SPARK_LIFETIME_MS = 72 * HOUR_MS;
+
+/** After a decline, the sender can neither spark that user nor reply to their Moments for this long. */
+export const SPARK_COOLDOWN_MS = 7 * DAY_MS;
+
+/** The number of Split picks that unlocks a Spark with source=split. */
+export const SPLIT_UNLOCK_PICK_COUNT = 3;
 
 /** sparks/{sparkId}. Read by the users in readerIds. */
 export const sparkSchema = z.object({
@@ -20,6 +29,13 @@ export const sparkSchema = z.object({
   chatId: idSchema.nullable(),
   createdAt: timestampSchema,
   expiresAt: timestampSchema,
+  /** The time of the accept or decline. */
+  answeredAt: timestampSchema.nullable(),
 });
 
 export type Spark = z.infer<typeof sparkSchema>;
+
+/** A pending Spark expires at expiresAt, whether or not the job has updated `state` yet. */
+export function getEffectiveSparkState(spark: Pick<Spark, 'state' | 'expiresAt'>, now: number): Spark['state'] {
+  return spark.state === 'pending' && spark.expiresAt <= now ? 'expired' : spark.state;
+}
