@@ -1,3 +1,63 @@
-export const momentsEndpoints = {};
+import { z } from 'zod';
+import { emptySchema, idSchema, timestampSchema } from '../api/primitives';
+import { cellIdSchema } from '../pulse/grid';
+import { createTextSchema } from '../text';
+import { feedMomentSchema, momentPreviewSchema, ownMomentSchema, receivedReplySchema } from './moment';
 
-export const momentsErrorReasons = [] as const;
+export const MOMENTS_PAGE_SIZE = 20;
+export const REPLIES_PAGE_SIZE = 20;
+export const MAX_MOMENT_LOOKUP_COUNT = 30;
+
+/** The sort position of the last Moment that was scanned. It holds neither a cell nor a Moment's id. */
+export const momentsCursorSchema = z.object({ expiresAt: timestampSchema, tieBreaker: z.number() });
+
+export type MomentsCursor = z.infer<typeof momentsCursorSchema>;
+
+export const repliesCursorSchema = z.object({ createdAt: timestampSchema, tieBreaker: z.number() });
+
+export type RepliesCursor = z.infer<typeof repliesCursorSchema>;
+
+/** A user replies to a Moment at most once, so this pair identifies a reply. */
+export const replyKeySchema = z.object({ momentId: idSchema, senderId: idSchema });
+
+export type ReplyKey = z.infer<typeof replyKeySchema>;
+
+export const momentsEndpoints = {
+  createMoment: {
+    request: z.object({ cell: cellIdSchema, text: createTextSchema('moment') }),
+    response: z.object({ moment: feedMomentSchema }),
+  },
+  deleteMoment: { request: z.object({ momentId: idSchema }), response: emptySchema },
+  listMoments: {
+    request: z.object({ cell: cellIdSchema, cursor: momentsCursorSchema.nullable() }),
+    response: z.object({ moments: z.array(feedMomentSchema), nextCursor: momentsCursorSchema.nullable() }),
+  },
+  listOwnMoments: { request: emptySchema, response: z.object({ moments: z.array(ownMomentSchema) }) },
+  /** Omits a Moment that is expired, deleted or hidden, or whose author is unavailable. */
+  getMomentPreviews: {
+    request: z.object({ momentIds: z.array(idSchema).min(1).max(MAX_MOMENT_LOOKUP_COUNT) }),
+    response: z.object({ moments: z.array(momentPreviewSchema) }),
+  },
+  replyToMoment: {
+    request: z.object({ momentId: idSchema, text: createTextSchema('reply') }),
+    response: z.object({ text: z.string() }),
+  },
+  listMomentReplies: {
+    request: z.object({ momentId: idSchema, cursor: repliesCursorSchema.nullable() }),
+    response: z.object({ replies: z.array(receivedReplySchema), nextCursor: repliesCursorSchema.nullable() }),
+  },
+  /** Returns only replies to the caller's own Moments. */
+  getMomentReplies: {
+    request: z.object({ keys: z.array(replyKeySchema).min(1).max(MAX_MOMENT_LOOKUP_COUNT) }),
+    response: z.object({ replies: z.array(receivedReplySchema) }),
+  },
+};
+
+export const momentsErrorReasons = [
+  // One reason for an expired, deleted, hidden or unknown Moment, and for one whose author is unavailable.
+  'momentUnavailable',
+  'replyToOwnMoment',
+  'replyAlreadySent',
+  'replyRequiresVerification',
+  'replyCooldown',
+] as const;

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { countSchema, idSchema, timestampSchema } from '../api/primitives';
+import { profileCardSchema } from '../profile/profileCard';
+import { distanceBandSchema } from '../pulse/grid';
+import { DAY_MS } from '../time';
+
+export const MOMENT_LIFETIME_MS = 7 * DAY_MS;
+export const MOMENTS_PER_DAY = 20;
+export const REPLIES_PER_DAY = 30;
+
+/** A Moment without its location. It is all that a lookup by id returns. */
+export const momentPreviewSchema = z.object({
+  id: idSchema,
+  authorId: idSchema,
+  text: z.string(),
+  createdAt: timestampSchema,
+  expiresAt: timestampSchema,
+});
+
+export type MomentPreview = z.infer<typeof momentPreviewSchema>;
+
+/** A Moment in one viewer's feed. */
+export const feedMomentSchema = momentPreviewSchema.extend({
+  author: profileCardSchema,
+  band: distanceBandSchema,
+  /** The text that the viewer replied with. */
+  viewerReply: z.string().nullable(),
+});
+
+export type FeedMoment = z.infer<typeof feedMomentSchema>;
+
+/** A Moment as its author sees it. */
+export const ownMomentSchema = momentPreviewSchema.extend({ replyCount: countSchema });
+
+export type OwnMoment = z.infer<typeof ownMomentSchema>;
+
+/** A reply as the Moment's author sees it. */
+export const receivedReplySchema = z.object({
+  id: idSchema,
+  momentId: idSchema,
+  sender: profileCardSchema,
+  text: z.string(),
+  /** Fixed at creation. */
+  band: distanceBandSchema.nullable(),
+  createdAt: timestampSchema,
+  /** Equals the Moment's expiresAt. */
+  expiresAt: timestampSchema,
+});
+
+export type ReceivedReply = z.infer<typeof receivedReplySchema>;
+
+export function isUnexpired({ expiresAt }: { expiresAt: number }, now: number): boolean {
+  return now < expiresAt;
+}
