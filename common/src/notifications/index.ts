@@ -1,2 +1,4 @@
 export * from './api';
 export * from './notification';
+export * from './preferenceKeys';
+export * from './push';
