@@ -8,13 +8,15 @@ export interface Position {
 /** The upper bounds of the bands, in km. */
 export const DISTANCE_BANDS = [1, 5, 10, 25] as const;
 
+export const MAX_DISTANCE_BAND = 25;
+
 export const distanceBandSchema = z.literal(DISTANCE_BANDS);
 
 export type DistanceBand = z.infer<typeof distanceBandSchema>;
 
 const EARTH_RADIUS_KM = 6371;
-const CELL_SIZE_KM = 2.4;
-const ROW_COUNT = Math.round((Math.PI * EARTH_RADIUS_KM) / CELL_SIZE_KM);
+export const CELL_SIZE_KM = 2.4;
+export const ROW_COUNT = Math.round((Math.PI * EARTH_RADIUS_KM) / CELL_SIZE_KM);
 const ROW_HEIGHT_DEGREES = 180 / ROW_COUNT;
 
 function convertToRadians(degrees: number): number {
@@ -26,14 +28,23 @@ function getRowLatitude(row: number): number {
 }
 
 /** Rows nearer a pole have fewer columns, so that a cell has the same size at every latitude. */
-function getColumnCount(row: number): number {
+export function getColumnCount(row: number): number {
   const circumferenceKm = 2 * Math.PI * EARTH_RADIUS_KM * Math.cos(convertToRadians(getRowLatitude(row)));
   return Math.max(1, Math.round(circumferenceKm / CELL_SIZE_KM));
 }
 
-function parseCellId(cellId: string): { row: number; column: number } {
+export function parseCellId(cellId: string): { row: number; column: number } {
   const [row = NaN, column = NaN] = cellId.slice(1).split('c').map(Number);
   return { row, column };
+}
+
+export function formatCellId(row: number, column: number): string {
+  return `r${row}c${column}`;
+}
+
+/** Returns the index of the column that contains the longitude, in a row of columnCount equal columns. */
+export function getColumnIndex(longitude: number, columnCount: number): number {
+  return Math.floor(((longitude + 180) / 360) * columnCount) % columnCount;
 }
 
 function isCellInGrid(cellId: string): boolean {
@@ -49,9 +60,7 @@ export const cellIdSchema = z
 /** Returns the id of the cell that contains the position, as r{row}c{column}. */
 export function getCellId({ latitude, longitude }: Position): string {
   const row = Math.min(ROW_COUNT - 1, Math.floor((latitude + 90) / ROW_HEIGHT_DEGREES));
-  const columnCount = getColumnCount(row);
-  const column = Math.floor(((longitude + 180) / 360) * columnCount) % columnCount;
-  return `r${row}c${column}`;
+  return formatCellId(row, getColumnIndex(longitude, getColumnCount(row)));
 }
 
 export function getCellCentre(cellId: string): Position {

@@ -1,4 +1,5 @@
 export * from './api';
 export * from './grid';
 export * from './matchScore';
+export * from './nearbyCells';
 export * from './pulseFeed';
