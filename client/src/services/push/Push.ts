@@ -1,0 +1,33 @@
+import type { DevicePushToken, NotificationKind, PushData } from '@nearlight/common';
+
+/** `requestable`: the system prompt can be shown. `denied`: only the system settings can grant it. */
+export type PushPermission = 'granted' | 'requestable' | 'denied';
+
+/** `open` is a tap on the notification itself. */
+export type PushAction = 'open' | 'spark';
+
+/** The text that the system shows for the app, in the app's language. */
+export interface PushLabels {
+  sparkAction: string;
+  channels: Record<NotificationKind, string>;
+}
+
+type Unsubscribe = () => void;
+
+export interface Push {
+  /** Creates or renames the Spark button and the Android channels. Precedes requestPermission and register. */
+  configure(labels: PushLabels): Promise<void>;
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<PushPermission>;
+  register(): Promise<DevicePushToken>;
+  /** Tells the system to stop delivering pushes to this device. */
+  unregister(): Promise<void>;
+  onTokenChange(listener: (device: DevicePushToken) => void): Unsubscribe;
+  /** Receives pushes while the app is in the foreground. The listener returns whether to show the banner. */
+  onReceive(listener: (data: PushData) => boolean): Unsubscribe;
+  /** Also reports the action that launched the app. The same action can be reported more than once. */
+  onAction(action: PushAction, listener: (data: PushData) => void): Unsubscribe;
+  /** Removes the matching notifications from the system's list. */
+  dismiss(predicate: (data: PushData) => boolean): Promise<void>;
+  setBadgeCount(count: number): Promise<void>;
+}
