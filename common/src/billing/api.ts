@@ -1,3 +1,12 @@
-export const billingEndpoints = {};
+import { z } from 'zod';
+import { storeTransactionSchema } from './purchase';
 
-export const billingErrorReasons = [] as const;
+export const billingEndpoints = {
+  syncPurchase: {
+    request: storeTransactionSchema,
+    /** `inactive`: expired or refunded. `paymentPending`: the store has not collected the payment yet. */
+    response: z.object({ status: z.enum(['granted', 'inactive', 'paymentPending']) }),
+  },
+};
+
+export const billingErrorReasons = ['purchaseNotFound', 'purchaseOtherAccount'] as const;

@@ -1,2 +1,4 @@
 export * from './api';
+export * from './products';
+export * from './purchase';
 export * from './tiers';

@@ -1,0 +1,115 @@
+import { decodeJwt, importPKCS8, SignJWT } from 'jose';
+import { z } from 'zod';
+import { fetchStoreResource } from './fetchStoreResource';
+import type { PurchaseVerifier, StorePurchase } from './purchaseVerifier';
+
+export interface AppStoreConfig {
+  bundleId: string;
+  issuerId: string;
+  keyId: string;
+  /** The In-App Purchase key, as PKCS #8 PEM. */
+  privateKey: string;
+  productionUrl: string;
+  sandboxUrl: string;
+}
+
+export const APP_STORE_URLS = {
+  productionUrl: 'https://api.storekit.apple.com',
+  sandboxUrl: 'https://api.storekit-sandbox.apple.com',
+};
+
+/** Decodes a JWS without checking its signature: every trusted one comes straight from Apple over TLS. */
+export const jwsPayloadSchema = z.jwt().transform((jws): unknown => decodeJwt(jws));
+
+const transactionSchema = jwsPayloadSchema.pipe(
+  z.object({
+    originalTransactionId: z.string(),
+    bundleId: z.string(),
+    productId: z.string(),
+    environment: z.string(),
+    quantity: z.number().default(1),
+    appAccountToken: z.string().optional(),
+    expiresDate: z.number().optional(),
+    revocationDate: z.number().optional(),
+  }),
+);
+
+const renewalSchema = jwsPayloadSchema.pipe(
+  z.object({ autoRenewStatus: z.number(), gracePeriodExpiresDate: z.number().optional() }),
+);
+
+const transactionResponseSchema = z.object({ signedTransactionInfo: transactionSchema });
+
+const statusResponseSchema = z.object({
+  data: z.array(
+    z.object({
+      lastTransactions: z.array(
+        z.object({ status: z.number(), signedTransactionInfo: transactionSchema, signedRenewalInfo: renewalSchema }),
+      ),
+    }),
+  ),
+});
+
+const GRACE_PERIOD_STATUS = 4;
+const AUTO_RENEW_ON = 1;
+
+function convertTransaction(transaction: z.output<typeof transactionSchema>): StorePurchase {
+  return {
+    storeTxId: transaction.originalTransactionId,
+    productId: transaction.productId,
+    accountId: transaction.appAccountToken?.toLowerCase() ?? null,
+    state: transaction.revocationDate === undefined ? 'purchased' : 'revoked',
+    quantity: transaction.quantity,
+    expiresAt: transaction.expiresDate ?? null,
+    willRenew: false,
+    replacedStoreTxId: null,
+    isTest: transaction.environment !== 'Production',
+  };
+}
+
+async function createBearerToken({ bundleId, issuerId, keyId, privateKey }: AppStoreConfig): Promise<string> {
+  return new SignJWT({ bid: bundleId })
+    .setProtectedHeader({ alg: 'ES256', kid: keyId, typ: 'JWT' })
+    .setIssuer(issuerId)
+    .setAudience('appstoreconnect-v1')
+    .setIssuedAt()
+    .setExpirationTime('5m')
+    .sign(await importPKCS8(privateKey, 'ES256'));
+}
+
+/** Returns the latest state of a subscription, whichever of its transactions the device named. */
+async function getSubscription(baseUrl: string, token: string, originalId: string): Promise<StorePurchase | null> {
+  const response = await fetchStoreResource(
+    `${baseUrl}/inApps/v1/subscriptions/${originalId}`,
+    token,
+    statusResponseSchema,
+  );
+  const latest = response?.data
+    .flatMap((group) => group.lastTransactions)
+    .find((item) => item.signedTransactionInfo.originalTransactionId === originalId);
+  if (latest === undefined) return null;
+
+  const purchase = convertTransaction(latest.signedTransactionInfo);
+  const { autoRenewStatus, gracePeriodExpiresDate } = latest.signedRenewalInfo;
+  const graceExpiresAt = latest.status === GRACE_PERIOD_STATUS ? gracePeriodExpiresDate : undefined;
+  return { ...purchase, expiresAt: graceExpiresAt ?? purchase.expiresAt, willRenew: autoRenewStatus === AUTO_RENEW_ON };
+}
+
+/** Looks purchases up with the App Store Server API. */
+export function createAppStoreVerifier(config: AppStoreConfig): PurchaseVerifier {
+  return {
+    async getPurchase({ storeTxId }) {
+      const token = await createBearerToken(config);
+      // An id does not reveal its environment; Apple advises production first, then the sandbox.
+      for (const baseUrl of [config.productionUrl, config.sandboxUrl]) {
+        const url = `${baseUrl}/inApps/v1/transactions/${storeTxId}`;
+        const transaction = (await fetchStoreResource(url, token, transactionResponseSchema))?.signedTransactionInfo;
+        if (transaction?.bundleId !== config.bundleId) continue;
+        return transaction.expiresDate === undefined
+          ? convertTransaction(transaction)
+          : getSubscription(baseUrl, token, transaction.originalTransactionId);
+      }
+      return null;
+    },
+  };
+}

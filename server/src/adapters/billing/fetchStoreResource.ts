@@ -1,0 +1,26 @@
+import { ApiError, SECOND_MS } from '@nearlight/common';
+import type { z } from 'zod';
+
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+
+// 400: a malformed id, or a token of another app or product. 410: a subscription that ended over 60 days ago.
+const NOT_FOUND_STATUSES = [400, 404, 410];
+
+/** Returns the parsed resource, or null when the store does not know it. Any other failure is retryable. */
+export async function fetchStoreResource<Schema extends z.ZodType>(
+  url: string,
+  bearerToken: string,
+  schema: Schema,
+): Promise<z.output<Schema> | null> {
+  // The path holds a purchase token, so errors name only the host.
+  const { host } = new URL(url);
+  const response = await fetch(url, {
+    headers: { Authorization: `Bearer ${bearerToken}` },
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  }).catch((error: unknown) => {
+    throw new ApiError('serviceUnavailable', `Request to host=${host} failed: ${String(error)}`);
+  });
+  if (NOT_FOUND_STATUSES.includes(response.status)) return null;
+  if (!response.ok) throw new ApiError('serviceUnavailable', `host=${host} returned status=${response.status}.`);
+  return schema.parse(await response.json());
+}
