@@ -1,3 +1,25 @@
-export const pulseEndpoints = {};
+import { z } from 'zod';
+import { emptySchema } from '../api/primitives';
+import { cellIdSchema } from './grid';
+import { pulseFeedSchema, pulsePageSchema } from './pulseFeed';
+import { pulseFiltersSchema } from './pulseFilters';
 
-export const pulseErrorReasons = [] as const;
+export const pulseEndpoints = {
+  /** Keeps the caller online. A null cell, sent without location access, takes the caller out of discovery. */
+  sendHeartbeat: {
+    request: z.object({ cell: cellIdSchema.nullable() }),
+    response: emptySchema,
+  },
+  /** Records the caller's presence, and writes the first page to the caller's feed. */
+  refreshPulse: {
+    request: z.object({ cell: cellIdSchema, filters: pulseFiltersSchema.prefault({}) }),
+    response: pulseFeedSchema,
+  },
+  /** Continues the search of the caller's last refreshPulse. */
+  getPulsePage: {
+    request: z.object({ cursor: z.string().max(500) }),
+    response: pulsePageSchema,
+  },
+};
+
+export const pulseErrorReasons = ['pulseCursorExpired'] as const;

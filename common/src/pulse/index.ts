@@ -3,3 +3,4 @@ export * from './grid';
 export * from './matchScore';
 export * from './nearbyCells';
 export * from './pulseFeed';
+export * from './pulseFilters';

@@ -1,16 +1,28 @@
 import { z } from 'zod';
 import { timestampSchema } from '../api/primitives';
 import { profileCardSchema } from '../profile/profileCard';
+import { MINUTE_MS } from '../time/durations';
 import { distanceBandSchema } from './grid';
+
+export const PULSE_PAGE_SIZE = 30;
+export const PULSE_FEED_LIFETIME_MS = 15 * MINUTE_MS;
+export const HEARTBEAT_INTERVAL_MS = 4 * MINUTE_MS;
 
 /** A card with the band that a discovery result gives it. */
 export const nearbyCardSchema = profileCardSchema.extend({ band: distanceBandSchema });
 
 export type NearbyCard = z.infer<typeof nearbyCardSchema>;
 
-/** pulseFeeds/{userId}. Read by its owner. */
-export const pulseFeedSchema = z.object({
+export const pulsePageSchema = z.object({
   cards: z.array(nearbyCardSchema),
+  /** Opaque; null after the last page. A page can be short or empty and still have a next one. */
+  nextCursor: z.string().nullable(),
+});
+
+export type PulsePage = z.infer<typeof pulsePageSchema>;
+
+/** pulseFeeds/{userId}: the first page, kept current by the server. Read by its owner. */
+export const pulseFeedSchema = pulsePageSchema.extend({
   /** The ids in `cards`, for array-contains queries. */
   userIds: z.array(z.string()),
   refreshedAt: timestampSchema,
