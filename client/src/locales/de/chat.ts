@@ -1,0 +1,5 @@
+import type { chat as english } from '../en/chat';
+
+export const chat: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { media as english } from '../en/media';
+
+export const media: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { moderation as english } from '../en/moderation';
+
+export const moderation: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { notifications as english } from '../en/notifications';
+
+export const notifications: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { pulse as english } from '../en/pulse';
+
+export const pulse: typeof english = {
+  errors: {},
+};

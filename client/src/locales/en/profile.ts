@@ -1,0 +1,5 @@
+export const profile = {
+  errors: {
+    termsNotAccepted: 'Accept the terms to continue.',
+  },
+};

@@ -1,0 +1,6 @@
+export const shared = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Try again',
+};

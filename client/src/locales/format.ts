@@ -1,0 +1,60 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@nearlight/common';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+import { getLocales } from 'expo-localization';
+import { getLocale, i18n } from './i18n';
+
+const DAYS_PER_WEEK = 7;
+
+// Constructing a formatter is slow on Hermes, and lists format a date for every row.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Formats in the app's language, with the device's regional conventions when the device uses that language. */
+export function formatDate(timestamp: number, options: Intl.DateTimeFormatOptions = { dateStyle: 'long' }): string {
+  const locale = getLocale();
+  const key = JSON.stringify([locale, new Date(timestamp).getTimezoneOffset(), options]);
+  let formatter = formatters.get(key);
+  if (!formatter) {
+    const deviceLocale = getLocales().find(({ languageCode }) => languageCode === locale);
+    formatter = new Intl.DateTimeFormat(deviceLocale?.languageTag ?? locale, options);
+    formatters.set(key, formatter);
+  }
+  return formatter.format(timestamp);
+}
+
+/** "18:05" or "6:05 PM". */
+export function formatClockTime(timestamp: number): string {
+  return formatDate(timestamp, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** "Today", "Yesterday", a weekday within the last week, else the date. */
+export function formatDay(timestamp: number, now: number): string {
+  const dayCount = differenceInCalendarDays(now, timestamp);
+  if (dayCount <= 0) return i18n.t('core.time.today');
+  if (dayCount === 1) return i18n.t('core.time.yesterday');
+  if (dayCount < DAYS_PER_WEEK) return formatDate(timestamp, { weekday: 'long' });
+  const year = isSameYear(now, timestamp) ? undefined : 'numeric';
+  return formatDate(timestamp, { day: 'numeric', month: 'short', year });
+}
+
+/** "40 s", "5 min", "3 h" or "2 days", rounded down to the largest unit. */
+export function formatDuration(durationMs: number): string {
+  if (durationMs >= DAY_MS) return i18n.t('core.time.days', { count: Math.floor(durationMs / DAY_MS) });
+  if (durationMs >= HOUR_MS) return i18n.t('core.time.hours', { count: Math.floor(durationMs / HOUR_MS) });
+  if (durationMs >= MINUTE_MS) return i18n.t('core.time.minutes', { count: Math.floor(durationMs / MINUTE_MS) });
+  return i18n.t('core.time.seconds', { count: Math.max(1, Math.floor(durationMs / SECOND_MS)) });
+}
+
+/** "just now", "5 min ago" or "2 days ago". Hermes has no Intl.RelativeTimeFormat. */
+export function formatRelativeTime(timestamp: number, now: number): string {
+  const elapsedMs = now - timestamp;
+  if (elapsedMs < MINUTE_MS) return i18n.t('core.time.now');
+  if (elapsedMs >= DAY_MS) return i18n.t('core.time.daysAgo', { count: Math.floor(elapsedMs / DAY_MS) });
+  return i18n.t('core.time.ago', { duration: formatDuration(elapsedMs) });
+}
+
+/** "a, b and c". Hermes has no Intl.ListFormat. */
+export function formatList(items: string[]): string {
+  if (items.length < 2) return items.join('');
+  return i18n.t('core.list', { head: items.slice(0, -1).join(', '), last: items.at(-1) });
+}
