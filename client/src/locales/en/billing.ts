@@ -1,3 +1,6 @@
 export const billing = {
-  errors: {},
+  errors: {
+    purchaseNotFound: 'The store couldn’t confirm this purchase.',
+    purchaseOtherAccount: 'This purchase belongs to another Nearlight account.',
+  },
 };

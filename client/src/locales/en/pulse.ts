@@ -1,3 +1,5 @@
 export const pulse = {
-  errors: {},
+  errors: {
+    pulseCursorExpired: 'This list is out of date. Pull down to refresh it.',
+  },
 };

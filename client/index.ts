@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from './src/createApp';
+import { readConfig } from './src/services/config';
+import { createFirebase } from './src/services/firebase';
+
+const config = readConfig();
+
+registerRootComponent(
+  createApp({
+    config,
+    ...createFirebase(config.firebase),
+  }),
+);

@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type AccountRoutes = { Settings: undefined };
+
+export const accountArea: Area = {};

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import type { StackName } from '../navigation/stackName';
+import type { Unsubscribe } from '../services/subscriptions';
+
+/** What one area of the product adds to the app. */
+export interface Area {
+  /** Stack.Screen elements, by the stack that shows them. `always` screens are part of every stack. */
+  screens?: Partial<Record<StackName | 'always', ReactElement>>;
+  /** A Tab.Screen element. */
+  tab?: ReactElement;
+  /** Drawn above every screen of an active account: sheets, banners and effects. */
+  overlay?: ReactElement;
+  /** Runs while an active account is open. Its stores have been loaded. */
+  startListeners?: (userId: string) => Unsubscribe;
+}

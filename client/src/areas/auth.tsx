@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type AuthRoutes = Record<never, never>;
+
+export const authArea: Area = {};

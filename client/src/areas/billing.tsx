@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type BillingRoutes = Record<never, never>;
+
+export const billingArea: Area = {};

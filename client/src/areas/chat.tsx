@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type ChatRoutes = { Conversation: { chatId: string } };
+
+export const chatArea: Area = {};

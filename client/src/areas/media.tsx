@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type MediaRoutes = Record<never, never>;
+
+export const mediaArea: Area = {};

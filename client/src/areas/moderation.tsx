@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type ModerationRoutes = Record<never, never>;
+
+export const moderationArea: Area = {};

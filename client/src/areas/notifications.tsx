@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type NotificationsRoutes = { Notifications: undefined };
+
+export const notificationsArea: Area = {};

@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type ProfileRoutes = Record<never, never>;
+
+export const profileArea: Area = {};

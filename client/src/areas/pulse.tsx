@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type PulseRoutes = Record<never, never>;
+
+export const pulseArea: Area = {};

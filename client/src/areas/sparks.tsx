@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type SparksRoutes = { Sparks: undefined };
+
+export const sparksArea: Area = {};

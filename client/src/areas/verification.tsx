@@ -1,0 +1,5 @@
+import type { Area } from './area';
+
+export type VerificationRoutes = { Verification: undefined };
+
+export const verificationArea: Area = {};

@@ -1,0 +1,33 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { areas } from '../areas';
+import { AccountLoadingScreen } from '../screens/core/AccountLoadingScreen';
+import { MainTabs } from './MainTabs';
+import { navigationRef } from './navigationRef';
+import { Stack } from './navigators';
+import { useStackName, type StackName } from './stackName';
+
+function renderScreens(group: StackName | 'always') {
+  return Object.entries(areas).map(([name, area]) => <Fragment key={name}>{area.screens?.[group]}</Fragment>);
+}
+
+function renderOverlays() {
+  return Object.entries(areas).map(([name, area]) => <Fragment key={name}>{area.overlay}</Fragment>);
+}
+
+export function RootNavigator() {
+  const stackName = useStackName();
+  if (stackName === null) return <AccountLoadingScreen />;
+
+  // The key discards the history of the previous stack, which `always` screens would otherwise carry over.
+  return (
+    <NavigationContainer key={stackName} ref={navigationRef} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {stackName === 'active' && <Stack.Screen name="Tabs" component={MainTabs} />}
+        {renderScreens(stackName)}
+        {renderScreens('always')}
+      </Stack.Navigator>
+      {stackName === 'active' && renderOverlays()}
+    </NavigationContainer>
+  );
+}

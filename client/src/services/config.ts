@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+export interface Config {
+  firebase: { apiKey: string; projectId: string };
+  /** The URL to which a callable function's name is appended. */
+  functionsUrl: string;
+  supportEmail: string;
+}
+
+const environmentSchema = z.object({
+  EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
+  EXPO_PUBLIC_FUNCTIONS_URL: z.url({ protocol: /^https$/ }),
+  EXPO_PUBLIC_SUPPORT_EMAIL: z.email(),
+});
+
+/** Reads the build's environment variables. Throws an error that names each missing or invalid one. */
+export function readConfig(): Config {
+  // Expo inlines a variable only where it is written out as process.env.NAME.
+  const { data: environment, error } = environmentSchema.safeParse({
+    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
+    EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+  });
+  if (error) throw new Error(`Invalid configuration; see client/.env.example.\n${z.prettifyError(error)}`);
+
+  return {
+    firebase: {
+      apiKey: environment.EXPO_PUBLIC_FIREBASE_API_KEY,
+      projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    },
+    functionsUrl: environment.EXPO_PUBLIC_FUNCTIONS_URL,
+    supportEmail: environment.EXPO_PUBLIC_SUPPORT_EMAIL,
+  };
+}

@@ -1,0 +1,21 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Config } from './config';
+
+/** Everything that an entry point hands to createApp. */
+export interface Services {
+  config: Config;
+  auth: Auth;
+  firestore: Firestore;
+}
+
+let currentServices: Services | null = null;
+
+export function setServices(services: Services): void {
+  currentServices = services;
+}
+
+export function getServices(): Services {
+  if (!currentServices) throw new Error('getServices was called before createApp.');
+  return currentServices;
+}

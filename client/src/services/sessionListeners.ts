@@ -1,0 +1,73 @@
+import { preferencesSchema, profileSchema, userSchema, walletSchema } from '@nearlight/common';
+import { doc, onSnapshot } from 'firebase/firestore';
+import { getLocale, i18n } from '../locales/i18n';
+import { subscribeToResume, useDeviceStore } from '../stores/deviceStore';
+import { getPreferencesPath, preferencesOutbox, updatePreferences } from '../stores/preferencesOutbox';
+import { useSessionStore } from '../stores/sessionStore';
+import { isTransientError, SessionEndedError } from './apiErrors';
+import { callApi } from './callApi';
+import { logError } from './logError';
+import { getServices } from './services';
+import { combineSubscriptions, subscribeToDocument, type Unsubscribe } from './subscriptions';
+import { getTimeZone } from './timeZone';
+
+function subscribeToReachability(userId: string): Unsubscribe {
+  const setReachable = (isServerReachable: boolean) => useDeviceStore.setState({ isServerReachable });
+  const unsubscribe = onSnapshot(
+    doc(getServices().firestore, 'users', userId),
+    { includeMetadataChanges: true },
+    ({ metadata }) => setReachable(!metadata.fromCache),
+    // An error is an answer from the server.
+    () => setReachable(true),
+  );
+  return combineSubscriptions([unsubscribe, () => setReachable(true)]);
+}
+
+/** Runs for an account of any status. */
+export function startUserListener(userId: string): Unsubscribe {
+  return combineSubscriptions([
+    subscribeToDocument(`users/${userId}`, userSchema, (user) => {
+      if (user && user.status !== 'deleted') useSessionStore.setState({ user });
+      else void getServices().auth.signOut();
+    }),
+    subscribeToReachability(userId),
+  ]);
+}
+
+function reportLocale(): void {
+  if (useSessionStore.getState().preferences.locale !== getLocale()) updatePreferences({ locale: getLocale() });
+}
+
+async function reportTimeZone(): Promise<void> {
+  const timeZone = getTimeZone();
+  if (useSessionStore.getState().user?.timeZone === timeZone) return;
+  try {
+    await callApi('updateTimeZone', { timeZone });
+  } catch (error) {
+    // The next resume reports it again.
+    if (!isTransientError(error) && !(error instanceof SessionEndedError)) logError('updateTimeZone failed.', error);
+  }
+}
+
+/** Keeps the session store current for an active account, and the server informed of its language and time zone. */
+export function startActiveSessionListeners(userId: string): Unsubscribe {
+  void reportTimeZone();
+  i18n.on('languageChanged', reportLocale);
+  let hasPreferences = false;
+
+  return combineSubscriptions([
+    subscribeToDocument(`profiles/${userId}`, profileSchema, (profile) => useSessionStore.setState({ profile })),
+    subscribeToDocument(`wallets/${userId}`, walletSchema, (wallet) => useSessionStore.setState({ wallet })),
+    subscribeToDocument(getPreferencesPath(userId), preferencesSchema, (storedPreferences) => {
+      const queuedChanges = preferencesOutbox.useStore.getState().entries.map(({ payload }) => payload);
+      const preferences = preferencesSchema.parse(Object.assign({}, storedPreferences, ...queuedChanges));
+      useSessionStore.setState({ preferences });
+      // Only once: two devices with different languages would otherwise overwrite each other without end.
+      if (!hasPreferences) reportLocale();
+      hasPreferences = true;
+    }),
+    preferencesOutbox.start(),
+    subscribeToResume(() => void reportTimeZone()),
+    () => i18n.off('languageChanged', reportLocale),
+  ]);
+}

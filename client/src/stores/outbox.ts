@@ -1,0 +1,74 @@
+import { countSchema, errorDetailsSchema, timestampSchema } from '@nearlight/common';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+import {
+  removeOutboxEntry,
+  startOutboxProcessor,
+  updateOutboxEntry,
+  type OutboxHandlers,
+  type OutboxState,
+} from '../services/outboxProcessor';
+import { combineSubscriptions, type Unsubscribe } from '../services/subscriptions';
+import { createAccountStore } from './accountStore';
+import { subscribeToResume } from './deviceStore';
+
+interface OutboxOptions<Payload> extends OutboxHandlers<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+  /** The user whom an entry is for. removeUserFromCaches drops that user's entries. */
+  getRecipientId?: (payload: Payload) => string;
+}
+
+/** Creates a queue of requests that is saved per account, and retried until the server accepts or refuses each. */
+export function createOutbox<Payload>({ name, payloadSchema, getRecipientId, ...handlers }: OutboxOptions<Payload>) {
+  const entrySchema = z.object({
+    id: z.string(),
+    payload: payloadSchema,
+    createdAt: timestampSchema,
+    failedAttemptCount: countSchema,
+    refusal: errorDetailsSchema.nullable(),
+  });
+  const useStore = createAccountStore<OutboxState<Payload>>({
+    name,
+    initialState: { entries: [] },
+    schema: z.object({ entries: z.array(entrySchema) }),
+    removeUser: ({ entries }, userId) => ({
+      entries: entries.filter(({ payload }) => getRecipientId?.(payload) !== userId),
+    }),
+  });
+  let processor: ReturnType<typeof startOutboxProcessor> | undefined;
+
+  return {
+    useStore,
+
+    /** Returns the entry's id. An id that is already queued is not added again. */
+    enqueue(payload: Payload, id: string = randomUUID()): string {
+      const { entries } = useStore.getState();
+      if (entries.some((entry) => entry.id === id)) return id;
+      const entry = { id, payload, createdAt: Date.now(), failedAttemptCount: 0, refusal: null };
+      useStore.setState({ entries: [...entries, entry] });
+      return id;
+    },
+
+    /** Saves progress, such as the key of a finished upload, for the next attempt. */
+    updatePayload(id: string, payload: Payload): void {
+      updateOutboxEntry(useStore, id, { payload });
+    },
+
+    /** Sends a refused or delayed entry again now. */
+    retry(id: string): void {
+      updateOutboxEntry(useStore, id, { refusal: null, failedAttemptCount: 0 });
+      processor?.skipBackoff();
+    },
+
+    remove(id: string): void {
+      removeOutboxEntry(useStore, id);
+    },
+
+    /** Call from the area's startListeners. */
+    start(): Unsubscribe {
+      processor = startOutboxProcessor(useStore, handlers);
+      return combineSubscriptions([subscribeToResume(processor.skipBackoff), processor.stop]);
+    },
+  };
+}
