@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { readServerConfig } from '../core/config';
+import { readEnvironment } from '../core/environment';
+import { moderateText } from '../moderation/moderateText';
+import type { ServerAdapters } from './serverAdapters';
+import { createSmtpMailSender } from './smtpMailSender';
+
+/** The variables that come from Secret Manager. The others come from the functions' .env file. */
+export const SECRET_NAMES = ['HASH_SECRET', 'SMTP_URL'];
+
+const environmentSchema = z.object({
+  // Implicit TLS only: smtp:// would send codes in clear text to a server that omits STARTTLS.
+  SMTP_URL: z.url({ protocol: /^smtps$/ }),
+  MAIL_FROM: z.email(),
+});
+
+export function createProductionAdapters(): ServerAdapters {
+  const environment = readEnvironment(environmentSchema);
+  return {
+    config: readServerConfig(),
+    mailSender: createSmtpMailSender({ url: environment.SMTP_URL, fromAddress: environment.MAIL_FROM }),
+    moderateText,
+  };
+}

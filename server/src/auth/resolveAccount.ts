@@ -1,0 +1,29 @@
+import { MINIMUM_AGE } from '@nearlight/common';
+import { randomUUID } from 'node:crypto';
+import { getUsers } from '../account/collections';
+import { createAccount } from '../account/createAccount';
+import { getAge } from '../account/getAge';
+import type { ServerContext } from '../core/context';
+import { getEmailAccounts } from './collections';
+
+/** Returns the id of the account of a proven address, and creates the account at the first sign-in. */
+export function resolveAccount(context: ServerContext, emailHash: string, timeZone: string): Promise<string> {
+  const { database, now } = context;
+  const emailAccountReference = getEmailAccounts(database).doc(emailHash);
+
+  return database.runTransaction(async (transaction) => {
+    const emailAccount = (await transaction.get(emailAccountReference)).data();
+    const user = emailAccount && (await transaction.get(getUsers(database).doc(emailAccount.userId))).data();
+
+    if (user === undefined || user.status === 'deleted') {
+      const userId = randomUUID();
+      createAccount(context, transaction, userId, timeZone);
+      transaction.set(emailAccountReference, { userId });
+      return userId;
+    }
+    if (user.status === 'ineligible' && (getAge(user, now) ?? 0) >= MINIMUM_AGE) {
+      transaction.update(getUsers(database).doc(user.id), { status: 'onboarding' });
+    }
+    return user.id;
+  });
+}

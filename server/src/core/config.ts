@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { readEnvironment } from './environment';
+
+export interface ServerConfig {
+  /** The HMAC key for e-mail addresses, IP addresses and codes. Changing it detaches every account from its address. */
+  hashSecret: string;
+  /** The origin of the public pages. */
+  publicUrl: string;
+  operatorName: string;
+  supportEmail: string;
+}
+
+const environmentSchema = z.object({
+  HASH_SECRET: z.string().min(32),
+  PUBLIC_URL: z.url(),
+  OPERATOR_NAME: z.string().min(1),
+  SUPPORT_EMAIL: z.email(),
+});
+
+export function readServerConfig(): ServerConfig {
+  const environment = readEnvironment(environmentSchema);
+  return {
+    hashSecret: environment.HASH_SECRET,
+    publicUrl: environment.PUBLIC_URL,
+    operatorName: environment.OPERATOR_NAME,
+    supportEmail: environment.SUPPORT_EMAIL,
+  };
+}

@@ -1,0 +1,3 @@
+import type { FunctionDefinition } from '../core/functionDefinition';
+
+export const mediaFunctions: FunctionDefinition[] = [];

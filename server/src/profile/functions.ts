@@ -1,0 +1,22 @@
+import { MINUTE_MS } from '@nearlight/common';
+import { defineCallable } from '../core/callable';
+import type { FunctionDefinition } from '../core/functionDefinition';
+import type { RateLimit } from '../core/rateLimit';
+import { getProfileCards } from './getProfileCards';
+import { checkProfileText, saveProfile } from './saveProfile';
+
+const PROFILE_EDITS: RateLimit = { name: 'profileEdits', limit: 30, windowMs: MINUTE_MS };
+
+export const profileFunctions: FunctionDefinition[] = [
+  defineCallable('checkProfileText', {
+    handle: checkProfileText,
+    allowedStatuses: ['onboarding', 'active'],
+    rateLimit: PROFILE_EDITS,
+  }),
+  defineCallable('saveProfile', {
+    handle: saveProfile,
+    allowedStatuses: ['onboarding', 'active'],
+    rateLimit: PROFILE_EDITS,
+  }),
+  defineCallable('getProfileCards', { handle: getProfileCards }),
+];

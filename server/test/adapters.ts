@@ -1,0 +1,20 @@
+import type { Mail } from '../src/adapters/mailSender';
+import type { ServerAdapters } from '../src/adapters/serverAdapters';
+import { moderateTextByFixedRules } from './fixedModeration';
+
+/** Every mail that the test adapters have sent, oldest first. */
+export const sentMails: Mail[] = [];
+
+export function createTestAdapters(overrides: Partial<ServerAdapters> = {}): ServerAdapters {
+  return {
+    config: {
+      hashSecret: 'hash-secret-for-tests-0123456789abcdef',
+      publicUrl: 'https://nearlight.example',
+      operatorName: 'Nearlight Test Ltd',
+      supportEmail: 'support@nearlight.example',
+    },
+    mailSender: { send: async (mail) => void sentMails.push(mail) },
+    moderateText: moderateTextByFixedRules,
+    ...overrides,
+  };
+}

@@ -1,0 +1,69 @@
+import { DAY_MS, DEFAULT_PAID_SETTINGS, type Profile, type User, type Wallet } from '@nearlight/common';
+import { randomUUID } from 'node:crypto';
+import { getUsers } from '../src/account/collections';
+import { createInitialUser, createInitialWallet } from '../src/account/createAccount';
+import { getProfiles } from '../src/profile/collections';
+import { getWallets } from '../src/sparks/collections';
+import { database } from './database';
+
+export interface UserOptions extends Partial<User> {
+  /** Null stores no profile, as during onboarding. */
+  profile?: Partial<Profile> | null;
+  wallet?: Partial<Wallet>;
+}
+
+/** Stores an active user with a profile and a wallet. A paid `tier` lasts 30 days unless tierExpiresAt is given. */
+export async function createUser({ profile = {}, wallet, ...overrides }: UserOptions = {}): Promise<User> {
+  const now = Date.now();
+  const userId = overrides.id ?? randomUUID();
+  const isPaid = (overrides.tier ?? 'free') !== 'free';
+  const user: User = {
+    ...createInitialUser(userId, 'Europe/Berlin', now),
+    status: 'active',
+    birthDate: '1996-05-17',
+    termsAcceptedAt: now,
+    tierExpiresAt: isPaid ? now + 30 * DAY_MS : null,
+    tierWillRenew: isPaid,
+    verificationState: overrides.verified ? 'verified' : 'none',
+    ...overrides,
+  };
+
+  const batch = database.batch();
+  batch.set(getUsers(database).doc(userId), user);
+  batch.set(getWallets(database).doc(userId), {
+    ...createInitialWallet(userId),
+    dailyResetAt: now + DAY_MS,
+    ...wallet,
+  });
+  if (profile !== null) {
+    batch.set(getProfiles(database).doc(userId), {
+      ...DEFAULT_PAID_SETTINGS,
+      userId,
+      displayName: 'Sam',
+      bio: 'Early swimmer, late reader.',
+      interests: ['hiking', 'books', 'coffee'],
+      intentions: ['friendship'],
+      languages: ['en'],
+      moderationState: 'ok',
+      ...profile,
+    });
+  }
+  await batch.commit();
+  return user;
+}
+
+export function createOnboardingUser(overrides: UserOptions = {}): Promise<User> {
+  return createUser({ status: 'onboarding', birthDate: null, termsAcceptedAt: null, profile: null, ...overrides });
+}
+
+export async function getUser(userId: string): Promise<User | undefined> {
+  return (await getUsers(database).doc(userId).get()).data();
+}
+
+export async function getProfile(userId: string): Promise<Profile | undefined> {
+  return (await getProfiles(database).doc(userId).get()).data();
+}
+
+export async function getWallet(userId: string): Promise<Wallet | undefined> {
+  return (await getWallets(database).doc(userId).get()).data();
+}
