@@ -11,7 +11,15 @@ function createNodeProject(workspace) {
 }
 
 module.exports = {
-  projects: ['common', 'server', 'dev'].map(createNodeProject),
+  projects: [
+    createNodeProject('common'),
+    {
+      ...createNodeProject('server'),
+      setupFiles: ['<rootDir>/server/test/setupProject.ts'],
+      setupFilesAfterEnv: ['<rootDir>/server/test/setupTests.ts'],
+    },
+    createNodeProject('dev'),
+  ],
   // Contended transactions take several seconds on the Firestore emulator.
   testTimeout: 30_000,
   // The Firestore SDKs keep idle connections open for 45 seconds.

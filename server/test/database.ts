@@ -8,8 +8,7 @@ if (getApps().length === 0) initializeApp({ projectId: process.env.GCLOUD_PROJEC
 export const database = getFirestore();
 
 export async function clearDatabase(): Promise<void> {
-  const { FIRESTORE_EMULATOR_HOST, GCLOUD_PROJECT } = process.env;
-  const url = `http://${FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${GCLOUD_PROJECT}/databases/(default)/documents`;
+  const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${process.env.GCLOUD_PROJECT}/databases/(default)/documents`;
   const response = await fetch(url, { method: 'DELETE' });
   if (!response.ok) throw new Error(`Clearing the emulator returned status=${response.status}.`);
 }
