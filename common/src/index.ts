@@ -12,5 +12,6 @@ export * from './pulse';
 export * from './sparks';
 export * from './split';
 export * from './text';
+export * from './theme';
 export * from './time';
 export * from './verification';

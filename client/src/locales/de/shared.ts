@@ -5,4 +5,11 @@ export const shared: typeof english = {
   cancel: 'Abbrechen',
   close: 'Schließen',
   retry: 'Erneut versuchen',
+  loading: 'Wird geladen',
+  verified: 'Verifiziert',
+  matchScore: '{{score}} % Übereinstimmung',
+  labelWithCount: '{{label}}, {{count}} neu',
+  errorTitle: 'Das hat nicht geklappt',
+  offlineTitle: 'Du bist offline',
+  savedAt: 'Zuletzt aktualisiert: {{time}}',
 };

@@ -1,0 +1,87 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.nearlight';
+const HERO_COLOR = '#241A40';
+const PRIMARY_COLOR = '#7D5BA6';
+// Resolves from client/ and from any sibling project that extends this config.
+const ASSET_DIRECTORY = '../client/assets';
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'Nearlight shows people near you. Your exact location never leaves your phone, and others see only a rough distance.',
+    NSCameraUsageDescription:
+      'The camera takes the selfie that verifies you are real. It is checked once and then deleted.',
+    NSMicrophoneUsageDescription: 'The microphone records the voice messages that you send in a chat.',
+    NSPhotoLibraryUsageDescription: 'Choose an image to send in a chat. Its location data is removed first.',
+  },
+  de: {
+    NSLocationWhenInUseUsageDescription:
+      'Nearlight zeigt dir Menschen in deiner Nähe. Dein genauer Standort bleibt auf deinem Handy, andere sehen nur eine grobe Entfernung.',
+    NSCameraUsageDescription:
+      'Die Kamera nimmt das Selfie auf, das zeigt, dass du echt bist. Es wird einmal geprüft und dann gelöscht.',
+    NSMicrophoneUsageDescription: 'Das Mikrofon nimmt die Sprachnachrichten auf, die du im Chat sendest.',
+    NSPhotoLibraryUsageDescription: 'Wähle ein Bild für den Chat. Standortdaten werden vorher entfernt.',
+  },
+};
+
+const cameraPermission = PERMISSION_TEXTS.en.NSCameraUsageDescription;
+const microphonePermission = PERMISSION_TEXTS.en.NSMicrophoneUsageDescription;
+
+const config: ExpoConfig = {
+  name: 'Nearlight',
+  slug: 'nearlight',
+  scheme: 'nearlight',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: `${ASSET_DIRECTORY}/icon.png`,
+  locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+  },
+  android: {
+    package: APP_ID,
+    // Saved chats and profiles stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: `${ASSET_DIRECTORY}/adaptive-icon-foreground.png`,
+      backgroundImage: `${ASSET_DIRECTORY}/adaptive-icon-background.png`,
+      monochromeImage: `${ASSET_DIRECTORY}/adaptive-icon-monochrome.png`,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: `${ASSET_DIRECTORY}/splash-icon.png`, imageWidth: 200, backgroundColor: HERO_COLOR },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    [
+      'expo-image-picker',
+      { photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription, cameraPermission, microphonePermission },
+    ],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    ['expo-notifications', { icon: `${ASSET_DIRECTORY}/notification-icon.png`, color: PRIMARY_COLOR }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,90 @@
+import {
+  getAvatarSeed,
+  getFirstCharacter,
+  getUserGradient,
+  SHADOWS,
+  type Gradient,
+  type ProfileColour,
+} from '@nearlight/common';
+import { View } from 'react-native';
+import { GradientFill } from './GradientFill';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface AvatarUser {
+  userId: string;
+  displayName: string;
+  colour?: ProfileColour | null;
+}
+
+const RING_CLASS_NAMES = {
+  none: '',
+  surface: 'bg-surface p-1',
+  background: 'bg-background p-1',
+  hero: 'bg-onHero/30 p-0.5',
+  gold: 'border-[3px] border-premium bg-background p-1',
+  goldGlow: 'bg-heroPremium p-0.5',
+};
+
+interface AvatarProps {
+  user: AvatarUser;
+  /** The diameter without the ring. */
+  size?: number;
+  ring?: keyof typeof RING_CLASS_NAMES;
+  isOnline?: boolean;
+  badgeIcon?: IconName;
+  /** Replaces the user's gradient, in illustrations. */
+  gradient?: Gradient;
+}
+
+function getDiscStyle(size: number, diameterRatio: number, angle: number) {
+  const diameter = size * diameterRatio;
+  const offset = (size - diameter) / 2;
+  const distance = size * 0.46;
+  return {
+    width: diameter,
+    height: diameter,
+    left: offset + Math.cos(angle) * distance,
+    top: offset + Math.sin(angle) * distance,
+  };
+}
+
+/** Decorative: the name, and the online state, belong in the text or label beside it. */
+export function Avatar({ user, size = 48, ring = 'none', isOnline = false, badgeIcon, gradient }: AvatarProps) {
+  const discAngle = 0.3 + (getAvatarSeed(user.userId) % 11) / 10;
+  const dotSize = Math.min(22, Math.max(13, size * 0.28));
+
+  return (
+    <View
+      aria-hidden
+      className={`rounded-full ${RING_CLASS_NAMES[ring]}`}
+      style={ring === 'goldGlow' ? { boxShadow: SHADOWS.glow } : undefined}
+    >
+      <View className="items-center justify-center overflow-hidden rounded-full" style={{ width: size, height: size }}>
+        <GradientFill gradient={gradient ?? getUserGradient(user.userId, user.colour)} />
+        <View className="absolute rounded-full bg-onHero/20" style={getDiscStyle(size, 0.72, discAngle)} />
+        <View className="absolute rounded-full bg-onHero/15" style={getDiscStyle(size, 0.6, discAngle + Math.PI)} />
+        <Text
+          weight="serif"
+          color="onHero"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.46, lineHeight: size * 0.66 }}
+        >
+          {getFirstCharacter(user.displayName.toUpperCase())}
+        </Text>
+      </View>
+      {isOnline && (
+        <View
+          testID="online-dot"
+          className="absolute rounded-full border-2 border-surface bg-online"
+          style={{ width: dotSize, height: dotSize, bottom: size * 0.03 - 1, right: size * 0.03 - 1 }}
+        />
+      )}
+      {badgeIcon !== undefined && (
+        <View className="absolute -bottom-1.5 -right-1.5 h-6 w-6 items-center justify-center rounded-full bg-surface">
+          <Icon name={badgeIcon} size={13} color="primary" />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TONES, type Tone } from './tones';
+
+const VARIANTS = {
+  info: { tone: 'info', defaultIcon: 'information-circle-outline' },
+  offline: { tone: 'primary', defaultIcon: 'cloud-offline-outline' },
+  locked: { tone: 'premium', defaultIcon: 'lock-closed-outline' },
+  error: { tone: 'danger', defaultIcon: 'alert-circle-outline' },
+} as const satisfies Record<string, { tone: Tone; defaultIcon: IconName }>;
+
+export interface BannerProps {
+  title: string;
+  message?: string;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  className?: string;
+}
+
+export function Banner({ title, message, variant = 'info', icon, action, className = '' }: BannerProps) {
+  const { tone, defaultIcon } = VARIANTS[variant];
+  const { containerClassName, color } = TONES[tone];
+
+  return (
+    <View
+      role={variant === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      className={`flex-row items-center gap-3 rounded-button px-3.5 py-3 ${containerClassName} ${className}`}
+    >
+      <Icon name={icon ?? defaultIcon} size={22} color={color} />
+      <View className="flex-1">
+        <Text variant="caption" weight="bold" color={color}>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text variant="caption" color={color}>
+            {message}
+          </Text>
+        )}
+      </View>
+      {action !== undefined && (
+        <Pressable
+          role="button"
+          aria-label={action.label}
+          hitSlop={6}
+          onPress={() => action.onPress()}
+          className="min-h-8 max-w-[40%] justify-center rounded-full bg-surface px-3 py-1 active:opacity-60"
+        >
+          <Text variant="caption" weight="bold" color={color} className="text-center">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

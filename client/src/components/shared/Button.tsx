@@ -1,0 +1,75 @@
+import { SHADOWS, type ColorToken } from '@nearlight/common';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { useColors } from '../../hooks/useColors';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TONES } from './tones';
+
+const VARIANTS = {
+  primary: { containerClassName: 'bg-primary', color: 'onPrimary' },
+  secondary: TONES.primary,
+  outline: { containerClassName: 'border border-border bg-surface', color: 'text' },
+  ghost: { containerClassName: '', color: 'primary' },
+  success: TONES.info,
+  premium: { containerClassName: 'bg-heroPremium', color: 'onPremium' },
+  premiumSoft: TONES.premium,
+  danger: { containerClassName: 'bg-danger', color: 'onDanger' },
+  dangerSoft: TONES.danger,
+  onHero: { containerClassName: 'bg-onHero', color: 'hero' },
+  onHeroMuted: { containerClassName: 'bg-onHero/10', color: 'onHero' },
+} as const satisfies Record<string, { containerClassName: string; color: ColorToken }>;
+
+const SIZE_CLASS_NAMES = {
+  large: 'min-h-14 gap-2 rounded-button px-4 py-2',
+  small: 'min-h-10 gap-1.5 rounded-full px-4 py-1.5',
+};
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZE_CLASS_NAMES;
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  className = '',
+}: ButtonProps) {
+  const colors = useColors();
+  const { containerClassName, color } = VARIANTS[variant];
+  const isLarge = size === 'large';
+  // A success button reports a finished action, so it stays legible while disabled.
+  const isDimmed = isDisabled && variant !== 'success';
+  const hasShadow = variant === 'primary' && isLarge && !isDisabled;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      hitSlop={isLarge ? 0 : 4}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center active:opacity-75 ${SIZE_CLASS_NAMES[size]} ${containerClassName} ${isDimmed ? 'opacity-45' : ''} ${className}`}
+      style={hasShadow ? { boxShadow: SHADOWS.button } : undefined}
+    >
+      {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
+      {!isLoading && icon !== undefined && <Icon name={icon} size={isLarge ? 19 : 16} color={color} />}
+      <Text variant={isLarge ? 'strong' : 'label'} weight="bold" color={color} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

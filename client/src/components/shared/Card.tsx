@@ -1,0 +1,58 @@
+import { SHADOWS } from '@nearlight/common';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+const VARIANTS = {
+  raised: { containerClassName: 'border-transparent bg-surface', style: { boxShadow: SHADOWS.card } },
+  muted: { containerClassName: 'border-transparent bg-surfaceMuted', style: {} },
+  selected: { containerClassName: 'border-primary bg-surface', style: { boxShadow: SHADOWS.card } },
+  gold: { containerClassName: 'border-premium bg-surface', style: { boxShadow: SHADOWS.gold } },
+};
+
+interface CardProps {
+  children: ReactNode;
+  variant?: keyof typeof VARIANTS;
+  hasPadding?: boolean;
+  /** Makes the whole card one button, so it must not contain another. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+  accessibilityLabel?: string;
+  className?: string;
+  testID?: string;
+}
+
+export function Card({
+  children,
+  variant = 'raised',
+  hasPadding = true,
+  onPress,
+  onLongPress,
+  accessibilityLabel,
+  className = '',
+  testID,
+}: CardProps) {
+  const { containerClassName, style } = VARIANTS[variant];
+  // Every variant has the border, so that a change of variant moves nothing. With it the padding is 16.
+  const cardClassName = `rounded-card border-2 ${hasPadding ? 'p-3.5' : ''} ${containerClassName} ${className}`;
+
+  if (onPress === undefined) {
+    return (
+      <View testID={testID} className={cardClassName} style={style}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      testID={testID}
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      className={`active:opacity-80 ${cardClassName}`}
+      style={style}
+    >
+      {children}
+    </Pressable>
+  );
+}

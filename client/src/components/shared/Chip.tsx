@@ -1,0 +1,49 @@
+import { Pressable } from 'react-native';
+import { playHaptic } from './haptics';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  role?: 'checkbox' | 'radio' | 'button';
+  size?: 'large' | 'small';
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected = false,
+  isDisabled = false,
+  role = 'checkbox',
+  size = 'large',
+}: ChipProps) {
+  const color = isSelected ? 'onPrimaryContainer' : 'text';
+  const stateClassName = isSelected ? 'border-primary bg-primaryContainer' : 'border-border bg-surface';
+
+  function handlePress() {
+    playHaptic('selection');
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
+      hitSlop={size === 'small' ? 4 : 0}
+      onPress={handlePress}
+      className={`max-w-full flex-row items-center gap-1.5 rounded-full border px-[15px] py-1 active:opacity-70 ${size === 'small' ? 'min-h-9' : 'min-h-11'} ${stateClassName} ${isDisabled ? 'opacity-45' : ''}`}
+    >
+      {icon !== undefined && <Icon name={icon} size={17} color={color} />}
+      <Text variant="label" color={color} className="shrink">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

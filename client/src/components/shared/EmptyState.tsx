@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, type ButtonProps } from './Button';
+import { Entrance } from './Entrance';
+import { Illustration, type IllustrationName } from './illustrations/Illustration';
+import { Text } from './Text';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  secondaryAction?: ButtonProps;
+  /** Uses a smaller illustration, for a state that shares the screen with other content. */
+  isCompact?: boolean;
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isCompact = false,
+  children,
+}: EmptyStateProps) {
+  const { height } = useWindowDimensions();
+
+  return (
+    <View className="grow items-center justify-center gap-2 px-5 py-4">
+      <Entrance effect="pop">
+        <Illustration name={illustration} width={isCompact || height < COMPACT_WINDOW_HEIGHT ? 150 : 240} />
+      </Entrance>
+      <Text role="heading" variant="heading" className="mt-2 text-center">
+        {title}
+      </Text>
+      <Text color="textMuted" className="max-w-[320px] text-center">
+        {message}
+      </Text>
+      {children}
+      {(action !== undefined || secondaryAction !== undefined) && (
+        <View className="mt-3 min-w-[200px] max-w-full gap-1">
+          {action !== undefined && <Button className="px-6" {...action} />}
+          {secondaryAction !== undefined && <Button variant="ghost" {...secondaryAction} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface ErrorStateProps extends Pick<EmptyStateProps, 'message' | 'isCompact'> {
+  onRetry: () => void;
+  title?: string;
+  isOffline?: boolean;
+  isRetrying?: boolean;
+}
+
+export function ErrorState({ title, onRetry, isOffline = false, isRetrying, ...props }: ErrorStateProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      {...props}
+      illustration={isOffline ? 'offline' : 'error'}
+      title={title ?? t(isOffline ? 'shared.offlineTitle' : 'shared.errorTitle')}
+      action={{ label: t('shared.retry'), icon: 'refresh', isLoading: isRetrying, onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ColorToken } from '@nearlight/common';
+import { useColors } from '../../hooks/useColors';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** Decorative: the surrounding control carries the label. */
+export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+  const colors = useColors();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

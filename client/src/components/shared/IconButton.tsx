@@ -1,0 +1,49 @@
+import type { ColorToken } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { CountBadge } from './CountBadge';
+import { Icon, type IconName } from './Icon';
+
+const VARIANTS = {
+  muted: { containerClassName: 'bg-surfaceMuted', color: 'text' },
+  primary: { containerClassName: 'bg-primary', color: 'onPrimary' },
+  plain: { containerClassName: '', color: 'textMuted' },
+  onHero: { containerClassName: 'bg-onHero/15', color: 'onHero' },
+  onHeroSelected: { containerClassName: 'bg-onHero', color: 'hero' },
+} as const satisfies Record<string, { containerClassName: string; color: ColorToken }>;
+
+export interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  badgeCount?: number;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'muted',
+  badgeCount = 0,
+  isDisabled = false,
+  className = '',
+}: IconButtonProps) {
+  const { t } = useTranslation();
+  const { containerClassName, color } = VARIANTS[variant];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={badgeCount > 0 ? t('shared.labelWithCount', { label, count: badgeCount }) : label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${containerClassName} ${isDisabled ? 'opacity-45' : ''} ${className}`}
+    >
+      <Icon name={icon} size={21} color={color} />
+      <CountBadge count={badgeCount} className="absolute -right-1 -top-1" />
+    </Pressable>
+  );
+}

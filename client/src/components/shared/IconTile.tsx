@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { TONES, type Tone } from './tones';
+
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon, tone = 'primary', size = 40 }: IconTileProps) {
+  const { containerClassName, color } = TONES[tone];
+  return (
+    <View
+      className={`items-center justify-center ${containerClassName}`}
+      style={{ width: size, height: size, borderRadius: size * 0.32 }}
+    >
+      <Icon name={icon} size={size / 2} color={color} />
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useBottomInset, useTabBarInset, useTopInset } from './insets';
+
+const FLEX_STYLE = { flex: 1 };
+const KEYBOARD_GAP = 12;
+/** Room below a focused field for its error and counter. */
+const FIELD_MESSAGE_HEIGHT = 56;
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays above the content. */
+  header?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Drawn behind everything, edge to edge. */
+  backdrop?: ReactNode;
+  /** False when the content extends under the status bar. */
+  hasTopInset?: boolean;
+}
+
+function ScreenFrame({ children, header, backdrop, hasTopInset = true }: Omit<ScreenProps, 'footer'>) {
+  const topInset = useTopInset();
+  return (
+    <View className="flex-1 overflow-hidden bg-background" style={{ paddingTop: hasTopInset ? topInset : 0 }}>
+      {backdrop}
+      {header}
+      {children}
+    </View>
+  );
+}
+
+function ScreenFooter({ children }: { children: ReactNode }) {
+  const bottomInset = useBottomInset();
+  return (
+    <View className="gap-2 bg-background px-5 pt-3" style={{ paddingBottom: bottomInset }}>
+      {children}
+    </View>
+  );
+}
+
+/** For content that scrolls by itself, such as a list. The content has no margin. */
+export function Screen({ children, footer, ...frameProps }: ScreenProps) {
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? KEYBOARD_GAP - bottomInset : 0}
+      style={FLEX_STYLE}
+    >
+      <ScreenFrame {...frameProps}>
+        <View className="flex-1">{children}</View>
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+      </ScreenFrame>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollScreenProps extends ScreenProps {
+  hasTabBar?: boolean;
+  /** Replaces the default margin of 20 and gap of 12. */
+  contentClassName?: string;
+}
+
+/** For forms and pages. Keeps the focused field above the keyboard and the footer. */
+export function ScrollScreen({
+  children,
+  footer,
+  hasTabBar = false,
+  contentClassName = 'gap-3 px-5 pt-2',
+  ...frameProps
+}: ScrollScreenProps) {
+  const bottomInset = useBottomInset();
+  const tabBarInset = useTabBarInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const edgePadding = hasTabBar ? tabBarInset : bottomInset + 16;
+
+  return (
+    <ScreenFrame {...frameProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
+        keyboardShouldPersistTaps="handled"
+        style={FLEX_STYLE}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 16 : edgePadding }}
+      >
+        <View className={`grow ${contentClassName}`}>{children}</View>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset - KEYBOARD_GAP }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <ScreenFooter>{footer}</ScreenFooter>
+        </KeyboardStickyView>
+      ) : null}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,52 @@
+import { Pressable, View } from 'react-native';
+import { CountBadge } from './CountBadge';
+import { playHaptic } from './haptics';
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly { value: Value; label: string; badgeCount?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  className = '',
+}: SegmentedControlProps<Value>) {
+  function selectOption(optionValue: Value) {
+    playHaptic('selection');
+    onChange(optionValue);
+  }
+
+  return (
+    <View role="tablist" className={`flex-row rounded-full bg-surfaceMuted p-1 ${className}`}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={isSelected}
+            hitSlop={{ top: 4, bottom: 4 }}
+            onPress={() => selectOption(option.value)}
+            className={`min-h-[38px] flex-1 flex-row items-center justify-center gap-1.5 rounded-full px-2 active:opacity-70 ${isSelected ? 'bg-surfaceRaised' : ''}`}
+          >
+            <Text
+              variant="label"
+              weight="bold"
+              color={isSelected ? 'text' : 'textMuted'}
+              className="shrink text-center"
+            >
+              {option.label}
+            </Text>
+            <CountBadge count={option.badgeCount ?? 0} />
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { countCharacters } from '@nearlight/common';
+import { useState, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useColors } from '../../hooks/useColors';
+import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
+import { Text, TEXT_STYLES } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
+  label: string;
+  value: string;
+  isLabelHidden?: boolean;
+  icon?: IconName;
+  hint?: string;
+  error?: string | null;
+  /** Shows a counter. Longer text is never cut, so that a paste loses nothing. */
+  characterLimit?: number;
+  textVariant?: 'body' | 'quote' | 'heading';
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  value,
+  isLabelHidden = false,
+  icon,
+  hint,
+  error,
+  characterLimit,
+  textVariant = 'body',
+  multiline = false,
+  className = '',
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily, fontSize, lineHeight } = TEXT_STYLES[textVariant];
+  const characterCount = characterLimit === undefined ? 0 : countCharacters(value.trim());
+  const isOverLimit = characterLimit !== undefined && characterCount > characterLimit;
+  const validBorderClassName = isFocused ? 'border-primary' : 'border-border';
+
+  return (
+    <View className={`gap-2 ${className}`}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="caption" weight="bold" color="textMuted">
+          {label}
+        </Text>
+      )}
+      <View
+        className={`flex-row items-center gap-2.5 rounded-input border-[1.5px] bg-surface px-4 ${error || isOverLimit ? 'border-danger' : validBorderClassName}`}
+      >
+        {icon !== undefined && <Icon name={icon} color={isFocused ? 'primary' : 'textMuted'} />}
+        <TextInput
+          aria-label={label}
+          value={value}
+          multiline={multiline}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          textAlignVertical={multiline ? 'top' : 'center'}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          className={`min-w-0 flex-1 px-0 py-3 text-text web:outline-none ${multiline ? 'max-h-56 min-h-32' : 'min-h-[49px]'}`}
+          // On iOS a line height shifts the text of a single-line input off its baseline.
+          style={{ fontFamily, fontSize: Math.max(fontSize, 16), lineHeight: multiline ? lineHeight : undefined }}
+          {...inputProps}
+        />
+      </View>
+      {(Boolean(error) || hint !== undefined || characterLimit !== undefined) && (
+        <View className="flex-row gap-3">
+          {error ? (
+            <FieldError message={error} className="flex-1" />
+          ) : (
+            <Text variant="caption" color="textMuted" className="flex-1">
+              {hint}
+            </Text>
+          )}
+          {characterLimit !== undefined && (
+            <Text variant="caption" color={isOverLimit ? 'danger' : 'textMuted'}>
+              {characterCount}/{characterLimit}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

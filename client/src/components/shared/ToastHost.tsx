@@ -1,0 +1,57 @@
+import { SHADOWS } from '@nearlight/common';
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { hideToast, registerToastHost, useToastStore, type Toast } from '../../stores/toastStore';
+import { Entrance } from './Entrance';
+import { Icon } from './Icon';
+import { useTabBarInset } from './insets';
+import { Text } from './Text';
+
+const BASE_DURATION_MS = 2500;
+const DURATION_PER_CHARACTER_MS = 40;
+
+function ToastView({ toast }: { toast: Toast }) {
+  const bottom = useTabBarInset();
+  const isError = toast.tone === 'error';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(hideToast, BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  return (
+    <View className="pointer-events-none absolute inset-x-5" style={{ bottom }}>
+      <KeyboardStickyView>
+        <Entrance key={toast.message}>
+          <View
+            accessible
+            role={isError ? 'alert' : 'status'}
+            className={`min-h-12 flex-row items-center gap-2.5 rounded-button px-4 py-3 ${isError ? 'bg-badge' : 'bg-inverseSurface'}`}
+            style={{ boxShadow: SHADOWS.floating }}
+          >
+            <Icon
+              name={toast.icon ?? (isError ? 'alert-circle' : 'checkmark-circle')}
+              size={19}
+              color={isError ? 'onHero' : 'heroAccent'}
+            />
+            <Text variant="label" color="onHero" className="flex-1">
+              {toast.message}
+            </Text>
+          </View>
+        </Entrance>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+/** Draws the toast of `showToast`. The app mounts one above the navigator, and each open sheet mounts its own. */
+export function ToastHost() {
+  const hostId = useId();
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+
+  useEffect(() => registerToastHost(hostId), [hostId]);
+
+  return toast === null ? null : <ToastView toast={toast} />;
+}

@@ -1,0 +1,163 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { ActivityIndicator, Pressable, Switch, View } from 'react-native';
+import { useColors } from '../../hooks/useColors';
+import { Card } from './Card';
+import { playHaptic } from './haptics';
+import { SectionTitle } from './headers';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Tone } from './tones';
+
+const ROW_CLASS_NAME = 'min-h-[60px] flex-row items-center gap-3 px-3.5 py-2.5';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon, with an avatar for example. */
+  leading?: ReactNode;
+}
+
+function RowContent({ title, subtitle, icon, tone, leading }: RowContentProps) {
+  return (
+    <>
+      {leading ?? (icon !== undefined && <IconTile icon={icon} tone={tone} size={36} />)}
+      <View className="flex-1">
+        <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => void;
+  value?: string;
+  /** Replaces the chevron. `null` shows nothing. */
+  trailing?: ReactNode;
+  isLoading?: boolean;
+}
+
+export function ListRow({ onPress, value, trailing, isLoading = false, ...contentProps }: ListRowProps) {
+  const colors = useColors();
+  const chevron = onPress !== undefined && <Icon name="chevron-forward" size={18} color="borderStrong" />;
+  const accessory = trailing === undefined ? chevron : trailing;
+  const content = (
+    <>
+      <RowContent {...contentProps} />
+      {value !== undefined && (
+        <Text variant="caption" color="textMuted" className="max-w-[40%] text-right">
+          {value}
+        </Text>
+      )}
+      {isLoading ? <ActivityIndicator aria-hidden color={colors.primary} /> : accessory}
+    </>
+  );
+
+  if (onPress === undefined) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={value === undefined ? contentProps.title : `${contentProps.title}, ${value}`}
+      accessibilityHint={contentProps.subtitle}
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={() => onPress()}
+      className={`active:opacity-60 ${ROW_CLASS_NAME}`}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onValueChange, isDisabled = false, ...contentProps }: SwitchRowProps) {
+  const colors = useColors();
+  return (
+    <View className={ROW_CLASS_NAME}>
+      <RowContent {...contentProps} />
+      <View>
+        <Switch
+          aria-label={contentProps.title}
+          value={value}
+          disabled={isDisabled}
+          onValueChange={onValueChange}
+          trackColor={{ false: colors.borderStrong, true: colors.heroCore }}
+          thumbColor={colors.onHero}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface ChoiceRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+}
+
+export function ChoiceRow({ isSelected, onPress, role = 'radio', ...contentProps }: ChoiceRowProps) {
+  function handlePress() {
+    playHaptic('selection');
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={contentProps.title}
+      accessibilityHint={contentProps.subtitle}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      className={`active:opacity-60 ${ROW_CLASS_NAME}`}
+    >
+      <RowContent {...contentProps} />
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        color={isSelected ? 'primary' : 'borderStrong'}
+      />
+    </Pressable>
+  );
+}
+
+interface RowGroupProps {
+  children: ReactNode;
+  title?: string;
+  footnote?: string;
+}
+
+/** A card of rows with dividers between them. */
+export function RowGroup({ children, title, footnote }: RowGroupProps) {
+  return (
+    <View className="gap-2">
+      {title !== undefined && <SectionTitle title={title} className="mt-2" />}
+      <Card hasPadding={false} className="py-0.5">
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <View className="mx-3.5 h-px bg-border/60" />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+      {footnote !== undefined && (
+        <Text variant="caption" color="textMuted" className="px-1">
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Intention, Interest } from '@nearlight/common';
+import type { IconName } from '../components/shared/Icon';
+
+// Each icon also exists with the suffix "-outline".
+
+export const INTEREST_ICONS = {
+  hiking: 'trail-sign',
+  cycling: 'bicycle',
+  running: 'walk',
+  gardening: 'leaf',
+  swimming: 'water',
+  camping: 'bonfire',
+  climbing: 'trending-up',
+  books: 'book',
+  film: 'film',
+  liveMusic: 'musical-notes',
+  art: 'color-palette',
+  theatre: 'ticket',
+  museums: 'business',
+  history: 'hourglass',
+  coffee: 'cafe',
+  cooking: 'restaurant',
+  wine: 'wine',
+  streetFood: 'fast-food',
+  baking: 'egg',
+  craftBeer: 'beer',
+  football: 'football',
+  tennis: 'tennisball',
+  yoga: 'body',
+  fitness: 'barbell',
+  dancing: 'footsteps',
+  basketball: 'basketball',
+  photography: 'camera',
+  writing: 'pencil',
+  makingMusic: 'musical-note',
+  crafts: 'cut',
+  design: 'shapes',
+  boardGames: 'dice',
+  videoGames: 'game-controller',
+  quizzes: 'bulb',
+  comedy: 'happy',
+  travel: 'airplane',
+  languageLearning: 'language',
+  volunteering: 'heart-circle',
+  animals: 'paw',
+  science: 'flask',
+  technology: 'hardware-chip',
+  podcasts: 'headset',
+} as const satisfies Record<Interest, IconName>;
+
+export const INTENTION_ICONS = {
+  friendship: 'people',
+  dating: 'heart',
+  activityPartner: 'bicycle',
+  chat: 'chatbubbles',
+} as const satisfies Record<Intention, IconName>;

@@ -1,0 +1,30 @@
+import { create } from 'zustand';
+import type { IconName } from '../components/shared/Icon';
+
+export interface Toast {
+  message: string;
+  icon?: IconName;
+  tone?: 'success' | 'error';
+}
+
+interface ToastState {
+  toast: Toast | null;
+  /** Mounted hosts, oldest first. The last one draws the toast, since an open sheet covers the others. */
+  hostIds: string[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
+
+export function showToast(message: string, options: Omit<Toast, 'message'> = {}): void {
+  useToastStore.setState({ toast: { message, ...options } });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+/** Returns the function that unregisters hostId. */
+export function registerToastHost(hostId: string): () => void {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () => useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+}
