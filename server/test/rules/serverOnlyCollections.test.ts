@@ -1,0 +1,43 @@
+import { assertFails } from '@firebase/rules-unit-testing';
+import { database } from '../database';
+import { createUser } from '../users';
+import { setUpRules } from './rulesEnvironment';
+
+const { connectAs, connectSignedOut } = setUpRules();
+
+const SERVER_ONLY_COLLECTIONS = [
+  'emailAccounts',
+  'hiddenUsers',
+  'moments',
+  'pairs',
+  'presence',
+  'rateLimits',
+  'signInCodes',
+  'splitPicks',
+];
+
+describe.each(SERVER_ONLY_COLLECTIONS)('%s', (collection) => {
+  let user, path;
+
+  beforeEach(async () => {
+    user = await createUser();
+    path = `${collection}/${user.id}`;
+    await database.doc(path).set({ userId: user.id });
+  });
+
+  it('is not readable by the user whom it is about', async () => {
+    await assertFails(connectAs(user).doc(path).get());
+  });
+
+  it('is not writable by the user whom it is about', async () => {
+    await assertFails(connectAs(user).doc(path).set({ userId: user.id }));
+  });
+
+  it('is not readable by a moderator', async () => {
+    await assertFails(connectAs(user, { moderator: true }).collection(collection).get());
+  });
+
+  it('is not readable when signed out', async () => {
+    await assertFails(connectSignedOut().doc(path).get());
+  });
+});
