@@ -1,0 +1,2 @@
+export * from './getLegalDocument';
+export * from './legalDocument';
