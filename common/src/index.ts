@@ -3,6 +3,7 @@ export * from './api';
 export * from './auth';
 export * from './billing';
 export * from './chat';
+export * from './legal';
 export * from './media';
 export * from './moderation';
 export * from './moments';
