@@ -1,8 +1,13 @@
+import '../global.css';
 import './locales/i18n';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './components/shared';
+import { useAppFonts } from './hooks/useAppFonts';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RecoveryScreen } from './screens/core/RecoveryScreen';
 import { setServices, type Services } from './services/services';
@@ -11,12 +16,19 @@ import { useAuthStore } from './stores/authStore';
 
 function App() {
   const isRestored = useAuthStore((state) => state.isRestored);
+  const isReady = useAppFonts() && isRestored;
+
   useEffect(() => startApp(), []);
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
 
   return (
     <SafeAreaProvider>
       <KeyboardProvider>
-        <ErrorBoundary FallbackComponent={RecoveryScreen}>{isRestored && <RootNavigator />}</ErrorBoundary>
+        <StatusBar style="auto" />
+        <ErrorBoundary FallbackComponent={RecoveryScreen}>{isReady && <RootNavigator />}</ErrorBoundary>
+        <ToastHost />
       </KeyboardProvider>
     </SafeAreaProvider>
   );
@@ -25,5 +37,6 @@ function App() {
 /** Returns the root component, bound to `services`. */
 export function createApp(services: Services): ComponentType {
   setServices(services);
+  void SplashScreen.preventAutoHideAsync();
   return App;
 }

@@ -1,9 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { areas } from '../areas';
+import { TabBar } from '../components/shared';
 import { Tab } from './navigators';
 
 export function MainTabs() {
+  const { t } = useTranslation();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`core.tabs.${route.name}`) })}
+    >
       {areas.pulse.tab}
       {areas.moments.tab}
       {areas.split.tab}

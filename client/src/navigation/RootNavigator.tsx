@@ -6,6 +6,7 @@ import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
 import { Stack } from './navigators';
 import { useStackName, type StackName } from './stackName';
+import { useNavigationTheme } from './useNavigationTheme';
 
 function renderScreens(group: StackName | 'always') {
   return Object.entries(areas).map(([name, area]) => <Fragment key={name}>{area.screens?.[group]}</Fragment>);
@@ -17,11 +18,12 @@ function renderOverlays() {
 
 export function RootNavigator() {
   const stackName = useStackName();
+  const theme = useNavigationTheme();
   if (stackName === null) return <AccountLoadingScreen />;
 
   // The key discards the history of the previous stack, which `always` screens would otherwise carry over.
   return (
-    <NavigationContainer key={stackName} ref={navigationRef} documentTitle={{ enabled: false }}>
+    <NavigationContainer key={stackName} ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stackName === 'active' && <Stack.Screen name="Tabs" component={MainTabs} />}
         {renderScreens(stackName)}

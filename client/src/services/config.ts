@@ -4,6 +4,7 @@ export interface Config {
   firebase: { apiKey: string; projectId: string };
   /** The URL to which a callable function's name is appended. */
   functionsUrl: string;
+  operatorName: string;
   supportEmail: string;
 }
 
@@ -11,6 +12,7 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
   EXPO_PUBLIC_FUNCTIONS_URL: z.url({ protocol: /^https$/ }),
+  EXPO_PUBLIC_OPERATOR_NAME: z.string().min(1),
   EXPO_PUBLIC_SUPPORT_EMAIL: z.email(),
 });
 
@@ -21,6 +23,7 @@ export function readConfig(): Config {
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
+    EXPO_PUBLIC_OPERATOR_NAME: process.env.EXPO_PUBLIC_OPERATOR_NAME,
     EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
   });
   if (error) throw new Error(`Invalid configuration; see client/.env.example.\n${z.prettifyError(error)}`);
@@ -31,6 +34,7 @@ export function readConfig(): Config {
       projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     },
     functionsUrl: environment.EXPO_PUBLIC_FUNCTIONS_URL,
+    operatorName: environment.EXPO_PUBLIC_OPERATOR_NAME,
     supportEmail: environment.EXPO_PUBLIC_SUPPORT_EMAIL,
   };
 }

@@ -3,7 +3,8 @@ import type { LegalDocument, Operator } from '../legalDocument';
 export function createChildSafetyStandards({ operatorName, supportEmail }: Operator): LegalDocument {
   return {
     title: 'Kinderschutz',
-    summary: 'Nearlight ist nur für Erwachsene. Sexueller Missbrauch und die Ausbeutung von Kindern sind ausnahmslos verboten.',
+    summary:
+      'Nearlight ist nur für Erwachsene. Sexueller Missbrauch und die Ausbeutung von Kindern sind ausnahmslos verboten.',
     sections: [
       {
         heading: 'Unsere Standards',

@@ -8,7 +8,9 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
     sections: [
       {
         heading: 'Wer verantwortlich ist',
-        paragraphs: [`Für deine Daten auf Nearlight ist ${operatorName} verantwortlich. Du erreichst uns unter ${supportEmail}.`],
+        paragraphs: [
+          `Für deine Daten auf Nearlight ist ${operatorName} verantwortlich. Du erreichst uns unter ${supportEmail}.`,
+        ],
       },
       {
         heading: 'Dein Standort',

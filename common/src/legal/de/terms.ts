@@ -3,7 +3,8 @@ import type { LegalDocument, Operator } from '../legalDocument';
 export function createTerms({ operatorName, supportEmail }: Operator): LegalDocument {
   return {
     title: 'Bedingungen',
-    summary: 'Sei mindestens 18, sei du selbst und sei freundlich. Inhalte und Konten, die anderen schaden, entfernen wir.',
+    summary:
+      'Sei mindestens 18, sei du selbst und sei freundlich. Inhalte und Konten, die anderen schaden, entfernen wir.',
     sections: [
       {
         heading: 'Wer mitmachen kann',

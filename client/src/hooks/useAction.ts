@@ -1,0 +1,29 @@
+import { useRef, useState } from 'react';
+import { SessionEndedError } from '../services/apiErrors';
+
+/** Tracks an asynchronous action that a control starts. A call while the action is pending is ignored. */
+export function useAction<Arguments extends unknown[]>(action: (...args: Arguments) => Promise<unknown>) {
+  const [state, setState] = useState<{ isPending: boolean; error: unknown }>({ isPending: false, error: null });
+  // State alone would let a second tap in the same frame through.
+  const isPendingRef = useRef(false);
+
+  async function executeAction(args: Arguments) {
+    isPendingRef.current = true;
+    setState({ isPending: true, error: null });
+    try {
+      await action(...args);
+      setState({ isPending: false, error: null });
+    } catch (error) {
+      setState({ isPending: false, error: error instanceof SessionEndedError ? null : error });
+    }
+    isPendingRef.current = false;
+  }
+
+  return {
+    ...state,
+    run: (...args: Arguments): void => {
+      if (!isPendingRef.current) void executeAction(args);
+    },
+    clearError: () => setState((currentState) => ({ ...currentState, error: null })),
+  };
+}
