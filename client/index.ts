@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createApp } from './src/createApp';
 import { readConfig } from './src/services/config';
 import { createFirebase } from './src/services/firebase';
+import { deviceLocationSource } from './src/services/location/deviceLocationSource';
 
 const config = readConfig();
 
@@ -9,5 +10,6 @@ registerRootComponent(
   createApp({
     config,
     ...createFirebase(config.firebase),
+    locationSource: deviceLocationSource,
   }),
 );

@@ -1,5 +1,6 @@
+import { startLocationTracking } from '../services/location/locationTracking';
 import type { Area } from './area';
 
 export type PulseRoutes = Record<never, never>;
 
-export const pulseArea: Area = {};
+export const pulseArea: Area = { startListeners: startLocationTracking };

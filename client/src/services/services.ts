@@ -1,12 +1,14 @@
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Config } from './config';
+import type { LocationSource } from './location/LocationSource';
 
 /** Everything that an entry point hands to createApp. */
 export interface Services {
   config: Config;
   auth: Auth;
   firestore: Firestore;
+  locationSource: LocationSource;
 }
 
 let currentServices: Services | null = null;

@@ -1,0 +1,114 @@
+import { DISTANCE_BANDS, getAvatarSeed, type DistanceBand } from '@nearlight/common';
+
+// All coordinates are in points, relative to the centre of the radar, with y pointing down.
+
+export interface RadarMember {
+  userId: string;
+  band: DistanceBand;
+  score: number;
+}
+
+export interface RadarRing {
+  band: DistanceBand;
+  innerRadius: number;
+  radius: number;
+}
+
+export interface Circle {
+  x: number;
+  y: number;
+  radius: number;
+}
+
+export type RadarBlip<Member extends RadarMember> = Circle & { member: Member };
+
+export const MAX_BLIP_COUNT = 12;
+export const CENTRE_RADIUS = 13;
+/** A label is centred below the radar's centre, with its bottom edge on its ring. */
+export const RING_LABEL_SIZE = { width: 42, height: 17 };
+
+const MIN_RING_WIDTH = RING_LABEL_SIZE.height + 2;
+const BLIP_RADIUS_RANGE = { minimum: 14, maximum: 21 };
+const BLIP_GAP = 6;
+const ANGLE_STEP_COUNT = 48;
+/** Positions across a ring's width, in order of preference. */
+const RING_FRACTIONS = [0.6, 0.9, 0.3];
+
+/** Takes the members in turns from each band, so that one crowded band does not fill the radar. */
+function selectMembers<Member extends RadarMember>(members: readonly Member[]): Member[] {
+  return DISTANCE_BANDS.flatMap((band) =>
+    members.filter((member) => member.band === band).map((member, rank) => ({ member, rank })),
+  )
+    .sort((first, second) => first.rank - second.rank)
+    .slice(0, MAX_BLIP_COUNT)
+    .map(({ member }) => member);
+}
+
+function calculateRings(members: readonly RadarMember[], radarRadius: number): RadarRing[] {
+  const flexibleWidth = radarRadius - CENTRE_RADIUS - DISTANCE_BANDS.length * MIN_RING_WIDTH;
+  const totalWeight = members.length + DISTANCE_BANDS.length;
+  let radius = CENTRE_RADIUS;
+
+  return DISTANCE_BANDS.map((band) => {
+    const weight = 1 + members.filter((member) => member.band === band).length;
+    const innerRadius = radius;
+    radius += MIN_RING_WIDTH + (flexibleWidth * weight) / totalWeight;
+    return { band, innerRadius, radius };
+  });
+}
+
+/** The angle depends on the id alone, so it says nothing about where the member is. */
+function getPreferredAngle(userId: string): number {
+  return ((getAvatarSeed(userId) % 359) / 359) * 2 * Math.PI;
+}
+
+/** Yields the positions in the ring, from the preferred angle outward in both directions. */
+function* generatePositions(ring: RadarRing, preferredAngle: number): Generator<{ x: number; y: number }> {
+  for (let step = 0; step < ANGLE_STEP_COUNT; step++) {
+    const stepOffset = step % 2 === 0 ? step / 2 : -(step + 1) / 2;
+    const angle = preferredAngle + (stepOffset * 2 * Math.PI) / ANGLE_STEP_COUNT;
+    for (const fraction of RING_FRACTIONS) {
+      const distance = ring.innerRadius + (ring.radius - ring.innerRadius) * fraction;
+      yield { x: distance * Math.cos(angle), y: distance * Math.sin(angle) };
+    }
+  }
+}
+
+function overlapsCircle(circle: Circle, other: Circle): boolean {
+  return Math.hypot(circle.x - other.x, circle.y - other.y) < circle.radius + other.radius + BLIP_GAP;
+}
+
+function overlapsLabel({ x, y, radius }: Circle, ring: RadarRing): boolean {
+  const horizontalGap = Math.max(0, Math.abs(x) - RING_LABEL_SIZE.width / 2);
+  const verticalGap = Math.max(0, ring.radius - RING_LABEL_SIZE.height - y, y - ring.radius);
+  return Math.hypot(horizontalGap, verticalGap) < radius;
+}
+
+/**
+ * Lays out one ring per band and up to 12 members, each with its centre in its own band. `members` is in order of
+ * priority. A member who fits nowhere without an overlap is left out.
+ */
+export function calculateRadarLayout<Member extends RadarMember>(
+  members: readonly Member[],
+  radarRadius: number,
+): { rings: RadarRing[]; blips: RadarBlip<Member>[] } {
+  const selectedMembers = selectMembers(members);
+  const rings = calculateRings(selectedMembers, radarRadius);
+  const blips: RadarBlip<Member>[] = [];
+  const isFree = (circle: Circle) =>
+    Math.hypot(circle.x, circle.y) >= CENTRE_RADIUS + circle.radius &&
+    !blips.some((blip) => overlapsCircle(circle, blip)) &&
+    !rings.some((ring) => overlapsLabel(circle, ring));
+
+  for (const ring of rings) {
+    for (const member of selectedMembers.filter(({ band }) => band === ring.band)) {
+      const { minimum, maximum } = BLIP_RADIUS_RANGE;
+      const radius = Math.round(minimum + ((maximum - minimum) * member.score) / 100);
+      const position = [...generatePositions(ring, getPreferredAngle(member.userId))].find((candidate) =>
+        isFree({ ...candidate, radius }),
+      );
+      if (position) blips.push({ ...position, radius, member });
+    }
+  }
+  return { rings, blips };
+}
