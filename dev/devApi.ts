@@ -1,0 +1,60 @@
+import { cellIdSchema } from '@nearlight/common';
+import { z } from 'zod';
+import firebaseConfig from '../firebase.dev.json';
+
+export const PROJECT_ID = 'demo-nearlight';
+export const LOOPBACK_HOST = '127.0.0.1';
+
+const { auth, firestore, functions } = firebaseConfig.emulators;
+
+export const PORTS = {
+  auth: auth.port,
+  firestore: firestore.port,
+  functions: functions.port,
+  functionsInspector: 9239,
+  smtp: 2525,
+  devServer: 4010,
+  metro: 8081,
+  admin: 5173,
+};
+
+export function getFunctionsUrl(host: string, port = PORTS.functions): string {
+  return `http://${host}:${port}/${PROJECT_ID}/us-central1`;
+}
+
+const mailSchema = z.object({ to: z.string(), subject: z.string(), text: z.string(), receivedAt: z.number() });
+
+export type Mail = z.infer<typeof mailSchema>;
+
+export const testLoginSchema = z.enum(['free', 'plus', 'pro', 'new']);
+
+export type TestLogin = z.infer<typeof testLoginSchema>;
+
+/** The dev server's endpoints. Each is a POST of JSON to /{name}. */
+const schemas = {
+  listMails: { request: z.object({}), response: z.array(mailSchema) },
+  createTestLoginToken: { request: z.object({ login: testLoginSchema }), response: z.string() },
+  moveDemoCity: { request: z.object({ cell: cellIdSchema }), response: z.null() },
+};
+
+export type DevEndpointName = keyof typeof schemas;
+export type DevRequest<Name extends DevEndpointName> = z.infer<(typeof schemas)[Name]['request']>;
+export type DevResponse<Name extends DevEndpointName> = z.infer<(typeof schemas)[Name]['response']>;
+
+// The annotation lets TypeScript relate a generic endpoint name to its types.
+export const devEndpoints: {
+  [Name in DevEndpointName]: { request: z.ZodType<DevRequest<Name>>; response: z.ZodType<DevResponse<Name>> };
+} = schemas;
+
+export async function callDevServer<Name extends DevEndpointName>(
+  host: string,
+  name: Name,
+  request: DevRequest<Name>,
+): Promise<DevResponse<Name>> {
+  const response = await fetch(`http://${host}:${PORTS.devServer}/${name}`, {
+    method: 'POST',
+    body: JSON.stringify(request),
+  });
+  if (!response.ok) throw new Error(`${name} returned status=${response.status}: ${await response.text()}`);
+  return devEndpoints[name].response.parse(await response.json());
+}

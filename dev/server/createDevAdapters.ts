@@ -1,0 +1,18 @@
+import type { ServerAdapters } from '@nearlight/server/src/adapters/serverAdapters';
+import { createSmtpMailSender } from '@nearlight/server/src/adapters/smtpMailSender';
+import { moderateText } from '@nearlight/server/src/moderation/moderateText';
+import { createTestAdapters } from '@nearlight/server/test/adapters';
+import { LOOPBACK_HOST, PORTS } from '../devApi';
+
+/** Several processes create these adapters, so a fake keeps its state in Firestore or on disk. */
+export function createDevAdapters(): ServerAdapters {
+  return {
+    // Shared with the tests, so that the data which they seed is valid for the emulated functions.
+    config: createTestAdapters().config,
+    mailSender: createSmtpMailSender({
+      url: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
+      fromAddress: 'hello@nearlight.example',
+    }),
+    moderateText,
+  };
+}

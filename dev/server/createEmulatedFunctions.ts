@@ -1,0 +1,16 @@
+import type { ServerAdapters } from '@nearlight/server/src/adapters/serverAdapters';
+import { createFunctions } from '@nearlight/server/src/createFunctions';
+import { subscribe } from 'node:diagnostics_channel';
+import { ServerResponse } from 'node:http';
+import { z } from 'zod';
+
+const requestStartSchema = z.object({ response: z.instanceof(ServerResponse) });
+
+export function createEmulatedFunctions(createAdapters: () => ServerAdapters): Record<string, unknown> {
+  // With --inspect-functions, the emulator names the next function over IPC and then sends the HTTP request. On a
+  // reused connection the request can arrive first and run the previous function, so no connection is kept alive.
+  subscribe('http.server.request.start', (message) => {
+    requestStartSchema.parse(message).response.setHeader('Connection', 'close');
+  });
+  return createFunctions(createAdapters);
+}

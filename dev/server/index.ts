@@ -1,0 +1,4 @@
+import { createDevAdapters } from './createDevAdapters';
+import { createEmulatedFunctions } from './createEmulatedFunctions';
+
+export = createEmulatedFunctions(createDevAdapters);

@@ -1,0 +1,5 @@
+import { moderateTextByFixedRules } from '@nearlight/server/test/fixedModeration';
+import { createDevAdapters } from './createDevAdapters';
+import { createEmulatedFunctions } from './createEmulatedFunctions';
+
+export = createEmulatedFunctions(() => ({ ...createDevAdapters(), moderateText: moderateTextByFixedRules }));

@@ -1,0 +1,10 @@
+import { buildSync } from 'esbuild';
+import { rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { createBundleOptions, functionsManifest } from './bundleOptions';
+
+const outputDirectory = path.resolve(__dirname, '../dist');
+
+rmSync(outputDirectory, { recursive: true, force: true });
+buildSync(createBundleOptions(path.resolve(__dirname, '../src/index.ts'), outputDirectory));
+writeFileSync(path.join(outputDirectory, 'package.json'), JSON.stringify(functionsManifest, null, 2));
