@@ -2,20 +2,23 @@ import { z } from 'zod';
 import { emptySchema, idSchema, timestampSchema } from '../api/primitives';
 import { cellIdSchema } from '../pulse/grid';
 import { createTextSchema } from '../text';
-import { feedMomentSchema, momentPreviewSchema, ownMomentSchema, receivedReplySchema } from './moment';
+import {
+  feedMomentSchema,
+  momentPreviewSchema,
+  ownMomentSchema,
+  receivedReplySchema,
+  repliesCursorSchema,
+  repliesPageSchema,
+} from './moment';
 
 export const MOMENTS_PAGE_SIZE = 20;
-export const REPLIES_PAGE_SIZE = 20;
+export const REPLIES_PAGE_SIZE = 10;
 export const MAX_MOMENT_LOOKUP_COUNT = 30;
 
 /** The sort position of the last Moment that was scanned. It holds neither a cell nor a Moment's id. */
 export const momentsCursorSchema = z.object({ expiresAt: timestampSchema, tieBreaker: z.number() });
 
 export type MomentsCursor = z.infer<typeof momentsCursorSchema>;
-
-export const repliesCursorSchema = z.object({ createdAt: timestampSchema, tieBreaker: z.number() });
-
-export type RepliesCursor = z.infer<typeof repliesCursorSchema>;
 
 /** A user replies to a Moment at most once, so this pair identifies a reply. */
 export const replyKeySchema = z.object({ momentId: idSchema, senderId: idSchema });
@@ -44,7 +47,7 @@ export const momentsEndpoints = {
   },
   listMomentReplies: {
     request: z.object({ momentId: idSchema, cursor: repliesCursorSchema.nullable() }),
-    response: z.object({ replies: z.array(receivedReplySchema), nextCursor: repliesCursorSchema.nullable() }),
+    response: repliesPageSchema,
   },
   /** Returns only replies to the caller's own Moments. */
   getMomentReplies: {
@@ -58,6 +61,4 @@ export const momentsErrorReasons = [
   'momentUnavailable',
   'replyToOwnMoment',
   'replyAlreadySent',
-  'replyRequiresVerification',
-  'replyCooldown',
 ] as const;

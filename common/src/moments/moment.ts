@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countSchema, idSchema, timestampSchema } from '../api/primitives';
+import { idSchema, timestampSchema } from '../api/primitives';
 import { profileCardSchema } from '../profile/profileCard';
 import { distanceBandSchema } from '../pulse/grid';
 import { DAY_MS } from '../time';
@@ -29,11 +29,6 @@ export const feedMomentSchema = momentPreviewSchema.extend({
 
 export type FeedMoment = z.infer<typeof feedMomentSchema>;
 
-/** A Moment as its author sees it. */
-export const ownMomentSchema = momentPreviewSchema.extend({ replyCount: countSchema });
-
-export type OwnMoment = z.infer<typeof ownMomentSchema>;
-
 /** A reply as the Moment's author sees it. */
 export const receivedReplySchema = z.object({
   id: idSchema,
@@ -48,6 +43,22 @@ export const receivedReplySchema = z.object({
 });
 
 export type ReceivedReply = z.infer<typeof receivedReplySchema>;
+
+export const repliesCursorSchema = z.object({ createdAt: timestampSchema, tieBreaker: z.number() });
+
+export type RepliesCursor = z.infer<typeof repliesCursorSchema>;
+
+export const repliesPageSchema = z.object({
+  replies: z.array(receivedReplySchema),
+  nextCursor: repliesCursorSchema.nullable(),
+});
+
+export type RepliesPage = z.infer<typeof repliesPageSchema>;
+
+/** A Moment as its author sees it, with the newest replies. */
+export const ownMomentSchema = momentPreviewSchema.extend(repliesPageSchema.shape);
+
+export type OwnMoment = z.infer<typeof ownMomentSchema>;
 
 export function isUnexpired({ expiresAt }: { expiresAt: number }, now: number): boolean {
   return now < expiresAt;

@@ -8,6 +8,7 @@ const { connectAs, connectSignedOut } = setUpRules();
 const SERVER_ONLY_COLLECTIONS = [
   'emailAccounts',
   'hiddenUsers',
+  'momentReplies',
   'moments',
   'pairs',
   'presence',

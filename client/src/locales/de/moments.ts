@@ -5,7 +5,5 @@ export const moments: typeof english = {
     momentUnavailable: 'Dieser Moment ist nicht mehr verfügbar.',
     replyToOwnMoment: 'Auf deinen eigenen Moment kannst du nicht antworten.',
     replyAlreadySent: 'Du hast auf diesen Moment schon geantwortet.',
-    replyRequiresVerification: 'Nur verifizierte Mitglieder können dieser Person antworten.',
-    replyCooldown: 'Du kannst dieser Person ein paar Tage lang nicht antworten.',
   },
 };

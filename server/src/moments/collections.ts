@@ -1,0 +1,60 @@
+import {
+  distanceBandSchema,
+  idSchema,
+  isUnexpired,
+  moderationStateSchema,
+  momentPreviewSchema,
+  timestampSchema,
+  type ReplyKey,
+} from '@nearlight/common';
+import type { Firestore } from 'firebase-admin/firestore';
+import { v5 as createNameBasedUuid } from 'uuid';
+import { z } from 'zod';
+import { openCollection } from '../core/collections';
+
+/** A random number that orders equal timestamps, so that a cursor need not hold the id of a filtered document. */
+const tieBreakerSchema = z.number();
+
+const momentSchema = momentPreviewSchema.extend({
+  cell: z.string(),
+  areaId: z.string(),
+  tieBreaker: tieBreakerSchema,
+  moderationState: moderationStateSchema,
+});
+
+export type Moment = z.infer<typeof momentSchema>;
+
+const momentReplySchema = z.object({
+  id: idSchema,
+  momentId: idSchema,
+  senderId: idSchema,
+  /** The Moment's author. */
+  recipientId: idSchema,
+  text: z.string(),
+  band: distanceBandSchema.nullable(),
+  tieBreaker: tieBreakerSchema,
+  moderationState: moderationStateSchema,
+  createdAt: timestampSchema,
+  /** Equals the Moment's expiresAt. */
+  expiresAt: timestampSchema,
+});
+
+export type MomentReply = z.infer<typeof momentReplySchema>;
+
+/** Server-only, since each document holds a cell. */
+export function getMoments(database: Firestore) {
+  return openCollection(database, 'moments', momentSchema);
+}
+
+export function getReplies(database: Firestore) {
+  return openCollection(database, 'momentReplies', momentReplySchema);
+}
+
+export function getReplyId({ momentId, senderId }: ReplyKey): string {
+  return createNameBasedUuid(senderId, momentId);
+}
+
+/** Every read applies this, so that visibility never depends on the purge job. */
+export function isPublished(content: Moment | MomentReply, now: number): boolean {
+  return content.moderationState !== 'hidden' && isUnexpired(content, now);
+}

@@ -1,0 +1,39 @@
+import { ApiError, type ParsedRequest } from '@nearlight/common';
+import type { Query } from 'firebase-admin/firestore';
+import { writeInBatches } from '../core/batches';
+import type { RequestContext, ServerContext } from '../core/context';
+import { getPendingContent } from '../moderation/pendingContent';
+import { getMoments, getReplies, type Moment, type MomentReply } from './collections';
+
+/** Deletes the results of `query`, each with its copy in the moderators' queue. A report keeps its own evidence. */
+function deleteContent<Content extends Moment | MomentReply>(
+  query: Query<Content>,
+  targetType: 'moment' | 'momentReply',
+): Promise<number> {
+  return writeInBatches(query, (batch, snapshot) => {
+    batch.delete(snapshot.ref);
+    if (snapshot.data().moderationState !== 'pending') return;
+    batch.delete(getPendingContent(query.firestore).doc(`${targetType}_${snapshot.id}`));
+  });
+}
+
+export async function deleteMoment(
+  { database, userId }: RequestContext,
+  { momentId }: ParsedRequest<'deleteMoment'>,
+): Promise<void> {
+  const moment = (await getMoments(database).doc(momentId).get()).data();
+  if (moment !== undefined && moment.authorId !== userId) {
+    throw new ApiError('forbidden', `User ${userId} is not the author of Moment ${momentId}.`);
+  }
+  // The Moment goes first, so that no reply can follow. A retried request deletes the replies that remain.
+  await deleteContent(getMoments(database).where('id', '==', momentId), 'moment');
+  await deleteContent(
+    getReplies(database).where('momentId', '==', momentId).where('recipientId', '==', userId),
+    'momentReply',
+  );
+}
+
+export async function purgeMoments({ database, now }: ServerContext): Promise<void> {
+  await deleteContent(getMoments(database).where('expiresAt', '<=', now), 'moment');
+  await deleteContent(getReplies(database).where('expiresAt', '<=', now), 'momentReply');
+}

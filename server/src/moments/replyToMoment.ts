@@ -1,0 +1,98 @@
+import {
+  ApiError,
+  DAY_MS,
+  getDistanceBand,
+  REPLIES_PER_DAY,
+  type ApiResponse,
+  type ParsedRequest,
+} from '@nearlight/common';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { RequestContext } from '../core/context';
+import { readRateLimit } from '../core/rateLimit';
+import { checkText } from '../moderation/checkText';
+import { queuePendingContent } from '../moderation/pendingContent';
+import { writeNotification } from '../notifications/writeNotification';
+import { getAvailableAccounts, type Account } from '../profile/availableAccounts';
+import { getPresences } from '../pulse/collections';
+import { getPairReference, type Pair } from '../sparks/collections';
+import { getMoments, getReplies, getReplyId, isPublished, type Moment, type MomentReply } from './collections';
+
+const REPLY_RATE_LIMIT = { name: 'replyToMoment', limit: REPLIES_PER_DAY, windowMs: DAY_MS };
+
+async function requireAvailableMoment(
+  context: RequestContext,
+  transaction: Transaction,
+  momentId: string,
+): Promise<{ moment: Moment; author: Account }> {
+  const moment = (await transaction.get(getMoments(context.database).doc(momentId))).data();
+  if (moment !== undefined && isPublished(moment, context.now)) {
+    const authors = await getAvailableAccounts(context, transaction, context.userId, [moment.authorId]);
+    const author = authors.get(moment.authorId);
+    if (author !== undefined) return { moment, author };
+  }
+  throw new ApiError('momentUnavailable', `Moment ${momentId} is unavailable.`);
+}
+
+function assertAuthorAcceptsReply({ user, now }: RequestContext, author: Account, pair: Pair | undefined): void {
+  if (author.user.id === user.id) throw new ApiError('replyToOwnMoment', `User ${user.id} is the Moment's author.`);
+  if (author.settings.verifiedOnlySparks && !user.verified) {
+    throw new ApiError('verificationRequired', `User ${author.user.id} accepts only verified senders.`);
+  }
+  const retryAfterMs = (pair?.cooldownEndsAt[user.id] ?? 0) - now;
+  if (retryAfterMs > 0) {
+    throw new ApiError('sparkCooldown', `User ${user.id} is in the cooldown after a decline.`, { retryAfterMs });
+  }
+}
+
+function storeReply(context: RequestContext, transaction: Transaction, reply: MomentReply): void {
+  const { id, momentId, senderId, recipientId, text, band, moderationState } = reply;
+  transaction.create(getReplies(context.database).doc(id), reply);
+  writeNotification(context, transaction, recipientId, { kind: 'momentReply', actorId: senderId, momentId, band });
+  if (moderationState === 'pending') {
+    queuePendingContent(context, transaction, {
+      targetType: 'momentReply',
+      targetId: id,
+      parentId: momentId,
+      authorId: senderId,
+      text,
+    });
+  }
+}
+
+export async function replyToMoment(
+  context: RequestContext,
+  { momentId, text }: ParsedRequest<'replyToMoment'>,
+): Promise<ApiResponse<'replyToMoment'>> {
+  const { database, userId: senderId, now } = context;
+  const moderationState = checkText(context, text, 'message', 'text');
+  const id = getReplyId({ momentId, senderId });
+
+  await database.runTransaction(async (transaction) => {
+    const { moment, author } = await requireAvailableMoment(context, transaction, momentId);
+    const [existingReply, pair, presence, recordUse] = await Promise.all([
+      transaction.get(getReplies(database).doc(id)),
+      transaction.get(getPairReference(database, senderId, moment.authorId)),
+      transaction.get(getPresences(database).doc(senderId)),
+      readRateLimit(context, transaction, REPLY_RATE_LIMIT, senderId),
+    ]);
+    if (existingReply.data()?.text === text) return; // Retried request.
+    if (existingReply.exists) throw new ApiError('replyAlreadySent', `Reply ${id} exists with another text.`);
+    assertAuthorAcceptsReply(context, author, pair.data());
+    recordUse();
+
+    const senderCell = presence.data()?.cell;
+    storeReply(context, transaction, {
+      id,
+      momentId,
+      senderId,
+      recipientId: moment.authorId,
+      text,
+      band: senderCell === undefined ? null : getDistanceBand(senderCell, moment.cell),
+      tieBreaker: Math.random(),
+      moderationState,
+      createdAt: now,
+      expiresAt: moment.expiresAt,
+    });
+  });
+  return { text };
+}
