@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMomentPreview } from '../../hooks/useMomentPreview';
+import { Card, Icon, Skeleton, SkeletonGroup, Text } from '../shared';
+
+interface MomentQuoteProps {
+  momentId: string;
+  /** The caption above the text, such as "From the Moment you opened". */
+  label: string;
+  /** `card` stands on the screen's background, and `inset` inside another card. */
+  variant?: 'card' | 'inset';
+  numberOfLines?: number;
+  className?: string;
+}
+
+export function MomentQuote({ momentId, label, variant = 'card', numberOfLines, className = '' }: MomentQuoteProps) {
+  const { t } = useTranslation();
+  const { status, moment } = useMomentPreview(momentId);
+  const isInset = variant === 'inset';
+  const labelColor = status === 'unavailable' ? 'textMuted' : 'onSecondaryContainer';
+
+  const content = (
+    <>
+      <View className="flex-row items-center gap-1.5">
+        <Icon name="sparkles" size={13} color={labelColor} />
+        <Text variant="overline" color={labelColor} className="shrink" style={{ letterSpacing: 0.3 }}>
+          {label}
+        </Text>
+      </View>
+      {moment !== null && (
+        <Text variant={isInset ? 'body' : 'quote'} weight="serif" numberOfLines={numberOfLines}>
+          {moment.text}
+        </Text>
+      )}
+      {status === 'loading' && (
+        <SkeletonGroup className="gap-2.5 py-1.5">
+          <Skeleton className="h-3.5 w-full" />
+          <Skeleton className="h-3.5 w-3/5" />
+        </SkeletonGroup>
+      )}
+      {(status === 'unavailable' || status === 'error') && (
+        <Text variant="caption" color="textMuted">
+          {t(`moments.quote.${status}`)}
+        </Text>
+      )}
+    </>
+  );
+
+  if (isInset)
+    return <View className={`gap-1 rounded-button bg-surfaceMuted px-3.5 py-3 ${className}`}>{content}</View>;
+  return <Card className={`gap-1.5 ${className}`}>{content}</Card>;
+}
