@@ -6,7 +6,9 @@ export function createTestPushMessage(kind: NotificationKind): PushMessage {
   return {
     title: 'Tomás',
     body: 'Replied to your Moment',
+    badgeCount: 2,
     data: {
+      pushId: randomUUID(),
       notificationId: `${kind}_${randomUUID()}_${actorId}`,
       recipientId: randomUUID(),
       kind,

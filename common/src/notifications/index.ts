@@ -1,4 +1,5 @@
 export * from './api';
+export * from './nearbyAlert';
 export * from './notification';
 export * from './preferenceKeys';
 export * from './push';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from '../api/primitives';
-import { notificationSchema, type AppNotification, type NotificationKind } from './notification';
+import { countSchema, idSchema } from '../api/primitives';
+import { notificationSchema, type NotificationKind } from './notification';
 
 /** The id of the notification category that has the Spark button. */
 export const SPARK_CATEGORY_ID = 'spark';
@@ -14,21 +14,26 @@ export const devicePushTokenSchema = z.object({
 export type DevicePushToken = z.infer<typeof devicePushTokenSchema>;
 
 /** The custom data of a push. It passes through Apple's and Google's servers, so it has no band. */
-export const pushDataSchema = notificationSchema
-  .pick({ kind: true, actorId: true, sparkId: true, chatId: true, momentId: true, createdAt: true })
-  .extend({ notificationId: z.string(), recipientId: idSchema })
-  .partial({ sparkId: true, chatId: true, momentId: true });
+export const pushDataSchema = notificationSchema.pick({ kind: true, actorId: true, createdAt: true }).extend({
+  /** The same for every copy of one push. It is also the requestId of the push's Spark action. */
+  pushId: idSchema,
+  notificationId: z.string(),
+  recipientId: idSchema,
+  chatId: idSchema.optional(),
+  momentId: idSchema.optional(),
+});
 
 export type PushData = z.infer<typeof pushDataSchema>;
 
-export const pushMessageSchema = z.object({ title: z.string(), body: z.string(), data: pushDataSchema });
+export const pushMessageSchema = z.object({
+  title: z.string(),
+  body: z.string(),
+  /** The number of unseen notifications, for the app icon. */
+  badgeCount: countSchema,
+  data: pushDataSchema,
+});
 
 export type PushMessage = z.infer<typeof pushMessageSchema>;
-
-export function createPushData(recipientId: string, notification: AppNotification): PushData {
-  const { id, kind, actorId, sparkId, chatId, momentId, createdAt } = notification;
-  return { notificationId: id, recipientId, kind, actorId, sparkId, chatId, momentId, createdAt };
-}
 
 export function hasSparkAction(kind: NotificationKind): boolean {
   return kind === 'momentReply' || kind === 'nearby';

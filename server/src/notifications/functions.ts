@@ -1,3 +1,25 @@
-import type { FunctionDefinition } from '../core/functionDefinition';
+import { HOUR_MS } from '@nearlight/common';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { defineCallable, definePublicCallable } from '../core/callable';
+import { defineFunction, defineJob, type FunctionDefinition } from '../core/functionDefinition';
+import { deliverPush } from './deliverPush';
+import { purgeNotifications } from './purgeNotifications';
+import { registerPushToken, unregisterPushToken } from './pushTokens';
 
-export const notificationsFunctions: FunctionDefinition[] = [];
+export const notificationsFunctions: FunctionDefinition[] = [
+  defineCallable('registerPushToken', {
+    handle: registerPushToken,
+    rateLimit: { name: 'pushRegistrations', limit: 60, windowMs: HOUR_MS },
+  }),
+  definePublicCallable('unregisterPushToken', {
+    handle: unregisterPushToken,
+    rateLimit: { name: 'pushUnregistrations', limit: 300, windowMs: HOUR_MS },
+  }),
+  // A trigger, so that a push neither delays nor fails the action behind it.
+  defineFunction('deliverPush', (createContext) =>
+    onDocumentWritten('users/{userId}/notifications/{notificationId}', async ({ params, data }) => {
+      if (data?.after.get('seen') === false) await deliverPush(createContext(), params.userId, params.notificationId);
+    }),
+  ),
+  defineJob('purgeNotifications', { intervalMinutes: 60, run: purgeNotifications }),
+];

@@ -35,6 +35,7 @@ it('puts the text and the Spark category in aps, and the data under body', async
   expect(apns.requests[0]?.payload).toEqual({
     aps: {
       alert: { title: 'Tomás', body: 'Replied to your Moment' },
+      badge: 2,
       sound: 'default',
       'thread-id': 'momentReply',
       category: 'spark',

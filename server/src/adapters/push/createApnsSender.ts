@@ -15,10 +15,11 @@ export interface ApnsSettings extends ApnsCredentials {
 const errorBodySchema = z.object({ reason: z.string() });
 
 /** expo-notifications hands the object under `body` to the app. */
-function createApnsPayload({ title, body, data }: PushMessage) {
+function createApnsPayload({ title, body, badgeCount, data }: PushMessage) {
   return {
     aps: {
       alert: { title, body },
+      badge: badgeCount,
       sound: 'default',
       'thread-id': data.chatId ?? data.kind,
       ...(hasSparkAction(data.kind) && { category: SPARK_CATEGORY_ID }),

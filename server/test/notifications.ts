@@ -1,0 +1,56 @@
+import type { AppNotification, DevicePushToken, PushMessage, User } from '@nearlight/common';
+import { randomUUID } from 'node:crypto';
+import type { PushResult, PushSender } from '../src/adapters/push/PushSender';
+import { getNotifications, getPushTokens } from '../src/notifications/collections';
+import { registerPushToken } from '../src/notifications/pushTokens';
+import { getNotificationId, writeNotification } from '../src/notifications/writeNotification';
+import { createContext, createPublicContext } from './context';
+import { database } from './database';
+
+/** Stores a notification and returns its id. */
+export async function createNotification(
+  recipient: Pick<User, 'id'>,
+  input: Parameters<typeof writeNotification>[3],
+  now = Date.now(),
+): Promise<string> {
+  await database.runTransaction(async (transaction) => {
+    writeNotification(createPublicContext({ now }), transaction, recipient.id, input);
+  });
+  return getNotificationId(input);
+}
+
+export async function listNotifications(user: Pick<User, 'id'>): Promise<AppNotification[]> {
+  return (await getNotifications(database, user.id).get()).docs.map((snapshot) => snapshot.data());
+}
+
+export async function registerDevice(
+  user: User,
+  { token = randomUUID(), registrationId = randomUUID(), now = Date.now() }: Partial<RegistrationOptions> = {},
+) {
+  await registerPushToken(createContext(user, { now }), { platform: 'ios', token, registrationId });
+  return { token, registrationId };
+}
+
+interface RegistrationOptions {
+  token: string;
+  registrationId: string;
+  now: number;
+}
+
+export async function listPushTokens(user: Pick<User, 'id'>): Promise<string[]> {
+  const { docs } = await getPushTokens(database).where('userId', '==', user.id).get();
+  return docs.map((snapshot) => snapshot.data().token);
+}
+
+/** A PushSender that records each push, and answers with `getResult`. */
+export function createRecordingPushSender(getResult: (device: DevicePushToken) => PushResult = () => 'sent') {
+  const pushes: (PushMessage & { token: string })[] = [];
+  const pushSender: PushSender = {
+    async send(device, message) {
+      const result = getResult(device);
+      pushes.push({ ...message, token: device.token });
+      return result;
+    },
+  };
+  return { pushes, pushSender };
+}
