@@ -15,6 +15,7 @@ export function createTestAdapters(overrides: Partial<ServerAdapters> = {}): Ser
     },
     mailSender: { send: async (mail) => void sentMails.push(mail) },
     moderateText: moderateTextByFixedRules,
+    pushSender: { send: async () => 'sent' },
     ...overrides,
   };
 }

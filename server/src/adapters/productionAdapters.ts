@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { readServerConfig } from '../core/config';
 import { readEnvironment } from '../core/environment';
 import { moderateText } from '../moderation/moderateText';
+import { createProductionPushSender } from './push/createProductionPushSender';
 import type { ServerAdapters } from './serverAdapters';
 import { createSmtpMailSender } from './smtpMailSender';
 
 /** The variables that come from Secret Manager. The others come from the functions' .env file. */
-export const SECRET_NAMES = ['HASH_SECRET', 'SMTP_URL'];
+export const SECRET_NAMES = ['HASH_SECRET', 'SMTP_URL', 'APNS_PRIVATE_KEY'];
 
 const environmentSchema = z.object({
   // Implicit TLS only: smtp:// would send codes in clear text to a server that omits STARTTLS.
@@ -20,5 +21,6 @@ export function createProductionAdapters(): ServerAdapters {
     config: readServerConfig(),
     mailSender: createSmtpMailSender({ url: environment.SMTP_URL, fromAddress: environment.MAIL_FROM }),
     moderateText,
+    pushSender: createProductionPushSender(),
   };
 }

@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { createTestAdapters } from '../../test/adapters';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
-import { createNotification, createRecordingPushSender, listPushTokens, registerDevice } from '../../test/notifications';
+import {
+  createNotification,
+  createRecordingPushSender,
+  listPushTokens,
+  registerDevice,
+} from '../../test/notifications';
 import { createUser } from '../../test/users';
 import { getPreferencesReference, getUsers } from '../account/collections';
 import { getNotifications } from './collections';
@@ -27,7 +32,11 @@ function setPreferences(preferences: Partial<Preferences>) {
 }
 
 async function runDelivery(notificationId: string, { pushes, pushSender } = createRecordingPushSender()) {
-  await deliverPush(createPublicContext({ adapters: createTestAdapters({ pushSender }) }), recipient.id, notificationId);
+  await deliverPush(
+    createPublicContext({ adapters: createTestAdapters({ pushSender }) }),
+    recipient.id,
+    notificationId,
+  );
   return pushes;
 }
 

@@ -1,5 +1,72 @@
 import type { notifications as english } from '../en/notifications';
 
 export const notifications: typeof english = {
+  title: 'Mitteilungen',
+  sections: { new: 'Neu', earlier: 'Früher' },
+  headlines: {
+    sparkReceived: 'hat dir einen Spark geschickt',
+    ultraSparkReceived: 'hat dir einen Ultra Spark geschickt',
+    sparkAccepted: 'hat deinen Spark angenommen',
+    message: 'hat dir geschrieben',
+    momentReply: 'hat auf deinen Moment geantwortet',
+    nearby: 'war in der Nähe und teilt deine Interessen',
+    nearbyWithInterests: 'ist in der Nähe und mag auch {{interests}}',
+  },
+  unknownActor: 'Jemand',
+  viewProfile: 'Zum Profil',
+  viewProfileOf: 'Profil von {{name}} ansehen',
+  replyGone: 'Dieser Moment ist vorbei, und mit ihm die Antwort.',
+  replyUnloaded: 'Die Antwort erscheint, sobald du online bist.',
+  expiresIn: 'Noch {{duration}} gültig',
+  sparkStates: { accepted: 'Angenommen', declined: 'Abgelehnt', expired: 'Abgelaufen' },
+  empty: {
+    title: 'Noch ist es ruhig',
+    message: 'Hier landen Sparks, Nachrichten und Antworten auf deine Moments.',
+    action: 'Moment teilen',
+  },
+  offlineMessage: 'Deine Mitteilungen werden geladen, sobald du wieder online bist.',
+  nearbyOffer: {
+    title: 'Erfahre, wer zu dir passt und nah ist',
+    message:
+      'Wir sagen Bescheid, wenn jemand mit deinen Interessen im Umkreis von 5 km auftaucht. Höchstens {{limit}}-mal am Tag.',
+    accept: 'Einschalten',
+    decline: 'Nein, danke',
+    accepted: 'Hinweise aus der Nähe sind an',
+  },
+  permission: {
+    offerTitle: 'Verpass keine Antwort',
+    offerMessage:
+      'Wir sagen Bescheid, wenn jemand deinen Spark annimmt, antwortet oder schreibt. Dein Sperrbildschirm zeigt einen Namen, nie den Text oder einen Ort.',
+    allow: 'Mitteilungen einschalten',
+    notNow: 'Jetzt nicht',
+    offTitle: 'Push-Mitteilungen sind aus',
+    offMessage: 'In der App siehst du trotzdem alles.',
+    turnOn: 'Einschalten',
+    openSettings: 'Einstellungen',
+  },
+  settings: {
+    title: 'Mitteilungen einstellen',
+    pushGroup: 'Push senden für',
+    pushFootnote: 'Ein Push zeigt einen Namen, nie eine Nachricht oder Entfernung. In der App siehst du immer alles.',
+    nearbyGroup: 'In deiner Umgebung',
+    nearbyFootnote:
+      'Jemand im Umkreis von 5 km, der eine Absicht und zwei Interessen mit dir teilt. Höchstens {{limit}}-mal am Tag und einmal im Monat pro Person.',
+  },
+  kinds: {
+    sparkReceived: 'Neue Sparks',
+    sparkAccepted: 'Angenommene Sparks',
+    message: 'Nachrichten',
+    momentReply: 'Antworten auf Moments',
+    nearby: 'Hinweise aus der Nähe',
+  },
+  sparkAction: 'Spark',
+  actionRefused: {
+    signedOut: 'Melde dich zuerst an. Es wurde kein Spark gesendet.',
+    otherAccount: 'Diese Mitteilung war für ein anderes Konto. Es wurde kein Spark gesendet.',
+  },
+  openRefused: {
+    signedOut: 'Melde dich an, um die Mitteilung zu sehen.',
+    otherAccount: 'Diese Mitteilung war für ein anderes Konto.',
+  },
   errors: {},
 };

@@ -1,3 +1,70 @@
 export const notifications = {
+  title: 'Notifications',
+  sections: { new: 'New', earlier: 'Earlier' },
+  /** Each follows the actor's name. */
+  headlines: {
+    sparkReceived: 'sent you a Spark',
+    ultraSparkReceived: 'sent you an Ultra Spark',
+    sparkAccepted: 'accepted your Spark',
+    message: 'sent you a message',
+    momentReply: 'replied to your Moment',
+    nearby: 'came by and shares your interests',
+    nearbyWithInterests: 'is nearby and also loves {{interests}}',
+  },
+  unknownActor: 'Someone',
+  viewProfile: 'View profile',
+  viewProfileOf: 'View {{name}}’s profile',
+  replyGone: 'This Moment has ended, and the reply went with it.',
+  replyUnloaded: 'The reply will show once you’re connected.',
+  expiresIn: 'Expires in {{duration}}',
+  sparkStates: { accepted: 'Accepted', declined: 'Declined', expired: 'Expired' },
+  empty: {
+    title: 'All quiet for now',
+    message: 'Sparks, messages and replies to your Moments land here.',
+    action: 'Share a Moment',
+  },
+  offlineMessage: 'Your notifications will load as soon as you’re back online.',
+  nearbyOffer: {
+    title: 'Know when your kind of person is near',
+    message: 'Get an alert when someone who shares your interests turns up within 5 km. At most {{limit}} a day.',
+    accept: 'Turn on alerts',
+    decline: 'No thanks',
+    accepted: 'Nearby alerts are on',
+  },
+  permission: {
+    offerTitle: 'Don’t miss their answer',
+    offerMessage:
+      'We’ll let you know when someone accepts your Spark, replies or writes. Your lock screen shows a name, never their words or where they are.',
+    allow: 'Turn on notifications',
+    notNow: 'Not now',
+    offTitle: 'Push notifications are off',
+    offMessage: 'You still see everything in the app.',
+    turnOn: 'Turn on',
+    openSettings: 'Open Settings',
+  },
+  settings: {
+    title: 'Notification settings',
+    pushGroup: 'Send me a push for',
+    pushFootnote: 'A push shows a name, never a message or a distance. You always see these in the app too.',
+    nearbyGroup: 'Around you',
+    nearbyFootnote:
+      'Someone within 5 km who shares an intention and two interests with you. At most {{limit}} a day, and once a month per person.',
+  },
+  kinds: {
+    sparkReceived: 'New Sparks',
+    sparkAccepted: 'Accepted Sparks',
+    message: 'Messages',
+    momentReply: 'Moment replies',
+    nearby: 'Nearby alerts',
+  },
+  sparkAction: 'Spark',
+  actionRefused: {
+    signedOut: 'Sign in first. No Spark was sent.',
+    otherAccount: 'That notification was for another account. No Spark was sent.',
+  },
+  openRefused: {
+    signedOut: 'Sign in to see that notification.',
+    otherAccount: 'That notification was for another account.',
+  },
   errors: {},
 };

@@ -35,5 +35,7 @@ export function createProductionPushSender(): PushSender {
     };
   }
 
-  return { send: async (device, message) => (await (senders ??= loadSenders()))[device.platform].send(device, message) };
+  return {
+    send: async (device, message) => (await (senders ??= loadSenders()))[device.platform].send(device, message),
+  };
 }

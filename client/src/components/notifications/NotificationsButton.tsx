@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { selectUnseenNotifications, useNotificationStore } from '../../stores/notificationStore';
+import { IconButton } from '../shared';
+
+export function NotificationsButton({ variant }: { variant?: 'muted' | 'onHero' }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unseenCount = useNotificationStore((state) => selectUnseenNotifications(state).length);
+
+  return (
+    <IconButton
+      icon="notifications-outline"
+      label={t('notifications.title')}
+      variant={variant}
+      badgeCount={unseenCount}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
+}
