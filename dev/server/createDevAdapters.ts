@@ -3,6 +3,7 @@ import { createSmtpMailSender } from '@nearlight/server/src/adapters/smtpMailSen
 import { moderateText } from '@nearlight/server/src/moderation/moderateText';
 import { createTestAdapters } from '@nearlight/server/test/adapters';
 import { LOOPBACK_HOST, PORTS } from '../devApi';
+import { fakePushSender } from './fakePushSender';
 
 /** Several processes create these adapters, so a fake keeps its state in Firestore or on disk. */
 export function createDevAdapters(): ServerAdapters {
@@ -14,5 +15,6 @@ export function createDevAdapters(): ServerAdapters {
       fromAddress: 'hello@nearlight.example',
     }),
     moderateText,
+    pushSender: fakePushSender,
   };
 }
