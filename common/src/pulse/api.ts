@@ -15,9 +15,9 @@ export const pulseEndpoints = {
     request: z.object({ cell: cellIdSchema, filters: pulseFiltersSchema.prefault({}) }),
     response: pulseFeedSchema,
   },
-  /** Continues the search of the caller's last refreshPulse. */
+  /** Continues a search from the nextCursor of its feed or of a later page. */
   getPulsePage: {
-    request: z.object({ cursor: z.string().max(500) }),
+    request: z.object({ cursor: z.string().max(1000) }),
     response: pulsePageSchema,
   },
 };

@@ -87,7 +87,7 @@ export async function replyToMoment(
       senderId,
       recipientId: moment.authorId,
       text,
-      band: senderCell === undefined ? null : getDistanceBand(senderCell, moment.cell),
+      band: senderCell ? getDistanceBand(senderCell, moment.cell) : null,
       tieBreaker: Math.random(),
       moderationState,
       createdAt: now,

@@ -1,9 +1,49 @@
-import { idSchema, pulseFeedSchema, timestampSchema } from '@nearlight/common';
+import {
+  cellIdSchema,
+  countSchema,
+  distanceBandSchema,
+  idSchema,
+  profileSchema,
+  pulseFeedSchema,
+  pulseFiltersSchema,
+  timestampSchema,
+} from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { openCollection } from '../core/collections';
 
-const presenceSchema = z.object({ userId: idSchema, cell: z.string(), updatedAt: timestampSchema });
+/** A point in the order in which a viewer's search meets other users. */
+const searchPositionSchema = z.object({ band: distanceBandSchema, userId: idSchema });
+
+export type SearchPosition = z.infer<typeof searchPositionSchema>;
+
+export const pulseSearchSchema = z.object({
+  cell: cellIdSchema,
+  filters: pulseFiltersSchema,
+  /** The last position that the search has examined. Null when it has no such limit. */
+  position: searchPositionSchema.nullable(),
+});
+
+export type PulseSearch = z.infer<typeof pulseSearchSchema>;
+
+/**
+ * presence/{userId}. Server-only. The traits and invisibleUntil are copies that narrow a search, and can be one
+ * heartbeat old; `users` and `profiles` decide what is shown.
+ */
+const presenceSchema = profileSchema.pick({ userId: true, interests: true, intentions: true, languages: true }).extend({
+  /** Null without location access: the user is online, and in no discovery result. */
+  cell: cellIdSchema.nullable(),
+  areaId: z.string().nullable(),
+  updatedAt: timestampSchema,
+  age: countSchema,
+  verified: z.boolean(),
+  /** The end of the subscription while the user is invisible, else 0. */
+  invisibleUntil: timestampSchema,
+  /** True once announceArrival has run for this stay in this cell. */
+  isAnnounced: z.boolean(),
+  /** The search behind the user's feed. It is here so that no client receives a cell. */
+  feedSearch: pulseSearchSchema.extend({ refreshedAt: timestampSchema }).optional(),
+});
 
 export type Presence = z.infer<typeof presenceSchema>;
 

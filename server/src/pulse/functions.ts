@@ -1,3 +1,13 @@
-import type { FunctionDefinition } from '../core/functionDefinition';
+import { defineCallable } from '../core/callable';
+import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
+import { purgePulseData } from './purgePulseData';
+import { PULSE_PAGE_RATE_LIMIT, PULSE_REFRESH_RATE_LIMIT } from './rateLimits';
+import { getPulsePage, refreshPulse } from './refreshPulse';
+import { sendHeartbeat } from './sendHeartbeat';
 
-export const pulseFunctions: FunctionDefinition[] = [];
+export const pulseFunctions: FunctionDefinition[] = [
+  defineCallable('sendHeartbeat', { handle: sendHeartbeat }),
+  defineCallable('refreshPulse', { handle: refreshPulse, rateLimit: PULSE_REFRESH_RATE_LIMIT }),
+  defineCallable('getPulsePage', { handle: getPulsePage, rateLimit: PULSE_PAGE_RATE_LIMIT }),
+  defineJob('purgePulseData', { intervalMinutes: 15, run: purgePulseData }),
+];

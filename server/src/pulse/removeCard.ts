@@ -1,5 +1,17 @@
-import type { PulseFeed } from '@nearlight/common';
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { NearbyCard, PulseFeed } from '@nearlight/common';
+import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { ServerContext } from '../core/context';
+import { getPulseFeeds } from './collections';
+
+const FEEDS_PER_TRANSACTION = 20;
+
+export function writeFeedCards(
+  transaction: Transaction,
+  reference: DocumentReference<PulseFeed>,
+  cards: NearbyCard[],
+): void {
+  transaction.update(reference, { cards, userIds: cards.map((card) => card.userId) });
+}
 
 /** `feedSnapshot` must have been read in `transaction`. */
 export function removeCardFromFeed(
@@ -10,5 +22,21 @@ export function removeCardFromFeed(
   const feed = feedSnapshot.data();
   if (!feed?.userIds.includes(userId)) return;
   const cards = feed.cards.filter((card) => card.userId !== userId);
-  transaction.update(feedSnapshot.ref, { cards, userIds: cards.map((card) => card.userId) });
+  writeFeedCards(transaction, feedSnapshot.ref, cards);
+}
+
+/**
+ * Call it after the commit that hides the user: a refresh that read the account before that commit has written its
+ * feed by then, and a later one leaves the user out.
+ */
+export async function removeCardFromAllFeeds({ database }: ServerContext, userId: string): Promise<void> {
+  const query = getPulseFeeds(database).where('userIds', 'array-contains', userId).limit(FEEDS_PER_TRANSACTION);
+  let feedCount;
+  do {
+    feedCount = await database.runTransaction(async (transaction) => {
+      const { docs } = await transaction.get(query);
+      for (const feedSnapshot of docs) removeCardFromFeed(transaction, feedSnapshot, userId);
+      return docs.length;
+    });
+  } while (feedCount === FEEDS_PER_TRANSACTION);
 }

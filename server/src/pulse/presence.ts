@@ -1,0 +1,58 @@
+import { getAreaId, getEffectiveSettings, HOUR_MS, type Profile, type User } from '@nearlight/common';
+import { getAge } from '../account/getAge';
+import type { RequestContext } from '../core/context';
+import { enforceRateLimit } from '../core/rateLimit';
+import { getProfiles } from '../profile/collections';
+import { getPresences, type Presence } from './collections';
+import { CELL_CHANGE_RATE_LIMIT } from './rateLimits';
+
+export const PRESENCE_LIFETIME_MS = 2 * HOUR_MS;
+
+export function isPresenceFresh({ updatedAt }: Presence, now: number): boolean {
+  return updatedAt >= now - PRESENCE_LIFETIME_MS;
+}
+
+export function getInvisibleUntil(user: User, profile: Profile, now: number): number {
+  return getEffectiveSettings(profile, user, now).invisible ? (user.tierExpiresAt ?? 0) : 0;
+}
+
+export function buildPresence(user: User, profile: Profile, cell: string | null, now: number): Presence {
+  return {
+    userId: user.id,
+    cell,
+    areaId: cell === null ? null : getAreaId(cell),
+    updatedAt: now,
+    interests: profile.interests,
+    intentions: profile.intentions,
+    languages: profile.languages,
+    age: getAge(user, now) ?? 0,
+    verified: user.verified,
+    invisibleUntil: getInvisibleUntil(user, profile, now),
+    isAnnounced: false,
+  };
+}
+
+/** Stores that the caller is in `cell` now. Every search calls it, so only an invisible user can browse unseen. */
+export async function recordPresence(context: RequestContext, cell: string | null): Promise<Presence> {
+  const { database, user, now } = context;
+  const reference = getPresences(database).doc(user.id);
+  const [presenceSnapshot, profileSnapshot] = await Promise.all([
+    reference.get(),
+    getProfiles(database).doc(user.id).get(),
+  ]);
+  const previousPresence = presenceSnapshot.data();
+  const profile = profileSnapshot.data();
+  if (profile === undefined) throw new Error(`Active user ${user.id} has no profile.`);
+
+  if (cell !== null && previousPresence !== undefined && previousPresence.cell !== cell) {
+    await enforceRateLimit(context, CELL_CHANGE_RATE_LIMIT, user.id);
+  }
+
+  const isSameStay = previousPresence?.cell === cell && isPresenceFresh(previousPresence, now);
+  const presence = {
+    ...buildPresence(user, profile, cell, now),
+    isAnnounced: isSameStay && previousPresence.isAnnounced,
+  };
+  await reference.set(presence, { merge: true });
+  return presence;
+}

@@ -1,0 +1,58 @@
+import {
+  ApiError,
+  countAdvancedFilters,
+  hasFeature,
+  type ParsedRequest,
+  type PulseFeed,
+  type PulseFilters,
+  type PulsePage,
+} from '@nearlight/common';
+import type { RequestContext } from '../core/context';
+import { getPresences, getPulseFeeds } from './collections';
+import { recordPresence } from './presence';
+import { decodeCursor, encodeCursor } from './pulseCursor';
+import { searchNearby } from './searchNearby';
+
+function checkFilterAccess({ user, now }: RequestContext, filters: PulseFilters): void {
+  if (countAdvancedFilters(filters) > 0 && !hasFeature(user, 'advancedFilters', now)) {
+    throw new ApiError('tierRequired', 'minAge, maxAge, languages and verifiedOnly require feature=advancedFilters.');
+  }
+}
+
+export async function refreshPulse(
+  context: RequestContext,
+  { cell, filters }: ParsedRequest<'refreshPulse'>,
+): Promise<PulseFeed> {
+  const { database, userId, now } = context;
+  checkFilterAccess(context, filters);
+  await recordPresence(context, cell);
+
+  return database.runTransaction(async (transaction) => {
+    const { cards, lastPosition } = await searchNearby(context, transaction, { cell, filters, position: null });
+    const search = { cell, filters, position: lastPosition };
+    const feed: PulseFeed = {
+      cards,
+      userIds: cards.map((card) => card.userId),
+      nextCursor: await encodeCursor(context, search),
+      refreshedAt: now,
+    };
+    transaction.set(getPulseFeeds(database).doc(userId), feed);
+    transaction.update(getPresences(database).doc(userId), { feedSearch: { ...search, refreshedAt: now } });
+    return feed;
+  });
+}
+
+export async function getPulsePage(
+  context: RequestContext,
+  { cursor }: ParsedRequest<'getPulsePage'>,
+): Promise<PulsePage> {
+  const search = await decodeCursor(context, cursor);
+  checkFilterAccess(context, search.filters);
+  await recordPresence(context, search.cell);
+
+  const { cards, lastPosition } = await context.database.runTransaction(
+    (transaction) => searchNearby(context, transaction, search),
+    { readOnly: true },
+  );
+  return { cards, nextCursor: await encodeCursor(context, { ...search, position: lastPosition }) };
+}

@@ -1,0 +1,57 @@
+import { DISTANCE_BANDS, getCellIdsByBand, matchesFilters, PULSE_PAGE_SIZE, type NearbyCard } from '@nearlight/common';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { RequestContext } from '../core/context';
+import { getHiddenUserIds } from '../moderation/hiddenUsers';
+import type { PulseSearch, SearchPosition } from './collections';
+import { loadNearbyCards, type Candidate } from './loadNearbyCards';
+import { scanPresences } from './scanPresences';
+import { getRemainingRanges } from './searchOrder';
+
+/** With the queries already under way, the page's 60 account reads and the wrapper, a call stays within 300 reads. */
+const MAX_SCAN_READ_COUNT = 170;
+
+async function findCandidates(
+  context: RequestContext,
+  { cell, filters, position }: PulseSearch,
+  hiddenUserIds: Set<string>,
+): Promise<{ candidates: Candidate[]; lastPosition: SearchPosition | null }> {
+  const cellsByBand = getCellIdsByBand(cell);
+  const candidates: Candidate[] = [];
+  let mismatchCount = 0;
+  let readCount = 0;
+  const control = {
+    // Each mismatch enlarges the next query, so that a narrow filter does not take one round trip per presence.
+    getBatchSize: () => Math.min(PULSE_PAGE_SIZE, PULSE_PAGE_SIZE - candidates.length + mismatchCount),
+    onRead: (count: number) => (readCount += count),
+  };
+
+  for (const band of DISTANCE_BANDS) {
+    if (band < (position?.band ?? 0) || band > filters.maxBand) continue;
+    const ranges = getRemainingRanges(context.userId, position?.band === band ? position.userId : undefined);
+
+    for await (const presence of scanPresences(context, cellsByBand[band], ranges, control)) {
+      if (!matchesFilters({ ...presence, band }, filters)) mismatchCount++;
+      else if (!hiddenUserIds.has(presence.userId)) candidates.push({ presence, band });
+
+      if (candidates.length === PULSE_PAGE_SIZE || readCount >= MAX_SCAN_READ_COUNT) {
+        return { candidates, lastPosition: { band, userId: presence.userId } };
+      }
+    }
+  }
+  return { candidates, lastPosition: null };
+}
+
+/**
+ * Walks the bands outward from `search.position` and returns one page. Blocks and the chosen accounts are read in
+ * `transaction`. Presences are not, so that a search never delays a heartbeat. `lastPosition` is null at the end.
+ */
+export async function searchNearby(
+  context: RequestContext,
+  transaction: Transaction,
+  search: PulseSearch,
+): Promise<{ cards: NearbyCard[]; lastPosition: SearchPosition | null }> {
+  const hiddenUserIds = await getHiddenUserIds(context, transaction, context.userId);
+  const { candidates, lastPosition } = await findCandidates(context, search, hiddenUserIds);
+  const cards = await loadNearbyCards(context, transaction, candidates);
+  return { cards: cards.filter((card) => matchesFilters(card, search.filters)), lastPosition };
+}
