@@ -1,3 +1,4 @@
 export * from './api';
 export * from './block';
+export * from './moderationCategory';
 export * from './moderationState';

@@ -1,19 +1,45 @@
-import { Filter } from 'glin-profanity';
+import type { ModerationCategory } from '@nearlight/common';
+import { compileRules, type CompiledRules } from './text/compileRules';
+import { findContactDetails } from './text/findContactDetails';
+import { findProfanity } from './text/findProfanity';
+import { foldText } from './text/foldText';
+import { matchRules } from './text/matchRules';
+import { ENGLISH_RULES } from './text/rules/english';
+import { GERMAN_RULES } from './text/rules/german';
+import { tokenize } from './text/tokenize';
+import type { ModerationKind, ModerationResult } from './text/types';
+import { Vocabulary } from './text/Vocabulary';
 
-export type ModerationKind = 'name' | 'bio' | 'moment' | 'message';
-export type ModerationResult = 'ok' | 'pending' | 'blocked';
+export type { ModerationKind, ModerationResult };
 
-const PROFANITY_RESULTS: Record<ModerationKind, ModerationResult> = {
-  name: 'blocked',
-  bio: 'pending',
-  moment: 'pending',
-  message: 'ok',
-};
+export type TextClassification = { result: 'ok' } | { result: 'pending' | 'blocked'; category: ModerationCategory };
 
-let filter: Filter | undefined;
+// Built on the first check, so that a function that checks no text does not pay for it at cold start.
+let matcher: { rules: CompiledRules; vocabulary: Vocabulary } | undefined;
 
-/** Classifies `text` before it is published. `pending` text is published and queued for a moderator. */
+function createMatcher() {
+  const rules = compileRules([ENGLISH_RULES, GERMAN_RULES]);
+  return { rules, vocabulary: new Vocabulary(rules.words) };
+}
+
+/** Returns the strictest result that a check gives `text`, and the category of that check. */
+export function classifyText(text: string, kind: ModerationKind): TextClassification {
+  matcher ??= createMatcher();
+  const foldedText = foldText(text);
+  const tokens = tokenize(foldedText, matcher.vocabulary);
+  const findings = matchRules(tokens, matcher.rules);
+  if (kind !== 'message') findings.push(...findContactDetails(foldedText), ...findProfanity(tokens));
+
+  const blocking = findings.find(({ results }) => results[kind] === 'blocked');
+  if (blocking !== undefined) return { result: 'blocked', category: blocking.category };
+
+  const doubtful = findings.filter(({ results }) => results[kind] === 'pending');
+  // The queue shows underage items first, so that category must not be lost to another.
+  const finding = doubtful.find(({ category }) => category === 'underage') ?? doubtful[0];
+  return finding === undefined ? { result: 'ok' } : { result: 'pending', category: finding.category };
+}
+
+/** Checks `text` before it is published. `blocked` text is refused; `pending` text is published and queued. */
 export function moderateText(text: string, kind: ModerationKind): ModerationResult {
-  filter ??= new Filter({ languages: ['english'], detectLeetspeak: true, normalizeUnicode: true });
-  return filter.isProfane(text) ? PROFANITY_RESULTS[kind] : 'ok';
+  return classifyText(text, kind).result;
 }

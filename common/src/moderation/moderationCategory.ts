@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+/** Why an automatic check refused or queued content. */
+export const moderationCategorySchema = z.enum([
+  'underage',
+  'threat',
+  'selfHarm',
+  'hate',
+  'harassment',
+  'explicit',
+  'paidSex',
+  'scam',
+  'impersonation',
+  'contactDetails',
+]);
+
+export type ModerationCategory = z.infer<typeof moderationCategorySchema>;

@@ -1,0 +1,72 @@
+import { expandPhrases } from './expandPhrases';
+import type { LanguageRules, TextRule } from './types';
+
+/** The words of each phrase, by its first word. */
+export type PhraseIndex = Map<string, string[][]>;
+
+export type PatternElement =
+  | { type: 'phrase' | 'absentPhrase'; phrases: PhraseIndex }
+  | { type: 'gap'; maximumWordCount: number; negations: PhraseIndex }
+  | { type: 'clauseStart' | 'clauseEnd' };
+
+export interface Pattern {
+  rule: TextRule;
+  elements: PatternElement[];
+}
+
+export interface CompiledRules {
+  /** Each pattern under every word that can start it, so that a check tries only the patterns that can match. */
+  patternsByFirstWord: Map<string, Pattern[]>;
+  /** Every word of the rules, in order of first use. */
+  words: Set<string>;
+}
+
+const ELEMENT_SOURCE = /!?\[[^\]]*\]|\S+/g;
+
+function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
+  const values = map.get(key);
+  if (values === undefined) map.set(key, [value]);
+  else values.push(value);
+}
+
+function compileLanguage({ terms, rules }: LanguageRules, { patternsByFirstWord, words }: CompiledRules): void {
+  const indexesByList = new Map<string, PhraseIndex>();
+
+  function getPhraseIndex(list: string): PhraseIndex {
+    const cachedIndex = indexesByList.get(list);
+    if (cachedIndex !== undefined) return cachedIndex;
+    const index: PhraseIndex = new Map();
+    for (const phrase of expandPhrases(list, terms)) {
+      appendValue(index, phrase[0] ?? '', phrase);
+      for (const word of phrase) words.add(word);
+    }
+    indexesByList.set(list, index);
+    return index;
+  }
+
+  function parseElement(source: string): PatternElement {
+    if (source === '^') return { type: 'clauseStart' };
+    if (source === '$') return { type: 'clauseEnd' };
+    if (source.startsWith('~')) {
+      return { type: 'gap', maximumWordCount: Number(source.slice(1)), negations: getPhraseIndex('{negation}') };
+    }
+    const phrases = getPhraseIndex(source.replace(/[![\]]/g, ''));
+    return { type: source.startsWith('!') ? 'absentPhrase' : 'phrase', phrases };
+  }
+
+  for (const rule of rules) {
+    for (const source of rule.patterns) {
+      const elements = (source.match(ELEMENT_SOURCE) ?? []).map(parseElement);
+      const firstElement = elements.find(({ type }) => type !== 'clauseStart');
+      if (firstElement?.type !== 'phrase') throw new Error(`Pattern "${source}" does not start with a phrase.`);
+      for (const word of firstElement.phrases.keys()) appendValue(patternsByFirstWord, word, { rule, elements });
+    }
+  }
+  getPhraseIndex('{ordinaryWord}');
+}
+
+export function compileRules(languages: LanguageRules[]): CompiledRules {
+  const compiledRules: CompiledRules = { patternsByFirstWord: new Map(), words: new Set() };
+  for (const language of languages) compileLanguage(language, compiledRules);
+  return compiledRules;
+}
