@@ -10,5 +10,5 @@ export const TOLERATED_PROFANITY = `
   taste my, tied up, tight white, tit, tits, tongue in a, twink, twinkie, xx, xxx,
   bonze, fratze, kimme, lümmel, möpse, möse, mufti, nackt, rosette, schiesser, vögeln,
 
-  anal, cock, cocks, coon, coons, cum, dick, fick, guro, hooker, kike, lolita, negro, poon, quim, santorum, semen,
+  anal, bastardo, cock, cocks, coon, coons, cum, cumming, dick, fick, guro, hooker, kike, lolita, negro, poon, quim, santorum, semen,
   shota, wank`;

@@ -18,7 +18,7 @@ const GRAMMAR_TERMS = {
     ok, okay, wet, rag, towel, bean, chin, therapist(s), Niger, Nigeria(n), snigger(s|ed|ing), mankind, manslaughter,
     rapids, trial(s), salve(s), sacred, scared, united, angel(s), form, diary, violet, interior, creatures, retreat,
     raccoon(s), cocoon(s), tycoon(s), homophobe(s), homework, cocktail(s), skill(s), grape(s), Scunthorpe, shiitake,
-    Pakistan, aslant, hangmen, midges, musses, spats, pussycat, Negros`,
+    Pakistan, aslant, hangmen, midges, musses, spats, pussycat, Negros, Daries, Toron, Imbimbo`,
 };
 
 export const ENGLISH_RULES: LanguageRules = {

@@ -16,7 +16,8 @@ const GRAMMAR_TERMS = {
     in, der, ne, er, es, se, re, en, je, ob, Fagott, Spaß, spaßig, schwüler, Marsch, Barsch, Kanal, Kanadier, Ratte,
     Schweinebraten, Schweinefleisch, Frauenarzt, Frauenfußball, Packung, packen, Männerabend, Mädelsabend, Tiergarten,
     Krankenhaus, Krankenschwester, Tierarzt, Polenta, Weiberfastnacht, Schlamm, schlampig, Negativ, Hurra, weise, Wiese,
-    Spaten, späten, Tränen, cooles, knacke(n), kreiere, Kuppel(n), schieße, Schisse, Nigers, Ausländerhass, überwog`,
+    Spaten, späten, Tränen, cooles, knacke(n), kreiere, Kuppel(n), schieße, Schisse, Nigers, Ausländerhass, überwog,
+    Negrin, Negre, Olague`,
 };
 
 export const GERMAN_RULES: LanguageRules = {
