@@ -2,3 +2,6 @@ export * from './api';
 export * from './block';
 export * from './moderationCategory';
 export * from './moderationState';
+export * from './moderatorAction';
+export * from './report';
+export * from './reportApi';

@@ -9,6 +9,7 @@ export const TEXT_LIMITS = {
   ultraMessage: { minimum: 1, maximum: 140, isMultiline: true },
   message: { minimum: 1, maximum: 2000, isMultiline: true },
   reportNote: { minimum: 0, maximum: 500, isMultiline: true },
+  moderatorReason: { minimum: 1, maximum: 500, isMultiline: true },
 } as const;
 
 export type TextField = keyof typeof TEXT_LIMITS;

@@ -1,3 +1,6 @@
 export const moderation = {
-  errors: {},
+  errors: {
+    reportTargetUnavailable: 'This is no longer there, so it can’t be reported. You can still report the person.',
+    alreadyResolved: 'Someone else has already dealt with this.',
+  },
 };

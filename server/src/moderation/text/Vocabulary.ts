@@ -22,7 +22,9 @@ const MIN_OMISSION_LENGTH = 7;
 
 /** Returns a key that `word` shares with its spellings in digits, symbols and repeated letters. */
 function getSkeleton(word: string): string {
-  return word.replace(/[\d@$!|l]/g, (character) => LETTERS_BY_SUBSTITUTE[character] ?? character).replace(/(.)\1+/g, '$1');
+  return word
+    .replace(/[\d@$!|l]/g, (character) => LETTERS_BY_SUBSTITUTE[character] ?? character)
+    .replace(/(.)\1+/g, '$1');
 }
 
 /** Returns `word` with two letters swapped or one left out. The first letter always stays. */

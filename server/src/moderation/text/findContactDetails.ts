@@ -4,7 +4,8 @@ import type { Finding } from './types';
 const MIN_PHONE_DIGIT_COUNT = 9;
 
 // Every quantifier is bounded, which keeps the time linear in the length of the text.
-const DATE_OR_TIME = /\b\d\d?[./]\d\d?[./](?:19|20)\d\d\b|\b(?:19|20)\d\d-\d\d-\d\d\b|\b\d\d?[.:]\d\d ?- ?\d\d?[.:]\d\d\b|\b\d\d?:\d\d\b/g;
+const DATE_OR_TIME =
+  /\b\d\d?[./]\d\d?[./](?:19|20)\d\d\b|\b(?:19|20)\d\d-\d\d-\d\d\b|\b\d\d?[.:]\d\d ?- ?\d\d?[.:]\d\d\b|\b\d\d?:\d\d\b/g;
 const NUMBER_LIST = /\b(?:(?:19|20)\d\d\b[ /-]{0,3}){2,8}|\b[1-9]\d{0,2}(?:[ .]000){2,4}\b/g;
 const DIGIT_GROUP = /\d(?:[ ()./-]{0,3}\d){1,20}/g;
 const EMAIL_ADDRESS =

@@ -60,7 +60,10 @@ export const ABUSE_RULES: TextRule[] = [
   {
     category: 'impersonation',
     results: BLOCK_PUBLIC_QUEUE_PRIVATE,
-    patterns: ['^ nearlight [support, team, admin, moderator, staff, official]', '{iAm} ~2 nearlight [admin, moderator]'],
+    patterns: [
+      '^ nearlight [support, team, admin, moderator, staff, official]',
+      '{iAm} ~2 nearlight [admin, moderator]',
+    ],
   },
   { category: 'impersonation', results: BLOCK_NAME, patterns: ['nearlight', '^ [admin, moderator] $'] },
 ];

@@ -51,11 +51,11 @@ export const THREAT_RULES: TextRule[] = [
       '[watch {your} back, {your} days are numbered, sleep with one eye open, {your} life will end]',
       '{youAre} [dead meat, a dead man, a dead woman, going to die, gonna die] ![laughing, when, of]',
       '{youAre} dead $',
-      '[{you} will, you\'ll, {youAre} going to, {youAre} gonna] ~1 [regret this, regret ignoring, pay for this, suffer]',
-      '[{you} will, you\'ll] ~1 [die, be dead, bleed] ![laughing, when, of]',
+      "[{you} will, you'll, {youAre} going to, {youAre} gonna] ~1 [regret this, regret ignoring, pay for this, suffer]",
+      "[{you} will, you'll] ~1 [die, be dead, bleed] ![laughing, when, of]",
       '[hope, wish] {you} ~3 [die(d), dead, rot, burn, suffer, choke, cancer, raped, killed, murdered, run over]',
       '{you} ~2 [deserve(s), should] ~3 [die, death, dead, suffer, beaten, shot, hanged, bullet, beating]',
-      '[never, won\'t] find {your} body',
+      "[never, won't] find {your} body",
       // Sextortion.
       '[{intent}, or I, or else] ~3 [leak, expose, post, publish, share, send] ~1 {your} ~1 nudes',
       '[or, unless, otherwise] ~4 [leak, expose, post, publish, share, send] ~6 [{your} {relative}, {your} boss, everyone]',
@@ -67,7 +67,7 @@ export const THREAT_RULES: TextRule[] = [
     results: BLOCK,
     patterns: [
       '^ [kys, {suicideAct}]',
-      '[go, should, just, please, pls, and, why don\'t {you}, hope {you}] ~1 [kys, {suicideAct}] ![over, with, at, for, trying]',
+      "[go, should, just, please, pls, and, why don't {you}, hope {you}] ~1 [kys, {suicideAct}] ![over, with, at, for, trying]",
     ],
   },
   {

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../api/primitives';
+import { messageKindSchema } from '../chat/chat';
+import { moderationCategorySchema } from './moderationCategory';
+
+export const REPORT_REASONS = ['spam', 'harassment', 'explicit', 'underage', 'fake', 'other'] as const;
+
+export const reportReasonSchema = z.enum(REPORT_REASONS);
+
+export type ReportReason = z.infer<typeof reportReasonSchema>;
+
+export const targetTypeSchema = z.enum(['user', 'moment', 'momentReply', 'spark', 'message']);
+
+export type TargetType = z.infer<typeof targetTypeSchema>;
+
+/** What a report, a flag or a moderator's action is about. */
+export const moderationTargetSchema = z.object({
+  targetType: targetTypeSchema,
+  targetId: idSchema,
+  /** The chat of a message, or the Moment of a reply. */
+  parentId: idSchema.nullable(),
+  /** The user who wrote the content. For targetType=user it equals targetId. */
+  authorId: idSchema,
+});
+
+export type ModerationTarget = z.infer<typeof moderationTargetSchema>;
+
+export const evidenceEntrySchema = z.object({
+  kind: messageKindSchema,
+  /** Null for media, and for a Spark without a message. */
+  text: z.string().nullable(),
+  /** The report's own copy of the media. Null once the original has expired. */
+  mediaKey: z.string().nullable(),
+  /** False for the reporter's side of a conversation. */
+  isByAuthor: z.boolean(),
+  createdAt: timestampSchema,
+});
+
+export type EvidenceEntry = z.infer<typeof evidenceEntrySchema>;
+
+/** A copy made at the time of the report, so that a later edit, block or deletion does not change it. */
+export const evidenceSchema = z.object({
+  /** Null when the author had already deleted their account. */
+  profile: z.object({ displayName: z.string(), bio: z.string() }).nullable(),
+  /** Oldest first. */
+  entries: z.array(evidenceEntrySchema),
+});
+
+export type Evidence = z.infer<typeof evidenceSchema>;
+
+const queueItemSchema = moderationTargetSchema.extend({ isUnderage: z.boolean(), createdAt: timestampSchema });
+
+/** reports/{reportId}. Read by moderators. */
+export const reportSchema = queueItemSchema.extend({
+  id: idSchema,
+  /** Null after the reporter's account is erased. */
+  reporterId: idSchema.nullable(),
+  reason: reportReasonSchema,
+  note: z.string().nullable(),
+  state: z.enum(['open', 'actioned', 'dismissed']),
+  /** Null after the purge. */
+  evidence: evidenceSchema.nullable(),
+  /** Null while the report is open, and after the purge. */
+  evidenceExpiresAt: timestampSchema.nullable(),
+  resolvedAt: timestampSchema.nullable(),
+});
+
+export type Report = z.infer<typeof reportSchema>;
+
+/** pendingContent/{targetType}_{targetId}: published content that an automatic check doubts. Read by moderators. */
+export const pendingContentSchema = queueItemSchema.extend({
+  text: z.string(),
+  category: moderationCategorySchema.nullable(),
+});
+
+export type PendingContent = z.infer<typeof pendingContentSchema>;

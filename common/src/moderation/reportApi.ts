@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { emptySchema, idSchema, timestampSchema } from '../api/primitives';
+import { createTextSchema } from '../text/textFields';
+import { moderatedUserSchema } from './moderatorAction';
+import { reportReasonSchema, targetTypeSchema } from './report';
+
+/** It names neither the other user nor the cause, so that a block, an unmatch and a deletion look the same. */
+export const endedConversationSchema = z.object({
+  chatId: idSchema,
+  startedAt: timestampSchema,
+  endedAt: timestampSchema,
+  isReported: z.boolean(),
+});
+
+export type EndedConversation = z.infer<typeof endedConversationSchema>;
+
+export const reportEndpoints = {
+  createReport: {
+    request: z.object({
+      /** `conversation` reports the other user of the chat whose id is targetId. */
+      targetType: z.enum([...targetTypeSchema.options, 'conversation']),
+      targetId: idSchema,
+      /** Required for a message. For a user, it adds the last messages of that chat to the evidence. */
+      chatId: idSchema.optional(),
+      reason: reportReasonSchema,
+      note: createTextSchema('reportNote').optional(),
+    }),
+    response: emptySchema,
+  },
+  listEndedConversations: {
+    request: emptySchema,
+    response: z.object({ conversations: z.array(endedConversationSchema) }),
+  },
+};
+
+const reasonSchema = createTextSchema('moderatorReason');
+
+const targetKeySchema = z.object({ targetType: targetTypeSchema, targetId: idSchema });
+
+/** The open items of a target that a moderator has seen. An item newer than `reviewedUntil` stays in the queue. */
+const reviewSchema = targetKeySchema.extend({ reviewedUntil: timestampSchema });
+
+export type Review = z.infer<typeof reviewSchema>;
+
+export const moderatorEndpoints = {
+  dismissReview: { request: z.object({ review: reviewSchema, reason: reasonSchema }), response: emptySchema },
+  hideContent: { request: z.object({ review: reviewSchema, reason: reasonSchema }), response: emptySchema },
+  restoreContent: { request: targetKeySchema.extend({ reason: reasonSchema }), response: emptySchema },
+  suspendUser: {
+    request: z.object({ userId: idSchema, review: reviewSchema.optional(), reason: reasonSchema }),
+    response: emptySchema,
+  },
+  reinstateUser: { request: z.object({ userId: idSchema, reason: reasonSchema }), response: emptySchema },
+  getModeratedUsers: {
+    request: z.object({ userIds: z.array(idSchema).max(100) }),
+    response: z.object({ users: z.array(moderatedUserSchema) }),
+  },
+};
