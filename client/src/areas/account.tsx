@@ -1,5 +1,30 @@
+import type { LegalDocumentName } from '@nearlight/common';
+import { Stack } from '../navigation/navigators';
+import { HelpScreen } from '../screens/account/HelpScreen';
+import { LegalScreen } from '../screens/account/LegalScreen';
+import { NotEligibleScreen } from '../screens/account/NotEligibleScreen';
+import { SettingsScreen } from '../screens/account/SettingsScreen';
+import { SuspendedScreen } from '../screens/account/SuspendedScreen';
 import type { Area } from './area';
 
-export type AccountRoutes = { Settings: undefined };
+export type AccountRoutes = {
+  NotEligible: undefined;
+  Suspended: undefined;
+  Settings: undefined;
+  Help: undefined;
+  Legal: { name: LegalDocumentName };
+};
 
-export const accountArea: Area = {};
+export const accountArea: Area = {
+  screens: {
+    ineligible: <Stack.Screen name="NotEligible" component={NotEligibleScreen} />,
+    suspended: <Stack.Screen name="Suspended" component={SuspendedScreen} />,
+    active: (
+      <>
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
+      </>
+    ),
+    always: <Stack.Screen name="Legal" component={LegalScreen} />,
+  },
+};

@@ -1,5 +1,19 @@
+import { Stack } from '../navigation/navigators';
+import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
+import { SignInEmailScreen } from '../screens/auth/SignInEmailScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import type { Area } from './area';
 
-export type AuthRoutes = Record<never, never>;
+export type AuthRoutes = { Welcome: undefined; SignInEmail: undefined; SignInCode: { email: string } };
 
-export const authArea: Area = {};
+export const authArea: Area = {
+  screens: {
+    signedOut: (
+      <>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="SignInEmail" component={SignInEmailScreen} />
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+      </>
+    ),
+  },
+};

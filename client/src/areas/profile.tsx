@@ -1,5 +1,15 @@
+import { Stack, Tab } from '../navigation/navigators';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import type { Area } from './area';
 
-export type ProfileRoutes = Record<never, never>;
+export type ProfileRoutes = { ProfileSetup: undefined; EditProfile: undefined };
 
-export const profileArea: Area = {};
+export const profileArea: Area = {
+  screens: {
+    onboarding: <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />,
+    active: <Stack.Screen name="EditProfile" component={EditProfileScreen} />,
+  },
+  tab: <Tab.Screen name="Profile" component={ProfileScreen} />,
+};

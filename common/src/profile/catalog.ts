@@ -14,6 +14,10 @@ export const INTEREST_GROUPS = {
 
 export type InterestGroup = keyof typeof INTEREST_GROUPS;
 
+export const INTEREST_GROUP_NAMES = Object.keys(INTEREST_GROUPS).filter(
+  (name): name is InterestGroup => name in INTEREST_GROUPS,
+);
+
 export const interestSchema = z.enum(Object.values(INTEREST_GROUPS).flat());
 
 export type Interest = z.infer<typeof interestSchema>;

@@ -1,6 +1,64 @@
 import type { account as english } from '../en/account';
 
 export const account: typeof english = {
+  contactSupport: 'Support kontaktieren',
+  noMailApp: 'Schreib uns an {{supportEmail}}',
+  ageGate: {
+    title: 'Wann bist du geboren?',
+    subtitle: 'Nearlight ist für Erwachsene, deshalb fragen wir einmal nach.',
+    day: 'Tag',
+    month: 'Monat',
+    year: 'Jahr',
+    dayPlaceholder: 'TT',
+    monthPlaceholder: 'MM',
+    yearPlaceholder: 'JJJJ',
+    incomplete: 'Gib Tag, Monat und Jahr ein, um fortzufahren.',
+    note: 'Andere sehen dein Alter, nie dein Geburtsdatum.',
+    confirmTitle: 'Du bist {{age}}. Stimmt das?',
+    confirmMessage: 'Du bist am {{date}} geboren. Das lässt sich später nicht ändern.',
+    confirm: 'Ja, das stimmt',
+    change: 'Datum ändern',
+  },
+  notEligible: {
+    title: 'Nearlight ist für Erwachsene',
+    message:
+      'Du musst mindestens 18 sein, deshalb können wir noch kein Konto für dich eröffnen. Melde dich gern wieder an, wenn es so weit ist.',
+  },
+  suspended: {
+    title: 'Dein Konto ist gesperrt',
+    message:
+      'Niemand kann dich sehen oder erreichen. Hältst du das für einen Fehler, schreib uns, und wir prüfen es erneut.',
+    reason: 'Grund',
+  },
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    message:
+      'Dein Profil und deine Chats bleiben in deinem Konto. Was noch aufs Senden wartet, wird von diesem Handy entfernt.',
+  },
+  settings: {
+    title: 'Einstellungen',
+    version: 'Nearlight {{version}}',
+    sections: {
+      preferences: 'App',
+      safety: 'Sicherheit',
+      legal: 'Rechtliches',
+      account: 'Konto',
+    },
+  },
+  language: {
+    title: 'Sprache',
+    device: 'Wie das Handy',
+    en: 'English',
+    de: 'Deutsch',
+  },
+  help: {
+    title: 'Hilfe und Sicherheit',
+    emergencyTitle: 'Akut in Gefahr?',
+    emergencyMessage: 'Wähle zuerst den örtlichen Notruf. Eine Meldung an uns ersetzt ihn nicht.',
+    heading: 'Wir sind für dich da',
+    body: 'Du kannst jede Person blockieren oder melden, wo immer du sie siehst. Sie wird nie benachrichtigt.',
+  },
   errors: {
     birthDateInvalid: 'Dieses Datum gibt es nicht. Prüfe Tag und Monat.',
     birthDateInFuture: 'Dieses Datum liegt in der Zukunft.',

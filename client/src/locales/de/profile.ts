@@ -3,6 +3,102 @@ import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
   ...profileCatalog,
+  intentionDescriptions: {
+    friendship: 'Menschen für den ganz normalen Alltag',
+    dating: 'Offen für etwas Romantisches',
+    activityPartner: 'Begleitung für Sport, Konzert oder Spiel',
+    chat: 'Ein gutes Gespräch, ganz ohne Pläne',
+  },
+  fields: {
+    name: 'Name',
+    namePlaceholder: 'Vorname oder Spitzname',
+    bio: 'Über dich',
+    bioPlaceholder: 'Ein paar Zeilen, die nach dir klingen',
+    interests: 'Interessen',
+    intentions: 'Auf der Suche nach',
+    languages: 'Sprachen',
+    tooManyInterests: 'Du kannst bis zu {{maximum}} wählen. Entferne zuerst eins.',
+    searchLanguages: 'Sprachen suchen',
+    noLanguageFound: 'Diese Sprache steht nicht auf unserer Liste. Versuch eine andere Schreibweise oder Sprache.',
+  },
+  setup: {
+    progress: 'Schritt {{step}} von {{stepCount}}',
+    leave: 'Einrichtung verlassen',
+    leaveMessage:
+      'Du kannst dein Profil bei der nächsten Anmeldung fertigstellen. Deine bisherigen Antworten werden von diesem Handy entfernt.',
+    pickAtLeast: 'Wähle mindestens {{minimum}}',
+    pickMore: 'Wähle noch {{count}}',
+    continueWithCount: 'Weiter · {{count}} gewählt',
+    name: {
+      title: 'Wie sollen dich andere nennen?',
+      subtitle: 'Ein Vorname oder Spitzname genügt.',
+      avatarTitle: 'So erscheinst du hier',
+      avatarBody: 'Eine Initiale und eine Farbe. Nie ein Foto.',
+    },
+    bio: {
+      title: 'Was sollte man über dich wissen?',
+      subtitle: 'Ohne Fotos sprechen deine Worte für dich.',
+      skip: 'Später ausfüllen',
+      ideasTitle: 'Dir fehlt der Anfang?',
+      ideas: {
+        sunday: 'Beschreib deinen idealen Sonntag.',
+        topic: 'Worüber könntest du eine Stunde reden?',
+        place: 'Welchen Ort würdest du einem Besuch zeigen?',
+      },
+    },
+    interests: {
+      title: 'Womit verbringst du gern Zeit?',
+      subtitle: 'Wähle {{minimum}} bis {{maximum}}. Sie bestimmen, wer zu dir passt.',
+    },
+    intentions: {
+      title: 'Wonach suchst du hier?',
+      subtitle: 'Wähle alles, was passt. Du kannst es jederzeit ändern.',
+    },
+    languages: {
+      title: 'Welche Sprachen sprichst du?',
+      subtitle: 'Wähle jede, in der du gern schreibst.',
+    },
+    location: {
+      title: 'Bereit zu sehen, wer nah ist?',
+      subtitle: 'Nearlight braucht deinen ungefähren Standort.',
+      skip: 'Nicht jetzt',
+      denied:
+        'Pulse, Moments und Split bleiben gesperrt, bis du ihn in den Einstellungen erlaubst. Sparks und Chats gehen auch ohne.',
+      facts: {
+        device: 'Deine genaue Position bleibt auf dem Handy',
+        band: 'Andere sehen nur eine grobe Entfernung',
+        foreground: 'Nur bei geöffneter App genutzt',
+      },
+    },
+    review: {
+      title: 'Das bist du',
+      subtitle: 'Nur eins noch: wie wir hier miteinander umgehen.',
+      rules: {
+        honesty: 'Sei du selbst. Ein Konto, dein echtes Alter.',
+        kindness: 'Sei freundlich. Belästigung, Hass und Betrug führen zur Sperre.',
+        safety: 'Sag Bescheid. Du kannst alle überall blockieren oder melden.',
+      },
+      readTerms: 'Bedingungen lesen',
+      readPrivacy: 'Datenschutz lesen',
+      accept: 'Ich stimme den Bedingungen zu',
+      finish: 'Los geht’s',
+    },
+  },
+  own: {
+    emptyBio: 'Noch kein Profiltext. Ein, zwei Zeilen machen das erste Hallo leichter.',
+    hiddenTitle: 'Dein Profil ist ausgeblendet',
+    hiddenMessage:
+      'Die Moderation hat in Name oder Profiltext einen Verstoß gefunden. Ändere ihn, um wieder sichtbar zu sein.',
+  },
+  edit: {
+    title: 'Profil bearbeiten',
+    change: 'Ändern',
+    changeTrait: 'Ändern: {{trait}}',
+    interestRequirement: 'Wähle {{minimum}} bis {{maximum}}.',
+    atLeastOne: 'Wähle mindestens eine Option.',
+    save: 'Speichern',
+    saved: 'Profil gespeichert',
+  },
   errors: {
     termsNotAccepted: 'Stimme den Nutzungsbedingungen zu, um fortzufahren.',
   },

@@ -12,4 +12,12 @@ export const shared: typeof english = {
   errorTitle: 'Das hat nicht geklappt',
   offlineTitle: 'Du bist offline',
   savedAt: 'Zuletzt aktualisiert: {{time}}',
+  continue: 'Weiter',
+  done: 'Fertig',
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Was du hier geändert hast, ist noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
 };

@@ -1,4 +1,32 @@
 export const auth = {
+  welcome: {
+    appName: 'Nearlight',
+    title: 'Meet who’s near.\nWords first.',
+    body: 'No profile photos. Your exact location never leaves your phone.',
+    continueWithEmail: 'Continue with e-mail',
+    adultsOnly: 'For adults 18 and over',
+    terms: 'Terms',
+    privacy: 'Privacy',
+  },
+  email: {
+    title: 'What’s your e-mail address?',
+    subtitle: 'New or returning, we’ll send you a code. No password to remember.',
+    label: 'E-mail address',
+    placeholder: 'you@example.com',
+    invalid: 'That doesn’t look like an e-mail address. Check it for typos.',
+    note: 'We use it only to send your code. No member ever sees it.',
+    send: 'Send code',
+  },
+  code: {
+    title: 'Check your inbox',
+    subtitle: 'Enter the code we sent to {{email}}.',
+    label: '6-digit code',
+    note: 'It works for {{minutes}} minutes. If you can’t find it, look in your spam folder.',
+    signIn: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{seconds}} s',
+    resent: 'A new code is on its way',
+  },
   errors: {
     codeInvalid: 'That code isn’t right. Check the e-mail and try again.',
     codeExpired: 'That code has expired. Ask for a new one.',

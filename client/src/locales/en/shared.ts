@@ -10,4 +10,12 @@ export const shared = {
   errorTitle: 'That didn’t load',
   offlineTitle: 'You’re offline',
   savedAt: 'Showing what was saved {{time}}',
+  continue: 'Continue',
+  done: 'Done',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you changed here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
 };

@@ -1,0 +1,23 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { signOut } from '../../services/signOut';
+import { Button, EmptyState, RowGroup, ScrollScreen } from '../shared';
+import { ContactSupportRow } from './linkRows';
+
+/** The screen of an account that cannot use the app, with the actions that remain open to it. */
+export function RestrictedAccount(props: ComponentProps<typeof EmptyState>) {
+  const { t } = useTranslation();
+  const { run, isPending } = useAction(signOut);
+
+  return (
+    <ScrollScreen
+      footer={<Button label={t('account.signOut.action')} variant="secondary" isLoading={isPending} onPress={run} />}
+    >
+      <EmptyState {...props} />
+      <RowGroup>
+        <ContactSupportRow />
+      </RowGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { getErrorText } from '../../locales/errorText';
+import { signOut } from '../../services/signOut';
+import { ConfirmSheet } from '../shared';
+
+interface SignOutSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  /** What signing out discards. */
+  message: string;
+  children?: ReactNode;
+}
+
+export function SignOutSheet(props: SignOutSheetProps) {
+  const { t } = useTranslation();
+  const { run, isPending, error } = useAction(signOut);
+
+  return (
+    <ConfirmSheet
+      {...props}
+      title={t('account.signOut.title')}
+      confirmLabel={t('account.signOut.action')}
+      isLoading={isPending}
+      error={error ? getErrorText(error) : null}
+      onConfirm={run}
+    />
+  );
+}

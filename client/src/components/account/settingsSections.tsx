@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { account } from '../../locales/en/account';
+import { LanguageRow } from './LanguageRow';
+import { HelpRow, LegalRow } from './linkRows';
+
+interface SettingsSection {
+  /** The key of the section's title. */
+  id: keyof typeof account.settings.sections;
+  /** Each row owns its state and its action. */
+  rows: ReactElement[];
+}
+
+export const SETTINGS_SECTIONS: SettingsSection[] = [
+  { id: 'preferences', rows: [<LanguageRow key="language" />] },
+  { id: 'safety', rows: [<HelpRow key="help" />] },
+  {
+    id: 'legal',
+    rows: [
+      <LegalRow key="terms" name="terms" />,
+      <LegalRow key="privacy" name="privacy" />,
+      <LegalRow key="childSafety" name="childSafety" />,
+    ],
+  },
+];

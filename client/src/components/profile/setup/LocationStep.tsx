@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { useAction } from '../../../hooks/useAction';
+import { getErrorText } from '../../../locales/errorText';
+import { requestLocationAccess } from '../../../services/location/locationTracking';
+import { moveSetupStep } from '../../../stores/profileSetupStore';
+import { Banner, Button, FieldError, Illustration, ListRow, RowGroup } from '../../shared';
+import { SetupStepScreen } from './SetupStepScreen';
+
+const PRIVACY_FACTS = [
+  { id: 'device', icon: 'phone-portrait-outline' },
+  { id: 'band', icon: 'radio-outline' },
+  { id: 'foreground', icon: 'moon-outline' },
+] as const;
+
+export function LocationStep() {
+  const { t } = useTranslation();
+  const [isDenied, setIsDenied] = useState(false);
+  const request = useAction(async () => {
+    if ((await requestLocationAccess()) === 'granted') moveSetupStep(1);
+    else setIsDenied(true);
+  });
+
+  return (
+    <SetupStepScreen
+      step="location"
+      footer={
+        <>
+          {request.error ? <FieldError message={getErrorText(request.error)} /> : null}
+          {isDenied ? (
+            <Button
+              label={t('pulse.location.openSettings')}
+              icon="settings-outline"
+              onPress={() => void Linking.openSettings()}
+            />
+          ) : (
+            <Button
+              label={t('pulse.location.allow')}
+              icon="navigate"
+              isLoading={request.isPending}
+              onPress={request.run}
+            />
+          )}
+          <Button
+            label={t(isDenied ? 'shared.continue' : 'profile.setup.location.skip')}
+            variant="ghost"
+            size="small"
+            isDisabled={request.isPending}
+            onPress={() => moveSetupStep(1)}
+          />
+        </>
+      }
+    >
+      {isDenied ? (
+        <Banner
+          variant="locked"
+          title={t('pulse.location.permissionDenied.title')}
+          message={t('profile.setup.location.denied')}
+        />
+      ) : (
+        <View className="items-center">
+          <Illustration name="location" width={190} />
+        </View>
+      )}
+      <RowGroup>
+        {PRIVACY_FACTS.map(({ id, icon }) => (
+          <ListRow key={id} icon={icon} tone="info" title={t(`profile.setup.location.facts.${id}`)} />
+        ))}
+      </RowGroup>
+    </SetupStepScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import { ApiError, validateText } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAction } from '../../../hooks/useAction';
+import { useUser } from '../../../hooks/useSession';
+import { getErrorText } from '../../../locales/errorText';
+import { callApi } from '../../../services/callApi';
+import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profileSetupStore';
+import { Avatar, Button, Card, Note, Text } from '../../shared';
+import { BioField, NameField } from '../profileTextFields';
+import { SetupStepScreen } from './SetupStepScreen';
+
+const DRAFT_FIELDS = { name: 'displayName', bio: 'bio' } as const;
+const BIO_IDEAS = ['sunday', 'topic', 'place'] as const;
+
+/** Has the server moderate the step's text before setup continues. */
+function useTextStep(step: keyof typeof DRAFT_FIELDS) {
+  const field = DRAFT_FIELDS[step];
+  const value = useProfileSetupStore(({ draft }) => draft[field]);
+  const check = useAction(async () => {
+    const textError = validateText(value, step);
+    if (textError) throw new ApiError(textError.reason, `${field} is invalid.`, { limit: textError.limit });
+    if (value.trim() !== '') await callApi('checkProfileText', { [field]: value });
+    // The user can go back or keep typing while the request is pending.
+    const currentState = useProfileSetupStore.getState();
+    if (currentState.step === step && currentState.draft[field] === value) moveSetupStep(1);
+  });
+
+  function onChangeText(text: string) {
+    updateSetupDraft({ [field]: text });
+    check.clearError();
+  }
+
+  return {
+    fieldProps: { value, onChangeText, error: check.error ? getErrorText(check.error) : null },
+    buttonProps: { isLoading: check.isPending, onPress: check.run },
+  };
+}
+
+export function NameStep() {
+  const { t } = useTranslation();
+  const { id: userId } = useUser();
+  const { fieldProps, buttonProps } = useTextStep('name');
+  const displayName = fieldProps.value.trim();
+
+  return (
+    <SetupStepScreen
+      step="name"
+      footer={<Button label={t('shared.continue')} isDisabled={fieldProps.value === ''} {...buttonProps} />}
+    >
+      <NameField autoFocus enterKeyHint="next" onSubmitEditing={() => buttonProps.onPress()} {...fieldProps} />
+      <Card className="flex-row items-center gap-3">
+        <Avatar user={{ userId, displayName: displayName || '?' }} size={56} />
+        <View className="flex-1">
+          <Text variant="strong">{t('profile.setup.name.avatarTitle')}</Text>
+          <Text variant="caption" color="textMuted">
+            {t('profile.setup.name.avatarBody')}
+          </Text>
+        </View>
+      </Card>
+    </SetupStepScreen>
+  );
+}
+
+export function BioStep() {
+  const { t } = useTranslation();
+  const { fieldProps, buttonProps } = useTextStep('bio');
+  const isEmpty = fieldProps.value.trim() === '';
+
+  return (
+    <SetupStepScreen
+      step="bio"
+      footer={
+        <Button
+          label={t(isEmpty ? 'profile.setup.bio.skip' : 'shared.continue')}
+          variant={isEmpty ? 'secondary' : 'primary'}
+          {...buttonProps}
+        />
+      }
+    >
+      <BioField {...fieldProps} />
+      <Card variant="muted" className="gap-2.5">
+        <Text variant="label">{t('profile.setup.bio.ideasTitle')}</Text>
+        {BIO_IDEAS.map((idea) => (
+          <Note key={idea} icon="sparkles" text={t(`profile.setup.bio.ideas.${idea}`)} />
+        ))}
+      </Card>
+    </SetupStepScreen>
+  );
+}

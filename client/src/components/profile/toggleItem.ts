@@ -1,0 +1,3 @@
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((otherItem) => otherItem !== item) : [...items, item];
+}

@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+/** A quiet line of reassurance or explanation. */
+export function Note({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <View className="flex-row gap-2">
+      <Icon name={icon} size={17} color="secondary" />
+      <Text variant="caption" color="textMuted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { ApiError, profileInputSchema, validateText } from '@nearlight/common';
+import { useState } from 'react';
+import { getErrorText, getRefusalText } from '../locales/errorText';
+import { callApi } from '../services/callApi';
+import { profileDraftSchema, type ProfileDraft } from '../stores/profileSetupStore';
+import { useAction } from './useAction';
+import { useProfile } from './useSession';
+
+/** The state of the edit form: a draft of the profile, its errors, and the save request. */
+export function useProfileEditor() {
+  const profile = useProfile();
+  const [initialDraft] = useState(() => profileDraftSchema.parse(profile));
+  const [draft, setDraft] = useState(initialDraft);
+  const [isSaved, setIsSaved] = useState(false);
+  const save = useAction(async () => {
+    await callApi('saveProfile', draft);
+    setIsSaved(true);
+  });
+  const invalidFields = profileInputSchema.safeParse(draft).error?.issues.map(({ path }) => path[0]) ?? [];
+  const refusedField = save.error instanceof ApiError ? save.error.details.field : undefined;
+  const isTextRefused = refusedField === 'displayName' || refusedField === 'bio';
+
+  function getTextError(field: 'displayName' | 'bio'): string | null {
+    const textError = validateText(draft[field], field === 'bio' ? 'bio' : 'name');
+    if (textError) return getRefusalText(textError);
+    return refusedField === field ? getErrorText(save.error) : null;
+  }
+
+  function updateDraft(change: Partial<ProfileDraft>) {
+    setDraft((currentDraft) => ({ ...currentDraft, ...change }));
+    save.clearError();
+  }
+
+  return {
+    draft,
+    updateDraft,
+    isSaved,
+    hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
+    invalidFields,
+    nameError: getTextError('displayName'),
+    bioError: getTextError('bio'),
+    formError: save.error && !isTextRefused ? getErrorText(save.error) : null,
+    isSaving: save.isPending,
+    saveProfile: save.run,
+  };
+}

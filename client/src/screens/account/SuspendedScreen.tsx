@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { RestrictedAccount } from '../../components/account/RestrictedAccount';
+import { Banner } from '../../components/shared';
+import { useUser } from '../../hooks/useSession';
+
+export function SuspendedScreen() {
+  const { t } = useTranslation();
+  const { suspensionReason } = useUser();
+
+  return (
+    <RestrictedAccount
+      isCompact
+      illustration="locked"
+      title={t('account.suspended.title')}
+      message={t('account.suspended.message')}
+    >
+      {suspensionReason !== null && (
+        <Banner
+          variant="error"
+          title={t('account.suspended.reason')}
+          message={suspensionReason}
+          className="-mx-5 mt-3 self-stretch"
+        />
+      )}
+    </RestrictedAccount>
+  );
+}

@@ -1,0 +1,71 @@
+import { MINUTE_MS, SECOND_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MS } from '@nearlight/common';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CodeInput } from '../../components/auth/CodeInput';
+import { Button, FieldError, Note, QuestionScreen, showToast, StackHeader } from '../../components/shared';
+import { useAction } from '../../hooks/useAction';
+import { useCountdown } from '../../hooks/useCountdown';
+import { getErrorText } from '../../locales/errorText';
+import type { ScreenProps } from '../../navigation/routes';
+import { hasErrorReason } from '../../services/apiErrors';
+import { requestSignInCode, signInWithCode } from '../../services/auth/emailSignIn';
+
+const RESEND_DELAY_MS = 30 * SECOND_MS;
+
+export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
+  const { t } = useTranslation();
+  const { email } = route.params;
+  const [code, setCode] = useState('');
+  const [requestId] = useState(randomUUID);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_MS);
+  const signIn = useAction((enteredCode: string) => signInWithCode(email, enteredCode, requestId));
+  const resend = useAction(async () => {
+    signIn.clearError();
+    await requestSignInCode(email);
+    setCode('');
+    restartCountdown();
+    showToast(t('auth.code.resent'), { icon: 'mail' });
+  });
+  const error = signIn.error ?? resend.error;
+  const needsNewCode = hasErrorReason(signIn.error, 'codeExpired', 'codeAttemptsExceeded');
+  const isWaitingToResend = remainingSeconds > 0 && !needsNewCode;
+
+  function changeCode(nextCode: string) {
+    if (nextCode === code) return;
+    setCode(nextCode);
+    signIn.clearError();
+    resend.clearError();
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) signIn.run(nextCode);
+  }
+
+  return (
+    <QuestionScreen
+      header={<StackHeader />}
+      title={t('auth.code.title')}
+      subtitle={t('auth.code.subtitle', { email })}
+      footer={
+        <Button
+          label={t(signIn.error ? 'shared.retry' : 'auth.code.signIn')}
+          isLoading={signIn.isPending}
+          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+          onPress={() => signIn.run(code)}
+        />
+      }
+    >
+      <CodeInput code={code} onChangeCode={changeCode} hasError={signIn.error !== null} />
+      {error ? <FieldError message={getErrorText(error)} /> : null}
+      <Note icon="time-outline" text={t('auth.code.note', { minutes: SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS })} />
+      <Button
+        label={isWaitingToResend ? t('auth.code.resendIn', { seconds: remainingSeconds }) : t('auth.code.resend')}
+        icon="refresh"
+        variant="secondary"
+        size="small"
+        className="self-start"
+        isDisabled={isWaitingToResend}
+        isLoading={resend.isPending}
+        onPress={resend.run}
+      />
+    </QuestionScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { emailAddressSchema } from '@nearlight/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Note, QuestionScreen, StackHeader, TextField } from '../../components/shared';
+import { useAction } from '../../hooks/useAction';
+import { getErrorText } from '../../locales/errorText';
+import type { ScreenProps } from '../../navigation/routes';
+import { requestSignInCode } from '../../services/auth/emailSignIn';
+
+export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
+  const { t } = useTranslation();
+  const [input, setInput] = useState('');
+  const [isInvalid, setIsInvalid] = useState(false);
+  const request = useAction(async (email: string) => {
+    await requestSignInCode(email);
+    navigation.navigate('SignInCode', { email });
+  });
+  const requestError = request.error ? getErrorText(request.error) : null;
+
+  function changeInput(text: string) {
+    setInput(text);
+    setIsInvalid(false);
+    request.clearError();
+  }
+
+  function submitEmail() {
+    const email = emailAddressSchema.safeParse(input).data;
+    if (email === undefined) setIsInvalid(true);
+    else request.run(email);
+  }
+
+  return (
+    <QuestionScreen
+      header={<StackHeader />}
+      title={t('auth.email.title')}
+      subtitle={t('auth.email.subtitle')}
+      footer={
+        <Button
+          label={t(request.error ? 'shared.retry' : 'auth.email.send')}
+          isLoading={request.isPending}
+          isDisabled={input.trim() === ''}
+          onPress={submitEmail}
+        />
+      }
+    >
+      <TextField
+        autoFocus
+        label={t('auth.email.label')}
+        icon="mail-outline"
+        placeholder={t('auth.email.placeholder')}
+        value={input}
+        onChangeText={changeInput}
+        onSubmitEditing={submitEmail}
+        error={isInvalid ? t('auth.email.invalid') : requestError}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+      <Note icon="lock-closed-outline" text={t('auth.email.note')} />
+    </QuestionScreen>
+  );
+}

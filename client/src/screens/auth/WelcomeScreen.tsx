@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { LegalLink } from '../../components/account/LegalLink';
+import { WelcomeRadar } from '../../components/auth/WelcomeRadar';
+import {
+  Button,
+  Entrance,
+  HeroBackground,
+  LightStatusBar,
+  Text,
+  useBottomInset,
+  useTopInset,
+} from '../../components/shared';
+import type { ScreenProps } from '../../navigation/routes';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  const paddingTop = useTopInset();
+  const paddingBottom = useBottomInset();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+
+  return (
+    <View className="flex-1 bg-hero">
+      <LightStatusBar />
+      <HeroBackground glowPosition={0.36} />
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+        <View className="grow px-6" style={{ paddingTop, paddingBottom }}>
+          <WelcomeRadar />
+          <Entrance>
+            <View className="gap-2">
+              <Text variant="overline" color="heroAccent">
+                {t('auth.welcome.appName')}
+              </Text>
+              <Text role="heading" variant={isNarrow ? 'display' : 'hero'} color="onHero">
+                {t('auth.welcome.title')}
+              </Text>
+              <Text color="onHeroMuted">{t('auth.welcome.body')}</Text>
+            </View>
+          </Entrance>
+          <View className={`gap-3 ${isNarrow ? 'mt-4' : 'mt-8'}`}>
+            <Button
+              label={t('auth.welcome.continueWithEmail')}
+              icon="mail-outline"
+              variant="onHero"
+              onPress={() => navigation.navigate('SignInEmail')}
+            />
+          </View>
+          <View className="mt-2 flex-row flex-wrap items-center justify-center gap-x-3">
+            <Text variant="footnote" color="onHeroMuted">
+              {t('auth.welcome.adultsOnly')}
+            </Text>
+            <View className="flex-row gap-3">
+              <LegalLink name="terms" label={t('auth.welcome.terms')} color="onHeroMuted" />
+              <LegalLink name="privacy" label={t('auth.welcome.privacy')} color="onHeroMuted" />
+            </View>
+          </View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SignOutSheet } from '../../components/account/SignOutSheet';
+import { OwnProfileCard } from '../../components/profile/OwnProfileCard';
+import { OwnProfileHeader } from '../../components/profile/OwnProfileHeader';
+import { Banner, ListRow, OfflineBanner, RowGroup, ScrollScreen } from '../../components/shared';
+import { useIsOffline } from '../../hooks/useDevice';
+import { useProfile } from '../../hooks/useSession';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const isOffline = useIsOffline();
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  return (
+    <ScrollScreen hasTabBar hasTopInset={false} contentClassName="gap-4">
+      <OwnProfileHeader />
+      <View className="gap-3 px-5">
+        {isOffline && <OfflineBanner />}
+        {profile.moderationState === 'hidden' && (
+          <Banner variant="error" title={t('profile.own.hiddenTitle')} message={t('profile.own.hiddenMessage')} />
+        )}
+        <OwnProfileCard profile={profile} />
+        <RowGroup>
+          <ListRow
+            icon="log-out-outline"
+            tone="neutral"
+            title={t('account.signOut.action')}
+            trailing={null}
+            onPress={() => setIsSigningOut(true)}
+          />
+        </RowGroup>
+      </View>
+      <SignOutSheet
+        isVisible={isSigningOut}
+        onClose={() => setIsSigningOut(false)}
+        message={t('account.signOut.message')}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,12 @@
+import { Linking } from 'react-native';
+import { i18n } from '../../locales/i18n';
+import { showToast } from '../../stores/toastStore';
+import { getServices } from '../services';
+
+/** Opens the mail app. Shows the address instead on a phone that has none. */
+export function openSupportMail(): void {
+  const { supportEmail } = getServices().config;
+  Linking.openURL(`mailto:${supportEmail}`).catch(() =>
+    showToast(i18n.t('account.noMailApp', { supportEmail }), { icon: 'mail' }),
+  );
+}
