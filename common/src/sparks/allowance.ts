@@ -15,9 +15,7 @@ export const sparkBalanceSchema = z.object({
 
 export type SparkBalance = z.infer<typeof sparkBalanceSchema>;
 
-export const sparkPaymentSchema = z.enum(['unlimited', 'daily', 'pack', 'ultra']);
-
-export type SparkPayment = z.infer<typeof sparkPaymentSchema>;
+type SparkPayment = 'unlimited' | 'daily' | 'pack' | 'ultra';
 
 export function getDailyUsed(wallet: Wallet, now: number): number {
   return now < wallet.dailyResetAt ? wallet.dailyUsed : 0;

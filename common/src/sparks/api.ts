@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emptySchema, idSchema } from '../api/primitives';
 import { distanceBandSchema } from '../pulse/grid';
 import { createTextSchema } from '../text/textFields';
-import { sparkBalanceSchema, sparkPaymentSchema } from './allowance';
+import { sparkBalanceSchema } from './allowance';
 
 export const sparkSourceSchema = z.enum(['pulse', 'moment', 'notification', 'split']);
 
@@ -25,7 +25,6 @@ export const sparksEndpoints = {
       z.object({
         outcome: z.literal('sent'),
         sparkId: idSchema,
-        payment: sparkPaymentSchema,
         balance: sparkBalanceSchema,
         /** True when the request named a Moment that no longer exists. The Spark is sent without it. */
         isMomentGone: z.boolean(),
@@ -49,4 +48,5 @@ export const sparksErrorReasons = [
   'verificationRequired',
   'sparkSplitLocked',
   'sparkNotPending',
+  'senderProfileHidden',
 ] as const;

@@ -14,7 +14,8 @@ import { queuePendingContent } from '../moderation/pendingContent';
 import { writeNotification } from '../notifications/writeNotification';
 import { getAvailableAccounts, type Account } from '../profile/availableAccounts';
 import { getPresences } from '../pulse/collections';
-import { getPairReference, type Pair } from '../sparks/collections';
+import { getPairReference } from '../sparks/collections';
+import { requireContactAllowed } from '../sparks/requireContactAllowed';
 import { getMoments, getReplies, getReplyId, isPublished, type Moment, type MomentReply } from './collections';
 
 const REPLY_RATE_LIMIT = { name: 'replyToMoment', limit: REPLIES_PER_DAY, windowMs: DAY_MS };
@@ -31,17 +32,6 @@ async function requireAvailableMoment(
     if (author !== undefined) return { moment, author };
   }
   throw new ApiError('momentUnavailable', `Moment ${momentId} is unavailable.`);
-}
-
-function assertAuthorAcceptsReply({ user, now }: RequestContext, author: Account, pair: Pair | undefined): void {
-  if (author.user.id === user.id) throw new ApiError('replyToOwnMoment', `User ${user.id} is the Moment's author.`);
-  if (author.settings.verifiedOnlySparks && !user.verified) {
-    throw new ApiError('verificationRequired', `User ${author.user.id} accepts only verified senders.`);
-  }
-  const retryAfterMs = (pair?.cooldownEndsAt[user.id] ?? 0) - now;
-  if (retryAfterMs > 0) {
-    throw new ApiError('sparkCooldown', `User ${user.id} is in the cooldown after a decline.`, { retryAfterMs });
-  }
 }
 
 function storeReply(context: RequestContext, transaction: Transaction, reply: MomentReply): void {
@@ -77,7 +67,8 @@ export async function replyToMoment(
     ]);
     if (existingReply.data()?.text === text) return; // Retried request.
     if (existingReply.exists) throw new ApiError('replyAlreadySent', `Reply ${id} exists with another text.`);
-    assertAuthorAcceptsReply(context, author, pair.data());
+    if (author.user.id === senderId) throw new ApiError('replyToOwnMoment', `User ${senderId} is the Moment's author.`);
+    requireContactAllowed(context, author, pair.data());
     recordUse();
 
     const senderCell = presence.data()?.cell;

@@ -1,3 +1,12 @@
-import type { FunctionDefinition } from '../core/functionDefinition';
+import { defineCallable } from '../core/callable';
+import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
+import { acceptSpark, declineSpark } from './answerSpark';
+import { expireSparks } from './expireSparks';
+import { sendSpark } from './sendSpark';
 
-export const sparksFunctions: FunctionDefinition[] = [];
+export const sparksFunctions: FunctionDefinition[] = [
+  defineCallable('sendSpark', { handle: sendSpark }),
+  defineCallable('acceptSpark', { handle: acceptSpark }),
+  defineCallable('declineSpark', { handle: declineSpark }),
+  defineJob('expireSparks', { intervalMinutes: 60, run: expireSparks }),
+];

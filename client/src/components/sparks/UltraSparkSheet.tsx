@@ -1,0 +1,84 @@
+import { TEXT_LIMITS, validateText } from '@nearlight/common';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSparkStatus } from '../../hooks/useSparkFlow';
+import { useSparkBalance } from '../../hooks/useSparks';
+import { getRefusalText } from '../../locales/errorText';
+import { getRecipientName } from '../../services/sparks/sparkFeedback';
+import type { SparkTarget } from '../../services/sparks/sparkTarget';
+import { discardSpark, submitSpark } from '../../services/sparks/submitSpark';
+import { closeUltraSheet, useSparkOverlayStore } from '../../stores/sparkOverlayStore';
+import { setUltraDraft, useSparksStore } from '../../stores/sparksStore';
+import { Button, IconTile, Sheet, Text, TextField } from '../shared';
+
+function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
+  const { t } = useTranslation();
+  const { userId } = target;
+  const status = useSparkStatus(userId);
+  const ultraBalance = useSparkBalance()?.ultraBalance ?? 0;
+  const message = useSparksStore(({ ultraDrafts }) => ultraDrafts[userId] ?? '');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  const name = getRecipientName(userId);
+  const textError = validateText(message, 'ultraMessage');
+  const refusal = status.kind === 'refused' && status.refusal.field === 'ultraMessage' ? status.refusal : null;
+  const error = refusal ?? (hasSubmitted || textError?.reason === 'textTooLong' ? textError : null);
+
+  useEffect(() => {
+    if (status.kind === 'queued') closeUltraSheet(userId);
+  }, [status.kind, userId]);
+
+  function changeMessage(text: string) {
+    setUltraDraft(userId, text);
+    discardSpark(userId);
+  }
+
+  function submitMessage() {
+    setHasSubmitted(true);
+    if (textError === null) submitSpark(target, { ultraMessage: message });
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title={t('sparks.ultra.title', { name })}
+      onClose={() => closeUltraSheet(userId)}
+      footer={
+        <Button
+          label={t(ultraBalance > 0 ? 'sparks.ultra.send' : 'sparks.ultra.continueToStore')}
+          icon="star"
+          variant="premium"
+          isLoading={status.kind === 'sending'}
+          onPress={submitMessage}
+        />
+      }
+    >
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="star" tone="premium" />
+        <Text variant="caption" color="textMuted" className="flex-1">
+          {t('sparks.ultra.explanation')}
+        </Text>
+      </View>
+      <TextField
+        multiline
+        autoFocus
+        isLabelHidden
+        label={t('sparks.ultra.messageLabel')}
+        placeholder={t('sparks.ultra.placeholder')}
+        textVariant="quote"
+        value={message}
+        editable={status.kind !== 'sending'}
+        characterLimit={TEXT_LIMITS.ultraMessage.maximum}
+        hint={t('sparks.balance.ultraLeft', { count: ultraBalance })}
+        error={error && getRefusalText(error)}
+        onChangeText={changeMessage}
+      />
+    </Sheet>
+  );
+}
+
+export function UltraSparkSheet() {
+  const target = useSparkOverlayStore((state) => state.ultraTarget);
+  return target && <OpenUltraSparkSheet key={target.userId} target={target} />;
+}

@@ -1,0 +1,9 @@
+import type { PaidFeature } from '@nearlight/common';
+import { navigationRef } from './navigationRef';
+
+export type StoreFeature = PaidFeature | 'sparks' | 'ultraSparks';
+
+/** Opens the Store on `feature`, above the current screen. Close an open sheet first. */
+export function openStore(feature?: StoreFeature): void {
+  if (navigationRef.isReady()) navigationRef.navigate('Store', { feature });
+}

@@ -1,0 +1,39 @@
+import { SECOND_MS, type ErrorReason } from '@nearlight/common';
+import { createOutbox } from '../../stores/outbox';
+import { callApi } from '../callApi';
+import type { OutboxEntry } from '../outboxProcessor';
+import { reportSparkOutcome, reportSparkRefusal } from './sparkFeedback';
+import { outgoingSparkSchema, type OutgoingSpark } from './sparkTarget';
+
+const IMMEDIATE_WINDOW_MS = 15 * SECOND_MS;
+
+// The user can do nothing about these, so once they have seen the refusal the entry has no further use.
+const FINAL_REASONS: ErrorReason[] = ['sparkToSelf', 'sparkCooldown', 'verificationRequired', 'sparkSplitLocked'];
+
+function isImmediateEntry({ failedAttemptCount, createdAt }: OutboxEntry<OutgoingSpark>): boolean {
+  return failedAttemptCount === 0 && Date.now() - createdAt < IMMEDIATE_WINDOW_MS;
+}
+
+/** Holds at most one entry for each recipient. A refused entry waits in the inbox until it is resent or removed. */
+export const sparkOutbox = createOutbox<OutgoingSpark>({
+  name: 'sparkOutbox',
+  payloadSchema: outgoingSparkSchema,
+  getRecipientId: ({ target }) => target.userId,
+
+  async send(entry) {
+    const { target, ultraMessage } = entry.payload;
+    const { userId: toId, ...origin } = target;
+    const response = await callApi('sendSpark', { toId, ...origin, ultraMessage }, { requestId: entry.id });
+    reportSparkOutcome(entry.payload, response, { isImmediate: isImmediateEntry(entry) });
+  },
+
+  onRefused(entry, refusal) {
+    const isImmediate = isImmediateEntry(entry);
+    reportSparkRefusal(entry.payload, refusal, { isImmediate });
+    if (isImmediate && FINAL_REASONS.includes(refusal.reason)) sparkOutbox.remove(entry.id);
+  },
+});
+
+export function findOutgoingSpark(entries: OutboxEntry<OutgoingSpark>[], userId: string | undefined) {
+  return entries.find(({ payload }) => payload.target.userId === userId);
+}

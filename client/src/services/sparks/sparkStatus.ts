@@ -1,0 +1,74 @@
+import {
+  getEffectiveSparkState,
+  SPARK_COOLDOWN_MS,
+  type ErrorDetails,
+  type ProfileCard,
+  type Spark,
+} from '@nearlight/common';
+import type { OutboxEntry } from '../outboxProcessor';
+import type { OutgoingSpark } from './sparkTarget';
+
+/** Where the signed-in user stands with another user. */
+export type SparkStatus =
+  | { kind: 'available' | 'self' | 'unavailable' | 'verificationRequired' | 'sending' | 'queued' }
+  | { kind: 'received'; spark: Spark }
+  | { kind: 'pending'; isUltra: boolean; expiresAt: number | null }
+  | { kind: 'chatOpen'; chatId: string }
+  | { kind: 'cooldown'; endsAt: number }
+  | { kind: 'refused'; refusal: ErrorDetails; isUltra: boolean };
+
+/** The status that a sendSpark response implies. It applies until the Firestore listeners report the same. */
+export interface ServerAnswer {
+  status: SparkStatus;
+  expiresAt: number;
+}
+
+export interface SparkStatusInput {
+  isSelf: boolean;
+  /** Undefined until loaded; null for an unavailable user. */
+  card: ProfileCard | null | undefined;
+  isViewerVerified: boolean;
+  chatId: string | undefined;
+  lastSentSpark: Spark | undefined;
+  receivedSpark: Spark | undefined;
+  serverAnswer: ServerAnswer | undefined;
+  outboxEntry: OutboxEntry<OutgoingSpark> | undefined;
+  isOffline: boolean;
+  now: number;
+}
+
+export function isBalanceRefusal({ reason }: ErrorDetails): boolean {
+  return reason === 'sparkBalanceEmpty' || reason === 'ultraBalanceEmpty';
+}
+
+export function isPendingSpark(spark: Spark | undefined, now: number): spark is Spark {
+  return spark !== undefined && getEffectiveSparkState(spark, now) === 'pending';
+}
+
+function getCooldownEnd(spark: Spark | undefined): number {
+  return spark?.state === 'declined' && spark.answeredAt !== null ? spark.answeredAt + SPARK_COOLDOWN_MS : 0;
+}
+
+/** The checks are in order of precedence. */
+export function getSparkStatus(input: SparkStatusInput): SparkStatus {
+  const { card, chatId, lastSentSpark, receivedSpark, serverAnswer, outboxEntry, now } = input;
+  const cooldownEndsAt = getCooldownEnd(lastSentSpark);
+
+  if (input.isSelf) return { kind: 'self' };
+  if (card === null) return { kind: 'unavailable' };
+  if (chatId !== undefined) return { kind: 'chatOpen', chatId };
+  if (isPendingSpark(lastSentSpark, now)) {
+    return { kind: 'pending', isUltra: lastSentSpark.ultra, expiresAt: lastSentSpark.expiresAt };
+  }
+  if (outboxEntry?.refusal === null) {
+    return { kind: input.isOffline || outboxEntry.failedAttemptCount > 0 ? 'queued' : 'sending' };
+  }
+  if (isPendingSpark(receivedSpark, now)) return { kind: 'received', spark: receivedSpark };
+  if (cooldownEndsAt > now) return { kind: 'cooldown', endsAt: cooldownEndsAt };
+  if (serverAnswer !== undefined && serverAnswer.expiresAt > now) return serverAnswer.status;
+  if (card?.requiresVerification && !input.isViewerVerified) return { kind: 'verificationRequired' };
+  if (outboxEntry?.refusal) {
+    return { kind: 'refused', refusal: outboxEntry.refusal, isUltra: outboxEntry.payload.ultraMessage !== null };
+  }
+  return { kind: 'available' };
+}

@@ -1,0 +1,64 @@
+import { playHaptic } from '../../components/shared/haptics';
+import { i18n } from '../../locales/i18n';
+import { useAuthStore } from '../../stores/authStore';
+import { selectIsOffline, useDeviceStore } from '../../stores/deviceStore';
+import { requestProfileCards } from '../../stores/profileCardStore';
+import { useSessionStore } from '../../stores/sessionStore';
+import { closeUltraSheet } from '../../stores/sparkOverlayStore';
+import { showToast } from '../../stores/toastStore';
+import { getRecipientName } from './sparkFeedback';
+import { findOutgoingSpark, sparkOutbox } from './sparkOutbox';
+import type { SparkTarget } from './sparkTarget';
+
+interface SubmitOptions {
+  /** Makes it an Ultra Spark. */
+  ultraMessage?: string | null;
+  /** A UUID. Submissions that share one send a single Spark. */
+  requestId?: string;
+  /** The account that the Spark is meant to come from. Nothing is sent from any other. */
+  accountId?: string;
+}
+
+export type SubmitResult = 'submitted' | 'duplicate' | 'signedOut' | 'wrongAccount';
+
+/**
+ * The one way to send a Spark. It reports every outcome to the user itself. At a cold start, call it once the
+ * session has loaded.
+ */
+export function submitSpark(
+  target: SparkTarget,
+  { ultraMessage = null, requestId, accountId }: SubmitOptions = {},
+): SubmitResult {
+  const { userId } = useAuthStore.getState();
+  const isWrongAccount = userId !== null && accountId !== undefined && accountId !== userId;
+  if (isWrongAccount || useSessionStore.getState().user?.status !== 'active') {
+    const result = isWrongAccount ? 'wrongAccount' : 'signedOut';
+    showToast(i18n.t(`sparks.toast.${result}`), { tone: 'error' });
+    return result;
+  }
+
+  const earlierEntry = findOutgoingSpark(sparkOutbox.useStore.getState().entries, target.userId);
+  if (earlierEntry?.refusal === null) return 'duplicate';
+  if (earlierEntry !== undefined) sparkOutbox.remove(earlierEntry.id);
+
+  playHaptic('impact');
+  requestProfileCards([target.userId]);
+  sparkOutbox.enqueue({ target, ultraMessage }, requestId);
+  if (selectIsOffline(useDeviceStore.getState())) {
+    closeUltraSheet(target.userId);
+    showToast(i18n.t('sparks.toast.queued', { name: getRecipientName(target.userId) }), { icon: 'cloud-offline' });
+  }
+  return 'submitted';
+}
+
+/** Sends the refused Spark for `userId` again, with its Moment and message. */
+export function resubmitSpark(userId: string): void {
+  const entry = findOutgoingSpark(sparkOutbox.useStore.getState().entries, userId);
+  if (entry !== undefined) submitSpark(entry.payload.target, { ultraMessage: entry.payload.ultraMessage });
+}
+
+/** Removes the refused Spark for `userId`. One that is still being sent may have reached the server, and stays. */
+export function discardSpark(userId: string): void {
+  const entry = findOutgoingSpark(sparkOutbox.useStore.getState().entries, userId);
+  if (entry?.refusal) sparkOutbox.remove(entry.id);
+}

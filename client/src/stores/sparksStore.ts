@@ -1,0 +1,46 @@
+import { sparkSchema, timestampSchema, type Spark } from '@nearlight/common';
+import { z } from 'zod';
+import type { ServerAnswer } from '../services/sparks/sparkStatus';
+import { createAccountStore } from './accountStore';
+
+interface SparksState {
+  /** Pending Sparks only: Ultra first, then newest first. Null until the first load. */
+  received: Spark[] | null;
+  /** Newest first. Null until the first load. */
+  sent: Spark[] | null;
+  savedAt: number | null;
+  hasLoadError: boolean;
+  /** By user id. */
+  serverAnswers: Record<string, ServerAnswer | undefined>;
+  /** The unsent Ultra message, by user id. */
+  ultraDrafts: Record<string, string | undefined>;
+}
+
+export const useSparksStore = createAccountStore<SparksState>({
+  name: 'sparks',
+  initialState: { received: null, sent: null, savedAt: null, hasLoadError: false, serverAnswers: {}, ultraDrafts: {} },
+  schema: z.object({
+    received: z.array(sparkSchema).nullable(),
+    sent: z.array(sparkSchema).nullable(),
+    savedAt: timestampSchema.nullable(),
+    ultraDrafts: z.record(z.string(), z.string().optional()),
+  }),
+  removeUser: ({ received, sent, serverAnswers, ultraDrafts }, userId) => ({
+    received: received && received.filter(({ fromId }) => fromId !== userId),
+    sent: sent && sent.filter(({ toId }) => toId !== userId),
+    serverAnswers: { ...serverAnswers, [userId]: undefined },
+    ultraDrafts: { ...ultraDrafts, [userId]: undefined },
+  }),
+});
+
+export function storeServerAnswer(userId: string, answer: ServerAnswer): void {
+  useSparksStore.setState(({ serverAnswers }) => ({ serverAnswers: { ...serverAnswers, [userId]: answer } }));
+}
+
+export function setUltraDraft(userId: string, message: string | undefined): void {
+  useSparksStore.setState(({ ultraDrafts }) => ({ ultraDrafts: { ...ultraDrafts, [userId]: message } }));
+}
+
+export function removeReceivedSpark(sparkId: string): void {
+  useSparksStore.setState(({ received }) => ({ received: received && received.filter(({ id }) => id !== sparkId) }));
+}

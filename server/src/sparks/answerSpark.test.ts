@@ -1,0 +1,116 @@
+import { SPARK_LIFETIME_MS } from '@nearlight/common';
+import { callFunction, createPublicContext } from '../../test/context';
+import { database } from '../../test/database';
+import { seedMoment } from '../../test/moments';
+import { createSpark, getSpark } from '../../test/sparks';
+import { createUser, getWallet } from '../../test/users';
+import { getUsers } from '../account/collections';
+import { getChats } from '../chat/collections';
+import { getNotifications } from '../notifications/collections';
+import { expireSparks } from './expireSparks';
+
+async function createPendingSpark(now = Date.now()) {
+  const [sender, recipient] = await Promise.all([createUser(), createUser()]);
+  return { sender, recipient, sparkId: await createSpark(sender, recipient, {}, { now }) };
+}
+
+describe('acceptSpark', () => {
+  it('opens a chat that knows the Spark and its Moment', async () => {
+    const [sender, recipient] = await Promise.all([createUser(), createUser()]);
+    const { id: momentId } = await seedMoment(recipient);
+    const sparkId = await createSpark(sender, recipient, { momentId });
+
+    const { chatId } = await callFunction('acceptSpark', recipient, { sparkId });
+
+    expect((await getChats(database).doc(chatId).get()).data()).toMatchObject({ state: 'open', sparkId, momentId });
+    expect(await getSpark(sparkId)).toMatchObject({ state: 'accepted', chatId });
+  });
+
+  it('notifies the sender', async () => {
+    const { sender, recipient, sparkId } = await createPendingSpark();
+
+    const { chatId } = await callFunction('acceptSpark', recipient, { sparkId });
+
+    const { docs } = await getNotifications(database, sender.id).get();
+    expect(docs.map((snapshot) => snapshot.data())).toMatchObject([{ kind: 'sparkAccepted', chatId }]);
+  });
+
+  it('returns the same chat when it is repeated', async () => {
+    const { recipient, sparkId } = await createPendingSpark();
+
+    const firstResponse = await callFunction('acceptSpark', recipient, { sparkId });
+
+    expect(await callFunction('acceptSpark', recipient, { sparkId })).toEqual(firstResponse);
+  });
+
+  it('refuses a declined Spark', async () => {
+    const { recipient, sparkId } = await createPendingSpark();
+    await callFunction('declineSpark', recipient, { sparkId });
+
+    await expect(callFunction('acceptSpark', recipient, { sparkId })).rejects.toMatchObject({ reason: 'sparkNotPending' });
+  });
+
+  it('refuses a Spark whose sender has been suspended', async () => {
+    const { sender, recipient, sparkId } = await createPendingSpark();
+    await getUsers(database).doc(sender.id).update({ status: 'suspended' });
+
+    await expect(callFunction('acceptSpark', recipient, { sparkId })).rejects.toMatchObject({ reason: 'userUnavailable' });
+  });
+});
+
+describe('declineSpark', () => {
+  it('can be repeated', async () => {
+    const { recipient, sparkId } = await createPendingSpark();
+
+    await callFunction('declineSpark', recipient, { sparkId });
+    await callFunction('declineSpark', recipient, { sparkId });
+
+    expect(await getSpark(sparkId)).toMatchObject({ state: 'declined', chatId: null });
+  });
+});
+
+describe.each(['acceptSpark', 'declineSpark'] as const)('%s', (name) => {
+  it('refuses the sender and a third user', async () => {
+    const { sender, sparkId } = await createPendingSpark();
+
+    for (const caller of [sender, await createUser()]) {
+      await expect(callFunction(name, caller, { sparkId })).rejects.toMatchObject({ reason: 'sparkNotPending' });
+    }
+  });
+
+  it('refuses a Spark after 72 hours, before the job has run', async () => {
+    const { recipient, sparkId } = await createPendingSpark(Date.now() - SPARK_LIFETIME_MS);
+
+    await expect(callFunction(name, recipient, { sparkId })).rejects.toMatchObject({ reason: 'sparkNotPending' });
+  });
+
+  it('reports a sender who has blocked the caller as unavailable', async () => {
+    const { sender, recipient, sparkId } = await createPendingSpark();
+    await callFunction('blockUser', sender, { userId: recipient.id });
+
+    await expect(callFunction(name, recipient, { sparkId })).rejects.toMatchObject({ reason: 'userUnavailable' });
+  });
+});
+
+describe('expireSparks', () => {
+  it('expires only Sparks that are 72 hours old', async () => {
+    const now = Date.now();
+    const older = await createPendingSpark(now - SPARK_LIFETIME_MS);
+    const newer = await createPendingSpark(now - SPARK_LIFETIME_MS + 1);
+
+    await expireSparks(createPublicContext({ now }));
+
+    expect([await getSpark(older.sparkId), await getSpark(newer.sparkId)]).toMatchObject([
+      { state: 'expired' },
+      { state: 'pending' },
+    ]);
+  });
+
+  it('refunds nothing', async () => {
+    const { sender } = await createPendingSpark(Date.now() - SPARK_LIFETIME_MS);
+
+    await expireSparks(createPublicContext());
+
+    expect(await getWallet(sender.id)).toMatchObject({ dailyUsed: 1, packBalance: 0 });
+  });
+});

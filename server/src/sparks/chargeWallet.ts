@@ -1,0 +1,25 @@
+import { ApiError, getDailyUsed, getSparkBalance, selectSparkPayment, type User, type Wallet } from '@nearlight/common';
+import { getNextDailyReset } from './dailyReset';
+
+/** Returns `wallet` after it has paid for one Spark, or throws when it cannot. */
+export function chargeWallet(wallet: Wallet, user: User, isUltra: boolean, now: number): Wallet {
+  switch (selectSparkPayment(getSparkBalance(wallet, user, now), isUltra)) {
+    case 'unlimited':
+      return wallet;
+    case 'daily':
+      return {
+        ...wallet,
+        dailyUsed: getDailyUsed(wallet, now) + 1,
+        dailyResetAt:
+          now < wallet.dailyResetAt ? wallet.dailyResetAt : getNextDailyReset(wallet.dailyResetAt, user.timeZone, now),
+      };
+    case 'pack':
+      return { ...wallet, packBalance: wallet.packBalance - 1 };
+    case 'ultra':
+      return { ...wallet, ultraBalance: wallet.ultraBalance - 1 };
+    case null:
+      throw isUltra
+        ? new ApiError('ultraBalanceEmpty', `User ${user.id} has ultraBalance=0.`)
+        : new ApiError('sparkBalanceEmpty', `User ${user.id} has used the daily allowance and has packBalance=0.`);
+  }
+}

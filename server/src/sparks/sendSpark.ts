@@ -1,0 +1,156 @@
+import {
+  ApiError,
+  getEffectiveSettings,
+  getEffectiveSparkState,
+  getSparkBalance,
+  MINUTE_MS,
+  SPARK_LIFETIME_MS,
+  SPLIT_UNLOCK_PICK_COUNT,
+  type ApiResponse,
+  type ParsedRequest,
+  type Spark,
+  type Wallet,
+} from '@nearlight/common';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { RequestContext } from '../core/context';
+import { deriveDocumentId } from '../core/identifiers';
+import { readRateLimit, type RateLimit } from '../core/rateLimit';
+import { checkText } from '../moderation/checkText';
+import { queuePendingContent } from '../moderation/pendingContent';
+import { getMoments, isPublished } from '../moments/collections';
+import { writeNotification } from '../notifications/writeNotification';
+import { requireAvailableAccount } from '../profile/availableAccounts';
+import { getProfiles } from '../profile/collections';
+import { getSplitPickReference } from '../split/collections';
+import { writeAcceptance } from './answerSpark';
+import { chargeWallet } from './chargeWallet';
+import { getPairReference, getSparks, getWallets, type Pair } from './collections';
+import { requireContactAllowed } from './requireContactAllowed';
+
+type Request = ParsedRequest<'sendSpark'>;
+type Response = ApiResponse<'sendSpark'>;
+
+const SPARK_RATE_LIMIT: RateLimit = { name: 'sendSpark', limit: 30, windowMs: MINUTE_MS };
+
+async function getDocument<Model>(transaction: Transaction, reference: DocumentReference<Model>) {
+  return (await transaction.get(reference)).data();
+}
+
+/** Returns the request's momentId if it names a published Moment by one of the two users. */
+async function getPublishedMomentId(
+  { database, userId, now }: RequestContext,
+  transaction: Transaction,
+  { toId, momentId }: Request,
+): Promise<string | null> {
+  if (momentId === null) return null;
+  const moment = await getDocument(transaction, getMoments(database).doc(momentId));
+  return moment !== undefined && isPublished(moment, now) && [userId, toId].includes(moment.authorId) ? momentId : null;
+}
+
+async function isSplitLocked(
+  { database, userId }: RequestContext,
+  transaction: Transaction,
+  { toId, source }: Request,
+): Promise<boolean> {
+  if (source !== 'split') return false;
+  const pickCount = (await getDocument(transaction, getSplitPickReference(database, userId, toId)))?.count ?? 0;
+  return pickCount < SPLIT_UNLOCK_PICK_COUNT;
+}
+
+async function getPendingSpark(
+  { database, now }: RequestContext,
+  transaction: Transaction,
+  pair: Pair | undefined,
+): Promise<Spark | null> {
+  if (!pair?.pendingSparkId) return null;
+  const spark = await getDocument(transaction, getSparks(database).doc(pair.pendingSparkId));
+  return spark !== undefined && getEffectiveSparkState(spark, now) === 'pending' ? spark : null;
+}
+
+async function readState(context: RequestContext, transaction: Transaction, request: Request) {
+  const { database, userId } = context;
+  const [recipient, recordRateLimitUse, momentId, isLocked, profile, wallet, pair, sentSpark] = await Promise.all([
+    requireAvailableAccount(context, transaction, userId, request.toId),
+    readRateLimit(context, transaction, SPARK_RATE_LIMIT, userId),
+    getPublishedMomentId(context, transaction, request),
+    isSplitLocked(context, transaction, request),
+    getDocument(transaction, getProfiles(database).doc(userId)),
+    getDocument(transaction, getWallets(database).doc(userId)),
+    getDocument(transaction, getPairReference(database, userId, request.toId)),
+    getDocument(transaction, getSparks(database).doc(deriveDocumentId(context))),
+  ]);
+  if (profile === undefined || wallet === undefined) {
+    throw new ApiError('accountDeleted', `User ${userId} has no profile or wallet.`);
+  }
+  const pendingSpark = await getPendingSpark(context, transaction, pair);
+  return { recipient, recordRateLimitUse, momentId, isLocked, profile, wallet, pair, sentSpark, pendingSpark };
+}
+
+function writeSpark(context: RequestContext, transaction: Transaction, spark: Spark, pair: Pair | undefined): void {
+  const { database } = context;
+  const { id: sparkId, fromId, toId, band, momentId, message } = spark;
+  transaction.create(getSparks(database).doc(sparkId), spark);
+  transaction.set(getPairReference(database, fromId, toId), {
+    userIds: [fromId, toId],
+    pendingSparkId: sparkId,
+    chatId: null,
+    cooldownEndsAt: pair?.cooldownEndsAt ?? {},
+  });
+  writeNotification(context, transaction, toId, { kind: 'sparkReceived', actorId: fromId, sparkId, band, momentId });
+  if (message !== null && spark.moderationState === 'pending') {
+    queuePendingContent(context, transaction, { targetType: 'spark', targetId: sparkId, authorId: fromId, text: message });
+  }
+}
+
+function createSentResponse({ user, now }: RequestContext, request: Request, spark: Spark, wallet: Wallet): Response {
+  return {
+    outcome: 'sent',
+    sparkId: spark.id,
+    balance: getSparkBalance(wallet, user, now),
+    isMomentGone: request.momentId !== spark.momentId,
+  };
+}
+
+export async function sendSpark(context: RequestContext, request: Request): Promise<Response> {
+  const { database, user, now } = context;
+  const { toId, ultraMessage } = request;
+  if (toId === user.id) throw new ApiError('sparkToSelf', 'toId must not be the caller.');
+  const moderationState = ultraMessage === null ? 'ok' : checkText(context, ultraMessage, 'message', 'ultraMessage');
+
+  return database.runTransaction(async (transaction): Promise<Response> => {
+    const { sentSpark, pendingSpark, pair, profile, wallet, ...state } = await readState(context, transaction, request);
+    if (sentSpark !== undefined) return createSentResponse(context, request, sentSpark, wallet); // Retried request.
+    if (pair?.chatId) return { outcome: 'chatOpen', chatId: pair.chatId };
+    if (pendingSpark?.fromId === user.id) return { outcome: 'alreadyPending' };
+    if (profile.moderationState === 'hidden') throw new ApiError('senderProfileHidden', `User ${user.id} has a hidden profile.`);
+    if (pendingSpark !== null) return { outcome: 'accepted', chatId: writeAcceptance(context, transaction, pendingSpark) };
+
+    requireContactAllowed(context, state.recipient, pair);
+    if (state.isLocked) {
+      throw new ApiError('sparkSplitLocked', `source=split needs ${SPLIT_UNLOCK_PICK_COUNT} picks of user ${toId}.`);
+    }
+    const chargedWallet = chargeWallet(wallet, user, ultraMessage !== null, now);
+    state.recordRateLimitUse();
+
+    const spark: Spark = {
+      id: deriveDocumentId(context),
+      fromId: user.id,
+      toId,
+      readerIds: [user.id, toId],
+      ultra: ultraMessage !== null,
+      message: ultraMessage,
+      moderationState,
+      state: 'pending',
+      momentId: state.momentId,
+      // The band would tell the recipient that an invisible sender is nearby.
+      band: getEffectiveSettings(profile, user, now).invisible ? null : request.band,
+      chatId: null,
+      createdAt: now,
+      expiresAt: now + SPARK_LIFETIME_MS,
+      answeredAt: null,
+    };
+    transaction.set(getWallets(database).doc(user.id), chargedWallet);
+    writeSpark(context, transaction, spark, pair);
+    return createSentResponse(context, request, spark, chargedWallet);
+  });
+}

@@ -1,0 +1,14 @@
+import { countSchema, idSchema } from '@nearlight/common';
+import type { Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { openCollection } from '../core/collections';
+
+const splitPickSchema = z.object({ pickerId: idSchema, pickedId: idSchema, count: countSchema });
+
+export function getSplitPicks(database: Firestore) {
+  return openCollection(database, 'splitPicks', splitPickSchema);
+}
+
+export function getSplitPickReference(database: Firestore, pickerId: string, pickedId: string) {
+  return getSplitPicks(database).doc(`${pickerId}_${pickedId}`);
+}
