@@ -66,7 +66,11 @@ export function useSparkFlow(target: SparkTarget): { status: SparkStatus; action
       case 'pending':
         return { ...disabled, label: t(`sparks.action.${status.isUltra ? 'ultraSent' : 'sent'}`), icon: 'checkmark' };
       case 'chatOpen':
-        return { label: t('sparks.action.openChat'), icon: 'chatbubble', onPress: () => openConversation(status.chatId) };
+        return {
+          label: t('sparks.action.openChat'),
+          icon: 'chatbubble',
+          onPress: () => openConversation(status.chatId),
+        };
       case 'refused':
         return getRefusedAction(status);
       case 'self':

@@ -20,5 +20,7 @@ export function useWaitingSparks(): Spark[] {
 /** Returns undefined once the Spark has been answered or has expired. */
 export function useWaitingSpark(sparkId: string | null): Spark | undefined {
   const now = useNow();
-  return useSparksStore(({ received }) => received?.find((spark) => spark.id === sparkId && isPendingSpark(spark, now)));
+  return useSparksStore(({ received }) =>
+    received?.find((spark) => spark.id === sparkId && isPendingSpark(spark, now)),
+  );
 }

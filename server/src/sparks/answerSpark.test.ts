@@ -47,14 +47,18 @@ describe('acceptSpark', () => {
     const { recipient, sparkId } = await createPendingSpark();
     await callFunction('declineSpark', recipient, { sparkId });
 
-    await expect(callFunction('acceptSpark', recipient, { sparkId })).rejects.toMatchObject({ reason: 'sparkNotPending' });
+    await expect(callFunction('acceptSpark', recipient, { sparkId })).rejects.toMatchObject({
+      reason: 'sparkNotPending',
+    });
   });
 
   it('refuses a Spark whose sender has been suspended', async () => {
     const { sender, recipient, sparkId } = await createPendingSpark();
     await getUsers(database).doc(sender.id).update({ status: 'suspended' });
 
-    await expect(callFunction('acceptSpark', recipient, { sparkId })).rejects.toMatchObject({ reason: 'userUnavailable' });
+    await expect(callFunction('acceptSpark', recipient, { sparkId })).rejects.toMatchObject({
+      reason: 'userUnavailable',
+    });
   });
 });
 

@@ -318,7 +318,9 @@ describe('source=split', () => {
   it('uses the allowance after three picks', async () => {
     const [sender, recipient] = await createPickedPair(3);
 
-    expect(await callSendSpark(sender, recipient, { source: 'split' })).toMatchObject({ balance: { dailyRemaining: 4 } });
+    expect(await callSendSpark(sender, recipient, { source: 'split' })).toMatchObject({
+      balance: { dailyRemaining: 4 },
+    });
   });
 });
 

@@ -98,7 +98,12 @@ function writeSpark(context: RequestContext, transaction: Transaction, spark: Sp
   });
   writeNotification(context, transaction, toId, { kind: 'sparkReceived', actorId: fromId, sparkId, band, momentId });
   if (message !== null && spark.moderationState === 'pending') {
-    queuePendingContent(context, transaction, { targetType: 'spark', targetId: sparkId, authorId: fromId, text: message });
+    queuePendingContent(context, transaction, {
+      targetType: 'spark',
+      targetId: sparkId,
+      authorId: fromId,
+      text: message,
+    });
   }
 }
 
@@ -122,8 +127,10 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
     if (sentSpark !== undefined) return createSentResponse(context, request, sentSpark, wallet); // Retried request.
     if (pair?.chatId) return { outcome: 'chatOpen', chatId: pair.chatId };
     if (pendingSpark?.fromId === user.id) return { outcome: 'alreadyPending' };
-    if (profile.moderationState === 'hidden') throw new ApiError('senderProfileHidden', `User ${user.id} has a hidden profile.`);
-    if (pendingSpark !== null) return { outcome: 'accepted', chatId: writeAcceptance(context, transaction, pendingSpark) };
+    if (profile.moderationState === 'hidden')
+      throw new ApiError('senderProfileHidden', `User ${user.id} has a hidden profile.`);
+    if (pendingSpark !== null)
+      return { outcome: 'accepted', chatId: writeAcceptance(context, transaction, pendingSpark) };
 
     requireContactAllowed(context, state.recipient, pair);
     if (state.isLocked) {

@@ -1,0 +1,49 @@
+import { getEffectiveSparkState, type Spark } from '@nearlight/common';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
+import { useProfileCard } from '../../hooks/useProfileCards';
+import { formatDuration, formatRelativeTime } from '../../locales/format';
+import { openConversation } from '../../services/sparks/sparkFeedback';
+import { Button, Card, Tag, type Tone } from '../shared';
+import { SparkCardHeader } from './SparkCardHeader';
+import { SparkMoment } from './SparkMoment';
+import { UltraMessage } from './UltraMessage';
+
+const STATE_TONES: Partial<Record<Spark['state'], Tone>> = { pending: 'primary', accepted: 'info' };
+
+export const SentSparkCard = memo(function SentSparkCard({ spark }: { spark: Spark }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { toId: userId, band, momentId, chatId } = spark;
+  const { card } = useProfileCard(userId);
+  const state = getEffectiveSparkState(spark, now);
+  const time =
+    state === 'pending'
+      ? t('sparks.inbox.timeLeft', { duration: formatDuration(spark.expiresAt - now) })
+      : formatRelativeTime(spark.answeredAt ?? spark.expiresAt, now);
+
+  return (
+    <Card className="gap-3">
+      <SparkCardHeader
+        target={{ userId, band, momentId, source: 'pulse' }}
+        card={card ?? undefined}
+        isUltra={spark.ultra}
+        details={[time]}
+        trailing={<Tag tone={STATE_TONES[state]} label={t(`sparks.inbox.states.${state}`)} />}
+      />
+      {state === 'pending' && <UltraMessage message={spark.message} />}
+      {state === 'pending' && momentId !== null && <SparkMoment momentId={momentId} otherUserId={userId} />}
+      {chatId !== null && (
+        <Button
+          label={t('sparks.action.openChat')}
+          icon="chatbubble"
+          size="small"
+          variant="secondary"
+          className="self-start"
+          onPress={() => openConversation(chatId)}
+        />
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,53 @@
+import type { ProfileCard } from '@nearlight/common';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { SparkTarget } from '../../services/sparks/sparkTarget';
+import { Avatar, Skeleton, Text, VerifiedBadge } from '../shared';
+
+interface SparkCardHeaderProps {
+  target: SparkTarget;
+  /** Undefined until it has loaded. */
+  card: ProfileCard | undefined;
+  details: (string | null)[];
+  isUltra: boolean;
+  trailing?: ReactNode;
+}
+
+/** The other user's avatar, name and details, which open their profile. */
+export function SparkCardHeader({ target, card, details, isUltra, trailing }: SparkCardHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const detailText = details.filter(Boolean).join(' · ');
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <Pressable
+        role="button"
+        aria-label={t('sparks.inbox.openProfile', { name: card?.displayName ?? t('sparks.unknownName') })}
+        accessibilityHint={detailText}
+        onPress={() => navigation.navigate('ProfileDetail', target)}
+        className="flex-1 flex-row items-center gap-3 active:opacity-70"
+      >
+        {card ? <Avatar user={card} badgeIcon={isUltra ? 'star' : 'flash'} /> : <Skeleton className="h-12 w-12" />}
+        <View className="flex-1 gap-0.5">
+          {card ? (
+            <View className="flex-row items-center gap-1.5">
+              <Text variant="strong" numberOfLines={1} className="shrink">
+                {t('pulse.nameAndAge', { name: card.displayName, age: card.age })}
+              </Text>
+              {card.verified && <VerifiedBadge />}
+            </View>
+          ) : (
+            <Skeleton className="my-1 h-3.5 w-2/5" />
+          )}
+          <Text variant="caption" color="textMuted">
+            {detailText}
+          </Text>
+        </View>
+      </Pressable>
+      {trailing}
+    </View>
+  );
+}
