@@ -3,6 +3,7 @@ import { createApp } from './src/createApp';
 import { readConfig } from './src/services/config';
 import { createFirebase } from './src/services/firebase';
 import { deviceLocationSource } from './src/services/location/deviceLocationSource';
+import { functionsMediaStore } from './src/services/media/functionsMediaStore';
 
 const config = readConfig();
 
@@ -11,5 +12,6 @@ registerRootComponent(
     config,
     ...createFirebase(config.firebase),
     locationSource: deviceLocationSource,
+    mediaStore: functionsMediaStore,
   }),
 );

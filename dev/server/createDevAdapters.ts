@@ -1,9 +1,11 @@
 import type { ServerAdapters } from '@nearlight/server/src/adapters/serverAdapters';
 import { createSmtpMailSender } from '@nearlight/server/src/adapters/smtpMailSender';
+import { moderateImage } from '@nearlight/server/src/media/moderateImage';
 import { moderateText } from '@nearlight/server/src/moderation/moderateText';
 import { createTestAdapters } from '@nearlight/server/test/adapters';
 import { LOOPBACK_HOST, PORTS } from '../devApi';
 import { fakePushSender } from './fakePushSender';
+import { devMediaStore } from './FakeMediaStore';
 
 /** Several processes create these adapters, so a fake keeps its state in Firestore or on disk. */
 export function createDevAdapters(): ServerAdapters {
@@ -14,6 +16,8 @@ export function createDevAdapters(): ServerAdapters {
       url: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
       fromAddress: 'hello@nearlight.example',
     }),
+    mediaStore: devMediaStore,
+    moderateImage,
     moderateText,
     pushSender: fakePushSender,
   };

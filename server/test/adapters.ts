@@ -1,5 +1,8 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { createFirestoreMediaStore } from '../src/adapters/firestoreMediaStore';
 import type { Mail } from '../src/adapters/mailSender';
 import type { ServerAdapters } from '../src/adapters/serverAdapters';
+import { moderateImageByFixedRules } from './fixedImageModeration';
 import { moderateTextByFixedRules } from './fixedModeration';
 
 /** Every mail that the test adapters have sent, oldest first. */
@@ -14,6 +17,8 @@ export function createTestAdapters(overrides: Partial<ServerAdapters> = {}): Ser
       supportEmail: 'support@nearlight.example',
     },
     mailSender: { send: async (mail) => void sentMails.push(mail) },
+    mediaStore: createFirestoreMediaStore(getFirestore()),
+    moderateImage: moderateImageByFixedRules,
     moderateText: moderateTextByFixedRules,
     pushSender: { send: async () => 'sent' },
     ...overrides,

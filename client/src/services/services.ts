@@ -2,6 +2,7 @@ import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Config } from './config';
 import type { LocationSource } from './location/LocationSource';
+import type { MediaStore } from './media/MediaStore';
 
 /** Everything that an entry point hands to createApp. */
 export interface Services {
@@ -9,6 +10,7 @@ export interface Services {
   auth: Auth;
   firestore: Firestore;
   locationSource: LocationSource;
+  mediaStore: MediaStore;
 }
 
 let currentServices: Services | null = null;

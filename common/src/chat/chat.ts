@@ -10,6 +10,8 @@ export const chatSchema = z.object({
   state: z.enum(['open', 'closed']),
   /** The number of text messages, by sender id. */
   textCounts: z.record(z.string(), countSchema),
+  /** The sequence number of the newest message; 0 in an empty chat. */
+  lastSequence: countSchema,
   sparkId: idSchema,
   /** The Moment that the Spark was about. */
   momentId: idSchema.nullable(),
@@ -19,14 +21,28 @@ export const chatSchema = z.object({
 
 export type Chat = z.infer<typeof chatSchema>;
 
+export const IMAGE_UNLOCK_TEXT_COUNT = 3;
+
+export function getOtherUserId({ userA, userB }: Chat, userId: string): string {
+  return userId === userA ? userB : userA;
+}
+
+export function areImagesUnlocked({ userA, userB, textCounts }: Chat): boolean {
+  return [userA, userB].every((userId) => (textCounts[userId] ?? 0) >= IMAGE_UNLOCK_TEXT_COUNT);
+}
+
 export const messageKindSchema = z.enum(['text', 'image', 'voice']);
 
 /** users/{userId}/chatSummaries/{chatId}. Read by its owner, and deleted when the chat closes. */
 export const chatSummarySchema = z.object({
   chatId: idSchema,
   otherUserId: idSchema,
-  lastMessage: z.object({ id: idSchema, senderId: idSchema, kind: messageKindSchema, preview: z.string() }).nullable(),
+  lastMessage: z
+    .object({ id: idSchema, senderId: idSchema, sequence: countSchema, kind: messageKindSchema, preview: z.string() })
+    .nullable(),
   unreadCount: countSchema,
+  /** The sequence number of the newest message that the owner has had on screen. */
+  readSequence: countSchema,
   updatedAt: timestampSchema,
 });
 

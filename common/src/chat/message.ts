@@ -1,16 +1,34 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../api/primitives';
+import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 import { moderationStateSchema } from '../moderation/moderationState';
 import { messageKindSchema } from './chat';
+
+export const WAVEFORM_BAR_COUNT = 28;
+
+/** The loudness of a voice message over time, from 0 to 100. */
+export const waveformSchema = z.array(countSchema.max(100)).max(WAVEFORM_BAR_COUNT);
+
+/** What a bubble needs to draw itself before the bytes have loaded. */
+export const mediaDetailsSchema = z.union([
+  z.object({ width: countSchema, height: countSchema }),
+  z.object({ durationMs: countSchema, waveform: waveformSchema }),
+]);
+
+export type MediaDetails = z.infer<typeof mediaDetailsSchema>;
 
 /** chats/{chatId}/messages/{messageId}. Read by both users while the chat is open. */
 export const messageSchema = z.object({
   id: idSchema,
   chatId: idSchema,
   senderId: idSchema,
+  /** The position in the chat, from 1, without gaps. Unlike createdAt, it follows the order of commits. */
+  sequence: countSchema,
+  /** Lets the sender's device match the message with its outbox entry. */
+  requestId: idSchema,
   kind: messageKindSchema,
   body: z.string().nullable(),
   mediaKey: z.string().nullable(),
+  mediaDetails: mediaDetailsSchema.nullable(),
   mediaExpiresAt: timestampSchema.nullable(),
   readAt: timestampSchema.nullable(),
   moderationState: moderationStateSchema,

@@ -9,3 +9,8 @@ export function getFirstCharacter(text: string): string {
   const [firstCharacter = ''] = splitGraphemes(text);
   return firstCharacter;
 }
+
+/** Returns the first `characterCount` grapheme clusters of `text`. */
+export function truncateCharacters(text: string, characterCount: number): string {
+  return [...splitGraphemes(text)].slice(0, characterCount).join('');
+}

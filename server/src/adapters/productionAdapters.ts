@@ -1,7 +1,10 @@
+import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { readServerConfig } from '../core/config';
 import { readEnvironment } from '../core/environment';
+import { moderateImage } from '../media/moderateImage';
 import { moderateText } from '../moderation/moderateText';
+import { createFirestoreMediaStore } from './firestoreMediaStore';
 import { createProductionPushSender } from './push/createProductionPushSender';
 import type { ServerAdapters } from './serverAdapters';
 import { createSmtpMailSender } from './smtpMailSender';
@@ -20,6 +23,8 @@ export function createProductionAdapters(): ServerAdapters {
   return {
     config: readServerConfig(),
     mailSender: createSmtpMailSender({ url: environment.SMTP_URL, fromAddress: environment.MAIL_FROM }),
+    mediaStore: createFirestoreMediaStore(getFirestore()),
+    moderateImage,
     moderateText,
     pushSender: createProductionPushSender(),
   };

@@ -1,12 +1,16 @@
 import type { ServerConfig } from '../core/config';
+import type { moderateImage } from '../media/moderateImage';
 import type { moderateText } from '../moderation/moderateText';
 import type { MailSender } from './mailSender';
+import type { MediaStore } from './mediaStore';
 import type { PushSender } from './push/PushSender';
 
 /** What an entry point hands to createFunctions. */
 export interface ServerAdapters {
   config: ServerConfig;
   mailSender: MailSender;
+  mediaStore: MediaStore;
+  moderateImage: typeof moderateImage;
   moderateText: typeof moderateText;
   pushSender: PushSender;
 }

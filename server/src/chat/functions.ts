@@ -1,3 +1,9 @@
+import { defineCallable } from '../core/callable';
 import type { FunctionDefinition } from '../core/functionDefinition';
+import { markChatRead } from './markChatRead';
+import { sendMessage } from './sendMessage';
 
-export const chatFunctions: FunctionDefinition[] = [];
+export const chatFunctions: FunctionDefinition[] = [
+  defineCallable('sendMessage', { handle: sendMessage }),
+  defineCallable('markChatRead', { handle: markChatRead }),
+];

@@ -17,12 +17,13 @@ export function openChat(
     userB: toId,
     state: 'open',
     textCounts: { [fromId]: 0, [toId]: 0 },
+    lastSequence: 0,
     sparkId,
     momentId,
     createdAt: now,
     closedAt: null,
   });
-  const summary = { chatId, lastMessage: null, unreadCount: 0, updatedAt: now };
+  const summary = { chatId, lastMessage: null, unreadCount: 0, readSequence: 0, updatedAt: now };
   transaction.create(getChatSummaries(database, fromId).doc(chatId), { ...summary, otherUserId: toId });
   transaction.create(getChatSummaries(database, toId).doc(chatId), { ...summary, otherUserId: fromId });
   return chatId;

@@ -8,6 +8,8 @@ const { connectAs, connectSignedOut } = setUpRules();
 const SERVER_ONLY_COLLECTIONS = [
   'emailAccounts',
   'hiddenUsers',
+  'media',
+  'mediaObjects',
   'momentReplies',
   'moments',
   'pairs',

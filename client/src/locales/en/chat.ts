@@ -1,3 +1,5 @@
 export const chat = {
-  errors: {},
+  errors: {
+    imagesLocked: 'Images unlock after 3 messages each.',
+  },
 };

@@ -1,0 +1,25 @@
+import { MINUTE_MS } from '@nearlight/common';
+import { fromByteArray } from 'base64-js';
+import { callApi } from '../callApi';
+import { getServices } from '../services';
+import type { MediaStore } from './MediaStore';
+
+/** Enough for the largest upload at 100 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+
+export const functionsMediaStore: MediaStore = {
+  async put(bytes, kind, onProgress) {
+    const request = { kind, base64: fromByteArray(bytes) };
+    const { key } = await callApi('uploadMedia', request, { timeoutMs: UPLOAD_TIMEOUT_MS, onProgress });
+    return key;
+  },
+
+  async getUrl(key) {
+    const { path, mediaExpiresAt } = await callApi('getMediaUrl', { key });
+    return { url: `${getServices().config.functionsUrl}/${path}`, mediaExpiresAt };
+  },
+
+  async delete(key) {
+    await callApi('deleteMedia', { key });
+  },
+};

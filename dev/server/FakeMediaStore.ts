@@ -1,0 +1,58 @@
+import { ApiError, SECOND_MS } from '@nearlight/common';
+import type { MediaStore } from '@nearlight/server/src/adapters/mediaStore';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+
+export type FakeMediaStoreMode = 'normal' | 'slow' | 'refusing';
+
+const SLOW_DELAY_MS = 8 * SECOND_MS;
+const MODE_FILE_NAME = 'mode';
+
+/** Keeps media as files in `directory`. The mode is a file too, so that it applies to every process. */
+export class FakeMediaStore implements MediaStore {
+  constructor(private readonly directory: string) {}
+
+  async setMode(mode: FakeMediaStoreMode): Promise<void> {
+    await this.writeFile(MODE_FILE_NAME, Buffer.from(mode));
+  }
+
+  async put(mediaId: string, bytes: Buffer): Promise<void> {
+    await this.applyMode();
+    await this.writeFile(mediaId, bytes);
+  }
+
+  async get(mediaId: string): Promise<Buffer | null> {
+    await this.applyMode();
+    return this.readFile(mediaId);
+  }
+
+  async delete(mediaId: string): Promise<void> {
+    await rm(path.join(this.directory, mediaId), { force: true });
+  }
+
+  private async applyMode(): Promise<void> {
+    const mode = (await this.readFile(MODE_FILE_NAME))?.toString();
+    if (mode === 'slow') await setTimeout(SLOW_DELAY_MS);
+    if (mode === 'refusing') throw new ApiError('serviceUnavailable', 'FakeMediaStore has mode=refusing.');
+  }
+
+  private async writeFile(name: string, bytes: Buffer): Promise<void> {
+    await mkdir(this.directory, { recursive: true });
+    await writeFile(path.join(this.directory, name), bytes);
+  }
+
+  private async readFile(name: string): Promise<Buffer | null> {
+    try {
+      return await readFile(path.join(this.directory, name));
+    } catch (error) {
+      if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
+      throw error;
+    }
+  }
+}
+
+export const DEV_MEDIA_DIRECTORY = path.join(tmpdir(), 'nearlight-dev-media');
+
+export const devMediaStore = new FakeMediaStore(DEV_MEDIA_DIRECTORY);

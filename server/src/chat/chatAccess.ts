@@ -1,0 +1,10 @@
+import { ApiError, type Chat } from '@nearlight/common';
+
+export function isInOpenChat(chat: Chat | undefined, userId: string): chat is Chat {
+  return chat?.state === 'open' && (chat.userA === userId || chat.userB === userId);
+}
+
+/** The same for a closed, unknown or foreign chat, so that neither a block nor a chat's existence is revealed. */
+export function createChatUnavailableError(chatId: string): ApiError {
+  return new ApiError('userUnavailable', `The caller has no open chat with chatId=${chatId}.`);
+}

@@ -1,0 +1,66 @@
+import { getOtherUserId, MINUTE_MS, type ApiResponse, type Message, type ParsedRequest } from '@nearlight/common';
+import type { RequestContext } from '../core/context';
+import { deriveDocumentId } from '../core/identifiers';
+import { readRateLimit, type RateLimit } from '../core/rateLimit';
+import { getMedia } from '../media/collections';
+import { queuePendingContent } from '../moderation/pendingContent';
+import { writeNotification } from '../notifications/writeNotification';
+import { requireAvailableAccount } from '../profile/availableAccounts';
+import { createChatUnavailableError, isInOpenChat } from './chatAccess';
+import { getChats, getMessages } from './collections';
+import { prepareContent } from './prepareContent';
+import { writeMessage } from './writeMessage';
+
+export const MESSAGE_RATE_LIMIT: RateLimit = { name: 'messages', limit: 120, windowMs: MINUTE_MS };
+
+export function sendMessage(
+  context: RequestContext,
+  request: ParsedRequest<'sendMessage'>,
+): Promise<ApiResponse<'sendMessage'>> {
+  const { database, userId, requestId, now } = context;
+  const { chatId } = request;
+  const messageId = deriveDocumentId(context);
+
+  return database.runTransaction(async (transaction) => {
+    const [chatSnapshot, messageSnapshot, recordUse] = await Promise.all([
+      transaction.get(getChats(database).doc(chatId)),
+      transaction.get(getMessages(database, chatId).doc(messageId)),
+      readRateLimit(context, transaction, MESSAGE_RATE_LIMIT, userId),
+    ]);
+    const chat = chatSnapshot.data();
+    if (!isInOpenChat(chat, userId)) throw createChatUnavailableError(chatId);
+    const storedMessage = messageSnapshot.data();
+    if (storedMessage) return { message: storedMessage }; // Retried request.
+
+    const recipientId = getOtherUserId(chat, userId);
+    await requireAvailableAccount(context, transaction, userId, recipientId);
+    const message: Message = {
+      ...(await prepareContent(context, transaction, chat, request)),
+      id: messageId,
+      chatId,
+      senderId: userId,
+      sequence: chat.lastSequence + 1,
+      requestId,
+      readAt: null,
+      createdAt: now,
+    };
+
+    recordUse();
+    writeMessage(context, transaction, message, recipientId);
+    writeNotification(context, transaction, recipientId, { kind: 'message', actorId: userId, chatId });
+    if (message.mediaKey !== null) {
+      const reference = getMedia(database).doc(message.mediaKey);
+      transaction.update(reference, { chatId, messageId, expiresAt: message.mediaExpiresAt });
+    }
+    if (message.moderationState === 'pending') {
+      queuePendingContent(context, transaction, {
+        targetType: 'message',
+        targetId: messageId,
+        parentId: chatId,
+        authorId: userId,
+        text: message.body ?? '',
+      });
+    }
+    return { message };
+  });
+}

@@ -1,0 +1,112 @@
+import { MAX_IMAGE_SIDE, MAX_MEDIA_BYTE_COUNT } from '@nearlight/common';
+import sharp from 'sharp';
+import { createTestAdapters } from '../../test/adapters';
+import { createContext } from '../../test/context';
+import { database } from '../../test/database';
+import { BLOCKED_IMAGE_WIDTH } from '../../test/fixedImageModeration';
+import { createJpeg, readVoiceFixture, uploadBytes } from '../../test/media';
+import { createUser } from '../../test/users';
+import { getMedia } from './collections';
+import { parseMediaKey } from './mediaKey';
+import { readVerificationFrame } from './unusedUpload';
+
+const { mediaStore } = createTestAdapters();
+
+async function expectRefusal(kind, bytes, reason, userOptions = { tier: 'pro' }) {
+  await expect(uploadBytes(await createUser(userOptions), kind, bytes)).rejects.toMatchObject({ reason });
+  expect((await getMedia(database).get()).size).toBe(0);
+}
+
+describe('an image', () => {
+  it('is stored upright and without EXIF', async () => {
+    const geotaggedImage = await sharp(await createJpeg(320, 240))
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 31/1 0/1' } })
+      .toBuffer();
+
+    const key = await uploadBytes(await createUser(), 'image', geotaggedImage);
+
+    const { width, height, exif } = await sharp(await mediaStore.get(key)).metadata();
+    expect({ width, height, exif }).toEqual({ width: 240, height: 320, exif: undefined });
+  });
+
+  it('is refused when it is explicit', async () => {
+    await expectRefusal('image', await createJpeg(BLOCKED_IMAGE_WIDTH), 'contentBlocked');
+  });
+
+  it('is refused when it has another real type', async () => {
+    await expectRefusal('image', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 'mediaInvalid');
+  });
+
+  it('is refused when it is truncated', async () => {
+    await expectRefusal('image', (await createJpeg(800, 800)).subarray(0, 1000), 'mediaInvalid');
+  });
+
+  it('is refused when it has too many pixels', async () => {
+    await expectRefusal('image', await createJpeg(MAX_IMAGE_SIDE + 1, 10), 'mediaTooLarge');
+  });
+
+  it('is refused when it has too many bytes', async () => {
+    await expectRefusal('image', Buffer.alloc(MAX_MEDIA_BYTE_COUNT + 1), 'mediaTooLarge');
+  });
+});
+
+describe('a voice recording', () => {
+  it('is accepted at 60 s', async () => {
+    const key = await uploadBytes(await createUser({ tier: 'pro' }), 'voice', readVoiceFixture('silence60s'));
+
+    expect((await getMedia(database).doc(key).get()).data().measurements).toEqual({ durationMs: 60_000 });
+  });
+
+  it('is refused at 62 s', async () => {
+    await expectRefusal('voice', readVoiceFixture('silence62s'), 'voiceTooLong');
+  });
+
+  it('is refused from a Plus user', async () => {
+    await expectRefusal('voice', readVoiceFixture(), 'tierRequired', { tier: 'plus' });
+  });
+
+  it('is refused when it has another real type', async () => {
+    await expectRefusal('voice', await createJpeg(), 'mediaInvalid');
+  });
+
+  it('is refused when the recording was not finished', async () => {
+    await expectRefusal('voice', readVoiceFixture().subarray(0, 2000), 'mediaInvalid');
+  });
+});
+
+describe('a verification frame', () => {
+  it('is not an image in the store', async () => {
+    const key = await uploadBytes(await createUser(), 'verification', await createJpeg());
+
+    const storedBytes = await mediaStore.get(parseMediaKey(key).mediaId);
+
+    await expect(sharp(storedBytes).metadata()).rejects.toThrow('unsupported image format');
+  });
+
+  it('is readable with its key', async () => {
+    const user = await createUser();
+    const key = await uploadBytes(user, 'verification', await createJpeg(320, 240));
+
+    const frame = await readVerificationFrame(createContext(user), key);
+
+    expect(await sharp(frame).metadata()).toMatchObject({ format: 'jpeg', width: 320 });
+  });
+
+  it('is not readable without the secret in its key', async () => {
+    const user = await createUser();
+    const { mediaId } = parseMediaKey(await uploadBytes(user, 'verification', await createJpeg()));
+
+    const result = readVerificationFrame(createContext(user), mediaId);
+
+    await expect(result).rejects.toMatchObject({ reason: 'mediaUnavailable' });
+  });
+
+  it('is not readable by another user who has its key', async () => {
+    const key = await uploadBytes(await createUser(), 'verification', await createJpeg());
+
+    const result = readVerificationFrame(createContext(await createUser()), key);
+
+    await expect(result).rejects.toMatchObject({ reason: 'mediaUnavailable' });
+  });
+});

@@ -1,0 +1,41 @@
+import type { MediaKind, Message, User } from '@nearlight/common';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+import type { PublicRequestContext } from '../src/core/context';
+import { readSignedMedia } from '../src/media/downloadMedia';
+import { callFunction, createPublicContext } from './context';
+
+type Overrides = Partial<PublicRequestContext>;
+
+export function createJpeg(width = 320, height = 240): Promise<Buffer> {
+  return sharp({ create: { width, height, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Mono AAC in MP4, generated with ffmpeg's `sine` and `anullsrc` sources. */
+export function readVoiceFixture(name: 'tone3s' | 'silence60s' | 'silence62s' = 'tone3s'): Buffer {
+  return readFileSync(path.join(__dirname, 'fixtures/voice', `${name}.m4a`));
+}
+
+/** Returns the media key. */
+export async function uploadBytes(user: User, kind: MediaKind, bytes: Buffer, overrides?: Overrides): Promise<string> {
+  return (await callFunction('uploadMedia', user, { kind, base64: bytes.toString('base64') }, overrides)).key;
+}
+
+export async function sendImage(sender: User, chatId: string, image?: Buffer, overrides?: Overrides): Promise<Message> {
+  const mediaKey = await uploadBytes(sender, 'image', image ?? (await createJpeg()), overrides);
+  return (await callFunction('sendMessage', sender, { chatId, kind: 'image', mediaKey }, overrides)).message;
+}
+
+export async function sendVoice(sender: User, chatId: string, waveform = [20, 80, 50]): Promise<Message> {
+  const mediaKey = await uploadBytes(sender, 'voice', readVoiceFixture());
+  return (await callFunction('sendMessage', sender, { chatId, kind: 'voice', mediaKey, waveform })).message;
+}
+
+/** Returns what downloadMedia serves for `signedPath`, or null for its 404. */
+export function downloadPath(signedPath: string, overrides?: Overrides) {
+  const query = Object.fromEntries(new URL(signedPath, 'https://functions.example').searchParams);
+  return readSignedMedia(createPublicContext(overrides), query);
+}
