@@ -4,6 +4,10 @@ import firebaseConfig from '../firebase.dev.json';
 
 export const PROJECT_ID = 'demo-nearlight';
 export const LOOPBACK_HOST = '127.0.0.1';
+export const DEV_SETTINGS_KEY = 'nearlight-dev/settings';
+
+/** Berlin. */
+export const DEMO_CITY_CENTRE = { latitude: 52.52, longitude: 13.405 };
 
 const { auth, firestore, functions } = firebaseConfig.emulators;
 
@@ -16,6 +20,7 @@ export const PORTS = {
   devServer: 4010,
   metro: 8081,
   admin: 5173,
+  webExport: 8090,
 };
 
 export function getFunctionsUrl(host: string, port = PORTS.functions): string {
@@ -25,6 +30,10 @@ export function getFunctionsUrl(host: string, port = PORTS.functions): string {
 const mailSchema = z.object({ to: z.string(), subject: z.string(), text: z.string(), receivedAt: z.number() });
 
 export type Mail = z.infer<typeof mailSchema>;
+
+export function extractSignInCode({ text }: Mail): string | undefined {
+  return /^\d{6}$/m.exec(text)?.[0];
+}
 
 export const testLoginSchema = z.enum(['free', 'plus', 'pro', 'new']);
 

@@ -1,0 +1,59 @@
+import { PORTS } from '@nearlight/dev/devApi';
+import { startFaultProxy, type Exchange, type Fault } from '@nearlight/dev/server/faultProxy';
+import type { EndpointName } from '@nearlight/common';
+import { device, subscribeToDevice } from './device';
+
+function getFunctionName({ url }: Exchange): string {
+  return url.split('/').at(-1);
+}
+
+/** Puts a recording proxy in front of each emulator. */
+export async function startNetwork() {
+  const exchanges: Exchange[] = [];
+  const interceptors = new Map<string, () => Fault | undefined | Promise<undefined>>();
+
+  function selectFault(exchange: Exchange) {
+    if (!device.getState().isConnected) return 'dropRequest';
+    exchanges.push(exchange);
+    return interceptors.get(getFunctionName(exchange))?.();
+  }
+
+  const proxies = await Promise.all(
+    [PORTS.auth, PORTS.firestore, PORTS.functions].map((port) => startFaultProxy(port, selectFault)),
+  );
+  const [auth, firestore, functions] = proxies.map(({ port }) => port);
+  const unsubscribe = subscribeToDevice('isConnected', () => proxies.forEach((proxy) => proxy.closeConnections()));
+
+  return {
+    ports: { auth, firestore, functions },
+    /** Every request that the app sent while online, with its response. */
+    exchanges,
+
+    /** Returns the data of each call of the function, retries included. */
+    getRequests(name: EndpointName) {
+      return exchanges
+        .filter((exchange) => getFunctionName(exchange) === name)
+        .map(({ requestBody }) => JSON.parse(requestBody).data);
+    },
+
+    /** Fails the next `count` calls of the function. The result ends the failures early. */
+    failRequests(name: EndpointName, fault: Fault = 'dropRequest', count = Infinity): () => void {
+      let remainingCount = count;
+      interceptors.set(name, () => (remainingCount-- > 0 ? fault : undefined));
+      return () => void interceptors.delete(name);
+    },
+
+    /** Keeps calls of the function from the server until the result is called. */
+    holdRequests(name: EndpointName): () => void {
+      let releaseRequests;
+      const released = new Promise<undefined>((resolve) => (releaseRequests = resolve));
+      interceptors.set(name, () => released);
+      return () => releaseRequests();
+    },
+
+    stop() {
+      unsubscribe();
+      proxies.forEach((proxy) => proxy.stop());
+    },
+  };
+}

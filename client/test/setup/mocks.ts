@@ -1,0 +1,53 @@
+import { AppState } from 'react-native';
+import { device as mockDevice, secureStoreItems as mockItems, subscribeToDevice as mockSubscribe } from '../device';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+jest.mock('@react-native-community/netinfo', () => ({
+  ...jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+  addEventListener(listener) {
+    const reportState = () => listener({ isConnected: mockDevice.getState().isConnected });
+    reportState();
+    return mockSubscribe('isConnected', reportState);
+  },
+}));
+
+jest.mock('expo-crypto', () => {
+  const { randomUUID, webcrypto } = jest.requireActual('node:crypto');
+  return { randomUUID, getRandomValues: (array) => webcrypto.getRandomValues(array) };
+});
+
+jest.mock('expo-localization', () => ({
+  getLocales() {
+    const { languageCode } = mockDevice.getState();
+    return [{ languageCode, languageTag: languageCode }];
+  },
+  getCalendars: () => [{ timeZone: 'Europe/Berlin', uses24hourClock: true }],
+}));
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockItems.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockItems.set(key, value),
+  deleteItemAsync: async (key) => void mockItems.delete(key),
+}));
+
+// Nothing is laid out in Jest, and FlashList renders no row until it has these sizes.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
+
+Object.defineProperty(AppState, 'currentState', { get: () => mockDevice.getState().appState });
+AppState.addEventListener = (eventName, listener) => ({
+  remove: mockSubscribe('appState', () => eventName === 'change' && listener(AppState.currentState)),
+});

@@ -1,0 +1,43 @@
+import type { LocationPermission, LocationSource } from '@nearlight/client/src/services/location/LocationSource';
+import type { Position } from '@nearlight/common';
+import { createStore } from 'zustand';
+
+export interface FakeLocationState {
+  /** Null: the device gets no fix. */
+  position: Position | null;
+  permission: LocationPermission;
+  /** What the system prompt returns while the permission is `requestable`. */
+  promptResult: LocationPermission;
+  isEnabled: boolean;
+}
+
+export interface FakeLocationSource extends LocationSource {
+  setState(state: Partial<FakeLocationState>): void;
+}
+
+export function createFakeLocationSource(initialPosition: Position): FakeLocationSource {
+  const { getState, setState, subscribe } = createStore<FakeLocationState>(() => ({
+    position: initialPosition,
+    permission: 'granted',
+    promptResult: 'granted',
+    isEnabled: true,
+  }));
+
+  return {
+    setState,
+    getPermission: async () => getState().permission,
+    isEnabled: async () => getState().isEnabled,
+    getPosition: async () => getState().position ?? new Promise<Position>(() => {}),
+
+    async requestPermission() {
+      if (getState().permission === 'requestable') setState({ permission: getState().promptResult });
+      return getState().permission;
+    },
+
+    async watchPosition(listener) {
+      return subscribe(({ position }, previousState) => {
+        if (position && position !== previousState.position) listener(position);
+      });
+    },
+  };
+}

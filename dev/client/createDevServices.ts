@@ -1,0 +1,35 @@
+import { createFirebase } from '@nearlight/client/src/services/firebase';
+import { functionsMediaStore } from '@nearlight/client/src/services/media/functionsMediaStore';
+import type { Services } from '@nearlight/client/src/services/services';
+import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { Platform } from 'react-native';
+import { DEMO_CITY_CENTRE, getFunctionsUrl, PORTS, PROJECT_ID } from '../devApi';
+import { createFakeLocationSource } from './FakeLocationSource';
+
+/** The stand-ins for device and store services, shared by the dev entry and the phone tests. */
+export function createFakes() {
+  return {
+    locationSource: createFakeLocationSource(DEMO_CITY_CENTRE),
+  };
+}
+
+export type Fakes = ReturnType<typeof createFakes>;
+
+export function connectToEmulators(
+  host: string,
+  ports: Pick<typeof PORTS, 'auth' | 'firestore' | 'functions'> = PORTS,
+): Pick<Services, 'config' | 'auth' | 'firestore' | 'mediaStore'> {
+  const config = {
+    firebase: { apiKey: 'demo-api-key', projectId: PROJECT_ID },
+    functionsUrl: getFunctionsUrl(host, ports.functions),
+    operatorName: 'Nearlight Demo Ltd',
+    supportEmail: 'support@nearlight.example',
+  };
+  // A browser has no Keychain.
+  const persistence = Platform.OS === 'web' ? browserLocalPersistence : undefined;
+  const { auth, firestore } = createFirebase(config.firebase, persistence);
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, host, ports.firestore);
+  return { config, auth, firestore, mediaStore: functionsMediaStore };
+}

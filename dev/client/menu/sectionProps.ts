@@ -1,0 +1,6 @@
+import type { Fakes } from '../createDevServices';
+
+export interface DevMenuSectionProps {
+  fakes: Fakes;
+  closeMenu: () => void;
+}

@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+import { createApp } from '@nearlight/client/src/createApp';
+import { registerRootComponent } from 'expo';
+import { exposeAutomationHandle } from './client/automationHandle';
+import { createDevRoot } from './client/createDevRoot';
+import { connectToEmulators, createFakes } from './client/createDevServices';
+import { DEV_HOST } from './client/devHost';
+import { createSelectedLocationSource } from './client/selectedLocationSource';
+
+const fakes = createFakes();
+
+const App = createApp({
+  ...connectToEmulators(DEV_HOST),
+  ...fakes,
+  locationSource: createSelectedLocationSource(fakes.locationSource),
+});
+
+exposeAutomationHandle(fakes);
+registerRootComponent(createDevRoot(App, fakes));

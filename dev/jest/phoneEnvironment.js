@@ -1,0 +1,12 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { require: requireTypeScript } = require('tsx/cjs/api');
+const XMLHttpRequest = require('xhr2');
+
+/** jest-expo has no network. This environment hands the sandbox Node's, and a way to load server modules. */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  constructor(...constructorArguments) {
+    super(...constructorArguments);
+    this.global.nodeNetwork = { fetch, Headers, Request, Response, XMLHttpRequest };
+    this.global.requireOutsideSandbox = (filePath) => requireTypeScript(filePath, __filename);
+  }
+};

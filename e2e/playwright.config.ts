@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import emulatorEnvironment from '../dev/emulatorEnvironment';
+import { findChromium } from './support/findChromium';
+
+Object.assign(process.env, emulatorEnvironment);
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.ts',
+  outputDir: '../test-results/playwright',
+  reporter: [['list'], ['json', { outputFile: '../test-results/playwright.json' }]],
+  // The Functions emulator serves one call at a time.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      // Only loopback names resolve, so neither the app nor Chromium can reach another host.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+    },
+  },
+  projects: [
+    { name: 'flows', testIgnore: '**/e2e/screenshots/**' },
+    { name: 'screenshots', testDir: './screenshots' },
+  ],
+});

@@ -1,0 +1,22 @@
+import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
+import { createContextOptions, openApp, type App, type AppOptions } from './openApp';
+
+export { expect };
+
+export const test = baseTest.extend<{ openApp: (options?: AppOptions) => Promise<App> }>({
+  /** Each call opens a separate phone. An uncaught error in any of them fails the test. */
+  async openApp({ browser }, use) {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: unknown[] = [];
+
+    await use(async (options = {}) => {
+      const context = await browser.newContext(createContextOptions(options));
+      context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
+      contexts.push(context);
+      return openApp(context, options);
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
