@@ -32,7 +32,11 @@ export function createAccount(
   transaction: Transaction,
   userId: string,
   timeZone: string,
+  inheritedFields: Partial<User> = {},
 ): void {
-  transaction.create(getUsers(database).doc(userId), createInitialUser(userId, timeZone, now));
+  transaction.create(getUsers(database).doc(userId), {
+    ...createInitialUser(userId, timeZone, now),
+    ...inheritedFields,
+  });
   transaction.create(getWallets(database).doc(userId), createInitialWallet(userId));
 }

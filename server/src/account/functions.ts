@@ -1,9 +1,25 @@
+import { HOUR_MS, type AccountStatus } from '@nearlight/common';
 import { defineCallable } from '../core/callable';
-import type { FunctionDefinition } from '../core/functionDefinition';
+import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
+import { continueAccountDeletions, deleteAccount } from './deletion/deleteAccount';
+import { exportAccountData } from './exportAccountData';
 import { submitBirthDate } from './submitBirthDate';
 import { updateTimeZone } from './updateTimeZone';
+
+const UNDELETED_STATUSES: AccountStatus[] = ['onboarding', 'active', 'ineligible', 'suspended'];
 
 export const accountFunctions: FunctionDefinition[] = [
   defineCallable('submitBirthDate', { handle: submitBirthDate, allowedStatuses: ['onboarding', 'ineligible'] }),
   defineCallable('updateTimeZone', { handle: updateTimeZone }),
+  defineCallable('deleteAccount', {
+    handle: deleteAccount,
+    allowedStatuses: UNDELETED_STATUSES,
+    runtimeOptions: { timeoutSeconds: 300 },
+  }),
+  defineCallable('exportAccountData', {
+    handle: exportAccountData,
+    allowedStatuses: UNDELETED_STATUSES,
+    rateLimit: { name: 'exportPages', limit: 600, windowMs: HOUR_MS },
+  }),
+  defineJob('continueAccountDeletions', { intervalMinutes: 10, run: continueAccountDeletions }),
 ];

@@ -1,4 +1,4 @@
-import { countSchema, idSchema, timestampSchema } from '@nearlight/common';
+import { countSchema, idSchema, timestampSchema, userSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { openCollection } from '../core/collections';
@@ -14,9 +14,20 @@ const signInCodeSchema = z.object({
   expiresAt: timestampSchema,
 });
 
-const emailAccountSchema = z.object({ userId: idSchema });
+const emailAccountSchema = z.object({
+  userId: idSchema,
+  /** Deleted accounts of the address that can still be reported. */
+  formerUserIds: z.array(idSchema).optional(),
+});
 
-/** The id in both collections below. The address itself is stored nowhere. */
+const emailRestrictionSchema = userSchema.pick({ suspensionReason: true, birthDate: true, timeZone: true }).extend({
+  /** The 18th birthday, or null for a suspension. */
+  expiresAt: timestampSchema.nullable(),
+});
+
+export type EmailRestriction = z.infer<typeof emailRestrictionSchema>;
+
+/** The id in the collections below. The address itself is stored nowhere. */
 export function hashEmailAddress(context: ServerContext, email: string): string {
   return createKeyedHash(context, 'email', email);
 }
@@ -28,4 +39,9 @@ export function getSignInCodes(database: Firestore) {
 /** Maps an address to its account. Firebase Auth's own e-mail field is unused, because a client can change it. */
 export function getEmailAccounts(database: Firestore) {
   return openCollection(database, 'emailAccounts', emailAccountSchema);
+}
+
+/** What remains of a deleted account that was suspended or under 18. It holds no user id. */
+export function getEmailRestrictions(database: Firestore) {
+  return openCollection(database, 'emailRestrictions', emailRestrictionSchema);
 }

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@nearlight/common';
 import { definePublicCallable } from '../core/callable';
 import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { requestSignInCode } from './requestSignInCode';
+import { purgeEmailRestrictions } from './restrictions';
 import { purgeSignInCodes } from './signInCode';
 import { verifySignInCode } from './verifySignInCode';
 
@@ -12,4 +13,5 @@ export const authFunctions: FunctionDefinition[] = [
   }),
   definePublicCallable('verifySignInCode', { handle: verifySignInCode }),
   defineJob('purgeSignInCodes', { intervalMinutes: 60, run: purgeSignInCodes }),
+  defineJob('purgeEmailRestrictions', { intervalMinutes: 60, run: purgeEmailRestrictions }),
 ];

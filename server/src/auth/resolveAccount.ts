@@ -4,7 +4,8 @@ import { getUsers } from '../account/collections';
 import { createAccount } from '../account/createAccount';
 import { getAge } from '../account/getAge';
 import type { ServerContext } from '../core/context';
-import { getEmailAccounts } from './collections';
+import { getEmailAccounts, getEmailRestrictions } from './collections';
+import { getInheritedFields } from './restrictions';
 
 /** Returns the id of the account of a proven address, and creates the account at the first sign-in. */
 export function resolveAccount(context: ServerContext, emailHash: string, timeZone: string): Promise<string> {
@@ -16,9 +17,12 @@ export function resolveAccount(context: ServerContext, emailHash: string, timeZo
     const user = emailAccount && (await transaction.get(getUsers(database).doc(emailAccount.userId))).data();
 
     if (user === undefined || user.status === 'deleted') {
+      const restriction = await transaction.get(getEmailRestrictions(database).doc(emailHash));
       const userId = randomUUID();
-      createAccount(context, transaction, userId, timeZone);
-      transaction.set(emailAccountReference, { userId });
+      const formerUserIds = user === undefined ? [] : [...(emailAccount?.formerUserIds ?? []), user.id];
+      createAccount(context, transaction, userId, timeZone, getInheritedFields(user ?? restriction.data(), now));
+      transaction.set(emailAccountReference, { userId, formerUserIds });
+      if (restriction.exists) transaction.delete(restriction.ref);
       return userId;
     }
     if (user.status === 'ineligible' && (getAge(user, now) ?? 0) >= MINIMUM_AGE) {

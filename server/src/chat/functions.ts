@@ -1,9 +1,11 @@
 import { defineCallable } from '../core/callable';
-import type { FunctionDefinition } from '../core/functionDefinition';
+import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { markChatRead } from './markChatRead';
+import { purgeEndedChats } from './purgeChats';
 import { sendMessage } from './sendMessage';
 
 export const chatFunctions: FunctionDefinition[] = [
   defineCallable('sendMessage', { handle: sendMessage }),
   defineCallable('markChatRead', { handle: markChatRead }),
+  defineJob('purgeEndedChats', { intervalMinutes: 60, run: purgeEndedChats }),
 ];

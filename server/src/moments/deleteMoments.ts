@@ -6,7 +6,7 @@ import { getPendingContent } from '../moderation/pendingContent';
 import { getMoments, getReplies, type Moment, type MomentReply } from './collections';
 
 /** Deletes the results of `query`, each with its copy in the moderators' queue. A report keeps its own evidence. */
-function deleteContent<Content extends Moment | MomentReply>(
+export function deleteContent<Content extends Moment | MomentReply>(
   query: Query<Content>,
   targetType: 'moment' | 'momentReply',
 ): Promise<number> {

@@ -6,7 +6,9 @@ import { setUpRules } from './rulesEnvironment';
 const { connectAs, connectSignedOut } = setUpRules();
 
 const SERVER_ONLY_COLLECTIONS = [
+  'accountDeletions',
   'emailAccounts',
+  'emailRestrictions',
   'hiddenUsers',
   'media',
   'mediaObjects',

@@ -1,0 +1,67 @@
+import { MINUTE_MS, REPORTING_PERIOD_MS, type User } from '@nearlight/common';
+import type { RequestContext, ServerContext } from '../../core/context';
+import { logError } from '../../core/errors';
+import { getAccountDeletions, getUsers, type AccountDeletion } from '../collections';
+import { createInitialUser } from '../createAccount';
+import { getCurrentUser } from '../getCurrentUser';
+import { DEFERRED_STEPS, IMMEDIATE_STEPS } from './deletionSteps';
+import { finishDeletion } from './finishDeletion';
+
+/** Longer than a run can last, so that two runs of one deletion do not overlap. */
+export const DELETION_RETRY_DELAY_MS = 10 * MINUTE_MS;
+
+/** Keeps only what blocks a return: a standing suspension, or the birth date of a user under 18. */
+function createTombstone(user: User, now: number): User {
+  const isUnderage = user.status === 'ineligible';
+  return {
+    ...createInitialUser(user.id, isUnderage ? user.timeZone : 'UTC', now),
+    status: 'deleted',
+    deletedAt: now,
+    birthDate: isUnderage ? user.birthDate : null,
+    suspensionReason: user.status === 'suspended' ? (user.suspensionReason ?? '') : null,
+  };
+}
+
+async function runDeletion(context: ServerContext, { userId, requestedAt }: AccountDeletion): Promise<void> {
+  // The last run repeats these steps, which removes what a request in flight at the time of deletion wrote.
+  for (const runStep of IMMEDIATE_STEPS) await runStep(context, userId);
+
+  const finalRunAt = requestedAt + REPORTING_PERIOD_MS;
+  if (context.now < finalRunAt) {
+    await getAccountDeletions(context.database).doc(userId).update({ nextRunAt: finalRunAt });
+    return;
+  }
+  for (const runStep of DEFERRED_STEPS) await runStep(context, userId);
+  await finishDeletion(context, userId);
+}
+
+/** A failed run leaves its record due, and continueAccountDeletions repeats it. */
+function tryDeletion(context: ServerContext, deletion: AccountDeletion): Promise<void> {
+  return runDeletion(context, deletion).catch((error: unknown) => logError('runDeletion', error));
+}
+
+/** The transaction ends the account: every rule and function refuses it, and no other user receives its card. */
+export async function deleteAccount(context: RequestContext): Promise<void> {
+  const { database, userId, now } = context;
+  const deletion = { userId, requestedAt: now, nextRunAt: now + DELETION_RETRY_DELAY_MS };
+
+  await database.runTransaction(async (transaction) => {
+    const user = await getCurrentUser(context, transaction);
+    transaction.set(getUsers(database).doc(userId), createTombstone(user, now));
+    transaction.set(getAccountDeletions(database).doc(userId), deletion);
+  });
+  await tryDeletion(context, deletion);
+}
+
+export async function continueAccountDeletions(context: ServerContext): Promise<void> {
+  const { database, now } = context;
+  const dueQuery = getAccountDeletions(database).where('nextRunAt', '<=', now).orderBy('nextRunAt').limit(1);
+
+  for (;;) {
+    const [snapshot] = (await dueQuery.get()).docs;
+    if (snapshot === undefined) return;
+    // Postponed first, so that a deletion that fails or times out does not hold up the others.
+    await snapshot.ref.update({ nextRunAt: now + DELETION_RETRY_DELAY_MS });
+    await tryDeletion(context, snapshot.data());
+  }
+}

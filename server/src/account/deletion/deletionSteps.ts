@@ -1,0 +1,60 @@
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import { deleteInBatches } from '../../core/batches';
+import type { ServerContext } from '../../core/context';
+import { getRateLimits } from '../../core/rateLimit';
+import { purgeUnusedUploads } from '../../media/deleteMedia';
+import { getBlocks } from '../../moderation/collections';
+import { getPendingContent } from '../../moderation/pendingContent';
+import { getMoments, getReplies } from '../../moments/collections';
+import { getAllNotifications, getNearbyAlerts, getPushTokens } from '../../notifications/collections';
+import { removeCardFromAllFeeds } from '../../pulse/removeCard';
+import { getPairs, getSparks } from '../../sparks/collections';
+import { getSplitPicks } from '../../split/collections';
+import {
+  closeOpenChats,
+  deleteAuthUser,
+  deleteHiddenUserEntries,
+  deleteOwnDocuments,
+  deleteReceivedReplies,
+  deleteUserSubcollections,
+  purgeUserChats,
+} from './stepFunctions';
+
+/** Safe to repeat, and to interrupt at any point. */
+type DeletionStep = (context: ServerContext, userId: string) => Promise<unknown>;
+
+function deleteMatches<Model>(
+  getQuery: (database: Firestore) => Query<Model>,
+  field: keyof Model & string,
+  operator: '==' | 'array-contains' = '==',
+): DeletionStep {
+  return ({ database }, userId) => deleteInBatches(getQuery(database).where(field, operator, userId));
+}
+
+/** Run when the account is deleted. What other users can see comes first. */
+export const IMMEDIATE_STEPS: DeletionStep[] = [
+  deleteOwnDocuments,
+  removeCardFromAllFeeds,
+  closeOpenChats,
+  deleteMatches(getSparks, 'fromId'),
+  deleteMatches(getSparks, 'toId'),
+  deleteMatches(getAllNotifications, 'actorId'),
+  deleteMatches(getPushTokens, 'userId'),
+  deleteMatches(getMoments, 'authorId'),
+  deleteMatches(getReplies, 'senderId'),
+  deleteReceivedReplies,
+  deleteMatches(getPairs, 'userIds', 'array-contains'),
+  deleteMatches(getNearbyAlerts, 'userIds', 'array-contains'),
+  deleteMatches(getSplitPicks, 'pickerId'),
+  deleteMatches(getSplitPicks, 'pickedId'),
+  deleteMatches(getBlocks, 'blockerId'),
+  deleteMatches(getBlocks, 'blockedId'),
+  deleteHiddenUserEntries,
+  deleteMatches(getRateLimits, 'subject'),
+  purgeUnusedUploads,
+  deleteUserSubcollections,
+  deleteAuthUser,
+];
+
+/** Run after REPORTING_PERIOD_MS, so that deleting an account is no escape from a report. */
+export const DEFERRED_STEPS: DeletionStep[] = [purgeUserChats, deleteMatches(getPendingContent, 'authorId')];

@@ -1,0 +1,71 @@
+import type { Message } from '@nearlight/common';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import { getChatSummaries } from '../chat/collections';
+import { getMedia } from '../media/collections';
+import { getBlocks } from '../moderation/collections';
+import { getMoments, getReplies } from '../moments/collections';
+import { getNotifications, getPushTokens } from '../notifications/collections';
+import { getProfiles } from '../profile/collections';
+import { getPresences } from '../pulse/collections';
+import { getSparks, getWallets } from '../sparks/collections';
+import { getSplitPicks } from '../split/collections';
+import { getPreferencesReference, getUsers } from './collections';
+
+export interface ExportSection {
+  name: string;
+  getQuery: (database: Firestore, userId: string) => Query;
+  isCollectionGroup?: boolean;
+}
+
+/** `fields` is an allow-list, so that a new field is never exported by accident. */
+function defineSection<Model>(
+  name: string,
+  getCollection: (database: Firestore, userId: string) => Query<Model>,
+  ownerField: (keyof Model & string) | null,
+  fields: (keyof Model & string)[],
+): ExportSection {
+  return {
+    name,
+    getQuery(database, userId) {
+      const query = getCollection(database, userId).select(...fields);
+      return ownerField === null ? query : query.where(ownerField, '==', userId);
+    },
+  };
+}
+
+const MESSAGE_FIELDS: (keyof Message)[] = ['id', 'chatId', 'kind', 'body', 'createdAt'];
+
+/** What the user wrote or did. Nothing here shows another user's text, cell, picks, reports or blocks. */
+// prettier-ignore
+export const EXPORT_SECTIONS: ExportSection[] = [
+  defineSection('account', getUsers, 'id', [
+    'id', 'status', 'birthDate', 'timeZone', 'tier', 'tierExpiresAt', 'tierWillRenew', 'verified', 'verificationState',
+    'suspensionReason', 'termsAcceptedAt', 'createdAt',
+  ]),
+  defineSection('profile', getProfiles, 'userId', [
+    'displayName', 'bio', 'interests', 'intentions', 'languages', 'colour', 'invisible', 'appearOffline',
+    'verifiedOnlySparks',
+  ]),
+  defineSection('preferences', (database, userId) => getPreferencesReference(database, userId).parent, null, [
+    'locale', 'notifySparkReceived', 'notifySparkAccepted', 'notifyMessage', 'notifyMomentReply', 'notifyNearby',
+  ]),
+  defineSection('location', getPresences, 'userId', ['cell', 'updatedAt']),
+  defineSection('wallet', getWallets, 'userId', ['dailyUsed', 'dailyResetAt', 'packBalance', 'ultraBalance']),
+  // Without `state`: a cancelled Spark would reveal a block.
+  defineSection('sentSparks', getSparks, 'fromId', ['toId', 'ultra', 'message', 'createdAt']),
+  defineSection('receivedSparks', getSparks, 'toId', ['fromId', 'ultra', 'createdAt']),
+  defineSection('moments', getMoments, 'authorId', ['id', 'text', 'cell', 'createdAt', 'expiresAt']),
+  defineSection('momentReplies', getReplies, 'senderId', ['momentId', 'text', 'createdAt']),
+  defineSection('splitPicks', getSplitPicks, 'pickerId', ['pickedId', 'count']),
+  defineSection('chats', getChatSummaries, null, ['chatId', 'otherUserId', 'updatedAt']),
+  {
+    name: 'sentMessages',
+    isCollectionGroup: true,
+    getQuery: (database, userId) =>
+      database.collectionGroup('messages').where('senderId', '==', userId).select(...MESSAGE_FIELDS),
+  },
+  defineSection('media', getMedia, 'uploaderId', ['kind', 'measurements', 'chatId', 'messageId', 'createdAt', 'expiresAt']),
+  defineSection('notifications', getNotifications, null, ['kind', 'actorId', 'seen', 'createdAt']),
+  defineSection('devices', getPushTokens, 'userId', ['platform', 'updatedAt']),
+  defineSection('blocks', getBlocks, 'blockerId', ['blockedId', 'createdAt']),
+];

@@ -1,0 +1,31 @@
+import { REPORTING_PERIOD_MS, type Chat } from '@nearlight/common';
+import type { Query } from 'firebase-admin/firestore';
+import { deleteInBatches } from '../core/batches';
+import type { ServerContext } from '../core/context';
+import { purgeMediaOfChat } from '../media/deleteMedia';
+import { getPendingContent } from '../moderation/pendingContent';
+import { getChats, getMessages } from './collections';
+
+const PAGE_SIZE = 50;
+
+/** The chat document goes last, so that an interrupted run finds the chat again. */
+async function purgeChat(context: ServerContext, chatId: string): Promise<void> {
+  const { database } = context;
+  await purgeMediaOfChat(context, chatId);
+  await deleteInBatches(getPendingContent(database).where('parentId', '==', chatId));
+  await deleteInBatches(getMessages(database, chatId));
+  await getChats(database).doc(chatId).delete();
+}
+
+/** Deletes every result of `query`, with its messages and media. */
+export async function purgeChats(context: ServerContext, query: Query<Chat>): Promise<void> {
+  for (;;) {
+    const { docs, empty } = await query.limit(PAGE_SIZE).get();
+    if (empty) return;
+    for (const { id } of docs) await purgeChat(context, id);
+  }
+}
+
+export function purgeEndedChats(context: ServerContext): Promise<void> {
+  return purgeChats(context, getChats(context.database).where('closedAt', '<=', context.now - REPORTING_PERIOD_MS));
+}
