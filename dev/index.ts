@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './client/browserConnectivity';
 import { createApp } from '@nearlight/client/src/createApp';
 import { registerRootComponent } from 'expo';
 import { exposeAutomationHandle } from './client/automationHandle';

@@ -57,6 +57,12 @@ export async function openApp(context: BrowserContext, options: AppOptions) {
     );
   }
 
+  async function setOffline(isOffline: boolean): Promise<void> {
+    await context.setOffline(isOffline);
+    // Chromium fires no event on a machine that has only loopback, where it is offline already.
+    await page.evaluate((type) => window.dispatchEvent(new Event(type)), isOffline ? 'offline' : 'online');
+  }
+
   async function interceptRequests(name: EndpointName, handleRoute: (route: Route) => unknown) {
     await page.route(`**/${name}`, handleRoute);
     return () => page.unroute(`**/${name}`, handleRoute);
@@ -80,8 +86,8 @@ export async function openApp(context: BrowserContext, options: AppOptions) {
     page,
     session,
     signIn,
-    goOffline: () => context.setOffline(true),
-    goOnline: () => context.setOffline(false),
+    goOffline: () => setOffline(true),
+    goOnline: () => setOffline(false),
     navigate: (name: string, params?: object) =>
       page.evaluate((route) => nearlight.navigationRef.navigate(route.name, route.params), { name, params }),
 
