@@ -1,10 +1,12 @@
 import type { LegalDocumentName } from '@nearlight/common';
 import { Stack } from '../navigation/navigators';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { HelpScreen } from '../screens/account/HelpScreen';
 import { LegalScreen } from '../screens/account/LegalScreen';
 import { NotEligibleScreen } from '../screens/account/NotEligibleScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { SuspendedScreen } from '../screens/account/SuspendedScreen';
+import { deleteSharedFiles } from '../services/account/shareJsonFile';
 import type { Area } from './area';
 
 export type AccountRoutes = {
@@ -12,6 +14,7 @@ export type AccountRoutes = {
   Suspended: undefined;
   Settings: undefined;
   Help: undefined;
+  DeleteAccount: undefined;
   Legal: { name: LegalDocumentName };
 };
 
@@ -25,6 +28,13 @@ export const accountArea: Area = {
         <Stack.Screen name="Help" component={HelpScreen} />
       </>
     ),
-    always: <Stack.Screen name="Legal" component={LegalScreen} />,
+    always: (
+      <>
+        <Stack.Screen name="Legal" component={LegalScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      </>
+    ),
   },
+  // Covers a file that was shared before the last launch.
+  startListeners: () => deleteSharedFiles,
 };

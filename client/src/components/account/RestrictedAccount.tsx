@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { signOut } from '../../services/signOut';
 import { Button, EmptyState, RowGroup, ScrollScreen } from '../shared';
+import { DeleteAccountRow } from './accountRows';
 import { ContactSupportRow } from './linkRows';
 
 /** The screen of an account that cannot use the app, with the actions that remain open to it. */
@@ -17,6 +18,7 @@ export function RestrictedAccount(props: ComponentProps<typeof EmptyState>) {
       <EmptyState {...props} />
       <RowGroup>
         <ContactSupportRow />
+        <DeleteAccountRow />
       </RowGroup>
     </ScrollScreen>
   );

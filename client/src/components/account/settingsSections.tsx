@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { account } from '../../locales/en/account';
+import { DeleteAccountRow, DownloadDataRow } from './accountRows';
 import { LanguageRow } from './LanguageRow';
 import { HelpRow, LegalRow } from './linkRows';
 
@@ -21,4 +22,5 @@ export const SETTINGS_SECTIONS: SettingsSection[] = [
       <LegalRow key="childSafety" name="childSafety" />,
     ],
   },
+  { id: 'account', rows: [<DownloadDataRow key="export" />, <DeleteAccountRow key="delete" />] },
 ];

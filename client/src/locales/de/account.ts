@@ -59,6 +59,28 @@ export const account: typeof english = {
     heading: 'Wir sind für dich da',
     body: 'Du kannst jede Person blockieren oder melden, wo immer du sie siehst. Sie wird nie benachrichtigt.',
   },
+  export: {
+    title: 'Meine Daten herunterladen',
+    subtitle: 'Eine Datei mit deinen Angaben und Inhalten',
+    preparing: 'Deine Datei wird erstellt …',
+  },
+  deletion: {
+    title: 'Konto löschen',
+    heading: 'Das ist endgültig',
+    consequences: {
+      hidden: 'Du verschwindest sofort für alle, und deine Chats enden.',
+      erased: 'Profil, Moments, Nachrichten und Medien werden binnen 30 Tagen gelöscht.',
+      balance: 'Übrige Sparks und Ultra Sparks verfallen.',
+      retained:
+        'Ein Fingerabdruck deiner E-Mail-Adresse bleibt 28 Tage gespeichert, bei einer Konto- oder Alterssperre für deren Dauer.',
+    },
+    readPrivacy: 'Was wir behalten und warum',
+    subscriptionTitle: 'Ein Abo wird dadurch nicht gekündigt',
+    subscriptionMessage: 'Wenn du Plus oder Pro hast, kündige es zuerst im App Store oder bei Google Play.',
+    confirmLabel: 'Gib zur Bestätigung {{word}} ein',
+    action: 'Mein Konto löschen',
+    done: 'Dein Konto wurde gelöscht',
+  },
   errors: {
     birthDateInvalid: 'Dieses Datum gibt es nicht. Prüfe Tag und Monat.',
     birthDateInFuture: 'Dieses Datum liegt in der Zukunft.',

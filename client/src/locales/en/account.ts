@@ -55,6 +55,28 @@ export const account = {
     heading: 'We’re on your side',
     body: 'You can block or report anyone, from wherever you see them. They are never told.',
   },
+  export: {
+    title: 'Download my data',
+    subtitle: 'A file of what you’ve written and done here',
+    preparing: 'Preparing your file…',
+  },
+  deletion: {
+    title: 'Delete account',
+    heading: 'This can’t be undone',
+    consequences: {
+      hidden: 'You disappear for everyone at once, and your chats end.',
+      erased: 'Your profile, Moments, messages and media are erased within 30 days.',
+      balance: 'Unused Sparks and Ultra Sparks are lost.',
+      retained:
+        'A fingerprint of your e-mail address stays for 28 days, or for as long as a suspension or age block stands.',
+    },
+    readPrivacy: 'What we keep, and why',
+    subscriptionTitle: 'This doesn’t cancel a subscription',
+    subscriptionMessage: 'If you have Plus or Pro, cancel it in your App Store or Google Play settings first.',
+    confirmLabel: 'Type {{word}} to confirm',
+    action: 'Delete my account',
+    done: 'Your account has been deleted',
+  },
   errors: {
     birthDateInvalid: 'That date doesn’t exist. Check the day and month.',
     birthDateInFuture: 'That date is in the future.',

@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
 import { moveSetupStep, SETUP_STEPS, type SetupStep } from '../../../stores/profileSetupStore';
 import { SignOutSheet } from '../../account/SignOutSheet';
-import { BackButton, IconButton } from '../../shared';
+import { BackButton, Button, IconButton } from '../../shared';
 
 function StepProgress({ stepIndex }: { stepIndex: number }) {
   const { t } = useTranslation();
@@ -25,6 +25,7 @@ function StepProgress({ stepIndex }: { stepIndex: number }) {
 /** Without `step` this is the age gate's header. Before the second step, the button leaves setup. */
 export function SetupHeader({ step }: { step?: SetupStep }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isLeaving, setIsLeaving] = useState(false);
   const stepIndex = step === undefined ? null : SETUP_STEPS.indexOf(step);
   const hasPreviousStep = stepIndex !== null && stepIndex > 0;
@@ -48,11 +49,19 @@ export function SetupHeader({ step }: { step?: SetupStep }) {
         <IconButton icon="close" label={t('profile.setup.leave')} onPress={() => setIsLeaving(true)} />
       )}
       {stepIndex !== null && <StepProgress stepIndex={stepIndex} />}
-      <SignOutSheet
-        isVisible={isLeaving}
-        onClose={() => setIsLeaving(false)}
-        message={t('profile.setup.leaveMessage')}
-      />
+      <SignOutSheet isVisible={isLeaving} onClose={() => setIsLeaving(false)} message={t('profile.setup.leaveMessage')}>
+        <Button
+          label={t('account.deletion.title')}
+          icon="trash-outline"
+          variant="dangerSoft"
+          size="small"
+          className="self-start"
+          onPress={() => {
+            setIsLeaving(false);
+            navigation.navigate('DeleteAccount');
+          }}
+        />
+      </SignOutSheet>
     </View>
   );
 }
