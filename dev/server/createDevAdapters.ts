@@ -3,6 +3,7 @@ import { createSmtpMailSender } from '@nearlight/server/src/adapters/smtpMailSen
 import { moderateImage } from '@nearlight/server/src/media/moderateImage';
 import { moderateText } from '@nearlight/server/src/moderation/moderateText';
 import { createTestAdapters } from '@nearlight/server/test/adapters';
+import { ledgerVerifier } from '@nearlight/server/test/storeLedger';
 import { LOOPBACK_HOST, PORTS } from '../devApi';
 import { fakePushSender } from './fakePushSender';
 import { devMediaStore } from './FakeMediaStore';
@@ -19,6 +20,7 @@ export function createDevAdapters(): ServerAdapters {
     mediaStore: devMediaStore,
     moderateImage,
     moderateText,
+    purchaseVerifier: ledgerVerifier,
     pushSender: fakePushSender,
   };
 }

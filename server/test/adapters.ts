@@ -4,6 +4,7 @@ import type { Mail } from '../src/adapters/mailSender';
 import type { ServerAdapters } from '../src/adapters/serverAdapters';
 import { moderateImageByFixedRules } from './fixedImageModeration';
 import { moderateTextByFixedRules } from './fixedModeration';
+import { ledgerVerifier } from './storeLedger';
 
 /** Every mail that the test adapters have sent, oldest first. */
 export const sentMails: Mail[] = [];
@@ -20,6 +21,7 @@ export function createTestAdapters(overrides: Partial<ServerAdapters> = {}): Ser
     mediaStore: createFirestoreMediaStore(getFirestore()),
     moderateImage: moderateImageByFixedRules,
     moderateText: moderateTextByFixedRules,
+    purchaseVerifier: ledgerVerifier,
     pushSender: { send: async () => 'sent' },
     ...overrides,
   };

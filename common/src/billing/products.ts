@@ -40,3 +40,9 @@ export const PRODUCTS = {
 export function isSubscriptionProduct(productId: ProductId): boolean {
   return PRODUCTS[productId].kind === 'subscription';
 }
+
+/** Returns `free` for a one-time product. */
+export function getProductTier(productId: ProductId): Tier {
+  const product = PRODUCTS[productId];
+  return product.kind === 'subscription' ? product.tier : 'free';
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countSchema, idSchema, timestampSchema } from '../api/primitives';
-import { productIdSchema } from './products';
+import { getProductTier, productIdSchema } from './products';
 
 export const storeNameSchema = z.enum(['appStore', 'googlePlay']);
 
@@ -24,8 +24,10 @@ export const purchaseSchema = storeTransactionSchema.extend({
   storeAccountId: z.string().nullable(),
   kind: z.enum(['subscription', 'pack', 'ultra']),
   quantity: countSchema,
-  /** True after a refund, or after another subscription replaced this one. */
+  /** True after a refund, and while the store withholds access. */
   isRevoked: z.boolean(),
+  /** True once a plan change has replaced this subscription. */
+  isReplaced: z.boolean(),
   expiresAt: timestampSchema.nullable(),
   willRenew: z.boolean(),
   grantedAt: timestampSchema,
@@ -34,3 +36,15 @@ export const purchaseSchema = storeTransactionSchema.extend({
 });
 
 export type Purchase = z.infer<typeof purchaseSchema>;
+
+export function isActivePurchase({ kind, isRevoked, isReplaced, expiresAt }: Purchase, now: number): boolean {
+  return !isRevoked && !isReplaced && (kind !== 'subscription' || (expiresAt ?? 0) > now);
+}
+
+/** Returns the active subscription with the highest tier, and among those the latest expiry. */
+export function selectCurrentSubscription(subscriptions: Purchase[], now: number): Purchase | undefined {
+  const latestFirst = subscriptions
+    .filter((purchase) => isActivePurchase(purchase, now))
+    .sort((a, b) => (b.expiresAt ?? 0) - (a.expiresAt ?? 0));
+  return latestFirst.find(({ productId }) => getProductTier(productId) === 'pro') ?? latestFirst[0];
+}

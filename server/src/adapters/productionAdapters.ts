@@ -4,13 +4,14 @@ import { readServerConfig } from '../core/config';
 import { readEnvironment } from '../core/environment';
 import { moderateImage } from '../media/moderateImage';
 import { moderateText } from '../moderation/moderateText';
+import { createProductionPurchaseVerifier } from './billing/createProductionPurchaseVerifier';
 import { createFirestoreMediaStore } from './firestoreMediaStore';
 import { createProductionPushSender } from './push/createProductionPushSender';
 import type { ServerAdapters } from './serverAdapters';
 import { createSmtpMailSender } from './smtpMailSender';
 
 /** The variables that come from Secret Manager. The others come from the functions' .env file. */
-export const SECRET_NAMES = ['HASH_SECRET', 'SMTP_URL', 'APNS_PRIVATE_KEY'];
+export const SECRET_NAMES = ['HASH_SECRET', 'SMTP_URL', 'APNS_PRIVATE_KEY', 'APP_STORE_PRIVATE_KEY'];
 
 const environmentSchema = z.object({
   // Implicit TLS only: smtp:// would send codes in clear text to a server that omits STARTTLS.
@@ -26,6 +27,7 @@ export function createProductionAdapters(): ServerAdapters {
     mediaStore: createFirestoreMediaStore(getFirestore()),
     moderateImage,
     moderateText,
+    purchaseVerifier: createProductionPurchaseVerifier(),
     pushSender: createProductionPushSender(),
   };
 }

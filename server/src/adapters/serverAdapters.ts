@@ -1,6 +1,7 @@
 import type { ServerConfig } from '../core/config';
 import type { moderateImage } from '../media/moderateImage';
 import type { moderateText } from '../moderation/moderateText';
+import type { PurchaseVerifier } from './billing/purchaseVerifier';
 import type { MailSender } from './mailSender';
 import type { MediaStore } from './mediaStore';
 import type { PushSender } from './push/PushSender';
@@ -12,5 +13,6 @@ export interface ServerAdapters {
   mediaStore: MediaStore;
   moderateImage: typeof moderateImage;
   moderateText: typeof moderateText;
+  purchaseVerifier: PurchaseVerifier;
   pushSender: PushSender;
 }

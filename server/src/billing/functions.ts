@@ -1,3 +1,26 @@
-import type { FunctionDefinition } from '../core/functionDefinition';
+import { MINUTE_MS, type StoreName } from '@nearlight/common';
+import { onRequest } from 'firebase-functions/https';
+import { defineCallable } from '../core/callable';
+import { defineFunction, defineJob, type FunctionDefinition } from '../core/functionDefinition';
+import { expireSubscriptions } from './expireSubscriptions';
+import { reconcilePurchase } from './reconcilePurchase';
+import { handleStoreNotification } from './storeNotifications';
 
-export const billingFunctions: FunctionDefinition[] = [];
+function defineStoreWebhook(name: string, store: StoreName): FunctionDefinition {
+  return defineFunction(name, (createContext) =>
+    onRequest(async (request, response) => {
+      response.sendStatus(await handleStoreNotification(createContext(), store, request.body));
+    }),
+  );
+}
+
+export const billingFunctions: FunctionDefinition[] = [
+  defineCallable('syncPurchase', {
+    handle: async (context, request) => ({ status: await reconcilePurchase(context, request, context.userId) }),
+    // Bounds a search for the transaction id of a deleted account's subscription.
+    rateLimit: { name: 'syncPurchase', limit: 30, windowMs: 10 * MINUTE_MS },
+  }),
+  defineStoreWebhook('receiveAppStoreNotification', 'appStore'),
+  defineStoreWebhook('receiveGooglePlayNotification', 'googlePlay'),
+  defineJob('expireSubscriptions', { intervalMinutes: 15, run: expireSubscriptions }),
+];

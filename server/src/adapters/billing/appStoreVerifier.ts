@@ -1,6 +1,7 @@
-import { decodeJwt, importPKCS8, SignJWT } from 'jose';
+import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
 import { fetchStoreResource } from './fetchStoreResource';
+import { jwsPayloadSchema } from './jwsPayload';
 import type { PurchaseVerifier, StorePurchase } from './purchaseVerifier';
 
 export interface AppStoreConfig {
@@ -18,9 +19,7 @@ export const APP_STORE_URLS = {
   sandboxUrl: 'https://api.storekit-sandbox.apple.com',
 };
 
-/** Decodes a JWS without checking its signature: every trusted one comes straight from Apple over TLS. */
-export const jwsPayloadSchema = z.jwt().transform((jws): unknown => decodeJwt(jws));
-
+// The signatures need no check, because these payloads come straight from Apple over TLS.
 const transactionSchema = jwsPayloadSchema.pipe(
   z.object({
     originalTransactionId: z.string(),
