@@ -44,3 +44,17 @@ export function hideUsersFromEachOther(
   addEntry(initiatorId, targetId);
   addEntry(targetId, initiatorId);
 }
+
+export function removeBlockEntries(
+  { database }: ServerContext,
+  transaction: Transaction,
+  blockerId: string,
+  blockedId: string,
+): void {
+  const removeEntry = (ownerId: string, userId: string) =>
+    transaction.update(getHiddenUsers(database).doc(ownerId), {
+      entries: FieldValue.arrayRemove({ userId, initiatorId: blockerId, expiresAt: null }),
+    });
+  removeEntry(blockerId, blockedId);
+  removeEntry(blockedId, blockerId);
+}

@@ -1,0 +1,194 @@
+import { MAX_BLOCK_COUNT, UNMATCH_DURATION_MS, type User } from '@nearlight/common';
+import { randomUUID } from 'node:crypto';
+import { createChat } from '../../test/chats';
+import { callFunction } from '../../test/context';
+import { database } from '../../test/database';
+import { createNotification, listNotifications } from '../../test/notifications';
+import { createNearbyUser, getPulseFeed, HOME_CELL } from '../../test/presence';
+import { createUser } from '../../test/users';
+import { getChats, getChatSummaries } from '../chat/collections';
+import { getSparks } from '../sparks/collections';
+import { getBlocks } from './collections';
+
+let sam: User;
+let mira: User;
+
+beforeEach(async () => {
+  [sam, mira] = await Promise.all([createNearbyUser(), createNearbyUser({ profile: { displayName: 'Mira' } })]);
+});
+
+const block = (blocker: User, blocked: User) => callFunction('blockUser', blocker, { userId: blocked.id });
+const unblock = (blocker: User, blocked: User) => callFunction('unblockUser', blocker, { userId: blocked.id });
+
+/** Returns whether Sam gets Mira's card, and whether Mira gets Sam's. */
+async function getVisibility(now = Date.now()) {
+  const responses = await Promise.all([
+    callFunction('getProfileCards', sam, { userIds: [mira.id] }, { now }),
+    callFunction('getProfileCards', mira, { userIds: [sam.id] }, { now }),
+  ]);
+  return responses.map(({ cards }) => cards.length === 1);
+}
+
+async function listBlocks(blocker: User) {
+  const { docs } = await getBlocks(database).where('blockerId', '==', blocker.id).get();
+  return docs.map((snapshot) => snapshot.data());
+}
+
+describe.each(['blockUser', 'unmatchUser'] as const)('%s', (name) => {
+  let chatId: string;
+
+  beforeEach(async () => {
+    chatId = await createChat(sam, mira);
+  });
+
+  const separate = () => (name === 'blockUser' ? block(sam, mira) : callFunction(name, sam, { chatId }));
+
+  it('hides each user’s card from the other', async () => {
+    await separate();
+
+    expect(await getVisibility()).toEqual([false, false]);
+  });
+
+  it('removes each user from the other’s Pulse feed', async () => {
+    for (const user of [sam, mira]) await callFunction('refreshPulse', user, { cell: HOME_CELL });
+    expect((await getPulseFeed(mira.id))?.userIds).toEqual([sam.id]);
+
+    await separate();
+
+    expect(await getPulseFeed(sam.id)).toMatchObject({ cards: [], userIds: [] });
+    expect(await getPulseFeed(mira.id)).toMatchObject({ cards: [], userIds: [] });
+  });
+
+  it('closes the chat and removes it from both lists', async () => {
+    await separate();
+
+    expect((await getChats(database).doc(chatId).get()).data()?.state).toBe('closed');
+    expect((await getChatSummaries(database, sam.id).get()).size).toBe(0);
+    expect((await getChatSummaries(database, mira.id).get()).size).toBe(0);
+  });
+
+  it('deletes the notifications between the two users only', async () => {
+    const otherUser = await createUser();
+    await createNotification(mira, { kind: 'message', actorId: sam.id, chatId });
+    await createNotification(sam, { kind: 'message', actorId: mira.id, chatId });
+    await createNotification(sam, { kind: 'nearby', actorId: otherUser.id });
+
+    await separate();
+
+    expect(await listNotifications(mira)).toEqual([]);
+    expect(await listNotifications(sam)).toMatchObject([{ actorId: otherUser.id }]);
+  });
+
+  it('accepts a retry', async () => {
+    await separate();
+
+    await expect(separate()).resolves.toEqual({});
+  });
+});
+
+describe('blockUser', () => {
+  it('cancels a pending Spark and makes it unreadable', async () => {
+    await callFunction('sendSpark', mira, { toId: sam.id, source: 'pulse' });
+
+    await block(sam, mira);
+
+    const { docs } = await getSparks(database).get();
+    expect(docs.map((snapshot) => snapshot.data())).toMatchObject([{ state: 'cancelled', readerIds: [] }]);
+  });
+
+  it('stores the name for the blocked list', async () => {
+    await block(sam, mira);
+
+    expect(await listBlocks(sam)).toMatchObject([{ blockedId: mira.id, blockedName: 'Mira' }]);
+  });
+
+  it('does not reveal the name of a user who is hidden from the caller', async () => {
+    await block(mira, sam);
+
+    await block(sam, mira);
+
+    expect(await listBlocks(sam)).toMatchObject([{ blockedName: null }]);
+  });
+
+  it('stores nothing for a deleted user', async () => {
+    await block(sam, await createUser({ status: 'deleted' }));
+
+    expect(await listBlocks(sam)).toEqual([]);
+  });
+
+  it('refuses the caller’s own id', async () => {
+    await expect(block(sam, sam)).rejects.toMatchObject({ reason: 'invalidRequest' });
+  });
+
+  it('refuses a block past the limit, and names the limit', async () => {
+    const batch = database.batch();
+    for (let index = 0; index < MAX_BLOCK_COUNT; index++) {
+      batch.set(getBlocks(database).doc(), { blockerId: sam.id, blockedId: randomUUID(), blockedName: null, createdAt: 0 });
+    }
+    await batch.commit();
+
+    await expect(block(sam, mira)).rejects.toMatchObject({
+      reason: 'blockLimitReached',
+      details: { limit: MAX_BLOCK_COUNT },
+    });
+  });
+});
+
+describe('unblockUser', () => {
+  it('makes the users visible to each other again', async () => {
+    await block(sam, mira);
+
+    await unblock(sam, mira);
+
+    expect(await getVisibility()).toEqual([true, true]);
+    expect(await listBlocks(sam)).toEqual([]);
+  });
+
+  it('does not reopen the chat', async () => {
+    const chatId = await createChat(sam, mira);
+    await block(sam, mira);
+
+    await unblock(sam, mira);
+
+    expect((await getChats(database).doc(chatId).get()).data()?.state).toBe('closed');
+  });
+
+  it('leaves the other user’s block in force', async () => {
+    await block(sam, mira);
+    await block(mira, sam);
+
+    await unblock(sam, mira);
+
+    expect(await getVisibility()).toEqual([false, false]);
+  });
+
+  it('does not let the blocked user lift the block', async () => {
+    await block(sam, mira);
+
+    await unblock(mira, sam);
+
+    expect(await getVisibility()).toEqual([false, false]);
+  });
+});
+
+describe('unmatchUser', () => {
+  it('lapses after 30 days', async () => {
+    const now = Date.now();
+    await callFunction('unmatchUser', sam, { chatId: await createChat(sam, mira) }, { now });
+
+    expect(await getVisibility(now + UNMATCH_DURATION_MS - 1)).toEqual([false, false]);
+    expect(await getVisibility(now + UNMATCH_DURATION_MS)).toEqual([true, true]);
+  });
+
+  it('adds nothing to the blocked list', async () => {
+    await callFunction('unmatchUser', sam, { chatId: await createChat(sam, mira) });
+
+    expect(await listBlocks(sam)).toEqual([]);
+  });
+
+  it('refuses a user outside the chat', async () => {
+    const chatId = await createChat(sam, mira);
+
+    await expect(callFunction('unmatchUser', await createUser(), { chatId })).rejects.toMatchObject({ reason: 'forbidden' });
+  });
+});

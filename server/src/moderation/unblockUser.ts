@@ -1,0 +1,19 @@
+import type { ParsedRequest } from '@nearlight/common';
+import type { RequestContext } from '../core/context';
+import { getBlocks } from './collections';
+import { removeBlockEntries } from './hiddenUsers';
+
+/** The chat and the Sparks that the block ended stay ended. A block by the other user stays in force. */
+export async function unblockUser(
+  context: RequestContext,
+  { userId: blockedId }: ParsedRequest<'unblockUser'>,
+): Promise<void> {
+  const { database, userId: blockerId } = context;
+  const blockReference = getBlocks(database).doc(`${blockerId}_${blockedId}`);
+
+  await database.runTransaction(async (transaction) => {
+    if (!(await transaction.get(blockReference)).exists) return; // Retried request.
+    removeBlockEntries(context, transaction, blockerId, blockedId);
+    transaction.delete(blockReference);
+  });
+}

@@ -1,0 +1,22 @@
+import { ApiError, UNMATCH_DURATION_MS, type ParsedRequest } from '@nearlight/common';
+import { getChats } from '../chat/collections';
+import type { RequestContext } from '../core/context';
+import { hideUsersFromEachOther } from './hiddenUsers';
+import { separateUsers } from './separateUsers';
+
+/** Has the effects of a block, for UNMATCH_DURATION_MS, and leaves no entry in the blocked list. */
+export async function unmatchUser(context: RequestContext, { chatId }: ParsedRequest<'unmatchUser'>): Promise<void> {
+  const { database, userId, now } = context;
+
+  await database.runTransaction(async (transaction) => {
+    const chat = (await transaction.get(getChats(database).doc(chatId))).data();
+    if (chat === undefined || ![chat.userA, chat.userB].includes(userId)) {
+      throw new ApiError('forbidden', `The caller is not in chat ${chatId}.`);
+    }
+    if (chat.state === 'closed') return; // Retried request, or the other user ended it first.
+
+    const targetId = chat.userA === userId ? chat.userB : chat.userA;
+    await separateUsers(context, transaction, userId, targetId);
+    hideUsersFromEachOther(context, transaction, { initiatorId: userId, targetId, expiresAt: now + UNMATCH_DURATION_MS });
+  });
+}

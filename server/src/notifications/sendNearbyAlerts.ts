@@ -1,0 +1,114 @@
+import {
+  ApiError,
+  DAY_MS,
+  getCellIdsByBand,
+  NEARBY_ALERTS_PER_DAY,
+  qualifiesForNearbyAlert,
+  type DistanceBand,
+} from '@nearlight/common';
+import type { Transaction } from 'firebase-admin/firestore';
+import { getPreferencesReference } from '../account/collections';
+import { getDocumentsById } from '../core/collections';
+import type { RequestContext } from '../core/context';
+import { readRateLimit, type RateLimit } from '../core/rateLimit';
+import { getHiddenUserIds } from '../moderation/hiddenUsers';
+import { getActiveAccounts, type Account } from '../profile/availableAccounts';
+import { getPresences, type Presence } from '../pulse/collections';
+import { PRESENCE_LIFETIME_MS } from '../pulse/presence';
+import { getPairReference } from '../sparks/collections';
+import { getNearbyAlerts } from './collections';
+import { writeNotification } from './writeNotification';
+
+export const MAX_SUBSCRIBERS_EXAMINED = 40;
+export const MAX_ALERTS_PER_ARRIVAL = 10;
+export const PAIR_ALERT_INTERVAL_MS = 30 * DAY_MS;
+
+const DAILY_ALERT_LIMIT: RateLimit = { name: 'nearbyAlerts', limit: NEARBY_ALERTS_PER_DAY, windowMs: DAY_MS };
+
+/** Returns the most recently active users within 5 km who have opted in. */
+async function findSubscribers({ database, userId, now }: RequestContext, cell: string): Promise<Presence[]> {
+  const cellsByBand = getCellIdsByBand(cell);
+  const { docs } = await getPresences(database)
+    .where('acceptsNearbyAlerts', '==', true)
+    .where('cell', 'in', [...cellsByBand[1], ...cellsByBand[5]])
+    .where('updatedAt', '>=', now - PRESENCE_LIFETIME_MS)
+    .orderBy('updatedAt', 'desc')
+    .limit(MAX_SUBSCRIBERS_EXAMINED)
+    .get();
+  return docs.map((snapshot) => snapshot.data()).filter((presence) => presence.userId !== userId);
+}
+
+function getAlertId({ database, userId }: RequestContext, recipientId: string): string {
+  return getPairReference(database, userId, recipientId).id;
+}
+
+async function excludeAlertedPairs(context: RequestContext, transaction: Transaction, candidates: Presence[]) {
+  const alertIds = candidates.map(({ userId }) => getAlertId(context, userId));
+  const alerts = await getDocumentsById(transaction, getNearbyAlerts(context.database), alertIds);
+  return candidates.filter(({ userId }) => (alerts.get(getAlertId(context, userId))?.expiresAt ?? 0) <= context.now);
+}
+
+/** Reads the recipient's state, and returns the function that writes the alert if it is due. */
+async function prepareAlert(
+  context: RequestContext,
+  transaction: Transaction,
+  arrival: Account,
+  { recipientId, band }: { recipientId: string; band: DistanceBand },
+): Promise<() => void> {
+  const { database, userId, now } = context;
+  const [accounts, preferences, pairSnapshot, recordUse] = await Promise.all([
+    getActiveAccounts(context, transaction, [recipientId]),
+    transaction.get(getPreferencesReference(database, recipientId)),
+    transaction.get(getPairReference(database, userId, recipientId)),
+    readRateLimit(context, transaction, DAILY_ALERT_LIMIT, recipientId),
+  ]);
+  const recipient = accounts.get(recipientId);
+  const pair = pairSnapshot.data();
+  // Two users who have met already need no introduction, and an alert would let one follow the other's movements.
+  const isInContact = Boolean(pair?.chatId ?? pair?.pendingSparkId);
+  const hasCooldown = Object.values(pair?.cooldownEndsAt ?? {}).some((endsAt) => endsAt > now);
+
+  return () => {
+    if (recipient === undefined || preferences.data()?.notifyNearby !== true || isInContact || hasCooldown) return;
+    if (!qualifiesForNearbyAlert(arrival.profile, recipient.profile)) return;
+    try {
+      recordUse();
+    } catch (error) {
+      if (error instanceof ApiError && error.reason === 'rateLimited') return;
+      throw error;
+    }
+    transaction.set(getNearbyAlerts(database).doc(getAlertId(context, recipientId)), {
+      userIds: [userId, recipientId],
+      expiresAt: now + PAIR_ALERT_INTERVAL_MS,
+    });
+    writeNotification(context, transaction, recipientId, { kind: 'nearby', actorId: userId, band });
+  };
+}
+
+/** Alerts a bounded number of users that the caller has arrived in `cell`. */
+export async function sendNearbyAlerts(context: RequestContext, cell: string): Promise<void> {
+  const { database, userId } = context;
+  const subscribers = await findSubscribers(context, cell);
+  if (subscribers.length === 0) return;
+
+  await database.runTransaction(async (transaction) => {
+    const [accounts, hiddenUserIds] = await Promise.all([
+      getActiveAccounts(context, transaction, [userId]),
+      getHiddenUserIds(context, transaction, userId),
+    ]);
+    const arrival = accounts.get(userId);
+    // An alert shows that its subject is active, which appearOffline hides.
+    if (arrival === undefined || arrival.settings.invisible || arrival.settings.appearOffline) return;
+
+    const matches = subscribers.filter(
+      (presence) => !hiddenUserIds.has(presence.userId) && qualifiesForNearbyAlert(arrival.profile, presence),
+    );
+    const recipients = (await excludeAlertedPairs(context, transaction, matches)).slice(0, MAX_ALERTS_PER_ARRIVAL);
+    const writeAlerts = await Promise.all(
+      recipients.map((presence) =>
+        prepareAlert(context, transaction, arrival, { recipientId: presence.userId, band: presence.cell === cell ? 1 : 5 }),
+      ),
+    );
+    for (const writeAlert of writeAlerts) writeAlert();
+  });
+}
