@@ -1,11 +1,13 @@
 import type { AppNotification, DevicePushToken, PushMessage, User } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import type { PushResult, PushSender } from '../src/adapters/push/PushSender';
+import { getPreferencesReference } from '../src/account/collections';
 import { getNotifications, getPushTokens } from '../src/notifications/collections';
 import { registerPushToken } from '../src/notifications/pushTokens';
 import { getNotificationId, writeNotification } from '../src/notifications/writeNotification';
 import { createContext, createPublicContext } from './context';
 import { database } from './database';
+import { createNearbyUser, type NearbyUserOptions } from './presence';
 
 /** Stores a notification and returns its id. */
 export async function createNotification(
@@ -21,6 +23,13 @@ export async function createNotification(
 
 export async function listNotifications(user: Pick<User, 'id'>): Promise<AppNotification[]> {
   return (await getNotifications(database, user.id).get()).docs.map((snapshot) => snapshot.data());
+}
+
+/** A nearby user who has turned on nearby alerts. */
+export async function createNearbySubscriber(options: NearbyUserOptions = {}): Promise<User> {
+  const user = await createNearbyUser({ ...options, presence: { acceptsNearbyAlerts: true } });
+  await getPreferencesReference(database, user.id).set({ notifyNearby: true }, { merge: true });
+  return user;
 }
 
 export async function registerDevice(

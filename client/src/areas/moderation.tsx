@@ -1,5 +1,21 @@
+import { SafetySheet } from '../components/moderation/SafetySheet';
+import { Stack } from '../navigation/navigators';
+import { BlockedListScreen } from '../screens/moderation/BlockedListScreen';
+import { EndedConversationsScreen } from '../screens/moderation/EndedConversationsScreen';
+import { blockOutbox } from '../services/moderation/blocking';
 import type { Area } from './area';
 
-export type ModerationRoutes = Record<never, never>;
+export type ModerationRoutes = { BlockedList: undefined; EndedConversations: undefined };
 
-export const moderationArea: Area = {};
+export const moderationArea: Area = {
+  screens: {
+    active: (
+      <>
+        <Stack.Screen name="BlockedList" component={BlockedListScreen} />
+        <Stack.Screen name="EndedConversations" component={EndedConversationsScreen} />
+      </>
+    ),
+  },
+  overlay: <SafetySheet />,
+  startListeners: () => blockOutbox.start(),
+};

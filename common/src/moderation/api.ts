@@ -6,6 +6,8 @@ export const moderationEndpoints = {
   ...reportEndpoints,
   ...moderatorEndpoints,
   blockUser: { request: z.object({ userId: idSchema }), response: emptySchema },
+  unblockUser: { request: z.object({ userId: idSchema }), response: emptySchema },
+  unmatchUser: { request: z.object({ chatId: idSchema }), response: emptySchema },
 };
 
-export const moderationErrorReasons = ['reportTargetUnavailable', 'alreadyResolved'] as const;
+export const moderationErrorReasons = ['reportTargetUnavailable', 'alreadyResolved', 'blockLimitReached'] as const;

@@ -1,10 +1,16 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
+import { DAY_MS } from '../time';
+
+export const MAX_BLOCK_COUNT = 2000;
+export const UNMATCH_DURATION_MS = 30 * DAY_MS;
 
 /** blocks/{blockerId}_{blockedId}. Read by the blocker. */
 export const blockSchema = z.object({
   blockerId: idSchema,
   blockedId: idSchema,
+  /** The name at the time of the block. Null when the user was already hidden from the blocker. */
+  blockedName: z.string().nullable(),
   createdAt: timestampSchema,
 });
 

@@ -3,6 +3,7 @@ import { onDocumentWritten } from 'firebase-functions/firestore';
 import { defineCallable, definePublicCallable } from '../core/callable';
 import { defineFunction, defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { deliverPush } from './deliverPush';
+import { updateNearbySubscription } from './nearbySubscription';
 import { purgeNotifications } from './purgeNotifications';
 import { registerPushToken, unregisterPushToken } from './pushTokens';
 
@@ -19,6 +20,12 @@ export const notificationsFunctions: FunctionDefinition[] = [
   defineFunction('deliverPush', (createContext) =>
     onDocumentWritten('users/{userId}/notifications/{notificationId}', async ({ params, data }) => {
       if (data?.after.get('seen') === false) await deliverPush(createContext(), params.userId, params.notificationId);
+    }),
+  ),
+  defineFunction('updateNearbySubscription', (createContext) =>
+    onDocumentWritten('users/{userId}/preferences/app', async ({ params, data }) => {
+      const hasChanged = data?.before.get('notifyNearby') !== data?.after.get('notifyNearby');
+      if (hasChanged) await updateNearbySubscription(createContext(), params.userId);
     }),
   ),
   defineJob('purgeNotifications', { intervalMinutes: 60, run: purgeNotifications }),

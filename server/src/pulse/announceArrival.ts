@@ -1,4 +1,5 @@
 import type { RequestContext } from '../core/context';
+import { sendNearbyAlerts } from '../notifications/sendNearbyAlerts';
 import { addCardToFeeds } from './addCardToFeeds';
 
 /**
@@ -7,4 +8,5 @@ import { addCardToFeeds } from './addCardToFeeds';
  */
 export async function announceArrival(context: RequestContext, cell: string): Promise<void> {
   await addCardToFeeds(context, cell);
+  await sendNearbyAlerts(context, cell);
 }

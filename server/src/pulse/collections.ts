@@ -41,6 +41,8 @@ const presenceSchema = profileSchema.pick({ userId: true, interests: true, inten
   invisibleUntil: timestampSchema,
   /** True once announceArrival has run for this stay in this cell. */
   isAnnounced: z.boolean(),
+  /** A copy of the notifyNearby preference, made at the first heartbeat and kept current by a trigger. */
+  acceptsNearbyAlerts: z.boolean().optional(),
   /** The search behind the user's feed. It is here so that no client receives a cell. */
   feedSearch: pulseSearchSchema.extend({ refreshedAt: timestampSchema }).optional(),
 });

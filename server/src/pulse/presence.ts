@@ -2,6 +2,7 @@ import { getAreaId, getEffectiveSettings, HOUR_MS, type Profile, type User } fro
 import { getAge } from '../account/getAge';
 import type { RequestContext } from '../core/context';
 import { enforceRateLimit } from '../core/rateLimit';
+import { readAcceptsNearbyAlerts } from '../notifications/nearbySubscription';
 import { getProfiles } from '../profile/collections';
 import { getPresences, type Presence } from './collections';
 import { CELL_CHANGE_RATE_LIMIT } from './rateLimits';
@@ -52,6 +53,9 @@ export async function recordPresence(context: RequestContext, cell: string | nul
   const presence = {
     ...buildPresence(user, profile, cell, now),
     isAnnounced: isSameStay && previousPresence.isAnnounced,
+    ...(previousPresence?.acceptsNearbyAlerts === undefined && {
+      acceptsNearbyAlerts: await readAcceptsNearbyAlerts(context, user.id),
+    }),
   };
   await reference.set(presence, { merge: true });
   return presence;

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { openSafetySheet, type SafetyTarget } from '../../stores/safetySheetStore';
+import { IconButton, type IconButtonProps } from '../shared/IconButton';
+
+interface SafetyButtonProps extends Pick<IconButtonProps, 'variant' | 'className'> {
+  target: SafetyTarget;
+  name: string;
+}
+
+/** The "…" button that opens the report and block sheet. */
+export function SafetyButton({ target, name, variant = 'plain', className }: SafetyButtonProps) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('moderation.openMenu', { name })}
+      variant={variant}
+      className={className}
+      onPress={() => openSafetySheet(target, name)}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { validateText, type ApiRequest, type ReportReason } from '@nearlight/common';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { getErrorText, getRefusalText } from '../locales/errorText';
+import { callApi } from '../services/callApi';
+import { useAction } from './useAction';
+
+export type ReportSubject = Pick<ApiRequest<'createReport'>, 'targetType' | 'targetId' | 'chatId'>;
+
+/** The state of one report. A failure keeps the reason and the note. */
+export function useReportForm(onSent: () => void) {
+  // Kept across attempts, so that a lost response creates no second report.
+  const [requestId] = useState(() => randomUUID());
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  const [note, setNote] = useState('');
+  const noteError = validateText(note, 'reportNote');
+
+  const { run, isPending, error } = useAction(async (subject: ReportSubject) => {
+    if (reason === null) return;
+    await callApi('createReport', { ...subject, reason, note }, { requestId });
+    onSent();
+  });
+
+  return {
+    reason,
+    setReason,
+    note,
+    setNote,
+    noteErrorText: noteError && getRefusalText(noteError),
+    errorText: error === null ? null : getErrorText(error),
+    canSubmit: reason !== null && noteError === null,
+    isPending,
+    submit: run,
+  };
+}
+
