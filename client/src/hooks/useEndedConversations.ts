@@ -15,7 +15,9 @@ export function useEndedConversations() {
   useRefreshOnFocus(reload);
 
   function markReported(chatId: string) {
-    setConversations((list) => list && list.map((item) => (item.chatId === chatId ? { ...item, isReported: true } : item)));
+    setConversations(
+      (list) => list && list.map((item) => (item.chatId === chatId ? { ...item, isReported: true } : item)),
+    );
   }
 
   return { conversations, error, reload, markReported };

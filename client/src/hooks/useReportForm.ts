@@ -33,4 +33,3 @@ export function useReportForm(onSent: () => void) {
     submit: run,
   };
 }
-

@@ -123,7 +123,12 @@ describe('blockUser', () => {
   it('refuses a block past the limit, and names the limit', async () => {
     const batch = database.batch();
     for (let index = 0; index < MAX_BLOCK_COUNT; index++) {
-      batch.set(getBlocks(database).doc(), { blockerId: sam.id, blockedId: randomUUID(), blockedName: null, createdAt: 0 });
+      batch.set(getBlocks(database).doc(), {
+        blockerId: sam.id,
+        blockedId: randomUUID(),
+        blockedName: null,
+        createdAt: 0,
+      });
     }
     await batch.commit();
 
@@ -189,6 +194,8 @@ describe('unmatchUser', () => {
   it('refuses a user outside the chat', async () => {
     const chatId = await createChat(sam, mira);
 
-    await expect(callFunction('unmatchUser', await createUser(), { chatId })).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(callFunction('unmatchUser', await createUser(), { chatId })).rejects.toMatchObject({
+      reason: 'forbidden',
+    });
   });
 });

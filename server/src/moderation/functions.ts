@@ -4,7 +4,8 @@ import { blockUser } from './blockUser';
 import { unblockUser } from './unblockUser';
 import { unmatchUser } from './unmatchUser';
 
-export const moderationFunctions: FunctionDefinition[] = [defineCallable('blockUser', { handle: blockUser }),
+export const moderationFunctions: FunctionDefinition[] = [
+  defineCallable('blockUser', { handle: blockUser }),
   defineCallable('unblockUser', { handle: unblockUser }),
   defineCallable('unmatchUser', { handle: unmatchUser }),
 ];

@@ -17,6 +17,10 @@ export async function unmatchUser(context: RequestContext, { chatId }: ParsedReq
 
     const targetId = chat.userA === userId ? chat.userB : chat.userA;
     await separateUsers(context, transaction, userId, targetId);
-    hideUsersFromEachOther(context, transaction, { initiatorId: userId, targetId, expiresAt: now + UNMATCH_DURATION_MS });
+    hideUsersFromEachOther(context, transaction, {
+      initiatorId: userId,
+      targetId,
+      expiresAt: now + UNMATCH_DURATION_MS,
+    });
   });
 }

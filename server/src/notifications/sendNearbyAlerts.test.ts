@@ -119,7 +119,9 @@ it.each([
 });
 
 it('bounds the alerts of one arrival', async () => {
-  const subscribers = await Promise.all(Array.from({ length: MAX_ALERTS_PER_ARRIVAL + 5 }, () => createNearbySubscriber()));
+  const subscribers = await Promise.all(
+    Array.from({ length: MAX_ALERTS_PER_ARRIVAL + 5 }, () => createNearbySubscriber()),
+  );
 
   await createArrival();
 

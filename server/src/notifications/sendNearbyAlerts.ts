@@ -106,7 +106,10 @@ export async function sendNearbyAlerts(context: RequestContext, cell: string): P
     const recipients = (await excludeAlertedPairs(context, transaction, matches)).slice(0, MAX_ALERTS_PER_ARRIVAL);
     const writeAlerts = await Promise.all(
       recipients.map((presence) =>
-        prepareAlert(context, transaction, arrival, { recipientId: presence.userId, band: presence.cell === cell ? 1 : 5 }),
+        prepareAlert(context, transaction, arrival, {
+          recipientId: presence.userId,
+          band: presence.cell === cell ? 1 : 5,
+        }),
       ),
     );
     for (const writeAlert of writeAlerts) writeAlert();

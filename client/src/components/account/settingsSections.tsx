@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { account } from '../../locales/en/account';
+import { BlockedListRow } from '../moderation/safetyRows';
 import { DeleteAccountRow, DownloadDataRow } from './accountRows';
 import { LanguageRow } from './LanguageRow';
 import { HelpRow, LegalRow } from './linkRows';
@@ -13,7 +14,7 @@ interface SettingsSection {
 
 export const SETTINGS_SECTIONS: SettingsSection[] = [
   { id: 'preferences', rows: [<LanguageRow key="language" />] },
-  { id: 'safety', rows: [<HelpRow key="help" />] },
+  { id: 'safety', rows: [<BlockedListRow key="blocked" />, <HelpRow key="help" />] },
   {
     id: 'legal',
     rows: [

@@ -85,7 +85,12 @@ function OpenSafetySheet({ target, name }: { target: SafetyTarget; name: string 
       footer: (
         <>
           {unmatch.error !== null && <FieldError message={getErrorText(unmatch.error)} />}
-          <Button variant="danger" label={t('moderation.menu.unmatch')} isLoading={unmatch.isPending} onPress={unmatch.run} />
+          <Button
+            variant="danger"
+            label={t('moderation.menu.unmatch')}
+            isLoading={unmatch.isPending}
+            onPress={unmatch.run}
+          />
           {cancelButton}
         </>
       ),

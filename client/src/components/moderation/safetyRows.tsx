@@ -5,7 +5,13 @@ import { ListRow } from '../shared';
 export function BlockedListRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <ListRow icon="ban-outline" title={t('moderation.blockedList.title')} onPress={() => navigation.navigate('BlockedList')} />;
+  return (
+    <ListRow
+      icon="ban-outline"
+      title={t('moderation.blockedList.title')}
+      onPress={() => navigation.navigate('BlockedList')}
+    />
+  );
 }
 
 export function EndedConversationsRow() {

@@ -36,7 +36,8 @@ export const moderation: typeof english = {
     privacyWithMessages: 'Nur unser Team sieht deine Meldung, mit den letzten 20 Nachrichten dieses Chats.',
     send: 'Meldung senden',
     sentTitle: 'Danke für deine Meldung',
-    sentMessage: 'Unser Team prüft sie. Wenn du {{name}} nicht mehr sehen möchtest, kannst du die Person auch blockieren.',
+    sentMessage:
+      'Unser Team prüft sie. Wenn du {{name}} nicht mehr sehen möchtest, kannst du die Person auch blockieren.',
     done: 'Fertig',
     discardTitle: 'Meldung verwerfen?',
     discardMessage: 'Sie wurde nicht gesendet, und deine Notiz geht verloren.',
@@ -87,7 +88,8 @@ export const moderation: typeof english = {
     emptyMessage: 'Endet ein Chat, bleibt er 28 Tage hier, falls du ihn melden möchtest.',
   },
   errors: {
-    blockLimitReached: 'Du kannst bis zu {{limit, number}} Personen blockieren. Gib in den Einstellungen zuerst jemanden frei.',
+    blockLimitReached:
+      'Du kannst bis zu {{limit, number}} Personen blockieren. Gib in den Einstellungen zuerst jemanden frei.',
     reportTargetUnavailable:
       'Das gibt es nicht mehr, deshalb lässt es sich nicht melden. Die Person kannst du weiterhin melden.',
     alreadyResolved: 'Darum hat sich schon jemand anderes gekümmert.',

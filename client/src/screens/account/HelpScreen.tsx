@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContactSupportRow, LegalRow } from '../../components/account/linkRows';
+import { EndedConversationsRow } from '../../components/moderation/safetyRows';
 import { Banner, EmptyState, RowGroup, ScrollScreen, StackHeader } from '../../components/shared';
 
 export function HelpScreen() {
@@ -20,6 +21,7 @@ export function HelpScreen() {
         <LegalRow name="childSafety" tone="info" />
       </RowGroup>
       <RowGroup>
+        <EndedConversationsRow />
         <LegalRow name="support" tone="primary" />
         <ContactSupportRow />
       </RowGroup>

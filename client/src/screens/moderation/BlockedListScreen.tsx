@@ -28,7 +28,13 @@ export function BlockedListScreen() {
   function renderContent() {
     if (error !== null) return <ErrorState message={getErrorText(error)} onRetry={retry} />;
     if (blockedUsers === null && isOffline) {
-      return <EmptyState illustration="offline" title={t('shared.offlineTitle')} message={t('moderation.blockedList.offline')} />;
+      return (
+        <EmptyState
+          illustration="offline"
+          title={t('shared.offlineTitle')}
+          message={t('moderation.blockedList.offline')}
+        />
+      );
     }
     if (blockedUsers === null) {
       return (

@@ -30,7 +30,7 @@ export const blockOutbox = createOutbox({
 /** Leaves the user's profile and conversation, which have nothing left to show. */
 function closeScreensOfUser({ userId, chatId }: SafetyTarget): void {
   if (!navigationRef.isReady()) return;
-  const { routes } = navigationRef.getRootState();
+  const routes = navigationRef.getRootState()?.routes ?? [];
   const index = routes.findIndex(({ params }) =>
     Object.values(params ?? {}).some((value) => value === userId || (chatId !== undefined && value === chatId)),
   );
