@@ -1,6 +1,15 @@
+import { Tab } from '../navigation/navigators';
+import { PulseScreen } from '../screens/pulse/PulseScreen';
 import { startLocationTracking } from '../services/location/locationTracking';
+import { startHeartbeat } from '../services/pulse/heartbeat';
+import { startPulseFeedListener } from '../services/pulse/pulseFeed';
+import { combineSubscriptions } from '../services/subscriptions';
 import type { Area } from './area';
 
 export type PulseRoutes = Record<never, never>;
 
-export const pulseArea: Area = { startListeners: startLocationTracking };
+export const pulseArea: Area = {
+  tab: <Tab.Screen name="Pulse" component={PulseScreen} />,
+  startListeners: (userId) =>
+    combineSubscriptions([startHeartbeat(), startLocationTracking(), startPulseFeedListener(userId)]),
+};

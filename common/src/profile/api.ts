@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { emptySchema, idSchema } from '../api/primitives';
 import { createTextSchema } from '../text';
 import { intentionSchema, interestSchema, languageSchema } from './catalog';
+import { paidSettingsSchema } from './profile';
 import { profileCardSchema } from './profileCard';
 
 export const INTEREST_COUNT_LIMITS = { minimum: 3, maximum: 10 };
@@ -34,6 +35,8 @@ export const profileEndpoints = {
     request: profileInputSchema.extend({ acceptsTerms: z.boolean().optional() }),
     response: emptySchema,
   },
+  /** Changes only the settings that it names. */
+  updatePaidSettings: { request: paidSettingsSchema.partial(), response: emptySchema },
   /** An unavailable user has no card in the response. */
   getProfileCards: {
     request: z.object({ userIds: z.array(idSchema).min(1).max(MAX_CARDS_PER_REQUEST) }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../api/primitives';
-import { hasFeature, type Subscription } from '../billing/tiers';
+import { hasFeature, type PaidFeature, type Subscription } from '../billing/tiers';
 import { moderationStateSchema } from '../moderation/moderationState';
 import { intentionSchema, interestSchema, languageSchema, profileColourSchema } from './catalog';
 
@@ -19,6 +19,13 @@ export const DEFAULT_PAID_SETTINGS: PaidSettings = {
   appearOffline: false,
   verifiedOnlySparks: false,
 };
+
+export const PAID_SETTING_FEATURES = {
+  colour: 'profileColour',
+  invisible: 'invisible',
+  appearOffline: 'appearOffline',
+  verifiedOnlySparks: 'verifiedOnlySparks',
+} as const satisfies Record<keyof PaidSettings, PaidFeature>;
 
 /** profiles/{userId}. Read by its owner; written only by the server. */
 export const profileSchema = paidSettingsSchema.extend({

@@ -56,7 +56,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('receivedSparks', getSparks, 'toId', ['fromId', 'ultra', 'createdAt']),
   defineSection('moments', getMoments, 'authorId', ['id', 'text', 'cell', 'createdAt', 'expiresAt']),
   defineSection('momentReplies', getReplies, 'senderId', ['momentId', 'text', 'createdAt']),
-  defineSection('splitPicks', getSplitPicks, 'pickerId', ['pickedId', 'count']),
+  defineSection('splitPicks', getSplitPicks, 'pickerId', ['pickedId', 'count', 'pickedAt']),
   defineSection('chats', getChatSummaries, null, ['chatId', 'otherUserId', 'updatedAt']),
   {
     name: 'sentMessages',

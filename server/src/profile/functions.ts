@@ -4,6 +4,7 @@ import type { FunctionDefinition } from '../core/functionDefinition';
 import type { RateLimit } from '../core/rateLimit';
 import { getProfileCards } from './getProfileCards';
 import { checkProfileText, saveProfile } from './saveProfile';
+import { updatePaidSettings } from './updatePaidSettings';
 
 const PROFILE_EDITS: RateLimit = { name: 'profileEdits', limit: 30, windowMs: MINUTE_MS };
 
@@ -18,5 +19,6 @@ export const profileFunctions: FunctionDefinition[] = [
     allowedStatuses: ['onboarding', 'active'],
     rateLimit: PROFILE_EDITS,
   }),
+  defineCallable('updatePaidSettings', { handle: updatePaidSettings, rateLimit: PROFILE_EDITS }),
   defineCallable('getProfileCards', { handle: getProfileCards }),
 ];

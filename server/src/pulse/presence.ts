@@ -1,4 +1,13 @@
-import { getAreaId, getEffectiveSettings, HOUR_MS, type Profile, type User } from '@nearlight/common';
+import {
+  getAreaId,
+  getEffectiveSettings,
+  HOUR_MS,
+  PULSE_FEED_LIFETIME_MS,
+  type PaidSettings,
+  type Profile,
+  type User,
+} from '@nearlight/common';
+import { FieldValue } from 'firebase-admin/firestore';
 import { getAge } from '../account/getAge';
 import type { RequestContext } from '../core/context';
 import { enforceRateLimit } from '../core/rateLimit';
@@ -13,8 +22,8 @@ export function isPresenceFresh({ updatedAt }: Presence, now: number): boolean {
   return updatedAt >= now - PRESENCE_LIFETIME_MS;
 }
 
-export function getInvisibleUntil(user: User, profile: Profile, now: number): number {
-  return getEffectiveSettings(profile, user, now).invisible ? (user.tierExpiresAt ?? 0) : 0;
+export function getInvisibleUntil(user: User, settings: PaidSettings, now: number): number {
+  return getEffectiveSettings(settings, user, now).invisible ? (user.tierExpiresAt ?? 0) : 0;
 }
 
 export function buildPresence(user: User, profile: Profile, cell: string | null, now: number): Presence {
@@ -33,7 +42,7 @@ export function buildPresence(user: User, profile: Profile, cell: string | null,
   };
 }
 
-/** Stores that the caller is in `cell` now. Every search calls it, so only an invisible user can browse unseen. */
+/** Stores that the caller is in `cell` now. Every search calls it, so a viewer is seen where they look. */
 export async function recordPresence(context: RequestContext, cell: string | null): Promise<Presence> {
   const { database, user, now } = context;
   const reference = getPresences(database).doc(user.id);
@@ -57,6 +66,7 @@ export async function recordPresence(context: RequestContext, cell: string | nul
       acceptsNearbyAlerts: await readAcceptsNearbyAlerts(context, user.id),
     }),
   };
-  await reference.set(presence, { merge: true });
+  const isSearchExpired = (previousPresence?.feedSearch?.refreshedAt ?? now) <= now - PULSE_FEED_LIFETIME_MS;
+  await reference.set(isSearchExpired ? { ...presence, feedSearch: FieldValue.delete() } : presence, { merge: true });
   return presence;
 }

@@ -1,22 +1,19 @@
 import {
-  ApiError,
   countAdvancedFilters,
-  hasFeature,
   type ParsedRequest,
   type PulseFeed,
   type PulseFilters,
   type PulsePage,
 } from '@nearlight/common';
+import { requireFeature } from '../billing/requireFeature';
 import type { RequestContext } from '../core/context';
 import { getPresences, getPulseFeeds } from './collections';
 import { recordPresence } from './presence';
 import { decodeCursor, encodeCursor } from './pulseCursor';
 import { searchNearby } from './searchNearby';
 
-function checkFilterAccess({ user, now }: RequestContext, filters: PulseFilters): void {
-  if (countAdvancedFilters(filters) > 0 && !hasFeature(user, 'advancedFilters', now)) {
-    throw new ApiError('tierRequired', 'minAge, maxAge, languages and verifiedOnly require feature=advancedFilters.');
-  }
+function checkFilterAccess(context: RequestContext, filters: PulseFilters): void {
+  if (countAdvancedFilters(filters) > 0) requireFeature(context, 'advancedFilters');
 }
 
 export async function refreshPulse(

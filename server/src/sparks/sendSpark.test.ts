@@ -305,6 +305,7 @@ describe('source=split', () => {
       pickerId: sender.id,
       pickedId: recipient.id,
       count,
+      pickedAt: Date.now(),
     });
     return [sender, recipient] as const;
   }

@@ -1,9 +1,14 @@
-import { countSchema, idSchema } from '@nearlight/common';
+import { countSchema, idSchema, timestampSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { openCollection } from '../core/collections';
 
-const splitPickSchema = z.object({ pickerId: idSchema, pickedId: idSchema, count: countSchema });
+const splitPickSchema = z.object({
+  pickerId: idSchema,
+  pickedId: idSchema,
+  count: countSchema,
+  pickedAt: timestampSchema,
+});
 
 export function getSplitPicks(database: Firestore) {
   return openCollection(database, 'splitPicks', splitPickSchema);

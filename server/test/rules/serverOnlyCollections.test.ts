@@ -21,6 +21,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'pushTokens',
   'rateLimits',
   'signInCodes',
+  'splitDecks',
   'splitPicks',
 ];
 

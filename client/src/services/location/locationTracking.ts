@@ -1,9 +1,9 @@
 import { getCellId, SECOND_MS, type Position } from '@nearlight/common';
-import { useDeviceStore } from '../../stores/deviceStore';
+import { subscribeToResume, useDeviceStore } from '../../stores/deviceStore';
 import { useLocationStore, type LocationProblem } from '../../stores/locationStore';
 import { logError } from '../logError';
 import { getServices } from '../services';
-import type { Unsubscribe } from '../subscriptions';
+import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 import type { LocationPermission } from './LocationSource';
 
 const FIX_TIMEOUT_MS = 10 * SECOND_MS;
@@ -61,13 +61,17 @@ export async function requestLocationAccess(): Promise<LocationPermission> {
 /** Keeps the location store current while the app is in the foreground. */
 export function startLocationTracking(): Unsubscribe {
   void updateLocation();
-  const unsubscribe = useDeviceStore.subscribe(({ isForeground }, previousState) => {
-    if (isForeground === previousState.isForeground) return;
-    if (isForeground) void updateLocation();
-    else currentAttempt.abort();
-  });
-  return () => {
-    unsubscribe();
-    currentAttempt.abort();
-  };
+  return combineSubscriptions([
+    useDeviceStore.subscribe(({ isForeground }, previousState) => {
+      if (isForeground === previousState.isForeground) return;
+      if (isForeground) void updateLocation();
+      else currentAttempt.abort();
+    }),
+    // A phone that got no fix offline usually gets one when its network returns.
+    subscribeToResume(() => {
+      const { problem, isLocating } = useLocationStore.getState();
+      if (problem === 'noFix' && !isLocating && useDeviceStore.getState().isForeground) void updateLocation();
+    }),
+    () => currentAttempt.abort(),
+  ]);
 }

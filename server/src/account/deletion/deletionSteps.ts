@@ -10,6 +10,7 @@ import { getAllNotifications, getNearbyAlerts, getPushTokens } from '../../notif
 import { removeCardFromAllFeeds } from '../../pulse/removeCard';
 import { getPairs, getSparks } from '../../sparks/collections';
 import { getSplitPicks } from '../../split/collections';
+import { getSplitDecks } from '../../split/splitDeck';
 import {
   closeOpenChats,
   deleteAuthUser,
@@ -47,6 +48,7 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteMatches(getNearbyAlerts, 'userIds', 'array-contains'),
   deleteMatches(getSplitPicks, 'pickerId'),
   deleteMatches(getSplitPicks, 'pickedId'),
+  deleteMatches(getSplitDecks, 'userIds', 'array-contains'),
   deleteMatches(getBlocks, 'blockerId'),
   deleteMatches(getBlocks, 'blockedId'),
   deleteHiddenUserEntries,

@@ -1,0 +1,63 @@
+import { getSharedIds, PROFILE_COLOUR_GRADIENTS } from '@nearlight/common';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScoredCard } from '../../hooks/usePulse';
+import { useProfile } from '../../hooks/useSession';
+import { openSafetySheet } from '../../stores/safetySheetStore';
+import { Avatar, Card, GradientFill, ScoreDisc, Text, VerifiedBadge } from '../shared';
+import { openProfile } from './openProfile';
+import { TopInterests } from './TopInterests';
+
+interface PulseCardProps extends ScoredCard {
+  isOnline: boolean;
+}
+
+export const PulseCard = memo(function PulseCard({ card, score, isGold, isOnline }: PulseCardProps) {
+  const { t } = useTranslation();
+  const [intention] = [...getSharedIds(card.intentions, useProfile().intentions), ...card.intentions];
+  const name = t('pulse.nameAndAge', { name: card.displayName, age: card.age });
+  const details = [t('pulse.band', { band: card.band }), intention && t(`profile.intentions.${intention}`)];
+  const labelParts = [
+    name,
+    card.verified && t('shared.verified'),
+    isOnline && t('pulse.online'),
+    ...details,
+    t('shared.matchScore', { score }),
+    isGold && t('pulse.goldFrame'),
+  ];
+
+  return (
+    <Card
+      variant={isGold ? 'gold' : 'raised'}
+      accessibilityLabel={labelParts.filter(Boolean).join('. ')}
+      onPress={() => openProfile(card)}
+      onLongPress={() => openSafetySheet({ userId: card.userId }, card.displayName)}
+      className="mx-5 mb-3 flex-row items-start gap-3"
+    >
+      {card.colour !== null && (
+        <View testID="colour-tint" className="absolute -inset-0.5 overflow-hidden rounded-card opacity-10">
+          <GradientFill gradient={PROFILE_COLOUR_GRADIENTS[card.colour]} />
+        </View>
+      )}
+      <Avatar user={card} size={52} isOnline={isOnline} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1">
+            <View className="flex-row items-center gap-1">
+              <Text variant="strong" numberOfLines={2} className="shrink">
+                {name}
+              </Text>
+              {card.verified && <VerifiedBadge />}
+            </View>
+            <Text variant="caption" color="textMuted">
+              {details.join(' · ')}
+            </Text>
+          </View>
+          <ScoreDisc score={score} size={44} isGold={isGold} />
+        </View>
+        <TopInterests interests={card.interests} />
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks/useDevice';
+import { useIsPulseStale, type ScoredCard } from '../../hooks/usePulse';
+import { selectNextCursor, usePulseStore } from '../../stores/pulseStore';
+import { BandSheet } from './BandSheet';
+import { PulseHero } from './PulseHero';
+import { InvisibleNotice, StaleListNotice } from './PulseNotices';
+import { PulseToolbar } from './PulseToolbar';
+import { Radar } from './Radar';
+
+function useSubtitle(count: number): string {
+  const { t } = useTranslation();
+  const isStale = useIsPulseStale();
+  const isOffline = useIsOffline();
+  const hasFailed = usePulseStore((state) => state.refreshError !== null);
+  const isSearchLoaded = usePulseStore((state) => state.isSearchLoaded);
+  const hasNextPage = usePulseStore(selectNextCursor) !== null;
+
+  if (count > 0 && isStale) return t('pulse.subtitle.saved');
+  if (count > 0) return hasNextPage ? t('pulse.subtitle.moreThan', { count }) : t('pulse.subtitle.count', { count });
+  if (isOffline || hasFailed) return t('pulse.subtitle.default');
+  return t(isSearchLoaded && !hasNextPage ? 'pulse.subtitle.none' : 'pulse.subtitle.searching');
+}
+
+export function PulseListHeader({ cards }: { cards: ScoredCard[] }) {
+  const isOffline = useIsOffline();
+  const subtitle = useSubtitle(cards.length);
+  const [isExplainingBands, setIsExplainingBands] = useState(false);
+
+  return (
+    <>
+      <PulseHero subtitle={subtitle}>
+        <Radar cards={cards} isSweeping={!isOffline} onExplainBands={() => setIsExplainingBands(true)} />
+      </PulseHero>
+      <PulseToolbar />
+      <InvisibleNotice />
+      {cards.length > 0 && <StaleListNotice />}
+      <BandSheet isVisible={isExplainingBands} onClose={() => setIsExplainingBands(false)} />
+    </>
+  );
+}

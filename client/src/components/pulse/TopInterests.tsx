@@ -1,0 +1,26 @@
+import { getSharedIds, type Interest } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useProfile } from '../../hooks/useSession';
+import { Tag } from '../shared';
+
+const TOP_INTEREST_COUNT = 3;
+
+/** Three of a user's interests. Those that the viewer shares come first and are highlighted. */
+export function TopInterests({ interests, className = '' }: { interests: Interest[]; className?: string }) {
+  const { t } = useTranslation();
+  const sharedInterests = getSharedIds(interests, useProfile().interests);
+  const topInterests = [...new Set([...sharedInterests, ...interests])].slice(0, TOP_INTEREST_COUNT);
+
+  return (
+    <View className={`flex-row flex-wrap gap-1.5 ${className}`}>
+      {topInterests.map((interest) => (
+        <Tag
+          key={interest}
+          label={t(`profile.interests.${interest}`)}
+          tone={sharedInterests.includes(interest) ? 'primary' : 'neutral'}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { DISTANCE_BANDS, type DistanceBand } from '@nearlight/common';
+import fc from 'fast-check';
+import { calculateRadarLayout, RING_LABEL_SIZE } from './radarLayout';
+
+const SEEDED = { seed: 1, numRuns: 100 };
+const memberArbitrary = fc.record({ userId: fc.uuid(), band: fc.constantFrom(...DISTANCE_BANDS), score: fc.nat(100) });
+const layoutArbitrary = fc
+  .tuple(fc.array(memberArbitrary, { maxLength: 40, size: 'max' }), fc.integer({ min: 105, max: 170 }))
+  .map(([members, radarRadius]) => calculateRadarLayout(members, radarRadius));
+
+function createMembers(band: DistanceBand, count: number) {
+  return Array.from({ length: count }, (_, index) => ({ userId: `user-${band}-${index}`, band, score: 60 }));
+}
+
+describe('calculateRadarLayout', () => {
+  it('never overlaps two members', () => {
+    fc.assert(
+      fc.property(layoutArbitrary, ({ blips }) =>
+        blips.every((blip, index) =>
+          blips
+            .slice(index + 1)
+            .every((other) => Math.hypot(blip.x - other.x, blip.y - other.y) >= blip.radius + other.radius),
+        ),
+      ),
+      SEEDED,
+    );
+  });
+
+  it('never covers a ring label', () => {
+    const clamp = (value: number, minimum: number, maximum: number) => Math.min(maximum, Math.max(minimum, value));
+    fc.assert(
+      fc.property(layoutArbitrary, ({ blips, rings }) =>
+        blips.every(({ x, y, radius }) =>
+          rings.every((ring) => {
+            const nearestX = clamp(x, -RING_LABEL_SIZE.width / 2, RING_LABEL_SIZE.width / 2);
+            const nearestY = clamp(y, ring.radius - RING_LABEL_SIZE.height, ring.radius);
+            return Math.hypot(x - nearestX, y - nearestY) >= radius;
+          }),
+        ),
+      ),
+      SEEDED,
+    );
+  });
+
+  it('centres each member inside their own band', () => {
+    fc.assert(
+      fc.property(layoutArbitrary, ({ blips, rings }) =>
+        blips.every(({ x, y, member }) => rings.find((ring) => Math.hypot(x, y) < ring.radius)?.band === member.band),
+      ),
+      SEEDED,
+    );
+  });
+
+  it('shows a dozen members of a larger list', () => {
+    const members = DISTANCE_BANDS.flatMap((band) => createMembers(band, band === 1 ? 2 : 10));
+    expect(calculateRadarLayout(members, 145).blips).toHaveLength(12);
+  });
+
+  it('shows a distant member beside a crowded band', () => {
+    const { blips } = calculateRadarLayout([...createMembers(5, 29), ...createMembers(25, 1)], 145);
+    expect(blips.map(({ member }) => member.band)).toContain(25);
+  });
+
+  it('gives a crowded band more of the radius', () => {
+    const { rings } = calculateRadarLayout(createMembers(5, 12), 145);
+    const widths = rings.map((ring) => ring.radius - ring.innerRadius);
+    expect(widths.indexOf(Math.max(...widths))).toBe(DISTANCE_BANDS.indexOf(5));
+  });
+
+  it('keeps the angle of a member who changes band', () => {
+    const angles = ([10, 25] as const).flatMap((band) =>
+      calculateRadarLayout([{ userId: 'mira', band, score: 60 }], 145).blips.map(({ x, y }) => Math.atan2(y, x)),
+    );
+    expect(angles[0]).toBeCloseTo(angles[1] ?? NaN);
+  });
+});

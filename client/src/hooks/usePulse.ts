@@ -1,0 +1,89 @@
+import {
+  calculateMatchScore,
+  GOLD_FRAME_MINIMUM_SCORE,
+  HEARTBEAT_INTERVAL_MS,
+  matchesFilters,
+  MINUTE_MS,
+  removeAdvancedFilters,
+  type MatchTraits,
+  type NearbyCard,
+} from '@nearlight/common';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { createSearchKey, refreshPulse } from '../services/pulse/pulseFeed';
+import { selectCurrentCell, useLocationStore } from '../stores/locationStore';
+import { usePulseStore, type PulseSettings } from '../stores/pulseStore';
+import { useIsForeground, useIsOffline } from './useDevice';
+import { useNowSelector } from './useNow';
+import { useHasFeature, useProfile } from './useSession';
+
+const STALE_AFTER_MS = HEARTBEAT_INTERVAL_MS + MINUTE_MS;
+
+export interface ScoredCard {
+  card: NearbyCard;
+  score: number;
+  isGold: boolean;
+}
+
+export function scoreCard(card: NearbyCard, viewer: MatchTraits, hasGoldFrame: boolean): ScoredCard {
+  const score = calculateMatchScore(viewer, card, card.band);
+  return { card, score, isGold: hasGoldFrame && score >= GOLD_FRAME_MINIMUM_SCORE };
+}
+
+/** The settings that apply now: the advanced ones lapse with the subscription. */
+export function usePulseSettings(): PulseSettings {
+  const filters = usePulseStore((state) => state.filters);
+  const matchThreshold = usePulseStore((state) => state.matchThreshold);
+  const hasAdvancedFilters = useHasFeature('advancedFilters');
+  return useMemo(
+    () =>
+      hasAdvancedFilters ? { filters, matchThreshold } : { filters: removeAdvancedFilters(filters), matchThreshold: 0 },
+    [filters, matchThreshold, hasAdvancedFilters],
+  );
+}
+
+/** Each page is sorted by band and then score on its own, so that a new page moves no row above it. */
+export function usePulseCards(): ScoredCard[] {
+  const feed = usePulseStore((state) => state.feed);
+  const laterPages = usePulseStore((state) => state.laterPages);
+  const { filters, matchThreshold } = usePulseSettings();
+  const profile = useProfile();
+  const hasGoldFrame = useHasFeature('goldFrame');
+
+  return useMemo(() => {
+    const cardsByUserId = new Map<string, ScoredCard>();
+    for (const page of [feed, ...laterPages]) {
+      (page?.cards ?? [])
+        .filter((card) => !cardsByUserId.has(card.userId) && matchesFilters(card, filters))
+        .map((card) => scoreCard(card, profile, hasGoldFrame))
+        .filter(({ score }) => score >= matchThreshold)
+        .sort((first, second) => first.card.band - second.card.band || second.score - first.score)
+        .forEach((scoredCard) => cardsByUserId.set(scoredCard.card.userId, scoredCard));
+    }
+    return [...cardsByUserId.values()];
+  }, [feed, laterPages, filters, matchThreshold, profile, hasGoldFrame]);
+}
+
+/** True when the list is too old, or cut off from the server, to say who is nearby or online now. */
+export function useIsPulseStale(): boolean {
+  const confirmedAt = usePulseStore((state) => state.confirmedAt);
+  const isOld = useNowSelector((now) => confirmedAt !== null && now - confirmedAt > STALE_AFTER_MS);
+  return useIsOffline() || isOld;
+}
+
+/** Refreshes while the screen is visible: for a new cell or new filters at once, and otherwise when one is due. */
+export function usePulseRefreshSchedule(): void {
+  const cell = useLocationStore(selectCurrentCell);
+  const { filters } = usePulseSettings();
+  const searchKey = usePulseStore((state) => state.searchKey);
+  const nextRefreshAt = usePulseStore((state) => state.nextRefreshAt);
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (cell === null || !isFocused || !isForeground) return;
+    const delayMs = searchKey === createSearchKey(cell, filters) ? Math.max(0, nextRefreshAt - Date.now()) : 0;
+    const timer = setTimeout(() => void refreshPulse(cell, filters), delayMs);
+    return () => clearTimeout(timer);
+  }, [cell, filters, searchKey, nextRefreshAt, isFocused, isForeground]);
+}

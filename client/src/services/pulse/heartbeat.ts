@@ -1,0 +1,42 @@
+import { HEARTBEAT_INTERVAL_MS, SECOND_MS } from '@nearlight/common';
+import { subscribeToResume, useDeviceStore } from '../../stores/deviceStore';
+import { useLocationStore } from '../../stores/locationStore';
+import { isTransientError, SessionEndedError } from '../apiErrors';
+import { callApi } from '../callApi';
+import { logError } from '../logError';
+import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { enqueuePresenceRequest } from './presenceQueue';
+
+/** Lets the search of the visible screen go first, since the user is waiting for it. */
+const HEARTBEAT_DELAY_MS = SECOND_MS / 2;
+
+async function sendHeartbeat(): Promise<void> {
+  const { cell, problem, isLocating } = useLocationStore.getState();
+  const hasLocationResult = !isLocating && (cell !== null || problem !== null);
+  if (hasLocationResult && useDeviceStore.getState().isForeground) await callApi('sendHeartbeat', { cell });
+}
+
+function logHeartbeatError(error: unknown): void {
+  if (!isTransientError(error) && !(error instanceof SessionEndedError)) logError('sendHeartbeat failed.', error);
+}
+
+/** Sends a heartbeat on resume, in a new cell, and every 4 minutes. Movement inside a cell sends nothing. */
+export function startHeartbeat(): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleHeartbeat(delayMs: number) {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      scheduleHeartbeat(HEARTBEAT_INTERVAL_MS);
+      enqueuePresenceRequest(sendHeartbeat).catch(logHeartbeatError);
+    }, delayMs);
+  }
+
+  return combineSubscriptions([
+    useLocationStore.subscribe(({ cell, isLocating }, previousState) => {
+      if (cell !== previousState.cell || isLocating !== previousState.isLocating) scheduleHeartbeat(HEARTBEAT_DELAY_MS);
+    }),
+    subscribeToResume(() => scheduleHeartbeat(HEARTBEAT_DELAY_MS)),
+    () => clearTimeout(timer),
+  ]);
+}

@@ -1,0 +1,247 @@
+import { HOUR_MS, MINUTE_MS, PULSE_PAGE_SIZE, type PulsePage } from '@nearlight/common';
+import { callFunction } from '../../test/context';
+import { database } from '../../test/database';
+import {
+  createNearbyUser,
+  createNearbyUsers,
+  getCellInBand,
+  getPresence,
+  getPulseFeed,
+  HOME_CELL,
+} from '../../test/presence';
+import { createUser } from '../../test/users';
+import { getUsers } from '../account/collections';
+import { getProfiles } from '../profile/collections';
+
+const CELL_PATTERN = /\br\d+c\d+\b/;
+
+let viewer;
+
+beforeEach(async () => {
+  viewer = await createUser();
+});
+
+function refresh(filters = {}, caller = viewer) {
+  return callFunction('refreshPulse', caller, { cell: HOME_CELL, filters });
+}
+
+function getUserIds({ cards }: PulsePage) {
+  return cards.map((card) => card.userId);
+}
+
+async function getAllPages(filters = {}) {
+  const pages: PulsePage[] = [await refresh(filters)];
+  while (pages.at(-1).nextCursor !== null) {
+    pages.push(await callFunction('getPulsePage', viewer, { cursor: pages.at(-1).nextCursor }));
+  }
+  return pages;
+}
+
+describe('refreshPulse', () => {
+  it('gives each user within 25 km the band of their cell, nearest band first', async () => {
+    const bands = [25, 10, 5, 1] as const;
+    const users = await createNearbyUsers(4, (index) => ({ cell: getCellInBand(bands[index]) }));
+    await createNearbyUser({ cell: 'r100c100' });
+
+    const { cards } = await refresh();
+
+    expect(cards).toMatchObject(users.map((user, index) => ({ userId: user.id, band: bands[index] })).reverse());
+  });
+
+  it("writes the page to the caller's feed", async () => {
+    const user = await createNearbyUser();
+    const feed = await refresh();
+    expect(feed.userIds).toEqual([user.id]);
+    expect(await getPulseFeed(viewer.id)).toEqual(feed);
+  });
+
+  it('makes the caller visible to others', async () => {
+    await refresh();
+    expect(getUserIds(await refresh({}, await createUser()))).toEqual([viewer.id]);
+  });
+
+  it('puts no cell and no timestamp of another user in the feed', async () => {
+    await createNearbyUsers(PULSE_PAGE_SIZE + 1);
+    await refresh();
+
+    const { refreshedAt, ...feed } = (await database.doc(`pulseFeeds/${viewer.id}`).get()).data();
+
+    expect(refreshedAt).toEqual(expect.any(Number));
+    expect(JSON.stringify(feed)).not.toMatch(CELL_PATTERN);
+    expect(JSON.stringify(feed)).not.toMatch(/:\d{13}/);
+  });
+
+  it.each([
+    [119, 1],
+    [121, 0],
+  ])('with a presence %d minutes old, returns %d cards', async (minuteCount, expectedCount) => {
+    await createNearbyUser({ presence: { updatedAt: Date.now() - minuteCount * MINUTE_MS } });
+    expect((await refresh()).cards).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    [4, true],
+    [6, false],
+  ])('with a presence %d minutes old, returns online=%p', async (minuteCount, online) => {
+    await createNearbyUser({ presence: { updatedAt: Date.now() - minuteCount * MINUTE_MS } });
+    expect((await refresh()).cards).toMatchObject([{ online }]);
+  });
+
+  it('hides a blocked pair from each other', async () => {
+    const blocker = await createNearbyUser();
+    await callFunction('blockUser', blocker, { userId: viewer.id });
+    expect((await refresh()).cards).toEqual([]);
+    expect((await refresh({}, blocker)).cards).toEqual([]);
+  });
+
+  it('fills the page despite a block, so that its length does not reveal one', async () => {
+    const [blocker] = await createNearbyUsers(1);
+    await createNearbyUsers(PULSE_PAGE_SIZE, () => ({ cell: getCellInBand(5) }));
+    await callFunction('blockUser', blocker, { userId: viewer.id });
+    expect((await refresh()).cards).toHaveLength(PULSE_PAGE_SIZE);
+  });
+
+  it.each(['suspended', 'deleted'] as const)('leaves out a %s user whose presence remains', async (status) => {
+    const user = await createNearbyUser();
+    await getUsers(database).doc(user.id).update({ status });
+    expect((await refresh()).cards).toEqual([]);
+  });
+
+  it('leaves out an invisible user whose presence still says visible', async () => {
+    const user = await createNearbyUser({ tier: 'pro' });
+    await getProfiles(database).doc(user.id).update({ invisible: true });
+    expect((await refresh()).cards).toEqual([]);
+  });
+
+  it('shows an invisible user once Pro has expired, before any job has run', async () => {
+    const tierExpiresAt = Date.now() + MINUTE_MS;
+    const user = await createNearbyUser({ tier: 'pro', tierExpiresAt, profile: { invisible: true } });
+    const feed = await callFunction('refreshPulse', viewer, { cell: HOME_CELL }, { now: tierExpiresAt });
+    expect(feed.userIds).toEqual([user.id]);
+  });
+
+  it('refuses the 31st refresh in a minute', async () => {
+    const usedAt = Array(30).fill(Date.now());
+    await database.doc(`rateLimits/pulseRefreshes_${viewer.id}`).set({ subject: viewer.id, usedAt, expiresAt: 0 });
+    await expect(refresh()).rejects.toMatchObject({ reason: 'rateLimited', details: { limit: 30 } });
+  });
+
+  it('refuses the 121st cell change in an hour, and keeps the previous cell', async () => {
+    await refresh();
+    const usedAt = Array(120).fill(Date.now());
+    await database.doc(`rateLimits/cellChange_${viewer.id}`).set({ subject: viewer.id, usedAt, expiresAt: 0 });
+
+    const request = callFunction('refreshPulse', viewer, { cell: getCellInBand(5) });
+
+    await expect(request).rejects.toMatchObject({ reason: 'rateLimited', details: { limit: 120 } });
+    expect(await getPresence(viewer.id)).toMatchObject({ cell: HOME_CELL });
+  });
+});
+
+describe('filters', () => {
+  it.each([
+    [{ maxBand: 5 }, { cell: getCellInBand(5) }, { cell: getCellInBand(10) }],
+    [{ intentions: ['dating'] }, { profile: { intentions: ['chat', 'dating'] } }, {}],
+    [{ minAge: 50 }, { birthDate: '1960-01-01' }, {}],
+    [{ maxAge: 50 }, {}, { birthDate: '1960-01-01' }],
+    [{ languages: ['tr'] }, { profile: { languages: ['en', 'tr'] } }, {}],
+    [{ verifiedOnly: true }, { verified: true }, {}],
+  ])('applies %j', async (filters, matchingOptions, otherOptions) => {
+    const [matchingUser] = await createNearbyUsers(2, (index) => [matchingOptions, otherOptions][index] as object);
+    expect(getUserIds(await refresh(filters, await createUser({ tier: 'plus' })))).toEqual([matchingUser.id]);
+  });
+
+  it('trusts the profile over the copy in the presence', async () => {
+    await createNearbyUser({ profile: { intentions: ['chat'] }, presence: { intentions: ['dating'] } });
+    expect((await refresh({ intentions: ['dating'] })).cards).toEqual([]);
+  });
+
+  it.each([{ minAge: 25 }, { maxAge: 40 }, { languages: ['de'] }, { verifiedOnly: true }])(
+    'refuses %j from a Free user',
+    async (filters) => {
+      await expect(refresh(filters)).rejects.toMatchObject({ reason: 'tierRequired' });
+    },
+  );
+
+  it('refuses an advanced filter once the subscription has expired', async () => {
+    const lapsedUser = await createUser({ tier: 'plus', tierExpiresAt: Date.now() - 1 });
+    await expect(refresh({ verifiedOnly: true }, lapsedUser)).rejects.toMatchObject({ reason: 'tierRequired' });
+  });
+
+  it('continues a narrow search past the read limit of one call', async () => {
+    await createNearbyUsers(200);
+    const user = await createNearbyUser({ cell: getCellInBand(25), profile: { intentions: ['dating'] } });
+
+    const pages = await getAllPages({ intentions: ['dating'] });
+
+    expect(pages.map(getUserIds)).toEqual([[], [user.id]]);
+  });
+});
+
+describe('paging', () => {
+  it('returns every user exactly once', async () => {
+    const bands = [1, 5, 10, 25, 25] as const;
+    const users = await createNearbyUsers(70, (index) => ({ cell: getCellInBand(bands[index % 5], index * 7) }));
+
+    const pages = await getAllPages();
+
+    expect(pages.map(({ cards }) => cards.length)).toEqual([30, 30, 10]);
+    expect(pages.flatMap(getUserIds).sort()).toEqual(users.map((user) => user.id).sort());
+  });
+
+  it('orders a band by id from the viewer onward, whatever the cells and activity', async () => {
+    const users = await createNearbyUsers(40, (index) => ({
+      cell: getCellInBand(25, index * 7),
+      presence: { updatedAt: Date.now() - index * MINUTE_MS },
+    }));
+    const sortedIds = users.map((user) => user.id).sort();
+    const expectedIds = [...sortedIds.filter((id) => id > viewer.id), ...sortedIds.filter((id) => id < viewer.id)];
+
+    expect((await getAllPages()).flatMap(getUserIds)).toEqual(expectedIds);
+  });
+
+  describe('the cursor', () => {
+    let feed;
+
+    beforeEach(async () => {
+      await createNearbyUsers(PULSE_PAGE_SIZE + 1);
+      feed = await refresh();
+    });
+
+    it('decodes to neither a cell nor a user id', () => {
+      const text = feed.nextCursor.split('.').map((part) => Buffer.from(part, 'base64url').toString('latin1'));
+      expect(text.join()).not.toContain(HOME_CELL);
+      expect(text.join()).not.toContain(feed.userIds.at(-1));
+    });
+
+    it('is refused from another user', async () => {
+      const request = callFunction('getPulsePage', await createUser(), { cursor: feed.nextCursor });
+      await expect(request).rejects.toMatchObject({ reason: 'pulseCursorExpired' });
+    });
+
+    it('is refused after the feed has expired', async () => {
+      const request = callFunction('getPulsePage', viewer, { cursor: feed.nextCursor }, { now: Date.now() + HOUR_MS });
+      await expect(request).rejects.toMatchObject({ reason: 'pulseCursorExpired' });
+    });
+  });
+
+  it.each(['', 'abc', 'a.b.c.d.e', '....'])('refuses the malformed cursor %j', async (cursor) => {
+    await expect(callFunction('getPulsePage', viewer, { cursor })).rejects.toMatchObject({
+      reason: 'pulseCursorExpired',
+    });
+  });
+});
+
+describe('a refresh that races with a change of visibility', () => {
+  it('leaves no card of a user who blocks the viewer', async () => {
+    const blocker = await createNearbyUser();
+    await Promise.all([refresh(), callFunction('blockUser', blocker, { userId: viewer.id })]);
+    expect(await getPulseFeed(viewer.id)).toMatchObject({ cards: [] });
+  });
+
+  it('leaves no card of a user who goes invisible', async () => {
+    const user = await createNearbyUser({ tier: 'pro' });
+    await Promise.all([refresh(), callFunction('updatePaidSettings', user, { invisible: true })]);
+    expect(await getPulseFeed(viewer.id)).toMatchObject({ cards: [] });
+  });
+});

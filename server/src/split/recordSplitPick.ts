@@ -1,0 +1,36 @@
+import { ApiError, SPLIT_UNLOCK_PICK_COUNT, type ApiResponse, type ParsedRequest } from '@nearlight/common';
+import type { RequestContext } from '../core/context';
+import { requireAvailableAccount } from '../profile/availableAccounts';
+import { getSplitPickReference } from './collections';
+import { readSplitDeck, writeSplitDeck } from './splitDeck';
+
+export function recordSplitPick(
+  context: RequestContext,
+  { pairId, pickedId }: ParsedRequest<'recordSplitPick'>,
+): Promise<ApiResponse<'recordSplitPick'>> {
+  const { database, userId, now } = context;
+  const pickReference = getSplitPickReference(database, userId, pickedId);
+
+  return database.runTransaction(async (transaction) => {
+    const [deck, pickSnapshot] = await Promise.all([
+      readSplitDeck(context, transaction),
+      transaction.get(pickReference),
+    ]);
+    const previousCount = pickSnapshot.data()?.count ?? 0;
+    const pair = deck.servedPairs.find(({ id }) => id === pairId);
+    if (pair?.pickedId === pickedId) return { count: previousCount }; // Retried request.
+    if (pair?.pickedId !== null || !pair.userIds.includes(pickedId)) {
+      throw new ApiError('splitPairExpired', `pairId=${pairId} is not an open pair that contains pickedId.`);
+    }
+    await requireAvailableAccount(context, transaction, userId, pickedId);
+
+    const count = Math.min(SPLIT_UNLOCK_PICK_COUNT, previousCount + 1);
+    const otherReturningIds = deck.returningIds.filter((id) => id !== pickedId);
+    transaction.set(pickReference, { pickerId: userId, pickedId, count, pickedAt: now });
+    writeSplitDeck(context, transaction, {
+      servedPairs: deck.servedPairs.map((servedPair) => (servedPair === pair ? { ...pair, pickedId } : servedPair)),
+      returningIds: count < SPLIT_UNLOCK_PICK_COUNT ? [pickedId, ...otherReturningIds] : otherReturningIds,
+    });
+    return { count };
+  });
+}

@@ -1,0 +1,176 @@
+import { HOUR_MS, SPLIT_BATCH_PAIR_COUNT, type SplitPair } from '@nearlight/common';
+import { randomUUID } from 'node:crypto';
+import { callFunction } from '../../test/context';
+import { createNearbyUser, createNearbyUsers, createPresence, getCellInBand, HOME_CELL } from '../../test/presence';
+import { createUser } from '../../test/users';
+
+let viewer;
+
+beforeEach(async () => {
+  viewer = await createUser();
+});
+
+function getBatch() {
+  return callFunction('getSplitPairs', viewer, { cell: HOME_CELL });
+}
+
+function getUserIds(pairs: SplitPair[]) {
+  return pairs.flatMap((pair) => pair.cards.map((card) => card.userId));
+}
+
+function recordPick(pair: Pick<SplitPair, 'id'>, pickedId: string) {
+  return callFunction('recordSplitPick', viewer, { pairId: pair.id, pickedId });
+}
+
+/** Needs exactly two users nearby, so that every pair contains `user`. */
+async function recordPicks(user, count: number) {
+  for (const pair of (await getBatch()).pairs.slice(0, count)) await recordPick(pair, user.id);
+}
+
+describe('getSplitPairs', () => {
+  it.each([0, 1])('returns no pair with %d other users nearby', async (userCount) => {
+    await createNearbyUsers(userCount);
+    expect((await getBatch()).pairs).toEqual([]);
+  });
+
+  it.each([2, 3, 5])('returns a full batch of two different users each with %d nearby', async (userCount) => {
+    await createNearbyUsers(userCount);
+    const { pairs } = await getBatch();
+    expect(pairs.map((pair) => new Set(getUserIds([pair])).size)).toEqual(Array(SPLIT_BATCH_PAIR_COUNT).fill(2));
+  });
+
+  it('repeats nobody in a batch when enough users are nearby', async () => {
+    await createNearbyUsers(12, (index) => ({ cell: getCellInBand(25, index * 11) }));
+    expect(new Set(getUserIds((await getBatch()).pairs)).size).toBe(2 * SPLIT_BATCH_PAIR_COUNT);
+  });
+
+  it('draws only nearby, visible and unblocked users', async () => {
+    const users = await createNearbyUsers(2, () => ({ cell: getCellInBand(25) }));
+    await createNearbyUser({ cell: 'r100c100' });
+    await createNearbyUser({ presence: { updatedAt: Date.now() - 3 * HOUR_MS } });
+    await createNearbyUser({ tier: 'pro', profile: { invisible: true } });
+    await createNearbyUser({ status: 'suspended' });
+    await callFunction('blockUser', await createNearbyUser(), { userId: viewer.id });
+
+    expect(new Set(getUserIds((await getBatch()).pairs))).toEqual(new Set(users.map((user) => user.id)));
+  });
+
+  it('returns the pick count of each card', async () => {
+    const [favourite, other] = await createNearbyUsers(2);
+    await recordPicks(favourite, 2);
+    expect((await getBatch()).pickCounts).toEqual({ [favourite.id]: 2, [other.id]: 0 });
+  });
+
+  it('serves every pick of a batch again in the next one, in a big city', async () => {
+    await createNearbyUsers(150, (index) => ({ cell: getCellInBand(10, index) }));
+    const { pairs } = await getBatch();
+    const pickedIds = pairs.map((pair) => pair.cards[0].userId);
+    for (const [index, pair] of pairs.entries()) await recordPick(pair, pickedIds[index]);
+
+    expect(getUserIds((await getBatch()).pairs)).toEqual(expect.arrayContaining(pickedIds));
+  });
+
+  it.each([
+    ['moved out of range', (user) => createPresence(user, 'r100c100')],
+    ['been away for hours', (user) => createPresence(user, HOME_CELL, { updatedAt: Date.now() - 3 * HOUR_MS })],
+    ['gone invisible', (user) => callFunction('updatePaidSettings', user, { invisible: true })],
+    ['blocked the viewer', (user) => callFunction('blockUser', user, { userId: viewer.id })],
+  ])('does not bring back a picked user who has %s', async (_, changeUser) => {
+    const [favourite] = await createNearbyUsers(2, () => ({ tier: 'pro' }));
+    await recordPicks(favourite, 1);
+    await createNearbyUser();
+    await changeUser(favourite);
+
+    const userIds = getUserIds((await getBatch()).pairs);
+
+    expect(userIds).toHaveLength(2 * SPLIT_BATCH_PAIR_COUNT);
+    expect(userIds).not.toContain(favourite.id);
+  });
+});
+
+describe('recordSplitPick', () => {
+  let favourite, other, pairs;
+
+  beforeEach(async () => {
+    [favourite, other] = await createNearbyUsers(2);
+    ({ pairs } = await getBatch());
+  });
+
+  it('counts one pick for each pair, up to three', async () => {
+    const counts = [];
+    for (const pair of pairs) counts.push((await recordPick(pair, favourite.id)).count);
+    expect(counts).toEqual([1, 2, 3, 3]);
+  });
+
+  it('counts a pair once, however often it is sent', async () => {
+    const responses = await Promise.all([1, 2, 3].map(() => recordPick(pairs[0], favourite.id)));
+    expect(responses).toEqual(Array(3).fill({ count: 1 }));
+  });
+
+  it('refuses the other card of a decided pair', async () => {
+    await recordPick(pairs[0], favourite.id);
+    await expect(recordPick(pairs[0], other.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
+  });
+
+  it('refuses a pair that was never served', async () => {
+    await expect(recordPick({ id: randomUUID() }, favourite.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
+  });
+
+  it('refuses a user who is not in the pair', async () => {
+    const outsider = await createNearbyUser();
+    await expect(recordPick(pairs[0], outsider.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
+  });
+
+  it("refuses another user's pair", async () => {
+    const request = callFunction('recordSplitPick', other, { pairId: pairs[0].id, pickedId: favourite.id });
+    await expect(request).rejects.toMatchObject({ reason: 'splitPairExpired' });
+  });
+
+  it('refuses a user who has since blocked the picker', async () => {
+    await callFunction('blockUser', favourite, { userId: viewer.id });
+    await expect(recordPick(pairs[0], favourite.id)).rejects.toMatchObject({ reason: 'userUnavailable' });
+  });
+
+  it('unlocks a Spark from Split at the third pick', async () => {
+    await recordPicks(favourite, 3);
+    const response = await callFunction('sendSpark', viewer, { toId: favourite.id, source: 'split' });
+    expect(response).toMatchObject({ outcome: 'sent' });
+  });
+});
+
+describe('listSplitUnlocks', () => {
+  let favourite, other;
+
+  beforeEach(async () => {
+    [favourite, other] = await createNearbyUsers(2, () => ({ tier: 'pro' }));
+    await recordPicks(favourite, 3);
+  });
+
+  async function listUnlockedIds(caller = viewer) {
+    return (await callFunction('listSplitUnlocks', caller, {})).cards.map((card) => card.userId);
+  }
+
+  it('lists only users with three picks', async () => {
+    await recordPicks(other, 2);
+    expect(await listUnlockedIds()).toEqual([favourite.id]);
+  });
+
+  it('lists the latest unlock first', async () => {
+    await recordPicks(other, 3);
+    expect(await listUnlockedIds()).toEqual([other.id, favourite.id]);
+  });
+
+  it('tells the picked user nothing', async () => {
+    expect(await listUnlockedIds(favourite)).toEqual([]);
+  });
+
+  it('leaves out an invisible user', async () => {
+    await callFunction('updatePaidSettings', favourite, { invisible: true });
+    expect(await listUnlockedIds()).toEqual([]);
+  });
+
+  it('leaves out a blocked user', async () => {
+    await callFunction('blockUser', viewer, { userId: favourite.id });
+    expect(await listUnlockedIds()).toEqual([]);
+  });
+});
