@@ -5,7 +5,6 @@ export const moments: typeof english = {
   subtitle: 'Gedanken und Pläne im Umkreis von 25 km',
   you: 'Du',
   openProfile: 'Profil von {{name}} öffnen',
-  moreOptions: 'Weitere Optionen für den Moment von {{name}}',
   timeLeft: {
     days_one: 'noch {{count}} Tag',
     days_other: 'noch {{count}} Tage',
@@ -32,6 +31,7 @@ export const moments: typeof english = {
     invisibleTitle: 'Du bist auf Pulse unsichtbar',
     invisibleMessage: 'Diesen Moment sehen Leute in der Nähe trotzdem, mit deinem Namen.',
     post: 'Moment posten',
+    locating: 'Umgebung wird gesucht …',
     posted: 'Dein Moment ist 7 Tage sichtbar',
   },
   reply: {
@@ -66,7 +66,6 @@ export const moments: typeof english = {
     noRepliesMessage: 'Antworten sind privat. Kommt eine an, kannst du mit einem Spark reagieren.',
     repliesHint: 'Nur du siehst sie. Mit einem Spark kann ein Chat daraus werden.',
     moreReplies: 'Ältere Antworten anzeigen',
-    replyOptions: 'Weitere Optionen für die Antwort von {{name}}',
     viewProfile: 'Profil ansehen',
     goneTitle: 'Dieser Moment ist vorbei',
     goneMessage: 'Moments und ihre Antworten verschwinden nach 7 Tagen oder wenn du sie löschst.',

@@ -3,7 +3,6 @@ export const moments = {
   subtitle: 'Thoughts and plans within 25 km',
   you: 'You',
   openProfile: 'Open {{name}}’s profile',
-  moreOptions: 'More options for {{name}}’s Moment',
   timeLeft: {
     days_one: '{{count}} day left',
     days_other: '{{count}} days left',
@@ -30,6 +29,7 @@ export const moments = {
     invisibleTitle: 'You’re invisible on Pulse',
     invisibleMessage: 'This Moment is still shown to people nearby, with your name.',
     post: 'Post Moment',
+    locating: 'Finding your area…',
     posted: 'Your Moment is up for 7 days',
   },
   reply: {
@@ -64,7 +64,6 @@ export const moments = {
     noRepliesMessage: 'Replies are private. When one arrives, you can answer it with a Spark.',
     repliesHint: 'Only you see these. Answer with a Spark to start a chat.',
     moreReplies: 'Show older replies',
-    replyOptions: 'More options for {{name}}’s reply',
     viewProfile: 'View profile',
     goneTitle: 'This Moment is gone',
     goneMessage: 'Moments and their replies are removed after 7 days, or when you delete them.',

@@ -1,0 +1,62 @@
+import type { DistanceBand } from '@nearlight/common';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useNowSelector } from '../../hooks/useNow';
+import { formatRelativeTime } from '../../locales/format';
+import { Avatar, Text, VerifiedBadge, type AvatarUser } from '../shared';
+
+interface BylineProps {
+  user: AvatarUser & { verified: boolean };
+  /** Replaces the user's name. */
+  name?: string;
+  band: DistanceBand | null;
+  createdAt: number;
+  /** Opens the user's profile. */
+  onPress?: () => void;
+  action: ReactNode;
+}
+
+/** The top row of a Moment or a reply: who wrote it, how far away and when. */
+export function Byline({ user, name = user.displayName, band, createdAt, onPress, action }: BylineProps) {
+  const { t } = useTranslation();
+  const age = useNowSelector((now) => formatRelativeTime(createdAt, now));
+  const details = band === null ? age : `${t('pulse.band', { band })} · ${age}`;
+  const rowClassName = 'min-h-11 flex-1 flex-row items-center gap-2.5';
+
+  const content = (
+    <>
+      <Avatar user={user} size={40} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1">
+          <Text weight="bold" numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+          {user.verified && <VerifiedBadge />}
+        </View>
+        <Text variant="footnote" color="textMuted">
+          {details}
+        </Text>
+      </View>
+    </>
+  );
+
+  return (
+    <View className="-mr-2 flex-row items-center">
+      {onPress === undefined ? (
+        <View className={rowClassName}>{content}</View>
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={t('moments.openProfile', { name })}
+          accessibilityHint={details}
+          onPress={() => onPress()}
+          className={`active:opacity-60 ${rowClassName}`}
+        >
+          {content}
+        </Pressable>
+      )}
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { TEXT_LIMITS } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/useAction';
+import { useHasFeature, useProfile } from '../../hooks/useSession';
+import { getErrorText } from '../../locales/errorText';
+import { postMomentDraft } from '../../services/moments/momentActions';
+import { useLocationStore } from '../../stores/locationStore';
+import { setMomentDraft, useMomentDraftStore } from '../../stores/momentsStore';
+import { Banner, Button, playHaptic, Sheet, showToast, TextField } from '../shared';
+
+export function ComposerSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const text = useMomentDraftStore((state) => state.momentText);
+  const cell = useLocationStore((state) => state.cell);
+  const canBeInvisible = useHasFeature('invisible');
+  const isInvisible = useProfile().invisible && canBeInvisible;
+  const post = useAction(async (currentCell: string) => {
+    await postMomentDraft(currentCell);
+    onClose();
+    playHaptic('success');
+    showToast(t('moments.composer.posted'), { icon: 'sparkles' });
+  });
+
+  return (
+    <Sheet
+      isVisible
+      onClose={onClose}
+      title={t('moments.composer.title')}
+      footer={
+        <Button
+          icon="sparkles"
+          label={cell === null ? t('moments.composer.locating') : t('moments.composer.post')}
+          isLoading={post.isPending || cell === null}
+          isDisabled={text.trim() === ''}
+          onPress={() => cell !== null && post.run(cell)}
+        />
+      }
+    >
+      {isInvisible && (
+        <Banner
+          icon="eye-off-outline"
+          title={t('moments.composer.invisibleTitle')}
+          message={t('moments.composer.invisibleMessage')}
+        />
+      )}
+      <TextField
+        autoFocus
+        multiline
+        isLabelHidden
+        textVariant="quote"
+        label={t('moments.composer.label')}
+        placeholder={t('moments.composer.placeholder')}
+        hint={t('moments.composer.hint')}
+        characterLimit={TEXT_LIMITS.moment.maximum}
+        value={text}
+        error={post.error === null ? null : getErrorText(post.error)}
+        onChangeText={(newText) => {
+          post.clearError();
+          setMomentDraft(newText);
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks/useDevice';
+import { getErrorText } from '../../locales/errorText';
+import { NetworkError } from '../../services/apiErrors';
+import { ErrorState } from '../shared';
+import { MomentSkeletons } from './MomentSkeletons';
+
+/** Stands in for a list of Moments that has never loaded. */
+export function FirstLoadState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline() || error instanceof NetworkError;
+
+  if (isOffline) return <ErrorState isOffline message={t('core.networkError')} onRetry={onRetry} />;
+  if (error !== null) return <ErrorState message={getErrorText(error)} onRetry={onRetry} />;
+  return <MomentSkeletons count={3} />;
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { useOwnMomentsStore } from '../../stores/momentsStore';
+import { Icon, Text } from '../shared';
+import { formatReplyCount } from './RepliesSummary';
+
+/** Leads to the user's own Moments, which the feed omits once the user is 25 km from where they were posted. */
+export function OwnMomentsLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const moments = useOwnMomentsStore((state) => state.moments);
+  if (moments.length === 0) return null;
+
+  const replies = moments.flatMap((moment) => moment.replies);
+  const nextCursor = moments.find((moment) => moment.nextCursor !== null)?.nextCursor ?? null;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('moments.own.listTitle')}
+      onPress={() => navigation.navigate('OwnMoments')}
+      className="-my-2 min-h-11 flex-row items-center gap-2 px-2 active:opacity-60"
+    >
+      <Icon name="sparkles" size={15} color="primary" />
+      <Text variant="label" color="primary" className="flex-1">
+        {t('moments.own.summary', { count: moments.length })}
+      </Text>
+      {replies.length > 0 && (
+        <Text variant="caption" color="textMuted">
+          {formatReplyCount(t, { replies, nextCursor })}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size={16} color="textMuted" />
+    </Pressable>
+  );
+}

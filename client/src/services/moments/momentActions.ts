@@ -1,0 +1,61 @@
+import { ApiError, validateText, type TextField } from '@nearlight/common';
+import { randomUUID } from 'expo-crypto';
+import {
+  setMomentDraft,
+  setReplyDraft,
+  useMomentDraftStore,
+  useMomentFeedStore,
+  useOwnMomentsStore,
+} from '../../stores/momentsStore';
+import { hasErrorReason } from '../apiErrors';
+import { callApi } from '../callApi';
+import { removeMomentFromCaches } from './momentRemoval';
+
+function assertValidText(text: string, field: TextField): void {
+  const error = validateText(text, field);
+  if (error) throw new ApiError(error.reason, `Text of field=${field} is invalid.`, { limit: error.limit });
+}
+
+function prependOnce<Moment extends { id: string }>(moments: Moment[], newMoment: Moment): Moment[] {
+  return [newMoment, ...moments.filter((moment) => moment.id !== newMoment.id)];
+}
+
+/** Posts the draft, and clears it only when the server has stored it. */
+export async function postMomentDraft(cell: string): Promise<void> {
+  const { momentText: text, momentRequestId } = useMomentDraftStore.getState();
+  assertValidText(text, 'moment');
+  const requestId = momentRequestId ?? randomUUID();
+  useMomentDraftStore.setState({ momentRequestId: requestId });
+
+  const { moment } = await callApi('createMoment', { cell, text }, { requestId });
+  useMomentFeedStore.setState(({ moments, revision }) => ({
+    moments: prependOnce(moments, moment),
+    revision: revision + 1,
+  }));
+  useOwnMomentsStore.setState(({ moments, revision }) => ({
+    moments: prependOnce(moments, { ...moment, replies: [], nextCursor: null }),
+    revision: revision + 1,
+  }));
+  if (useMomentDraftStore.getState().momentText === text) setMomentDraft('');
+}
+
+export async function sendReplyDraft(momentId: string): Promise<void> {
+  const text = useMomentDraftStore.getState().replyTexts[momentId] ?? '';
+  assertValidText(text, 'reply');
+  try {
+    const { text: viewerReply } = await callApi('replyToMoment', { momentId, text });
+    useMomentFeedStore.setState(({ moments, revision }) => ({
+      moments: moments.map((moment) => (moment.id === momentId ? { ...moment, viewerReply } : moment)),
+      revision: revision + 1,
+    }));
+    setReplyDraft(momentId, '');
+  } catch (error) {
+    if (hasErrorReason(error, 'momentUnavailable')) removeMomentFromCaches(momentId);
+    throw error;
+  }
+}
+
+export async function deleteMoment(momentId: string): Promise<void> {
+  await callApi('deleteMoment', { momentId });
+  removeMomentFromCaches(momentId);
+}
