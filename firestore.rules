@@ -25,6 +25,13 @@ service cloud.firestore {
       return hasStatus(['onboarding', 'active']) && request.auth.uid == userId;
     }
 
+    // The record ends a revoked role at once; the claim stays in an ID token for up to an hour.
+    function isModerator() {
+      return hasStatus(['onboarding', 'active'])
+        && request.auth.token.get('moderator', false) == true
+        && exists(/databases/$(database)/documents/moderators/$(request.auth.uid));
+    }
+
     function isInOpenChat(chat) {
       return isActive() && chat.state == 'open' && request.auth.uid in [chat.userA, chat.userB];
     }
@@ -82,6 +89,26 @@ service cloud.firestore {
 
     match /blocks/{blockId} {
       allow read: if isOwner(resource.data.blockerId);
+    }
+
+    match /moderators/{userId} {
+      allow get: if isOwnerOrOnboarding(userId);
+    }
+
+    match /reports/{reportId} {
+      allow read: if isModerator();
+    }
+
+    match /pendingContent/{targetKey} {
+      allow read: if isModerator();
+    }
+
+    match /hiddenContent/{targetKey} {
+      allow read: if isModerator();
+    }
+
+    match /auditLog/{entryId} {
+      allow read: if isModerator();
     }
 
     match /sparks/{sparkId} {

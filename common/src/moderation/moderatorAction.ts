@@ -4,6 +4,9 @@ import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 import { messageKindSchema } from '../chat/chat';
 import { moderationTargetSchema } from './report';
 
+/** moderators/{userId}. Read by its owner. It exists while the role does, which an ID token can outlive by an hour. */
+export const moderatorSchema = z.object({ name: z.string(), createdAt: timestampSchema });
+
 export const moderatorActionSchema = z.enum(['dismiss', 'hide', 'restore', 'suspend', 'reinstate']);
 
 export type ModeratorAction = z.infer<typeof moderatorActionSchema>;
@@ -13,8 +16,9 @@ export const auditEntrySchema = moderationTargetSchema.extend({
   id: idSchema,
   action: moderatorActionSchema,
   reason: z.string(),
-  moderatorId: idSchema,
-  moderatorName: z.string(),
+  /** Both are null after the moderator's account is erased. */
+  moderatorId: idSchema.nullable(),
+  moderatorName: z.string().nullable(),
   /** The number of reports and flags that the action resolved. */
   resolvedItemCount: countSchema,
   createdAt: timestampSchema,
@@ -37,6 +41,7 @@ export type HiddenContent = z.infer<typeof hiddenContentSchema>;
 export const moderatedUserSchema = z.object({
   id: idSchema,
   displayName: z.string().nullable(),
+  bio: z.string().nullable(),
   age: z.number().nullable(),
   status: accountStatusSchema,
   suspensionReason: z.string().nullable(),

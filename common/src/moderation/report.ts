@@ -17,7 +17,7 @@ export type TargetType = z.infer<typeof targetTypeSchema>;
 export const moderationTargetSchema = z.object({
   targetType: targetTypeSchema,
   targetId: idSchema,
-  /** The chat of a message, or the Moment of a reply. */
+  /** The chat of a message or of a user reported from it, or the Moment of a reply. */
   parentId: idSchema.nullable(),
   /** The user who wrote the content. For targetType=user it equals targetId. */
   authorId: idSchema,
@@ -25,11 +25,18 @@ export const moderationTargetSchema = z.object({
 
 export type ModerationTarget = z.infer<typeof moderationTargetSchema>;
 
+export type TargetKey = Pick<ModerationTarget, 'targetType' | 'targetId'>;
+
+/** The document id in pendingContent and hiddenContent. */
+export function formatTargetKey({ targetType, targetId }: TargetKey): string {
+  return `${targetType}_${targetId}`;
+}
+
 export const evidenceEntrySchema = z.object({
   kind: messageKindSchema,
   /** Null for media, and for a Spark without a message. */
   text: z.string().nullable(),
-  /** The report's own copy of the media. Null once the original has expired. */
+  /** The id of the report's own copy of the media. */
   mediaKey: z.string().nullable(),
   /** False for the reporter's side of a conversation. */
   isByAuthor: z.boolean(),
@@ -70,6 +77,7 @@ export type Report = z.infer<typeof reportSchema>;
 /** pendingContent/{targetType}_{targetId}: published content that an automatic check doubts. Read by moderators. */
 export const pendingContentSchema = queueItemSchema.extend({
   text: z.string(),
+  mediaKey: z.string().nullable(),
   category: moderationCategorySchema.nullable(),
 });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emptySchema, idSchema, timestampSchema } from '../api/primitives';
+import { emailAddressSchema } from '../auth/credentials';
 import { createTextSchema } from '../text/textFields';
 import { moderatedUserSchema } from './moderatorAction';
 import { reportReasonSchema, targetTypeSchema } from './report';
@@ -51,6 +52,15 @@ export const moderatorEndpoints = {
     response: emptySchema,
   },
   reinstateUser: { request: z.object({ userId: idSchema, reason: reasonSchema }), response: emptySchema },
+  getEvidenceUrl: {
+    request: z.object({ mediaKey: idSchema }),
+    /** Signed, short-lived, and relative to the functions URL. */
+    response: z.object({ path: z.string() }),
+  },
+  listSuspendedUsers: {
+    request: z.object({ email: emailAddressSchema.optional() }),
+    response: z.object({ users: z.array(moderatedUserSchema) }),
+  },
   getModeratedUsers: {
     request: z.object({ userIds: z.array(idSchema).max(100) }),
     response: z.object({ users: z.array(moderatedUserSchema) }),

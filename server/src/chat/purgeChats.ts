@@ -1,9 +1,11 @@
 import { REPORTING_PERIOD_MS, type Chat } from '@nearlight/common';
 import type { Query } from 'firebase-admin/firestore';
-import { deleteInBatches } from '../core/batches';
+import { deleteInBatches, writeInBatches } from '../core/batches';
 import type { ServerContext } from '../core/context';
 import { purgeMediaOfChat } from '../media/deleteMedia';
+import { getHiddenContent } from '../moderation/collections';
 import { getPendingContent } from '../moderation/pendingContent';
+import { getPairs } from '../sparks/collections';
 import { getChats, getMessages } from './collections';
 
 const PAGE_SIZE = 50;
@@ -11,6 +13,11 @@ const PAGE_SIZE = 50;
 /** The chat document goes last, so that an interrupted run finds the chat again. */
 async function purgeChat(context: ServerContext, chatId: string): Promise<void> {
   const { database } = context;
+  // A suspension leaves the pair pointing at the closed chat, so that it can be reopened.
+  await writeInBatches(getPairs(database).where('chatId', '==', chatId), (batch, { ref }) =>
+    batch.update(ref, { chatId: null }),
+  );
+  await deleteInBatches(getHiddenContent(database).where('parentId', '==', chatId));
   await purgeMediaOfChat(context, chatId);
   await deleteInBatches(getPendingContent(database).where('parentId', '==', chatId));
   await deleteInBatches(getMessages(database, chatId));

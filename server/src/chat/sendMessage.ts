@@ -59,6 +59,7 @@ export function sendMessage(
         parentId: chatId,
         authorId: userId,
         text: message.body ?? '',
+        mediaKey: message.mediaKey,
       });
     }
     return { message };

@@ -1,9 +1,17 @@
-import { truncateCharacters, type Message } from '@nearlight/common';
+import { truncateCharacters, type ChatSummary, type Message } from '@nearlight/common';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getChats, getChatSummaries, getMessages } from './collections';
 
 const PREVIEW_CHARACTER_COUNT = 100;
+
+export function createPreview(body: string | null): string {
+  return truncateCharacters((body ?? '').replace(/\s+/g, ' '), PREVIEW_CHARACTER_COUNT);
+}
+
+export function createLastMessage({ id, senderId, sequence, kind, body }: Message): ChatSummary['lastMessage'] {
+  return { id, senderId, sequence, kind, preview: createPreview(body) };
+}
 
 /** Stores `message`, and updates the chat's counters and both summaries. Four writes, and no read. */
 export function writeMessage(
@@ -12,15 +20,14 @@ export function writeMessage(
   message: Message,
   recipientId: string,
 ): void {
-  const { id, chatId, senderId, sequence, kind, body, createdAt } = message;
+  const { id, chatId, senderId, sequence, kind, createdAt } = message;
   transaction.create(getMessages(database, chatId).doc(id), message);
   transaction.update(getChats(database).doc(chatId), {
     lastSequence: sequence,
     [`textCounts.${senderId}`]: FieldValue.increment(kind === 'text' ? 1 : 0),
   });
 
-  const preview = truncateCharacters((body ?? '').replace(/\s+/g, ' '), PREVIEW_CHARACTER_COUNT);
-  const summaryChange = { lastMessage: { id, senderId, sequence, kind, preview }, updatedAt: createdAt };
+  const summaryChange = { lastMessage: createLastMessage(message), updatedAt: createdAt };
   transaction.update(getChatSummaries(database, senderId).doc(chatId), summaryChange);
   transaction.update(getChatSummaries(database, recipientId).doc(chatId), {
     ...summaryChange,

@@ -16,7 +16,7 @@ import { createKeyedHash } from './identifiers';
 import { enforceRateLimit, type RateLimit } from './rateLimit';
 
 /** A handler whose response is empty returns nothing. */
-type HandlerResult<Name extends EndpointName> =
+export type HandlerResult<Name extends EndpointName> =
   EmptyObject extends ApiResponse<Name> ? ApiResponse<Name> | void : ApiResponse<Name>;
 
 interface HandlerOptions<Name extends EndpointName, Context> {

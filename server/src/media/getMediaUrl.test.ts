@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@nearlight/common';
+import { randomUUID } from 'node:crypto';
 import { callFunction, createPublicContext } from '../../test/context';
 import { downloadPath, sendImage } from '../../test/media';
 import { createUsersWithUnlockedChat, listMessages } from '../../test/messages';
@@ -63,7 +64,8 @@ describe('access', () => {
   it('lets a moderator read an evidence copy after the original is deleted', async () => {
     const { chatId, message } = await createChatWithImage();
     const context = createPublicContext();
-    const copyId = await copyMediaAsEvidence(context, message.mediaKey);
+    const copyId = randomUUID();
+    await copyMediaAsEvidence(context, message.mediaKey, copyId);
 
     await purgeMediaOfChat(context, chatId);
 

@@ -1,7 +1,23 @@
-import { blockSchema } from '@nearlight/common';
+import { auditEntrySchema, blockSchema, hiddenContentSchema, moderatorSchema, reportSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import { openCollection } from '../core/collections';
 
 export function getBlocks(database: Firestore) {
   return openCollection(database, 'blocks', blockSchema);
+}
+
+export function getReports(database: Firestore) {
+  return openCollection(database, 'reports', reportSchema);
+}
+
+export function getHiddenContent(database: Firestore) {
+  return openCollection(database, 'hiddenContent', hiddenContentSchema);
+}
+
+export function getAuditLog(database: Firestore) {
+  return openCollection(database, 'auditLog', auditEntrySchema);
+}
+
+export function getModerators(database: Firestore) {
+  return openCollection(database, 'moderators', moderatorSchema);
 }

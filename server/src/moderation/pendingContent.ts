@@ -1,31 +1,44 @@
-import { idSchema, timestampSchema } from '@nearlight/common';
+import { formatTargetKey, pendingContentSchema, type PendingContent, type TargetType } from '@nearlight/common';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 import { openCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { classifyText, type ModerationKind } from './moderateText';
 
-const pendingContentSchema = z.object({
-  targetType: z.enum(['user', 'moment', 'momentReply', 'spark', 'message']),
-  targetId: z.string(),
-  /** The chat of a message, or the Moment of a reply. */
-  parentId: idSchema.nullable(),
-  authorId: idSchema,
-  text: z.string(),
-  createdAt: timestampSchema,
-});
+type ContentToQueue = Pick<PendingContent, 'targetType' | 'targetId' | 'authorId' | 'text'> &
+  Partial<Pick<PendingContent, 'parentId' | 'mediaKey'>>;
 
-type PendingContent = z.infer<typeof pendingContentSchema>;
+const KINDS_BY_TARGET_TYPE: Record<TargetType, ModerationKind> = {
+  user: 'bio',
+  moment: 'moment',
+  momentReply: 'message',
+  spark: 'message',
+  message: 'message',
+};
 
 export function getPendingContent(database: Firestore) {
   return openCollection(database, 'pendingContent', pendingContentSchema);
+}
+
+function getCategory({ targetType, text, mediaKey }: ContentToQueue): PendingContent['category'] {
+  if (mediaKey) return 'explicit';
+  const classification = classifyText(text, KINDS_BY_TARGET_TYPE[targetType]);
+  return classification.result === 'ok' ? null : classification.category;
 }
 
 /** Queues published content for a moderator. One write, and no read. */
 export function queuePendingContent(
   { database, now }: ServerContext,
   transaction: Transaction,
-  content: Omit<PendingContent, 'createdAt' | 'parentId'> & { parentId?: string },
+  content: ContentToQueue,
 ): void {
-  const reference = getPendingContent(database).doc(`${content.targetType}_${content.targetId}`);
-  transaction.set(reference, { ...content, parentId: content.parentId ?? null, createdAt: now });
+  const { parentId = null, mediaKey = null } = content;
+  const category = getCategory(content);
+  transaction.set(getPendingContent(database).doc(formatTargetKey(content)), {
+    ...content,
+    parentId,
+    mediaKey,
+    category,
+    isUnderage: category === 'underage',
+    createdAt: now,
+  });
 }

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../core/context';
 import { getRateLimits } from '../../core/rateLimit';
 import { purgeUnusedUploads } from '../../media/deleteMedia';
 import { getBlocks } from '../../moderation/collections';
-import { getPendingContent } from '../../moderation/pendingContent';
+import { eraseModerationRecords } from '../../moderation/reports/purgeEvidence';
 import { getMoments, getReplies } from '../../moments/collections';
 import { getAllNotifications, getNearbyAlerts, getPushTokens } from '../../notifications/collections';
 import { removeCardFromAllFeeds } from '../../pulse/removeCard';
@@ -59,4 +59,4 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
 ];
 
 /** Run after REPORTING_PERIOD_MS, so that deleting an account is no escape from a report. */
-export const DEFERRED_STEPS: DeletionStep[] = [purgeUserChats, deleteMatches(getPendingContent, 'authorId')];
+export const DEFERRED_STEPS: DeletionStep[] = [purgeUserChats, eraseModerationRecords];

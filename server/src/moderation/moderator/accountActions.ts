@@ -1,0 +1,86 @@
+import {
+  ApiError,
+  MINIMUM_AGE,
+  type AccountStatus,
+  type ModerationTarget,
+  type ParsedRequest,
+  type User,
+} from '@nearlight/common';
+import type { Transaction } from 'firebase-admin/firestore';
+import { getUsers } from '../../account/collections';
+import { getAge } from '../../account/getAge';
+import { getSuccessorUserId } from '../../auth/restrictions';
+import { applyReinstatement, applySuspension } from './applySuspension';
+import type { ModeratorContext } from './defineModeratorCallable';
+import { readContent, writeHiddenState } from './readContent';
+import { readReview } from './readReview';
+import { createAlreadyResolvedError, runAction } from './runAction';
+
+function createUserTarget(userId: string): ModerationTarget {
+  return { targetType: 'user', targetId: userId, parentId: null, authorId: userId };
+}
+
+/** Follows a deleted account to the one that its e-mail address has started since, so that deleting is no escape. */
+async function readCurrentAccount(context: ModeratorContext, transaction: Transaction, userId: string): Promise<User> {
+  const currentUserId = await getSuccessorUserId(context, transaction, userId);
+  const user = (await transaction.get(getUsers(context.database).doc(currentUserId))).data();
+  if (user === undefined) throw new ApiError('userUnavailable', `User ${userId} does not exist.`);
+  return user;
+}
+
+function getCurrentUserId(context: ModeratorContext, userId: string): Promise<string> {
+  return context.database.runTransaction((transaction) => getSuccessorUserId(context, transaction, userId));
+}
+
+/** A deleted account stays deleted. Its suspensionReason keeps the e-mail address from starting a new one. */
+function writeSuspension({ database }: ModeratorContext, transaction: Transaction, user: User, reason: string): void {
+  const status = user.status === 'deleted' ? 'deleted' : 'suspended';
+  transaction.update(getUsers(database).doc(user.id), { status, suspensionReason: reason });
+}
+
+function getReinstatedStatus(user: User, now: number): AccountStatus {
+  if (user.status === 'deleted') return 'deleted';
+  if ((getAge(user, now) ?? MINIMUM_AGE) < MINIMUM_AGE) return 'ineligible';
+  return user.termsAcceptedAt === null ? 'onboarding' : 'active';
+}
+
+/** With a `review`, it also resolves those items and hides the reported content. */
+export async function suspendUser(
+  context: ModeratorContext,
+  { userId, review, reason }: ParsedRequest<'suspendUser'>,
+): Promise<void> {
+  await runAction(context, { action: 'suspend', reason }, async (transaction) => {
+    const user = await readCurrentAccount(context, transaction, userId);
+    const isSuspended = user.suspensionReason !== null;
+    if (review === undefined) {
+      if (isSuspended) throw createAlreadyResolvedError(`User ${userId} is already suspended`);
+      writeSuspension(context, transaction, user, reason);
+      return { target: createUserTarget(userId), resolvedItemCount: 0 };
+    }
+
+    const { target, resolveItems } = await readReview(context, transaction, review);
+    if (target.authorId !== userId) {
+      throw new ApiError('invalidRequest', 'userId must be the author of the reviewed target.', { field: 'userId' });
+    }
+    // The suspension itself takes the profile out of sight, and reinstating should bring it back.
+    const content = target.targetType === 'user' ? null : await readContent(context, transaction, target);
+    writeHiddenState(context, transaction, target, content);
+    if (!isSuspended) writeSuspension(context, transaction, user, reason);
+    return { target, resolvedItemCount: resolveItems('actioned') };
+  });
+  await applySuspension(context, await getCurrentUserId(context, userId));
+}
+
+export async function reinstateUser(
+  context: ModeratorContext,
+  { userId, reason }: ParsedRequest<'reinstateUser'>,
+): Promise<void> {
+  await runAction(context, { action: 'reinstate', reason }, async (transaction) => {
+    const user = await readCurrentAccount(context, transaction, userId);
+    if (user.suspensionReason === null) throw createAlreadyResolvedError(`User ${userId} is not suspended`);
+    const status = getReinstatedStatus(user, context.now);
+    transaction.update(getUsers(context.database).doc(user.id), { status, suspensionReason: null });
+    return { target: createUserTarget(userId), resolvedItemCount: 0 };
+  });
+  await applyReinstatement(context, await getCurrentUserId(context, userId));
+}

@@ -1,0 +1,85 @@
+import type { ApiResponse, ModeratedUser, ParsedRequest, User } from '@nearlight/common';
+import type { Transaction } from 'firebase-admin/firestore';
+import { getUsers } from '../../account/collections';
+import { getAge } from '../../account/getAge';
+import { getEmailAccounts, hashEmailAddress } from '../../auth/collections';
+import { getSuccessorUserId } from '../../auth/restrictions';
+import { getDocumentsById } from '../../core/collections';
+import type { ServerContext } from '../../core/context';
+import { createMediaUnavailableError, getMedia, isUnexpired } from '../../media/collections';
+import { createMediaPath } from '../../media/mediaUrl';
+import { getProfiles } from '../../profile/collections';
+import { getHiddenContent } from '../collections';
+import { getPendingContent } from '../pendingContent';
+
+const MAX_SUSPENDED_COUNT = 100;
+
+async function readModeratedUsers(
+  context: ServerContext,
+  transaction: Transaction,
+  userIds: string[],
+): Promise<ModeratedUser[]> {
+  const { database, now } = context;
+  const [users, profiles] = await Promise.all([
+    getDocumentsById(transaction, getUsers(database), userIds),
+    getDocumentsById(transaction, getProfiles(database), userIds),
+  ]);
+
+  /** The suspension of a deleted account lives on in the account that its address has started since. */
+  async function readSuspensionReason(user: User): Promise<string | null> {
+    if (user.status !== 'deleted') return user.suspensionReason;
+    const currentUserId = await getSuccessorUserId(context, transaction, user.id);
+    return (await transaction.get(getUsers(database).doc(currentUserId))).data()?.suspensionReason ?? null;
+  }
+
+  return Promise.all(
+    [...users.values()].map(async (user) => {
+      const { id, status, verified, createdAt } = user;
+      const { displayName = null, bio = null } = profiles.get(id) ?? {};
+      const suspensionReason = await readSuspensionReason(user);
+      return { id, displayName, bio, age: getAge(user, now), status, suspensionReason, verified, createdAt };
+    }),
+  );
+}
+
+export function getModeratedUsers(
+  context: ServerContext,
+  { userIds }: ParsedRequest<'getModeratedUsers'>,
+): Promise<ApiResponse<'getModeratedUsers'>> {
+  return context.database.runTransaction(
+    async (transaction) => ({ users: await readModeratedUsers(context, transaction, userIds) }),
+    { readOnly: true },
+  );
+}
+
+/** `email` finds the account behind an appeal. It finds no other account, so it does not reveal who is a user. */
+export async function listSuspendedUsers(
+  context: ServerContext,
+  { email }: ParsedRequest<'listSuspendedUsers'>,
+): Promise<ApiResponse<'listSuspendedUsers'>> {
+  const { database } = context;
+  let query = getUsers(database).where('status', '==', 'suspended').limit(MAX_SUSPENDED_COUNT);
+  if (email !== undefined) {
+    const emailAccount = (await getEmailAccounts(database).doc(hashEmailAddress(context, email)).get()).data();
+    if (emailAccount === undefined) return { users: [] };
+    query = query.where('id', '==', emailAccount.userId);
+  }
+  return getModeratedUsers(context, { userIds: (await query.get()).docs.map(({ id }) => id) });
+}
+
+/** Signs only a report's copy, or media that is flagged or hidden. No other media of a chat is open to a moderator. */
+export async function getEvidenceUrl(
+  context: ServerContext,
+  { mediaKey }: ParsedRequest<'getEvidenceUrl'>,
+): Promise<ApiResponse<'getEvidenceUrl'>> {
+  const { database, now } = context;
+  const [mediaSnapshot, flags, hiddenContent] = await Promise.all([
+    getMedia(database).doc(mediaKey).get(),
+    getPendingContent(database).where('mediaKey', '==', mediaKey).limit(1).get(),
+    getHiddenContent(database).where('mediaKey', '==', mediaKey).limit(1).get(),
+  ]);
+  const media = mediaSnapshot.data();
+  const isEvidence = media?.uploaderId === null || !flags.empty || !hiddenContent.empty;
+  if (!isUnexpired(media, now) || !isEvidence) throw createMediaUnavailableError(mediaKey);
+  return { path: createMediaPath(context, mediaKey, 'moderator') };
+}

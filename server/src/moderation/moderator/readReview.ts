@@ -1,0 +1,44 @@
+import { formatTargetKey, type ModerationTarget, type Review } from '@nearlight/common';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { ServerContext } from '../../core/context';
+import { getReports } from '../collections';
+import { getPendingContent } from '../pendingContent';
+import { EVIDENCE_RETENTION_MS } from '../retention';
+import { createAlreadyResolvedError } from './runAction';
+
+interface OpenItems {
+  target: ModerationTarget;
+  /** Whether the automatic check's flag is among the items. */
+  includesFlag: boolean;
+  /** Takes the items out of the queue, and returns their number. */
+  resolveItems: (state: 'actioned' | 'dismissed') => number;
+}
+
+/** Reads the open items that `review` covers. Of two moderators with the same review, the second finds none. */
+export async function readReview(
+  { database, now }: ServerContext,
+  transaction: Transaction,
+  review: Review,
+): Promise<OpenItems> {
+  const openReports = getReports(database).where('targetId', '==', review.targetId).where('state', '==', 'open');
+  const [reportSnapshots, flagSnapshot] = await Promise.all([
+    transaction.get(openReports.where('createdAt', '<=', review.reviewedUntil)),
+    transaction.get(getPendingContent(database).doc(formatTargetKey(review))),
+  ]);
+  const reports = reportSnapshots.docs.filter((snapshot) => snapshot.data().targetType === review.targetType);
+  const flag = flagSnapshot.data();
+  const includesFlag = flag !== undefined && flag.createdAt <= review.reviewedUntil;
+
+  const target = includesFlag ? flag : reports[0]?.data();
+  if (target === undefined) throw createAlreadyResolvedError(`Target ${formatTargetKey(review)} has no open item`);
+
+  function resolveItems(state: 'actioned' | 'dismissed'): number {
+    for (const { ref } of reports) {
+      transaction.update(ref, { state, resolvedAt: now, evidenceExpiresAt: now + EVIDENCE_RETENTION_MS });
+    }
+    if (includesFlag) transaction.delete(flagSnapshot.ref);
+    return reports.length + Number(includesFlag);
+  }
+
+  return { target, includesFlag, resolveItems };
+}

@@ -1,0 +1,110 @@
+import {
+  ApiError,
+  getOtherUserId,
+  type Chat,
+  type EvidenceEntry,
+  type Message,
+  type ModerationTarget,
+  type ParsedRequest,
+} from '@nearlight/common';
+import { getUsers } from '../../account/collections';
+import { getChats, getMessages } from '../../chat/collections';
+import type { RequestContext } from '../../core/context';
+import { getMoments, getReplies } from '../../moments/collections';
+import { getSparks } from '../../sparks/collections';
+
+const EVIDENCE_MESSAGE_COUNT = 20;
+
+type ReportRequest = ParsedRequest<'createReport'>;
+
+/** The entries still name the original media. */
+interface ReportedContent extends Pick<ModerationTarget, 'parentId' | 'authorId'> {
+  entries: EvidenceEntry[];
+}
+
+type ContentReader = (context: RequestContext, request: ReportRequest) => Promise<ReportedContent | null>;
+
+function createTextEntry(text: string | null, createdAt: number): EvidenceEntry {
+  return { kind: 'text', text, mediaKey: null, isByAuthor: true, createdAt };
+}
+
+function createMessageEntry({ kind, body, mediaKey, senderId, createdAt }: Message, authorId: string): EvidenceEntry {
+  return { kind, text: body, mediaKey, isByAuthor: senderId === authorId, createdAt };
+}
+
+/** An ended chat counts too: a block or a deletion is no escape from a report. */
+async function findOwnChat({ database, userId }: RequestContext, chatId: string): Promise<Chat | null> {
+  const chat = (await getChats(database).doc(chatId).get()).data();
+  return chat?.userA === userId || chat?.userB === userId ? chat : null;
+}
+
+async function readConversation(context: RequestContext, chatId: string): Promise<ReportedContent | null> {
+  const chat = await findOwnChat(context, chatId);
+  if (chat === null) return null;
+  const authorId = getOtherUserId(chat, context.userId);
+  const query = getMessages(context.database, chatId).orderBy('sequence', 'desc').limit(EVIDENCE_MESSAGE_COUNT);
+  const entries = (await query.get()).docs.map((snapshot) => createMessageEntry(snapshot.data(), authorId));
+  return { authorId, parentId: chatId, entries: entries.reverse() };
+}
+
+/** Each reader returns null when the target does not exist or was not addressed to the caller. */
+const READERS: Record<ReportRequest['targetType'], ContentReader> = {
+  conversation: (context, { targetId }) => readConversation(context, targetId),
+
+  async user(context, { targetId, chatId }) {
+    if (chatId !== undefined) {
+      const content = await readConversation(context, chatId);
+      return content?.authorId === targetId ? content : null;
+    }
+    const { exists } = await getUsers(context.database).doc(targetId).get();
+    return exists ? { authorId: targetId, parentId: null, entries: [] } : null;
+  },
+
+  async moment({ database }, { targetId }) {
+    const moment = (await getMoments(database).doc(targetId).get()).data();
+    if (moment === undefined) return null;
+    return { authorId: moment.authorId, parentId: null, entries: [createTextEntry(moment.text, moment.createdAt)] };
+  },
+
+  async momentReply({ database, userId }, { targetId }) {
+    const reply = (await getReplies(database).doc(targetId).get()).data();
+    if (reply?.recipientId !== userId) return null;
+    const entries = [createTextEntry(reply.text, reply.createdAt)];
+    return { authorId: reply.senderId, parentId: reply.momentId, entries };
+  },
+
+  async spark({ database, userId }, { targetId }) {
+    const spark = (await getSparks(database).doc(targetId).get()).data();
+    if (spark?.toId !== userId) return null;
+    return { authorId: spark.fromId, parentId: null, entries: [createTextEntry(spark.message, spark.createdAt)] };
+  },
+
+  async message(context, { targetId, chatId }) {
+    if (chatId === undefined) {
+      throw new ApiError('invalidRequest', 'targetType=message requires chatId.', { field: 'chatId' });
+    }
+    if ((await findOwnChat(context, chatId)) === null) return null;
+    const message = (await getMessages(context.database, chatId).doc(targetId).get()).data();
+    if (message === undefined) return null;
+    return { authorId: message.senderId, parentId: chatId, entries: [createMessageEntry(message, message.senderId)] };
+  },
+};
+
+/** Returns the target of a report and its content. A conversation becomes a report of its other user. */
+export async function collectEvidence(
+  context: RequestContext,
+  request: ReportRequest,
+): Promise<{ target: ModerationTarget; entries: EvidenceEntry[] }> {
+  const { targetType, targetId } = request;
+  const content = await READERS[targetType](context, request);
+  if (content === null) {
+    throw new ApiError('reportTargetUnavailable', `The caller cannot report ${targetType} ${targetId}.`);
+  }
+  const { authorId, parentId, entries } = content;
+  if (authorId === context.userId) {
+    throw new ApiError('invalidRequest', 'targetId must not belong to the caller.', { field: 'targetId' });
+  }
+  const key =
+    targetType === 'conversation' ? { targetType: 'user' as const, targetId: authorId } : { targetType, targetId };
+  return { target: { ...key, parentId, authorId }, entries };
+}

@@ -1,0 +1,151 @@
+import { DAY_MS } from '@nearlight/common';
+import { callFunction, createPublicContext } from '../../../test/context';
+import { database } from '../../../test/database';
+import { PENDING_WORD } from '../../../test/fixedModeration';
+import { sendImage } from '../../../test/media';
+import { createUsersWithChat, createUsersWithUnlockedChat, listMessages, sendText } from '../../../test/messages';
+import {
+  callAsModerator,
+  createModerator,
+  fileReport,
+  listAuditEntries,
+  listReports,
+  reportAndReview,
+} from '../../../test/moderation';
+import { purgeEndedChats } from '../../chat/purgeChats';
+import { eraseModerationRecords, purgeExpiredEvidence } from './purgeEvidence';
+
+const createContextAfter = (dayCount: number) => createPublicContext({ now: Date.now() + dayCount * DAY_MS });
+const countDocuments = async (path: string) => (await database.collection(path).get()).size;
+
+async function createEndedChat() {
+  const { sender, recipient, chatId } = await createUsersWithUnlockedChat();
+  await sendText(sender, chatId, PENDING_WORD);
+  await sendImage(sender, chatId);
+  await callFunction('blockUser', sender, { userId: recipient.id });
+  return { sender, recipient, chatId };
+}
+
+async function createHiddenImage() {
+  const { sender, recipient, chatId } = await createUsersWithUnlockedChat();
+  const message = await sendImage(sender, chatId);
+  const review = await reportAndReview(recipient, { targetType: 'message', targetId: message.id }, chatId);
+  const moderator = await createModerator();
+  await callAsModerator('hideContent', moderator, { review, reason: 'Explicit' });
+  return { sender, moderator };
+}
+
+describe('listEndedConversations', () => {
+  it('gives dates, and neither the other user nor the cause', async () => {
+    const { recipient, chatId } = await createEndedChat();
+
+    expect(await callFunction('listEndedConversations', recipient, {})).toEqual({
+      conversations: [{ chatId, startedAt: expect.any(Number), endedAt: expect.any(Number), isReported: false }],
+    });
+  });
+
+  it('leaves out an open chat', async () => {
+    const { sender } = await createUsersWithChat();
+
+    expect(await callFunction('listEndedConversations', sender, {})).toEqual({ conversations: [] });
+  });
+
+  it('marks a conversation as reported for the reporter alone', async () => {
+    const { sender, recipient, chatId } = await createEndedChat();
+    await fileReport(recipient, { targetType: 'conversation', targetId: chatId });
+
+    const lists = await Promise.all(
+      [recipient, sender].map((user) => callFunction('listEndedConversations', user, {})),
+    );
+
+    expect(lists).toMatchObject([
+      { conversations: [{ isReported: true }] },
+      { conversations: [{ isReported: false }] },
+    ]);
+  });
+});
+
+describe('purgeEndedChats', () => {
+  it('keeps the messages for 28 days', async () => {
+    const { chatId } = await createEndedChat();
+
+    await purgeEndedChats(createContextAfter(27));
+
+    expect(await listMessages(chatId)).toHaveLength(8);
+  });
+
+  it('then deletes the chat with its messages, media and flags', async () => {
+    const { chatId } = await createEndedChat();
+
+    await purgeEndedChats(createContextAfter(28));
+
+    const paths = ['chats', `chats/${chatId}/messages`, 'media', 'pendingContent'];
+    expect(await Promise.all(paths.map(countDocuments))).toEqual([0, 0, 0, 0]);
+  });
+
+  it('keeps an open chat', async () => {
+    await createUsersWithChat();
+
+    await purgeEndedChats(createContextAfter(100));
+
+    expect(await countDocuments('chats')).toBe(1);
+  });
+});
+
+describe('purgeExpiredEvidence', () => {
+  it('keeps the evidence of an open report', async () => {
+    const { recipient, chatId } = await createEndedChat();
+    await fileReport(recipient, { targetType: 'conversation', targetId: chatId });
+
+    await purgeExpiredEvidence(createContextAfter(100));
+
+    expect((await listReports())[0].evidence.entries).toHaveLength(8);
+  });
+
+  it('keeps evidence for 30 days after the resolution', async () => {
+    await createHiddenImage();
+
+    await purgeExpiredEvidence(createContextAfter(29));
+
+    expect((await listReports())[0].evidence.entries).toHaveLength(1);
+  });
+
+  it('then deletes the evidence, its media copy and the hidden content', async () => {
+    await createHiddenImage();
+
+    await purgeExpiredEvidence(createContextAfter(30));
+
+    expect(await listReports()).toMatchObject([{ state: 'actioned', evidence: null }]);
+    expect((await database.collection('media').where('uploaderId', '==', null).get()).size).toBe(0);
+    expect(await countDocuments('hiddenContent')).toBe(0);
+  });
+});
+
+describe('eraseModerationRecords', () => {
+  it('deletes every record about an author', async () => {
+    const { sender } = await createHiddenImage();
+
+    await eraseModerationRecords(createPublicContext(), sender.id);
+
+    expect(await Promise.all(['reports', 'hiddenContent', 'auditLog'].map(countDocuments))).toEqual([0, 0, 0]);
+  });
+
+  it("keeps a reporter's report without their id, note or messages", async () => {
+    const { recipient, chatId } = await createEndedChat();
+    await fileReport(recipient, { targetType: 'conversation', targetId: chatId, note: 'My story' });
+
+    await eraseModerationRecords(createPublicContext(), recipient.id);
+
+    const [report] = await listReports();
+    expect(report).toMatchObject({ reporterId: null, note: null, state: 'open' });
+    expect(report.evidence.entries.map(({ isByAuthor }) => isByAuthor)).toEqual(Array(5).fill(true));
+  });
+
+  it("keeps a moderator's audit entries without their id or name", async () => {
+    const { moderator } = await createHiddenImage();
+
+    await eraseModerationRecords(createPublicContext(), moderator.id);
+
+    expect(await listAuditEntries()).toMatchObject([{ action: 'hide', moderatorId: null, moderatorName: null }]);
+  });
+});

@@ -1,0 +1,46 @@
+import type { ApiRequest, AuditEntry, EndpointName, Report, Review, TargetKey, User } from '@nearlight/common';
+import type { PublicRequestContext } from '../src/core/context';
+import { getAuditLog, getModerators, getReports } from '../src/moderation/collections';
+import { callFunction } from './context';
+import { database } from './database';
+import { createOnboardingUser } from './users';
+
+type Overrides = Partial<PublicRequestContext>;
+
+/** Stores a moderator without a profile. The claim is supplied by callAsModerator or by the rules test. */
+export async function createModerator(name = 'Robin'): Promise<User> {
+  const user = await createOnboardingUser();
+  await getModerators(database).doc(user.id).set({ name, createdAt: Date.now() });
+  return user;
+}
+
+export function callAsModerator<Name extends EndpointName>(
+  name: Name,
+  moderator: Pick<User, 'id'>,
+  request: ApiRequest<Name>,
+  overrides: Overrides = {},
+) {
+  return callFunction(name, moderator, request, { isModerator: true, ...overrides });
+}
+
+export function fileReport(
+  reporter: Pick<User, 'id'>,
+  request: Omit<ApiRequest<'createReport'>, 'reason'> & Partial<ApiRequest<'createReport'>>,
+  overrides?: Overrides,
+) {
+  return callFunction('createReport', reporter, { reason: 'harassment', ...request }, overrides);
+}
+
+/** Files a report, and returns the review of a moderator who has seen it. */
+export async function reportAndReview(reporter: Pick<User, 'id'>, target: TargetKey, chatId?: string): Promise<Review> {
+  await fileReport(reporter, { ...target, chatId });
+  return { ...target, reviewedUntil: Date.now() };
+}
+
+export async function listReports(): Promise<Report[]> {
+  return (await getReports(database).orderBy('createdAt').get()).docs.map((snapshot) => snapshot.data());
+}
+
+export async function listAuditEntries(): Promise<AuditEntry[]> {
+  return (await getAuditLog(database).orderBy('createdAt').get()).docs.map((snapshot) => snapshot.data());
+}
