@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { account } from '../../locales/en/account';
 import { BlockedListRow } from '../moderation/safetyRows';
+import { PaidSwitchRow } from '../profile/PaidSwitchRow';
+import { ProfileColourRow } from '../profile/ProfileColourRow';
 import { DeleteAccountRow, DownloadDataRow } from './accountRows';
 import { LanguageRow } from './LanguageRow';
 import { HelpRow, LegalRow } from './linkRows';
@@ -13,6 +15,15 @@ interface SettingsSection {
 }
 
 export const SETTINGS_SECTIONS: SettingsSection[] = [
+  {
+    id: 'visibility',
+    rows: [
+      <PaidSwitchRow key="invisible" setting="invisible" />,
+      <PaidSwitchRow key="appearOffline" setting="appearOffline" />,
+      <PaidSwitchRow key="verifiedOnlySparks" setting="verifiedOnlySparks" />,
+      <ProfileColourRow key="colour" />,
+    ],
+  },
   { id: 'preferences', rows: [<LanguageRow key="language" />] },
   { id: 'safety', rows: [<BlockedListRow key="blocked" />, <HelpRow key="help" />] },
   {

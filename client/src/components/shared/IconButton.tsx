@@ -9,6 +9,7 @@ const VARIANTS = {
   primary: { containerClassName: 'bg-primary', color: 'onPrimary' },
   plain: { containerClassName: '', color: 'textMuted' },
   onHero: { containerClassName: 'bg-onHero/15', color: 'onHero' },
+  onCover: { containerClassName: '', color: 'onHero' },
   onHeroSelected: { containerClassName: 'bg-onHero', color: 'hero' },
 } as const satisfies Record<string, { containerClassName: string; color: ColorToken }>;
 

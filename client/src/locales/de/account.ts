@@ -40,6 +40,7 @@ export const account: typeof english = {
     title: 'Einstellungen',
     version: 'Nearlight {{version}}',
     sections: {
+      visibility: 'Wie andere dich sehen',
       preferences: 'App',
       safety: 'Sicherheit',
       legal: 'Rechtliches',

@@ -76,6 +76,28 @@ export const pulse: typeof english = {
     endingMessage: 'Dein Pro-Abo verlängert sich nicht. Danach sehen dich Leute in der Nähe wieder.',
     endingAction: 'Pro behalten',
   },
+  settings: {
+    tiers: { plus: 'Plus', pro: 'Pro' },
+    invisible: { title: 'Unsichtbar', subtitle: 'Stöbern, ohne in Pulse oder Split zu erscheinen' },
+    appearOffline: { title: 'Offline erscheinen', subtitle: 'Verbirgt deinen Online-Punkt' },
+    verifiedOnlySparks: { title: 'Nur verifizierte Sparks', subtitle: 'Nur Verifizierte können dir Sparks senden' },
+    colour: {
+      title: 'Profilfarbe',
+      save: 'Diese Farbe verwenden',
+      unlock: 'Farben mit Plus freischalten',
+      names: {
+        default: 'Klassisch',
+        aurora: 'Polarlicht',
+        ember: 'Glut',
+        lagoon: 'Lagune',
+        orchid: 'Orchidee',
+        midnight: 'Mitternacht',
+        forest: 'Wald',
+        sunset: 'Abendrot',
+        ruby: 'Rubin',
+      },
+    },
+  },
   location: {
     allow: 'Standort erlauben',
     openSettings: 'Einstellungen öffnen',

@@ -8,7 +8,6 @@ export const split: typeof english = {
   pick: '{{name}}, {{age}} wählen. {{band}}, {{score}} % Match. {{count}} von {{total}} Mal gewählt.',
   skip: 'Dieses Paar überspringen',
   privacyNote: 'Deine Wahl ist privat. Niemand sieht sie.',
-  unlockedTitle: 'Freigeschaltet',
   unlocked: '{{total}}/{{total}} · freigeschaltet',
   unlockedToast: 'Du kannst {{name}} jetzt einen Spark senden',
   pickFailed: 'Diese Wahl wurde nicht gezählt. {{reason}}',

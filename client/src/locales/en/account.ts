@@ -36,6 +36,7 @@ export const account = {
     title: 'Settings',
     version: 'Nearlight {{version}}',
     sections: {
+      visibility: 'How others see you',
       preferences: 'App',
       safety: 'Safety',
       legal: 'Legal',

@@ -72,6 +72,28 @@ export const pulse = {
     endingMessage: 'Your Pro plan won’t renew, so people nearby will see you again.',
     endingAction: 'Keep Pro',
   },
+  settings: {
+    tiers: { plus: 'Plus', pro: 'Pro' },
+    invisible: { title: 'Invisible', subtitle: 'Browse without showing up in Pulse or Split' },
+    appearOffline: { title: 'Appear offline', subtitle: 'Hide your online dot' },
+    verifiedOnlySparks: { title: 'Verified Sparks only', subtitle: 'Only verified people can Spark you' },
+    colour: {
+      title: 'Profile colour',
+      save: 'Use this colour',
+      unlock: 'Unlock colours with Plus',
+      names: {
+        default: 'Classic',
+        aurora: 'Aurora',
+        ember: 'Ember',
+        lagoon: 'Lagoon',
+        orchid: 'Orchid',
+        midnight: 'Midnight',
+        forest: 'Forest',
+        sunset: 'Sunset',
+        ruby: 'Ruby',
+      },
+    },
+  },
   location: {
     allow: 'Allow location',
     openSettings: 'Open Settings',

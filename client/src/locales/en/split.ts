@@ -6,7 +6,6 @@ export const split = {
   pick: 'Pick {{name}}, {{age}}. {{band}}, {{score}}% match. Picked {{count}} of {{total}} times.',
   skip: 'Skip this pair',
   privacyNote: 'Your picks are private. Nobody sees them.',
-  unlockedTitle: 'Unlocked',
   unlocked: '{{total}}/{{total}} · unlocked',
   unlockedToast: 'You can now Spark {{name}}',
   pickFailed: 'That pick didn’t count. {{reason}}',

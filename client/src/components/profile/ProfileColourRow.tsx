@@ -1,0 +1,123 @@
+import { getUserGradient, profileColourSchema, type ProfileColour } from '@nearlight/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { usePaidSetting } from '../../hooks/usePaidSetting';
+import { useProfile } from '../../hooks/useSession';
+import { Avatar, Button, Card, GradientFill, Icon, ListRow, playHaptic, ProfileCover, Sheet, Text } from '../shared';
+import { TierTag } from './PaidSwitchRow';
+
+/** Null is the colour that derives from the user id. */
+const COLOUR_OPTIONS = [null, ...profileColourSchema.options];
+
+interface SwatchProps {
+  colour: ProfileColour | null;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Swatch({ colour, isSelected, onPress }: SwatchProps) {
+  const { t } = useTranslation();
+  const { userId } = useProfile();
+  const name = t(`pulse.settings.colour.names.${colour ?? 'default'}`);
+
+  return (
+    <Pressable
+      role="radio"
+      aria-label={name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className="w-1/3 items-center gap-0.5 py-1 active:opacity-70"
+    >
+      <View className={`rounded-full border-2 p-0.5 ${isSelected ? 'border-primary' : 'border-transparent'}`}>
+        <View className="h-12 w-12 items-center justify-center overflow-hidden rounded-full">
+          <GradientFill gradient={getUserGradient(userId, colour)} />
+          {isSelected && <Icon name="checkmark" size={24} color="onHero" />}
+        </View>
+      </View>
+      <Text variant="footnote" weight="semibold" color={isSelected ? 'text' : 'textMuted'} numberOfLines={1}>
+        {name}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface ColourSheetProps {
+  initialColour: ProfileColour | null;
+  isLocked: boolean;
+  onConfirm: (colour: ProfileColour | null) => void;
+  onClose: () => void;
+}
+
+/** A Free user can try every colour on before the Store opens. */
+function ColourSheet({ initialColour, isLocked, onConfirm, onClose }: ColourSheetProps) {
+  const { t } = useTranslation();
+  const { userId, displayName } = useProfile();
+  const [colour, setColour] = useState(initialColour);
+  const previewUser = { userId, displayName, colour };
+  const footer = (
+    <Button
+      variant={isLocked ? 'premium' : 'primary'}
+      label={t(isLocked ? 'pulse.settings.colour.unlock' : 'pulse.settings.colour.save')}
+      onPress={() => onConfirm(colour)}
+    />
+  );
+
+  function selectColour(option: ProfileColour | null) {
+    playHaptic('selection');
+    setColour(option);
+  }
+
+  return (
+    <Sheet isVisible onClose={onClose} title={t('pulse.settings.colour.title')} footer={footer}>
+      <Card hasPadding={false}>
+        <View className="-mx-0.5 -mt-0.5 overflow-hidden rounded-t-card">
+          <ProfileCover user={previewUser} height={76} />
+        </View>
+        <View className="-mt-10 items-center px-4 pb-3">
+          <Avatar user={previewUser} size={68} ring="surface" />
+          <Text variant="heading" numberOfLines={1}>
+            {displayName}
+          </Text>
+        </View>
+      </Card>
+      <View role="radiogroup" aria-label={t('pulse.settings.colour.title')} className="flex-row flex-wrap">
+        {COLOUR_OPTIONS.map((option) => (
+          <Swatch key={option} colour={option} isSelected={option === colour} onPress={() => selectColour(option)} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+export function ProfileColourRow() {
+  const { t } = useTranslation();
+  const { value, pendingChange, isLocked, setValue } = usePaidSetting('colour');
+  const [isPicking, setIsPicking] = useState(false);
+
+  function confirmColour(colour: ProfileColour | null) {
+    setIsPicking(false);
+    setValue(colour);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="color-palette-outline"
+        title={t('pulse.settings.colour.title')}
+        value={isLocked ? undefined : t(`pulse.settings.colour.names.${value ?? 'default'}`)}
+        trailing={isLocked ? <TierTag feature="profileColour" /> : undefined}
+        isLoading={pendingChange !== null}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <ColourSheet
+          initialColour={value}
+          isLocked={isLocked}
+          onConfirm={confirmColour}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

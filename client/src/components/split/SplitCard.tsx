@@ -1,0 +1,77 @@
+import { getUserGradient, SPLIT_UNLOCK_PICK_COUNT, type NearbyCard } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { scoreCard } from '../../hooks/usePulse';
+import { useHasFeature, useProfile } from '../../hooks/useSession';
+import { useSplitStore } from '../../stores/splitStore';
+import { SafetyButton } from '../moderation/SafetyButton';
+import { TopInterests } from '../pulse/TopInterests';
+import { Avatar, Card, GradientFill, Text, VerifiedBadge } from '../shared';
+import { PickCounter } from './PickCounter';
+
+export interface SplitCardSize {
+  coverHeight: number;
+  avatarSize: number;
+  bioLineCount: number;
+}
+
+interface SplitCardProps {
+  card: NearbyCard;
+  size: SplitCardSize;
+  onPick: () => void;
+}
+
+export function SplitCard({ card, size: { coverHeight, avatarSize, bioLineCount }, onPick }: SplitCardProps) {
+  const { t } = useTranslation();
+  const { score, isGold } = scoreCard(card, useProfile(), useHasFeature('goldFrame'));
+  const count = useSplitStore((state) => state.pickCounts[card.userId] ?? 0);
+  const isPicked = useSplitStore((state) => state.pickedId === card.userId);
+  const { userId, displayName: name, age } = card;
+  const band = t('pulse.band', { band: card.band });
+  const restingVariant = isGold ? 'gold' : 'raised';
+  const label = t('split.pick', { name, age, band, score, count, total: SPLIT_UNLOCK_PICK_COUNT });
+
+  return (
+    <View className="flex-1">
+      <Card
+        variant={isPicked ? 'selected' : restingVariant}
+        hasPadding={false}
+        accessibilityLabel={`${label} ${card.bio}`}
+        onPress={onPick}
+        className="grow"
+      >
+        <View
+          className={`overflow-hidden ${isPicked || isGold ? 'rounded-t-[22px]' : '-mx-0.5 -mt-0.5 rounded-t-card'}`}
+          style={{ height: isPicked || isGold ? coverHeight - 2 : coverHeight }}
+        >
+          <GradientFill gradient={getUserGradient(userId, card.colour)} />
+        </View>
+        <View className="grow items-center gap-1 px-2 pb-3" style={{ marginTop: -avatarSize / 2 - 6 }}>
+          <Avatar user={card} size={avatarSize} ring="surface" />
+          <View className="max-w-full flex-row items-center gap-1">
+            <Text variant="quote" numberOfLines={2} className="shrink text-center">
+              {t('pulse.nameAndAge', { name, age })}
+            </Text>
+            {card.verified && <VerifiedBadge />}
+          </View>
+          <Text variant="footnote" color="textMuted" className="text-center">
+            {t('split.details', { band, score })}
+          </Text>
+          <Text
+            variant="label"
+            weight="medium"
+            numberOfLines={bioLineCount}
+            className="mt-1 max-w-full grow text-center"
+          >
+            {card.bio}
+          </Text>
+          <TopInterests interests={card.interests} className="my-2 max-w-full justify-center" />
+          <PickCounter count={count} />
+        </View>
+      </Card>
+      <View className="absolute right-0 top-0">
+        <SafetyButton target={{ userId }} name={name} variant="onCover" />
+      </View>
+    </View>
+  );
+}

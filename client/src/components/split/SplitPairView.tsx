@@ -1,0 +1,75 @@
+import type { SplitPair } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { removeSplitPair } from '../../services/split/splitPairs';
+import { recordPick } from '../../services/split/splitPicks';
+import { Button, Card, Entrance, Skeleton, SkeletonGroup, Text } from '../shared';
+import { SplitCard, type SplitCardSize } from './SplitCard';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+const DIVIDER_SIZE = 50;
+const REGULAR_SIZE = { coverHeight: 86, avatarSize: 72, bioLineCount: 6, minHeight: 430 };
+const COMPACT_SIZE = { coverHeight: 62, avatarSize: 48, bioLineCount: 3, minHeight: 300 };
+
+function useCardSize(): SplitCardSize & { minHeight: number } {
+  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_SIZE : REGULAR_SIZE;
+}
+
+export function SplitPairView({ pair }: { pair: SplitPair }) {
+  const { t } = useTranslation();
+  const size = useCardSize();
+
+  return (
+    <View className="gap-1">
+      <Entrance key={pair.id}>
+        <View className="flex-row gap-2.5" style={{ minHeight: size.minHeight }}>
+          {pair.cards.map((card) => (
+            <SplitCard key={card.userId} card={card} size={size} onPick={() => recordPick(pair.id, card.userId)} />
+          ))}
+          <View
+            aria-hidden
+            className="pointer-events-none absolute left-1/2 items-center justify-center rounded-full border-4 border-background bg-inverseSurface"
+            style={{
+              width: DIVIDER_SIZE,
+              height: DIVIDER_SIZE,
+              marginLeft: -DIVIDER_SIZE / 2,
+              top: size.coverHeight - DIVIDER_SIZE / 2,
+            }}
+          >
+            <Text variant="label" weight="serif" color="onHero" allowFontScaling={false}>
+              {t('split.or')}
+            </Text>
+          </View>
+        </View>
+      </Entrance>
+      <Button
+        size="small"
+        variant="ghost"
+        label={t('split.skip')}
+        onPress={() => removeSplitPair(pair.id)}
+        className="mt-1 self-center"
+      />
+    </View>
+  );
+}
+
+export function SplitPairSkeleton() {
+  const { minHeight } = useCardSize();
+  return (
+    <SkeletonGroup className="flex-row gap-2.5">
+      {['left', 'right'].map((side) => (
+        <Card key={side} hasPadding={false} className="flex-1">
+          <View className="items-center gap-3 px-4 pb-4 pt-12" style={{ minHeight }}>
+            <Skeleton className="h-[72px] w-[72px]" />
+            <Skeleton className="h-4 w-3/4" />
+            <Skeleton className="h-3 w-1/2" />
+            <Skeleton className="mt-2 h-3 w-full" />
+            <Skeleton className="h-3 w-5/6" />
+            <View className="grow" />
+            <Skeleton className="h-4 w-2/3" />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}

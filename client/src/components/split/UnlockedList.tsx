@@ -1,0 +1,43 @@
+import { SPLIT_UNLOCK_PICK_COUNT, type ProfileCard } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getSavedBand } from '../../stores/pulseStore';
+import { useSplitStore } from '../../stores/splitStore';
+import { SafetyButton } from '../moderation/SafetyButton';
+import { Avatar, Card, Entrance, Text } from '../shared';
+import { SparkButton } from '../sparks/SparkButton';
+
+function UnlockedRow({ card }: { card: ProfileCard }) {
+  const { t } = useTranslation();
+  const { userId, displayName } = card;
+
+  return (
+    <Card hasPadding={false} className="flex-row items-center py-2 pl-2.5">
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
+        <View className="shrink grow basis-36 flex-row items-center gap-2.5">
+          <Avatar user={card} size={42} />
+          <View className="flex-1">
+            <Text weight="bold" numberOfLines={1}>
+              {displayName}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t('split.unlocked', { total: SPLIT_UNLOCK_PICK_COUNT })}
+            </Text>
+          </View>
+        </View>
+        <SparkButton target={{ userId, source: 'split', band: getSavedBand(userId) }} />
+      </View>
+      <SafetyButton target={{ userId }} name={displayName} />
+    </Card>
+  );
+}
+
+/** The users picked three times. It is in order of time, never of rank. */
+export function UnlockedList() {
+  const cards = useSplitStore((state) => state.unlockedCards);
+  return cards.map((card) => (
+    <Entrance key={card.userId}>
+      <UnlockedRow card={card} />
+    </Entrance>
+  ));
+}

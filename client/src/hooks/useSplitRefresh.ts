@@ -1,0 +1,35 @@
+import { useCallback, useEffect } from 'react';
+import { isTransientError, SessionEndedError } from '../services/apiErrors';
+import { logError } from '../services/logError';
+import { loadSplitPairs } from '../services/split/splitPairs';
+import { loadSplitUnlocks } from '../services/split/splitPicks';
+import { selectCurrentCell, useLocationStore } from '../stores/locationStore';
+import { useSplitStore } from '../stores/splitStore';
+import { useRefreshOnFocus } from './useRefreshOnFocus';
+
+function refreshUnlocks(): void {
+  // The saved list stays on screen, and the next focus tries again.
+  loadSplitUnlocks().catch((error: unknown) => {
+    if (!isTransientError(error) && !(error instanceof SessionEndedError)) logError('listSplitUnlocks failed.', error);
+  });
+}
+
+/** Loads pairs and unlocks while Split is visible. Returns the function that looks for pairs again. */
+export function useSplitRefresh(): () => void {
+  const cell = useLocationStore(selectCurrentCell);
+  const loadPairs = useCallback(() => {
+    if (cell !== null) void loadSplitPairs(cell);
+  }, [cell]);
+
+  useRefreshOnFocus(refreshUnlocks);
+  useRefreshOnFocus(loadPairs);
+  useEffect(
+    () =>
+      useSplitStore.subscribe(({ pairs, lastBatch }, previousState) => {
+        const isPairUsed = lastBatch === previousState.lastBatch && pairs.length < previousState.pairs.length;
+        if (isPairUsed) loadPairs();
+      }),
+    [loadPairs],
+  );
+  return loadPairs;
+}

@@ -1,0 +1,65 @@
+import { idSchema, SPLIT_UNLOCK_PICK_COUNT } from '@nearlight/common';
+import { z } from 'zod';
+import { playHaptic, showToast } from '../../components/shared';
+import { getRefusalText } from '../../locales/errorText';
+import { i18n } from '../../locales/i18n';
+import { removeUserFromCaches } from '../../stores/accountStore';
+import { createOutbox } from '../../stores/outbox';
+import { storeProfileCards } from '../../stores/profileCardStore';
+import { useSplitStore } from '../../stores/splitStore';
+import { callApi } from '../callApi';
+import { removeSplitPair } from './splitPairs';
+
+/** Long enough to see the counter rise. */
+const PICK_FEEDBACK_MS = 450;
+
+function changePickCount(userId: string, difference: number): void {
+  useSplitStore.setState(({ pickCounts }) => {
+    const count = Math.min(SPLIT_UNLOCK_PICK_COUNT, Math.max(0, (pickCounts[userId] ?? 0) + difference));
+    return { pickCounts: { ...pickCounts, [userId]: count } };
+  });
+}
+
+export async function loadSplitUnlocks(): Promise<void> {
+  const { cards } = await callApi('listSplitUnlocks', {});
+  storeProfileCards(cards);
+  useSplitStore.setState({ unlockedCards: cards });
+}
+
+async function announceUnlock(userId: string): Promise<void> {
+  const findUnlockedCard = () => useSplitStore.getState().unlockedCards.find((card) => card.userId === userId);
+  if (findUnlockedCard()) return;
+  await loadSplitUnlocks();
+  const card = findUnlockedCard();
+  if (card === undefined) return;
+  playHaptic('success');
+  showToast(i18n.t('split.unlockedToast', { name: card.displayName }), { icon: 'lock-open' });
+}
+
+export const splitPickOutbox = createOutbox({
+  name: 'splitPicks',
+  payloadSchema: z.object({ pairId: idSchema, pickedId: idSchema }),
+  getRecipientId: ({ pickedId }) => pickedId,
+
+  async send({ id, payload }) {
+    const { count } = await callApi('recordSplitPick', payload, { requestId: id });
+    if (count === SPLIT_UNLOCK_PICK_COUNT) await announceUnlock(payload.pickedId);
+  },
+
+  onRefused({ id, payload }, refusal) {
+    splitPickOutbox.remove(id);
+    changePickCount(payload.pickedId, -1);
+    if (refusal.reason === 'userUnavailable') removeUserFromCaches(payload.pickedId);
+    showToast(i18n.t('split.pickFailed', { reason: getRefusalText(refusal) }), { tone: 'error' });
+  },
+});
+
+/** Shows the pick at once, queues it, and then moves on to the next pair. */
+export function recordPick(pairId: string, pickedId: string): void {
+  if (useSplitStore.getState().pickedId !== null) return;
+  useSplitStore.setState({ pickedId });
+  changePickCount(pickedId, 1);
+  playHaptic('impact');
+  splitPickOutbox.enqueue({ pairId, pickedId }, pairId);
+  setTimeout(() => removeSplitPair(pairId), PICK_FEEDBACK_MS);
+}

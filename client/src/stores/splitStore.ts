@@ -1,0 +1,36 @@
+import { profileCardSchema, type ProfileCard, type SplitPair } from '@nearlight/common';
+import { z } from 'zod';
+import { createAccountStore } from './accountStore';
+
+interface SplitState {
+  /** The first pair is on screen. */
+  pairs: SplitPair[];
+  /** The user picked from the first pair, while the pick is being shown. */
+  pickedId: string | null;
+  /** Includes picks that the server has not confirmed yet. */
+  pickCounts: Record<string, number>;
+  /** Where and when the last batch of pairs was loaded. */
+  lastBatch: { cell: string; loadedAt: number } | null;
+  isLoading: boolean;
+  loadError: unknown;
+  /** Confirmed by the server. */
+  unlockedCards: ProfileCard[];
+}
+
+export const useSplitStore = createAccountStore<SplitState>({
+  name: 'split',
+  initialState: {
+    pairs: [],
+    pickedId: null,
+    pickCounts: {},
+    lastBatch: null,
+    isLoading: false,
+    loadError: null,
+    unlockedCards: [],
+  },
+  schema: z.object({ unlockedCards: z.array(profileCardSchema) }),
+  removeUser: ({ pairs, unlockedCards }, userId) => ({
+    pairs: pairs.filter(({ cards }) => cards.every((card) => card.userId !== userId)),
+    unlockedCards: unlockedCards.filter((card) => card.userId !== userId),
+  }),
+});
