@@ -50,7 +50,11 @@ module.exports = {
       setupFiles: ['<rootDir>/server/test/setupProject.ts'],
       setupFilesAfterEnv: ['<rootDir>/server/test/setupTests.ts'],
     },
-    { ...createNodeProject('dev'), testPathIgnorePatterns: ['<rootDir>/dev/client'] },
+    {
+      ...createNodeProject('dev'),
+      setupFiles: ['<rootDir>/server/test/setupProject.ts'],
+      testPathIgnorePatterns: ['<rootDir>/dev/client'],
+    },
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],

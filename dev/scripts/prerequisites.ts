@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { LOOPBACK_HOST } from '../devApi';
+import { setTimeout as delay } from 'node:timers/promises';
 import { SetupError } from './processes';
 
 function isOnPath(command: string): boolean {
@@ -19,7 +19,7 @@ export function assertPrerequisites(): void {
 }
 
 export async function isPortInUse(port: number): Promise<boolean> {
-  const socket = connect(port, LOOPBACK_HOST);
+  const socket = connect(port, 'localhost');
   const isConnected = await once(socket, 'connect').then(
     () => true,
     () => false,
@@ -34,4 +34,8 @@ export async function assertPortsFree(portsByName: Record<string, number>): Prom
       throw new SetupError(`Port ${port} (${name}) is in use. Stop the program that listens on it, then try again.`);
     }
   }
+}
+
+export async function waitForPort(port: number): Promise<void> {
+  while (!(await isPortInUse(port))) await delay(250);
 }

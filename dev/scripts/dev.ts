@@ -1,0 +1,44 @@
+import './environment';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { LOOPBACK_HOST, PORTS } from '../devApi';
+import { startDemo } from '../server/demo/startDemo';
+import { startScheduledJobs } from '../server/scheduledJobs';
+import { startBackend } from './backend';
+import { assertPortsFree, waitForPort } from './prerequisites';
+import { registerCleanup, ROOT_DIRECTORY, runScript, startProcess, waitForExit } from './processes';
+
+function printInstructions(isLan: boolean): void {
+  const phoneText = isLan
+    ? 'scan the QR code with Expo Go. The emulators and test logins are open to this network.'
+    : 'restart with `npm run dev -- --lan`';
+  console.log(`
+Nearlight is running. Ctrl-C stops everything.
+
+  App       http://localhost:${PORTS.metro} (use a private window for a second member)
+  Phone     ${phoneText}
+  Dev menu  the tab on the app's right edge: test logins, sign-in codes, location
+`);
+}
+
+runScript(async () => {
+  const isLan = parseArgs({ options: { lan: { type: 'boolean' } } }).values.lan === true;
+  await assertPortsFree({ metro: PORTS.metro });
+
+  console.log('Starting the Firebase emulators…');
+  const host = isLan ? '0.0.0.0' : LOOPBACK_HOST;
+  const { emulators, devServer } = await startBackend({ entry: 'index.ts', host, watch: true });
+
+  console.log('Loading the demo city…');
+  const stopDemo = await startDemo(devServer);
+  registerCleanup(async () => stopDemo());
+  startScheduledJobs();
+
+  const metro = startProcess('expo', ['start', `--port=${PORTS.metro}`, isLan ? '--lan' : '--localhost'], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+  });
+  void waitForPort(PORTS.metro).then(() => printInstructions(isLan));
+
+  return Promise.race([emulators, metro].map(waitForExit));
+});

@@ -1,0 +1,4 @@
+import emulatorEnvironment from '../emulatorEnvironment';
+
+// Import this module before any that initializes firebase-admin.
+Object.assign(process.env, emulatorEnvironment);

@@ -1,0 +1,27 @@
+import { MINUTE_MS } from '@nearlight/common';
+import type { DevServer } from '../devServer';
+import { createDemoCity, moveDemoCity, refreshPresences, type DemoCity } from './demoCity';
+import { seedConversations } from './demoConversations';
+import { startDemoResponders } from './demoResponders';
+import { createTestLoginToken, createTestUsers, type TestUsers } from './testLogins';
+
+const PRESENCE_INTERVAL_MS = 3 * MINUTE_MS;
+
+const SEED_STEPS: ((city: DemoCity, testUsers: TestUsers) => Promise<void>)[] = [seedConversations];
+
+/** Loads the demo data, and keeps its users present and responding. The result stops them. */
+export async function startDemo(devServer: Pick<DevServer, 'addEndpoint'>): Promise<() => void> {
+  const city = await createDemoCity();
+  const testUsers = await createTestUsers();
+  for (const seed of SEED_STEPS) await seed(city, testUsers);
+
+  devServer.addEndpoint('createTestLoginToken', ({ login }) => createTestLoginToken(testUsers, login));
+  devServer.addEndpoint('moveDemoCity', ({ cell }) => moveDemoCity(city, cell).then(() => null));
+  const presenceTimer = setInterval(() => refreshPresences(city).catch(console.error), PRESENCE_INTERVAL_MS);
+  const stopResponders = startDemoResponders(city);
+
+  return () => {
+    clearInterval(presenceTimer);
+    stopResponders();
+  };
+}
