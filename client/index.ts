@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from './src/createApp';
+import { deviceBilling } from './src/services/billing/deviceBilling';
 import { readConfig } from './src/services/config';
 import { createFirebase } from './src/services/firebase';
 import { deviceLocationSource } from './src/services/location/deviceLocationSource';
@@ -11,6 +12,7 @@ registerRootComponent(
   createApp({
     config,
     ...createFirebase(config.firebase),
+    billing: deviceBilling,
     locationSource: deviceLocationSource,
     mediaStore: functionsMediaStore,
   }),

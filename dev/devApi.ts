@@ -1,4 +1,4 @@
-import { cellIdSchema } from '@nearlight/common';
+import { cellIdSchema, productIdSchema } from '@nearlight/common';
 import { z } from 'zod';
 import firebaseConfig from '../firebase.dev.json';
 
@@ -39,10 +39,27 @@ export const testLoginSchema = z.enum(['free', 'plus', 'pro', 'new']);
 
 export type TestLogin = z.infer<typeof testLoginSchema>;
 
+const storePurchaseChangeSchema = z.enum(['pay', 'renew', 'cancel', 'expire', 'refund']);
+
+export type StorePurchaseChange = z.infer<typeof storePurchaseChangeSchema>;
+
 /** The dev server's endpoints. Each is a POST of JSON to /{name}. */
 const schemas = {
   listMails: { request: z.object({}), response: z.array(mailSchema) },
   createTestLoginToken: { request: z.object({ login: testLoginSchema }), response: z.string() },
+  addStorePurchase: {
+    request: z.object({
+      accountId: z.string(),
+      productId: productIdSchema,
+      replacedStoreTxId: z.string().nullable(),
+      isPaymentPending: z.boolean(),
+    }),
+    response: z.string(),
+  },
+  changeStorePurchase: {
+    request: z.object({ storeTxId: z.string(), change: storePurchaseChangeSchema }),
+    response: z.null(),
+  },
   moveDemoCity: { request: z.object({ cell: cellIdSchema }), response: z.null() },
 };
 

@@ -1,6 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { LOOPBACK_HOST, PORTS } from '../devApi';
 import { startDevServer, type DevServer } from '../server/devServer';
+import { addFakeStoreEndpoints } from '../server/fakeStore';
 import { startMailServer } from '../server/mailServer';
 import { AUXILIARY_EMULATOR_PORTS, startFirebaseEmulators } from './firebaseEmulators';
 import { bundleFunctions } from './functionsBundle';
@@ -30,6 +31,7 @@ export async function startBackend({ entry, host, watch }: BackendOptions): Prom
   const devServer = await startDevServer(host);
   registerCleanup(devServer.stop);
   devServer.addEndpoint('listMails', async () => mailServer.listMails());
+  addFakeStoreEndpoints(devServer);
   return { emulators, devServer };
 }
 

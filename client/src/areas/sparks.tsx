@@ -1,5 +1,8 @@
 import { SparkBurst } from '../components/sparks/SparkBurst';
 import { UltraSparkSheet } from '../components/sparks/UltraSparkSheet';
+import { Stack } from '../navigation/navigators';
+import { ProfileDetailScreen } from '../screens/sparks/ProfileDetailScreen';
+import { SparksScreen } from '../screens/sparks/SparksScreen';
 import { startSparkListeners } from '../services/sparks/sparkListeners';
 import { sparkOutbox } from '../services/sparks/sparkOutbox';
 import type { SparkTarget } from '../services/sparks/sparkTarget';
@@ -9,6 +12,14 @@ import type { Area } from './area';
 export type SparksRoutes = { Sparks: undefined; ProfileDetail: SparkTarget };
 
 export const sparksArea: Area = {
+  screens: {
+    active: (
+      <>
+        <Stack.Screen name="Sparks" component={SparksScreen} />
+        <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} getId={({ params }) => params.userId} />
+      </>
+    ),
+  },
   overlay: (
     <>
       <UltraSparkSheet />

@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
+import type { Billing } from './billing/Billing';
 import type { Config } from './config';
 import type { LocationSource } from './location/LocationSource';
 import type { MediaStore } from './media/MediaStore';
@@ -9,6 +10,8 @@ export interface Services {
   config: Config;
   auth: Auth;
   firestore: Firestore;
+  /** Null in a build that cannot reach an app store. */
+  billing: Billing | null;
   locationSource: LocationSource;
   mediaStore: MediaStore;
 }

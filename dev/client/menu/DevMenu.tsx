@@ -3,12 +3,18 @@ import { useState, type ComponentType } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import type { Fakes } from '../createDevServices';
 import { useDevSettings } from '../devSettings';
+import { BillingSection } from './BillingSection';
 import { InboxSection } from './InboxSection';
 import { LocationSection } from './LocationSection';
 import type { DevMenuSectionProps } from './sectionProps';
 import { TestLoginSection } from './TestLoginSection';
 
-const SECTIONS: ComponentType<DevMenuSectionProps>[] = [InboxSection, TestLoginSection, LocationSection];
+const SECTIONS: ComponentType<DevMenuSectionProps>[] = [
+  InboxSection,
+  TestLoginSection,
+  LocationSection,
+  BillingSection,
+];
 
 export function DevMenu({ fakes }: { fakes: Fakes }) {
   const isMenuVisible = useDevSettings((settings) => settings.isMenuVisible);

@@ -1,5 +1,6 @@
 import type { Message } from '@nearlight/common';
 import type { Firestore, Query } from 'firebase-admin/firestore';
+import { getPurchases } from '../billing/collections';
 import { getChatSummaries } from '../chat/collections';
 import { getMedia } from '../media/collections';
 import { getBlocks } from '../moderation/collections';
@@ -51,6 +52,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   ]),
   defineSection('location', getPresences, 'userId', ['cell', 'updatedAt']),
   defineSection('wallet', getWallets, 'userId', ['dailyUsed', 'dailyResetAt', 'packBalance', 'ultraBalance']),
+  defineSection('purchases', getPurchases, 'userId', ['productId', 'store', 'storeTxId', 'grantedAt', 'expiresAt', 'isRevoked']),
   // Without `state`: a cancelled Spark would reveal a block.
   defineSection('sentSparks', getSparks, 'fromId', ['toId', 'ultra', 'message', 'createdAt']),
   defineSection('receivedSparks', getSparks, 'toId', ['fromId', 'ultra', 'createdAt']),

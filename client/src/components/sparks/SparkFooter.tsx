@@ -1,6 +1,7 @@
 import { selectSparkPayment } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { useSparkFlow } from '../../hooks/useSparkFlow';
 import { useSparkBalance } from '../../hooks/useSparks';
@@ -11,17 +12,13 @@ import { Button, Text } from '../shared';
 import { SparkAnswerButtons } from './SparkAnswerButtons';
 import { SparkStatusBanner } from './SparkStatusBanner';
 
-/** Below this width, in points at the default text size, two labels with icons do not fit on one line. */
-const MIN_WIDTH_FOR_FULL_LABELS = 380;
-
 /** The actions at the foot of a profile. */
 export function SparkFooter({ target }: { target: SparkTarget }) {
   const { t } = useTranslation();
   const { status, action } = useSparkFlow(target);
   const balance = useSparkBalance();
   const now = useNow();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_LABELS;
+  const isNarrow = useIsNarrow();
 
   function getCaption(): string | null {
     if (status.kind === 'pending') {

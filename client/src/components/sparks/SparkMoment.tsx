@@ -2,11 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { useMomentPreview } from '../../hooks/useMomentPreview';
 import { MomentQuote } from '../moments/MomentQuote';
 
+interface SparkMomentProps {
+  momentId: string;
+  otherUserId: string;
+  variant?: 'card' | 'inset';
+}
+
 /** The Moment that a Spark is about, which either of its two users may have written. */
-export function SparkMoment({ momentId, otherUserId }: { momentId: string; otherUserId: string }) {
+export function SparkMoment({ momentId, otherUserId, variant = 'inset' }: SparkMomentProps) {
   const { t } = useTranslation();
   const { moment } = useMomentPreview(momentId);
   const author = moment?.authorId === otherUserId ? 'other' : 'own';
   const label = t(`sparks.moment.${moment === null ? 'unknown' : author}`);
-  return <MomentQuote momentId={momentId} label={label} variant="inset" numberOfLines={3} />;
+  return <MomentQuote momentId={momentId} label={label} variant={variant} numberOfLines={3} />;
 }

@@ -118,6 +118,8 @@ export const sparks: typeof english = {
   moment: { own: 'Zu deinem Moment', other: 'Zu diesem Moment', unknown: 'Zu einem Moment' },
   profile: {
     online: 'Online',
+    sharedInterests: 'Das mögt ihr beide',
+    otherInterests: 'Außerdem',
     openedMoment: 'Aus dem geöffneten Moment',
     unavailableMessage: 'In deiner Nähe gibt es andere, die dich gern kennenlernen würden.',
     goBack: 'Zurück',

@@ -110,6 +110,8 @@ export const sparks = {
   moment: { own: 'About your Moment', other: 'About their Moment', unknown: 'About a Moment' },
   profile: {
     online: 'Online',
+    sharedInterests: 'You both love',
+    otherInterests: 'Also into',
     openedMoment: 'From the Moment you opened',
     unavailableMessage: 'There are other people nearby who would like to meet you.',
     goBack: 'Go back',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SignOutSheet } from '../../components/account/SignOutSheet';
+import { StoreLink } from '../../components/billing/StoreLink';
 import { OwnProfileCard } from '../../components/profile/OwnProfileCard';
 import { OwnProfileHeader } from '../../components/profile/OwnProfileHeader';
 import { Banner, ListRow, OfflineBanner, RowGroup, ScrollScreen } from '../../components/shared';
@@ -22,6 +23,7 @@ export function ProfileScreen() {
         {profile.moderationState === 'hidden' && (
           <Banner variant="error" title={t('profile.own.hiddenTitle')} message={t('profile.own.hiddenMessage')} />
         )}
+        <StoreLink />
         <OwnProfileCard profile={profile} />
         <RowGroup>
           <ListRow

@@ -5,6 +5,7 @@ import { formatDuration } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 import { navigationRef } from '../../navigation/navigationRef';
 import { removeUserFromCaches } from '../../stores/accountStore';
+import { previewLookup } from '../../stores/momentLookups';
 import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
 import { closeUltraSheet, useSparkOverlayStore, type BurstKind } from '../../stores/sparkOverlayStore';
 import { setUltraDraft, storeServerAnswer } from '../../stores/sparksStore';
@@ -48,7 +49,7 @@ function storeStatus(userId: string, status: SparkStatus, durationMs = MINUTE_MS
 }
 
 export function reportSparkOutcome(
-  { target: { userId }, ultraMessage }: OutgoingSpark,
+  { target: { userId, momentId }, ultraMessage }: OutgoingSpark,
   response: ApiResponse<'sendSpark'>,
   { isImmediate }: FeedbackOptions,
 ): void {
@@ -65,6 +66,7 @@ export function reportSparkOutcome(
       ];
       storeStatus(userId, { kind: 'pending', isUltra, expiresAt: null });
       setUltraDraft(userId, undefined);
+      if (response.isMomentGone) previewLookup.removeValues(({ id }) => id === momentId);
       playBurst(isUltra ? 'ultra' : 'sent');
       return showToast(parts.filter(Boolean).join(' · '), { icon: isUltra ? 'star' : 'flash' });
     }

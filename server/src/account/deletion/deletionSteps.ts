@@ -1,4 +1,5 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
+import { getPurchases } from '../../billing/collections';
 import { deleteInBatches } from '../../core/batches';
 import type { ServerContext } from '../../core/context';
 import { getRateLimits } from '../../core/rateLimit';
@@ -52,6 +53,7 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteMatches(getBlocks, 'blockerId'),
   deleteMatches(getBlocks, 'blockedId'),
   deleteHiddenUserEntries,
+  deleteMatches(getPurchases, 'userId'),
   deleteMatches(getRateLimits, 'subject'),
   purgeUnusedUploads,
   deleteUserSubcollections,

@@ -1,0 +1,82 @@
+import { AVATAR_GRADIENTS, PRODUCTS, SHADOWS, type ProductId } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getProductName } from '../../locales/productName';
+import { getRecipientName } from '../../services/sparks/sparkFeedback';
+import { findOutgoingSpark, sparkOutbox } from '../../services/sparks/sparkOutbox';
+import { resubmitSpark } from '../../services/sparks/submitSpark';
+import { Button, Entrance, GradientFill, HeroBackground, Icon, ScrollScreen, Text } from '../shared';
+import { PlanBenefits } from './PlanBenefits';
+import { PLAN_ICONS } from './PlanCard';
+
+const ONE_TIME_ICONS = { pack: 'flash', ultra: 'star' } as const;
+
+interface PurchaseSuccessProps {
+  productId: ProductId;
+  isScheduled: boolean;
+  sparkRecipientId: string | undefined;
+  onClose: () => void;
+}
+
+/** Confirms a purchase, and returns the user to what they reached for. */
+export function PurchaseSuccess({ productId, isScheduled, sparkRecipientId, onClose }: PurchaseSuccessProps) {
+  const { t } = useTranslation();
+  const product = PRODUCTS[productId];
+  const waitingSpark = sparkOutbox.useStore(({ entries }) => findOutgoingSpark(entries, sparkRecipientId)?.payload);
+  const isUltraProduct = product.kind === 'ultra';
+  const canFinishSpark = waitingSpark && !isScheduled && (waitingSpark.ultraMessage !== null) === isUltraProduct;
+  const textName = isScheduled ? 'scheduled' : product.kind;
+
+  const footer = canFinishSpark ? (
+    <>
+      <Button
+        label={t(`billing.success.${isUltraProduct ? 'sendUltra' : 'sendSpark'}`, {
+          name: getRecipientName(waitingSpark.target.userId),
+        })}
+        icon={isUltraProduct ? 'star' : 'flash'}
+        onPress={() => {
+          onClose();
+          resubmitSpark(waitingSpark.target.userId);
+        }}
+      />
+      <Button label={t('billing.success.later')} variant="ghost" onPress={onClose} />
+    </>
+  ) : (
+    <Button label={t('billing.success.continue')} onPress={onClose} />
+  );
+
+  return (
+    <ScrollScreen footer={footer} contentClassName="px-5">
+      <View className="grow items-center justify-center gap-2 overflow-hidden rounded-card border border-onHero/10 bg-hero p-6">
+        <HeroBackground glowPosition={0.35} />
+        <Entrance effect="pop">
+          <View className="rounded-full border border-onHero/10 p-6">
+            <View className="rounded-full border border-onHero/20 p-6">
+              <View className="rounded-full" style={{ boxShadow: SHADOWS.glow }}>
+                <View className="h-24 w-24 items-center justify-center overflow-hidden rounded-full">
+                  <GradientFill gradient={product.kind === 'pack' ? AVATAR_GRADIENTS.plum : AVATAR_GRADIENTS.amber} />
+                  <Icon
+                    name={product.kind === 'subscription' ? PLAN_ICONS[product.tier] : ONE_TIME_ICONS[product.kind]}
+                    size={46}
+                    color="onHero"
+                  />
+                </View>
+              </View>
+            </View>
+          </View>
+        </Entrance>
+        <Text role="heading" aria-live="polite" variant="display" color="onHero" className="mt-3 text-center">
+          {t(`billing.success.${textName}.title`, { product: getProductName(productId) })}
+        </Text>
+        <Text color="onHeroMuted" className="text-center">
+          {t(`billing.success.${textName}.message`)}
+        </Text>
+        {product.kind === 'subscription' && !isScheduled && (
+          <View className="mt-3 self-stretch px-2">
+            <PlanBenefits tier={product.tier} />
+          </View>
+        )}
+      </View>
+    </ScrollScreen>
+  );
+}

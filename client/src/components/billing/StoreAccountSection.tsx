@@ -1,0 +1,69 @@
+import { ApiError, type StoreName } from '@nearlight/common';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useTier } from '../../hooks/useSession';
+import { getErrorText } from '../../locales/errorText';
+import type { Billing } from '../../services/billing/Billing';
+import { restorePurchases } from '../../services/billing/purchaseFlow';
+import { Button, FieldError, Icon, ListRow, RowGroup, showToast, Text } from '../shared';
+import { PlanRow } from './PlanRow';
+
+const MANAGEMENT_URLS: Record<StoreName, string> = {
+  appStore: 'https://apps.apple.com/account/subscriptions',
+  googlePlay: 'https://play.google.com/store/account/subscriptions',
+};
+
+/** The current plan, Restore purchases, and the renewal terms that both stores require. */
+export function StoreAccountSection({ billing, planStore }: { billing: Billing; planStore: StoreName }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSubscribed = useTier() !== 'free';
+  const management = useAction(() => Linking.openURL(MANAGEMENT_URLS[planStore]));
+  const restoration = useAction(async () => {
+    const isRestored = await restorePurchases(billing);
+    showToast(t(isRestored ? 'billing.restore.done' : 'billing.restore.empty'), { icon: 'refresh' });
+  });
+  const error = restoration.error ?? management.error;
+
+  return (
+    <>
+      <RowGroup title={t('billing.sections.account')}>
+        <PlanRow />
+        {isSubscribed && (
+          <ListRow
+            icon="card-outline"
+            title={t('billing.manage')}
+            trailing={<Icon name="open-outline" size={18} color="borderStrong" />}
+            onPress={management.run}
+          />
+        )}
+        <ListRow
+          icon="refresh"
+          title={t('billing.restore.action')}
+          trailing={null}
+          isLoading={restoration.isPending}
+          onPress={restoration.run}
+        />
+      </RowGroup>
+      {error !== null && (
+        <FieldError message={error instanceof ApiError ? getErrorText(error) : t('billing.unavailable.message')} />
+      )}
+      <Text variant="footnote" color="textMuted" className="mt-1">
+        {t('billing.renewalTerms', { store: t(`billing.storeNames.${billing.store}`) })}
+      </Text>
+      <View className="flex-row flex-wrap justify-center">
+        {(['terms', 'privacy'] as const).map((name) => (
+          <Button
+            key={name}
+            label={t(`billing.legal.${name}`)}
+            size="small"
+            variant="ghost"
+            onPress={() => navigation.navigate('Legal', { name })}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { calculateMatchScore, GOLD_FRAME_MINIMUM_SCORE, type ProfileCard } from '@nearlight/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useIsOffline } from '../../hooks/useDevice';
+import { useHasFeature, useProfile } from '../../hooks/useSession';
+import { useSparkStatus } from '../../hooks/useSparkFlow';
+import type { SparkTarget } from '../../services/sparks/sparkTarget';
+import { useProfileCardStore } from '../../stores/profileCardStore';
+import { SafetyButton } from '../moderation/SafetyButton';
+import { MomentQuote } from '../moments/MomentQuote';
+import { BackButton, Card, LightStatusBar, OfflineBanner, ProfileCover, Screen, Text, useTopInset } from '../shared';
+import { MatchCard } from './MatchCard';
+import { ProfileAboutCard } from './ProfileAboutCard';
+import { ProfileIdentity } from './ProfileIdentity';
+import { SparkFooter } from './SparkFooter';
+import { SparkMoment } from './SparkMoment';
+import { UltraMessage } from './UltraMessage';
+
+const COVER_HEIGHT_BELOW_INSET = 120;
+/** The scroll offset at which the cover has left the space behind the header's buttons. */
+const HEADER_COLLAPSE_OFFSET = 64;
+
+export function ProfileDetail({ card, target }: { card: ProfileCard; target: SparkTarget }) {
+  const { t } = useTranslation();
+  const { userId, band, source, momentId } = target;
+  const profile = useProfile();
+  const topInset = useTopInset();
+  const isOffline = useIsOffline();
+  const status = useSparkStatus(userId);
+  const savedAt = useProfileCardStore(({ entries }) => entries[userId]?.fetchedAt);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+
+  const isSelf = status.kind === 'self';
+  const score = calculateMatchScore(profile, card, band);
+  const isGold = useHasFeature('goldFrame') && !isSelf && score >= GOLD_FRAME_MINIMUM_SCORE;
+  const buttonVariant = isCollapsed ? 'muted' : 'onHero';
+  const receivedMessage = status.kind === 'received' ? status.spark.message : null;
+
+  return (
+    <Screen hasTopInset={false} footer={<SparkFooter target={target} />}>
+      {!isCollapsed && <LightStatusBar />}
+      <View
+        className={`absolute inset-x-0 top-0 z-10 flex-row items-center gap-3 border-b px-5 pb-2 ${isCollapsed ? 'border-border bg-background' : 'border-transparent'}`}
+        style={{ paddingTop: topInset }}
+      >
+        <BackButton variant={buttonVariant} />
+        <Text aria-hidden variant="heading" numberOfLines={1} className="flex-1">
+          {isCollapsed && card.displayName}
+        </Text>
+        {!isSelf && <SafetyButton target={{ userId }} name={card.displayName} variant={buttonVariant} />}
+      </View>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > HEADER_COLLAPSE_OFFSET)}
+      >
+        <ProfileCover user={card} height={topInset + COVER_HEIGHT_BELOW_INSET} />
+        <View className="gap-3 px-5 pb-4">
+          <ProfileIdentity card={card} band={band} isGold={isGold} />
+          {isOffline && status.kind !== 'queued' && <OfflineBanner savedAt={savedAt} />}
+          {receivedMessage !== null && (
+            <Card variant="gold">
+              <UltraMessage message={receivedMessage} />
+            </Card>
+          )}
+          {momentId && source === 'moment' && (
+            <MomentQuote momentId={momentId} label={t('sparks.profile.openedMoment')} />
+          )}
+          {momentId && source !== 'moment' && <SparkMoment momentId={momentId} otherUserId={userId} variant="card" />}
+          {!isSelf && <MatchCard card={card} band={band} score={score} isGold={isGold} />}
+          <ProfileAboutCard card={card} />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

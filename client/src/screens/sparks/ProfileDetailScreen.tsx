@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ErrorState, Screen, StackHeader } from '../../components/shared';
+import { ProfileDetail } from '../../components/sparks/ProfileDetail';
+import { ProfileSkeleton } from '../../components/sparks/ProfileSkeleton';
+import { useIsOffline } from '../../hooks/useDevice';
+import { useProfileCard } from '../../hooks/useProfileCards';
+import { getErrorText } from '../../locales/errorText';
+import type { ScreenProps } from '../../navigation/routes';
+import { getSavedBand } from '../../stores/pulseStore';
+
+export function ProfileDetailScreen({ navigation, route: { params } }: ScreenProps<'ProfileDetail'>) {
+  const { t } = useTranslation();
+  const { status, card, error, refresh } = useProfileCard(params.userId);
+  const isOffline = useIsOffline();
+
+  if (card !== null) {
+    return <ProfileDetail card={card} target={{ ...params, band: params.band ?? getSavedBand(params.userId) }} />;
+  }
+  return (
+    <Screen header={<StackHeader />}>
+      {status === 'loading' && <ProfileSkeleton />}
+      {status === 'error' && <ErrorState isOffline={isOffline} message={getErrorText(error)} onRetry={refresh} />}
+      {status === 'unavailable' && (
+        <EmptyState
+          illustration="pulse"
+          title={t('errors.userUnavailable')}
+          message={t('sparks.profile.unavailableMessage')}
+          action={{ label: t('sparks.profile.goBack'), onPress: navigation.goBack }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import type { Spark } from '@nearlight/common';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  EmptyState,
+  ErrorState,
+  OfflineBanner,
+  Screen,
+  SegmentedControl,
+  Skeleton,
+  SkeletonList,
+  StackHeader,
+  useBottomInset,
+} from '../../components/shared';
+import { ReceivedSparkCard } from '../../components/sparks/ReceivedSparkCard';
+import { SentSparkCard } from '../../components/sparks/SentSparkCard';
+import { SparksLeftLabel } from '../../components/sparks/SparksLeftLabel';
+import { UnsentSparkCard } from '../../components/sparks/UnsentSparkCard';
+import { useIsOffline } from '../../hooks/useDevice';
+import { useWaitingSparks } from '../../hooks/useSparks';
+import type { ScreenProps } from '../../navigation/routes';
+import type { OutboxEntry } from '../../services/outboxProcessor';
+import { retrySparkListeners } from '../../services/sparks/sparkListeners';
+import { sparkOutbox } from '../../services/sparks/sparkOutbox';
+import type { OutgoingSpark } from '../../services/sparks/sparkTarget';
+import { useSparksStore } from '../../stores/sparksStore';
+
+type ListName = 'received' | 'sent';
+type Row = Spark | OutboxEntry<OutgoingSpark>;
+
+const EMPTY_ACTION_TABS = { received: 'Moments', sent: 'Pulse' } as const;
+
+function renderRow(row: Row, listName: ListName) {
+  if ('payload' in row) return <UnsentSparkCard entry={row} />;
+  return listName === 'received' ? <ReceivedSparkCard spark={row} /> : <SentSparkCard spark={row} />;
+}
+
+export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
+  const { t } = useTranslation();
+  const [listName, setListName] = useState<ListName>('received');
+  const bottomInset = useBottomInset();
+  const isOffline = useIsOffline();
+  const waitingSparks = useWaitingSparks();
+  const sentSparks = useSparksStore((state) => state.sent);
+  const unsentSparks = sparkOutbox.useStore((state) => state.entries);
+  const isLoaded = useSparksStore((state) => state[listName] !== null);
+  const hasLoadError = useSparksStore((state) => state.hasLoadError);
+  const savedAt = useSparksStore((state) => state.savedAt);
+  const rows: Row[] = listName === 'received' ? waitingSparks : [...unsentSparks, ...(sentSparks ?? [])];
+
+  function renderEmptyList() {
+    if (hasLoadError || (!isLoaded && isOffline)) {
+      return <ErrorState isOffline={isOffline} message={t('sparks.inbox.loadError')} onRetry={retrySparkListeners} />;
+    }
+    if (!isLoaded) {
+      return (
+        <View className="px-5 pt-1">
+          <SkeletonList count={3}>
+            <Skeleton className="h-10 w-3/5" />
+          </SkeletonList>
+        </View>
+      );
+    }
+    return (
+      <EmptyState
+        illustration="sparks"
+        title={t(`sparks.inbox.empty.${listName}.title`)}
+        message={t(`sparks.inbox.empty.${listName}.message`)}
+        action={{
+          label: t(`sparks.inbox.empty.${listName}.action`),
+          onPress: () => navigation.popTo('Tabs', { screen: EMPTY_ACTION_TABS[listName] }),
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('sparks.title')} actions={<SparksLeftLabel />} />}>
+      <View className="gap-3 px-5 pb-2">
+        <SegmentedControl
+          value={listName}
+          onChange={setListName}
+          options={[
+            { value: 'received', label: t('sparks.inbox.received'), badgeCount: waitingSparks.length },
+            {
+              value: 'sent',
+              label: t('sparks.inbox.sent'),
+              badgeCount: unsentSparks.filter(({ refusal }) => refusal !== null).length,
+            },
+          ]}
+        />
+        {isOffline && isLoaded && <OfflineBanner savedAt={savedAt} />}
+      </View>
+      {rows.length === 0 ? (
+        renderEmptyList()
+      ) : (
+        <FlashList
+          key={listName}
+          data={rows}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
+          maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0.2 }}
+          contentContainerStyle={{ paddingBottom: bottomInset }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { isSubscriptionProduct, storeTransactionSchema, type StoreTransaction } from '@nearlight/common';
+import { z } from 'zod';
+import { playHaptic } from '../../components/shared/haptics';
+import { getRefusalText } from '../../locales/errorText';
+import { i18n } from '../../locales/i18n';
+import { getProductName } from '../../locales/productName';
+import { createOutbox } from '../../stores/outbox';
+import { setPurchaseProgress, usePurchaseStore } from '../../stores/purchaseStore';
+import { showToast } from '../../stores/toastStore';
+import { callApi } from '../callApi';
+import { logError } from '../logError';
+import { getServices } from '../services';
+import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+
+const unsyncedPurchaseSchema = z.object({
+  transaction: storeTransactionSchema,
+  /** The product that the user chose. Null for a transaction that the store reported by itself, such as a renewal. */
+  chosenProductId: storeTransactionSchema.shape.productId.nullable(),
+});
+
+type UnsyncedPurchase = z.infer<typeof unsyncedPurchaseSchema>;
+
+/** Syncs `transaction` with the server, and only then finishes it at the store. */
+export async function syncTransaction(transaction: StoreTransaction) {
+  const { status } = await callApi('syncPurchase', transaction);
+  if (status !== 'paymentPending') {
+    // The store reports an unfinished transaction again, and a second sync grants nothing.
+    await getServices()
+      .billing?.finishTransaction(transaction)
+      .catch((error: unknown) => logError('finishTransaction failed.', error));
+  }
+  return status;
+}
+
+/** Returns the product whose progress the Store shows, if `purchase` completes it. */
+function getAwaitedProductId({ transaction, chosenProductId }: UnsyncedPurchase) {
+  const { progress } = usePurchaseStore.getState();
+  const productId = chosenProductId ?? transaction.productId;
+  const isAwaited =
+    (progress.status === 'syncing' || progress.status === 'delayed') && progress.productId === productId;
+  return isAwaited ? productId : chosenProductId;
+}
+
+function reportGrant(purchase: UnsyncedPurchase): void {
+  const { productId } = purchase.transaction;
+  const awaitedProductId = getAwaitedProductId(purchase);
+  const isRenewal = awaitedProductId === null && isSubscriptionProduct(productId);
+  if (isRenewal) return;
+
+  playHaptic('success');
+  if (awaitedProductId !== null && usePurchaseStore.getState().isStoreOpen) {
+    setPurchaseProgress({
+      status: awaitedProductId === productId ? 'granted' : 'scheduled',
+      productId: awaitedProductId,
+    });
+    return;
+  }
+  if (awaitedProductId !== null) setPurchaseProgress({ status: 'idle' });
+  showToast(i18n.t('billing.grantedToast', { product: getProductName(productId) }));
+}
+
+function reportFailure(purchase: UnsyncedPurchase, message: string): void {
+  const productId = getAwaitedProductId(purchase);
+  if (productId === null) return;
+  setPurchaseProgress({ status: 'failed', productId, message });
+  if (!usePurchaseStore.getState().isStoreOpen) showToast(message, { tone: 'error' });
+}
+
+/** Purchases that the server has not confirmed yet. They are saved on the device and retried. */
+export const purchaseOutbox = createOutbox<UnsyncedPurchase>({
+  name: 'purchaseOutbox',
+  payloadSchema: unsyncedPurchaseSchema,
+  getOrderKey: ({ transaction }) => transaction.storeTxId,
+
+  async send({ payload: purchase }) {
+    const status = await syncTransaction(purchase.transaction);
+    if (status === 'granted') reportGrant(purchase);
+    else if (status === 'inactive') reportFailure(purchase, i18n.t('billing.progress.inactive'));
+    else if (purchase.chosenProductId) setPurchaseProgress({ status: 'delayed', productId: purchase.chosenProductId });
+  },
+
+  // The transaction stays unfinished, so the store offers it again, to the account that bought it too.
+  onRefused({ id, payload }, refusal) {
+    purchaseOutbox.remove(id);
+    reportFailure(payload, getRefusalText(refusal));
+  },
+});
+
+export function queuePurchaseSync(purchase: UnsyncedPurchase): void {
+  purchaseOutbox.enqueue(purchase, purchase.transaction.storeTxId);
+}
+
+export function startPurchaseSync(): Unsubscribe {
+  return combineSubscriptions([
+    purchaseOutbox.start(),
+    getServices().billing?.onEntitlementChange((transaction) =>
+      queuePurchaseSync({ transaction, chosenProductId: null }),
+    ),
+  ]);
+}
