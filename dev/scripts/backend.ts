@@ -1,3 +1,4 @@
+import './environment';
 import type { ChildProcess } from 'node:child_process';
 import { LOOPBACK_HOST, PORTS } from '../devApi';
 import { startDevServer, type DevServer } from '../server/devServer';
