@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useHasFeature, useProfile } from '../../hooks/useSession';
+import { usePaidSetting } from '../../hooks/usePaidSetting';
 import { getErrorText } from '../../locales/errorText';
 import { postMomentDraft } from '../../services/moments/momentActions';
 import { useLocationStore } from '../../stores/locationStore';
@@ -12,8 +12,7 @@ export function ComposerSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const text = useMomentDraftStore((state) => state.momentText);
   const cell = useLocationStore((state) => state.cell);
-  const canBeInvisible = useHasFeature('invisible');
-  const isInvisible = useProfile().invisible && canBeInvisible;
+  const isInvisible = usePaidSetting('invisible').value;
   const post = useAction(async (currentCell: string) => {
     await postMomentDraft(currentCell);
     onClose();

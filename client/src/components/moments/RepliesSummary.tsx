@@ -32,7 +32,7 @@ export function RepliesSummary({ momentId }: { momentId: string }) {
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={t('moments.own.showReplies', { replies: label })}
       hitSlop={4}
       onPress={() => navigation.navigate('OwnMoment', { momentId })}
       className="min-h-10 flex-row items-center gap-1.5 rounded-full bg-primaryContainer pl-4 pr-2.5 active:opacity-75"

@@ -62,6 +62,7 @@ export const moments: typeof english = {
     replyCount_one: '{{count}} Antwort',
     replyCount_other: '{{count}} Antworten',
     replyCountAtLeast: '{{count}}+ Antworten',
+    showReplies: '{{replies}} anzeigen',
     noReplies: 'Noch keine Antworten',
     noRepliesMessage: 'Antworten sind privat. Kommt eine an, kannst du mit einem Spark reagieren.',
     repliesHint: 'Nur du siehst sie. Mit einem Spark kann ein Chat daraus werden.',

@@ -60,6 +60,7 @@ export const moments = {
     replyCount_one: '{{count}} reply',
     replyCount_other: '{{count}} replies',
     replyCountAtLeast: '{{count}}+ replies',
+    showReplies: 'Show {{replies}}',
     noReplies: 'No replies yet',
     noRepliesMessage: 'Replies are private. When one arrives, you can answer it with a Spark.',
     repliesHint: 'Only you see these. Answer with a Spark to start a chat.',
