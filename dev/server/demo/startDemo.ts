@@ -2,12 +2,13 @@ import { MINUTE_MS } from '@nearlight/common';
 import type { DevServer } from '../devServer';
 import { createDemoCity, moveDemoCity, refreshPresences, type DemoCity } from './demoCity';
 import { seedConversations } from './demoConversations';
+import { seedMoments } from './demoMoments';
 import { startDemoResponders } from './demoResponders';
 import { createTestLoginToken, createTestUsers, type TestUsers } from './testLogins';
 
 const PRESENCE_INTERVAL_MS = 3 * MINUTE_MS;
 
-const SEED_STEPS: ((city: DemoCity, testUsers: TestUsers) => Promise<void>)[] = [seedConversations];
+const SEED_STEPS: ((city: DemoCity, testUsers: TestUsers) => Promise<void>)[] = [seedConversations, seedMoments];
 
 /** Loads the demo data, and keeps its users present and responding. The result stops them. */
 export async function startDemo(devServer: Pick<DevServer, 'addEndpoint'>): Promise<() => void> {

@@ -29,7 +29,7 @@ export function ComposerBar({ onPress }: { onPress: () => void }) {
         </Text>
       </View>
       <View className="h-11 w-11 items-center justify-center rounded-full bg-primary">
-        <Icon name={draft === '' ? 'add' : 'pencil'} size={draft === '' ? 24 : 18} color="onPrimary" />
+        <Icon name={draft === '' ? 'add' : 'create-outline'} size={22} color="onPrimary" />
       </View>
     </Pressable>
   );

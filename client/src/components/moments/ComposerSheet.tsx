@@ -35,13 +35,6 @@ export function ComposerSheet({ onClose }: { onClose: () => void }) {
         />
       }
     >
-      {isInvisible && (
-        <Banner
-          icon="eye-off-outline"
-          title={t('moments.composer.invisibleTitle')}
-          message={t('moments.composer.invisibleMessage')}
-        />
-      )}
       <TextField
         autoFocus
         multiline
@@ -58,6 +51,13 @@ export function ComposerSheet({ onClose }: { onClose: () => void }) {
           setMomentDraft(newText);
         }}
       />
+      {isInvisible && (
+        <Banner
+          icon="eye-off-outline"
+          title={t('moments.composer.invisibleTitle')}
+          message={t('moments.composer.invisibleMessage')}
+        />
+      )}
     </Sheet>
   );
 }

@@ -41,7 +41,7 @@ export const OwnMomentCard = memo(function OwnMomentCard({
         }
       />
       <Text variant="quote">{moment.text}</Text>
-      <View className="min-h-10 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <TimeLeftLabel expiresAt={moment.expiresAt} />
         {hasRepliesSummary && <RepliesSummary momentId={moment.id} />}
       </View>

@@ -20,11 +20,11 @@ export function OwnMomentsLink() {
       role="button"
       aria-label={t('moments.own.listTitle')}
       onPress={() => navigation.navigate('OwnMoments')}
-      className="-my-2 min-h-11 flex-row items-center gap-2 px-2 active:opacity-60"
+      className="-my-2 min-h-11 flex-row items-center gap-2 px-1 py-2 active:opacity-60"
     >
       <Icon name="sparkles" size={15} color="primary" />
       <Text variant="label" color="primary" className="flex-1">
-        {t('moments.own.summary', { count: moments.length })}
+        {t('moments.own.listTitle')} · {moments.length}
       </Text>
       {replies.length > 0 && (
         <Text variant="caption" color="textMuted">

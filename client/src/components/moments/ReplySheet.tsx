@@ -1,7 +1,7 @@
 import { TEXT_LIMITS, type FeedMoment } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useSession';
 import { getErrorText } from '../../locales/errorText';
@@ -9,6 +9,8 @@ import { hasErrorReason } from '../../services/apiErrors';
 import { sendReplyDraft } from '../../services/moments/momentActions';
 import { setReplyDraft, useMomentDraftStore } from '../../stores/momentsStore';
 import { Avatar, Banner, Button, playHaptic, Sheet, showToast, Text, TextField } from '../shared';
+
+const COMPACT_WINDOW_HEIGHT = 700;
 
 interface ReplySheetProps {
   moment: FeedMoment;
@@ -20,6 +22,8 @@ export function ReplySheet({ moment, onClose }: ReplySheetProps) {
   const navigation = useNavigation();
   const name = moment.author.displayName;
   const text = useMomentDraftStore((state) => state.replyTexts[moment.id] ?? '');
+  // On a short phone, a longer quote would push the field behind the keyboard.
+  const quoteLineCount = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 1 : 3;
   const { verified } = useUser();
   const send = useAction(async () => {
     await sendReplyDraft(moment.id);
@@ -62,7 +66,7 @@ export function ReplySheet({ moment, onClose }: ReplySheetProps) {
     >
       <View className="flex-row gap-2.5 rounded-button bg-surfaceMuted p-3">
         <Avatar user={moment.author} size={28} />
-        <Text weight="serif" numberOfLines={3} className="flex-1 self-center">
+        <Text weight="serif" numberOfLines={quoteLineCount} className="flex-1 self-center">
           {moment.text}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import type { moments as english } from '../en/moments';
 
 export const moments: typeof english = {
   title: 'Moments',
-  subtitle: 'Gedanken und Pläne im Umkreis von 25 km',
+  subtitle: 'Gedanken und Pläne bis 25 km',
   you: 'Du',
   openProfile: 'Profil von {{name}} öffnen',
   timeLeft: {
@@ -41,7 +41,7 @@ export const moments: typeof english = {
     subtitle: 'Privat. Nur diese Person sieht sie.',
     label: 'Deine Antwort',
     placeholder: 'Was hat dich neugierig gemacht?',
-    hint: 'Du hast eine Antwort. Darauf kann ein Spark folgen.',
+    hint: 'Du kannst einmal antworten. Vielleicht folgt ein Spark.',
     send: 'Antwort senden',
     sent: 'Antwort an {{name}} gesendet',
     done: 'Beantwortet',
@@ -54,8 +54,6 @@ export const moments: typeof english = {
   own: {
     listTitle: 'Deine Moments',
     title: 'Dein Moment',
-    summary_one: '{{count}} Moment von dir',
-    summary_other: '{{count}} Moments von dir',
     emptyTitle: 'Gerade nichts von dir',
     emptyMessage: 'Hier findest du deine Moments 7 Tage lang, zusammen mit den Antworten.',
     backToFeed: 'Zurück zu Moments',

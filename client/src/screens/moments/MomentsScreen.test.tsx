@@ -1,0 +1,244 @@
+import { DAY_MS, getCellId, HOUR_MS, MOMENTS_PAGE_SIZE, SECOND_MS } from '@nearlight/common';
+import { callFunction } from '@nearlight/server/test/context';
+import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
+import { buildMoment, seedMoment, seedReply, storeMoments } from '@nearlight/server/test/moments';
+import { createRandomPosition, offsetPosition } from '@nearlight/server/test/positions';
+import { listSentSparks } from '@nearlight/server/test/sparks';
+import { createUser } from '@nearlight/server/test/users';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+
+const MOMENT_TEXT = 'Sunrise swim tomorrow?';
+
+let position, cell, viewer, author;
+
+beforeEach(async () => {
+  position = createRandomPosition();
+  cell = getCellId(position);
+  [viewer, author] = await Promise.all([createUser(), createUser({ profile: { displayName: 'Mira' } })]);
+});
+
+async function openMoments(options = {}) {
+  const app = await renderApp({ user: viewer, position, ...options });
+  app.navigate('Tabs', { screen: 'Moments' });
+  return app;
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function postMoment(text) {
+  await pressButton('New Moment');
+  fireEvent.changeText(screen.getByLabelText('Your Moment'), text);
+  await pressButton('Post Moment');
+}
+
+async function sendReply(text) {
+  await pressButton('Reply to Mira');
+  fireEvent.changeText(screen.getByLabelText('Your reply'), text);
+  await pressButton('Send reply');
+}
+
+function waitUntilAbsent(text) {
+  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+}
+
+async function readSavedText(app) {
+  return Object.values(await app.readStorage()).join();
+}
+
+describe('the feed', () => {
+  it('acceptance 3: omits a Moment that was created 7 days and 1 hour ago', async () => {
+    await seedMoment(author, { cell, text: 'Last week’s plan', createdAt: Date.now() - 7 * DAY_MS - HOUR_MS });
+    await seedMoment(author, { cell, text: MOMENT_TEXT });
+
+    await openMoments();
+
+    await screen.findByText(MOMENT_TEXT);
+    expect(screen.queryByText('Last week’s plan')).toBeNull();
+  });
+
+  it("shows a Moment's band and time left, and receives no cell", async () => {
+    const momentCell = getCellId(offsetPosition(position, 3));
+    await seedMoment(author, { cell: momentCell, createdAt: Date.now() - 2 * DAY_MS - HOUR_MS });
+
+    const { network } = await openMoments();
+
+    expect(await screen.findByText('under 5 km · 2 days ago')).toBeOnTheScreen();
+    expect(screen.getByText('5 days left')).toBeOnTheScreen();
+    expect(JSON.stringify(network.exchanges)).not.toContain(momentCell);
+  });
+
+  it('shows the saved copy after an offline restart', async () => {
+    await seedMoment(author, { cell, text: MOMENT_TEXT });
+    const app = await openMoments();
+    await screen.findByText(MOMENT_TEXT);
+
+    await app.restart(app.goOffline);
+    app.navigate('Tabs', { screen: 'Moments' });
+
+    expect(await screen.findByText(MOMENT_TEXT)).toBeOnTheScreen();
+    expect(screen.getAllByText('You’re offline')).not.toHaveLength(0);
+  });
+
+  it('removes a Moment from the screen and the saved copy when it expires offline', async () => {
+    const app = await renderApp({ user: viewer, position });
+    await seedMoment(author, { cell, text: MOMENT_TEXT, expiresAt: Date.now() + 8 * SECOND_MS });
+    app.navigate('Tabs', { screen: 'Moments' });
+    await screen.findByText(MOMENT_TEXT);
+
+    app.goOffline();
+
+    await waitUntilAbsent(MOMENT_TEXT);
+    await waitFor(async () => expect(await readSavedText(app)).not.toContain(MOMENT_TEXT));
+  });
+
+  it('requests the next page at the end of the list', async () => {
+    await storeMoments(Array.from({ length: MOMENTS_PAGE_SIZE + 1 }, () => buildMoment(author, { cell })));
+    await openMoments();
+
+    await pressButton('Look for older Moments');
+
+    expect(await screen.findByText('That’s everything from the last 7 days')).toBeOnTheScreen();
+  });
+
+  it("removes a blocked author's Moment from the screen and the saved copy", async () => {
+    await seedMoment(author, { cell, text: MOMENT_TEXT });
+    const app = await openMoments();
+
+    await pressButton('Report or block Mira');
+    await pressButton('Block Mira');
+    await pressButton('Block');
+
+    await waitUntilAbsent(MOMENT_TEXT);
+    await waitFor(async () => expect(await readSavedText(app)).not.toContain(MOMENT_TEXT));
+  });
+});
+
+describe('the composer', () => {
+  it('adds the posted text to the feed unchanged', async () => {
+    const text = '<script> $t(moments.title) {{name}}\nSecond line';
+    await openMoments();
+
+    await postMoment(text);
+
+    await screen.findByText('7 days left');
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('keeps the text when moderation refuses it', async () => {
+    await openMoments();
+
+    await postMoment(BLOCKED_WORD);
+
+    expect(await screen.findByText("This content can't be posted")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your Moment')).toHaveDisplayValue(BLOCKED_WORD);
+  });
+
+  it('names the limit for 281 characters without a request', async () => {
+    const { network } = await openMoments();
+
+    await postMoment('a'.repeat(281));
+
+    expect(await screen.findByText('Use at most 280 characters.')).toBeOnTheScreen();
+    expect(network.getRequests('createMoment')).toEqual([]);
+  });
+
+  it('posts a saved draft once after lost responses and a restart', async () => {
+    const app = await openMoments();
+    const restoreResponses = app.network.failRequests('createMoment', 'dropResponse');
+    await postMoment(MOMENT_TEXT);
+    await screen.findByText('No connection. Check your network and try again.');
+
+    await app.restart(restoreResponses);
+    app.navigate('Tabs', { screen: 'Moments' });
+    await pressButton('New Moment');
+    await pressButton('Post Moment');
+
+    await screen.findByText('What are you up to?');
+    expect((await callFunction('listOwnMoments', viewer, {})).moments).toMatchObject([{ text: MOMENT_TEXT }]);
+  });
+
+  it('tells an invisible member that the Moment is still shown', async () => {
+    viewer = await createUser({ tier: 'pro', profile: { invisible: true } });
+    await openMoments();
+
+    await pressButton('New Moment');
+
+    expect(screen.getByText('This Moment is still shown to people nearby, with your name.')).toBeOnTheScreen();
+  });
+});
+
+describe('replying', () => {
+  it('marks the Moment as replied', async () => {
+    await seedMoment(author, { cell });
+    await openMoments();
+
+    await sendReply('Count me in.');
+
+    expect(await screen.findByText('Replied')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Reply to Mira' })).toBeNull();
+  });
+
+  it('explains that the Moment was deleted meanwhile, and removes it from the feed', async () => {
+    const moment = await seedMoment(author, { cell });
+    await openMoments();
+    await screen.findByText(moment.text);
+    await callFunction('deleteMoment', author, { momentId: moment.id });
+
+    await sendReply('Count me in.');
+
+    expect(await screen.findByText('This Moment is no longer available.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Open Mira’s profile' })).toBeNull();
+  });
+
+  it('offers verification instead of a field for a verified-only author', async () => {
+    author = await createUser({ tier: 'pro', profile: { displayName: 'Mira', verifiedOnlySparks: true } });
+    await seedMoment(author, { cell });
+    await openMoments();
+
+    await pressButton('Reply to Mira');
+
+    expect(screen.getByRole('button', { name: 'Get verified' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Your reply')).toBeNull();
+  });
+});
+
+describe("the member's own Moment", () => {
+  it('shows a reply that arrives while the feed is open', async () => {
+    const moment = await seedMoment(viewer, { cell });
+    await openMoments();
+    await screen.findByText('No replies yet');
+
+    await callFunction('replyToMoment', author, { momentId: moment.id, text: 'Count me in.' });
+    await pressButton('Show 1 reply');
+
+    expect(await screen.findByText('Count me in.')).toBeOnTheScreen();
+  });
+
+  it('answers a reply with a Spark that carries the Moment', async () => {
+    const moment = await seedMoment(viewer, { cell });
+    await seedReply(moment, author);
+    await openMoments();
+
+    await pressButton('Show 1 reply');
+    await pressButton('Spark');
+
+    await waitFor(async () =>
+      expect(await listSentSparks(viewer)).toMatchObject([{ toId: author.id, momentId: moment.id }]),
+    );
+  });
+
+  it('can be deleted from more than 25 km away', async () => {
+    await seedMoment(viewer, { cell: getCellId(offsetPosition(position, 100)), text: MOMENT_TEXT });
+    await openMoments();
+
+    await pressButton('Your Moments');
+    await pressButton('Delete Moment');
+    fireEvent.press(screen.getByText('Delete Moment'));
+
+    expect(await screen.findByText('Nothing of yours is up')).toBeOnTheScreen();
+    expect((await callFunction('listOwnMoments', viewer, {})).moments).toEqual([]);
+  });
+});
