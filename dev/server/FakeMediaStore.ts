@@ -1,5 +1,6 @@
 import { ApiError, SECOND_MS } from '@nearlight/common';
 import type { MediaStore } from '@nearlight/server/src/adapters/mediaStore';
+import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -44,12 +45,8 @@ export class FakeMediaStore implements MediaStore {
   }
 
   private async readFile(name: string): Promise<Buffer | null> {
-    try {
-      return await readFile(path.join(this.directory, name));
-    } catch (error) {
-      if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
-      throw error;
-    }
+    const filePath = path.join(this.directory, name);
+    return existsSync(filePath) ? readFile(filePath) : null;
   }
 }
 

@@ -39,3 +39,22 @@ export function downloadPath(signedPath: string, overrides?: Overrides) {
   const query = Object.fromEntries(new URL(signedPath, 'https://functions.example').searchParams);
   return readSignedMedia(createPublicContext(overrides), query);
 }
+
+export async function createGeotaggedJpeg(width: number, height: number): Promise<Buffer> {
+  return sharp(await createJpeg(width, height))
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 31/1 0/1' } })
+    .toBuffer();
+}
+
+/** Makes the image upright, resizes it and drops its metadata, as the phones' image manipulator does. */
+export async function renderImage(image: Uint8Array, size?: { width?: number; height?: number }) {
+  const pipeline = sharp(Buffer.from(image)).autoOrient().resize(size).jpeg();
+  const { data, info } = await pipeline.toBuffer({ resolveWithObject: true });
+  return { bytes: data, width: info.width, height: info.height };
+}
+
+export async function inspectImage(image: Uint8Array) {
+  const { width, height, exif } = await sharp(Buffer.from(image)).metadata();
+  return { width, height, hasExif: exif !== undefined };
+}

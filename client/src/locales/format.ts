@@ -58,3 +58,14 @@ export function formatList(items: string[]): string {
   if (items.length < 2) return items.join('');
   return i18n.t('core.list', { head: items.slice(0, -1).join(', '), last: items.at(-1) });
 }
+
+/** "0:07" or "1:00". */
+export function formatTimer(durationMs: number): string {
+  const secondCount = Math.round(durationMs / SECOND_MS);
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+}
+
+/** The clock time for today, else the day. */
+export function formatTimeOrDay(timestamp: number, now: number): string {
+  return differenceInCalendarDays(now, timestamp) <= 0 ? formatClockTime(timestamp) : formatDay(timestamp, now);
+}

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { areas } from '../areas';
 import { TabBar } from '../components/shared';
+import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
 import { Tab } from './navigators';
 
 export function MainTabs() {
   const { t } = useTranslation();
+  const unreadMessageCount = useUnreadMessageCount();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={({ route }) => ({ headerShown: false, title: t(`core.tabs.${route.name}`) })}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`core.tabs.${route.name}`), tabBarBadge: route.name === 'Chats' ? unreadMessageCount : undefined })}
     >
       {areas.pulse.tab}
       {areas.moments.tab}

@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { hasErrorReason, NetworkError, SessionEndedError } from './apiErrors';
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
-const RETRY_COUNT = 2;
+const DEFAULT_RETRY_COUNT = 2;
 
 const errorBodySchema = z.object({ error: z.object({ message: z.string(), details: errorDetailsSchema }) });
 
@@ -26,6 +26,8 @@ export interface RequestOptions {
   idToken: string | null;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** How often a network failure or `serviceUnavailable` is retried at once. */
+  retryCount?: number;
   /** Receives the uploaded fraction of the request, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
@@ -51,7 +53,6 @@ function convertError(error: unknown): unknown {
 const httpClient = axios.create();
 
 axiosRetry(httpClient, {
-  retries: RETRY_COUNT,
   retryDelay: exponentialDelay,
   retryCondition: (axiosError) => {
     const error = convertError(axiosError);
@@ -64,7 +65,7 @@ export async function sendApiRequest<Name extends EndpointName>(
   functionsUrl: string,
   name: Name,
   request: ApiRequest<Name>,
-  { requestId, idToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS, onProgress }: RequestOptions,
+  { requestId, idToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS, retryCount = DEFAULT_RETRY_COUNT, onProgress }: RequestOptions,
 ): Promise<ApiResponse<Name>> {
   try {
     const response = await httpClient.post<{ result: unknown }>(
@@ -75,6 +76,7 @@ export async function sendApiRequest<Name extends EndpointName>(
         headers: idToken ? { Authorization: `Bearer ${idToken}` } : {},
         signal,
         timeout: timeoutMs,
+        'axios-retry': { retries: retryCount },
         onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
       },
     );

@@ -5,7 +5,7 @@ import { sendApiRequest, type RequestOptions } from './apiClient';
 import { hasErrorReason, NetworkError, SessionEndedError } from './apiErrors';
 import { getServices } from './services';
 
-export type CallOptions = Partial<Pick<RequestOptions, 'requestId' | 'timeoutMs' | 'onProgress'>>;
+export type CallOptions = Partial<Omit<RequestOptions, 'idToken' | 'signal'>>;
 
 async function getIdToken(userId: string | null, forceRefresh: boolean): Promise<string | null> {
   if (userId === null) return null;

@@ -6,6 +6,7 @@ import { restoreLanguage } from '../stores/languageStore';
 import { readSavedState, writeSavedState } from '../stores/savedState';
 import { useSessionStore } from '../stores/sessionStore';
 import { logError } from './logError';
+import { deleteAllMediaFiles } from './media/mediaFiles';
 import { getServices } from './services';
 import { startActiveSessionListeners, startUserListener } from './sessionListeners';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
@@ -43,6 +44,10 @@ async function openAccount(userId: string, startAreaListeners: StartListeners): 
   ]);
 }
 
+async function deleteAccountData(): Promise<void> {
+  await Promise.all([deleteSavedAccounts(), deleteAllMediaFiles()]);
+}
+
 // Account changes are asynchronous and must not interleave, also across a restart of the session.
 let lastTransition = Promise.resolve();
 
@@ -58,7 +63,7 @@ export function startSession(startAreaListeners: StartListeners): Unsubscribe {
     if (closeAccount && userId === useAuthStore.getState().userId) return;
     closeAccount?.();
     closeAccount = undefined;
-    if (userId !== (await readSavedState(USER_ID_KEY, z.string().nullable()))) await deleteSavedAccounts();
+    if (userId !== (await readSavedState(USER_ID_KEY, z.string().nullable()))) await deleteAccountData();
     await writeSavedState(USER_ID_KEY, userId);
     if (userId !== null) closeAccount = await openAccount(userId, startAreaListeners);
     useAuthStore.setState({ isRestored: true });

@@ -11,8 +11,8 @@ export const core: typeof english = {
     label: 'Dein Konto wird geladen',
     title: 'Nearlight ist nicht erreichbar',
     body: 'Prüfe deine Verbindung. Sobald sie wieder steht, öffnet sich dein Konto.',
-    signOut: 'Abmelden',
   },
+  signOut: 'Abmelden',
   time: {
     now: 'gerade eben',
     ago: 'vor {{duration}}',

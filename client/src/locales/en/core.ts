@@ -9,8 +9,8 @@ export const core = {
     label: 'Loading your account',
     title: 'We can’t reach Nearlight',
     body: 'Check your connection. Your account opens as soon as it’s back.',
-    signOut: 'Sign out',
   },
+  signOut: 'Sign out',
   time: {
     now: 'just now',
     ago: '{{duration}} ago',

@@ -1,11 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { EmptyState, ScrollScreen } from '../../components/shared';
+import { useAction } from '../../hooks/useAction';
+import { useColors } from '../../hooks/useColors';
+import { useIsOffline } from '../../hooks/useDevice';
+import { signOut } from '../../services/signOut';
 
+/** Shown after sign-in until the account's documents arrive. Later launches start from the saved copy. */
 export function AccountLoadingScreen() {
   const { t } = useTranslation();
+  const colors = useColors();
+  const isOffline = useIsOffline();
+  const leave = useAction(signOut);
+
+  if (!isOffline) {
+    return (
+      <View className="flex-1 items-center justify-center bg-background">
+        <ActivityIndicator aria-label={t('core.accountLoading.label')} size="large" color={colors.primary} />
+      </View>
+    );
+  }
   return (
-    <View className="flex-1 items-center justify-center bg-background">
-      <ActivityIndicator accessibilityLabel={t('core.accountLoading.label')} />
-    </View>
+    <ScrollScreen>
+      <EmptyState
+        illustration="offline"
+        title={t('core.accountLoading.title')}
+        message={t('core.accountLoading.body')}
+        secondaryAction={{ label: t('core.signOut'), isLoading: leave.isPending, onPress: leave.run }}
+      />
+    </ScrollScreen>
   );
 }

@@ -1,13 +1,27 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { Button, Text, View } from 'react-native';
+import { EmptyState, ScrollScreen } from '../../components/shared';
+import { useAction } from '../../hooks/useAction';
+import { signOut } from '../../services/signOut';
+import { useAuthStore } from '../../stores/authStore';
 
+/** Replaces the whole navigator after a render error. Signing out also clears saved data that keeps causing one. */
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
+  const isSignedIn = useAuthStore(({ userId }) => userId !== null);
+  const leave = useAction(signOut);
+
   return (
-    <View className="flex-1 items-center justify-center bg-background">
-      <Text>{t('core.recovery.title')}</Text>
-      <Button title={t('core.recovery.restart')} onPress={() => resetErrorBoundary()} />
-    </View>
+    <ScrollScreen>
+      <EmptyState
+        illustration="error"
+        title={t('core.recovery.title')}
+        message={t('core.recovery.body')}
+        action={{ label: t('core.recovery.restart'), icon: 'refresh', onPress: () => resetErrorBoundary() }}
+        secondaryAction={
+          isSignedIn ? { label: t('core.signOut'), isLoading: leave.isPending, onPress: leave.run } : undefined
+        }
+      />
+    </ScrollScreen>
   );
 }

@@ -4,13 +4,14 @@ import { callApi } from '../callApi';
 import { getServices } from '../services';
 import type { MediaStore } from './MediaStore';
 
-/** Enough for the largest upload at 100 kbit/s. */
-const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+/** Enough for the largest upload at 160 kbit/s. */
+const UPLOAD_TIMEOUT_MS = MINUTE_MS;
 
 export const functionsMediaStore: MediaStore = {
   async put(bytes, kind, onProgress) {
     const request = { kind, base64: fromByteArray(bytes) };
-    const { key } = await callApi('uploadMedia', request, { timeoutMs: UPLOAD_TIMEOUT_MS, onProgress });
+    // No silent retry: after a wait this long, the user sees the failure and can retry or cancel.
+    const { key } = await callApi('uploadMedia', request, { timeoutMs: UPLOAD_TIMEOUT_MS, retryCount: 0, onProgress });
     return key;
   },
 

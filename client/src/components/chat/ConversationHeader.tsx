@@ -1,0 +1,45 @@
+import type { ProfileCard } from '@nearlight/common';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { SafetyButton } from '../moderation/SafetyButton';
+import { Avatar, BackButton, Text, useTopInset, VerifiedBadge } from '../shared';
+
+export function ConversationHeader({ chatId, card }: { chatId: string; card: ProfileCard | null }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const topInset = useTopInset();
+
+  return (
+    <View
+      className="flex-row items-center gap-1 border-b border-border bg-surface pb-3 pl-1.5 pr-4"
+      style={{ paddingTop: topInset }}
+    >
+      <BackButton variant="plain" />
+      {card !== null && (
+        <>
+          <Pressable
+            role="button"
+            aria-label={t('chat.header.openProfile', { name: card.displayName })}
+            onPress={() => navigation.navigate('ProfileDetail', { userId: card.userId, source: 'pulse', band: null })}
+            className="mr-1 flex-1 flex-row items-center gap-2.5 active:opacity-60"
+          >
+            <Avatar user={card} size={44} isOnline={card.online} />
+            <View className="flex-1">
+              <View className="flex-row items-center gap-1.5">
+                <Text variant="strong" numberOfLines={1} className="shrink">
+                  {card.displayName}
+                </Text>
+                {card.verified && <VerifiedBadge />}
+              </View>
+              <Text variant="caption" color="textMuted" numberOfLines={1}>
+                {t(card.online ? 'chat.header.online' : 'chat.header.viewProfile')}
+              </Text>
+            </View>
+          </Pressable>
+          <SafetyButton target={{ userId: card.userId, chatId }} name={card.displayName} variant="muted" />
+        </>
+      )}
+    </View>
+  );
+}

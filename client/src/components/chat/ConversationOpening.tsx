@@ -1,0 +1,68 @@
+import { getSharedIds, sparkSchema, type Chat, type ProfileCard, type Spark } from '@nearlight/common';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale';
+import { useProfile } from '../../hooks/useSession';
+import { formatList } from '../../locales/format';
+import { subscribeToDocument } from '../../services/subscriptions';
+import { MomentQuote } from '../moments/MomentQuote';
+import { Avatar, Card, Icon, Text } from '../shared';
+import { UltraMessage } from '../sparks/UltraMessage';
+
+const MAX_INTEREST_COUNT = 3;
+
+function UltraSparkQuote({ sparkId, card }: { sparkId: string; card: ProfileCard }) {
+  const { t } = useTranslation();
+  const [spark, setSpark] = useState<Spark | null>(null);
+  useEffect(() => subscribeToDocument(`sparks/${sparkId}`, sparkSchema, setSpark), [sparkId]);
+  if (!spark?.message) return null;
+
+  const isOwn = spark.toId === card.userId;
+  return (
+    <Card variant="gold" className="mt-2 gap-1.5 self-stretch">
+      <View className="flex-row items-center gap-1.5">
+        <Icon name="star" size={13} color="onPremiumContainer" />
+        <Text variant="overline" color="onPremiumContainer" className="shrink">
+          {isOwn ? t('chat.opening.ownUltraSpark') : t('chat.opening.ultraSpark', { name: card.displayName })}
+        </Text>
+      </View>
+      <UltraMessage message={spark.message} />
+    </Card>
+  );
+}
+
+/** Heads the first message of a conversation. */
+export function ConversationOpening({ chat, card }: { chat: Chat; card: ProfileCard }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const profile = useProfile();
+  const interests = getSharedIds(profile.interests, card.interests)
+    .slice(0, MAX_INTEREST_COUNT)
+    .map((interest) => t(`profile.interests.${interest}`))
+    // German capitalizes nouns inside a sentence too.
+    .map((name) => (locale === 'de' ? name : name.toLowerCase()));
+
+  return (
+    <View className="items-center gap-1.5 px-4 pb-2 pt-6">
+      <View className="flex-row">
+        <Avatar user={profile} size={54} ring="background" />
+        <View className="-ml-5">
+          <Avatar user={card} size={54} ring="background" />
+        </View>
+      </View>
+      <Text role="heading" variant="heading" className="text-center">
+        {t('chat.opening.title')}
+      </Text>
+      <Text variant="caption" color="textMuted" className="text-center">
+        {interests.length > 0
+          ? t('chat.opening.sharedInterests', { interests: formatList(interests) })
+          : t('chat.opening.noSharedInterests')}
+      </Text>
+      {chat.momentId !== null && (
+        <MomentQuote momentId={chat.momentId} label={t('chat.opening.moment')} className="mt-2 self-stretch" />
+      )}
+      <UltraSparkQuote sparkId={chat.sparkId} card={card} />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+const WIDTH = 224;
+const MIN_HEIGHT = 150;
+const MAX_HEIGHT = 290;
+
+interface ThumbnailProps {
+  uri: string | null | undefined;
+  size: { width: number; height: number };
+  /** Drawn in place of the image. */
+  children?: ReactNode;
+}
+
+/** Has the image's shape before it loads, so that the list does not jump. */
+export function Thumbnail({ uri, size, children }: ThumbnailProps) {
+  const { t } = useTranslation();
+  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, (WIDTH * size.height) / size.width));
+
+  return (
+    <View className="max-w-full overflow-hidden rounded-[19px] bg-surfaceMuted" style={{ width: WIDTH, minHeight: height }}>
+      {uri ? (
+        // expo-image's disk cache would keep a copy after the image has expired.
+        <Image source={uri} accessibilityLabel={t('media.image.name')} cachePolicy="memory" style={{ height }} />
+      ) : (
+        children
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import { MAX_VOICE_DURATION_MS } from '@nearlight/common';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-audio';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { deleteTemporaryFile, readTemporaryFile } from '../services/media/fileSystem';
+import { createFileName, unsentFiles } from '../services/media/mediaFiles';
+import { configureAudioSession, stopPlayback } from '../services/media/voicePlayer';
+import { convertMetering, createWaveform } from '../services/media/waveform';
+import type { Recording } from '../stores/draftStore';
+import { useIsForeground } from './useDevice';
+
+const METERING_INTERVAL_MS = 100;
+const MIN_DURATION_MS = 500;
+
+/** Mono AAC at 48 kbit/s: 60 s take 360 KB. */
+const RECORDING_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 48_000,
+  isMeteringEnabled: true,
+  web: { mimeType: 'audio/mp4' },
+};
+
+interface RecorderCallbacks {
+  /** Receives null for a recording that was cancelled or is too short to hold a word. */
+  onEnd: (recording: Recording | null) => void;
+  onError: (error: unknown) => void;
+}
+
+/**
+ * Records from mount until `stop` or `cancel`. The time limit, a phone call, leaving the screen and leaving the app
+ * all stop it and keep what was recorded. The microphone permission must have been granted.
+ */
+export function useVoiceRecorder({ onEnd, onError }: RecorderCallbacks) {
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const [progress, setProgress] = useState<{ durationMs: number; levels: number[] }>({ durationMs: 0, levels: [] });
+  const startRef = useRef<Promise<void>>(null);
+  const isEndingRef = useRef(false);
+
+  async function saveRecording(uri: string): Promise<Recording> {
+    const fileName = createFileName(randomUUID(), 'voice');
+    await unsentFiles.write(fileName, await readTemporaryFile(uri));
+    const durationMs = Math.min(Math.round(progress.durationMs) + METERING_INTERVAL_MS, MAX_VOICE_DURATION_MS);
+    return { fileName, durationMs, waveform: createWaveform(progress.levels) };
+  }
+
+  async function endRecording(shouldKeep: boolean): Promise<void> {
+    if (isEndingRef.current) return;
+    isEndingRef.current = true;
+    try {
+      await startRef.current;
+      await recorder.stop();
+      const { uri } = recorder;
+      const recording = uri && shouldKeep && progress.durationMs >= MIN_DURATION_MS ? await saveRecording(uri) : null;
+      if (uri) deleteTemporaryFile(uri);
+      await configureAudioSession(false);
+      onEnd(recording);
+    } catch (error) {
+      onError(error);
+    }
+  }
+
+  const sampleRecorder = useEffectEvent(() => {
+    if (isEndingRef.current) return;
+    const { isRecording, durationMillis, metering } = recorder.getStatus();
+    // The system pauses the recorder for a phone call.
+    const wasInterrupted = !isRecording && progress.levels.length > 0;
+    if (wasInterrupted || durationMillis >= MAX_VOICE_DURATION_MS) void endRecording(true);
+    else if (isRecording) {
+      setProgress(({ levels }) => ({ durationMs: durationMillis, levels: [...levels, convertMetering(metering)] }));
+    }
+  });
+  const stopRecording = useEffectEvent(() => void endRecording(true));
+
+  useEffect(() => {
+    async function startRecording() {
+      stopPlayback();
+      await configureAudioSession(true);
+      await recorder.prepareToRecordAsync();
+      recorder.record();
+    }
+    startRef.current = startRecording();
+    // endRecording awaits the same promise, and reports its failure.
+    startRef.current.catch(() => stopRecording());
+    const timer = setInterval(() => sampleRecorder(), METERING_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [recorder]);
+
+  // Timers do not run in the background, so this cannot wait for the next sample.
+  const hasStarted = progress.levels.length > 0;
+  useEffect(() => {
+    if (hasStarted && !(isFocused && isForeground)) stopRecording();
+  }, [hasStarted, isFocused, isForeground]);
+
+  usePreventRemove(true, ({ data }) => void endRecording(true).then(() => navigation.dispatch(data.action)));
+
+  return { ...progress, stop: () => void endRecording(true), cancel: () => void endRecording(false) };
+}

@@ -1,0 +1,71 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Composer } from '../../components/chat/Composer';
+import { ConversationBanner } from '../../components/chat/ConversationBanner';
+import { ConversationHeader } from '../../components/chat/ConversationHeader';
+import { ConversationSkeleton } from '../../components/chat/ConversationSkeleton';
+import { MessageList } from '../../components/chat/MessageList';
+import { EmptyState, ErrorState, useBottomInset } from '../../components/shared';
+import { useConversation, useMarkRead } from '../../hooks/useConversation';
+import { useIsOffline } from '../../hooks/useDevice';
+import { useProfileCard } from '../../hooks/useProfileCards';
+import { getErrorText } from '../../locales/errorText';
+import type { ScreenProps } from '../../navigation/routes';
+import { stopPlayback } from '../../services/media/voicePlayer';
+import { requestProfileCards } from '../../stores/profileCardStore';
+
+/** The composer's distance from the keyboard, which replaces the bottom inset while that is open. */
+const KEYBOARD_GAP = 10;
+
+export function ConversationScreen({ route, navigation }: ScreenProps<'Conversation'>) {
+  const { t } = useTranslation();
+  const { chatId } = route.params;
+  const bottomInset = useBottomInset();
+  const isOffline = useIsOffline();
+  const { chat, otherUserId, messages, isLoaded, isClosed, error, retry } = useConversation(chatId);
+  const { card, status: cardStatus, error: cardError, refresh: refreshCard } = useProfileCard(otherUserId);
+  const hasEnded = isClosed || cardStatus === 'unavailable';
+
+  useMarkRead(chatId, card && !hasEnded ? messages : []);
+  useFocusEffect(useCallback(() => stopPlayback, []));
+  // A stale card is refreshed with each message, which keeps the online state current during a long conversation.
+  useEffect(() => {
+    if (otherUserId !== undefined) requestProfileCards([otherUserId]);
+  }, [otherUserId, messages.length]);
+
+  function retryLoading() {
+    retry();
+    refreshCard();
+  }
+
+  function renderContent(): ReactNode {
+    if (hasEnded) {
+      const action = { label: t('chat.endedAction'), onPress: () => navigation.popTo('Tabs', { screen: 'Chats' }) };
+      return <EmptyState illustration="chats" title={t('chat.endedTitle')} message={t('chat.endedMessage')} action={action} />;
+    }
+    if (error === null && chat && card && (isLoaded || isOffline)) {
+      return (
+        <>
+          <ConversationBanner chat={chat} card={card} />
+          <MessageList chat={chat} card={card} messages={messages} />
+          <Composer chat={chat} card={card} />
+        </>
+      );
+    }
+    if (isOffline) return <ErrorState isOffline message={t('chat.conversationOffline')} onRetry={retryLoading} />;
+    if (error ?? cardError) return <ErrorState message={getErrorText(error ?? cardError)} onRetry={retryLoading} />;
+    return <ConversationSkeleton />;
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={KEYBOARD_GAP - bottomInset} style={{ flex: 1 }}>
+      <View className="flex-1 bg-background">
+        <ConversationHeader chatId={chatId} card={hasEnded ? null : card} />
+        {renderContent()}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,223 @@
+import { createChat } from '@nearlight/server/test/chats';
+import { callFunction } from '@nearlight/server/test/context';
+import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
+import {
+  createUsersWithChat,
+  getChatSummary,
+  listMessages,
+  seedMessages,
+  seedTexts,
+  sendText,
+} from '@nearlight/server/test/messages';
+import { createUser } from '@nearlight/server/test/users';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openConversation, pressButton, sendTypedText, waitForMessages } from '../../../test/chat';
+import { renderApp } from '../../../test/renderApp';
+import * as rowFrameModule from '../../components/chat/RowFrame';
+import * as chatPreviewModule from '../../hooks/useChatPreview';
+import { signOut } from '../../services/signOut';
+
+const MIRA = { profile: { displayName: 'Mira' } };
+
+async function openChatList(user) {
+  const app = await renderApp({ user });
+  await app.navigate('Tabs', { screen: 'Chats' });
+  return app;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the Chats tab', () => {
+  it('counts unread messages on the row and the tab until the chat is opened', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat(MIRA);
+    await seedTexts(chatId, sender, 2);
+    await openChatList(recipient);
+    await screen.findByRole('tab', { name: 'Chats, 2 new' });
+
+    await pressButton(/^Mira, 2 unread messages, Message 2/);
+
+    await waitFor(async () => expect(await getChatSummary(recipient, chatId)).toMatchObject({ unreadCount: 0 }));
+    await pressButton('Back');
+    expect(await screen.findByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
+  });
+
+  it('drops the badge, the row and the saved copy when the sender blocks', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat(MIRA);
+    await sendText(sender, chatId, 'See you at the jetty');
+    const app = await openChatList(recipient);
+    await screen.findByRole('button', { name: /^Mira, 1 unread/ });
+
+    await callFunction('blockUser', sender, { userId: recipient.id });
+
+    await screen.findByText('No chats yet');
+    await screen.findByRole('tab', { name: 'Chats' });
+    await waitFor(async () => expect(JSON.stringify(await app.readStorage())).not.toMatch(/jetty|Mira/));
+  });
+
+  it('renders only the row whose chat has a new message', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat(MIRA);
+    for (let index = 0; index < 3; index += 1) await createChat(await createUser(), recipient);
+    await openChatList(recipient);
+    await waitFor(() => expect(screen.getAllByRole('button', { name: /^(Mira|Sam), / })).toHaveLength(4));
+    await sendText(sender, chatId, 'First');
+    await screen.findByText('First');
+    const renderSpy = jest.spyOn(chatPreviewModule, 'useChatPreview');
+
+    await sendText(sender, chatId, 'Second');
+
+    await screen.findByText('Second');
+    expect(new Set(renderSpy.mock.calls.map(([summary]) => summary.chatId))).toEqual(new Set([chatId]));
+  });
+});
+
+describe('sending', () => {
+  it('shows a message before the server has answered', async () => {
+    const { sender, chatId } = await createUsersWithChat();
+    const app = await openConversation(sender, chatId);
+    app.network.holdRequests('sendMessage');
+
+    await sendTypedText('Tea or coffee?');
+
+    expect(screen.getByText('Tea or coffee?')).toBeOnTheScreen();
+    expect(screen.getByText('Sending…')).toBeOnTheScreen();
+  });
+
+  it('stores and shows a message once when responses are lost', async () => {
+    const { sender, chatId } = await createUsersWithChat({}, MIRA);
+    const app = await openConversation(sender, chatId);
+    app.network.failRequests('sendMessage', 'dropResponse', 2);
+
+    await sendTypedText('Hello');
+
+    await waitFor(() => expect(app.network.getRequests('sendMessage')).toHaveLength(3));
+    expect(await screen.findByText('You 1 of 3 · Mira 0 of 3')).toBeOnTheScreen();
+    expect(screen.getAllByText('Hello')).toHaveLength(1);
+    await waitForMessages(chatId, [{ body: 'Hello' }]);
+  });
+
+  it('sends messages written offline in order after a restart', async () => {
+    const { sender, chatId } = await createUsersWithChat();
+    const app = await openConversation(sender, chatId);
+    await app.goOffline();
+    for (const text of ['One', 'Two', 'Three']) await sendTypedText(text);
+
+    await app.restart();
+    await app.goOnline();
+
+    await waitForMessages(chatId, [{ body: 'One' }, { body: 'Two' }, { body: 'Three' }]);
+  });
+
+  it('keeps a refused message, and returns it to the composer for editing', async () => {
+    const { sender, chatId } = await createUsersWithChat();
+    await openConversation(sender, chatId);
+    await sendTypedText(`You ${BLOCKED_WORD}`);
+    await screen.findByText("This content can't be posted");
+
+    await pressButton('Edit');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(`You ${BLOCKED_WORD}`);
+  });
+
+  it('names the limit for 2,001 characters, and keeps the text', async () => {
+    const { sender, chatId } = await createUsersWithChat();
+    await openConversation(sender, chatId);
+
+    await sendTypedText('a'.repeat(2001));
+
+    expect(screen.getByText('Use at most 2,000 characters.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(2001));
+  });
+
+  it("gives the next account on the phone none of the previous one's queue or cache", async () => {
+    const { sender, chatId } = await createUsersWithChat({}, MIRA);
+    const app = await openConversation(sender, chatId);
+    const endFailures = app.network.failRequests('sendMessage');
+    await sendTypedText('Still queued');
+
+    await act(signOut);
+    endFailures();
+    await app.signIn(await createUser());
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Chats' }));
+    await screen.findByText('No chats yet');
+    expect(JSON.stringify(await app.readStorage())).not.toMatch(new RegExp(`Still queued|Mira|${sender.id}`));
+    expect(await listMessages(chatId)).toEqual([]);
+  });
+});
+
+describe('a conversation', () => {
+  it('shows its saved history and draft after an offline restart', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    await sendText(sender, chatId, 'Saved message');
+    const app = await openConversation(recipient, chatId);
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
+    await app.goOffline();
+
+    await app.restart();
+    await app.navigate('Conversation', { chatId });
+
+    expect(await screen.findByText('Saved message')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('loads earlier messages a page at a time', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    await seedTexts(chatId, sender, 45);
+    await openConversation(recipient, chatId);
+    const getRowCount = () => screen.getByTestId('message-list').props.data.length;
+    expect(getRowCount()).toBe(30);
+
+    fireEvent(screen.getByTestId('message-list'), 'endReached');
+
+    await waitFor(() => expect(getRowCount()).toBe(45));
+    expect(screen.getByText('Your Spark caught')).toBeOnTheScreen();
+  });
+
+  it('marks a message that arrives in the background as read only on resume', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    const app = await openConversation(recipient, chatId);
+    await app.moveToBackground();
+
+    await sendText(sender, chatId, 'Are you there?');
+
+    await screen.findByText('Are you there?');
+    expect(app.network.getRequests('markChatRead')).toEqual([]);
+    await app.moveToForeground();
+    await waitFor(async () => expect(await getChatSummary(recipient, chatId)).toMatchObject({ unreadCount: 0 }));
+  });
+
+  it('shows a read receipt when both members are Pro', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat({ tier: 'pro' }, { tier: 'pro' });
+    await sendText(sender, chatId);
+    await openConversation(sender, chatId);
+    expect(screen.queryByLabelText('Read')).toBeNull();
+
+    await callFunction('markChatRead', recipient, { chatId, sequence: 1 });
+
+    expect(await screen.findByLabelText('Read')).toBeOnTheScreen();
+  });
+
+  it('ends on screen when the other member blocks', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    await sendText(sender, chatId, 'Last words');
+    await openConversation(recipient, chatId);
+
+    await callFunction('blockUser', sender, { userId: recipient.id });
+
+    expect(await screen.findByText('This conversation has ended')).toBeOnTheScreen();
+    expect(screen.queryByText('Last words')).toBeNull();
+  });
+
+  it('renders only the new row when a message arrives', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    const seeds = Array.from({ length: 12 }, (_, index) => ({ senderId: index % 2 ? recipient.id : sender.id }));
+    await seedMessages(chatId, seeds);
+    await openConversation(recipient, chatId);
+    const renderSpy = jest.spyOn(rowFrameModule, 'RowFrame');
+
+    await sendText(sender, chatId, 'Newest');
+
+    await screen.findByText('Newest');
+    expect(renderSpy).toHaveBeenCalledTimes(1);
+  });
+});

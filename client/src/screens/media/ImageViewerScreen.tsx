@@ -1,0 +1,69 @@
+import { getOtherUserId } from '@nearlight/common';
+import { Image } from 'expo-image';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { SafetyButton } from '../../components/moderation/SafetyButton';
+import { IconButton, LightStatusBar, Text, useTopInset } from '../../components/shared';
+import { useNowSelector } from '../../hooks/useNow';
+import { useProfileCard } from '../../hooks/useProfileCards';
+import { useUser } from '../../hooks/useSession';
+import { useTimeLeftText } from '../../hooks/useTimeLeftText';
+import type { ScreenProps } from '../../navigation/routes';
+import { hasMediaExpired } from '../../services/media/messageMedia';
+import { useConversationStore } from '../../stores/conversationStore';
+
+const MAX_ZOOM_SCALE = 4;
+
+export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewer'>) {
+  const { t } = useTranslation();
+  const { chatId, messageId, uri } = route.params;
+  const { width, height } = useWindowDimensions();
+  const topInset = useTopInset();
+  const { id: userId } = useUser();
+  const conversation = useConversationStore(({ conversations }) => conversations[chatId]);
+  const message = conversation?.messages.find(({ id }) => id === messageId);
+  const { card } = useProfileCard(conversation && getOtherUserId(conversation.chat, userId));
+  const timeLeftText = useTimeLeftText(message?.mediaExpiresAt ?? null);
+
+  // The image can expire, be hidden by a moderator, or go with its chat while it is open.
+  const isGone = useNowSelector((now) => !message?.mediaKey || hasMediaExpired(message, now));
+  useEffect(() => {
+    if (isGone && navigation.isFocused()) navigation.goBack();
+  }, [isGone, navigation]);
+
+  return (
+    <View className="flex-1 bg-scrim">
+      <LightStatusBar />
+      <ScrollView centerContent maximumZoomScale={MAX_ZOOM_SCALE} showsVerticalScrollIndicator={false}>
+        <Image
+          source={isGone ? null : uri}
+          accessibilityLabel={t('media.image.name')}
+          contentFit="contain"
+          cachePolicy="memory"
+          style={{ width, height }}
+        />
+      </ScrollView>
+      <View className="absolute inset-x-0 top-0 flex-row items-center gap-3 bg-scrim/60 px-4 pb-3" style={{ paddingTop: topInset }}>
+        <IconButton icon="close" label={t('shared.close')} variant="onHero" onPress={navigation.goBack} />
+        <View className="flex-1">
+          <Text role="heading" variant="strong" color="onHero" numberOfLines={1}>
+            {message?.senderId === userId ? t('chat.message.fromYou') : card?.displayName}
+          </Text>
+          {timeLeftText !== null && (
+            <Text variant="caption" color="onHeroMuted">
+              {timeLeftText}
+            </Text>
+          )}
+        </View>
+        {card && message?.senderId === card.userId && (
+          <SafetyButton
+            target={{ userId: card.userId, chatId, content: { type: 'message', id: messageId } }}
+            name={card.displayName}
+            variant="onHero"
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { normalizeText, validateText } from '@nearlight/common';
+import { randomUUID } from 'expo-crypto';
+import { selectDraft, updateDraft, useDraftStore } from '../../stores/draftStore';
+import type { EncodedImage } from '../media/encodeImage';
+import { createFileName, unsentFiles } from '../media/mediaFiles';
+import { messageOutbox } from './messageOutbox';
+import type { ChatAddress, MessageEntry } from './queuedMessage';
+
+// The draft is read from the store, not from a render, so that a double tap sends it once.
+function getDraft(recipientId: string) {
+  return selectDraft(useDraftStore.getState(), recipientId);
+}
+
+export function sendDraftText(address: ChatAddress): void {
+  const { text } = getDraft(address.recipientId);
+  if (validateText(text, 'message') !== null) return;
+  messageOutbox.enqueue({ ...address, kind: 'text', body: normalizeText(text, 'message') });
+  updateDraft(address.recipientId, { text: '' });
+}
+
+export function sendDraftRecording(address: ChatAddress): void {
+  const { recording } = getDraft(address.recipientId);
+  if (recording === null) return;
+  messageOutbox.enqueue({ ...address, ...recording, kind: 'voice', mediaKey: null });
+  updateDraft(address.recipientId, { recording: null });
+}
+
+export async function sendImage(address: ChatAddress, { bytes, width, height }: EncodedImage): Promise<void> {
+  const fileName = createFileName(randomUUID(), 'image');
+  await unsentFiles.write(fileName, bytes);
+  messageOutbox.enqueue({ ...address, kind: 'image', fileName, width, height, mediaKey: null });
+}
+
+/** Moves the text of a refused message back into the composer, before anything typed since. */
+export function editRefusedMessage({ id, payload }: MessageEntry): void {
+  if (payload.kind !== 'text') return;
+  const text = [payload.body, getDraft(payload.recipientId).text].filter(Boolean).join('\n');
+  updateDraft(payload.recipientId, { text });
+  messageOutbox.remove(id);
+}

@@ -1,0 +1,48 @@
+import { ApiError, MINUTE_MS, type Message } from '@nearlight/common';
+import axios, { isAxiosError, isCancel } from 'axios';
+import { useAuthStore } from '../../stores/authStore';
+import { storeMessages } from '../../stores/conversationStore';
+import { addCacheEntry } from '../../stores/mediaCacheStore';
+import { NetworkError, SessionEndedError } from '../apiErrors';
+import { getServices } from '../services';
+import { cachedFiles, createFileName } from './mediaFiles';
+
+const DOWNLOAD_TIMEOUT_MS = MINUTE_MS;
+
+export async function cacheMedia(message: Message, otherUserId: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  await cachedFiles.write(createFileName(message.id, message.kind), bytes);
+  addCacheEntry(message, otherUserId);
+}
+
+async function downloadBytes(url: string): Promise<Uint8Array<ArrayBuffer>> {
+  const { sessionSignal: signal } = useAuthStore.getState();
+  try {
+    const options = { responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS, signal } as const;
+    return new Uint8Array((await axios.get<ArrayBuffer>(url, options)).data);
+  } catch (error) {
+    if (isCancel(error)) throw new SessionEndedError('The download was aborted.');
+    const status = isAxiosError(error) ? error.response?.status : undefined;
+    if (!status) throw new NetworkError('The media download failed.');
+    throw new ApiError(status === 404 ? 'mediaUnavailable' : 'serviceUnavailable', `Download: HTTP status=${status}.`);
+  }
+}
+
+/** Returns the URI of the device's copy, and downloads one if needed. A recipient's first download starts the expiry. */
+export async function loadMessageMedia(message: Message, otherUserId: string): Promise<string> {
+  const fileName = createFileName(message.id, message.kind);
+  let uri = await cachedFiles.getUri(fileName);
+  if (uri === null && message.mediaKey !== null) {
+    const { url, mediaExpiresAt } = await getServices().mediaStore.getUrl(message.mediaKey);
+    const viewedMessage = { ...message, mediaExpiresAt };
+    // The listener covers only the newest page.
+    if (mediaExpiresAt !== message.mediaExpiresAt) storeMessages(message.chatId, [viewedMessage]);
+    await cacheMedia(viewedMessage, otherUserId, await downloadBytes(url));
+    uri = await cachedFiles.getUri(fileName);
+  }
+  if (uri === null) throw new ApiError('mediaUnavailable', `Message ${message.id} has no media.`);
+  return uri;
+}
+
+export function hasMediaExpired({ mediaExpiresAt }: Message, now: number): boolean {
+  return mediaExpiresAt !== null && mediaExpiresAt <= now;
+}

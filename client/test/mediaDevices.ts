@@ -1,0 +1,64 @@
+import { readVoiceFixture, renderImage } from '@nearlight/server/test/media';
+import { File, Paths } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
+
+/** The state of the simulated photo library, microphone and speaker, behind the mocks of Expo's modules. */
+export const mediaDevices = {
+  /** What the user picks. Null cancels the picker. */
+  pickedImage: null as Uint8Array | null,
+  isMicrophoneAllowed: true,
+  recorderStatus: { isRecording: false, durationMillis: 0, metering: -20 },
+  players: [] as { isPlaying: boolean; emitStatus: (status: object) => void }[],
+};
+
+export function resetMediaDevices(): void {
+  Object.assign(mediaDevices, { pickedImage: null, isMicrophoneAllowed: true, players: [] });
+}
+
+function writeTemporaryFile(bytes: Uint8Array): string {
+  const file = new File(Paths.cache, randomUUID());
+  file.write(new Uint8Array(bytes));
+  return file.uri;
+}
+
+export async function launchImageLibraryAsync() {
+  const { pickedImage } = mediaDevices;
+  return pickedImage ? { canceled: false, assets: [{ uri: writeTemporaryFile(pickedImage) }] } : { canceled: true };
+}
+
+export function manipulateImage(uri: string, size?: object) {
+  return {
+    resize: (newSize) => manipulateImage(uri, newSize),
+    release() {},
+    async renderAsync() {
+      const { bytes, width, height } = await renderImage(await new File(uri).bytes(), size);
+      return { width, height, release() {}, saveAsync: async () => ({ uri: writeTemporaryFile(bytes), width, height }) };
+    },
+  };
+}
+
+export const audioRecorder = {
+  uri: null as string | null,
+  async prepareToRecordAsync() {},
+  record() {
+    Object.assign(mediaDevices.recorderStatus, { isRecording: true, durationMillis: 3000 });
+  },
+  getStatus: () => mediaDevices.recorderStatus,
+  async stop() {
+    Object.assign(mediaDevices.recorderStatus, { isRecording: false, durationMillis: 0 });
+    audioRecorder.uri = writeTemporaryFile(readVoiceFixture());
+  },
+};
+
+export function createAudioPlayer() {
+  const state = { isPlaying: false, emitStatus: (_status: object) => {} };
+  mediaDevices.players.push(state);
+  return {
+    play: () => (state.isPlaying = true),
+    pause: () => (state.isPlaying = false),
+    addListener: (_eventName, listener) => (state.emitStatus = listener),
+    removeAllListeners() {},
+    remove() {},
+    release() {},
+  };
+}

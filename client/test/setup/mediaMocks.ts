@@ -1,0 +1,19 @@
+// Loaded on first use, so that a test which uses no media does not load the server's test support.
+const mockGetDevices = () => jest.requireActual('../mediaDevices');
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: () => mockGetDevices().launchImageLibraryAsync(),
+}));
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: (uri) => mockGetDevices().manipulateImage(uri) },
+}));
+
+jest.mock('expo-audio', () => ({
+  RecordingPresets: { HIGH_QUALITY: {} },
+  setAudioModeAsync: async () => {},
+  requestRecordingPermissionsAsync: async () => ({ granted: mockGetDevices().mediaDevices.isMicrophoneAllowed }),
+  useAudioRecorder: () => mockGetDevices().audioRecorder,
+  createAudioPlayer: () => mockGetDevices().createAudioPlayer(),
+}));
