@@ -32,7 +32,12 @@ export function manipulateImage(uri: string, size?: object) {
     release() {},
     async renderAsync() {
       const { bytes, width, height } = await renderImage(await new File(uri).bytes(), size);
-      return { width, height, release() {}, saveAsync: async () => ({ uri: writeTemporaryFile(bytes), width, height }) };
+      return {
+        width,
+        height,
+        release() {},
+        saveAsync: async () => ({ uri: writeTemporaryFile(bytes), width, height }),
+      };
     },
   };
 }

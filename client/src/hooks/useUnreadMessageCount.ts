@@ -6,10 +6,15 @@ import { useProfileCardStore } from '../stores/profileCardStore';
 export function useUnreadMessageCount(): number {
   const countsByUserId = useChatListStore(
     useShallow((state) =>
-      Object.fromEntries(state.unreadSummaries.map((summary) => [summary.otherUserId, selectUnreadCount(state, summary)])),
+      Object.fromEntries(
+        state.unreadSummaries.map((summary) => [summary.otherUserId, selectUnreadCount(state, summary)]),
+      ),
     ),
   );
   return useProfileCardStore(({ entries }) =>
-    Object.entries(countsByUserId).reduce((sum, [userId, count]) => sum + (entries[userId]?.card === null ? 0 : count), 0),
+    Object.entries(countsByUserId).reduce(
+      (sum, [userId, count]) => sum + (entries[userId]?.card === null ? 0 : count),
+      0,
+    ),
   );
 }

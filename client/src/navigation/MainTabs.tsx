@@ -10,7 +10,11 @@ export function MainTabs() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={({ route }) => ({ headerShown: false, title: t(`core.tabs.${route.name}`), tabBarBadge: route.name === 'Chats' ? unreadMessageCount : undefined })}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`core.tabs.${route.name}`),
+        tabBarBadge: route.name === 'Chats' ? unreadMessageCount : undefined,
+      })}
     >
       {areas.pulse.tab}
       {areas.moments.tab}

@@ -65,7 +65,14 @@ export async function sendApiRequest<Name extends EndpointName>(
   functionsUrl: string,
   name: Name,
   request: ApiRequest<Name>,
-  { requestId, idToken, signal, timeoutMs = DEFAULT_TIMEOUT_MS, retryCount = DEFAULT_RETRY_COUNT, onProgress }: RequestOptions,
+  {
+    requestId,
+    idToken,
+    signal,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    retryCount = DEFAULT_RETRY_COUNT,
+    onProgress,
+  }: RequestOptions,
 ): Promise<ApiResponse<Name>> {
   try {
     const response = await httpClient.post<{ result: unknown }>(

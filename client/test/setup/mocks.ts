@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import './mediaMocks';
 import { device as mockDevice, secureStoreItems as mockItems, subscribeToDevice as mockSubscribe } from '../device';
 
 jest.mock('@react-native-async-storage/async-storage', () =>

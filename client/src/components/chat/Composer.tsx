@@ -31,7 +31,9 @@ export function Composer({ chat, card }: { chat: Chat; card: ProfileCard }) {
     if (isRecording) return <VoiceRecorder onEnd={handleRecordingEnd} />;
     if (recording !== null) {
       const discardRecording = () => updateDraft(recipientId, { recording: null });
-      return <VoicePreview recording={recording} onDiscard={discardRecording} onSend={() => sendDraftRecording(address)} />;
+      return (
+        <VoicePreview recording={recording} onDiscard={discardRecording} onSend={() => sendDraftRecording(address)} />
+      );
     }
     return (
       <>

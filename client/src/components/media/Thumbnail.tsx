@@ -20,7 +20,10 @@ export function Thumbnail({ uri, size, children }: ThumbnailProps) {
   const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, (WIDTH * size.height) / size.width));
 
   return (
-    <View className="max-w-full overflow-hidden rounded-[19px] bg-surfaceMuted" style={{ width: WIDTH, minHeight: height }}>
+    <View
+      className="max-w-full overflow-hidden rounded-[19px] bg-surfaceMuted"
+      style={{ width: WIDTH, minHeight: height }}
+    >
       {uri ? (
         // expo-image's disk cache would keep a copy after the image has expired.
         <Image source={uri} accessibilityLabel={t('media.image.name')} cachePolicy="memory" style={{ height }} />

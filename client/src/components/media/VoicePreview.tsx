@@ -40,7 +40,12 @@ export function VoicePreview({ recording, onDiscard, onSend }: VoicePreviewProps
       >
         <VoiceTrack source={source} playback={playback} />
       </Pressable>
-      <IconButton icon="arrow-up" label={t('media.voice.send')} variant="primary" onPress={() => closePreview(onSend)} />
+      <IconButton
+        icon="arrow-up"
+        label={t('media.voice.send')}
+        variant="primary"
+        onPress={() => closePreview(onSend)}
+      />
     </>
   );
 }

@@ -23,7 +23,9 @@ export function VoiceTrack({ source, playback, isOnPrimary = false }: VoiceTrack
 
   return (
     <View className="flex-row items-center gap-2.5">
-      <View className={`h-9 w-9 items-center justify-center rounded-full ${isOnPrimary ? 'bg-onPrimary' : 'bg-primary'}`}>
+      <View
+        className={`h-9 w-9 items-center justify-center rounded-full ${isOnPrimary ? 'bg-onPrimary' : 'bg-primary'}`}
+      >
         {isLoading ? (
           <ActivityIndicator aria-hidden size="small" color={colors[iconColor]} />
         ) : (

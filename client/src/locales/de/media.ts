@@ -30,7 +30,8 @@ export const media: typeof english = {
     playFailed: 'Nicht abgespielt. Tippe erneut',
     recordingFailed: 'Das Mikrofon konnte nicht aufnehmen. Vielleicht nutzt es gerade eine andere App.',
     microphoneTitle: 'Mikrofon ist aus',
-    microphoneMessage: 'Erlaube Nearlight in den Einstellungen das Mikrofon, um Sprachnachrichten aufzunehmen. Es ist nur während der Aufnahme an.',
+    microphoneMessage:
+      'Erlaube Nearlight in den Einstellungen das Mikrofon, um Sprachnachrichten aufzunehmen. Es ist nur während der Aufnahme an.',
     openSettings: 'Einstellungen öffnen',
   },
   uploading: 'Wird hochgeladen … {{percentage}} %',

@@ -28,7 +28,8 @@ export const media = {
     playFailed: 'Didn’t play. Tap to try again',
     recordingFailed: 'The microphone couldn’t record. Another app may be using it.',
     microphoneTitle: 'Microphone is off',
-    microphoneMessage: 'Allow the microphone for Nearlight in Settings to record voice messages. It’s only on while you record.',
+    microphoneMessage:
+      'Allow the microphone for Nearlight in Settings to record voice messages. It’s only on while you record.',
     openSettings: 'Open Settings',
   },
   uploading: 'Uploading… {{percentage}}%',

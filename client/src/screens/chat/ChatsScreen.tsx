@@ -31,7 +31,9 @@ function EmptyChatList() {
 
   if (error !== null) return <ErrorState message={getErrorText(error)} onRetry={retryChatList} />;
   if (!isLoaded && isOffline) {
-    return <EmptyState illustration="offline" title={t('shared.offlineTitle')} message={t('chat.list.offlineMessage')} />;
+    return (
+      <EmptyState illustration="offline" title={t('shared.offlineTitle')} message={t('chat.list.offlineMessage')} />
+    );
   }
   if (!isLoaded) {
     return (

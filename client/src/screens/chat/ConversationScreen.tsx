@@ -44,7 +44,14 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
   function renderContent(): ReactNode {
     if (hasEnded) {
       const action = { label: t('chat.endedAction'), onPress: () => navigation.popTo('Tabs', { screen: 'Chats' }) };
-      return <EmptyState illustration="chats" title={t('chat.endedTitle')} message={t('chat.endedMessage')} action={action} />;
+      return (
+        <EmptyState
+          illustration="chats"
+          title={t('chat.endedTitle')}
+          message={t('chat.endedMessage')}
+          action={action}
+        />
+      );
     }
     if (error === null && chat && card && (isLoaded || isOffline)) {
       return (

@@ -190,7 +190,7 @@ describe('a conversation', () => {
     const { sender, recipient, chatId } = await createUsersWithChat({ tier: 'pro' }, { tier: 'pro' });
     await sendText(sender, chatId);
     await openConversation(sender, chatId);
-    expect(screen.queryByLabelText('Read')).toBeNull();
+    expect(screen.queryByLabelText('Read')).not.toBeOnTheScreen();
 
     await callFunction('markChatRead', recipient, { chatId, sequence: 1 });
 
@@ -205,7 +205,7 @@ describe('a conversation', () => {
     await callFunction('blockUser', sender, { userId: recipient.id });
 
     expect(await screen.findByText('This conversation has ended')).toBeOnTheScreen();
-    expect(screen.queryByText('Last words')).toBeNull();
+    expect(screen.queryByText('Last words')).not.toBeOnTheScreen();
   });
 
   it('renders only the new row when a message arrives', async () => {

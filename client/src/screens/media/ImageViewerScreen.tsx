@@ -44,7 +44,10 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
           style={{ width, height }}
         />
       </ScrollView>
-      <View className="absolute inset-x-0 top-0 flex-row items-center gap-3 bg-scrim/60 px-4 pb-3" style={{ paddingTop: topInset }}>
+      <View
+        className="absolute inset-x-0 top-0 flex-row items-center gap-3 bg-scrim/60 px-4 pb-3"
+        style={{ paddingTop: topInset }}
+      >
         <IconButton icon="close" label={t('shared.close')} variant="onHero" onPress={navigation.goBack} />
         <View className="flex-1">
           <Text role="heading" variant="strong" color="onHero" numberOfLines={1}>

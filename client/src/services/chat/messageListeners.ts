@@ -1,5 +1,13 @@
 import { messageSchema } from '@nearlight/common';
-import { collection, getDocsFromServer, limit, orderBy, query, startAfter, type FirestoreError } from 'firebase/firestore';
+import {
+  collection,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  type FirestoreError,
+} from 'firebase/firestore';
 import { getConversation, MESSAGE_PAGE_SIZE, storeMessages } from '../../stores/conversationStore';
 import { getServices } from '../services';
 import { parseDocument, subscribeToQuery, type Unsubscribe } from '../subscriptions';

@@ -42,7 +42,8 @@ async function sendUpload(entryId: string, payload: QueuedUpload): Promise<Messa
     return null;
   }
 
-  const content = payload.kind === 'voice' ? { kind: payload.kind, waveform: payload.waveform } : { kind: payload.kind };
+  const content =
+    payload.kind === 'voice' ? { kind: payload.kind, waveform: payload.waveform } : { kind: payload.kind };
   try {
     const { message } = await callApi('sendMessage', { ...content, chatId, mediaKey }, { requestId: entryId });
     await cacheMedia(message, recipientId, bytes).catch((error) => logError('Could not cache sent media.', error));
