@@ -79,6 +79,10 @@ service cloud.firestore {
       allow get: if isOwnerOrOnboarding(userId);
     }
 
+    match /verifications/{userId} {
+      allow get: if isOwner(userId);
+    }
+
     match /pulseFeeds/{userId} {
       allow get: if isOwner(userId);
     }

@@ -2,6 +2,7 @@ import type { ServerAdapters } from '@nearlight/server/src/adapters/serverAdapte
 import { createSmtpMailSender } from '@nearlight/server/src/adapters/smtpMailSender';
 import { moderateImage } from '@nearlight/server/src/media/moderateImage';
 import { moderateText } from '@nearlight/server/src/moderation/moderateText';
+import { checkFace } from '@nearlight/server/src/verification/checkFace';
 import { createTestAdapters } from '@nearlight/server/test/adapters';
 import { ledgerVerifier } from '@nearlight/server/test/storeLedger';
 import { LOOPBACK_HOST, PORTS } from '../devApi';
@@ -11,6 +12,7 @@ import { devMediaStore } from './FakeMediaStore';
 /** Several processes create these adapters, so a fake keeps its state in Firestore or on disk. */
 export function createDevAdapters(): ServerAdapters {
   return {
+    checkFace,
     // Shared with the tests, so that the data which they seed is valid for the emulated functions.
     config: createTestAdapters().config,
     mailSender: createSmtpMailSender({

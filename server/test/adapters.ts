@@ -2,6 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createFirestoreMediaStore } from '../src/adapters/firestoreMediaStore';
 import type { Mail } from '../src/adapters/mailSender';
 import type { ServerAdapters } from '../src/adapters/serverAdapters';
+import { checkFace } from '../src/verification/checkFace';
 import { moderateImageByFixedRules } from './fixedImageModeration';
 import { moderateTextByFixedRules } from './fixedModeration';
 import { ledgerVerifier } from './storeLedger';
@@ -11,6 +12,7 @@ export const sentMails: Mail[] = [];
 
 export function createTestAdapters(overrides: Partial<ServerAdapters> = {}): ServerAdapters {
   return {
+    checkFace,
     config: {
       hashSecret: 'hash-secret-for-tests-0123456789abcdef',
       publicUrl: 'https://nearlight.example',

@@ -10,6 +10,7 @@ import { getProfiles } from '../profile/collections';
 import { getPresences } from '../pulse/collections';
 import { getSparks, getWallets } from '../sparks/collections';
 import { getSplitPicks } from '../split/collections';
+import { getVerifications } from '../verification/collections';
 import { getPreferencesReference, getUsers } from './collections';
 
 export interface ExportSection {
@@ -50,6 +51,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('preferences', (database, userId) => getPreferencesReference(database, userId).parent, null, [
     'locale', 'notifySparkReceived', 'notifySparkAccepted', 'notifyMessage', 'notifyMomentReply', 'notifyNearby',
   ]),
+  defineSection('verification', getVerifications, 'userId', ['failure', 'retryTimes']),
   defineSection('location', getPresences, 'userId', ['cell', 'updatedAt']),
   defineSection('wallet', getWallets, 'userId', ['dailyUsed', 'dailyResetAt', 'packBalance', 'ultraBalance']),
   defineSection('purchases', getPurchases, 'userId', ['productId', 'store', 'storeTxId', 'grantedAt', 'expiresAt', 'isRevoked']),

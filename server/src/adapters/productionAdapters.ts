@@ -4,6 +4,7 @@ import { readServerConfig } from '../core/config';
 import { readEnvironment } from '../core/environment';
 import { moderateImage } from '../media/moderateImage';
 import { moderateText } from '../moderation/moderateText';
+import { checkFace } from '../verification/checkFace';
 import { createProductionPurchaseVerifier } from './billing/createProductionPurchaseVerifier';
 import { createFirestoreMediaStore } from './firestoreMediaStore';
 import { createProductionPushSender } from './push/createProductionPushSender';
@@ -22,6 +23,7 @@ const environmentSchema = z.object({
 export function createProductionAdapters(): ServerAdapters {
   const environment = readEnvironment(environmentSchema);
   return {
+    checkFace,
     config: readServerConfig(),
     mailSender: createSmtpMailSender({ url: environment.SMTP_URL, fromAddress: environment.MAIL_FROM }),
     mediaStore: createFirestoreMediaStore(getFirestore()),

@@ -16,6 +16,7 @@ const ACCOUNT_PATHS = [
   'profiles/{owner}',
   'wallets/{owner}',
   'pulseFeeds/{owner}',
+  'verifications/{owner}',
   'purchases/purchase',
   'blocks/block',
   'users/{owner}/chatSummaries/chat',

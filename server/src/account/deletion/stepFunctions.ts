@@ -11,13 +11,14 @@ import { deleteContent } from '../../moments/deleteMoments';
 import { getProfiles } from '../../profile/collections';
 import { getPresences, getPulseFeeds } from '../../pulse/collections';
 import { getWallets } from '../../sparks/collections';
+import { getVerifications } from '../../verification/collections';
 import { getUsers } from '../collections';
 
 const CHAT_USER_FIELDS = ['userA', 'userB'] as const;
 const CHATS_PER_TRANSACTION = 50;
 
 /** The collections whose document id is the user id. */
-const OWN_DOCUMENT_COLLECTIONS = [getProfiles, getPresences, getPulseFeeds, getWallets];
+const OWN_DOCUMENT_COLLECTIONS = [getProfiles, getPresences, getPulseFeeds, getWallets, getVerifications];
 
 export async function deleteOwnDocuments({ database }: ServerContext, userId: string): Promise<void> {
   await Promise.all(OWN_DOCUMENT_COLLECTIONS.map((getCollection) => getCollection(database).doc(userId).delete()));
