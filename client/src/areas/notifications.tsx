@@ -1,5 +1,31 @@
+import { PushEffects } from '../components/notifications/PushEffects';
+import { PushPermissionSheet } from '../components/notifications/PushPermissionSheet';
+import { Stack } from '../navigation/navigators';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { startNotificationListener } from '../services/notifications/notificationListener';
+import { updatePushRegistration } from '../services/push/pushRegistration';
 import type { Area } from './area';
 
-export type NotificationsRoutes = { Notifications: undefined };
+export type NotificationsRoutes = { Notifications: undefined; NotificationSettings: undefined };
 
-export const notificationsArea: Area = {};
+export const notificationsArea: Area = {
+  screens: {
+    active: (
+      <>
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      </>
+    ),
+  },
+  overlay: (
+    <>
+      <PushEffects />
+      <PushPermissionSheet />
+    </>
+  ),
+  startListeners(userId) {
+    updatePushRegistration();
+    return startNotificationListener(userId);
+  },
+};

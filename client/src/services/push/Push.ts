@@ -9,7 +9,7 @@ export type PushAction = 'open' | 'spark';
 /** The text that the system shows for the app, in the app's language. */
 export interface PushLabels {
   sparkAction: string;
-  channels: Record<NotificationKind, string>;
+  channels: { kind: NotificationKind; name: string }[];
 }
 
 type Unsubscribe = () => void;

@@ -33,7 +33,7 @@ export const expoPush: Push = {
       },
     ]);
     if (Platform.OS !== 'android') return;
-    for (const [kind, name] of Object.entries(channels)) {
+    for (const { kind, name } of channels) {
       const { DEFAULT, HIGH } = Notifications.AndroidImportance;
       await Notifications.setNotificationChannelAsync(kind, { name, importance: kind === 'nearby' ? DEFAULT : HIGH });
     }

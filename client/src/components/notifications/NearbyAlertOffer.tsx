@@ -1,0 +1,40 @@
+import { NEARBY_ALERTS_PER_DAY } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { setNotificationKindEnabled } from '../../services/notifications/setNotificationKindEnabled';
+import { Button, Card, IconTile, showToast, Text } from '../shared';
+
+/** Either answer is stored, so the offer is made once. */
+export function NearbyAlertOffer() {
+  const { t } = useTranslation();
+
+  function acceptOffer() {
+    setNotificationKindEnabled('nearby', true);
+    showToast(t('notifications.nearbyOffer.accepted'), { icon: 'radio-outline' });
+  }
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row gap-3">
+        <IconTile icon="radio-outline" tone="info" size={46} />
+        <View className="flex-1 gap-1">
+          <Text role="heading" weight="bold">
+            {t('notifications.nearbyOffer.title')}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t('notifications.nearbyOffer.message', { limit: NEARBY_ALERTS_PER_DAY })}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap justify-end gap-2">
+        <Button
+          size="small"
+          variant="ghost"
+          label={t('notifications.nearbyOffer.decline')}
+          onPress={() => setNotificationKindEnabled('nearby', false)}
+        />
+        <Button size="small" variant="secondary" label={t('notifications.nearbyOffer.accept')} onPress={acceptOffer} />
+      </View>
+    </Card>
+  );
+}

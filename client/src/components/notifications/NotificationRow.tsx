@@ -1,0 +1,98 @@
+import { hasSparkAction, type AppNotification } from '@nearlight/common';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useMomentReply } from '../../hooks/useMomentPreview';
+import { useNotificationText } from '../../hooks/useNotificationText';
+import { useProfileCard } from '../../hooks/useProfileCards';
+import { useWaitingSpark } from '../../hooks/useSparks';
+import { openActorProfile, openNotification } from '../../navigation/openNotification';
+import type { SafetyTarget } from '../../stores/safetySheetStore';
+import { SafetyButton } from '../moderation/SafetyButton';
+import { Avatar, Button, Card, SkeletonList, Text } from '../shared';
+import { SparkAnswerButtons } from '../sparks/SparkAnswerButtons';
+import { SparkButton } from '../sparks/SparkButton';
+import { KIND_ICONS } from './kindIcons';
+import { NotificationQuote } from './NotificationQuote';
+
+/** Below this width in scaled points, the quote and the buttons also use the room under the avatar. */
+const MIN_INDENTED_WIDTH = 370;
+
+interface NotificationRowProps {
+  notification: AppNotification;
+  isNew: boolean;
+}
+
+function getReportedContent({ kind, sparkId }: AppNotification, replyId?: string): SafetyTarget['content'] {
+  if (replyId !== undefined) return { type: 'momentReply', id: replyId };
+  return kind === 'sparkReceived' && sparkId !== null ? { type: 'spark', id: sparkId } : undefined;
+}
+
+export const NotificationRow = memo(function NotificationRow({ notification, isNew }: NotificationRowProps) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { kind, actorId, band, sparkId, chatId, momentId } = notification;
+  const { status, card } = useProfileCard(actorId);
+  const waitingSpark = useWaitingSpark(kind === 'sparkReceived' ? sparkId : null);
+  const replyKey = kind === 'momentReply' && momentId !== null ? { momentId, senderId: actorId } : null;
+  const { status: replyStatus, reply } = useMomentReply(replyKey);
+  const { headline, detail } = useNotificationText(notification, card, waitingSpark);
+
+  if (status === 'loading') return <SkeletonList count={1} />;
+  const name = card?.displayName ?? t('notifications.unknownActor');
+  const hasActions = hasSparkAction(kind) || waitingSpark !== undefined;
+
+  return (
+    <Card variant={waitingSpark?.ultra ? 'gold' : isNew || hasActions ? 'raised' : 'muted'} className="gap-2">
+      <View className="flex-row">
+        <Pressable
+          role="button"
+          aria-label={`${name} ${headline}, ${detail}`}
+          onPress={() => openNotification(notification)}
+          className="min-h-11 flex-1 flex-row gap-3 active:opacity-60"
+        >
+          <View>
+            <Avatar
+              user={card ?? { userId: actorId, displayName: name }}
+              size={46}
+              badgeIcon={waitingSpark?.ultra ? 'star' : KIND_ICONS[kind]}
+            />
+          </View>
+          <View className="flex-1 gap-0.5">
+            <Text>
+              <Text weight="bold">{name}</Text> {headline}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {detail}
+            </Text>
+          </View>
+        </Pressable>
+        <SafetyButton
+          name={name}
+          target={{ userId: actorId, content: getReportedContent(notification, reply?.id), chatId: chatId ?? undefined }}
+          className="-mr-2.5 -mt-2.5"
+        />
+      </View>
+
+      {hasActions && (
+        <View className={`gap-2.5 ${width / fontScale >= MIN_INDENTED_WIDTH ? 'pl-[58px]' : 'pt-1.5'}`}>
+          {replyKey !== null && <NotificationQuote status={replyStatus} text={reply?.text} />}
+          {waitingSpark?.message ? <NotificationQuote status="available" text={waitingSpark.message} /> : null}
+          {waitingSpark !== undefined && <SparkAnswerButtons sparkId={waitingSpark.id} />}
+          {hasSparkAction(kind) && (
+            <View className="flex-row flex-wrap items-center gap-2">
+              <SparkButton target={{ userId: actorId, source: 'notification', band, momentId }} />
+              <Button
+                size="small"
+                variant="secondary"
+                label={t('notifications.viewProfile')}
+                accessibilityLabel={t('notifications.viewProfileOf', { name })}
+                onPress={() => openActorProfile(notification)}
+              />
+            </View>
+          )}
+        </View>
+      )}
+    </Card>
+  );
+});

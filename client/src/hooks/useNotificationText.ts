@@ -1,0 +1,35 @@
+import { HOUR_MS, type AppNotification, type ProfileCard, type Spark } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { formatDuration, formatList, formatRelativeTime } from '../locales/format';
+import { useNow } from './useNow';
+import { useProfile } from './useSession';
+
+// After this, the actor's presence has expired unless it was renewed.
+const NEARBY_PRESENT_TENSE_MS = 2 * HOUR_MS;
+const MAX_NAMED_INTEREST_COUNT = 2;
+
+/** Returns the words after the actor's name, and the line below them. */
+export function useNotificationText(
+  { kind, band, createdAt }: AppNotification,
+  actor: ProfileCard | null,
+  waitingSpark: Spark | undefined,
+): { headline: string; detail: string } {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { interests } = useProfile();
+
+  function getHeadline(): string {
+    if (waitingSpark?.ultra) return t('notifications.headlines.ultraSparkReceived');
+    const sharedInterests = interests.filter((interest) => actor?.interests.includes(interest));
+    if (kind !== 'nearby' || sharedInterests.length === 0) return t(`notifications.headlines.${kind}`);
+
+    const names = sharedInterests.slice(0, MAX_NAMED_INTEREST_COUNT).map((id) => t(`profile.interests.${id}`));
+    const key = now - createdAt < NEARBY_PRESENT_TENSE_MS ? 'isNearby' : 'wasNearby';
+    return t(`notifications.headlines.${key}`, { interests: formatList(names) });
+  }
+
+  const time = waitingSpark
+    ? t('notifications.expiresIn', { duration: formatDuration(waitingSpark.expiresAt - now) })
+    : formatRelativeTime(createdAt, now);
+  return { headline: getHeadline(), detail: band === null ? time : `${t('pulse.band', { band })} · ${time}` };
+}

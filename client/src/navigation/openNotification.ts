@@ -1,0 +1,18 @@
+import type { AppNotification } from '@nearlight/common';
+import { openScreen } from './openScreen';
+
+type NotificationSubject = Pick<AppNotification, 'kind' | 'actorId' | 'band'> &
+  Partial<Pick<AppNotification, 'chatId' | 'momentId'>>;
+
+export function openActorProfile({ actorId, band, momentId }: NotificationSubject): void {
+  openScreen('ProfileDetail', { userId: actorId, band, source: 'notification', momentId }, 'Pulse');
+}
+
+/** Opens the screen that a notification is about. */
+export function openNotification(subject: NotificationSubject): void {
+  const { kind, chatId, momentId } = subject;
+  if (kind === 'sparkReceived') openScreen('Sparks', undefined, 'Chats');
+  else if (kind === 'momentReply' && momentId) openScreen('OwnMoment', { momentId }, 'Moments');
+  else if (chatId) openScreen('Conversation', { chatId }, 'Chats');
+  else openActorProfile(subject);
+}

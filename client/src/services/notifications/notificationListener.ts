@@ -1,0 +1,76 @@
+import { notificationSchema, type AppNotification } from '@nearlight/common';
+import { collection, doc, limit, orderBy, query, updateDoc } from 'firebase/firestore';
+import { getUserId } from '../../stores/authStore';
+import { selectIsOffline, useDeviceStore } from '../../stores/deviceStore';
+import { retryNotifications, useNotificationStore } from '../../stores/notificationStore';
+import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
+import { logError } from '../logError';
+import { getServices } from '../services';
+import { combineSubscriptions, subscribeToQuery, type Unsubscribe } from '../subscriptions';
+
+function getCollection(userId: string) {
+  return collection(getServices().firestore, 'users', userId, 'notifications');
+}
+
+/** Offline it writes nothing: a queued write could mark a later notification that has the same id. */
+export function writeSeenFlags(predicate: (notification: AppNotification) => boolean): void {
+  if (selectIsOffline(useDeviceStore.getState())) return;
+  for (const notification of useNotificationStore.getState().notifications) {
+    if (notification.seen || !predicate(notification)) continue;
+    // A write is refused when a block has just deleted the notification, which leaves nothing to mark.
+    updateDoc(doc(getCollection(getUserId()), notification.id), { seen: true }).catch(() => undefined);
+  }
+}
+
+export function markAllNotificationsSeen(): void {
+  const { notifications, seenUntil } = useNotificationStore.getState();
+  const newestCreatedAt = notifications[0]?.createdAt ?? 0;
+  if (newestCreatedAt <= seenUntil) return;
+  useNotificationStore.setState({ seenUntil: newestCreatedAt });
+  writeSeenFlags(() => true);
+}
+
+function storeNotifications(notifications: AppNotification[]): void {
+  const { queryLimit, seenUntil } = useNotificationStore.getState();
+  const { entries } = useProfileCardStore.getState();
+  // A suspension leaves its user's notifications stored. One that is newer than the card shows that they are back.
+  const isActorAvailable = ({ actorId, createdAt }: AppNotification) =>
+    entries[actorId]?.card !== null || entries[actorId].fetchedAt < createdAt;
+  const listedNotifications = notifications.filter(isActorAvailable);
+
+  useNotificationStore.setState({
+    notifications: listedNotifications,
+    hasMore: notifications.length === queryLimit,
+    syncedAt: Date.now(),
+  });
+  writeSeenFlags(({ createdAt }) => createdAt <= seenUntil);
+  // With the cards in the cache, the screen opens complete, offline too.
+  const userIds = listedNotifications.filter(({ seen }) => !seen).map(({ actorId }) => actorId);
+  requestProfileCards(userIds.filter((userId) => !entries[userId]?.card), 0);
+}
+
+function subscribeToNotifications(userId: string): Unsubscribe {
+  const { queryLimit } = useNotificationStore.getState();
+  return subscribeToQuery(
+    query(getCollection(userId), orderBy('createdAt', 'desc'), limit(queryLimit)),
+    notificationSchema,
+    storeNotifications,
+    (error) => {
+      if (error.code !== 'permission-denied') logError('The notification listener failed.', error);
+      useNotificationStore.setState({ error });
+    },
+  );
+}
+
+export function startNotificationListener(userId: string): Unsubscribe {
+  retryNotifications();
+  let unsubscribe = subscribeToNotifications(userId);
+
+  const stopWatchingStore = useNotificationStore.subscribe((state, previousState) => {
+    const isRetry = state.error === null && previousState.error !== null;
+    if (!isRetry && state.queryLimit === previousState.queryLimit) return;
+    unsubscribe();
+    unsubscribe = subscribeToNotifications(userId);
+  });
+  return combineSubscriptions([stopWatchingStore, () => unsubscribe()]);
+}

@@ -1,0 +1,10 @@
+import { NOTIFICATION_PREFERENCE_KEYS, type NotificationKind } from '@nearlight/common';
+import { updatePreferences } from '../../stores/preferencesOutbox';
+import { usePushStore } from '../../stores/pushStore';
+import { requestPushPermission } from '../push/pushRegistration';
+
+/** Turning a kind on also shows the system's permission prompt, if that is still possible. */
+export function setNotificationKindEnabled(kind: NotificationKind, isEnabled: boolean): void {
+  updatePreferences({ [NOTIFICATION_PREFERENCE_KEYS[kind]]: isEnabled });
+  if (isEnabled && usePushStore.getState().permission === 'requestable') requestPushPermission();
+}

@@ -1,0 +1,55 @@
+import type { PushData } from '@nearlight/common';
+import { navigationRef } from '../../navigation/navigationRef';
+import { useAuthStore } from '../../stores/authStore';
+import { useDeviceStore } from '../../stores/deviceStore';
+import { selectUnseenNotifications, useNotificationStore } from '../../stores/notificationStore';
+import { useProfileCardStore } from '../../stores/profileCardStore';
+import { logError } from '../logError';
+import { writeSeenFlags } from '../notifications/notificationListener';
+import { getServices } from '../services';
+import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+
+/** True when the screen in the foreground already shows what the notification is about. */
+function isSubjectOnScreen({ kind, chatId, momentId }: Pick<PushData, 'kind'> & Partial<Record<'chatId' | 'momentId', string | null>>): boolean {
+  if (!navigationRef.isReady() || !useDeviceStore.getState().isForeground) return false;
+  const route = navigationRef.getCurrentRoute();
+  if (route?.name === 'Conversation') return route.params.chatId === chatId;
+  if (route?.name === 'OwnMoment') return kind === 'momentReply' && route.params.momentId === momentId;
+  return route?.name === 'Sparks' && kind === 'sparkReceived';
+}
+
+function shouldShowBanner(data: PushData): boolean {
+  const actorEntry = useProfileCardStore.getState().entries[data.actorId];
+  const wasBlockedSince = actorEntry?.card === null && actorEntry.fetchedAt >= data.createdAt;
+  const isOpenConversation = data.chatId !== undefined && isSubjectOnScreen(data);
+  return data.recipientId === useAuthStore.getState().userId && !wasBlockedSince && !isOpenConversation;
+}
+
+export function startPushBanners(): Unsubscribe {
+  return getServices().push.onReceive(shouldShowBanner);
+}
+
+/** Sets the app icon's badge, and removes from the system's list each push that has been seen or withdrawn. */
+async function updateSystemNotifications(previousUnseenIds: string[], unseenIds: string[]): Promise<void> {
+  const { push } = getServices();
+  const clearedIds = previousUnseenIds.filter((id) => !unseenIds.includes(id));
+  await push.setBadgeCount(unseenIds.length);
+  if (clearedIds.length > 0) await push.dismiss(({ notificationId }) => clearedIds.includes(notificationId));
+}
+
+/** Runs while the navigator of an active account is mounted. */
+export function startSeenTracking(): Unsubscribe {
+  const markOpenSubjectSeen = () => writeSeenFlags(isSubjectOnScreen);
+  const getUnseenIds = (state = useNotificationStore.getState()) => selectUnseenNotifications(state).map(({ id }) => id);
+
+  return combineSubscriptions([
+    navigationRef.addListener('state', markOpenSubjectSeen),
+    useDeviceStore.subscribe(markOpenSubjectSeen),
+    useNotificationStore.subscribe((state, previousState) => {
+      markOpenSubjectSeen();
+      updateSystemNotifications(getUnseenIds(previousState), getUnseenIds(state)).catch((error: unknown) =>
+        logError('Could not update the system notifications.', error),
+      );
+    }),
+  ]);
+}

@@ -1,0 +1,94 @@
+import { hasSparkAction, SECOND_MS, type AppNotification, type PushData } from '@nearlight/common';
+import { i18n } from '../../locales/i18n';
+import { openNotification } from '../../navigation/openNotification';
+import { openScreen } from '../../navigation/openScreen';
+import { useAuthStore } from '../../stores/authStore';
+import { selectIsOffline, useDeviceStore } from '../../stores/deviceStore';
+import { useNotificationStore } from '../../stores/notificationStore';
+import { usePushHistoryStore, usePushStore, type PushResponse } from '../../stores/pushStore';
+import { showToast } from '../../stores/toastStore';
+import { logError } from '../logError';
+import { getServices } from '../services';
+import { submitSpark } from '../sparks/submitSpark';
+import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+
+const MAX_HANDLED_KEY_COUNT = 100;
+const NOTIFICATION_TIMEOUT_MS = 1.5 * SECOND_MS;
+
+/** Discards a response that is not for the open account. It is not kept for a later sign-in. */
+function refuseForeignResponse(): void {
+  const { pendingResponse } = usePushStore.getState();
+  const { isRestored, userId } = useAuthStore.getState();
+  if (pendingResponse === null || !isRestored || pendingResponse.data.recipientId === userId) return;
+  usePushStore.setState({ pendingResponse: null });
+  const group = pendingResponse.action === 'spark' ? 'actionRefused' : 'openRefused';
+  showToast(i18n.t(`notifications.${group}.${userId === null ? 'signedOut' : 'otherAccount'}`), { tone: 'error' });
+}
+
+export function startPushResponses(): Unsubscribe {
+  const { push } = getServices();
+  const subscribeToAction = (action: PushResponse['action']) =>
+    push.onAction(action, (data) => {
+      usePushStore.setState({ pendingResponse: { action, data } });
+      refuseForeignResponse();
+    });
+
+  return combineSubscriptions([
+    useAuthStore.subscribe(refuseForeignResponse),
+    subscribeToAction('open'),
+    subscribeToAction('spark'),
+    () => usePushStore.setState({ pendingResponse: null }),
+  ]);
+}
+
+/** Returns false when the response has been handled before, in this run of the app or an earlier one. */
+function recordResponse({ action, data }: PushResponse): boolean {
+  const key = `${action}:${data.pushId}`;
+  const { handledResponseKeys } = usePushHistoryStore.getState();
+  if (handledResponseKeys.includes(key)) return false;
+  usePushHistoryStore.setState({ handledResponseKeys: [...handledResponseKeys, key].slice(-MAX_HANDLED_KEY_COUNT) });
+  return true;
+}
+
+/** A push has no band. It comes from the stored notification, which may still be loading after a launch. */
+function waitForBand({ notificationId }: PushData): Promise<AppNotification['band']> {
+  const findNotification = () => useNotificationStore.getState().notifications.find(({ id }) => id === notificationId);
+
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolveBand, NOTIFICATION_TIMEOUT_MS);
+    const unsubscribe = useNotificationStore.subscribe(() => findNotification() && resolveBand());
+    function resolveBand() {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve(findNotification()?.band ?? null);
+    }
+    if (findNotification() || selectIsOffline(useDeviceStore.getState())) resolveBand();
+  });
+}
+
+/** Call once the navigator of an active account is mounted. */
+export async function handlePendingResponse(): Promise<void> {
+  const response = usePushStore.getState().pendingResponse;
+  if (response === null) return;
+  usePushStore.setState({ pendingResponse: null });
+  const { action, data } = response;
+  const { kind, actorId, momentId, pushId, recipientId } = data;
+  const isRecipientSignedIn = () => useAuthStore.getState().userId === recipientId;
+  if (!isRecipientSignedIn() || !recordResponse(response)) return;
+
+  // Android leaves a notification in its list after an action.
+  getServices()
+    .push.dismiss((presented) => presented.pushId === pushId)
+    .catch((error: unknown) => logError('Could not dismiss a push.', error));
+
+  const isSpark = action === 'spark' && hasSparkAction(kind);
+  // The notification's row shows the state of the Spark.
+  if (isSpark) openScreen('Notifications', undefined);
+  const band = isSpark || kind === 'nearby' ? await waitForBand(data) : null;
+
+  if (isSpark) {
+    submitSpark({ userId: actorId, source: 'notification', band, momentId }, { requestId: pushId, accountId: recipientId });
+  } else if (isRecipientSignedIn()) {
+    openNotification({ ...data, band });
+  }
+}
