@@ -1,0 +1,44 @@
+import { SECOND_MS } from '@nearlight/common';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { navigationRef } from '../navigation/navigationRef';
+import { useChatListStore } from '../stores/chatListStore';
+import { useOwnMomentsStore } from '../stores/momentsStore';
+import { usePushHistoryStore, usePushStore } from '../stores/pushStore';
+import { useSparksStore } from '../stores/sparksStore';
+import { useToastStore } from '../stores/toastStore';
+
+// Lets the burst and the toast of a sent Spark be seen first.
+const OFFER_DELAY_MS = 2 * SECOND_MS;
+
+// Screens without a text field or a purchase that the offer could interrupt.
+const OFFER_ROUTE_NAMES = ['Pulse', 'Moments', 'Chats', 'Sparks', 'ProfileDetail'];
+
+const subscribeToNavigation = (listener: () => void) => navigationRef.addListener('state', listener);
+
+function isOnOfferRoute(): boolean {
+  return navigationRef.isReady() && OFFER_ROUTE_NAMES.includes(navigationRef.getCurrentRoute()?.name ?? '');
+}
+
+/** Pushes are offered once, when the user first has an answer to wait for: after a Spark, a Moment or a chat. */
+export function useIsPushOfferDue(): boolean {
+  const isRequestable = usePushStore(({ permission }) => permission === 'requestable');
+  const hasAnsweredOffer = usePushHistoryStore((state) => state.hasAnsweredOffer);
+  const hasSentSpark = useSparksStore(({ sent }) => Boolean(sent?.length));
+  const hasMoment = useOwnMomentsStore(({ moments }) => moments.length > 0);
+  const hasChat = useChatListStore(({ summaries }) => summaries.length > 0);
+  const isOfferRoute = useSyncExternalStore(subscribeToNavigation, isOnOfferRoute);
+  // Each open sheet adds a toast host to the app's own.
+  const isSheetOpen = useToastStore(({ hostIds }) => hostIds.length > 1);
+  const [hasWaited, setHasWaited] = useState(false);
+
+  const isOfferPending = isRequestable && !hasAnsweredOffer;
+  const canInterrupt = isOfferPending && (hasSentSpark || hasMoment || hasChat) && isOfferRoute && !isSheetOpen;
+
+  useEffect(() => {
+    if (!canInterrupt) return;
+    const timer = setTimeout(() => setHasWaited(true), OFFER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [canInterrupt]);
+
+  return isOfferPending && hasWaited;
+}
