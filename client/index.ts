@@ -5,6 +5,7 @@ import { readConfig } from './src/services/config';
 import { createFirebase } from './src/services/firebase';
 import { deviceLocationSource } from './src/services/location/deviceLocationSource';
 import { functionsMediaStore } from './src/services/media/functionsMediaStore';
+import { expoPush } from './src/services/push/expoPush';
 
 const config = readConfig();
 
@@ -15,5 +16,6 @@ registerRootComponent(
     billing: deviceBilling,
     locationSource: deviceLocationSource,
     mediaStore: functionsMediaStore,
+    push: expoPush,
   }),
 );

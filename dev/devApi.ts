@@ -1,4 +1,4 @@
-import { cellIdSchema, productIdSchema } from '@nearlight/common';
+import { cellIdSchema, idSchema, notificationKindSchema, productIdSchema, pushMessageSchema } from '@nearlight/common';
 import { z } from 'zod';
 import firebaseConfig from '../firebase.dev.json';
 
@@ -60,6 +60,8 @@ const schemas = {
     request: z.object({ storeTxId: z.string(), change: storePurchaseChangeSchema }),
     response: z.null(),
   },
+  takePushes: { request: z.object({ token: idSchema }), response: z.array(pushMessageSchema) },
+  emitNotification: { request: z.object({ userId: idSchema, kind: notificationKindSchema }), response: z.null() },
   moveDemoCity: { request: z.object({ cell: cellIdSchema }), response: z.null() },
 };
 

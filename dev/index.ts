@@ -6,6 +6,7 @@ import { exposeAutomationHandle } from './client/automationHandle';
 import { createDevRoot } from './client/createDevRoot';
 import { connectToEmulators, createFakes } from './client/createDevServices';
 import { DEV_HOST } from './client/devHost';
+import { persistPushPermission } from './client/persistPushPermission';
 import { createSelectedLocationSource } from './client/selectedLocationSource';
 
 const fakes = createFakes();
@@ -16,5 +17,6 @@ const App = createApp({
   locationSource: createSelectedLocationSource(fakes.locationSource),
 });
 
+void persistPushPermission(fakes.push);
 exposeAutomationHandle(fakes);
 registerRootComponent(createDevRoot(App, fakes));

@@ -47,7 +47,12 @@ function PushBanner({ push, message: { title, body, data } }: { push: FakePush; 
           {hasSparkAction(data.kind) && (
             <Button size="small" icon="flash" label={sparkLabel} onPress={() => sendResponse('spark')} />
           )}
-          <IconButton variant="plain" icon="close" label="Dismiss" onPress={() => push.store.setState({ banner: null })} />
+          <IconButton
+            variant="plain"
+            icon="close"
+            label="Dismiss"
+            onPress={() => push.store.setState({ banner: null })}
+          />
         </View>
       </Entrance>
     </View>

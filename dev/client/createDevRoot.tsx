@@ -1,14 +1,18 @@
 import type { ComponentType } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useAppProcess } from './appProcess';
 import type { Fakes } from './createDevServices';
+import { FakeSystemNotifications } from './FakeSystemNotifications';
 import { DevMenu } from './menu/DevMenu';
 
 /** Draws the dev menu, and whatever stands in for the system's own interface, above the app. */
 export function createDevRoot(App: ComponentType, fakes: Fakes): ComponentType {
   return function DevRoot() {
+    const isAppRunning = useAppProcess((state) => state.isRunning);
     return (
       <SafeAreaProvider>
-        <App />
+        {isAppRunning && <App />}
+        <FakeSystemNotifications push={fakes.push} />
         <DevMenu fakes={fakes} />
       </SafeAreaProvider>
     );

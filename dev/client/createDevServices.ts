@@ -7,12 +7,14 @@ import { Platform } from 'react-native';
 import { DEMO_CITY_CENTRE, getFunctionsUrl, PORTS, PROJECT_ID } from '../devApi';
 import { createFakeBilling } from './FakeBilling';
 import { createFakeLocationSource } from './FakeLocationSource';
+import { createFakePush } from './FakePush';
 
 /** The stand-ins for device and store services, shared by the dev entry and the phone tests. */
 export function createFakes() {
   return {
     billing: createFakeBilling(),
     locationSource: createFakeLocationSource(DEMO_CITY_CENTRE),
+    push: createFakePush(),
   };
 }
 

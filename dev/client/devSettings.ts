@@ -1,3 +1,4 @@
+import type { PushPermission } from '@nearlight/client/src/services/push/Push';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -8,9 +9,14 @@ export interface DevSettings {
   isMenuVisible: boolean;
   /** Null selects the device's real location. */
   fakeLocation: Partial<FakeLocationState> | null;
+  pushPermission: PushPermission;
 }
 
-const DEFAULT_SETTINGS: DevSettings = { isMenuVisible: true, fakeLocation: { position: DEMO_CITY_CENTRE } };
+const DEFAULT_SETTINGS: DevSettings = {
+  isMenuVisible: true,
+  fakeLocation: { position: DEMO_CITY_CENTRE },
+  pushPermission: 'requestable',
+};
 
 export const useDevSettings = create(
   persist(() => DEFAULT_SETTINGS, {

@@ -3,6 +3,7 @@ import type { ChildProcess } from 'node:child_process';
 import { LOOPBACK_HOST, PORTS } from '../devApi';
 import { startDevServer, type DevServer } from '../server/devServer';
 import { addFakeStoreEndpoints } from '../server/fakeStore';
+import { takePushes } from '../server/fakePushSender';
 import { startMailServer } from '../server/mailServer';
 import { AUXILIARY_EMULATOR_PORTS, startFirebaseEmulators } from './firebaseEmulators';
 import { bundleFunctions } from './functionsBundle';
@@ -33,6 +34,7 @@ export async function startBackend({ entry, host, watch }: BackendOptions): Prom
   registerCleanup(devServer.stop);
   devServer.addEndpoint('listMails', async () => mailServer.listMails());
   addFakeStoreEndpoints(devServer);
+  devServer.addEndpoint('takePushes', ({ token }) => takePushes(token));
   return { emulators, devServer };
 }
 

@@ -1,3 +1,4 @@
+import type { PushPermission } from '@nearlight/client/src/services/push/Push';
 import type { EndpointName, Locale, Position, User } from '@nearlight/common';
 import type { FakeLocationState } from '@nearlight/dev/client/FakeLocationSource';
 import { DEV_SETTINGS_KEY, PORTS } from '@nearlight/dev/devApi';
@@ -19,6 +20,8 @@ export interface AppOptions {
   locale?: Locale;
   phone?: PhoneName;
   isDevMenuVisible?: boolean;
+  /** The default is `denied`, so that no banner or permission sheet covers a screen. */
+  pushPermission?: PushPermission;
 }
 
 export function createContextOptions({ locale = 'en', phone = 'default' }: AppOptions): BrowserContextOptions {
@@ -39,7 +42,11 @@ export async function openApp(context: BrowserContext, options: AppOptions) {
   const session = await context.newCDPSession(page);
   await emulatePhone(page, session, phone);
 
-  const devSettings = { isMenuVisible: isDevMenuVisible, fakeLocation: { position, ...location } };
+  const devSettings = {
+    isMenuVisible: isDevMenuVisible,
+    fakeLocation: { position, ...location },
+    pushPermission: options.pushPermission ?? 'denied',
+  };
   await page.addInitScript(
     ([key, value]) => localStorage.setItem(key, value),
     [DEV_SETTINGS_KEY, JSON.stringify({ state: devSettings, version: 0 })],

@@ -3,6 +3,8 @@ import { Stack } from '../navigation/navigators';
 import { BlockedListScreen } from '../screens/moderation/BlockedListScreen';
 import { EndedConversationsScreen } from '../screens/moderation/EndedConversationsScreen';
 import { blockOutbox } from '../services/moderation/blocking';
+import { startAvailabilityChecks } from '../services/moderation/startAvailabilityChecks';
+import { combineSubscriptions } from '../services/subscriptions';
 import type { Area } from './area';
 
 export type ModerationRoutes = { BlockedList: undefined; EndedConversations: undefined };
@@ -17,5 +19,5 @@ export const moderationArea: Area = {
     ),
   },
   overlay: <SafetySheet />,
-  startListeners: () => blockOutbox.start(),
+  startListeners: () => combineSubscriptions([blockOutbox.start(), startAvailabilityChecks()]),
 };

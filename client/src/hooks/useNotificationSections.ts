@@ -17,7 +17,9 @@ function createSection(name: SectionName, notifications: AppNotification[]): Not
   const isNew = name === 'new';
   return [
     { type: 'section', id: name },
-    ...notifications.map((notification) => ({ type: 'notification', id: notification.id, notification, isNew }) as const),
+    ...notifications.map(
+      (notification) => ({ type: 'notification', id: notification.id, notification, isNew }) as const,
+    ),
   ];
 }
 
@@ -36,8 +38,14 @@ export function useNotificationSections(): NotificationListItem[] {
 
   return useMemo(
     () => [
-      ...createSection('new', notifications.filter(({ id }) => newIds.has(id))),
-      ...createSection('earlier', notifications.filter(({ id }) => !newIds.has(id))),
+      ...createSection(
+        'new',
+        notifications.filter(({ id }) => newIds.has(id)),
+      ),
+      ...createSection(
+        'earlier',
+        notifications.filter(({ id }) => !newIds.has(id)),
+      ),
     ],
     [notifications, newIds],
   );

@@ -13,7 +13,7 @@ export function openScreen<Name extends keyof RootRoutes>(
   parentTab?: keyof TabRoutes,
 ): void {
   if (!navigationRef.isReady()) return;
-  const { routes } = navigationRef.getRootState();
+  const routes = navigationRef.getRootState()?.routes ?? [];
   const index = routes.findLastIndex((route) => route.name === name && shallow(route.params, params));
 
   if (index === -1) {

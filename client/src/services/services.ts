@@ -4,6 +4,7 @@ import type { Billing } from './billing/Billing';
 import type { Config } from './config';
 import type { LocationSource } from './location/LocationSource';
 import type { MediaStore } from './media/MediaStore';
+import type { Push } from './push/Push';
 
 /** Everything that an entry point hands to createApp. */
 export interface Services {
@@ -14,6 +15,7 @@ export interface Services {
   billing: Billing | null;
   locationSource: LocationSource;
   mediaStore: MediaStore;
+  push: Push;
 }
 
 let currentServices: Services | null = null;

@@ -2,6 +2,7 @@ import { areas } from '../areas';
 import { startClock } from '../hooks/useNow';
 import { startDeviceListeners, subscribeToResume } from '../stores/deviceStore';
 import { applyLanguage } from '../stores/languageStore';
+import { startPush } from './push/startPush';
 import { startSession } from './session';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
 
@@ -16,6 +17,7 @@ export function startApp(): Unsubscribe {
     startClock(),
     // Android keeps the process alive when the device's language changes.
     subscribeToResume(() => void applyLanguage()),
+    startPush(),
     startSession(startAreaListeners),
   ]);
 }

@@ -6,6 +6,7 @@ import { useDevSettings } from '../devSettings';
 import { BillingSection } from './BillingSection';
 import { InboxSection } from './InboxSection';
 import { LocationSection } from './LocationSection';
+import { PushSection } from './PushSection';
 import type { DevMenuSectionProps } from './sectionProps';
 import { TestLoginSection } from './TestLoginSection';
 
@@ -13,6 +14,7 @@ const SECTIONS: ComponentType<DevMenuSectionProps>[] = [
   InboxSection,
   TestLoginSection,
   LocationSection,
+  PushSection,
   BillingSection,
 ];
 

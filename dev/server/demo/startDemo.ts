@@ -4,6 +4,7 @@ import { createDemoCity, moveDemoCity, refreshPresences, type DemoCity } from '.
 import { seedConversations } from './demoConversations';
 import { seedMoments } from './demoMoments';
 import { startDemoResponders } from './demoResponders';
+import { emitNotification } from './emitNotification';
 import { createTestLoginToken, createTestUsers, type TestUsers } from './testLogins';
 
 const PRESENCE_INTERVAL_MS = 3 * MINUTE_MS;
@@ -18,6 +19,9 @@ export async function startDemo(devServer: Pick<DevServer, 'addEndpoint'>): Prom
 
   devServer.addEndpoint('createTestLoginToken', ({ login }) => createTestLoginToken(testUsers, login));
   devServer.addEndpoint('moveDemoCity', ({ cell }) => moveDemoCity(city, cell).then(() => null));
+  devServer.addEndpoint('emitNotification', ({ userId, kind }) =>
+    emitNotification(city, userId, kind).then(() => null),
+  );
   const presenceTimer = setInterval(() => refreshPresences(city).catch(console.error), PRESENCE_INTERVAL_MS);
   const stopResponders = startDemoResponders(city);
 

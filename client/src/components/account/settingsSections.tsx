@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { account } from '../../locales/en/account';
 import { BlockedListRow } from '../moderation/safetyRows';
+import { NotificationSettingsRow } from '../notifications/NotificationSettingsRow';
 import { PaidSwitchRow } from '../profile/PaidSwitchRow';
 import { ProfileColourRow } from '../profile/ProfileColourRow';
 import { DeleteAccountRow, DownloadDataRow } from './accountRows';
@@ -24,7 +25,7 @@ export const SETTINGS_SECTIONS: SettingsSection[] = [
       <ProfileColourRow key="colour" />,
     ],
   },
-  { id: 'preferences', rows: [<LanguageRow key="language" />] },
+  { id: 'preferences', rows: [<NotificationSettingsRow key="notifications" />, <LanguageRow key="language" />] },
   { id: 'safety', rows: [<BlockedListRow key="blocked" />, <HelpRow key="help" />] },
   {
     id: 'legal',

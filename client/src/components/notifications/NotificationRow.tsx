@@ -69,7 +69,11 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
         </Pressable>
         <SafetyButton
           name={name}
-          target={{ userId: actorId, content: getReportedContent(notification, reply?.id), chatId: chatId ?? undefined }}
+          target={{
+            userId: actorId,
+            content: getReportedContent(notification, reply?.id),
+            chatId: chatId ?? undefined,
+          }}
           className="-mr-2.5 -mt-2.5"
         />
       </View>

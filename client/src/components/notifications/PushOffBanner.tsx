@@ -9,7 +9,9 @@ export function PushOffBanner() {
   const permission = usePushStore((state) => state.permission);
   if (permission === null || permission === 'granted') return null;
 
-  const label = t(permission === 'denied' ? 'notifications.permission.openSettings' : 'notifications.permission.turnOn');
+  const label = t(
+    permission === 'denied' ? 'notifications.permission.openSettings' : 'notifications.permission.turnOn',
+  );
   return (
     <Banner
       icon="notifications-off-outline"

@@ -61,13 +61,9 @@ export const notifications: typeof english = {
     nearby: 'Hinweise aus der Nähe',
   },
   sparkAction: 'Spark',
-  actionRefused: {
-    signedOut: 'Melde dich zuerst an. Es wurde kein Spark gesendet.',
-    otherAccount: 'Diese Mitteilung war für ein anderes Konto. Es wurde kein Spark gesendet.',
-  },
   openRefused: {
     signedOut: 'Melde dich an, um die Mitteilung zu sehen.',
-    otherAccount: 'Diese Mitteilung war für ein anderes Konto.',
+    wrongAccount: 'Diese Mitteilung war für ein anderes Konto.',
   },
   errors: {},
 };

@@ -59,13 +59,9 @@ export const notifications = {
     nearby: 'Nearby alerts',
   },
   sparkAction: 'Spark',
-  actionRefused: {
-    signedOut: 'Sign in first. No Spark was sent.',
-    otherAccount: 'That notification was for another account. No Spark was sent.',
-  },
   openRefused: {
     signedOut: 'Sign in to see that notification.',
-    otherAccount: 'That notification was for another account.',
+    wrongAccount: 'That notification was for another account.',
   },
   errors: {},
 };

@@ -38,7 +38,8 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const hasLoaded = syncedAt !== null && error === null;
 
   function renderItem({ item }: { item: NotificationListItem }) {
-    if (item.type === 'section') return <SectionTitle title={t(`notifications.sections.${item.id}`)} className="px-5 pb-3 pt-1" />;
+    if (item.type === 'section')
+      return <SectionTitle title={t(`notifications.sections.${item.id}`)} className="px-5 pb-3 pt-1" />;
     return (
       <View className="px-5 pb-3">
         <NotificationRow notification={item.notification} isNew={item.isNew} />
@@ -64,7 +65,13 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       );
     }
     if (isOffline) {
-      return <EmptyState illustration="offline" title={t('shared.offlineTitle')} message={t('notifications.offlineMessage')} />;
+      return (
+        <EmptyState
+          illustration="offline"
+          title={t('shared.offlineTitle')}
+          message={t('notifications.offlineMessage')}
+        />
+      );
     }
     return (
       <View className="px-5">

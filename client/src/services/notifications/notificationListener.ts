@@ -46,7 +46,10 @@ function storeNotifications(notifications: AppNotification[]): void {
   writeSeenFlags(({ createdAt }) => createdAt <= seenUntil);
   // With the cards in the cache, the screen opens complete, offline too.
   const userIds = listedNotifications.filter(({ seen }) => !seen).map(({ actorId }) => actorId);
-  requestProfileCards(userIds.filter((userId) => !entries[userId]?.card), 0);
+  requestProfileCards(
+    userIds.filter((userId) => !entries[userId]?.card),
+    0,
+  );
 }
 
 function subscribeToNotifications(userId: string): Unsubscribe {

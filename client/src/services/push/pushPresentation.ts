@@ -10,7 +10,11 @@ import { getServices } from '../services';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 
 /** True when the screen in the foreground already shows what the notification is about. */
-function isSubjectOnScreen({ kind, chatId, momentId }: Pick<PushData, 'kind'> & Partial<Record<'chatId' | 'momentId', string | null>>): boolean {
+function isSubjectOnScreen({
+  kind,
+  chatId,
+  momentId,
+}: Pick<PushData, 'kind'> & Partial<Record<'chatId' | 'momentId', string | null>>): boolean {
   if (!navigationRef.isReady() || !useDeviceStore.getState().isForeground) return false;
   const route = navigationRef.getCurrentRoute();
   if (route?.name === 'Conversation') return route.params.chatId === chatId;
@@ -40,7 +44,8 @@ async function updateSystemNotifications(previousUnseenIds: string[], unseenIds:
 /** Runs while the navigator of an active account is mounted. */
 export function startSeenTracking(): Unsubscribe {
   const markOpenSubjectSeen = () => writeSeenFlags(isSubjectOnScreen);
-  const getUnseenIds = (state = useNotificationStore.getState()) => selectUnseenNotifications(state).map(({ id }) => id);
+  const getUnseenIds = (state = useNotificationStore.getState()) =>
+    selectUnseenNotifications(state).map(({ id }) => id);
 
   return combineSubscriptions([
     navigationRef.addListener('state', markOpenSubjectSeen),

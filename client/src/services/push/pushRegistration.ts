@@ -71,7 +71,10 @@ export function requestPushPermission(): void {
 }
 
 function configurePush(): void {
-  const channels = notificationKindSchema.options.map((kind) => ({ kind, name: i18n.t(`notifications.kinds.${kind}`) }));
+  const channels = notificationKindSchema.options.map((kind) => ({
+    kind,
+    name: i18n.t(`notifications.kinds.${kind}`),
+  }));
   getServices()
     .push.configure({ sparkAction: i18n.t('notifications.sparkAction'), channels })
     .catch((error: unknown) => logError('Push configuration failed.', error));

@@ -21,8 +21,8 @@ function refuseForeignResponse(): void {
   const { isRestored, userId } = useAuthStore.getState();
   if (pendingResponse === null || !isRestored || pendingResponse.data.recipientId === userId) return;
   usePushStore.setState({ pendingResponse: null });
-  const group = pendingResponse.action === 'spark' ? 'actionRefused' : 'openRefused';
-  showToast(i18n.t(`notifications.${group}.${userId === null ? 'signedOut' : 'otherAccount'}`), { tone: 'error' });
+  const group = pendingResponse.action === 'spark' ? 'sparks.toast' : 'notifications.openRefused';
+  showToast(i18n.t(`${group}.${userId === null ? 'signedOut' : 'wrongAccount'}`), { tone: 'error' });
 }
 
 export function startPushResponses(): Unsubscribe {
@@ -87,7 +87,10 @@ export async function handlePendingResponse(): Promise<void> {
   const band = isSpark || kind === 'nearby' ? await waitForBand(data) : null;
 
   if (isSpark) {
-    submitSpark({ userId: actorId, source: 'notification', band, momentId }, { requestId: pushId, accountId: recipientId });
+    submitSpark(
+      { userId: actorId, source: 'notification', band, momentId },
+      { requestId: pushId, accountId: recipientId },
+    );
   } else if (isRecipientSignedIn()) {
     openNotification({ ...data, band });
   }
