@@ -6,6 +6,8 @@ import { createFirebase } from './src/services/firebase';
 import { deviceLocationSource } from './src/services/location/deviceLocationSource';
 import { functionsMediaStore } from './src/services/media/functionsMediaStore';
 import { expoPush } from './src/services/push/expoPush';
+import { deviceDepthScanner } from './src/services/verification/deviceDepthScanner';
+import { deviceSelfieCamera } from './src/services/verification/deviceSelfieCamera';
 
 const config = readConfig();
 
@@ -17,5 +19,7 @@ registerRootComponent(
     locationSource: deviceLocationSource,
     mediaStore: functionsMediaStore,
     push: expoPush,
+    selfieCamera: deviceSelfieCamera,
+    depthScanner: deviceDepthScanner,
   }),
 );

@@ -1,4 +1,11 @@
-import { cellIdSchema, idSchema, notificationKindSchema, productIdSchema, pushMessageSchema } from '@nearlight/common';
+import {
+  cellIdSchema,
+  headPoseSchema,
+  idSchema,
+  notificationKindSchema,
+  productIdSchema,
+  pushMessageSchema,
+} from '@nearlight/common';
 import { z } from 'zod';
 import firebaseConfig from '../firebase.dev.json';
 
@@ -43,6 +50,10 @@ const storePurchaseChangeSchema = z.enum(['pay', 'renew', 'cancel', 'expire', 'r
 
 export type StorePurchaseChange = z.infer<typeof storePurchaseChangeSchema>;
 
+const selfieSubjectSchema = z.enum(['cooperative', 'stillPhoto', 'blurred', 'noFace']);
+
+export type SelfieSubject = z.infer<typeof selfieSubjectSchema>;
+
 /** The dev server's endpoints. Each is a POST of JSON to /{name}. */
 const schemas = {
   listMails: { request: z.object({}), response: z.array(mailSchema) },
@@ -62,6 +73,7 @@ const schemas = {
   },
   takePushes: { request: z.object({ token: idSchema }), response: z.array(pushMessageSchema) },
   emitNotification: { request: z.object({ userId: idSchema, kind: notificationKindSchema }), response: z.null() },
+  getSelfieFrame: { request: z.object({ pose: headPoseSchema, subject: selfieSubjectSchema }), response: z.string() },
   moveDemoCity: { request: z.object({ cell: cellIdSchema }), response: z.null() },
 };
 

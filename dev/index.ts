@@ -8,6 +8,7 @@ import { connectToEmulators, createFakes } from './client/createDevServices';
 import { DEV_HOST } from './client/devHost';
 import { persistPushPermission } from './client/persistPushPermission';
 import { createSelectedLocationSource } from './client/selectedLocationSource';
+import { createSelectedVerificationDevices } from './client/selectedVerificationDevices';
 
 const fakes = createFakes();
 
@@ -15,6 +16,7 @@ const App = createApp({
   ...connectToEmulators(DEV_HOST),
   ...fakes,
   locationSource: createSelectedLocationSource(fakes.locationSource),
+  ...createSelectedVerificationDevices(fakes),
 });
 
 void persistPushPermission(fakes.push);

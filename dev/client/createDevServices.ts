@@ -6,8 +6,10 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { Platform } from 'react-native';
 import { DEMO_CITY_CENTRE, getFunctionsUrl, PORTS, PROJECT_ID } from '../devApi';
 import { createFakeBilling } from './FakeBilling';
+import { createFakeDepthScanner } from './FakeDepthScanner';
 import { createFakeLocationSource } from './FakeLocationSource';
 import { createFakePush } from './FakePush';
+import { createFakeSelfieCamera } from './FakeSelfieCamera';
 
 /** The stand-ins for device and store services, shared by the dev entry and the phone tests. */
 export function createFakes() {
@@ -15,6 +17,8 @@ export function createFakes() {
     billing: createFakeBilling(),
     locationSource: createFakeLocationSource(DEMO_CITY_CENTRE),
     push: createFakePush(),
+    selfieCamera: createFakeSelfieCamera(),
+    depthScanner: createFakeDepthScanner(),
   };
 }
 

@@ -5,6 +5,7 @@ import { startDevServer, type DevServer } from '../server/devServer';
 import { addFakeStoreEndpoints } from '../server/fakeStore';
 import { takePushes } from '../server/fakePushSender';
 import { startMailServer } from '../server/mailServer';
+import { getSelfieFrame } from '../server/selfieFrames';
 import { AUXILIARY_EMULATOR_PORTS, startFirebaseEmulators } from './firebaseEmulators';
 import { bundleFunctions } from './functionsBundle';
 import { assertPortsFree, assertPrerequisites, isPortInUse } from './prerequisites';
@@ -35,6 +36,7 @@ export async function startBackend({ entry, host, watch }: BackendOptions): Prom
   devServer.addEndpoint('listMails', async () => mailServer.listMails());
   addFakeStoreEndpoints(devServer);
   devServer.addEndpoint('takePushes', ({ token }) => takePushes(token));
+  devServer.addEndpoint('getSelfieFrame', getSelfieFrame);
   return { emulators, devServer };
 }
 

@@ -1,5 +1,23 @@
+import { Stack } from '../navigation/navigators';
+import { VerificationCaptureScreen } from '../screens/verification/VerificationCaptureScreen';
+import { VerificationScreen } from '../screens/verification/VerificationScreen';
+import { subscribeToVerification } from '../services/verification/verificationFlow';
 import type { Area } from './area';
 
-export type VerificationRoutes = { Verification: undefined };
+export type VerificationRoutes = { Verification: undefined; VerificationCapture: undefined };
 
-export const verificationArea: Area = {};
+export const verificationArea: Area = {
+  screens: {
+    active: (
+      <>
+        <Stack.Screen name="Verification" component={VerificationScreen} />
+        <Stack.Screen
+          name="VerificationCapture"
+          component={VerificationCaptureScreen}
+          options={{ animation: 'fade' }}
+        />
+      </>
+    ),
+  },
+  startListeners: subscribeToVerification,
+};

@@ -5,6 +5,8 @@ import type { Config } from './config';
 import type { LocationSource } from './location/LocationSource';
 import type { MediaStore } from './media/MediaStore';
 import type { Push } from './push/Push';
+import type { DepthScanner } from './verification/DepthScanner';
+import type { SelfieCamera } from './verification/SelfieCamera';
 
 /** Everything that an entry point hands to createApp. */
 export interface Services {
@@ -16,6 +18,8 @@ export interface Services {
   locationSource: LocationSource;
   mediaStore: MediaStore;
   push: Push;
+  selfieCamera: SelfieCamera;
+  depthScanner: DepthScanner;
 }
 
 let currentServices: Services | null = null;

@@ -9,6 +9,7 @@ import { LocationSection } from './LocationSection';
 import { PushSection } from './PushSection';
 import type { DevMenuSectionProps } from './sectionProps';
 import { TestLoginSection } from './TestLoginSection';
+import { VerificationSection } from './VerificationSection';
 
 const SECTIONS: ComponentType<DevMenuSectionProps>[] = [
   InboxSection,
@@ -16,6 +17,7 @@ const SECTIONS: ComponentType<DevMenuSectionProps>[] = [
   LocationSection,
   PushSection,
   BillingSection,
+  VerificationSection,
 ];
 
 export function DevMenu({ fakes }: { fakes: Fakes }) {

@@ -1,7 +1,8 @@
 import { TEXT_LIMITS, type FeedMoment } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useAction } from '../../hooks/useAction';
 import { useUser } from '../../hooks/useSession';
 import { getErrorText } from '../../locales/errorText';
@@ -9,8 +10,6 @@ import { hasErrorReason } from '../../services/apiErrors';
 import { sendReplyDraft } from '../../services/moments/momentActions';
 import { setReplyDraft, useMomentDraftStore } from '../../stores/momentsStore';
 import { Avatar, Banner, Button, playHaptic, Sheet, showToast, Text, TextField } from '../shared';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 interface ReplySheetProps {
   moment: FeedMoment;
@@ -23,7 +22,7 @@ export function ReplySheet({ moment, onClose }: ReplySheetProps) {
   const name = moment.author.displayName;
   const text = useMomentDraftStore((state) => state.replyTexts[moment.id] ?? '');
   // On a short phone, a longer quote would push the field behind the keyboard.
-  const quoteLineCount = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 1 : 3;
+  const quoteLineCount = useIsCompactWindow() ? 1 : 3;
   const { verified } = useUser();
   const send = useAction(async () => {
     await sendReplyDraft(moment.id);

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { Button, type ButtonProps } from './Button';
 import { Entrance } from './Entrance';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { Text } from './Text';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -28,12 +27,12 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps) {
-  const { height } = useWindowDimensions();
+  const isCompactWindow = useIsCompactWindow();
 
   return (
     <View className="grow items-center justify-center gap-2 px-5 py-4">
       <Entrance effect="pop">
-        <Illustration name={illustration} width={isCompact || height < COMPACT_WINDOW_HEIGHT ? 150 : 240} />
+        <Illustration name={illustration} width={isCompact || isCompactWindow ? 150 : 240} />
       </Entrance>
       <Text role="heading" variant="heading" className="mt-2 text-center">
         {title}

@@ -1,18 +1,18 @@
 import type { SplitPair } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { removeSplitPair } from '../../services/split/splitPairs';
 import { recordPick } from '../../services/split/splitPicks';
 import { Button, Card, Entrance, Skeleton, SkeletonGroup, Text } from '../shared';
 import { SplitCard, type SplitCardSize } from './SplitCard';
 
-const COMPACT_WINDOW_HEIGHT = 700;
 const DIVIDER_SIZE = 50;
 const REGULAR_SIZE = { coverHeight: 86, avatarSize: 72, bioLineCount: 6, minHeight: 430 };
 const COMPACT_SIZE = { coverHeight: 62, avatarSize: 48, bioLineCount: 3, minHeight: 300 };
 
 function useCardSize(): SplitCardSize & { minHeight: number } {
-  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_SIZE : REGULAR_SIZE;
+  return useIsCompactWindow() ? COMPACT_SIZE : REGULAR_SIZE;
 }
 
 export function SplitPairView({ pair }: { pair: SplitPair }) {

@@ -41,7 +41,7 @@ async function sendReply(text) {
 }
 
 function waitUntilAbsent(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
 
 async function readSavedText(app) {

@@ -6,6 +6,7 @@ import { StoreLink } from '../../components/billing/StoreLink';
 import { OwnProfileCard } from '../../components/profile/OwnProfileCard';
 import { OwnProfileHeader } from '../../components/profile/OwnProfileHeader';
 import { Banner, ListRow, OfflineBanner, RowGroup, ScrollScreen } from '../../components/shared';
+import { VerificationCard } from '../../components/verification/VerificationCard';
 import { useIsOffline } from '../../hooks/useDevice';
 import { useProfile } from '../../hooks/useSession';
 
@@ -23,6 +24,7 @@ export function ProfileScreen() {
         {profile.moderationState === 'hidden' && (
           <Banner variant="error" title={t('profile.own.hiddenTitle')} message={t('profile.own.hiddenMessage')} />
         )}
+        <VerificationCard />
         <StoreLink />
         <OwnProfileCard profile={profile} />
         <RowGroup>

@@ -1,0 +1,33 @@
+import type { VerificationFailure } from '@nearlight/common';
+import { useTranslation } from 'react-i18next';
+import { Icon, ListRow, RowGroup, type IconName } from '../shared';
+import { VerificationHero } from './VerificationHero';
+
+const FAILURE_ICONS: Record<VerificationFailure, IconName> = {
+  noFace: 'scan-outline',
+  multipleFaces: 'people-outline',
+  faceTooSmall: 'expand-outline',
+  tooDark: 'moon-outline',
+  blurred: 'water-outline',
+  wrongPose: 'sync-outline',
+  noDepthRelief: 'cube-outline',
+  interrupted: 'hourglass-outline',
+};
+
+export function VerificationFailed({ failure }: { failure: VerificationFailure }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <VerificationHero
+        {...t(`verification.failures.${failure}`, { returnObjects: true })}
+        progress={0}
+        renderContent={(size) => <Icon name={FAILURE_ICONS[failure]} size={size * 0.38} color="onHero" />}
+      />
+      <RowGroup title={t('verification.tips.title')} footnote={t('verification.tips.deletion')}>
+        <ListRow icon="sunny-outline" title={t('verification.tips.light')} />
+        <ListRow icon="phone-portrait-outline" title={t('verification.tips.distance')} />
+        <ListRow icon="hand-left-outline" title={t('verification.tips.still')} />
+      </RowGroup>
+    </>
+  );
+}
