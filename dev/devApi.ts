@@ -27,6 +27,7 @@ export const PORTS = {
   devServer: 4010,
   metro: 8081,
   admin: 5173,
+  adminBuild: 5174,
   webExport: 8090,
 };
 
@@ -74,6 +75,7 @@ const schemas = {
   takePushes: { request: z.object({ token: idSchema }), response: z.array(pushMessageSchema) },
   emitNotification: { request: z.object({ userId: idSchema, kind: notificationKindSchema }), response: z.null() },
   getSelfieFrame: { request: z.object({ pose: headPoseSchema, subject: selfieSubjectSchema }), response: z.string() },
+  createModeratorToken: { request: z.object({}), response: z.string() },
   moveDemoCity: { request: z.object({ cell: cellIdSchema }), response: z.null() },
 };
 

@@ -23,7 +23,7 @@ export async function startBackend({ entry, host, watch }: BackendOptions): Prom
   emulators: ChildProcess;
   devServer: DevServer;
 }> {
-  const { metro, admin, webExport, ...backendPorts } = PORTS;
+  const { metro, admin, adminBuild, webExport, ...backendPorts } = PORTS;
   assertPrerequisites();
   await assertPortsFree({ ...backendPorts, ...AUXILIARY_EMULATOR_PORTS });
 

@@ -17,13 +17,14 @@ Nearlight is running. Ctrl-C stops everything.
 
   App       http://localhost:${PORTS.metro} (use a private window for a second member)
   Phone     ${phoneText}
+  Admin     http://${LOOPBACK_HOST}:${PORTS.admin}/admin (public pages: /terms, /privacy, /delete-account)
   Dev menu  the tab on the app's right edge: test logins, sign-in codes, location
 `);
 }
 
 runScript(async () => {
   const isLan = parseArgs({ options: { lan: { type: 'boolean' } } }).values.lan === true;
-  await assertPortsFree({ metro: PORTS.metro });
+  await assertPortsFree({ metro: PORTS.metro, admin: PORTS.admin });
 
   console.log('Starting the Firebase emulators…');
   const host = isLan ? '0.0.0.0' : LOOPBACK_HOST;
@@ -34,11 +35,23 @@ runScript(async () => {
   registerCleanup(async () => stopDemo());
   startScheduledJobs();
 
+  const admin = startProcess(
+    'vite',
+    [
+      'dev/admin',
+      '--config=admin/vite.config.ts',
+      `--host=${LOOPBACK_HOST}`,
+      `--port=${PORTS.admin}`,
+      '--logLevel=warn',
+    ],
+    // Metro reads the keyboard.
+    { stdio: ['ignore', 'inherit', 'inherit'] },
+  );
   const metro = startProcess('expo', ['start', `--port=${PORTS.metro}`, isLan ? '--lan' : '--localhost'], {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
   });
   void waitForPort(PORTS.metro).then(() => printInstructions(isLan));
 
-  return Promise.race([emulators, metro].map(waitForExit));
+  return Promise.race([emulators, admin, metro].map(waitForExit));
 });

@@ -11,6 +11,7 @@ const SOURCE_PATHSPECS = [
   'package-lock.json',
   ':!*.test.*',
   ':!client/test',
+  ':!dev/admin',
   ':!dev/server',
 ];
 

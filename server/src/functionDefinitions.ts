@@ -11,6 +11,7 @@ import { pulseFunctions } from './pulse/functions';
 import { sparksFunctions } from './sparks/functions';
 import { splitFunctions } from './split/functions';
 import { verificationFunctions } from './verification/functions';
+import { webFunctions } from './web/functions';
 import { coreFunctions } from './core/functions';
 import type { FunctionDefinition } from './core/functionDefinition';
 
@@ -29,4 +30,5 @@ export const functionDefinitions: FunctionDefinition[] = [
   ...sparksFunctions,
   ...splitFunctions,
   ...verificationFunctions,
+  ...webFunctions,
 ];

@@ -18,6 +18,11 @@ export function createTestAdapters(overrides: Partial<ServerAdapters> = {}): Ser
       publicUrl: 'https://nearlight.example',
       operatorName: 'Nearlight Test Ltd',
       supportEmail: 'support@nearlight.example',
+      firebaseClient: {
+        apiKey: 'demo-api-key',
+        projectId: 'demo-nearlight',
+        functionsUrl: 'https://functions.example',
+      },
     },
     mailSender: { send: async (mail) => void sentMails.push(mail) },
     mediaStore: createFirestoreMediaStore(getFirestore()),

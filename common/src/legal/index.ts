@@ -1,2 +1,3 @@
 export * from './getLegalDocument';
 export * from './legalDocument';
+export * from './webPages';

@@ -34,6 +34,8 @@ export const reportEndpoints = {
   },
 };
 
+export const MAX_MODERATED_USER_COUNT = 100;
+
 const reasonSchema = createTextSchema('moderatorReason');
 
 const targetKeySchema = z.object({ targetType: targetTypeSchema, targetId: idSchema });
@@ -62,7 +64,7 @@ export const moderatorEndpoints = {
     response: z.object({ users: z.array(moderatedUserSchema) }),
   },
   getModeratedUsers: {
-    request: z.object({ userIds: z.array(idSchema).max(100) }),
+    request: z.object({ userIds: z.array(idSchema).max(MAX_MODERATED_USER_COUNT) }),
     response: z.object({ users: z.array(moderatedUserSchema) }),
   },
 };

@@ -3,6 +3,7 @@ import type { DevServer } from '../devServer';
 import { createDemoCity, moveDemoCity, refreshPresences, type DemoCity } from './demoCity';
 import { seedConversations } from './demoConversations';
 import { seedMoments } from './demoMoments';
+import { startModerationDemo } from './demoModeration';
 import { startDemoResponders } from './demoResponders';
 import { emitNotification } from './emitNotification';
 import { createTestLoginToken, createTestUsers, type TestUsers } from './testLogins';
@@ -16,6 +17,7 @@ export async function startDemo(devServer: Pick<DevServer, 'addEndpoint'>): Prom
   const city = await createDemoCity();
   const testUsers = await createTestUsers();
   for (const seed of SEED_STEPS) await seed(city, testUsers);
+  await startModerationDemo(devServer);
 
   devServer.addEndpoint('createTestLoginToken', ({ login }) => createTestLoginToken(testUsers, login));
   devServer.addEndpoint('moveDemoCity', ({ cell }) => moveDemoCity(city, cell).then(() => null));

@@ -8,6 +8,8 @@ export interface ServerConfig {
   publicUrl: string;
   operatorName: string;
   supportEmail: string;
+  /** How the moderator screen and the deletion page reach this project. */
+  firebaseClient: { apiKey: string; projectId: string; functionsUrl: string };
 }
 
 const environmentSchema = z.object({
@@ -15,6 +17,10 @@ const environmentSchema = z.object({
   PUBLIC_URL: z.url(),
   OPERATOR_NAME: z.string().min(1),
   SUPPORT_EMAIL: z.email(),
+  WEB_API_KEY: z.string().min(1),
+  FUNCTIONS_URL: z.url({ protocol: /^https$/ }),
+  // Set by Cloud Functions.
+  GCLOUD_PROJECT: z.string().min(1),
 });
 
 export function readServerConfig(): ServerConfig {
@@ -24,5 +30,10 @@ export function readServerConfig(): ServerConfig {
     publicUrl: environment.PUBLIC_URL,
     operatorName: environment.OPERATOR_NAME,
     supportEmail: environment.SUPPORT_EMAIL,
+    firebaseClient: {
+      apiKey: environment.WEB_API_KEY,
+      projectId: environment.GCLOUD_PROJECT,
+      functionsUrl: environment.FUNCTIONS_URL,
+    },
   };
 }

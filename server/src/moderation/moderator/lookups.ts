@@ -1,4 +1,10 @@
-import type { ApiResponse, ModeratedUser, ParsedRequest, User } from '@nearlight/common';
+import {
+  MAX_MODERATED_USER_COUNT,
+  type ApiResponse,
+  type ModeratedUser,
+  type ParsedRequest,
+  type User,
+} from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
 import { getAge } from '../../account/getAge';
@@ -11,8 +17,6 @@ import { createMediaPath } from '../../media/mediaUrl';
 import { getProfiles } from '../../profile/collections';
 import { getHiddenContent } from '../collections';
 import { getPendingContent } from '../pendingContent';
-
-const MAX_SUSPENDED_COUNT = 100;
 
 async function readModeratedUsers(
   context: ServerContext,
@@ -58,7 +62,7 @@ export async function listSuspendedUsers(
   { email }: ParsedRequest<'listSuspendedUsers'>,
 ): Promise<ApiResponse<'listSuspendedUsers'>> {
   const { database } = context;
-  let query = getUsers(database).where('status', '==', 'suspended').limit(MAX_SUSPENDED_COUNT);
+  let query = getUsers(database).where('status', '==', 'suspended').limit(MAX_MODERATED_USER_COUNT);
   if (email !== undefined) {
     const emailAccount = (await getEmailAccounts(database).doc(hashEmailAddress(context, email)).get()).data();
     if (emailAccount === undefined) return { users: [] };

@@ -1,0 +1,39 @@
+import type { QueueGroup } from '@nearlight/common';
+import { IoFlag, IoScan } from 'react-icons/io5';
+import { REASON_LABELS } from '../../constants/labels';
+import { formatCount } from '../../services/format';
+import { Section } from '../shared/layout';
+import { EventRow } from './EventRow';
+
+export function ReportsSection({ group: { reports, flag } }: { group: QueueGroup }) {
+  // Reporters are numbered, not named: that tells one persistent reporter from many, and protects them.
+  const reporterIds = [...new Set(reports.map(({ reporterId }) => reporterId))];
+  const note = `${formatCount(reports.length, 'report')} from ${formatCount(reporterIds.length, 'member')}`;
+
+  return (
+    <Section title="Why it’s here" note={reports.length > 1 ? note : undefined}>
+      <ul className="divide-y divide-border">
+        {flag && (
+          <EventRow
+            icon={IoScan}
+            tone={flag.isUnderage ? 'urgent' : 'info'}
+            title={flag.category === null ? 'Doubtful content' : REASON_LABELS[flag.category]}
+            source="Flagged automatically"
+            timestamp={flag.createdAt}
+          />
+        )}
+        {reports.map(({ id, reason, reporterId, isUnderage, note: reporterNote, createdAt }) => (
+          <EventRow
+            key={id}
+            icon={IoFlag}
+            tone={isUnderage ? 'urgent' : 'primary'}
+            title={REASON_LABELS[reason]}
+            source={`Reported by ${reporterIds.length > 1 ? `member ${reporterIds.indexOf(reporterId) + 1}` : 'a member'}`}
+            timestamp={createdAt}
+            text={reporterNote}
+          />
+        ))}
+      </ul>
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import { getFirstCharacter, getUserGradient } from '@nearlight/common';
+import type { IconType } from 'react-icons';
+import { IoPerson } from 'react-icons/io5';
+
+interface AvatarProps {
+  userId: string;
+  name: string | null | undefined;
+  size?: number;
+  badgeIcon?: IconType;
+}
+
+export function Avatar({ userId, name, size = 44, badgeIcon: BadgeIcon }: AvatarProps) {
+  const backgroundImage = `linear-gradient(135deg, ${getUserGradient(userId).join(', ')})`;
+  return (
+    <span aria-hidden className="relative block shrink-0" style={{ width: size, height: size }}>
+      <span
+        className="relative flex size-full items-center justify-center overflow-hidden rounded-full font-serif font-normal text-onHero"
+        style={{ backgroundImage, fontSize: size * 0.46 }}
+      >
+        <span className="absolute left-1/2 top-1/2 size-3/4 rounded-full bg-onHero/20" />
+        <span className="absolute -left-[16%] -top-[8%] size-3/5 rounded-full bg-onHero/15" />
+        {name ? getFirstCharacter(name.toUpperCase()) : <IoPerson />}
+      </span>
+      {BadgeIcon && (
+        <span className="absolute -bottom-1 -right-1.5 flex size-6 items-center justify-center rounded-full bg-surface text-primary">
+          <BadgeIcon size={13} />
+        </span>
+      )}
+    </span>
+  );
+}

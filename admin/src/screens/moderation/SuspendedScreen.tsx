@@ -1,0 +1,94 @@
+import { emailAddressSchema, MAX_MODERATED_USER_COUNT, type ModeratedUser } from '@nearlight/common';
+import { useState, type FormEvent } from 'react';
+import { IoPeople, IoSearch } from 'react-icons/io5';
+import useSWR from 'swr';
+import { Link } from 'wouter';
+import { AccountButton } from '../../components/moderation/AccountButton';
+import { getUserName } from '../../components/moderation/UserHeader';
+import { Avatar } from '../../components/shared/Avatar';
+import { Button } from '../../components/shared/Button';
+import { PageTitle, ScrollPage } from '../../components/shared/layout';
+import { EmptyState, ErrorState, SkeletonList } from '../../components/shared/states';
+import { TextField } from '../../components/shared/TextField';
+import { PUBLIC_TEXT } from '../../constants/publicText';
+import { callApi } from '../../services/callApi';
+
+function SuspendedRow({ user }: { user: ModeratedUser }) {
+  return (
+    <li className="card flex flex-wrap items-center gap-3 p-4">
+      <Avatar userId={user.id} name={user.displayName} size={48} />
+      <div className="min-w-40 flex-1">
+        <Link href={`/members/${user.id}`} className="user-text text-base font-bold hover:underline">
+          {getUserName(user)}
+        </Link>
+        <p className="user-text text-sm text-textMuted">{user.suspensionReason}</p>
+      </div>
+      <AccountButton user={user} />
+    </li>
+  );
+}
+
+export function SuspendedScreen() {
+  const [typedEmail, setTypedEmail] = useState('');
+  const [isInvalid, setIsInvalid] = useState(false);
+  const [email, setEmail] = useState<string>();
+  const { data, error, mutate } = useSWR(['suspended', email], () =>
+    callApi('listSuspendedUsers', email ? { email } : {}),
+  );
+
+  function handleSearch(event: FormEvent): void {
+    event.preventDefault();
+    const result = emailAddressSchema.safeParse(typedEmail);
+    setIsInvalid(!result.success && typedEmail.trim() !== '');
+    setEmail(result.data);
+  }
+
+  function renderUsers() {
+    if (data === undefined) return error ? <ErrorState onRetry={() => void mutate()} /> : <SkeletonList count={3} />;
+    if (data.users.length === 0) {
+      return email === undefined ? (
+        <EmptyState
+          icon={IoPeople}
+          title="Nobody is suspended"
+          message="Members that you suspend appear here, and can be reinstated."
+        />
+      ) : (
+        <EmptyState
+          icon={IoSearch}
+          title="No match"
+          message="No suspended account uses that address. If they deleted it, ask them to sign in once."
+        />
+      );
+    }
+    return (
+      <ul className="flex flex-col gap-3">
+        {data.users.map((user) => (
+          <SuspendedRow key={user.id} user={user} />
+        ))}
+      </ul>
+    );
+  }
+
+  return (
+    <ScrollPage>
+      <PageTitle title="Suspended" subtitle="Members who can’t use Nearlight until you reinstate them" />
+      <form role="search" noValidate onSubmit={handleSearch} className="flex items-start gap-3">
+        <TextField
+          label="Find an appeal by e-mail"
+          inputMode="email"
+          autoComplete="off"
+          value={typedEmail}
+          onChange={setTypedEmail}
+          error={isInvalid ? PUBLIC_TEXT.en.signIn.emailInvalid : undefined}
+        />
+        <Button type="submit" variant="secondary" icon={IoSearch} label="Find" className="mt-7 h-[52px]" />
+      </form>
+      {renderUsers()}
+      {data?.users.length === MAX_MODERATED_USER_COUNT && (
+        <p className="text-center text-sm text-textMuted">
+          These are the first {MAX_MODERATED_USER_COUNT}. Find others by their address.
+        </p>
+      )}
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,45 @@
+import { idSchema } from '@nearlight/common';
+import { IoPerson } from 'react-icons/io5';
+import { AccountButton } from '../../components/moderation/AccountButton';
+import { HiddenContentSection } from '../../components/moderation/HiddenContentSection';
+import { HistorySection } from '../../components/moderation/HistorySection';
+import { UserHeader } from '../../components/moderation/UserHeader';
+import { PageTitle, ScrollPage, Section } from '../../components/shared/layout';
+import { EmptyState, ErrorState, SkeletonList } from '../../components/shared/states';
+import { useModeratedUser } from '../../hooks/useModeratedUsers';
+
+export function UserScreen({ userId }: { userId: string }) {
+  const { user, error, retry } = useModeratedUser(userId);
+
+  function renderUser() {
+    if (user === null || !idSchema.safeParse(userId).success) {
+      return (
+        <EmptyState
+          icon={IoPerson}
+          title="No such member"
+          message="The account has been erased, or the link is incomplete."
+        />
+      );
+    }
+    if (user === undefined) return error ? <ErrorState onRetry={retry} /> : <SkeletonList count={3} />;
+    return (
+      <>
+        <UserHeader userId={userId} user={user} action={<AccountButton user={user} />} />
+        {user.bio && (
+          <Section title="Bio">
+            <p className="user-text font-serif text-lg font-normal">{user.bio}</p>
+          </Section>
+        )}
+        <HiddenContentSection userId={userId} />
+        <HistorySection userId={userId} />
+      </>
+    );
+  }
+
+  return (
+    <ScrollPage>
+      <PageTitle title="Member" subtitle="Moderators never see a location, a birth date or unreported messages" />
+      {renderUser()}
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,62 @@
+import { auditEntrySchema, hiddenContentSchema, pendingContentSchema, reportSchema } from '@nearlight/common';
+import { collection, limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
+import type { z } from 'zod';
+import { getServices } from './services';
+
+export interface LiveQuery<Model> {
+  /** Equal keys share one listener. */
+  key: string;
+  query: Query;
+  schema: z.ZodType<Model>;
+}
+
+const MAX_DETAIL_COUNT = 50;
+const QUEUE_ORDER = [orderBy('isUnderage', 'desc'), orderBy('createdAt')];
+const NEWEST_FIRST = orderBy('createdAt', 'desc');
+const IS_OPEN = where('state', '==', 'open');
+
+function createQueryFactory<Model>(path: string, schema: z.ZodType<Model>) {
+  return (name: string, ...constraints: QueryConstraint[]): LiveQuery<Model> => ({
+    key: `${path}/${name}`,
+    query: query(collection(getServices().firestore, path), ...constraints),
+    schema,
+  });
+}
+
+const queryReports = createQueryFactory('reports', reportSchema);
+const queryFlags = createQueryFactory('pendingContent', pendingContentSchema);
+const queryHiddenContent = createQueryFactory('hiddenContent', hiddenContentSchema);
+const queryAuditLog = createQueryFactory('auditLog', auditEntrySchema);
+
+export function queryQueuedReports(count: number) {
+  return queryReports(`queue/${count}`, IS_OPEN, ...QUEUE_ORDER, limit(count));
+}
+
+export function queryQueuedFlags(count: number) {
+  return queryFlags(`queue/${count}`, ...QUEUE_ORDER, limit(count));
+}
+
+export function queryOpenReportsOfTarget(targetId: string) {
+  const isOfTarget = where('targetId', '==', targetId);
+  return queryReports(`target/${targetId}`, isOfTarget, IS_OPEN, orderBy('createdAt'), limit(MAX_DETAIL_COUNT));
+}
+
+export function queryFlagsOfTarget(targetId: string) {
+  return queryFlags(`target/${targetId}`, where('targetId', '==', targetId));
+}
+
+export function queryReportsOfUser(userId: string) {
+  return queryReports(`user/${userId}`, where('authorId', '==', userId), NEWEST_FIRST, limit(MAX_DETAIL_COUNT));
+}
+
+export function queryHiddenContentOfUser(userId: string) {
+  return queryHiddenContent(`user/${userId}`, where('authorId', '==', userId), NEWEST_FIRST, limit(MAX_DETAIL_COUNT));
+}
+
+export function queryAuditEntriesOfUser(userId: string) {
+  return queryAuditLog(`user/${userId}`, where('authorId', '==', userId), NEWEST_FIRST, limit(MAX_DETAIL_COUNT));
+}
+
+export function queryAuditEntries(count: number) {
+  return queryAuditLog(`all/${count}`, NEWEST_FIRST, limit(count));
+}

@@ -1,0 +1,115 @@
+import { getCellId } from '@nearlight/common';
+import { revokeModeratorRole } from '@nearlight/server/src/moderation/moderator/moderatorRole';
+import { database } from '@nearlight/server/test/database';
+import { sendImage, sendVoice } from '@nearlight/server/test/media';
+import { createUsersWithUnlockedChat } from '@nearlight/server/test/messages';
+import { callAsModerator, createModerator, fileReport, reportAndReview } from '@nearlight/server/test/moderation';
+import { seedMoment } from '@nearlight/server/test/moments';
+import { createRandomPosition } from '@nearlight/server/test/positions';
+import { createUser, getUser } from '@nearlight/server/test/users';
+import { expect } from './support/fixtures';
+import { createEmailAddress, enterSignInCode, getAccountId, signInAsModerator, test } from './support/openAdmin';
+import { WEBSITE_URL } from './support/website';
+
+test('a reported Moment reaches the queue, and hiding it removes it from the app', async ({ page, openApp }) => {
+  const text = 'Buy followers here, very cheap';
+  const position = createRandomPosition();
+  await seedMoment(await createUser({ profile: { displayName: 'Dario' } }), { text, cell: getCellId(position) });
+  await signInAsModerator(page);
+  const app = await openApp({ user: await createUser(), position });
+
+  await app.navigate('Tabs', { screen: 'Moments' });
+  await app.page.getByRole('button', { name: 'Report or block Dario' }).click();
+  await app.page.getByRole('button', { name: /^Report this Moment/ }).click();
+  await app.page.getByRole('radio', { name: /^Spam/ }).click();
+  await app.page.getByRole('button', { name: 'Send report' }).click();
+
+  await expect(page.getByRole('region', { name: 'Review' }).getByText(text)).toBeVisible();
+  await page.getByRole('button', { name: 'Hide' }).click();
+  await page.getByRole('button', { name: 'Spam or scam' }).click();
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible();
+
+  await app.page.reload();
+  await app.page.getByRole('tab', { name: /^Moments/ }).click();
+  await expect(app.page.getByText('It’s quiet around here')).toBeVisible();
+  await expect(app.page.getByText(text)).toBeHidden();
+});
+
+test('the keyboard alone selects an item and suspends its author', async ({ page }) => {
+  const [reporter, firstAuthor, secondAuthor] = await Promise.all([
+    createUser(),
+    createUser(),
+    createUser({ profile: { displayName: 'Viktor' } }),
+  ]);
+  for (const { id } of [firstAuthor, secondAuthor]) await fileReport(reporter, { targetType: 'user', targetId: id });
+  await signInAsModerator(page);
+  await expect(page.getByRole('group', { name: 'Decision' })).toBeVisible();
+
+  await page.keyboard.press('j');
+  await expect(page.getByRole('heading', { name: /^Viktor/ })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Decision' })).toBeVisible();
+  await page.keyboard.press('s');
+  await page.keyboard.type('Threats');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('Suspended, and added to the audit log')).toBeVisible();
+  expect(await getUser(secondAuthor.id)).toMatchObject({ status: 'suspended', suspensionReason: 'Threats' });
+});
+
+test('the second of two moderators is told that the item is resolved', async ({ page }) => {
+  const review = await reportAndReview(await createUser(), { targetType: 'user', targetId: (await createUser()).id });
+  await signInAsModerator(page);
+  await page.getByRole('button', { name: 'Hide' }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Spam');
+
+  await callAsModerator('dismissReview', await createModerator('Kim'), { review, reason: 'Within the rules' });
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('alert')).toContainText('Another moderator has already dealt with this');
+});
+
+test('markup in a name, a bio and a note stays text', async ({ page }) => {
+  const [displayName, bio, note] = ['<b>Eve</b>', '<img src=x onerror=alert(1)> {{name}}', '<script>$t(key)</script>'];
+  const author = await createUser({ profile: { displayName, bio } });
+  await fileReport(await createUser(), { targetType: 'user', targetId: author.id, note });
+
+  await signInAsModerator(page);
+
+  const review = page.getByRole('region', { name: 'Review' });
+  for (const text of [displayName, bio, note]) await expect(review).toContainText(text);
+  await expect(page.locator('main').locator('b, img, script')).toHaveCount(0);
+});
+
+test('image and voice evidence loads on request', async ({ page }) => {
+  const { sender, recipient, chatId } = await createUsersWithUnlockedChat({ tier: 'pro' });
+  await sendImage(sender, chatId);
+  await sendVoice(sender, chatId);
+  await fileReport(recipient, { targetType: 'conversation', targetId: chatId });
+  await signInAsModerator(page);
+
+  await page.getByRole('button', { name: 'Show image' }).click();
+  await page.getByRole('button', { name: 'Play voice message' }).click();
+
+  await expect(page.getByRole('img', { name: 'Evidence' })).toHaveJSProperty('naturalWidth', 320);
+  await expect(page.locator('audio')).toHaveJSProperty('readyState', 4);
+});
+
+test('revoking the role closes the open screen', async ({ page }) => {
+  await revokeModeratorRole(database, await signInAsModerator(page));
+
+  await expect(page.getByRole('heading', { name: 'You’re not a moderator' })).toBeVisible();
+});
+
+test('the public page deletes an account', async ({ page }) => {
+  const email = createEmailAddress();
+  const userId = await getAccountId(email);
+  await page.goto(`${WEBSITE_URL}/delete-account`);
+
+  await enterSignInCode(page, email);
+  await page.getByLabel('Type DELETE to confirm').fill('delete');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
+  expect((await getUser(userId))?.status).toBe('deleted');
+});
