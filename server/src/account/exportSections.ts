@@ -3,7 +3,7 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 import { getPurchases } from '../billing/collections';
 import { getChatSummaries } from '../chat/collections';
 import { getMedia } from '../media/collections';
-import { getBlocks } from '../moderation/collections';
+import { getBlocks, getReports } from '../moderation/collections';
 import { getMoments, getReplies } from '../moments/collections';
 import { getNotifications, getPushTokens } from '../notifications/collections';
 import { getProfiles } from '../profile/collections';
@@ -71,5 +71,6 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('media', getMedia, 'uploaderId', ['kind', 'measurements', 'chatId', 'messageId', 'createdAt', 'expiresAt']),
   defineSection('notifications', getNotifications, null, ['kind', 'actorId', 'seen', 'createdAt']),
   defineSection('devices', getPushTokens, 'userId', ['platform', 'updatedAt']),
+  defineSection('reports', getReports, 'reporterId', ['targetType', 'reason', 'note', 'state', 'createdAt']),
   defineSection('blocks', getBlocks, 'blockerId', ['blockedId', 'createdAt']),
 ];

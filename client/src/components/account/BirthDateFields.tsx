@@ -28,7 +28,7 @@ export function BirthDateFields({ parts, onChangeParts }: BirthDateFieldsProps) 
       placeholder: t(`account.ageGate.${part}Placeholder`),
       value: parts[part],
       inputMode: 'numeric',
-      autoComplete: `birthdate-${part}`,
+      autoComplete: 'off',
       selectTextOnFocus: true,
     } as const;
   }

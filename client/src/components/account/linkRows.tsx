@@ -39,7 +39,6 @@ export function ContactSupportRow() {
     <ListRow
       icon="mail-outline"
       title={t('account.contactSupport')}
-      subtitle={getServices().config.supportEmail}
       onPress={openSupportMail}
     />
   );

@@ -1,9 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useColors } from '../../hooks/useColors';
+import { GradientFill } from './GradientFill';
 import { useBottomInset, useTabBarInset, useTopInset } from './insets';
+import { StatusBarCover } from './StatusBarCover';
 
 const FLEX_STYLE = { flex: 1 };
+const COVER_SCROLL_OFFSET = 48;
 const KEYBOARD_GAP = 12;
 /** Room below a focused field for its error and counter. */
 const FIELD_MESSAGE_HEIGHT = 56;
@@ -33,8 +37,12 @@ function ScreenFrame({ children, header, backdrop, hasTopInset = true }: Omit<Sc
 
 function ScreenFooter({ children }: { children: ReactNode }) {
   const bottomInset = useBottomInset();
+  const { background } = useColors();
   return (
-    <View className="gap-2 bg-background px-5 pt-3" style={{ paddingBottom: bottomInset }}>
+    <View className="gap-2 bg-background px-5 pt-2" style={{ paddingBottom: bottomInset }}>
+      <View className="pointer-events-none absolute inset-x-0 -top-4 h-4">
+        <GradientFill gradient={[`${background}00`, background]} direction="vertical" />
+      </View>
       {children}
     </View>
   );
@@ -74,6 +82,7 @@ export function ScrollScreen({
   const bottomInset = useBottomInset();
   const tabBarInset = useTabBarInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const edgePadding = hasTabBar ? tabBarInset : bottomInset + 16;
 
   return (
@@ -81,11 +90,14 @@ export function ScrollScreen({
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > COVER_SCROLL_OFFSET)}
         style={FLEX_STYLE}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 16 : edgePadding }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 24 : edgePadding }}
       >
         <View className={`grow ${contentClassName}`}>{children}</View>
       </KeyboardAwareScrollView>
+      {frameProps.hasTopInset === false && isScrolled && <StatusBarCover />}
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: bottomInset - KEYBOARD_GAP }}

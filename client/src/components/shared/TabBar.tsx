@@ -83,9 +83,9 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
     >
       <View
         role="tablist"
-        className="flex-1 flex-row items-center overflow-hidden rounded-full border border-border/60 px-2"
+        className="flex-1 flex-row items-center overflow-hidden rounded-full border border-border/70 px-2"
       >
-        <GradientFill gradient={[colors.surface, colors.surfaceWarm]} direction="horizontal" />
+        <GradientFill gradient={[colors.tabBar, colors.tabBarEnd]} direction="horizontal" />
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;
           const isActive = index === state.index;

@@ -20,14 +20,17 @@ interface RowContentProps {
   leading?: ReactNode;
 }
 
-function RowContent({ title, subtitle, icon, tone, leading }: RowContentProps) {
+function RowContent({ title, subtitle, icon, tone, leading, value }: RowContentProps & { value?: string }) {
   return (
     <>
       {leading ?? (icon !== undefined && <IconTile icon={icon} tone={tone} size={36} />)}
       <View className="flex-1">
-        <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'} className="shrink">
           {title}
         </Text>
+        {value !== undefined && <Text variant="caption" color="textMuted" className="shrink">{value}</Text>}
+        </View>
         {subtitle !== undefined && (
           <Text variant="caption" color="textMuted">
             {subtitle}
@@ -52,12 +55,7 @@ export function ListRow({ onPress, value, trailing, isLoading = false, ...conten
   const accessory = trailing === undefined ? chevron : trailing;
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value !== undefined && (
-        <Text variant="caption" color="textMuted" className="max-w-[40%] text-right">
-          {value}
-        </Text>
-      )}
+      <RowContent {...contentProps} value={value} />
       {isLoading ? <ActivityIndicator aria-hidden color={colors.primary} /> : accessory}
     </>
   );

@@ -27,7 +27,7 @@ export const account: typeof english = {
   suspended: {
     title: 'Dein Konto ist gesperrt',
     message:
-      'Niemand kann dich sehen oder erreichen. Hältst du das für einen Fehler, schreib uns, und wir prüfen es erneut.',
+      'Niemand kann dich sehen oder erreichen. Hältst du das für einen Fehler, schreib an {{supportEmail}}, und wir prüfen es erneut.',
     reason: 'Grund',
   },
   signOut: {
@@ -62,7 +62,7 @@ export const account: typeof english = {
   },
   export: {
     title: 'Meine Daten herunterladen',
-    subtitle: 'Eine Datei mit deinen Angaben und Inhalten',
+    subtitle: 'Alles in einer Datei',
     preparing: 'Deine Datei wird erstellt …',
   },
   deletion: {

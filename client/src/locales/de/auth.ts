@@ -11,7 +11,7 @@ export const auth: typeof english = {
     privacy: 'Datenschutz',
   },
   email: {
-    title: 'Wie lautet deine E-Mail-Adresse?',
+    title: 'Wie lautet deine Mailadresse?',
     subtitle: 'Ob neu oder zurück: Wir schicken dir einen Code. Ganz ohne Passwort.',
     label: 'E-Mail-Adresse',
     placeholder: 'du@example.com',

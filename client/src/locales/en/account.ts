@@ -24,7 +24,7 @@ export const account = {
   },
   suspended: {
     title: 'Your account is suspended',
-    message: 'Nobody can see or reach you. If you think we got this wrong, write to us and we’ll look again.',
+    message: 'Nobody can see or reach you. If you think we got this wrong, write to {{supportEmail}} and we’ll look again.',
     reason: 'Reason',
   },
   signOut: {
@@ -54,11 +54,11 @@ export const account = {
     emergencyTitle: 'In danger right now?',
     emergencyMessage: 'Call your local emergency number first. Reports to us are not an emergency service.',
     heading: 'We’re on your side',
-    body: 'You can block or report anyone, from wherever you see them. They are never told.',
+    body: 'Block or report anyone, wherever you see them. They are never told.',
   },
   export: {
     title: 'Download my data',
-    subtitle: 'A file of what you’ve written and done here',
+    subtitle: 'Everything in one file',
     preparing: 'Preparing your file…',
   },
   deletion: {

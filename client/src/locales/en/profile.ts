@@ -3,10 +3,10 @@ import { profileCatalog } from './profileCatalog';
 export const profile = {
   ...profileCatalog,
   intentionDescriptions: {
-    friendship: 'People to share ordinary weeks with',
+    friendship: 'People to share life with',
     dating: 'Open to something romantic',
-    activityPartner: 'Company for a run, a gig or a game',
-    chat: 'A good conversation, no plans needed',
+    activityPartner: 'For a run, a gig or a game',
+    chat: 'Good talk, no plans needed',
   },
   fields: {
     name: 'Name',
@@ -51,14 +51,14 @@ export const profile = {
     },
     intentions: {
       title: 'What are you here for?',
-      subtitle: 'Pick all that fit. You can change them any time.',
+      subtitle: 'Pick all that fit. You can change this later.',
     },
     languages: {
       title: 'Which languages do you speak?',
       subtitle: 'Pick each one you’re happy to chat in.',
     },
     location: {
-      title: 'Ready to see who’s near?',
+      title: 'See who’s near',
       subtitle: 'Nearlight needs your approximate location.',
       skip: 'Not now',
       denied: 'Pulse, Moments and Split stay locked until you allow it in Settings. Sparks and Chats work without it.',

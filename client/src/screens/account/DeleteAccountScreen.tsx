@@ -57,7 +57,7 @@ export function DeleteAccountScreen() {
         <LegalLink name="privacy" label={t('account.deletion.readPrivacy')} />
       </Card>
       <Banner
-        variant="locked"
+        variant="error"
         icon="card-outline"
         title={t('account.deletion.subscriptionTitle')}
         message={t('account.deletion.subscriptionMessage')}

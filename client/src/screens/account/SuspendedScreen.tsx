@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RestrictedAccount } from '../../components/account/RestrictedAccount';
 import { Banner } from '../../components/shared';
 import { useUser } from '../../hooks/useSession';
+import { getServices } from '../../services/services';
 
 export function SuspendedScreen() {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ export function SuspendedScreen() {
       isCompact
       illustration="locked"
       title={t('account.suspended.title')}
-      message={t('account.suspended.message')}
+      message={t('account.suspended.message', { supportEmail: getServices().config.supportEmail })}
     >
       {suspensionReason !== null && (
         <Banner

@@ -25,7 +25,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Dein Konto: Geburtsdatum, Zeitzone, Einstellungen, die öffentlichen Schlüssel deiner Passkeys und ein Push-Token, wenn du Mitteilungen erlaubst.',
           'Einen Hashwert deiner E-Mail-Adresse, gebildet mit einem geheimen Schlüssel: einen Fingerabdruck, an dem wir dich bei der Anmeldung erkennen. Die Adresse selbst dient nur dem Versand des Codes und wird nicht gespeichert.',
           'Dein Profil, Moments, Antworten, Sparks, deine Auswahl in Split, Chats, Bilder, Sprachnachrichten, Mitteilungen, Blockierungen und Meldungen.',
-          'Deine Käufe, wie der Store sie meldet. Zahlungsdaten sehen wir nie.',
+          'Deine Käufe, wie der Store sie meldet. Zahlungsdaten sehen wir nie. Ein Abo, das du in einem neuen Konto wiederherstellst, behält den Verweis des Stores auf das alte.',
           'Zähler gegen Missbrauch, verknüpft mit deinem Konto oder einem Hashwert deiner E-Mail- oder IP-Adresse, höchstens etwa einen Tag lang.',
         ],
       },
@@ -44,6 +44,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Moments und ihre Antworten werden nach 7 Tagen gelöscht.',
           'Bilder im Chat verfallen 24 Stunden nach dem ersten Ansehen, ungeöffnet nach 30 Tagen. Bilder von Pro-Mitgliedern bleiben im Chat.',
           'Die Nachrichten eines beendeten Chats bleiben 28 Tage gespeichert, für beide unsichtbar, damit er noch gemeldet werden kann.',
+          'Mitteilungen werden nach 30 Tagen gelöscht.',
           'Ein aufgelöstes Match verfällt nach 30 Tagen. Eine Blockierung gilt, bis du sie aufhebst.',
           'Die Kopie eines Inhalts in einer Meldung wird 30 Tage nach deren Abschluss gelöscht, und binnen 30 Tagen, wenn die Person, von der er stammt, ihr Konto löscht.',
         ],
@@ -51,7 +52,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'Wenn du dein Konto löschst',
         paragraphs: [
-          'Du verschwindest sofort für alle, und deine Daten werden binnen 30 Tagen gelöscht. Bis dahin behalten wir nur deine beendeten Chats, Belege in Meldungen und den Vermerk, dass das Konto gelöscht wird. In den Wiederherstellungskopien unserer Datenbank können gelöschte Daten bis zu 7 Tage verbleiben.',
+          'Du verschwindest sofort für alle, und deine Daten werden binnen 30 Tagen gelöscht. Bis dahin behalten wir nur deine beendeten Chats, Inhalte und Vorgänge in der Moderation und den Vermerk, dass das Konto gelöscht wird. In den Wiederherstellungskopien unserer Datenbank können gelöschte Daten bis zu 7 Tage verbleiben.',
           'Der Hashwert deiner E-Mail-Adresse überdauert das Konto, damit sich niemand durch Löschen einer Meldung oder Sperre entzieht. Wir behalten ihn:',
         ],
         bullets: [

@@ -22,7 +22,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Your account: birth date, time zone, settings, the public keys of your passkeys, and a push token if you allow notifications.',
           'A keyed hash of your e-mail address, which is a fingerprint that recognises you at sign-in. The address itself is used to send your code and is not stored.',
           'Your profile, Moments, replies, Sparks, Split picks, chats, images, voice messages, notifications, blocks and reports.',
-          'Your purchases, as the store reports them. We never see payment details.',
+          'Your purchases, as the store reports them. We never see payment details. A subscription that you restore to a new account keeps the store’s reference to the old one.',
           'Counters against abuse, tied to your account or to a keyed hash of your e-mail or IP address, for about a day at most.',
         ],
       },
@@ -41,6 +41,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Moments and their replies are deleted after 7 days.',
           'Chat images expire 24 hours after they are first viewed, or after 30 days if never viewed. Images sent by a Pro member stay with the chat.',
           'The messages of an ended chat are kept for 28 days, hidden from both members, so that the chat can still be reported.',
+          'Notifications are deleted after 30 days.',
           'An unmatch lapses after 30 days. A block lasts until you lift it.',
           'The copy of content in a report is deleted 30 days after the report is resolved, and within 30 days of its author deleting their account.',
         ],
@@ -48,7 +49,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'When you delete your account',
         paragraphs: [
-          'You disappear for everyone at once, and your data is erased within 30 days. Until then we hold only your ended chats, evidence in reports, and the record that the account is being deleted. Erased data can remain in our database’s recovery copies for up to 7 days.',
+          'You disappear for everyone at once, and your data is erased within 30 days. Until then we hold only your ended chats, content and records in moderation, and the record that the account is being deleted. Erased data can remain in our database’s recovery copies for up to 7 days.',
           'The keyed hash of your e-mail address outlives the account, so that deleting it is no escape from a report or a ban. We keep it:',
         ],
         bullets: [

@@ -5,6 +5,7 @@ import { getChats } from '../../chat/collections';
 import { purgeChats } from '../../chat/purgeChats';
 import { deleteInBatches } from '../../core/batches';
 import type { ServerContext } from '../../core/context';
+import { getModerators } from '../../moderation/collections';
 import { getHiddenUsers } from '../../moderation/hiddenUsers';
 import { getReplies } from '../../moments/collections';
 import { deleteContent } from '../../moments/deleteMoments';
@@ -18,7 +19,7 @@ const CHAT_USER_FIELDS = ['userA', 'userB'] as const;
 const CHATS_PER_TRANSACTION = 50;
 
 /** The collections whose document id is the user id. */
-const OWN_DOCUMENT_COLLECTIONS = [getProfiles, getPresences, getPulseFeeds, getWallets, getVerifications];
+const OWN_DOCUMENT_COLLECTIONS = [getProfiles, getPresences, getPulseFeeds, getWallets, getVerifications, getModerators];
 
 export async function deleteOwnDocuments({ database }: ServerContext, userId: string): Promise<void> {
   await Promise.all(OWN_DOCUMENT_COLLECTIONS.map((getCollection) => getCollection(database).doc(userId).delete()));

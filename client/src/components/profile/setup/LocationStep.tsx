@@ -54,7 +54,7 @@ export function LocationStep() {
     >
       {isDenied ? (
         <Banner
-          variant="locked"
+          icon="lock-closed-outline"
           title={t('pulse.location.permissionDenied.title')}
           message={t('profile.setup.location.denied')}
         />

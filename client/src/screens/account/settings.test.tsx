@@ -1,0 +1,118 @@
+import { callFunction } from '@nearlight/server/test/context';
+import { createUsersWithChat, sendText } from '@nearlight/server/test/messages';
+import { createUser, getProfile, getUser } from '@nearlight/server/test/users';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { renderApp } from '../../../test/renderApp';
+import { createEmailAddress, pressButton, signInWithEmail } from '../../../test/signInSteps';
+import { getUserId } from '../../stores/authStore';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+beforeEach(() => shareAsync.mockClear());
+
+async function renderSettings(user) {
+  const app = await renderApp({ user: user ?? (await createUser()) });
+  app.navigate('Settings');
+  return app;
+}
+
+async function confirmDeletion(confirmation = 'DELETE') {
+  await pressButton('Delete account');
+  fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), confirmation);
+  await pressButton('Delete my account');
+}
+
+async function downloadData() {
+  await pressButton('Download my data');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  return new File(shareAsync.mock.lastCall[0]);
+}
+
+it('acceptance 12: after deletion a sign-in starts a new account, and others cannot find the profile', async () => {
+  const email = createEmailAddress();
+  const { navigate, readStorage } = await renderApp();
+  await signInWithEmail(email);
+  await screen.findByText('When were you born?');
+  const [user, viewer] = await Promise.all([createUser({ id: getUserId() }), createUser()]);
+  const findCards = async () => (await callFunction('getProfileCards', viewer, { userIds: [user.id] })).cards;
+  expect(await findCards()).toHaveLength(1);
+  await screen.findByRole('tab', { name: 'Profile' });
+
+  navigate('Settings');
+  await confirmDeletion();
+  await screen.findByText('Your account has been deleted');
+  await signInWithEmail(email);
+
+  expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
+  expect(getUserId()).not.toBe(user.id);
+  expect(await findCards()).toEqual([]);
+  expect(await getProfile(user.id)).toBeUndefined();
+  expect(JSON.stringify(await readStorage())).not.toContain(user.id);
+}, 60_000);
+
+it('keeps the delete button disabled until the whole word is typed', async () => {
+  await renderSettings();
+  await pressButton('Delete account');
+
+  fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELET');
+
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
+
+it('lets a suspended user delete the account', async () => {
+  const user = await createUser({ status: 'suspended', suspensionReason: 'Spam' });
+  await renderApp({ user });
+
+  await confirmDeletion('delete ');
+
+  await screen.findByText('Your account has been deleted');
+  expect(await getUser(user.id)).toMatchObject({ status: 'deleted' });
+});
+
+it('reports a deletion that did not reach the server', async () => {
+  const { network } = await renderSettings();
+  network.failRequests('deleteAccount');
+
+  await confirmDeletion();
+
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+});
+
+it("shares a JSON file of the user's data", async () => {
+  const { sender, chatId } = await createUsersWithChat();
+  await sendText(sender, chatId, 'Tea or coffee?');
+  await renderSettings(sender);
+
+  const file = await downloadData();
+
+  expect(JSON.parse(await file.text())).toMatchObject({
+    profile: [{ displayName: 'Sam' }],
+    sentMessages: [{ body: 'Tea or coffee?' }],
+  });
+});
+
+it('removes the shared file at sign-out', async () => {
+  const { navigate } = await renderSettings();
+  const file = await downloadData();
+  expect(file.exists).toBe(true);
+
+  navigate('Tabs', { screen: 'Profile' }, { pop: true });
+  await pressButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  await screen.findByText('Continue with e-mail');
+  expect(file.exists).toBe(false);
+});
+
+it('keeps the chosen language after a restart', async () => {
+  const { restart } = await renderSettings();
+  await pressButton(/^Language/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
+  await screen.findByText('Einstellungen');
+
+  await restart();
+
+  expect(await screen.findByRole('tab', { name: 'Profil' })).toBeOnTheScreen();
+});

@@ -1,0 +1,89 @@
+import { createUser } from '@nearlight/server/test/users';
+import { readSignInCode } from '@nearlight/dev/server/signIn';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { createEmailAddress, pressButton, requestCode, signInWithEmail } from '../../../test/signInSteps';
+import { getServices } from '../../services/services';
+
+function enterCode(code) {
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), code);
+}
+
+it('accepts an address with spaces and capitals, and a code pasted with a space', async () => {
+  const email = createEmailAddress();
+  await renderApp();
+  await requestCode(` ${email.toUpperCase()} `);
+  const code = await readSignInCode(email);
+
+  enterCode(`${code.slice(0, 3)} ${code.slice(3)}`);
+
+  expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
+});
+
+it('names a malformed address without sending it', async () => {
+  const { network } = await renderApp();
+  await pressButton('Continue with e-mail');
+
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'sam@example');
+  await pressButton('Send code');
+
+  expect(screen.getByText(/doesn’t look like an e-mail address/)).toBeOnTheScreen();
+  expect(network.getRequests('requestSignInCode')).toEqual([]);
+});
+
+it('creates no session for a wrong code', async () => {
+  const email = createEmailAddress();
+  await renderApp();
+  await requestCode(email);
+
+  enterCode((await readSignInCode(email)) === '000000' ? '000001' : '000000');
+
+  expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
+  expect(getServices().auth.currentUser).toBeNull();
+});
+
+it('signs in on a retry after the server used the code and its response was lost', async () => {
+  const email = createEmailAddress();
+  const { network } = await renderApp();
+  await requestCode(email);
+  const stopFailing = network.failRequests('verifySignInCode', 'dropResponse');
+  enterCode(await readSignInCode(email));
+  await screen.findByText(/No connection/);
+
+  stopFailing();
+  await pressButton('Try again');
+
+  expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
+});
+
+it('opens the terms before sign-in', async () => {
+  await renderApp();
+
+  fireEvent.press(await screen.findByRole('link', { name: 'Terms' }));
+
+  expect(await screen.findByText('Who can join')).toBeOnTheScreen();
+});
+
+it('shows a suspended user the reason and the support address', async () => {
+  await renderApp({ user: await createUser({ status: 'suspended', suspensionReason: 'Requests for money' }) });
+
+  expect(await screen.findByText('Requests for money')).toBeOnTheScreen();
+  expect(screen.getByText(getServices().config.supportEmail, { exact: false })).toBeOnTheScreen();
+});
+
+it('acceptance 11: a birth date 17 years ago blocks the account, across sign-ins', async () => {
+  const email = createEmailAddress();
+  await renderApp();
+  await signInWithEmail(email);
+
+  fireEvent.changeText(await screen.findByLabelText('Day'), '1');
+  fireEvent.changeText(screen.getByLabelText('Month'), '1');
+  fireEvent.changeText(screen.getByLabelText('Year'), String(new Date().getFullYear() - 17));
+  await pressButton('Continue');
+  await pressButton('Yes, that’s right');
+  expect(await screen.findByText('Nearlight is for adults')).toBeOnTheScreen();
+
+  await pressButton('Sign out');
+  await signInWithEmail(email);
+  expect(await screen.findByText('Nearlight is for adults')).toBeOnTheScreen();
+});

@@ -1,0 +1,184 @@
+import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
+import { createOnboardingUser, createUser, getProfile, getUser } from '@nearlight/server/test/users';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/signInSteps';
+import { useProfileSetupStore } from '../../stores/profileSetupStore';
+
+const MODERATION_MESSAGE = "This content can't be posted";
+
+async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+function pickOptions(...names) {
+  for (const name of names) fireEvent.press(screen.getByLabelText(name));
+}
+
+async function renderSetup(step = 'name', options = {}) {
+  const user = await createOnboardingUser({ birthDate: '1996-05-17' });
+  const app = await renderApp({ user, ...options });
+  act(() => useProfileSetupStore.setState({ step }));
+  return { ...app, user };
+}
+
+async function renderEditor() {
+  const user = await createUser();
+  const app = await renderApp({ user });
+  app.navigate('EditProfile');
+  return { ...app, user };
+}
+
+describe('age gate', () => {
+  it('disables Continue, with the reason, until the date is plausible', async () => {
+    await renderApp({ user: await createOnboardingUser() });
+
+    for (const [parts, reason] of [
+      [['', '', ''], /Enter the day, month and year/],
+      [['31', '2', '1996'], /doesn’t exist/],
+      [['1', '1', '2999'], /in the future/],
+    ]) {
+      for (const [index, label] of ['Day', 'Month', 'Year'].entries()) await typeText(label, parts[index]);
+      expect(screen.getByText(reason)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+    }
+  });
+
+  it("accepts an adult's date typed in Arabic-Indic digits", async () => {
+    const user = await createOnboardingUser();
+    await renderApp({ user });
+
+    await typeText('Day', '١٧');
+    await typeText('Month', '٥');
+    await typeText('Year', '١٩٩٦');
+    await pressButton('Continue');
+    await pressButton('Yes, that’s right');
+
+    await screen.findByText('What should people call you?');
+    expect(await getUser(user.id)).toMatchObject({ birthDate: '1996-05-17' });
+  });
+});
+
+describe('setup', () => {
+  it('stores every answer and activates the account', async () => {
+    const { user } = await renderSetup();
+
+    await typeText('Name', ' José ');
+    await pressButton('Continue');
+    await typeText('About you', 'Cold lakes.');
+    await pressButton('Continue');
+    await screen.findByText('Outdoors');
+    pickOptions('Hiking', 'Books', 'Coffee');
+    await pressButton(/Continue/);
+    pickOptions('Dating');
+    await pressButton(/Continue/);
+    await typeText('Search languages', 'ESPANOL');
+    pickOptions('Spanish');
+    await pressButton(/Continue/);
+    await pressButton('Allow location');
+    fireEvent.press(await screen.findByLabelText('I accept the terms of use'));
+    await pressButton('Join Nearlight');
+
+    await screen.findByRole('tab', { name: 'Pulse' });
+    expect(await getProfile(user.id)).toMatchObject({
+      displayName: 'José',
+      bio: 'Cold lakes.',
+      interests: ['hiking', 'books', 'coffee'],
+      intentions: ['dating'],
+      languages: ['es'],
+    });
+  });
+
+  it('acceptance 9: a name with a blocked word is refused in setup', async () => {
+    await renderSetup();
+
+    await typeText('Name', `Sam ${BLOCKED_WORD}`);
+    await pressButton('Continue');
+
+    expect(await screen.findByText(MODERATION_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(`Sam ${BLOCKED_WORD}`);
+  });
+
+  it('refuses a name of spaces and zero-width characters as empty', async () => {
+    await renderSetup();
+
+    await typeText('Name', ' \u200B\u200B ');
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Write something first.')).toBeOnTheScreen();
+  });
+
+  it('resumes at the same step with its answers after a restart', async () => {
+    const { restart } = await renderSetup('interests');
+    pickOptions('Hiking');
+
+    await restart();
+
+    expect(await screen.findByLabelText('Hiking')).toBeChecked();
+  });
+
+  it('names the limit at the eleventh interest', async () => {
+    await renderSetup('interests');
+
+    pickOptions(...'Hiking Cycling Running Gardening Swimming Camping Climbing Books Film Art Wine'.split(' '));
+
+    expect(screen.getByText(/You can pick up to 10/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Wine')).not.toBeChecked();
+  });
+
+  it('offers Settings when location access is denied', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    await renderSetup('location', {
+      prepare: ({ fakes }) => fakes.locationSource.setState({ permission: 'requestable', promptResult: 'denied' }),
+    });
+
+    await pressButton('Allow location');
+    await pressButton('Open Settings');
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('editing', () => {
+  it('shows the saved name on the Profile tab', async () => {
+    const { navigate } = await renderApp({ user: await createUser() });
+    navigate('Tabs', { screen: 'Profile' });
+    await pressButton('Edit profile');
+
+    await typeText('Name', '美玲');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^美玲, \d+$/)).toBeOnTheScreen();
+  });
+
+  it('acceptance 9: saving a name with a blocked word is rejected with the moderation message', async () => {
+    const { user } = await renderEditor();
+
+    await typeText('Name', BLOCKED_WORD);
+    await pressButton('Save');
+
+    expect(await screen.findByText(MODERATION_MESSAGE)).toBeOnTheScreen();
+    expect(await getProfile(user.id)).toMatchObject({ displayName: 'Sam' });
+  });
+
+  it('keeps the draft when the save fails', async () => {
+    const { network } = await renderEditor();
+    network.failRequests('saveProfile');
+
+    await typeText('About you', 'New words.');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('About you')).toHaveDisplayValue('New words.');
+  });
+
+  it('asks before it discards a draft', async () => {
+    await renderEditor();
+    await typeText('About you', 'New words.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
