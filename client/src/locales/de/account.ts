@@ -62,7 +62,7 @@ export const account: typeof english = {
   },
   export: {
     title: 'Meine Daten herunterladen',
-    subtitle: 'Alles in einer Datei',
+    subtitle: 'Profil, Nachrichten, Aktivität',
     preparing: 'Deine Datei wird erstellt …',
   },
   deletion: {

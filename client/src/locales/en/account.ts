@@ -58,7 +58,7 @@ export const account = {
   },
   export: {
     title: 'Download my data',
-    subtitle: 'Everything in one file',
+    subtitle: 'Profile, messages and activity',
     preparing: 'Preparing your file…',
   },
   deletion: {
