@@ -41,7 +41,6 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: APP_ID,
@@ -56,6 +55,8 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // expo-notifications needs it only for scheduled notifications.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
   },
   plugins: [
