@@ -20,6 +20,7 @@ import { registerDevice } from './notifications';
 import { createNearbyUser, HOME_CELL } from './presence';
 import { createSpark } from './sparks';
 import { addStorePurchase } from './storeLedger';
+import { seedFailedVerification } from './verification';
 
 const BATCH_SIZE = 500;
 
@@ -101,6 +102,7 @@ export async function createFilledAccount() {
   const emailHash = await linkEmailAddress(user, 'filled@example.com');
   await getPreferencesReference(database, user.id).set(preferencesSchema.parse({}));
   await registerDevice(user);
+  await seedFailedVerification(user);
   await callFunction('syncPurchase', user, await addStorePurchase(user.id, 'pro_1_month'));
   await uploadBytes(user, 'image', await createJpeg());
 

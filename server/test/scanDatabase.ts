@@ -21,7 +21,10 @@ export function listDeclaredCollections(): string[] {
 async function readCollection(collection: CollectionReference): Promise<DocumentSnapshot[]> {
   const references = await collection.listDocuments();
   const subcollections = (await Promise.all(references.map((reference) => reference.listCollections()))).flat();
-  const snapshots = await Promise.all([collection.get().then(({ docs }) => docs), ...subcollections.map(readCollection)]);
+  const snapshots = await Promise.all([
+    collection.get().then(({ docs }) => docs),
+    ...subcollections.map(readCollection),
+  ]);
   return snapshots.flat();
 }
 

@@ -56,8 +56,11 @@ it("returns nothing of another user's chat that a cursor names", async () => {
   expect(sections.sentMessages).toEqual([]);
 });
 
-it.each(['chats', 'chats/a/messages', 'chats/..', 'chats/__id__', ''])('refuses documentPath=%j', async (documentPath) => {
-  const response = exportPage(await createUser(), { sectionIndex: 0, documentPath });
+it.each(['chats', 'chats/a/messages', 'chats/..', 'chats/__id__', ''])(
+  'refuses documentPath=%j',
+  async (documentPath) => {
+    const response = exportPage(await createUser(), { sectionIndex: 0, documentPath });
 
-  await expect(response).rejects.toMatchObject({ reason: 'invalidRequest' });
-});
+    await expect(response).rejects.toMatchObject({ reason: 'invalidRequest' });
+  },
+);

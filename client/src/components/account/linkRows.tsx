@@ -35,11 +35,5 @@ export function HelpRow() {
 
 export function ContactSupportRow() {
   const { t } = useTranslation();
-  return (
-    <ListRow
-      icon="mail-outline"
-      title={t('account.contactSupport')}
-      onPress={openSupportMail}
-    />
-  );
+  return <ListRow icon="mail-outline" title={t('account.contactSupport')} onPress={openSupportMail} />;
 }

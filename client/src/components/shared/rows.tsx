@@ -26,10 +26,14 @@ function RowContent({ title, subtitle, icon, tone, leading, value }: RowContentP
       {leading ?? (icon !== undefined && <IconTile icon={icon} tone={tone} size={36} />)}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'} className="shrink">
-          {title}
-        </Text>
-        {value !== undefined && <Text variant="caption" color="textMuted" className="shrink">{value}</Text>}
+          <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'} className="shrink">
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text variant="caption" color="textMuted" className="shrink">
+              {value}
+            </Text>
+          )}
         </View>
         {subtitle !== undefined && (
           <Text variant="caption" color="textMuted">

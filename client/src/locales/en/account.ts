@@ -24,7 +24,8 @@ export const account = {
   },
   suspended: {
     title: 'Your account is suspended',
-    message: 'Nobody can see or reach you. If you think we got this wrong, write to {{supportEmail}} and we’ll look again.',
+    message:
+      'Nobody can see or reach you. If you think we got this wrong, write to {{supportEmail}} and we’ll look again.',
     reason: 'Reason',
   },
   signOut: {

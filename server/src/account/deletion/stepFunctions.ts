@@ -19,7 +19,14 @@ const CHAT_USER_FIELDS = ['userA', 'userB'] as const;
 const CHATS_PER_TRANSACTION = 50;
 
 /** The collections whose document id is the user id. */
-const OWN_DOCUMENT_COLLECTIONS = [getProfiles, getPresences, getPulseFeeds, getWallets, getVerifications, getModerators];
+const OWN_DOCUMENT_COLLECTIONS = [
+  getProfiles,
+  getPresences,
+  getPulseFeeds,
+  getWallets,
+  getVerifications,
+  getModerators,
+];
 
 export async function deleteOwnDocuments({ database }: ServerContext, userId: string): Promise<void> {
   await Promise.all(OWN_DOCUMENT_COLLECTIONS.map((getCollection) => getCollection(database).doc(userId).delete()));
