@@ -55,6 +55,10 @@ const selfieSubjectSchema = z.enum(['cooperative', 'stillPhoto', 'blurred', 'noF
 
 export type SelfieSubject = z.infer<typeof selfieSubjectSchema>;
 
+const mediaStoreModeSchema = z.enum(['normal', 'slow', 'refusing']);
+
+export type MediaStoreMode = z.infer<typeof mediaStoreModeSchema>;
+
 /** The dev server's endpoints. Each is a POST of JSON to /{name}. */
 const schemas = {
   listMails: { request: z.object({}), response: z.array(mailSchema) },
@@ -76,6 +80,7 @@ const schemas = {
   emitNotification: { request: z.object({ userId: idSchema, kind: notificationKindSchema }), response: z.null() },
   getSelfieFrame: { request: z.object({ pose: headPoseSchema, subject: selfieSubjectSchema }), response: z.string() },
   createModeratorToken: { request: z.object({}), response: z.string() },
+  setMediaStoreMode: { request: z.object({ mode: mediaStoreModeSchema }), response: z.null() },
   moveDemoCity: { request: z.object({ cell: cellIdSchema }), response: z.null() },
 };
 

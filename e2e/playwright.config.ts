@@ -17,8 +17,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // Only loopback names resolve, so neither the app nor Chromium can reach another host.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+      args: [
+        // Only loopback names resolve, so neither the app nor Chromium can reach another host.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+        // Gives the page a microphone that beeps.
+        '--use-fake-device-for-media-stream',
+      ],
     },
   },
   projects: [

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { LOOPBACK_HOST, PORTS } from '../devApi';
 import { startDemo } from '../server/demo/startDemo';
+import { devMediaStore } from '../server/FakeMediaStore';
 import { startScheduledJobs } from '../server/scheduledJobs';
 import { startBackend } from './backend';
 import { assertPortsFree, waitForPort } from './prerequisites';
@@ -29,6 +30,10 @@ runScript(async () => {
   console.log('Starting the Firebase emulators…');
   const host = isLan ? '0.0.0.0' : LOOPBACK_HOST;
   const { emulators, devServer } = await startBackend({ entry: 'index.ts', host, watch: true });
+
+  // The emulators start empty, so no earlier file is in use.
+  await devMediaStore.clear();
+  devServer.addEndpoint('setMediaStoreMode', ({ mode }) => devMediaStore.setMode(mode).then(() => null));
 
   console.log('Loading the demo city…');
   const stopDemo = await startDemo(devServer);

@@ -5,8 +5,7 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-
-export type FakeMediaStoreMode = 'normal' | 'slow' | 'refusing';
+import type { MediaStoreMode } from '../devApi';
 
 const SLOW_DELAY_MS = 8 * SECOND_MS;
 const MODE_FILE_NAME = 'mode';
@@ -15,8 +14,12 @@ const MODE_FILE_NAME = 'mode';
 export class FakeMediaStore implements MediaStore {
   constructor(private readonly directory: string) {}
 
-  async setMode(mode: FakeMediaStoreMode): Promise<void> {
+  async setMode(mode: MediaStoreMode): Promise<void> {
     await this.writeFile(MODE_FILE_NAME, Buffer.from(mode));
+  }
+
+  async clear(): Promise<void> {
+    await rm(this.directory, { recursive: true, force: true });
   }
 
   async put(mediaId: string, bytes: Buffer): Promise<void> {
@@ -50,6 +53,4 @@ export class FakeMediaStore implements MediaStore {
   }
 }
 
-export const DEV_MEDIA_DIRECTORY = path.join(tmpdir(), 'nearlight-dev-media');
-
-export const devMediaStore = new FakeMediaStore(DEV_MEDIA_DIRECTORY);
+export const devMediaStore = new FakeMediaStore(path.join(tmpdir(), 'nearlight-dev-media'));

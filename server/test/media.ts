@@ -4,7 +4,11 @@ import path from 'node:path';
 import sharp from 'sharp';
 import type { PublicRequestContext } from '../src/core/context';
 import { readSignedMedia } from '../src/media/downloadMedia';
-import { callFunction, createPublicContext } from './context';
+import { measureVoice } from '../src/media/measureVoice';
+import { sanitizeImage } from '../src/media/sanitizeImage';
+import { storeUpload } from '../src/media/uploadMedia';
+import { callFunction, createContext, createPublicContext } from './context';
+import { PENDING_IMAGE_WIDTH } from './fixedImageModeration';
 
 type Overrides = Partial<PublicRequestContext>;
 
@@ -24,14 +28,24 @@ export async function uploadBytes(user: User, kind: MediaKind, bytes: Buffer, ov
   return (await callFunction('uploadMedia', user, { kind, base64: bytes.toString('base64') }, overrides)).key;
 }
 
+// sendImage and sendVoice bypass uploadMedia, whose dynamic imports neither Playwright nor the phone presets can load.
 export async function sendImage(sender: User, chatId: string, image?: Buffer, overrides?: Overrides): Promise<Message> {
-  const mediaKey = await uploadBytes(sender, 'image', image ?? (await createJpeg()), overrides);
+  const upload = await sanitizeImage(image ?? (await createJpeg()), 75);
+  const moderationState = upload.measurements.width === PENDING_IMAGE_WIDTH ? 'pending' : 'ok';
+  const mediaKey = await storeUpload(createContext(sender, overrides), 'image', { ...upload, moderationState });
   return (await callFunction('sendMessage', sender, { chatId, kind: 'image', mediaKey }, overrides)).message;
 }
 
-export async function sendVoice(sender: User, chatId: string, waveform = [20, 80, 50]): Promise<Message> {
-  const mediaKey = await uploadBytes(sender, 'voice', readVoiceFixture());
-  return (await callFunction('sendMessage', sender, { chatId, kind: 'voice', mediaKey, waveform })).message;
+export async function sendVoice(
+  sender: User,
+  chatId: string,
+  waveform = [20, 80, 50],
+  overrides?: Overrides,
+): Promise<Message> {
+  const bytes = readVoiceFixture();
+  const upload = { bytes, measurements: measureVoice(bytes), moderationState: 'ok' } as const;
+  const mediaKey = await storeUpload(createContext(sender, overrides), 'voice', upload);
+  return (await callFunction('sendMessage', sender, { chatId, kind: 'voice', mediaKey, waveform }, overrides)).message;
 }
 
 /** Returns what downloadMedia serves for `signedPath`, or null for its 404. */

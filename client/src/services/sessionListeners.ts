@@ -1,5 +1,5 @@
 import { preferencesSchema, profileSchema, userSchema, walletSchema } from '@nearlight/common';
-import { doc, onSnapshot } from 'firebase/firestore';
+import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
 import { getLocale, i18n } from '../locales/i18n';
 import { subscribeToResume, useDeviceStore } from '../stores/deviceStore';
 import { getPreferencesPath, preferencesOutbox, updatePreferences } from '../stores/preferencesOutbox';
@@ -11,6 +11,18 @@ import { getServices } from './services';
 import { combineSubscriptions, subscribeToDocument, type Unsubscribe } from './subscriptions';
 import { getTimeZone } from './timeZone';
 
+/** On a phone Firestore gets no network events, and would wait out a backoff of up to a minute. */
+async function reconnectFirestore(): Promise<void> {
+  const { hasNetwork, isServerReachable } = useDeviceStore.getState();
+  if (!hasNetwork || isServerReachable) return;
+  try {
+    const { firestore } = getServices();
+    await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+  } catch (error) {
+    logError('Could not reconnect Firestore.', error);
+  }
+}
+
 function subscribeToReachability(userId: string): Unsubscribe {
   const setReachable = (isServerReachable: boolean) => useDeviceStore.setState({ isServerReachable });
   const unsubscribe = onSnapshot(
@@ -20,7 +32,11 @@ function subscribeToReachability(userId: string): Unsubscribe {
     // An error is an answer from the server.
     () => setReachable(true),
   );
-  return combineSubscriptions([unsubscribe, () => setReachable(true)]);
+  return combineSubscriptions([
+    unsubscribe,
+    subscribeToResume(() => void reconnectFirestore()),
+    () => setReachable(true),
+  ]);
 }
 
 /** Runs for an account of any status. */

@@ -1,8 +1,6 @@
-import { chatSummarySchema, countSchema, timestampSchema, type ChatSummary } from '@nearlight/common';
+import { CHAT_PAGE_SIZE, chatSummarySchema, countSchema, timestampSchema, type ChatSummary } from '@nearlight/common';
 import { z } from 'zod';
 import { createAccountStore } from './accountStore';
-
-export const CHAT_PAGE_SIZE = 30;
 
 interface ChatListState {
   /** The most recently updated chats, newest first. */

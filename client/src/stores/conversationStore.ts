@@ -1,9 +1,15 @@
-import { chatSchema, messageSchema, timestampSchema, type Chat, type Message } from '@nearlight/common';
+import {
+  chatSchema,
+  MESSAGE_PAGE_SIZE,
+  messageSchema,
+  timestampSchema,
+  type Chat,
+  type Message,
+} from '@nearlight/common';
 import { z } from 'zod';
 import { createAccountStore } from './accountStore';
 import { updateCacheEntries } from './mediaCacheStore';
 
-export const MESSAGE_PAGE_SIZE = 30;
 const MAX_SAVED_CONVERSATION_COUNT = 20;
 
 const conversationSchema = z.object({

@@ -21,6 +21,9 @@ export const chatSchema = z.object({
 
 export type Chat = z.infer<typeof chatSchema>;
 
+export const CHAT_PAGE_SIZE = 30;
+export const MESSAGE_PAGE_SIZE = 30;
+
 export const IMAGE_UNLOCK_TEXT_COUNT = 3;
 
 export function getOtherUserId({ userA, userB }: Chat, userId: string): string {

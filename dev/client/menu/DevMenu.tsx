@@ -6,6 +6,7 @@ import { useDevSettings } from '../devSettings';
 import { BillingSection } from './BillingSection';
 import { InboxSection } from './InboxSection';
 import { LocationSection } from './LocationSection';
+import { MediaSection } from './MediaSection';
 import { PushSection } from './PushSection';
 import type { DevMenuSectionProps } from './sectionProps';
 import { TestLoginSection } from './TestLoginSection';
@@ -15,6 +16,7 @@ const SECTIONS: ComponentType<DevMenuSectionProps>[] = [
   InboxSection,
   TestLoginSection,
   LocationSection,
+  MediaSection,
   PushSection,
   BillingSection,
   VerificationSection,

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@nearlight/common';
 import type { DevServer } from '../devServer';
 import { createDemoCity, moveDemoCity, refreshPresences, type DemoCity } from './demoCity';
 import { seedConversations } from './demoConversations';
+import { seedMediaChats } from './demoMedia';
 import { seedMoments } from './demoMoments';
 import { startModerationDemo } from './demoModeration';
 import { startDemoResponders } from './demoResponders';
@@ -10,7 +11,11 @@ import { createTestLoginToken, createTestUsers, type TestUsers } from './testLog
 
 const PRESENCE_INTERVAL_MS = 3 * MINUTE_MS;
 
-const SEED_STEPS: ((city: DemoCity, testUsers: TestUsers) => Promise<void>)[] = [seedConversations, seedMoments];
+const SEED_STEPS: ((city: DemoCity, testUsers: TestUsers) => Promise<void>)[] = [
+  seedMediaChats,
+  seedConversations,
+  seedMoments,
+];
 
 /** Loads the demo data, and keeps its users present and responding. The result stops them. */
 export async function startDemo(devServer: Pick<DevServer, 'addEndpoint'>): Promise<() => void> {

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { createTestAdapters } from '../../test/adapters';
 import { createContext } from '../../test/context';
 import { database } from '../../test/database';
-import { BLOCKED_IMAGE_WIDTH } from '../../test/fixedImageModeration';
+import { BLOCKED_IMAGE_WIDTH, PENDING_IMAGE_WIDTH } from '../../test/fixedImageModeration';
 import { createGeotaggedJpeg, createJpeg, inspectImage, readVoiceFixture, uploadBytes } from '../../test/media';
 import { createUser } from '../../test/users';
 import { getMedia } from './collections';
@@ -22,6 +22,12 @@ describe('an image', () => {
     const key = await uploadBytes(await createUser(), 'image', await createGeotaggedJpeg(320, 240));
 
     expect(await inspectImage(await mediaStore.get(key))).toEqual({ width: 240, height: 320, hasExif: false });
+  });
+
+  it('is marked as pending when it is doubtful', async () => {
+    const key = await uploadBytes(await createUser(), 'image', await createJpeg(PENDING_IMAGE_WIDTH));
+
+    expect((await getMedia(database).doc(key).get()).data().moderationState).toBe('pending');
   });
 
   it('is refused when it is explicit', async () => {

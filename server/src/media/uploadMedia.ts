@@ -40,20 +40,12 @@ async function checkUpload(context: RequestContext, kind: MediaKind, upload: Buf
   return { ...image, moderationState };
 }
 
-/** Every attempt gets a new id, so a retry never overwrites bytes. The upload of a lost response expires unused. */
-export async function uploadMedia(
-  context: RequestContext,
-  { kind, base64 }: ParsedRequest<'uploadMedia'>,
-): Promise<ApiResponse<'uploadMedia'>> {
-  const { database, adapters, userId, now } = context;
-  const upload = Buffer.from(base64, 'base64');
-  if (upload.length > MAX_MEDIA_BYTE_COUNT) {
-    throw new ApiError('mediaTooLarge', `The upload has ${upload.length} bytes; at most ${MAX_MEDIA_BYTE_COUNT}.`, {
-      limit: MAX_MEDIA_BYTE_COUNT,
-    });
-  }
-  const { bytes, ...checkResult } = await checkUpload(context, kind, upload);
-
+/** Returns the key. Every attempt gets a new id, so a retry never overwrites bytes; a lost key's upload expires unused. */
+export async function storeUpload(
+  { database, adapters, userId, now }: RequestContext,
+  kind: MediaKind,
+  { bytes, ...checkResult }: CheckedUpload,
+): Promise<string> {
   // The record is written before the bytes, so that the cleanup job finds them after a crash at any point.
   const id = randomUUID();
   await getMedia(database)
@@ -72,10 +64,23 @@ export async function uploadMedia(
 
   if (kind !== 'verification') {
     await adapters.mediaStore.put(id, bytes);
-    return { key: id };
+    return id;
   }
   // Firestore keeps deleted versions for a while. The secret is stored nowhere, so they stay unreadable.
   const { ciphertext, secret } = encryptBytes(bytes);
   await adapters.mediaStore.put(id, ciphertext);
-  return { key: formatMediaKey(id, secret) };
+  return formatMediaKey(id, secret);
+}
+
+export async function uploadMedia(
+  context: RequestContext,
+  { kind, base64 }: ParsedRequest<'uploadMedia'>,
+): Promise<ApiResponse<'uploadMedia'>> {
+  const upload = Buffer.from(base64, 'base64');
+  if (upload.length > MAX_MEDIA_BYTE_COUNT) {
+    throw new ApiError('mediaTooLarge', `The upload has ${upload.length} bytes; at most ${MAX_MEDIA_BYTE_COUNT}.`, {
+      limit: MAX_MEDIA_BYTE_COUNT,
+    });
+  }
+  return { key: await storeUpload(context, kind, await checkUpload(context, kind, upload)) };
 }

@@ -5,7 +5,8 @@ import { useIsOffline } from '../../hooks/useDevice';
 import { useUser } from '../../hooks/useSession';
 import { Banner, OfflineBanner } from '../shared';
 
-const MARGIN_CLASS_NAME = 'mx-4 mb-1 mt-3';
+// The negative margin lets messages scroll under the banner.
+const MARGIN_CLASS_NAME = 'z-10 mx-4 -mb-5 mt-3';
 
 /** Shows the connection state, else the progress toward images. The keyboard leaves no room for either. */
 export function ConversationBanner({ chat, card }: { chat: Chat; card: ProfileCard }) {

@@ -16,7 +16,11 @@ export function ConversationHeader({ chatId, card }: { chatId: string; card: Pro
       style={{ paddingTop: topInset }}
     >
       <BackButton variant="plain" />
-      {card !== null && (
+      {card === null ? (
+        <Text role="heading" variant="strong">
+          {t('chat.header.title')}
+        </Text>
+      ) : (
         <>
           <Pressable
             role="button"

@@ -44,7 +44,7 @@ export function ConversationOpening({ chat, card }: { chat: Chat; card: ProfileC
     .map((name) => (locale === 'de' ? name : name.toLowerCase()));
 
   return (
-    <View className="items-center gap-1.5 px-4 pb-2 pt-6">
+    <View className="items-center gap-1.5 px-4 pb-2 pt-4">
       <View className="flex-row">
         <Avatar user={profile} size={54} ring="background" />
         <View className="-ml-5">

@@ -43,7 +43,7 @@ function EntryActions({ entry }: { entry: MessageEntry }) {
   const buttonProps = { size: 'small', variant: 'secondary' } as const;
 
   return (
-    <View className="mt-0.5 flex-row flex-wrap justify-end gap-2">
+    <View className="mb-1.5 mt-0.5 flex-row flex-wrap justify-end gap-2">
       <Button
         size="small"
         variant="outline"

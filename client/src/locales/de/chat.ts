@@ -16,6 +16,7 @@ export const chat: typeof english = {
     unread_other: '{{count}} ungelesene Nachrichten',
   },
   header: {
+    title: 'Chat',
     online: 'Online',
     viewProfile: 'Profil ansehen',
     openProfile: 'Profil von {{name}} ansehen',

@@ -14,6 +14,7 @@ export const chat = {
     unread_other: '{{count}} unread messages',
   },
   header: {
+    title: 'Chat',
     online: 'Online',
     viewProfile: 'View profile',
     openProfile: 'View {{name}}’s profile',

@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@nearlight/common';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { EmptyState, ScrollScreen } from '../../components/shared';
@@ -6,14 +8,22 @@ import { useColors } from '../../hooks/useColors';
 import { useIsOffline } from '../../hooks/useDevice';
 import { signOut } from '../../services/signOut';
 
+const LOADING_TIMEOUT_MS = 20 * SECOND_MS;
+
 /** Shown after sign-in until the account's documents arrive. Later launches start from the saved copy. */
 export function AccountLoadingScreen() {
   const { t } = useTranslation();
   const colors = useColors();
   const isOffline = useIsOffline();
   const leave = useAction(signOut);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
 
-  if (!isOffline) {
+  useEffect(() => {
+    const timer = setTimeout(() => setHasTimedOut(true), LOADING_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isOffline && !hasTimedOut) {
     return (
       <View className="flex-1 items-center justify-center bg-background">
         <ActivityIndicator aria-label={t('core.accountLoading.label')} size="large" color={colors.primary} />

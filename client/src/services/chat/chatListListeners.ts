@@ -1,6 +1,6 @@
-import { chatSummarySchema, type ChatSummary } from '@nearlight/common';
+import { CHAT_PAGE_SIZE, chatSummarySchema, type ChatSummary } from '@nearlight/common';
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
-import { CHAT_PAGE_SIZE, useChatListStore } from '../../stores/chatListStore';
+import { useChatListStore } from '../../stores/chatListStore';
 import { removeConversation } from '../../stores/conversationStore';
 import { requestProfileCards } from '../../stores/profileCardStore';
 import { getServices } from '../services';

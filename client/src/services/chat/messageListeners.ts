@@ -1,4 +1,4 @@
-import { messageSchema } from '@nearlight/common';
+import { MESSAGE_PAGE_SIZE, messageSchema } from '@nearlight/common';
 import {
   collection,
   getDocsFromServer,
@@ -8,7 +8,7 @@ import {
   startAfter,
   type FirestoreError,
 } from 'firebase/firestore';
-import { getConversation, MESSAGE_PAGE_SIZE, storeMessages } from '../../stores/conversationStore';
+import { getConversation, storeMessages } from '../../stores/conversationStore';
 import { getServices } from '../services';
 import { parseDocument, subscribeToQuery, type Unsubscribe } from '../subscriptions';
 

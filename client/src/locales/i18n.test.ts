@@ -1,0 +1,57 @@
+import { ApiError, DAY_MS, errorReasonSchema, HOUR_MS, MINUTE_MS } from '@nearlight/common';
+import { de } from './de';
+import { en } from './en';
+import { getErrorText } from './errorText';
+import { formatList, formatRelativeTime } from './format';
+import { i18n } from './i18n';
+
+afterEach(() => i18n.changeLanguage('en'));
+
+it.each(['<script>', '$t(shared.back)', '{{otherCount}}', '$& $$', 'two\nlines'])(
+  'keeps the name %j as text',
+  (name) => {
+    const text = i18n.t('chat.imageUnlock.progress', { name, ownCount: 1, otherCount: 2, required: 3 });
+
+    expect(text).toBe(`You 1 of 3 · ${name} 2 of 3`);
+  },
+);
+
+it.each([
+  ['en', 30_000, 'just now'],
+  ['en', 5 * MINUTE_MS, '5 min ago'],
+  ['en', 23.9 * HOUR_MS, '23 h ago'],
+  ['en', DAY_MS, '1 day ago'],
+  ['de', 2 * DAY_MS, 'vor 2 Tagen'],
+])('in %s formats an age of %i ms as "%s"', async (locale, ageMs, expectedText) => {
+  await i18n.changeLanguage(locale);
+
+  expect(formatRelativeTime(0, ageMs)).toBe(expectedText);
+});
+
+it('joins a list in the current language', async () => {
+  await i18n.changeLanguage('de');
+
+  expect(formatList(['Wandern', 'Bücher', 'Kaffee'])).toBe('Wandern, Bücher und Kaffee');
+});
+
+it.each(['en', 'de'])('has a complete %s text for every error reason', async (locale) => {
+  await i18n.changeLanguage(locale);
+
+  const texts = errorReasonSchema.options.map((reason) => getErrorText(new ApiError(reason, '', { limit: 5 })));
+
+  expect(texts.filter((text) => /^errors\.|\{\{|NaN/.test(text))).toEqual([]);
+});
+
+it('uses no variable in German that the English text lacks', () => {
+  function listVariables(texts: object, path = ''): string[] {
+    return Object.entries(texts).flatMap(([key, value]) =>
+      typeof value === 'string'
+        ? [...value.matchAll(/\{\{(\w+)/g)].map(([, name]) => `${path}${key}:${name}`)
+        : listVariables(value, `${path}${key}.`),
+    );
+  }
+
+  const englishVariables = new Set(listVariables(en));
+
+  expect(listVariables(de).filter((variable) => !englishVariables.has(variable))).toEqual([]);
+});

@@ -1,0 +1,40 @@
+import { convertToApiError, convertToHttpsError } from '@nearlight/server/src/core/errors';
+import { callableDefinitions, createPublicContext } from '@nearlight/server/test/context';
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { z } from 'zod';
+import { LOOPBACK_HOST } from '../../devApi';
+
+async function executeRequest(request: IncomingMessage): Promise<{ status: number; body: object }> {
+  const name = request.url?.slice(1) ?? '';
+  try {
+    const definition = callableDefinitions.find((candidate) => candidate.name === name);
+    if (definition === undefined) throw new Error(`Callable ${name} is not registered.`);
+    const { data } = z.object({ data: z.unknown() }).parse(await json(request));
+    const userId = request.headers.authorization?.replace('Bearer ', '') ?? '';
+    const session = { userId, signInProvider: 'custom', isModerator: false };
+    const result = await definition.execute(createPublicContext(), { data, session, ipAddress: LOOPBACK_HOST });
+    return { status: 200, body: { result } };
+  } catch (error) {
+    const httpsError = convertToHttpsError(convertToApiError(name, error));
+    return { status: httpsError.httpErrorCode.status, body: { error: httpsError.toJSON() } };
+  }
+}
+
+/**
+ * Serves the real callables from this process, and takes the bearer token as the user id. Unlike the Functions
+ * emulator, which runs one call at a time, it lets a retry race with the request that it repeats.
+ */
+export async function startCallableServer() {
+  const server = createServer((request, response) => {
+    void executeRequest(request).then(({ status, body }) => {
+      response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
+    });
+  });
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+  return {
+    port: z.object({ port: z.number() }).parse(server.address()).port,
+    stop: () => server.close().closeAllConnections(),
+  };
+}

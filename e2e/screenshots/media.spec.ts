@@ -1,0 +1,69 @@
+import { drawLakeImage, SAMPLE_WAVEFORM } from '@nearlight/dev/server/demo/sampleMedia';
+import { PENDING_IMAGE_WIDTH } from '@nearlight/server/test/fixedImageModeration';
+import { sendImage, sendVoice } from '@nearlight/server/test/media';
+import {
+  createUsersWithChat,
+  createUsersWithUnlockedChat,
+  seedMessages,
+  sendText,
+} from '@nearlight/server/test/messages';
+import { pickImage } from '../support/chat';
+import { test } from '../support/fixtures';
+
+const MIRA = { profile: { displayName: 'Mira' } };
+
+test('received images', async ({ openApp }) => {
+  const { sender: mira, recipient: sam, chatId } = await createUsersWithUnlockedChat(MIRA);
+  const mediaDetails = { width: 4, height: 3 };
+  await seedMessages(chatId, [{ senderId: mira.id, kind: 'image', body: null, mediaDetails, mediaExpiresAt: 1 }]);
+  await sendImage(mira, chatId, await drawLakeImage(PENDING_IMAGE_WIDTH));
+  await sendText(sam, chatId, 'Show me the lake instead');
+  await sendImage(mira, chatId, await drawLakeImage());
+  const app = await openApp({ user: sam });
+  await app.navigate('Conversation', { chatId });
+  await app.page.getByText('Tap to view', { exact: true }).waitFor();
+  await app.captureScreen('image-covers', { hasVariants: true });
+
+  await app.page.getByRole('button', { name: 'Image, Tap to view' }).click();
+  await app.page.getByRole('button', { name: 'Close' }).waitFor();
+  await app.captureScreen('image-viewer');
+
+  await app.page.getByRole('button', { name: 'Close' }).click();
+  await app.captureScreen('image-viewed');
+});
+
+test('sending an image', async ({ openApp }) => {
+  const { sender: sam, chatId } = await createUsersWithUnlockedChat({}, MIRA);
+  const app = await openApp({ user: sam });
+  await app.navigate('Conversation', { chatId });
+  await pickImage(app.page, await drawLakeImage());
+  await app.captureScreen('image-preview', { hasVariants: true });
+
+  await app.holdRequests('uploadMedia');
+  await app.page.getByRole('button', { name: 'Send image' }).click();
+  await app.page.getByText(/^Uploading/).waitFor();
+  await app.captureScreen('image-uploading');
+});
+
+test('voice messages', async ({ openApp }) => {
+  const { sender: sam, recipient: mira, chatId } = await createUsersWithChat({ tier: 'pro' }, { ...MIRA, tier: 'pro' });
+  await sendVoice(mira, chatId, SAMPLE_WAVEFORM);
+  await sendVoice(sam, chatId, SAMPLE_WAVEFORM.toReversed());
+  const app = await openApp({ user: sam });
+  await app.navigate('Conversation', { chatId });
+  const recordButton = app.page.getByRole('button', { name: 'Record a voice message' });
+
+  await recordButton.click();
+  await app.page.getByText('Microphone is off').waitFor();
+  await app.captureScreen('microphone-denied');
+  await app.page.getByRole('button', { name: 'Cancel' }).click();
+
+  await app.page.context().grantPermissions(['microphone']);
+  await recordButton.click();
+  await app.page.getByText(/0:0[2-9] \/ 1:00/).waitFor();
+  await app.captureScreen('voice-recording');
+
+  await app.page.getByRole('button', { name: 'Stop recording' }).click();
+  await app.page.getByRole('button', { name: 'Send voice message' }).waitFor();
+  await app.captureScreen('voice-preview', { hasVariants: true });
+});
