@@ -25,6 +25,7 @@ const PERMISSION_TEXTS = {
   },
 };
 
+const passkeyDomain = process.env.EXPO_PUBLIC_PASSKEY_DOMAIN;
 const cameraPermission = PERMISSION_TEXTS.en.NSCameraUsageDescription;
 const microphonePermission = PERMISSION_TEXTS.en.NSMicrophoneUsageDescription;
 
@@ -40,6 +41,7 @@ const config: ExpoConfig = {
   locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
   ios: {
     bundleIdentifier: APP_ID,
+    associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {

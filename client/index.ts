@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
+import * as passkeys from 'react-native-passkeys';
 import { createApp } from './src/createApp';
+import { createDevicePasskeyClient } from './src/services/auth/createDevicePasskeyClient';
 import { deviceBilling } from './src/services/billing/deviceBilling';
 import { readConfig } from './src/services/config';
 import { createFirebase } from './src/services/firebase';
@@ -21,5 +23,6 @@ registerRootComponent(
     push: expoPush,
     selfieCamera: deviceSelfieCamera,
     depthScanner: deviceDepthScanner,
+    passkeyClient: createDevicePasskeyClient(passkeys),
   }),
 );

@@ -3,6 +3,9 @@ import {
   headPoseSchema,
   idSchema,
   notificationKindSchema,
+  passkeyAssertionSchema,
+  passkeyAttestationSchema,
+  passkeySignInOptionsSchema,
   productIdSchema,
   pushMessageSchema,
 } from '@nearlight/common';
@@ -54,6 +57,7 @@ export type StorePurchaseChange = z.infer<typeof storePurchaseChangeSchema>;
 const selfieSubjectSchema = z.enum(['cooperative', 'stillPhoto', 'blurred', 'noFace']);
 
 export type SelfieSubject = z.infer<typeof selfieSubjectSchema>;
+export const softwareCredentialSchema = z.object({ credentialId: z.string(), privateKey: z.string() });
 
 const mediaStoreModeSchema = z.enum(['normal', 'slow', 'refusing']);
 
@@ -81,6 +85,14 @@ const schemas = {
   getSelfieFrame: { request: z.object({ pose: headPoseSchema, subject: selfieSubjectSchema }), response: z.string() },
   createModeratorToken: { request: z.object({}), response: z.string() },
   setMediaStoreMode: { request: z.object({ mode: mediaStoreModeSchema }), response: z.null() },
+  createPasskeyCredential: {
+    request: passkeySignInOptionsSchema,
+    response: z.object({ credential: softwareCredentialSchema, attestation: passkeyAttestationSchema }),
+  },
+  createPasskeyAssertion: {
+    request: z.object({ options: passkeySignInOptionsSchema, credential: softwareCredentialSchema }),
+    response: passkeyAssertionSchema,
+  },
   moveDemoCity: { request: z.object({ cell: cellIdSchema }), response: z.null() },
 };
 

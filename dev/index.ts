@@ -9,6 +9,7 @@ import { DEV_HOST } from './client/devHost';
 import { persistPushPermission } from './client/persistPushPermission';
 import { createSelectedLocationSource } from './client/selectedLocationSource';
 import { createSelectedVerificationDevices } from './client/selectedVerificationDevices';
+import { createSelectedPasskeyClient } from './client/selectedPasskeyClient';
 
 const fakes = createFakes();
 
@@ -17,6 +18,7 @@ const App = createApp({
   ...fakes,
   locationSource: createSelectedLocationSource(fakes.locationSource),
   ...createSelectedVerificationDevices(fakes),
+  passkeyClient: createSelectedPasskeyClient(fakes.passkeyClient),
 });
 
 void persistPushPermission(fakes.push);

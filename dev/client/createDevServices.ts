@@ -10,6 +10,7 @@ import { createFakeDepthScanner } from './FakeDepthScanner';
 import { createFakeLocationSource } from './FakeLocationSource';
 import { createFakePush } from './FakePush';
 import { createFakeSelfieCamera } from './FakeSelfieCamera';
+import { createFakePasskeyClient } from './FakePasskeyClient';
 
 /** The stand-ins for device and store services, shared by the dev entry and the phone tests. */
 export function createFakes() {
@@ -19,6 +20,7 @@ export function createFakes() {
     push: createFakePush(),
     selfieCamera: createFakeSelfieCamera(),
     depthScanner: createFakeDepthScanner(),
+    passkeyClient: createFakePasskeyClient(),
   };
 }
 

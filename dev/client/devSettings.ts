@@ -10,12 +10,14 @@ export interface DevSettings {
   /** Null selects the device's real location. */
   fakeLocation: Partial<FakeLocationState> | null;
   pushPermission: PushPermission;
+  passkeyMode: 'fake' | 'device' | 'unsupported';
 }
 
 const DEFAULT_SETTINGS: DevSettings = {
   isMenuVisible: true,
   fakeLocation: { position: DEMO_CITY_CENTRE },
   pushPermission: 'requestable',
+  passkeyMode: 'fake',
 };
 
 export const useDevSettings = create(

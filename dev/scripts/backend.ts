@@ -6,6 +6,7 @@ import { addFakeStoreEndpoints } from '../server/fakeStore';
 import { takePushes } from '../server/fakePushSender';
 import { startMailServer } from '../server/mailServer';
 import { getSelfieFrame } from '../server/selfieFrames';
+import { addPasskeyEndpoints } from '../server/passkeyEndpoints';
 import { AUXILIARY_EMULATOR_PORTS, startFirebaseEmulators } from './firebaseEmulators';
 import { bundleFunctions } from './functionsBundle';
 import { assertPortsFree, assertPrerequisites, isPortInUse } from './prerequisites';
@@ -37,6 +38,7 @@ export async function startBackend({ entry, host, watch }: BackendOptions): Prom
   addFakeStoreEndpoints(devServer);
   devServer.addEndpoint('takePushes', ({ token }) => takePushes(token));
   devServer.addEndpoint('getSelfieFrame', getSelfieFrame);
+  addPasskeyEndpoints(devServer);
   return { emulators, devServer };
 }
 

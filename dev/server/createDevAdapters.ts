@@ -11,10 +11,12 @@ import { devMediaStore } from './FakeMediaStore';
 
 /** Several processes create these adapters, so a fake keeps its state in Firestore or on disk. */
 export function createDevAdapters(): ServerAdapters {
+  // Shared with the tests, so that the data which they seed is valid for the emulated functions.
+  const { config } = createTestAdapters();
+  const allowedOrigins = [PORTS.metro, PORTS.webExport].map((port) => `http://localhost:${port}`);
   return {
     checkFace,
-    // Shared with the tests, so that the data which they seed is valid for the emulated functions.
-    config: createTestAdapters().config,
+    config: { ...config, passkeys: { ...config.passkeys, relyingPartyId: 'localhost', allowedOrigins } },
     mailSender: createSmtpMailSender({
       url: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
       fromAddress: 'hello@nearlight.example',

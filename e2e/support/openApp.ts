@@ -1,5 +1,6 @@
 import type { PushPermission } from '@nearlight/client/src/services/push/Push';
 import type { EndpointName, Locale, Position, User } from '@nearlight/common';
+import type { DevSettings } from '@nearlight/dev/client/devSettings';
 import type { FakeLocationState } from '@nearlight/dev/client/FakeLocationSource';
 import { DEV_SETTINGS_KEY, PORTS } from '@nearlight/dev/devApi';
 import { createSignInToken } from '@nearlight/dev/server/signIn';
@@ -22,6 +23,8 @@ export interface AppOptions {
   isDevMenuVisible?: boolean;
   /** The default is `denied`, so that no banner or permission sheet covers a screen. */
   pushPermission?: PushPermission;
+  /** The default is `unsupported`, so that no passkey offer covers the screen. */
+  passkeyMode?: DevSettings['passkeyMode'];
 }
 
 export function createContextOptions({ locale = 'en', phone = 'default' }: AppOptions): BrowserContextOptions {
@@ -46,6 +49,7 @@ export async function openApp(context: BrowserContext, options: AppOptions) {
     isMenuVisible: isDevMenuVisible,
     fakeLocation: { position, ...location },
     pushPermission: options.pushPermission ?? 'denied',
+    passkeyMode: options.passkeyMode ?? 'unsupported',
   };
   await page.addInitScript(
     ([key, value]) => localStorage.setItem(key, value),

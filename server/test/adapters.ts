@@ -23,6 +23,13 @@ export function createTestAdapters(overrides: Partial<ServerAdapters> = {}): Ser
         projectId: 'demo-nearlight',
         functionsUrl: 'https://functions.example',
       },
+      passkeys: {
+        relyingPartyId: 'nearlight.example',
+        allowedOrigins: ['https://nearlight.example'],
+        appleAppId: 'TEAM123456.app.nearlight',
+        androidPackageName: 'app.nearlight',
+        androidFingerprints: [],
+      },
     },
     mailSender: { send: async (mail) => void sentMails.push(mail) },
     mediaStore: createFirestoreMediaStore(getFirestore()),

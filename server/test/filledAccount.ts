@@ -17,6 +17,7 @@ import { callAsModerator, createModerator, fileReport, reportAndReview } from '.
 import { PENDING_WORD } from './fixedModeration';
 import { seedMoment, seedReply } from './moments';
 import { registerDevice } from './notifications';
+import { registerPasskey } from './passkeys';
 import { createNearbyUser, HOME_CELL } from './presence';
 import { createSpark } from './sparks';
 import { addStorePurchase } from './storeLedger';
@@ -115,5 +116,7 @@ export async function createFilledAccount() {
   await callFunction('blockUser', blocker, { userId: user.id });
   await callFunction('blockUser', user, { userId: blockedUser.id });
 
+  await registerPasskey(user);
+  await callFunction('startPasskeyRegistration', user, {});
   return { user, partner, sparkRecipient, blocker, chatId, emailHash };
 }

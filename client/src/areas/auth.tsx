@@ -1,10 +1,17 @@
+import { PasskeyOfferSheet } from '../components/auth/PasskeyOfferSheet';
 import { Stack } from '../navigation/navigators';
+import { PasskeysScreen } from '../screens/auth/PasskeysScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInEmailScreen } from '../screens/auth/SignInEmailScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import type { Area } from './area';
 
-export type AuthRoutes = { Welcome: undefined; SignInEmail: undefined; SignInCode: { email: string } };
+export type AuthRoutes = {
+  Welcome: undefined;
+  SignInEmail: undefined;
+  SignInCode: { email: string };
+  Passkeys: undefined;
+};
 
 export const authArea: Area = {
   screens: {
@@ -15,5 +22,7 @@ export const authArea: Area = {
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
       </>
     ),
+    active: <Stack.Screen name="Passkeys" component={PasskeysScreen} />,
   },
+  overlay: <PasskeyOfferSheet />,
 };

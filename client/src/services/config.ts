@@ -13,6 +13,8 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
   EXPO_PUBLIC_FUNCTIONS_URL: z.url({ protocol: /^https$/ }),
   EXPO_PUBLIC_OPERATOR_NAME: z.string().min(1),
+  // Read by app.config.ts. Without it, passkeys fail on iOS.
+  EXPO_PUBLIC_PASSKEY_DOMAIN: z.hostname(),
   EXPO_PUBLIC_SUPPORT_EMAIL: z.email(),
 });
 
@@ -24,6 +26,7 @@ export function readConfig(): Config {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
     EXPO_PUBLIC_OPERATOR_NAME: process.env.EXPO_PUBLIC_OPERATOR_NAME,
+    EXPO_PUBLIC_PASSKEY_DOMAIN: process.env.EXPO_PUBLIC_PASSKEY_DOMAIN,
     EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
   });
   if (error) throw new Error(`Invalid configuration; see client/.env.example.\n${z.prettifyError(error)}`);

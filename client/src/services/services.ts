@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
+import type { PasskeyClient } from './auth/PasskeyClient';
 import type { Billing } from './billing/Billing';
 import type { Config } from './config';
 import type { LocationSource } from './location/LocationSource';
@@ -20,6 +21,7 @@ export interface Services {
   push: Push;
   selfieCamera: SelfieCamera;
   depthScanner: DepthScanner;
+  passkeyClient: PasskeyClient;
 }
 
 let currentServices: Services | null = null;

@@ -3,8 +3,10 @@ import { emptySchema } from '../api/primitives';
 import { localeSchema } from '../account/preferences';
 import { timeZoneSchema } from '../time';
 import { emailAddressSchema, signInCodeSchema } from './credentials';
+import { passkeyEndpoints, passkeyErrorReasons } from './passkeys';
 
 export const authEndpoints = {
+  ...passkeyEndpoints,
   requestSignInCode: {
     request: z.object({ email: emailAddressSchema, locale: localeSchema }),
     response: emptySchema,
@@ -15,4 +17,10 @@ export const authEndpoints = {
   },
 };
 
-export const authErrorReasons = ['codeInvalid', 'codeExpired', 'codeAttemptsExceeded', 'mailRejected'] as const;
+export const authErrorReasons = [
+  'codeInvalid',
+  'codeExpired',
+  'codeAttemptsExceeded',
+  'mailRejected',
+  ...passkeyErrorReasons,
+] as const;

@@ -8,6 +8,7 @@ import { InboxSection } from './InboxSection';
 import { LocationSection } from './LocationSection';
 import { MediaSection } from './MediaSection';
 import { PushSection } from './PushSection';
+import { PasskeySection } from './PasskeySection';
 import type { DevMenuSectionProps } from './sectionProps';
 import { TestLoginSection } from './TestLoginSection';
 import { VerificationSection } from './VerificationSection';
@@ -20,6 +21,7 @@ const SECTIONS: ComponentType<DevMenuSectionProps>[] = [
   PushSection,
   BillingSection,
   VerificationSection,
+  PasskeySection,
 ];
 
 export function DevMenu({ fakes }: { fakes: Fakes }) {

@@ -1,5 +1,6 @@
 import type { Message } from '@nearlight/common';
 import type { Firestore, Query } from 'firebase-admin/firestore';
+import { getPasskeys } from '../auth/passkeys/collections';
 import { getPurchases } from '../billing/collections';
 import { getChatSummaries } from '../chat/collections';
 import { getMedia } from '../media/collections';
@@ -72,5 +73,6 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('notifications', getNotifications, null, ['kind', 'actorId', 'seen', 'createdAt']),
   defineSection('devices', getPushTokens, 'userId', ['platform', 'updatedAt']),
   defineSection('reports', getReports, 'reporterId', ['targetType', 'reason', 'note', 'state', 'createdAt']),
+  defineSection('passkeys', getPasskeys, 'userId', ['providerName', 'createdAt', 'lastUsedAt']),
   defineSection('blocks', getBlocks, 'blockerId', ['blockedId', 'createdAt']),
 ];

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@nearlight/common';
 import { definePublicCallable } from '../core/callable';
 import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
+import { passkeyFunctions } from './passkeys/functions';
 import { requestSignInCode } from './requestSignInCode';
 import { purgeEmailRestrictions } from './restrictions';
 import { purgeSignInCodes } from './signInCode';
@@ -14,4 +15,5 @@ export const authFunctions: FunctionDefinition[] = [
   definePublicCallable('verifySignInCode', { handle: verifySignInCode }),
   defineJob('purgeSignInCodes', { intervalMinutes: 60, run: purgeSignInCodes }),
   defineJob('purgeEmailRestrictions', { intervalMinutes: 60, run: purgeEmailRestrictions }),
+  ...passkeyFunctions,
 ];

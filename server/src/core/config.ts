@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readPasskeyConfig, type PasskeyConfig } from '../auth/passkeys/passkeyConfig';
 import { readEnvironment } from './environment';
 
 export interface ServerConfig {
@@ -10,6 +11,7 @@ export interface ServerConfig {
   supportEmail: string;
   /** How the moderator screen and the deletion page reach this project. */
   firebaseClient: { apiKey: string; projectId: string; functionsUrl: string };
+  passkeys: PasskeyConfig;
 }
 
 const environmentSchema = z.object({
@@ -35,5 +37,6 @@ export function readServerConfig(): ServerConfig {
       projectId: environment.GCLOUD_PROJECT,
       functionsUrl: environment.FUNCTIONS_URL,
     },
+    passkeys: readPasskeyConfig(),
   };
 }

@@ -1,6 +1,7 @@
 import type { Express } from 'express';
 import { onRequest } from 'firebase-functions/https';
 import path from 'node:path';
+import { getDomainAssociationFile } from '../auth/passkeys/domainAssociation';
 import type { ServerConfig } from '../core/config';
 import type { ServerContext } from '../core/context';
 import { defineFunction, type FunctionDefinition } from '../core/functionDefinition';
@@ -26,7 +27,11 @@ async function loadWebsite({ publicUrl, operatorName, supportEmail, firebaseClie
 function createWebFunction(createContext: () => ServerContext) {
   let website: Express | undefined;
   return onRequest(async (request, response) => {
-    website ??= await loadWebsite(createContext().adapters.config);
+    const { config } = createContext().adapters;
+    const associationFile = getDomainAssociationFile(config.passkeys, request.path);
+    if (associationFile) return void response.json(associationFile);
+
+    website ??= await loadWebsite(config);
     website(request, response);
   });
 }

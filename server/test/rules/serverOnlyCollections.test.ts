@@ -16,6 +16,8 @@ const SERVER_ONLY_COLLECTIONS = [
   'moments',
   'nearbyAlerts',
   'pairs',
+  'passkeyChallenges',
+  'passkeys',
   'presence',
   'pushReceipts',
   'pushTokens',

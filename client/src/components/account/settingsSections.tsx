@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { account } from '../../locales/en/account';
+import { PasskeysRow } from '../auth/PasskeysRow';
 import { BlockedListRow } from '../moderation/safetyRows';
 import { NotificationSettingsRow } from '../notifications/NotificationSettingsRow';
 import { PaidSwitchRow } from '../profile/PaidSwitchRow';
@@ -35,5 +36,8 @@ export const SETTINGS_SECTIONS: SettingsSection[] = [
       <LegalRow key="childSafety" name="childSafety" />,
     ],
   },
-  { id: 'account', rows: [<DownloadDataRow key="export" />, <DeleteAccountRow key="delete" />] },
+  {
+    id: 'account',
+    rows: [<PasskeysRow key="passkeys" />, <DownloadDataRow key="export" />, <DeleteAccountRow key="delete" />],
+  },
 ];

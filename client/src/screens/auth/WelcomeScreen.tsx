@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { LegalLink } from '../../components/account/LegalLink';
+import { PasskeySignInButton } from '../../components/auth/PasskeySignInButton';
 import { WelcomeRadar } from '../../components/auth/WelcomeRadar';
 import {
   Button,
@@ -46,6 +47,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
               variant="onHero"
               onPress={() => navigation.navigate('SignInEmail')}
             />
+            <PasskeySignInButton />
           </View>
           <View className="mt-2 flex-row flex-wrap items-center justify-center gap-x-3">
             <Text variant="footnote" color="onHeroMuted">

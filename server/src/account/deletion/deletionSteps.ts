@@ -1,4 +1,5 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
+import { getPasskeyChallenges, getPasskeys } from '../../auth/passkeys/collections';
 import { getPurchases } from '../../billing/collections';
 import { deleteInBatches } from '../../core/batches';
 import type { ServerContext } from '../../core/context';
@@ -54,6 +55,8 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteMatches(getBlocks, 'blockedId'),
   deleteHiddenUserEntries,
   deleteMatches(getPurchases, 'userId'),
+  deleteMatches(getPasskeys, 'userId'),
+  deleteMatches(getPasskeyChallenges, 'userId'),
   deleteMatches(getRateLimits, 'subject'),
   purgeUnusedUploads,
   deleteUserSubcollections,

@@ -12,6 +12,7 @@ import {
   LockedScene,
   MailScene,
   OfflineScene,
+  PasskeyScene,
   ShieldScene,
 } from './statusScenes';
 
@@ -29,6 +30,7 @@ const SCENES = {
   locked: LockedScene,
   shield: ShieldScene,
   mail: MailScene,
+  passkey: PasskeyScene,
   hourglass: HourglassScene,
 };
 

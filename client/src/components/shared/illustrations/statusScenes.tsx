@@ -64,6 +64,24 @@ export function LockedScene() {
   );
 }
 
+export function PasskeyScene() {
+  const colors = useColors();
+  const getFill = useGradientFill();
+  return (
+    <>
+      <G transform="rotate(-6 116 88)">
+        <Rect x={70} y={40} width={92} height={96} rx={26} fill={getFill('plum')} />
+        <Glyph path="M96 63Q116 52 136 63M90 100V92A26 24 0 0 1 142 92V95" width={4.5} />
+        <Glyph path="M99 116Q103 106 103 93A13 13 0 0 1 129 93Q129 106 126 117M116 93Q116 109 112 120" width={4.5} />
+      </G>
+      <Circle cx={166} cy={122} r={28} fill={colors.surfaceRaised} />
+      <Circle cx={166} cy={122} r={24} fill={getFill('teal')} />
+      <Circle cx={159} cy={129} r={6} fill="none" stroke={colors.onHero} strokeWidth={3.5} />
+      <Glyph path="M164 124 176 112 180 116M171 118 174 121" width={3.5} />
+    </>
+  );
+}
+
 export function ShieldScene() {
   const getFill = useGradientFill();
   return (

@@ -1,0 +1,46 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePasskeyRegistration } from '../../hooks/usePasskeyAction';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { arePasskeysSupported, loadPasskeys } from '../../services/auth/passkeys';
+import { logError } from '../../services/logError';
+import { closePasskeyOffer, usePasskeyStore } from '../../stores/passkeyStore';
+import { Button, FieldError, Illustration, Note, Sheet, Text } from '../shared';
+
+function OpenOffer() {
+  const { t } = useTranslation();
+  const hasNoPasskey = usePasskeyStore(({ passkeys }) => passkeys?.length === 0);
+  const { run, isPending, errorText } = usePasskeyRegistration();
+
+  useRefreshOnFocus(
+    useCallback(() => void loadPasskeys().catch((error) => logError('The passkeys did not load.', error)), []),
+  );
+
+  return (
+    <Sheet
+      isVisible={hasNoPasskey}
+      onClose={closePasskeyOffer}
+      title={t('auth.passkeys.offerTitle')}
+      footer={
+        <>
+          {errorText !== null && <FieldError message={errorText} />}
+          <Button label={t('auth.passkeys.add')} icon="finger-print" isLoading={isPending} onPress={run} />
+          <Button label={t('auth.passkeys.notNow')} variant="ghost" onPress={closePasskeyOffer} />
+        </>
+      }
+    >
+      <View className="items-center">
+        <Illustration name="passkey" width={180} />
+      </View>
+      <Text color="textMuted">{t('auth.passkeys.explanation')}</Text>
+      <Note icon="shield-checkmark-outline" text={t('auth.passkeys.privacyNote')} />
+    </Sheet>
+  );
+}
+
+/** Offers a passkey once after a sign-in, to an account that has none. */
+export function PasskeyOfferSheet() {
+  const isOfferClosed = usePasskeyStore((state) => state.isOfferClosed);
+  return !isOfferClosed && arePasskeysSupported() ? <OpenOffer /> : null;
+}

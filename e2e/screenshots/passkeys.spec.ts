@@ -1,0 +1,71 @@
+import { DAY_MS, HOUR_MS } from '@nearlight/common';
+import { getPasskeys, hashDocumentId } from '@nearlight/server/src/auth/passkeys/collections';
+import { database } from '@nearlight/server/test/database';
+import { registerPasskey } from '@nearlight/server/test/passkeys';
+import { createUser } from '@nearlight/server/test/users';
+import { expect, test } from '../support/fixtures';
+
+test('welcome', async ({ openApp }) => {
+  const { page, captureScreen } = await openApp({ passkeyMode: 'fake' });
+  await captureScreen('welcome', { hasVariants: true });
+
+  await page.getByRole('button', { name: 'Sign in with a passkey' }).click();
+  await expect(page.getByText(/no Nearlight passkey yet/)).toBeVisible();
+  await captureScreen('welcome-no-passkey');
+});
+
+test('offer and empty list', async ({ openApp }) => {
+  const { page, navigate, captureScreen } = await openApp({ user: await createUser(), passkeyMode: 'fake' });
+  await expect(page.getByText('Skip the code next time')).toBeVisible();
+  await captureScreen('offer', { hasVariants: true });
+
+  await page.evaluate(() => nearlight.fakes.passkeyClient.setState({ failure: 'deviceError' }));
+  await page.getByRole('button', { name: 'Add a passkey' }).click();
+  await expect(page.getByText(/couldn’t use a passkey/)).toBeVisible();
+  await captureScreen('offer-error');
+
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await navigate('Passkeys');
+  await expect(page.getByText('No passkeys yet')).toBeVisible();
+  await captureScreen('empty');
+});
+
+test('list', async ({ openApp }) => {
+  const user = await createUser();
+  const { credentialId } = await registerPasskey(user, { aaguid: 'fbfc3007-154e-4ecc-8c0b-6e020557d7bd' });
+  await getPasskeys(database)
+    .doc(hashDocumentId(credentialId))
+    .update({ createdAt: Date.now() - 40 * DAY_MS, lastUsedAt: Date.now() - 3 * HOUR_MS });
+  await registerPasskey(user, { aaguid: 'ea9b8d66-4d01-1d21-3ce4-b6b48cb575d4' });
+  const { page, navigate, goOffline, captureScreen } = await openApp({ user, passkeyMode: 'fake' });
+
+  await navigate('Passkeys');
+  await expect(page.getByText('Apple Passwords')).toBeVisible();
+  await captureScreen('list', { hasVariants: true });
+
+  await page.getByRole('button', { name: 'Remove Apple Passwords' }).click();
+  await captureScreen('remove');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await goOffline();
+  await captureScreen('offline');
+});
+
+test('loading, error and unsupported', async ({ openApp }) => {
+  const { page, navigate, holdRequests, failRequests, captureScreen } = await openApp({ user: await createUser() });
+  const stopHolding = await holdRequests('listPasskeys');
+  await navigate('Passkeys');
+  await captureScreen('loading');
+  await stopHolding();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  const stopFailing = await failRequests('listPasskeys');
+  await navigate('Passkeys');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen('error');
+
+  await stopFailing();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText(/can’t create passkeys/)).toBeVisible();
+  await captureScreen('unsupported');
+});
