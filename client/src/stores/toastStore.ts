@@ -23,8 +23,15 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-/** Returns the function that unregisters hostId. */
+function unregisterToastHost(hostId: string): void {
+  useToastStore.setState((state) => {
+    const hostIds = state.hostIds.filter((id) => id !== hostId);
+    return { hostIds, toast: hostIds.length === 0 ? null : state.toast };
+  });
+}
+
+/** Returns the function that unregisters hostId. The toast is discarded with the last host. */
 export function registerToastHost(hostId: string): () => void {
   useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-  return () => useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+  return () => unregisterToastHost(hostId);
 }

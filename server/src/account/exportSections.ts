@@ -30,7 +30,9 @@ function defineSection<Model>(
   return {
     name,
     getQuery(database, userId) {
-      const query = getCollection(database, userId).select(...fields);
+      const query = getCollection(database, userId)
+        .withConverter(null)
+        .select(...fields);
       return ownerField === null ? query : query.where(ownerField, '==', userId);
     },
   };
