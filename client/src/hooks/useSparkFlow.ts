@@ -6,6 +6,7 @@ import { findOutgoingSpark, sparkOutbox } from '../services/sparks/sparkOutbox';
 import { getSparkStatus, isBalanceRefusal, type SparkStatus } from '../services/sparks/sparkStatus';
 import type { SparkTarget } from '../services/sparks/sparkTarget';
 import { resubmitSpark, submitSpark } from '../services/sparks/submitSpark';
+import { selectChatId, useChatListStore } from '../stores/chatListStore';
 import { useProfileCardStore } from '../stores/profileCardStore';
 import { openUltraSheet } from '../stores/sparkOverlayStore';
 import { useSparksStore } from '../stores/sparksStore';
@@ -20,7 +21,7 @@ export function useSparkStatus(userId: string): SparkStatus {
     isSelf: user.id === userId,
     isViewerVerified: user.verified,
     card: useProfileCardStore(({ entries }) => entries[userId]?.card),
-    chatId: useSparksStore(({ sent }) => sent?.find(({ toId }) => toId === userId)?.chatId ?? undefined),
+    chatId: useChatListStore((state) => selectChatId(state, userId)),
     lastSentSpark: useSparksStore(({ sent }) => sent?.find(({ toId }) => toId === userId)),
     receivedSpark: useSparksStore(({ received }) => received?.find(({ fromId }) => fromId === userId)),
     serverAnswer: useSparksStore(({ serverAnswers }) => serverAnswers[userId]),

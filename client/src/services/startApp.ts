@@ -2,6 +2,7 @@ import { areas } from '../areas';
 import { startClock } from '../hooks/useNow';
 import { startDeviceListeners, subscribeToResume } from '../stores/deviceStore';
 import { applyLanguage } from '../stores/languageStore';
+import { hideToast } from '../stores/toastStore';
 import { startPush } from './push/startPush';
 import { startSession } from './session';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
@@ -19,5 +20,6 @@ export function startApp(): Unsubscribe {
     subscribeToResume(() => void applyLanguage()),
     startPush(),
     startSession(startAreaListeners),
+    hideToast,
   ]);
 }

@@ -58,7 +58,7 @@ export function PlanCard({
       <PlanBenefits tier={tier} feature={feature} />
       {offer !== undefined && (
         <>
-          <View role="radiogroup" className={`mt-2 ${isNarrow ? 'gap-3' : 'flex-row gap-1.5'}`}>
+          <View role="radiogroup" className={`mt-2 ${isNarrow ? 'gap-3' : 'flex-row flex-wrap gap-x-1.5 gap-y-4'}`}>
             {offers.map((candidate) => (
               <TermOption
                 key={candidate.productId}
@@ -79,7 +79,8 @@ export function PlanCard({
                     price: offer.displayPrice,
                   })
             }
-            variant="premium"
+            variant={isCurrent ? 'success' : 'premium'}
+            icon={isCurrent ? 'checkmark' : undefined}
             isLoading={busyProductId === offer.productId}
             isDisabled={isCurrent || otherStore !== undefined || (busyProductId ?? offer.productId) !== offer.productId}
             onPress={() => onPurchase(offer.productId)}

@@ -30,7 +30,7 @@ export function TermOption({ offer, isSelected, badge, isRow, onSelect }: TermOp
       aria-checked={isSelected}
       aria-label={[term, offer.displayPrice, monthlyPrice, badge].filter(Boolean).join(', ')}
       onPress={handlePress}
-      className={`items-center rounded-button border-2 active:opacity-70 ${isRow ? 'flex-row flex-wrap justify-between gap-x-3 px-3 py-2.5' : 'flex-1 pb-2.5 pt-3.5'} ${isSelected ? 'border-heroPremium bg-heroPremium/15' : 'border-transparent bg-onHero/10'}`}
+      className={`items-center rounded-button border-2 active:opacity-70 ${isRow ? 'flex-row flex-wrap justify-between gap-x-3 px-3 py-2.5' : 'min-w-[31%] grow pb-2.5 pt-3.5'} ${isSelected ? 'border-heroPremium bg-heroPremium/15' : 'border-transparent bg-onHero/10'}`}
     >
       {badge !== null && (
         <View className={`absolute -top-3 rounded-full bg-heroPremium px-2.5 py-0.5 ${isRow ? 'right-3' : ''}`}>

@@ -2,6 +2,7 @@ import { calculateMatchScore, GOLD_FRAME_MINIMUM_SCORE, type ProfileCard } from 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useColors } from '../../hooks/useColors';
 import { useIsOffline } from '../../hooks/useDevice';
 import { useHasFeature, useProfile } from '../../hooks/useSession';
 import { useSparkStatus } from '../../hooks/useSparkFlow';
@@ -9,7 +10,18 @@ import type { SparkTarget } from '../../services/sparks/sparkTarget';
 import { useProfileCardStore } from '../../stores/profileCardStore';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { MomentQuote } from '../moments/MomentQuote';
-import { BackButton, Card, LightStatusBar, OfflineBanner, ProfileCover, Screen, Text, useTopInset } from '../shared';
+import {
+  BackButton,
+  Card,
+  GradientFill,
+  LightStatusBar,
+  OfflineBanner,
+  ProfileCover,
+  Screen,
+  Tag,
+  Text,
+  useTopInset,
+} from '../shared';
 import { MatchCard } from './MatchCard';
 import { ProfileAboutCard } from './ProfileAboutCard';
 import { ProfileIdentity } from './ProfileIdentity';
@@ -24,6 +36,7 @@ const HEADER_COLLAPSE_OFFSET = 64;
 export function ProfileDetail({ card, target }: { card: ProfileCard; target: SparkTarget }) {
   const { t } = useTranslation();
   const { userId, band, source, momentId } = target;
+  const colors = useColors();
   const profile = useProfile();
   const topInset = useTopInset();
   const isOffline = useIsOffline();
@@ -51,15 +64,17 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
         {!isSelf && <SafetyButton target={{ userId }} name={card.displayName} variant={buttonVariant} />}
       </View>
       <ScrollView
+        tabIndex={0}
         scrollEventThrottle={32}
         onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > HEADER_COLLAPSE_OFFSET)}
       >
         <ProfileCover user={card} height={topInset + COVER_HEIGHT_BELOW_INSET} />
-        <View className="gap-3 px-5 pb-4">
+        <View className="gap-3 px-5 pb-6">
           <ProfileIdentity card={card} band={band} isGold={isGold} />
-          {isOffline && status.kind !== 'queued' && <OfflineBanner savedAt={savedAt} />}
+          {isOffline && <OfflineBanner savedAt={savedAt} />}
           {receivedMessage !== null && (
-            <Card variant="gold">
+            <Card variant="gold" className="items-start gap-2">
+              <Tag tone="premium" icon="star" label={t('sparks.action.ultra')} />
               <UltraMessage message={receivedMessage} />
             </Card>
           )}
@@ -71,6 +86,9 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
           <ProfileAboutCard card={card} />
         </View>
       </ScrollView>
+      <View className="pointer-events-none absolute inset-x-0 bottom-0 h-6">
+        <GradientFill gradient={[`${colors.background}00`, colors.background]} direction="vertical" />
+      </View>
     </Screen>
   );
 }

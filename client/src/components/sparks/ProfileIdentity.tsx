@@ -1,9 +1,12 @@
-import type { DistanceBand, ProfileCard } from '@nearlight/common';
+import { countCharacters, type DistanceBand, type ProfileCard } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { BandSheet } from '../pulse/BandSheet';
 import { Avatar, Text, VerifiedBadge } from '../shared';
+
+/** A longer name is set in smaller type. */
+const MAX_DISPLAY_SIZE_LENGTH = 12;
 
 interface ProfileIdentityProps {
   card: ProfileCard;
@@ -35,7 +38,11 @@ export function ProfileIdentity({ card, band, isGold }: ProfileIdentityProps) {
         <Avatar user={card} size={104} ring={isGold ? 'gold' : 'background'} isOnline={card.online} />
       </View>
       <View className="mt-1 flex-row items-center gap-2">
-        <Text role="heading" variant="display" className="shrink text-center">
+        <Text
+          role="heading"
+          variant={countCharacters(card.displayName) > MAX_DISPLAY_SIZE_LENGTH ? 'heading' : 'display'}
+          className="shrink text-center"
+        >
           {t('pulse.nameAndAge', { name: card.displayName, age: card.age })}
         </Text>
         {card.verified && <VerifiedBadge size={20} />}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useNowSelector } from '../../hooks/useNow';
 import { useProfileCard } from '../../hooks/useProfileCards';
 import { formatDuration } from '../../locales/format';
-import { SafetyButton } from '../moderation/SafetyButton';
 import { Card, Tag, Text } from '../shared';
 import { SparkAnswerButtons } from './SparkAnswerButtons';
 import { SparkCardHeader } from './SparkCardHeader';
@@ -30,7 +29,7 @@ export const ReceivedSparkCard = memo(function ReceivedSparkCard({ spark }: { sp
         card={card ?? undefined}
         isUltra={ultra}
         details={[band && t('pulse.band', { band }), t('sparks.inbox.timeLeft', { duration })]}
-        trailing={card && <SafetyButton target={{ userId, content: { type: 'spark', id } }} name={card.displayName} />}
+        reportContext={{ content: { type: 'spark', id } }}
       />
       <UltraMessage message={message} />
       {momentId !== null && <SparkMoment momentId={momentId} otherUserId={userId} />}

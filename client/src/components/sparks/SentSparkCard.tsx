@@ -5,7 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { useProfileCard } from '../../hooks/useProfileCards';
 import { formatDuration, formatRelativeTime } from '../../locales/format';
 import { openConversation } from '../../services/sparks/sparkFeedback';
-import { Button, Card, Tag, type Tone } from '../shared';
+import { Button, Card, type Tone } from '../shared';
 import { SparkCardHeader } from './SparkCardHeader';
 import { SparkMoment } from './SparkMoment';
 import { UltraMessage } from './UltraMessage';
@@ -30,7 +30,8 @@ export const SentSparkCard = memo(function SentSparkCard({ spark }: { spark: Spa
         card={card ?? undefined}
         isUltra={spark.ultra}
         details={[time]}
-        trailing={<Tag tone={STATE_TONES[state]} label={t(`sparks.inbox.states.${state}`)} />}
+        tag={{ tone: STATE_TONES[state], label: t(`sparks.inbox.states.${state}`) }}
+        reportContext={{ chatId: chatId ?? undefined }}
       />
       {state === 'pending' && <UltraMessage message={spark.message} />}
       {state === 'pending' && momentId !== null && <SparkMoment momentId={momentId} otherUserId={userId} />}

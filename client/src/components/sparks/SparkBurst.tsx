@@ -10,6 +10,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useColors } from '../../hooks/useColors';
 import { useSparkOverlayStore, type BurstKind } from '../../stores/sparkOverlayStore';
 import { GradientFill, Icon, type IconName } from '../shared';
 
@@ -40,12 +41,16 @@ function Ray({ index, progress }: { index: number; progress: SharedValue<number>
 
 function Burst({ kind }: { kind: BurstKind }) {
   const { icon, gradient } = APPEARANCES[kind];
+  const colors = useColors();
   const progress = useSharedValue(0);
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.quad) }));
   }, [progress]);
 
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0, 0.2, 0.9, 1], [0, 0.85, 0.85, 0]),
+  }));
   const ringStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.8, 1], [0.7, 0, 0]),
     transform: [{ scale: interpolate(progress.get(), [0, 1], [0.6, 3.2]) }],
@@ -57,6 +62,7 @@ function Burst({ kind }: { kind: BurstKind }) {
 
   return (
     <View aria-hidden testID="spark-burst" className="pointer-events-none absolute inset-0 items-center justify-center">
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, backdropStyle]} />
       <Animated.View style={[styles.circle, { borderWidth: 2, borderColor: gradient[0] }, ringStyle]} />
       {Array.from({ length: RAY_COUNT }, (_, index) => (
         <Ray key={index} index={index} progress={progress} />

@@ -1,10 +1,11 @@
 import type { ProfileCard } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { SparkTarget } from '../../services/sparks/sparkTarget';
-import { Avatar, Skeleton, Text, VerifiedBadge } from '../shared';
+import { SafetyButton } from '../moderation/SafetyButton';
+import { Avatar, Skeleton, Tag, Text, VerifiedBadge, type Tone } from '../shared';
 
 interface SparkCardHeaderProps {
   target: SparkTarget;
@@ -12,11 +13,14 @@ interface SparkCardHeaderProps {
   card: ProfileCard | undefined;
   details: (string | null)[];
   isUltra: boolean;
-  trailing?: ReactNode;
+  /** Stands before the details. */
+  tag?: { label: string; tone?: Tone };
+  /** What a report from this card is about, besides the user. */
+  reportContext?: Omit<ComponentProps<typeof SafetyButton>['target'], 'userId'>;
 }
 
 /** The other user's avatar, name and details, which open their profile. */
-export function SparkCardHeader({ target, card, details, isUltra, trailing }: SparkCardHeaderProps) {
+export function SparkCardHeader({ target, card, details, isUltra, tag, reportContext }: SparkCardHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const detailText = details.filter(Boolean).join(' · ');
@@ -26,7 +30,7 @@ export function SparkCardHeader({ target, card, details, isUltra, trailing }: Sp
       <Pressable
         role="button"
         aria-label={t('sparks.inbox.openProfile', { name: card?.displayName ?? t('sparks.unknownName') })}
-        accessibilityHint={detailText}
+        accessibilityHint={[tag?.label, detailText].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('ProfileDetail', target)}
         className="flex-1 flex-row items-center gap-3 active:opacity-70"
       >
@@ -42,12 +46,17 @@ export function SparkCardHeader({ target, card, details, isUltra, trailing }: Sp
           ) : (
             <Skeleton className="my-1 h-3.5 w-2/5" />
           )}
-          <Text variant="caption" color="textMuted">
-            {detailText}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {tag && <Tag {...tag} />}
+            <Text variant="caption" color="textMuted" className="shrink">
+              {detailText}
+            </Text>
+          </View>
         </View>
       </Pressable>
-      {trailing}
+      {card && (
+        <SafetyButton target={{ userId: card.userId, ...reportContext }} name={card.displayName} className="-mr-2" />
+      )}
     </View>
   );
 }

@@ -1,39 +1,33 @@
 import { selectSparkPayment } from '@nearlight/common';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useSparkBalance } from '../../hooks/useSparks';
 import { formatDuration } from '../../locales/format';
 import { getRecipientName, getSparkRefusalText } from '../../services/sparks/sparkFeedback';
 import { isBalanceRefusal, type SparkStatus } from '../../services/sparks/sparkStatus';
-import { discardSpark } from '../../services/sparks/submitSpark';
 import { Banner } from '../shared';
 import type { BannerProps } from '../shared/Banner';
 
 /** Explains `status`. Renders nothing for a status that its button already explains. */
 export function SparkStatusBanner({ userId, status }: { userId: string; status: SparkStatus }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const now = useNow();
   const balance = useSparkBalance();
   const name = getRecipientName(userId);
 
   function getRefusalProps({ refusal, isUltra }: Extract<SparkStatus, { kind: 'refused' }>): BannerProps {
-    const action = { label: t('sparks.action.discard'), onPress: () => discardSpark(userId) };
     const message = getSparkRefusalText(refusal);
     const title = t('sparks.status.refusedTitle');
-    if (!isBalanceRefusal(refusal)) return { variant: 'error', title, message, action };
+    if (!isBalanceRefusal(refusal)) return { variant: 'error', title, message };
     return balance !== null && selectSparkPayment(balance, isUltra) !== null
-      ? { icon: 'flash-outline', title: t('sparks.status.readyTitle'), action }
-      : { variant: 'locked', icon: 'flash-off-outline', title, message, action };
+      ? { icon: 'flash-outline', title: t('sparks.status.readyTitle') }
+      : { variant: 'locked', icon: 'flash-off-outline', title, message };
   }
 
   function getProps(): BannerProps | null {
     switch (status.kind) {
       case 'self':
         return { icon: 'eye-outline', title: t('sparks.status.selfTitle'), message: t('sparks.status.selfMessage') };
-      case 'queued':
-        return { variant: 'offline', title: t('sparks.status.queuedTitle'), message: t('sparks.status.queuedMessage') };
       case 'received':
         return {
           icon: 'flash',
@@ -51,8 +45,7 @@ export function SparkStatusBanner({ userId, status }: { userId: string; status: 
         return {
           icon: 'shield-checkmark-outline',
           title: t('sparks.status.verificationTitle'),
-          message: t('sparks.status.verificationMessage', { name }),
-          action: { label: t('sparks.action.verify'), onPress: () => navigation.navigate('Verification') },
+          message: t('sparks.status.verificationMessage'),
         };
       case 'refused':
         return getRefusalProps(status);

@@ -7,7 +7,7 @@ import { formatRelativeTime } from '../../locales/format';
 import type { OutboxEntry } from '../../services/outboxProcessor';
 import type { OutgoingSpark } from '../../services/sparks/sparkTarget';
 import { discardSpark } from '../../services/sparks/submitSpark';
-import { Button, Card, Tag } from '../shared';
+import { Button, Card } from '../shared';
 import { SparkButton } from './SparkButton';
 import { SparkCardHeader } from './SparkCardHeader';
 import { SparkStatusBanner } from './SparkStatusBanner';
@@ -29,24 +29,19 @@ export function UnsentSparkCard({ entry }: { entry: OutboxEntry<OutgoingSpark> }
         card={card ?? undefined}
         isUltra={ultraMessage !== null}
         details={[time]}
-        trailing={
-          <Tag tone={isRefused ? 'danger' : 'neutral'} label={t(`sparks.inbox.${isRefused ? 'notSent' : 'queued'}`)} />
-        }
+        tag={{ tone: isRefused ? 'danger' : 'neutral', label: t(`sparks.inbox.${isRefused ? 'notSent' : 'queued'}`) }}
       />
       <UltraMessage message={ultraMessage} />
       <SparkStatusBanner userId={target.userId} status={status} />
       {isRefused && (
-        <View className="flex-row">
-          {status.kind === 'refused' ? (
-            <SparkButton target={target} />
-          ) : (
-            <Button
-              label={t('sparks.action.discard')}
-              size="small"
-              variant="secondary"
-              onPress={() => discardSpark(target.userId)}
-            />
-          )}
+        <View className="flex-row flex-wrap gap-2">
+          {status.kind === 'refused' && <SparkButton target={target} />}
+          <Button
+            label={t('sparks.action.discard')}
+            size="small"
+            variant="secondary"
+            onPress={() => discardSpark(target.userId)}
+          />
         </View>
       )}
     </Card>

@@ -5,6 +5,7 @@ import { formatDuration } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 import { navigationRef } from '../../navigation/navigationRef';
 import { removeUserFromCaches } from '../../stores/accountStore';
+import { selectDraft, updateDraft, useDraftStore } from '../../stores/draftStore';
 import { previewLookup } from '../../stores/momentLookups';
 import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
 import { closeUltraSheet, useSparkOverlayStore, type BurstKind } from '../../stores/sparkOverlayStore';
@@ -48,6 +49,13 @@ function storeStatus(userId: string, status: SparkStatus, durationMs = MINUTE_MS
   storeServerAnswer(userId, { status, expiresAt: Date.now() + durationMs });
 }
 
+/** An Ultra Spark that ends in a chat is not sent or charged, so its message becomes the chat's draft. */
+function moveMessageToChatDraft(userId: string, ultraMessage: string): void {
+  const { text } = selectDraft(useDraftStore.getState(), userId);
+  updateDraft(userId, { text: `${text} ${ultraMessage}`.trim() });
+  setUltraDraft(userId, undefined);
+}
+
 export function reportSparkOutcome(
   { target: { userId, momentId }, ultraMessage }: OutgoingSpark,
   response: ApiResponse<'sendSpark'>,
@@ -76,6 +84,7 @@ export function reportSparkOutcome(
     case 'accepted':
     case 'chatOpen':
       storeStatus(userId, { kind: 'chatOpen', chatId: response.chatId });
+      if (isUltra) moveMessageToChatDraft(userId, ultraMessage);
       if (response.outcome === 'accepted') playBurst('accepted');
       if (isImmediate) openConversation(response.chatId);
       return showToast(i18n.t(`sparks.toast.${response.outcome}`, { name }), { icon: 'chatbubble' });

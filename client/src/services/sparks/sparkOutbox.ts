@@ -10,8 +10,8 @@ const IMMEDIATE_WINDOW_MS = 15 * SECOND_MS;
 // The user can do nothing about these, so once they have seen the refusal the entry has no further use.
 const FINAL_REASONS: ErrorReason[] = ['sparkToSelf', 'sparkCooldown', 'verificationRequired', 'sparkSplitLocked'];
 
-function isImmediateEntry({ failedAttemptCount, createdAt }: OutboxEntry<OutgoingSpark>): boolean {
-  return failedAttemptCount === 0 && Date.now() - createdAt < IMMEDIATE_WINDOW_MS;
+function isImmediateEntry({ payload, failedAttemptCount, createdAt }: OutboxEntry<OutgoingSpark>): boolean {
+  return !payload.isQueuedOffline && failedAttemptCount === 0 && Date.now() - createdAt < IMMEDIATE_WINDOW_MS;
 }
 
 /** Holds at most one entry for each recipient. A refused entry waits in the inbox until it is resent or removed. */

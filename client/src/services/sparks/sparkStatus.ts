@@ -28,7 +28,8 @@ export interface SparkStatusInput {
   /** Undefined until loaded; null for an unavailable user. */
   card: ProfileCard | null | undefined;
   isViewerVerified: boolean;
-  chatId: string | undefined;
+  /** Null also for a chat beyond the loaded ones, which sendSpark then reports. */
+  chatId: string | null;
   lastSentSpark: Spark | undefined;
   receivedSpark: Spark | undefined;
   serverAnswer: ServerAnswer | undefined;
@@ -56,7 +57,7 @@ export function getSparkStatus(input: SparkStatusInput): SparkStatus {
 
   if (input.isSelf) return { kind: 'self' };
   if (card === null) return { kind: 'unavailable' };
-  if (chatId !== undefined) return { kind: 'chatOpen', chatId };
+  if (chatId !== null) return { kind: 'chatOpen', chatId };
   if (isPendingSpark(lastSentSpark, now)) {
     return { kind: 'pending', isUltra: lastSentSpark.ultra, expiresAt: lastSentSpark.expiresAt };
   }

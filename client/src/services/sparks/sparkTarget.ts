@@ -11,6 +11,10 @@ export const sparkTargetSchema = z.object({
 
 export type SparkTarget = z.infer<typeof sparkTargetSchema>;
 
-export const outgoingSparkSchema = z.object({ target: sparkTargetSchema, ultraMessage: z.string().nullable() });
+export const outgoingSparkSchema = z.object({
+  target: sparkTargetSchema,
+  ultraMessage: z.string().nullable(),
+  isQueuedOffline: z.boolean(),
+});
 
 export type OutgoingSpark = z.infer<typeof outgoingSparkSchema>;

@@ -41,10 +41,11 @@ export function submitSpark(
   if (earlierEntry?.refusal === null) return 'duplicate';
   if (earlierEntry !== undefined) sparkOutbox.remove(earlierEntry.id);
 
+  const isQueuedOffline = selectIsOffline(useDeviceStore.getState());
   playHaptic('impact');
   requestProfileCards([target.userId]);
-  sparkOutbox.enqueue({ target, ultraMessage }, requestId);
-  if (selectIsOffline(useDeviceStore.getState())) {
+  sparkOutbox.enqueue({ target, ultraMessage, isQueuedOffline }, requestId);
+  if (isQueuedOffline) {
     closeUltraSheet(target.userId);
     showToast(i18n.t('sparks.toast.queued', { name: getRecipientName(target.userId) }), { icon: 'cloud-offline' });
   }

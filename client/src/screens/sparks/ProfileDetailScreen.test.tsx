@@ -1,0 +1,236 @@
+import { MINUTE_MS, SPARK_LIFETIME_MS } from '@nearlight/common';
+import { createChat } from '@nearlight/server/test/chats';
+import { callFunction } from '@nearlight/server/test/context';
+import { seedMoment } from '@nearlight/server/test/moments';
+import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
+import { createUser, type UserOptions } from '@nearlight/server/test/users';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { describeSparkOutcomes, pressButton, waitForRoute } from '../../../test/sparkOutcomes';
+import { submitSpark } from '../../services/sparks/submitSpark';
+
+describe('a Spark from a Moment author’s profile', () => {
+  describeSparkOutcomes({
+    momentAuthor: 'recipient',
+    async reachControl({ app, moment }) {
+      await app.navigate('Tabs', { screen: 'Moments' });
+      await pressButton('Open Mira’s profile');
+      await screen.findByText('From the Moment you opened');
+      screen.getByText(moment.text);
+      const button = await screen.findByRole('button', { name: 'Send Spark' });
+      return () => fireEvent.press(button);
+    },
+    reachProfile: async () => {},
+  });
+
+  it('your own Moment: offers no Spark', async () => {
+    const user = await createUser();
+    const { id: momentId } = await seedMoment(user);
+    const app = await renderApp({ user });
+
+    await app.navigate('ProfileDetail', { userId: user.id, source: 'moment', band: 1, momentId });
+
+    await screen.findByText('This is you');
+    expect(screen.queryByRole('button', { name: 'Send Spark' })).toBeNull();
+  });
+});
+
+describe('Profile detail', () => {
+  const createUsers = (viewer: UserOptions = {}, other: UserOptions = {}) =>
+    Promise.all([createUser(viewer), createUser({ ...other, profile: { displayName: 'Mira', ...other.profile } })]);
+
+  async function openProfile(user, other, band = 5) {
+    const app = await renderApp({ user });
+    await app.navigate('ProfileDetail', { userId: other.id, source: 'pulse', band });
+    await screen.findByRole('heading', { name: /^Mira, / });
+    return app;
+  }
+
+  it('shows the score and its four parts', async () => {
+    await openProfile(...(await createUsers({}, { profile: { interests: ['hiking', 'books', 'film'] } })));
+
+    screen.getByLabelText('76% match');
+    const parts = ['Interests', 'Intentions', 'Language', 'Distance'].map(
+      (name) => screen.getByRole('progressbar', { name }).props['aria-valuenow'],
+    );
+    expect(parts).toEqual([50, 100, 100, 75]);
+  });
+
+  it('shows no distance, and scores proximity 0, without a band', async () => {
+    await openProfile(...(await createUsers()), null);
+
+    screen.getByLabelText('75% match');
+    expect(screen.queryByText(/under \d+ km/)).toBeNull();
+  });
+
+  it('acceptance 6: disables the Spark button for an unverified viewer of a verified-only Pro user', async () => {
+    await openProfile(...(await createUsers({}, { tier: 'pro', profile: { verifiedOnlySparks: true } })));
+
+    expect(screen.getByRole('button', { name: 'Send Spark' })).toBeDisabled();
+    screen.getByText('This member takes Sparks only from verified profiles.');
+  });
+
+  it('offers the open chat instead of a Spark', async () => {
+    const [user, other] = await createUsers();
+    await createChat(other, user);
+    await openProfile(user, other);
+
+    await pressButton('Open chat');
+
+    await waitForRoute('Conversation');
+  });
+
+  it('disables the Spark button during a cooldown', async () => {
+    const [user, other] = await createUsers();
+    await callFunction('declineSpark', other, { sparkId: await createSpark(user, other) });
+
+    await openProfile(user, other);
+
+    await screen.findByText('Not this time');
+    expect(screen.getByRole('button', { name: 'Send Spark' })).toBeDisabled();
+  });
+
+  it('responds to a tap before the server does', async () => {
+    const app = await openProfile(...(await createUsers()));
+    app.network.holdRequests('sendSpark');
+
+    await pressButton('Send Spark');
+
+    screen.getByRole('button', { name: 'Sending…' });
+  });
+
+  it('keeps a queued Spark across a restart', async () => {
+    const [user, other] = await createUsers();
+    const app = await openProfile(user, other);
+    await app.goOffline();
+    await pressButton('Send Spark');
+    await screen.findByRole('button', { name: 'Spark queued' });
+
+    await app.restart(app.goOnline);
+
+    await screen.findByText('Spark sent to Mira · 4 left today');
+  });
+
+  it('sends one Spark when the response is lost', async () => {
+    const [user, other] = await createUsers();
+    const app = await openProfile(user, other);
+    app.network.failRequests('sendSpark', 'dropResponse', 1);
+
+    await pressButton('Send Spark');
+
+    await screen.findByText('Spark sent to Mira · 4 left today');
+    expect(await listSentSparks(user)).toHaveLength(1);
+  });
+
+  it('moves the Ultra message to the chat when their Spark arrived first', async () => {
+    const [user, other] = await createUsers({ wallet: { ultraBalance: 1 } });
+    await openProfile(user, other);
+    await pressButton('Ultra Spark');
+    fireEvent.changeText(await screen.findByLabelText('Your message'), 'Which jetty?');
+    await createSpark(other, user);
+
+    await pressButton('Send Ultra Spark');
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Which jetty?');
+  });
+
+  it('keeps the Ultra message when the sheet is closed', async () => {
+    await openProfile(...(await createUsers()));
+    await pressButton('Ultra Spark');
+    fireEvent.changeText(await screen.findByLabelText('Your message'), 'Half a thought');
+
+    await pressButton('Close');
+    await waitFor(() => expect(screen.queryByLabelText('Your message')).not.toBeOnTheScreen());
+    await pressButton('Ultra Spark');
+
+    expect(await screen.findByLabelText('Your message')).toHaveDisplayValue('Half a thought');
+  });
+});
+
+describe('submitSpark', () => {
+  it.each([
+    ['signed out', false, 'No Spark was sent, because you’re not signed in'],
+    ['signed in as someone else', true, 'No Spark was sent. That notification was for another account'],
+  ])('%s: sends nothing and says so', async (_, isSignedIn, message) => {
+    const [expectedUser, otherUser, recipient] = await Promise.all([createUser(), createUser(), createUser()]);
+    const app = await renderApp({ user: isSignedIn ? otherUser : undefined });
+
+    submitSpark({ userId: recipient.id, source: 'notification', band: null }, { accountId: expectedUser.id });
+
+    await screen.findByText(message);
+    expect(app.network.getRequests('sendSpark')).toEqual([]);
+  });
+});
+
+describe('the inbox', () => {
+  const createSender = (displayName: string) => createUser({ profile: { displayName }, wallet: { ultraBalance: 1 } });
+
+  async function openInbox(user, buttonName = 'Sparks') {
+    const app = await renderApp({ user });
+    await pressButton(buttonName);
+    return app;
+  }
+
+  it('pins an Ultra Spark above a newer Spark', async () => {
+    const user = await createUser();
+    await createSpark(await createSender('Priya'), user, { ultraMessage: '{{name}} $t(key) <script>' });
+    await createSpark(await createSender('Theo'), user);
+
+    await openInbox(user, 'Sparks, 2 new');
+
+    await screen.findByText(/^Theo, /);
+    expect(screen.getAllByText(/^(Priya|Theo), /).map((name) => name.props.children.split(',')[0])).toEqual([
+      'Priya',
+      'Theo',
+    ]);
+    screen.getByText('“{{name}} $t(key) <script>”');
+  });
+
+  it('says which Moment a Spark is about', async () => {
+    const user = await createUser();
+    const moment = await seedMoment(user);
+    await createSpark(await createSender('Theo'), user, { momentId: moment.id });
+
+    await openInbox(user, 'Sparks, 1 new');
+
+    await screen.findByText('About your Moment');
+    screen.getByText(moment.text);
+  });
+
+  it('opens the chat on accept, also when the Moment has been deleted', async () => {
+    const user = await createUser();
+    const moment = await seedMoment(user);
+    await createSpark(await createSender('Theo'), user, { momentId: moment.id });
+    await callFunction('deleteMoment', user, { momentId: moment.id });
+    await openInbox(user, 'Sparks, 1 new');
+
+    await pressButton('Accept');
+
+    await waitForRoute('Conversation');
+    expect(screen.queryByText(moment.text)).toBeNull();
+  });
+
+  it('removes a declined Spark', async () => {
+    const user = await createUser();
+    await createSpark(await createSender('Theo'), user);
+    await openInbox(user, 'Sparks, 1 new');
+
+    await pressButton('Decline');
+
+    await screen.findByText('No Sparks waiting');
+  });
+
+  it('shows the status of each sent Spark, and an expiry before the job has run', async () => {
+    const user = await createUser();
+    const [accepting, declining, ...silent] = await Promise.all(['Ada', 'Ben', 'Cy', 'Di'].map(createSender));
+    await createSpark(user, silent[0], {}, { now: Date.now() - SPARK_LIFETIME_MS - MINUTE_MS });
+    await createSpark(user, silent[1]);
+    await callFunction('acceptSpark', accepting, { sparkId: await createSpark(user, accepting) });
+    await callFunction('declineSpark', declining, { sparkId: await createSpark(user, declining) });
+    await openInbox(user);
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Sent' }));
+
+    for (const status of ['Waiting', 'Accepted', 'Declined', 'Expired']) await screen.findByText(status);
+  });
+});

@@ -1,0 +1,266 @@
+import { getCellId, type Position, type User } from '@nearlight/common';
+import { getUsers } from '@nearlight/server/src/account/collections';
+import { getMoments } from '@nearlight/server/src/moments/collections';
+import { getProfiles } from '@nearlight/server/src/profile/collections';
+import { createChat } from '@nearlight/server/test/chats';
+import { callFunction } from '@nearlight/server/test/context';
+import { database } from '@nearlight/server/test/database';
+import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
+import { seedMoment } from '@nearlight/server/test/moments';
+import { createRandomPosition } from '@nearlight/server/test/positions';
+import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
+import { createUser, getWallet, type UserOptions } from '@nearlight/server/test/users';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { signOut } from '../src/services/signOut';
+import { useAuthStore } from '../src/stores/authStore';
+import { useSparkOverlayStore } from '../src/stores/sparkOverlayStore';
+import { renderApp } from './renderApp';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+export interface SparkScenario {
+  app: App;
+  /** Signed in. */
+  sender: User;
+  /** Named Mira. */
+  recipient: User;
+  moment: Awaited<ReturnType<typeof seedMoment>>;
+  position: Position;
+}
+
+/** One way to send a Spark. */
+export interface SparkPath {
+  momentAuthor: 'sender' | 'recipient';
+  /** Stores what the path needs besides the two users and the Moment. Runs before the launch. */
+  seed?(scenario: Omit<SparkScenario, 'app'>): Promise<unknown>;
+  /** Navigates to the control that sends the Spark, and returns the function that activates it. */
+  reachControl(scenario: SparkScenario): Promise<() => void>;
+  /** Navigates from that control to the recipient's profile. */
+  reachProfile(scenario: SparkScenario): Promise<unknown>;
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export function waitForRoute(name: string): Promise<void> {
+  return waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe(name));
+}
+
+/** Declares one test for each outcome of a Spark that is sent by `path`. */
+export function describeSparkOutcomes(path: SparkPath): void {
+  async function startScenario(senderOptions: UserOptions = {}) {
+    const position = createRandomPosition();
+    const [sender, recipient] = await Promise.all([
+      createUser(senderOptions),
+      createUser({ tier: 'pro', profile: { displayName: 'Mira' } }),
+    ]);
+    const moment = await seedMoment({ sender, recipient }[path.momentAuthor], { cell: getCellId(position) });
+    await path.seed?.({ sender, recipient, moment, position });
+    const scenario = { app: await renderApp({ user: sender, position }), sender, recipient, moment, position };
+    return { ...scenario, activateControl: await path.reachControl(scenario) };
+  }
+
+  /** Sends the Spark, and applies `change` before the request reaches the server. */
+  async function sendDuring(change: (scenario: SparkScenario) => Promise<unknown>) {
+    const scenario = await startScenario();
+    const releaseRequests = scenario.app.network.holdRequests('sendSpark');
+    scenario.activateControl();
+    await waitFor(() => expect(scenario.app.network.getRequests('sendSpark')).toHaveLength(1));
+    await change(scenario);
+    releaseRequests();
+    return scenario;
+  }
+
+  async function writeUltraSpark(message: string) {
+    const scenario = await startScenario({ wallet: { ultraBalance: 2 } });
+    await path.reachProfile(scenario);
+    await pressButton('Ultra Spark');
+    fireEvent.changeText(await screen.findByLabelText('Your message'), message);
+    await pressButton('Send Ultra Spark');
+    return scenario;
+  }
+
+  async function expectNoSpark(sender: User) {
+    expect(await listSentSparks(sender)).toEqual([]);
+  }
+
+  it('sent: confirms with the Sparks left, and carries the Moment', async () => {
+    const { sender, recipient, moment, activateControl } = await startScenario();
+
+    activateControl();
+
+    await screen.findByText('Spark sent to Mira · 4 left today');
+    expect(await listSentSparks(sender)).toMatchObject([{ toId: recipient.id, momentId: moment.id, state: 'pending' }]);
+  });
+
+  it('sent: plays the burst', async () => {
+    const { activateControl } = await startScenario();
+    const burstKinds = new Set();
+    const unsubscribe = useSparkOverlayStore.subscribe(({ burst }) => burstKinds.add(burst?.kind));
+
+    activateControl();
+
+    await waitFor(() => expect(burstKinds).toContain('sent'));
+    unsubscribe();
+  });
+
+  it('allowance used: spends the pack', async () => {
+    const { activateControl } = await startScenario({ wallet: { dailyUsed: 5, packBalance: 3 } });
+
+    activateControl();
+
+    await screen.findByText('Spark sent to Mira · 2 left in your pack');
+  });
+
+  it('acceptance 1: with none left, the Store opens and no Spark is created', async () => {
+    const { sender, activateControl } = await startScenario({ wallet: { dailyUsed: 5 } });
+
+    activateControl();
+
+    await screen.findByRole('heading', { name: 'Store' });
+    await expectNoSpark(sender);
+  });
+
+  it('none left: the Spark can be finished after a purchase', async () => {
+    const { sender, moment, activateControl } = await startScenario({ wallet: { dailyUsed: 5 } });
+    activateControl();
+
+    await pressButton(/^Buy 5 Sparks/);
+    await pressButton('Send Spark to Mira');
+
+    await screen.findByText('Spark sent to Mira · 4 left in your pack');
+    expect(await listSentSparks(sender)).toMatchObject([{ momentId: moment.id }]);
+  });
+
+  it('Ultra Spark: carries its message', async () => {
+    const { sender, moment } = await writeUltraSpark('Brave enough. Which jetty?');
+
+    await screen.findByText('Ultra Spark sent to Mira · 1 left');
+    expect(await listSentSparks(sender)).toMatchObject([
+      { ultra: true, message: 'Brave enough. Which jetty?', momentId: moment.id },
+    ]);
+  });
+
+  it('Ultra Spark: a blocked message is refused and stays in the sheet', async () => {
+    const { sender } = await writeUltraSpark(`You ${BLOCKED_WORD}`);
+
+    await screen.findAllByText("This content can't be posted");
+    expect(screen.getByLabelText('Your message')).toHaveDisplayValue(`You ${BLOCKED_WORD}`);
+    await expectNoSpark(sender);
+  });
+
+  it('already pending: says so and costs nothing more', async () => {
+    const { sender } = await sendDuring(({ sender, recipient }) => createSpark(sender, recipient));
+
+    await screen.findByText('Your Spark to Mira is already waiting');
+    expect(await getWallet(sender.id)).toMatchObject({ dailyUsed: 1 });
+  });
+
+  it('they had already sparked: the chat opens for free', async () => {
+    const { sender } = await sendDuring(({ sender, recipient }) => createSpark(recipient, sender));
+
+    await screen.findByText('You both sent a Spark. Say hello!');
+    await waitForRoute('Conversation');
+    expect(await getWallet(sender.id)).toMatchObject({ dailyUsed: 0 });
+  });
+
+  it('chat already open: opens it', async () => {
+    const { sender } = await sendDuring(({ sender, recipient }) => createChat(sender, recipient));
+
+    await screen.findByText('You two already have a chat');
+    await waitForRoute('Conversation');
+    await expectNoSpark(sender);
+  });
+
+  it('cooldown: names the time to wait', async () => {
+    const { sender } = await sendDuring(async ({ sender, recipient }) =>
+      callFunction('declineSpark', recipient, { sparkId: await createSpark(sender, recipient) }),
+    );
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/6 days until you can send another/);
+    expect(await listSentSparks(sender)).toMatchObject([{ state: 'declined' }]);
+  });
+
+  it('verified-only: explains the refusal', async () => {
+    const { sender } = await sendDuring(({ recipient }) =>
+      getProfiles(database).doc(recipient.id).update({ verifiedOnlySparks: true }),
+    );
+
+    await screen.findByText('This person takes Sparks from verified members only.');
+    await expectNoSpark(sender);
+  });
+
+  it.each<[string, (scenario: SparkScenario) => Promise<unknown>]>([
+    ['blocked', ({ sender, recipient }) => callFunction('blockUser', recipient, { userId: sender.id })],
+    ['suspended', ({ recipient }) => getUsers(database).doc(recipient.id).update({ status: 'suspended' })],
+    ['deleted', ({ recipient }) => callFunction('deleteAccount', recipient, { confirmation: 'DELETE' })],
+  ])('%s since: gives the shared answer and costs nothing', async (_, change) => {
+    const { sender } = await sendDuring(change);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/This person isn't available/);
+    expect(await getWallet(sender.id)).toMatchObject({ dailyUsed: 0 });
+  });
+
+  it('Moment gone since: sends the Spark without it', async () => {
+    const { sender } = await sendDuring(({ moment }) => getMoments(database).doc(moment.id).delete());
+
+    await screen.findByText(/^Spark sent to Mira .* The Moment has gone/);
+    expect(await listSentSparks(sender)).toMatchObject([{ momentId: null }]);
+  });
+
+  it('offline: queues visibly, and sends once on reconnect', async () => {
+    const { app, sender, activateControl } = await startScenario();
+    await app.goOffline();
+    activateControl();
+    await screen.findByText('Your Spark to Mira goes out when you’re back online');
+
+    await app.goOnline();
+
+    await screen.findByText('Spark sent to Mira · 4 left today');
+    expect(await listSentSparks(sender)).toHaveLength(1);
+  });
+
+  it('offline: reports a later refusal', async () => {
+    const { app, sender, recipient, activateControl } = await startScenario();
+    await app.goOffline();
+    activateControl();
+    await screen.findByText(/goes out when you’re back online/);
+    await getProfiles(database).doc(recipient.id).update({ verifiedOnlySparks: true });
+
+    await app.goOnline();
+
+    await screen.findByText(/^Your Spark to Mira wasn’t sent\. This person takes Sparks from verified members only/);
+    await expectNoSpark(sender);
+  });
+
+  it('signed in as someone else: a queued Spark is sent from neither account', async () => {
+    const { app, sender, activateControl } = await startScenario();
+    const otherUser = await createUser();
+    const stopFailures = app.network.failRequests('sendSpark');
+    activateControl();
+    await waitFor(() => expect(app.network.getRequests('sendSpark')).not.toEqual([]));
+
+    await signOut();
+    await waitFor(() => expect(useAuthStore.getState().userId).toBeNull());
+    stopFailures();
+    await app.signIn(otherUser);
+    await pressButton('Sparks');
+    fireEvent.press(await screen.findByRole('tab', { name: 'Sent' }));
+
+    await screen.findByText('Make the first move');
+    await expectNoSpark(sender);
+    await expectNoSpark(otherUser);
+  });
+
+  it('a double tap sends one request', async () => {
+    const { app, activateControl } = await startScenario();
+
+    activateControl();
+    activateControl();
+
+    await screen.findByText('Spark sent to Mira · 4 left today');
+    expect(app.network.getRequests('sendSpark')).toHaveLength(1);
+  });
+}
