@@ -1,9 +1,8 @@
-import { drawLakeImage, SAMPLE_WAVEFORM } from '@nearlight/dev/server/demo/sampleMedia';
+import { drawLakeImage, SAMPLE_TEXTS, SAMPLE_WAVEFORM } from '@nearlight/dev/server/demo/sampleMedia';
 import { PENDING_IMAGE_WIDTH } from '@nearlight/server/test/fixedImageModeration';
 import { sendImage, sendVoice } from '@nearlight/server/test/media';
 import {
   createUsersWithChat,
-  createUsersWithUnlockedChat,
   seedMessages,
   sendText,
 } from '@nearlight/server/test/messages';
@@ -12,8 +11,14 @@ import { test } from '../support/fixtures';
 
 const MIRA = { profile: { displayName: 'Mira' } };
 
+async function createUnlockedChat() {
+  const { sender: sam, recipient: mira, chatId } = await createUsersWithChat({}, MIRA);
+  await seedMessages(chatId, SAMPLE_TEXTS.map((body, index) => ({ body, senderId: index % 2 === 0 ? sam.id : mira.id })));
+  return { sam, mira, chatId };
+}
+
 test('received images', async ({ openApp }) => {
-  const { sender: mira, recipient: sam, chatId } = await createUsersWithUnlockedChat(MIRA);
+  const { sam, mira, chatId } = await createUnlockedChat();
   const mediaDetails = { width: 4, height: 3 };
   await seedMessages(chatId, [{ senderId: mira.id, kind: 'image', body: null, mediaDetails, mediaExpiresAt: 1 }]);
   await sendImage(mira, chatId, await drawLakeImage(PENDING_IMAGE_WIDTH));
@@ -33,7 +38,7 @@ test('received images', async ({ openApp }) => {
 });
 
 test('sending an image', async ({ openApp }) => {
-  const { sender: sam, chatId } = await createUsersWithUnlockedChat({}, MIRA);
+  const { sam, chatId } = await createUnlockedChat();
   const app = await openApp({ user: sam });
   await app.navigate('Conversation', { chatId });
   await pickImage(app.page, await drawLakeImage());

@@ -17,3 +17,14 @@ export function drawLakeImage(width = 1200): Promise<Buffer> {
 export const SAMPLE_WAVEFORM = Array.from({ length: WAVEFORM_BAR_COUNT }, (_, index) =>
   Math.round(20 + 75 * Math.abs(Math.sin(index * 0.9) * Math.cos(index * 0.37))),
 );
+
+/** Alternates between two users. Three texts each unlock images. */
+export const SAMPLE_TEXTS = [
+  'Is the lake worth a six o’clock alarm?',
+  'Ask me again at five past six.',
+  'That is not a yes.',
+  'It’s a yes with a flask of tea attached.',
+  'I’ll need evidence.',
+  'This morning, from the jetty:',
+];
+

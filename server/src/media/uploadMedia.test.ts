@@ -70,6 +70,15 @@ describe('a voice recording', () => {
     await expectRefusal('voice', await createJpeg(), 'mediaInvalid');
   });
 
+  it('is refused when it declares more samples than it can hold', async () => {
+    const recording = readVoiceFixture();
+    const sampleSizeOffset = recording.lastIndexOf('stsz') + 8;
+    recording.writeUInt32BE(1, sampleSizeOffset);
+    recording.writeUInt32BE(1_000_000, sampleSizeOffset + 4);
+
+    await expectRefusal('voice', recording, 'mediaInvalid');
+  });
+
   it('is refused when the recording was not finished', async () => {
     await expectRefusal('voice', readVoiceFixture().subarray(0, 2000), 'mediaInvalid');
   });

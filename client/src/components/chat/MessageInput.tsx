@@ -26,7 +26,7 @@ export function MessageInput({ value, onChangeText }: { value: string; onChangeT
         textAlignVertical="top"
         value={value}
         onChangeText={onChangeText}
-        className={`absolute inset-0 text-text web:outline-none web:placeholder:text-textMuted ${PADDING_CLASS_NAME}`}
+        className={`absolute inset-0 text-text placeholder:text-textMuted web:outline-none ${PADDING_CLASS_NAME}`}
         style={INPUT_STYLE}
       />
     </View>

@@ -30,7 +30,7 @@ function QueuedBubble({ payload }: { payload: QueuedMessage }) {
     case 'image':
       return (
         <Bubble isOwn label={t('chat.message.fromYou')} className="p-[3px]">
-          <Thumbnail uri={imageUri} size={payload} />
+          <Thumbnail isOwn uri={imageUri} size={payload} />
         </Bubble>
       );
   }

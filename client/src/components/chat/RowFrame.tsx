@@ -43,7 +43,7 @@ interface StatusLineProps {
 /** The small line below a bubble. */
 export function StatusLine({ text, icon, color = 'textMuted', children }: StatusLineProps) {
   return (
-    <View className="flex-row items-center gap-1 px-1">
+    <View className="max-w-[82%] flex-row items-center gap-1 px-1">
       {icon !== undefined && <Icon name={icon} size={14} color={color} />}
       <Text variant="footnote" color={color} className="shrink">
         {text}

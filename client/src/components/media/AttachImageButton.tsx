@@ -23,9 +23,10 @@ interface AttachImageButtonProps {
 /** Picks an image, and shows it for confirmation before it is sent. */
 export function AttachImageButton({ address, recipientName, isUnlocked }: AttachImageButtonProps) {
   const { t } = useTranslation();
-  const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
+  const maxPreviewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
   const isLasting = useHasFeature('lastingImages');
   const [preview, setPreview] = useState<{ image: EncodedImage; uri: string } | null>(null);
+  const aspectRatio = preview ? preview.image.width / preview.image.height : 1;
 
   const pick = useAction(async () => {
     if (!isUnlocked) return showToast(t('errors.imagesLocked'), { icon: 'lock-closed' });
@@ -58,13 +59,13 @@ export function AttachImageButton({ address, recipientName, isUnlocked }: Attach
         onClose={() => setPreview(null)}
         footer={<Button label={t('media.image.send')} icon="arrow-up" isLoading={send.isPending} onPress={send.run} />}
       >
-        <View className="overflow-hidden rounded-card bg-surfaceMuted">
+        <View className="items-center overflow-hidden rounded-card bg-surfaceMuted">
           <Image
             source={preview?.uri}
             accessibilityLabel={t('media.image.name')}
             contentFit="contain"
             cachePolicy="none"
-            style={{ height: previewHeight }}
+            style={{ width: '100%', aspectRatio, maxHeight: maxPreviewHeight }}
           />
         </View>
         <Note

@@ -57,7 +57,7 @@ export function ImageBubble({ message, size, otherUserId, ...owner }: ImageBubbl
 
   return (
     <Bubble {...owner} label={label} onPress={open.run} className="p-[3px]">
-      <Thumbnail uri={isCovered ? null : uri} size={size}>
+      <Thumbnail isOwn={owner.isOwn} uri={isCovered ? null : uri} size={size}>
         {isCovered && <ImageCover {...cover} isWarning={isWarning} isLoading={open.isPending} />}
       </Thumbnail>
     </Bubble>

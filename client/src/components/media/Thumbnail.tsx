@@ -8,6 +8,7 @@ const MIN_HEIGHT = 150;
 const MAX_HEIGHT = 290;
 
 interface ThumbnailProps {
+  isOwn: boolean;
   uri: string | null | undefined;
   size: { width: number; height: number };
   /** Drawn in place of the image. */
@@ -15,13 +16,13 @@ interface ThumbnailProps {
 }
 
 /** Has the image's shape before it loads, so that the list does not jump. */
-export function Thumbnail({ uri, size, children }: ThumbnailProps) {
+export function Thumbnail({ isOwn, uri, size, children }: ThumbnailProps) {
   const { t } = useTranslation();
   const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, (WIDTH * size.height) / size.width));
 
   return (
     <View
-      className="max-w-full overflow-hidden rounded-[19px] bg-surfaceMuted"
+      className={`max-w-full overflow-hidden rounded-[19px] bg-surfaceMuted ${isOwn ? 'rounded-br' : 'rounded-bl'}`}
       style={{ width: WIDTH, minHeight: height }}
     >
       {uri ? (
