@@ -1,11 +1,7 @@
 import { drawLakeImage, SAMPLE_TEXTS, SAMPLE_WAVEFORM } from '@nearlight/dev/server/demo/sampleMedia';
 import { PENDING_IMAGE_WIDTH } from '@nearlight/server/test/fixedImageModeration';
 import { sendImage, sendVoice } from '@nearlight/server/test/media';
-import {
-  createUsersWithChat,
-  seedMessages,
-  sendText,
-} from '@nearlight/server/test/messages';
+import { createUsersWithChat, seedMessages, sendText } from '@nearlight/server/test/messages';
 import { pickImage } from '../support/chat';
 import { test } from '../support/fixtures';
 
@@ -13,7 +9,10 @@ const MIRA = { profile: { displayName: 'Mira' } };
 
 async function createUnlockedChat() {
   const { sender: sam, recipient: mira, chatId } = await createUsersWithChat({}, MIRA);
-  await seedMessages(chatId, SAMPLE_TEXTS.map((body, index) => ({ body, senderId: index % 2 === 0 ? sam.id : mira.id })));
+  await seedMessages(
+    chatId,
+    SAMPLE_TEXTS.map((body, index) => ({ body, senderId: index % 2 === 0 ? sam.id : mira.id })),
+  );
   return { sam, mira, chatId };
 }
 

@@ -27,4 +27,3 @@ export const SAMPLE_TEXTS = [
   'I’ll need evidence.',
   'This morning, from the jetty:',
 ];
-

@@ -13,7 +13,7 @@ const SAMPLE_COUNT_OFFSETS = { stsz: 12, trun: 8 };
 /** Returns the top-level boxes without the audio data, in which any byte sequence can occur. */
 function extractMetadata(upload: Buffer): Buffer {
   const boxes: Buffer[] = [];
-  for (let offset = 0; offset + 16 <= upload.length; ) {
+  for (let offset = 0; offset + 16 <= upload.length;) {
     const shortSize = upload.readUInt32BE(offset);
     const size = shortSize === 1 ? Number(upload.readBigUInt64BE(offset + 8)) : shortSize;
     const end = size < 8 ? upload.length : offset + size;
