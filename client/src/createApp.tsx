@@ -16,6 +16,7 @@ import { useAuthStore } from './stores/authStore';
 
 function App() {
   const isRestored = useAuthStore((state) => state.isRestored);
+  const userId = useAuthStore((state) => state.userId);
   const isReady = useAppFonts() && isRestored;
 
   useEffect(() => startApp(), []);
@@ -27,7 +28,9 @@ function App() {
     <SafeAreaProvider>
       <KeyboardProvider>
         <StatusBar style="auto" />
-        <ErrorBoundary FallbackComponent={RecoveryScreen}>{isReady && <RootNavigator />}</ErrorBoundary>
+        <ErrorBoundary FallbackComponent={RecoveryScreen} resetKeys={[userId]}>
+          {isReady && <RootNavigator />}
+        </ErrorBoundary>
         <ToastHost />
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -26,8 +26,8 @@ export function MessageInput({ value, onChangeText }: { value: string; onChangeT
         textAlignVertical="top"
         value={value}
         onChangeText={onChangeText}
-        className={`absolute inset-0 text-text placeholder:text-textMuted web:outline-none ${PADDING_CLASS_NAME}`}
-        style={INPUT_STYLE}
+        className={`absolute inset-0 placeholder:text-textMuted web:outline-none ${PADDING_CLASS_NAME}`}
+        style={{ ...INPUT_STYLE, color: colors.text }}
       />
     </View>
   );

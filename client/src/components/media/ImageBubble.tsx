@@ -58,7 +58,7 @@ export function ImageBubble({ message, size, otherUserId, ...owner }: ImageBubbl
   return (
     <Bubble {...owner} label={label} onPress={open.run} className="p-[3px]">
       <Thumbnail isOwn={owner.isOwn} uri={isCovered ? null : uri} size={size}>
-        {isCovered && <ImageCover {...cover} isWarning={isWarning} isLoading={open.isPending} />}
+        {isCovered && <ImageCover {...cover} isLoading={open.isPending} />}
       </Thumbnail>
     </Bubble>
   );

@@ -6,12 +6,11 @@ interface ImageCoverProps {
   icon: IconName;
   title: string;
   message?: string;
-  isWarning: boolean;
   isLoading: boolean;
 }
 
 /** Shows nothing of the image: its bytes are not downloaded until the user asks. */
-export function ImageCover({ icon, title, message, isWarning, isLoading }: ImageCoverProps) {
+export function ImageCover({ icon, title, message, isLoading }: ImageCoverProps) {
   const colors = useColors();
   return (
     <View className="grow items-center justify-center gap-1 px-4 py-4">
@@ -20,7 +19,7 @@ export function ImageCover({ icon, title, message, isWarning, isLoading }: Image
         {isLoading ? (
           <ActivityIndicator aria-hidden color={colors.onHero} />
         ) : (
-          <Icon name={icon} size={23} color={isWarning ? 'heroPremium' : 'onHero'} />
+          <Icon name={icon} size={23} color="onHero" />
         )}
       </View>
       <Text variant="label" weight="bold" color="onHero" className="text-center">

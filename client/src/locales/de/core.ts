@@ -4,7 +4,7 @@ export const core: typeof english = {
   tabs: { Pulse: 'Pulse', Moments: 'Moments', Split: 'Split', Chats: 'Chats', Profile: 'Profil' },
   recovery: {
     title: 'Etwas ist schiefgelaufen',
-    body: 'Nearlight ist ins Stocken geraten. Deine Chats und alles, was noch gesendet wird, sind sicher.',
+    body: 'Nearlight ist ins Stocken geraten. Bei einem Neustart bleiben deine Chats und ungesendeten Nachrichten erhalten.',
     restart: 'Nearlight neu starten',
   },
   accountLoading: {

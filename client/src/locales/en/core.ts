@@ -2,7 +2,7 @@ export const core = {
   tabs: { Pulse: 'Pulse', Moments: 'Moments', Split: 'Split', Chats: 'Chats', Profile: 'Profile' },
   recovery: {
     title: 'Something went wrong',
-    body: 'Nearlight hit a snag. Your chats and anything waiting to send are safe.',
+    body: 'Nearlight hit a snag. A restart keeps your chats and anything waiting to send.',
     restart: 'Restart Nearlight',
   },
   accountLoading: {

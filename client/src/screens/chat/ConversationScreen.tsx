@@ -45,12 +45,14 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
     if (hasEnded) {
       const action = { label: t('chat.endedAction'), onPress: () => navigation.popTo('Tabs', { screen: 'Chats' }) };
       return (
-        <EmptyState
-          illustration="chats"
-          title={t('chat.endedTitle')}
-          message={t('chat.endedMessage')}
-          action={action}
-        />
+        <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}>
+          <EmptyState
+            illustration="chats"
+            title={t('chat.endedTitle')}
+            message={t('chat.endedMessage')}
+            action={action}
+          />
+        </ScrollView>
       );
     }
     if (error === null && chat && card && (isLoaded || isOffline)) {
