@@ -1,0 +1,102 @@
+import { HOUR_MS } from '@nearlight/common';
+import { createUser, getUser } from '@nearlight/server/test/users';
+import { seedFailedVerification } from '@nearlight/server/test/verification';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { useSessionStore } from '../../stores/sessionStore';
+
+let user;
+
+beforeEach(async () => {
+  user = await createUser();
+});
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function openProfileTab(prepare = undefined) {
+  const app = await renderApp({ user, prepare });
+  app.navigate('Tabs', { screen: 'Profile' });
+  return app;
+}
+
+async function startCheck(prepare = undefined) {
+  const app = await openProfileTab(prepare);
+  await pressButton('Get verified');
+  await pressButton('Start the check');
+  return app;
+}
+
+async function takePictures() {
+  for (const stepNumber of [1, 2, 3, 4]) {
+    await screen.findByText(new RegExp(`^Step ${stepNumber} of`));
+    await pressButton('Take picture');
+  }
+}
+
+it('acceptance 8: a retry on the profile makes the state pending and runs a new check', async () => {
+  const app = await startCheck(({ fakes }) => fakes.selfieCamera.setState({ subject: 'stillPhoto' }));
+  await takePictures();
+  await screen.findByRole('heading', { name: 'The turns didn’t match' });
+  app.fakes.selfieCamera.setState({ subject: 'cooperative' });
+  await pressButton('Back');
+  await screen.findByText('Verification failed');
+  const observedStates = [];
+  const unsubscribe = useSessionStore.subscribe((state) => observedStates.push(state.user?.verificationState));
+
+  await pressButton('Try verification again');
+  await takePictures();
+
+  await screen.findByRole('heading', { name: 'You’re verified' });
+  unsubscribe();
+  expect([...new Set(observedStates)].slice(-2)).toEqual(['pending', 'verified']);
+});
+
+it('adds a depth scan on a phone with a depth sensor', async () => {
+  await startCheck(({ fakes }) => fakes.depthScanner.setState({ surface: 'plane' }));
+
+  await takePictures();
+  await pressButton('Start 3D scan');
+
+  expect(await screen.findByRole('heading', { name: 'The 3D scan found no face' })).toBeOnTheScreen();
+});
+
+it('sends the same frames again after a failed upload', async () => {
+  const { network } = await startCheck();
+  const restoreUploads = network.failRequests('uploadMedia');
+  await takePictures();
+  await screen.findByRole('heading', { name: 'Your selfie wasn’t sent' });
+
+  restoreUploads();
+  await pressButton('Send again');
+
+  await screen.findByRole('heading', { name: 'You’re verified' });
+  expect((await getUser(user.id)).verified).toBe(true);
+});
+
+it('saves no media key on the device', async () => {
+  const app = await startCheck();
+  app.network.holdRequests('submitVerification');
+  await takePictures();
+
+  await waitFor(() => expect(app.network.getRequests('submitVerification')).toHaveLength(1));
+
+  const [{ frameKeys }] = app.network.getRequests('submitVerification');
+  expect(JSON.stringify(await app.readStorage())).not.toContain(frameKeys[0]);
+});
+
+it('offers Settings when the camera permission is denied', async () => {
+  await startCheck(({ fakes }) => fakes.selfieCamera.setState({ permission: 'denied' }));
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+it('disables the retry after five retries in a day', async () => {
+  await seedFailedVerification(user, { retryTimes: Array(5).fill(Date.now() - 20.5 * HOUR_MS) });
+
+  await openProfileTab();
+
+  expect(await screen.findByText('No retries left. The next is in 3 h.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try verification again' })).toBeDisabled();
+});
