@@ -1,3 +1,4 @@
+import type { VerificationMethod } from '@nearlight/common';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { playHaptic } from '../components/shared';
 import { logError } from '../services/logError';
@@ -9,10 +10,11 @@ import { useAction } from './useAction';
 
 export type CaptureProblem = { kind: 'permissionDenied' | 'cameraFailed' } | { kind: 'requestFailed'; error: unknown };
 
-async function prepareCapture(): Promise<CaptureProblem | null> {
+async function prepareCapture(method: VerificationMethod): Promise<CaptureProblem | null> {
+  discardCapture();
   try {
     if ((await getServices().selfieCamera.requestPermission()) === 'denied') return { kind: 'permissionDenied' };
-    await startCapture();
+    await startCapture(method);
     return null;
   } catch (error) {
     return { kind: 'requestFailed', error };
@@ -21,48 +23,50 @@ async function prepareCapture(): Promise<CaptureProblem | null> {
 
 /** Runs one capture: permission, challenge, a frame for each pose, the depth scan if there is one, and the submission. */
 export function useSelfieCapture(onSubmitted: () => void) {
+  const { depthScanner } = getServices();
   const capture = useVerificationStore((state) => state.capture);
   const pose = useVerificationStore(selectCurrentPose);
   const [problem, setProblem] = useState<CaptureProblem | null>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const previewRef = useRef<SelfiePreviewHandle>(null);
+  const methodRef = useRef<VerificationMethod>(depthScanner.isAvailable() ? 'depth' : 'selfie');
 
   useEffect(() => {
-    void prepareCapture().then(setProblem);
+    void prepareCapture(methodRef.current).then(setProblem);
     return discardCapture;
   }, []);
 
+  const reportCameraReady = useCallback(() => setIsCameraReady(true), []);
   const reportCameraError = useCallback((error: unknown) => {
     logError('The camera failed.', error);
     setProblem({ kind: 'cameraFailed' });
   }, []);
 
   function restartCapture() {
-    discardCapture();
     setProblem(null);
     setIsCameraReady(false);
-    void prepareCapture().then(setProblem);
+    void prepareCapture(methodRef.current).then(setProblem);
   }
 
-  async function captureStep() {
-    if (pose === null) {
-      submitCapture(await getServices().depthScanner.scanDepthGrid());
-      return onSubmitted();
-    }
+  async function captureFrame() {
     if (previewRef.current === null) return;
     addFrame(await previewRef.current.captureFrame());
     playHaptic('impact');
-    if (selectCurrentPose(useVerificationStore.getState()) === null && capture?.challenge.method === 'selfie') {
-      submitCapture(null);
-      onSubmitted();
+    const isComplete = methodRef.current === 'selfie' && selectCurrentPose(useVerificationStore.getState()) === null;
+    if (isComplete && submitCapture(null)) onSubmitted();
+  }
+
+  async function scanDepth() {
+    try {
+      if (submitCapture(await depthScanner.scanDepthGrid())) onSubmitted();
+    } catch (error) {
+      // A broken depth sensor must not make verification impossible.
+      methodRef.current = 'selfie';
+      throw error;
     }
   }
 
-  const shutter = useAction(() => captureStep().catch(reportCameraError));
-  const previewProps = {
-    ref: previewRef,
-    onReady: useCallback(() => setIsCameraReady(true), []),
-    onError: reportCameraError,
-  };
+  const shutter = useAction(() => (pose === null ? scanDepth() : captureFrame()).catch(reportCameraError));
+  const previewProps = { ref: previewRef, onReady: reportCameraReady, onError: reportCameraError };
   return { capture, pose, problem, isCameraReady, shutter, previewProps, restartCapture };
 }

@@ -63,6 +63,12 @@ describe('createMoment', () => {
     expect(docs.map((snapshot) => snapshot.data())).toMatchObject([{ targetType: 'moment', targetId: moment.id }]);
   });
 
+  it('refuses an author whose profile is hidden', async () => {
+    const author = await createUser({ profile: { moderationState: 'hidden' } });
+
+    await expect(postMoment(author)).rejects.toMatchObject({ reason: 'authorProfileHidden' });
+  });
+
   it('refuses the 21st Moment of a day', async () => {
     const author = await createUser();
     for (let index = 0; index < MOMENTS_PER_DAY; index++) await postMoment(author);

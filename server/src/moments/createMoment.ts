@@ -12,10 +12,10 @@ import { deriveDocumentId } from '../core/identifiers';
 import { readRateLimit } from '../core/rateLimit';
 import { checkText } from '../moderation/checkText';
 import { queuePendingContent } from '../moderation/pendingContent';
-import { requireAvailableAccount } from '../profile/availableAccounts';
 import { getMoments, type Moment } from './collections';
 import { enforceCellChangeLimit } from './enforceCellChangeLimit';
 import { createMomentPreview, createOfflineCard } from './projections';
+import { requireAuthorAccount } from './requireAuthorAccount';
 
 const MOMENT_RATE_LIMIT = { name: 'createMoment', limit: MOMENTS_PER_DAY, windowMs: DAY_MS };
 
@@ -48,7 +48,7 @@ export async function createMoment(
   return database.runTransaction(async (transaction) => {
     const [snapshot, author, recordUse] = await Promise.all([
       transaction.get(getMoments(database).doc(newMoment.id)),
-      requireAvailableAccount(context, transaction, userId, userId),
+      requireAuthorAccount(context, transaction),
       readRateLimit(context, transaction, MOMENT_RATE_LIMIT, userId),
     ]);
     // A retried request finds the Moment stored.

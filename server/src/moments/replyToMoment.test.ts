@@ -80,6 +80,12 @@ describe('replyToMoment', () => {
     await expect(sendReply()).rejects.toMatchObject({ reason: 'replyToOwnMoment' });
   });
 
+  it('refuses a sender whose profile is hidden', async () => {
+    sender = await createUser({ profile: { moderationState: 'hidden' } });
+
+    await expect(sendReply()).rejects.toMatchObject({ reason: 'authorProfileHidden' });
+  });
+
   it('refuses a reply to an expired Moment', async () => {
     await expect(sendReply('Late.', { now: moment.expiresAt })).rejects.toMatchObject({ reason: 'momentUnavailable' });
   });

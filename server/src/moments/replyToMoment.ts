@@ -17,6 +17,7 @@ import { getPresences } from '../pulse/collections';
 import { getPairReference } from '../sparks/collections';
 import { requireContactAllowed } from '../sparks/requireContactAllowed';
 import { getMoments, getReplies, getReplyId, isPublished, type Moment, type MomentReply } from './collections';
+import { requireAuthorAccount } from './requireAuthorAccount';
 
 const REPLY_RATE_LIMIT = { name: 'replyToMoment', limit: REPLIES_PER_DAY, windowMs: DAY_MS };
 
@@ -64,6 +65,7 @@ export async function replyToMoment(
       transaction.get(getPairReference(database, senderId, moment.authorId)),
       transaction.get(getPresences(database).doc(senderId)),
       readRateLimit(context, transaction, REPLY_RATE_LIMIT, senderId),
+      requireAuthorAccount(context, transaction),
     ]);
     if (existingReply.data()?.text === text) return; // Retried request.
     if (existingReply.exists) throw new ApiError('replyAlreadySent', `Reply ${id} exists with another text.`);

@@ -79,6 +79,7 @@ export const moments: typeof english = {
   },
   errors: {
     momentUnavailable: 'Dieser Moment ist nicht mehr verfügbar.',
+    authorProfileHidden: 'Dein Profil ist ausgeblendet. Bearbeite es, um wieder zu posten und zu antworten.',
     replyToOwnMoment: 'Auf deinen eigenen Moment kannst du nicht antworten.',
     replyAlreadySent: 'Du hast auf diesen Moment schon geantwortet.',
   },

@@ -77,6 +77,7 @@ export const moments = {
   },
   errors: {
     momentUnavailable: 'This Moment is no longer available.',
+    authorProfileHidden: 'Your profile is hidden. Edit it to post and reply again.',
     replyToOwnMoment: 'You can’t reply to your own Moment.',
     replyAlreadySent: 'You’ve already replied to this Moment.',
   },

@@ -7,6 +7,7 @@ import { listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/signInSteps';
 
 const MOMENT_TEXT = 'Sunrise swim tomorrow?';
 
@@ -22,10 +23,6 @@ async function openMoments(options = {}) {
   const app = await renderApp({ user: viewer, position, ...options });
   app.navigate('Tabs', { screen: 'Moments' });
   return app;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function postMoment(text) {

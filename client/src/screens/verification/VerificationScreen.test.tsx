@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@nearlight/common';
 import { createUser, getUser } from '@nearlight/server/test/users';
 import { seedFailedVerification } from '@nearlight/server/test/verification';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/signInSteps';
 import { useSessionStore } from '../../stores/sessionStore';
 
 let user;
@@ -10,10 +11,6 @@ let user;
 beforeEach(async () => {
   user = await createUser();
 });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function openProfileTab(prepare = undefined) {
   const app = await renderApp({ user, prepare });
@@ -60,6 +57,18 @@ it('adds a depth scan on a phone with a depth sensor', async () => {
   await pressButton('Start 3D scan');
 
   expect(await screen.findByRole('heading', { name: 'The 3D scan found no face' })).toBeOnTheScreen();
+});
+
+it('continues with the selfie alone after the depth sensor fails', async () => {
+  const depthScanner = { isAvailable: () => true, scanDepthGrid: () => Promise.reject(new Error('Sensor timeout.')) };
+  const app = await renderApp({ user, services: { depthScanner } });
+  app.navigate('VerificationCapture');
+  await takePictures();
+  await pressButton('Start 3D scan');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Step 1 of 4')).toBeOnTheScreen();
 });
 
 it('sends the same frames again after a failed upload', async () => {

@@ -1,4 +1,4 @@
-import { SECOND_MS, verificationSchema, type DepthGrid } from '@nearlight/common';
+import { SECOND_MS, verificationSchema, type DepthGrid, type VerificationMethod } from '@nearlight/common';
 import { useVerificationStore, type Submission } from '../../stores/verificationStore';
 import { callApi } from '../callApi';
 import { logError } from '../logError';
@@ -17,9 +17,7 @@ export function subscribeToVerification(userId: string): Unsubscribe {
   });
 }
 
-export async function startCapture(): Promise<void> {
-  const method = getServices().depthScanner.isAvailable() ? 'depth' : 'selfie';
-  useVerificationStore.setState({ capture: null });
+export async function startCapture(method: VerificationMethod): Promise<void> {
   const { challenge } = await callApi('startVerification', { method });
   useVerificationStore.setState({ capture: { challenge, frames: [] } });
 }
@@ -73,10 +71,11 @@ export async function sendSubmission(): Promise<void> {
   }
 }
 
-/** Continues after the capture screen has closed. */
-export function submitCapture(depthGrid: DepthGrid | null): void {
+/** Returns false if the capture was discarded meanwhile. The submission continues after its screen has closed. */
+export function submitCapture(depthGrid: DepthGrid | null): boolean {
   const { capture } = useVerificationStore.getState();
-  if (capture === null) return;
+  if (capture === null) return false;
   useVerificationStore.setState({ submission: { ...capture, depthGrid, frameKeys: [], error: null } });
   void sendSubmission();
+  return true;
 }
