@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './client/browserConnectivity';
+import './client/browserScreenLayout';
 import { createApp } from '@nearlight/client/src/createApp';
 import { registerRootComponent } from 'expo';
 import { exposeAutomationHandle } from './client/automationHandle';

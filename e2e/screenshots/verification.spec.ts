@@ -30,7 +30,10 @@ async function openProfileTab(openApp, user) {
 }
 
 test('a passed check', async ({ openApp }) => {
-  const { page, press, takePictures, waitForHeading, captureScreen } = await openProfileTab(openApp, await createUser());
+  const { page, press, takePictures, waitForHeading, captureScreen } = await openProfileTab(
+    openApp,
+    await createUser(),
+  );
   await page.evaluate(() => nearlight.fakes.depthScanner.setState({ surface: 'head' }));
   await captureScreen('card');
   await press('Get verified');
@@ -64,7 +67,10 @@ test('a passed check', async ({ openApp }) => {
 test('a failed check', async ({ openApp }) => {
   const user = await createUser();
   await seedFailedVerification(user);
-  const { page, press, takePictures, waitForHeading, captureScreen, failRequests } = await openProfileTab(openApp, user);
+  const { page, press, takePictures, waitForHeading, captureScreen, failRequests } = await openProfileTab(
+    openApp,
+    user,
+  );
   await expect(page.getByText('A picture was blurred')).toBeVisible();
   await captureScreen('card-failed', { hasVariants: true });
 

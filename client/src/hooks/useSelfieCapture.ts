@@ -10,14 +10,13 @@ import { useAction } from './useAction';
 
 export type CaptureProblem = { kind: 'permissionDenied' | 'cameraFailed' } | { kind: 'requestFailed'; error: unknown };
 
-async function prepareCapture(method: VerificationMethod): Promise<CaptureProblem | null> {
+async function prepareCapture(method: VerificationMethod, onProblem: (problem: CaptureProblem) => void): Promise<void> {
   discardCapture();
   try {
-    if ((await getServices().selfieCamera.requestPermission()) === 'denied') return { kind: 'permissionDenied' };
-    await startCapture(method);
-    return null;
+    if ((await getServices().selfieCamera.requestPermission()) === 'denied') onProblem({ kind: 'permissionDenied' });
+    else await startCapture(method);
   } catch (error) {
-    return { kind: 'requestFailed', error };
+    onProblem({ kind: 'requestFailed', error });
   }
 }
 
@@ -32,20 +31,23 @@ export function useSelfieCapture(onSubmitted: () => void) {
   const methodRef = useRef<VerificationMethod>(depthScanner.isAvailable() ? 'depth' : 'selfie');
 
   useEffect(() => {
-    void prepareCapture(methodRef.current).then(setProblem);
+    void prepareCapture(methodRef.current, setProblem);
     return discardCapture;
   }, []);
 
-  const reportCameraReady = useCallback(() => setIsCameraReady(true), []);
-  const reportCameraError = useCallback((error: unknown) => {
-    logError('The camera failed.', error);
-    setProblem({ kind: 'cameraFailed' });
-  }, []);
+  const reportCameraReady = useCallback(() => setIsCameraReady(true), [setIsCameraReady]);
+  const reportCameraError = useCallback(
+    (error: unknown) => {
+      logError('The camera failed.', error);
+      setProblem({ kind: 'cameraFailed' });
+    },
+    [setProblem],
+  );
 
   function restartCapture() {
     setProblem(null);
     setIsCameraReady(false);
-    void prepareCapture(methodRef.current).then(setProblem);
+    void prepareCapture(methodRef.current, setProblem);
   }
 
   async function captureFrame() {

@@ -16,7 +16,7 @@ interface VerificationHeroProps {
 export function VerificationHero({ title, message, progress, renderContent }: VerificationHeroProps) {
   const size = useIsCompactWindow() ? 116 : 156;
   return (
-    <View aria-live="polite" className="items-center gap-2 overflow-hidden rounded-card px-5 py-6">
+    <View aria-live="polite" className="items-center gap-2 overflow-hidden rounded-card border border-border px-5 py-6">
       <HeroBackground glowPosition={0.3} />
       <CaptureRing size={size} progress={progress}>
         {renderContent(size)}

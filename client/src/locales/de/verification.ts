@@ -94,7 +94,7 @@ export const verification: typeof english = {
     delay: 'Keine Versuche mehr. Der nächste geht in {{duration}}',
   },
   card: {
-    none: { title: 'Jetzt verifizieren', subtitle: 'Ein kurzes Selfie, einmal geprüft und gelöscht' },
+    none: { title: 'Jetzt verifizieren', subtitle: 'Ein kurzes Selfie, einmal geprüft' },
     uploading: { title: 'Selfie wird gesendet', subtitle: 'Lass Nearlight kurz geöffnet' },
     uploadFailed: { title: 'Selfie nicht gesendet', subtitle: 'Tippe, um es erneut zu senden' },
     pending: { title: 'Verifizierung läuft', subtitle: 'Das dauert meist nur Sekunden' },

@@ -4,7 +4,7 @@ export const verification = {
     title: 'Show that you’re real',
     message: 'A short selfie, checked once. Nobody on Nearlight ever sees it.',
     poses: { title: 'Turn your head as asked', subtitle: 'Four quick pictures, about 15 seconds' },
-    depth: { title: 'Finish with a 3D scan', subtitle: 'Your phone measures the shape of your face' },
+    depth: { title: 'Finish with a 3D scan', subtitle: 'It measures the shape of your face' },
     deletion: { title: 'Checked, then deleted', subtitle: 'Within 10 minutes. No face data is kept' },
     badge: { title: 'Get the verified badge', subtitle: 'And reach members who only hear from verified people' },
     start: 'Start the check',
@@ -22,7 +22,7 @@ export const verification = {
     startFailed: 'The check couldn’t start',
     permissionDenied: {
       title: 'Nearlight needs the camera',
-      message: 'It’s only used for this selfie. Allow camera access in Settings, then come back.',
+      message: 'It’s only used for this selfie. Allow it in Settings, then come back.',
     },
     cameraFailed: {
       title: 'The camera didn’t respond',
@@ -47,7 +47,7 @@ export const verification = {
   },
   passed: {
     title: 'You’re verified',
-    message: 'Thank you for helping keep Nearlight real.',
+    message: 'Thanks for keeping Nearlight real.',
     preview: 'How others see your name',
     sparks: { title: 'More people to meet', subtitle: 'Verified-only members now take your Sparks and replies' },
     deletion: { title: 'Your pictures are deleted', subtitle: 'Only the result is kept' },
@@ -92,7 +92,7 @@ export const verification = {
     delay: 'No retries left. The next is in {{duration}}.',
   },
   card: {
-    none: { title: 'Get verified', subtitle: 'A short selfie, checked once and deleted' },
+    none: { title: 'Get verified', subtitle: 'A short selfie, checked once' },
     uploading: { title: 'Sending your selfie', subtitle: 'Keep Nearlight open for a few seconds' },
     uploadFailed: { title: 'Your selfie wasn’t sent', subtitle: 'Tap to send it again' },
     pending: { title: 'Verification pending', subtitle: 'This usually takes a few seconds' },

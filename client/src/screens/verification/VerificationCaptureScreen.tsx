@@ -69,7 +69,7 @@ export function VerificationCaptureScreen({ navigation }: ScreenProps<'Verificat
               </Text>
               {step === 'right' && <Icon name="arrow-forward-circle" size={32} color="heroAccent" />}
             </View>
-            <Text color="onHeroMuted" className="text-center">
+            <Text color="onHeroMuted" className="max-w-[290px] text-center">
               {t(`verification.capture.${step}.message`)}
             </Text>
           </View>
