@@ -13,7 +13,7 @@ export function FilterSection({ title, role = 'group', children }: FilterSection
   return (
     <View className="mb-1 gap-2">
       <SectionTitle title={title} />
-      <View role={role} aria-label={title} className="flex-row flex-wrap gap-2">
+      <View role={role} aria-label={title} className="flex-row flex-wrap gap-x-1.5 gap-y-2">
         {children}
       </View>
     </View>

@@ -1,13 +1,20 @@
-import { getSharedIds, PROFILE_COLOUR_GRADIENTS } from '@nearlight/common';
+import { getSharedIds, PROFILE_COLOUR_GRADIENTS, type Gradient, type ProfileColour } from '@nearlight/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScoredCard } from '../../hooks/usePulse';
 import { useProfile } from '../../hooks/useSession';
 import { openSafetySheet } from '../../stores/safetySheetStore';
-import { Avatar, Card, GradientFill, ScoreDisc, Text, VerifiedBadge } from '../shared';
+import { Avatar, Card, GradientFill, ScoreDisc, Text } from '../shared';
+import { NameLine } from './NameLine';
 import { openProfile } from './openProfile';
 import { TopInterests } from './TopInterests';
+
+/** Fades out toward the text and tags, which keeps their contrast. */
+function createTintGradient(colour: ProfileColour): Gradient {
+  const [startColor, endColor] = PROFILE_COLOUR_GRADIENTS[colour];
+  return [startColor, `${endColor}00`];
+}
 
 interface PulseCardProps extends ScoredCard {
   isOnline: boolean;
@@ -36,20 +43,15 @@ export const PulseCard = memo(function PulseCard({ card, score, isGold, isOnline
       className="mx-5 mb-3 flex-row items-start gap-3"
     >
       {card.colour !== null && (
-        <View testID="colour-tint" className="absolute -inset-0.5 overflow-hidden rounded-card opacity-10">
-          <GradientFill gradient={PROFILE_COLOUR_GRADIENTS[card.colour]} />
+        <View testID="colour-tint" className="absolute -inset-0.5 overflow-hidden rounded-card opacity-20">
+          <GradientFill gradient={createTintGradient(card.colour)} direction="horizontal" />
         </View>
       )}
       <Avatar user={card} size={52} isOnline={isOnline} />
       <View className="flex-1 gap-1">
         <View className="flex-row items-start gap-2">
           <View className="flex-1">
-            <View className="flex-row items-center gap-1">
-              <Text variant="strong" numberOfLines={2} className="shrink">
-                {name}
-              </Text>
-              {card.verified && <VerifiedBadge />}
-            </View>
+            <NameLine card={card} variant="strong" />
             <Text variant="caption" color="textMuted">
               {details.join(' · ')}
             </Text>

@@ -6,7 +6,7 @@ import { usePulseSettings } from '../../hooks/usePulse';
 import { getErrorText } from '../../locales/errorText';
 import { invalidatePulse, loadNextPage } from '../../services/pulse/pulseFeed';
 import { DEFAULT_PULSE_SETTINGS, selectNextCursor, updatePulseSettings, usePulseStore } from '../../stores/pulseStore';
-import { Button, ErrorState, Skeleton, SkeletonList, Text } from '../shared';
+import { Button, Skeleton, SkeletonList, Text, type ButtonProps } from '../shared';
 import { countActiveFilters } from './countActiveFilters';
 
 function CardSkeletons({ count }: { count: number }) {
@@ -46,6 +46,21 @@ function NextPagePrompt({ hasCards }: { hasCards: boolean }) {
   );
 }
 
+/** An empty or error state. The radar above it is its illustration. */
+function RadarMessage({ title, message, action }: { title: string; message: string; action: ButtonProps }) {
+  return (
+    <View className="items-center gap-2 px-5 pt-3">
+      <Text role="heading" variant="heading" className="text-center">
+        {title}
+      </Text>
+      <Text color="textMuted" className="max-w-[320px] text-center">
+        {message}
+      </Text>
+      <Button {...action} className="mt-3 min-w-[200px] px-6" />
+    </View>
+  );
+}
+
 function NobodyFound() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -57,17 +72,12 @@ function NobodyFound() {
     else navigation.navigate('Tabs', { screen: 'Moments' });
   }
 
-  // The empty radar above is this state's illustration.
   return (
-    <View className="items-center gap-2 px-5 pt-4">
-      <Text role="heading" variant="heading" className="text-center">
-        {t(`pulse.${textKey}.title`)}
-      </Text>
-      <Text color="textMuted" className="max-w-[320px] text-center">
-        {t(`pulse.${textKey}.message`)}
-      </Text>
-      <Button label={t(`pulse.${textKey}.action`)} onPress={takeNextStep} className="mt-3 min-w-[200px] px-6" />
-    </View>
+    <RadarMessage
+      title={t(`pulse.${textKey}.title`)}
+      message={t(`pulse.${textKey}.message`)}
+      action={{ label: t(`pulse.${textKey}.action`), onPress: takeNextStep }}
+    />
   );
 }
 
@@ -82,8 +92,13 @@ export function PulseListEnd({ hasCards }: { hasCards: boolean }) {
 
   if (isOffline || refreshError !== null) {
     if (hasCards) return null;
-    const message = isOffline ? t('core.networkError') : getErrorText(refreshError);
-    return <ErrorState isCompact isOffline={isOffline} message={message} onRetry={invalidatePulse} />;
+    return (
+      <RadarMessage
+        title={t(isOffline ? 'shared.offlineTitle' : 'shared.errorTitle')}
+        message={isOffline ? t('core.networkError') : getErrorText(refreshError)}
+        action={{ label: t('shared.retry'), icon: 'refresh', onPress: invalidatePulse }}
+      />
+    );
   }
   if (!isSearchLoaded || isLoadingPage) return <CardSkeletons count={hasCards ? 1 : 3} />;
   if (hasNextPage) return <NextPagePrompt hasCards={hasCards} />;

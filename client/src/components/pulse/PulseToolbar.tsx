@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { usePulseSettings } from '../../hooks/usePulse';
 import { Chip } from '../shared';
 import { SparksLeftLabel } from '../sparks/SparksLeftLabel';
@@ -10,6 +11,7 @@ import { FilterSheet } from './FilterSheet';
 export function PulseToolbar() {
   const { t } = useTranslation();
   const settings = usePulseSettings();
+  const isNarrow = useIsNarrow();
   const [isEditing, setIsEditing] = useState(false);
   const count = countActiveFilters(settings);
   const chipProps = { role: 'button', size: 'small', onPress: () => setIsEditing(true) } as const;
@@ -23,7 +25,7 @@ export function PulseToolbar() {
           icon="options-outline"
           label={count === 0 ? t('pulse.filters.title') : t('pulse.filters.titleWithCount', { count })}
         />
-        <Chip {...chipProps} label={t('pulse.bandLimit', { band: settings.filters.maxBand })} />
+        <Chip {...chipProps} label={t(isNarrow ? 'pulse.ringLabel' : 'pulse.bandLimit', { band: settings.filters.maxBand })} />
       </View>
       <SparksLeftLabel />
       {isEditing && <FilterSheet initialSettings={settings} onClose={() => setIsEditing(false)} />}

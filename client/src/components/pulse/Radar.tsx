@@ -3,9 +3,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { ScoredCard } from '../../hooks/usePulse';
-import { Avatar, Entrance, RadarRings, Text } from '../shared';
+import { Avatar, Entrance, RadarRings } from '../shared';
 import { openProfile } from './openProfile';
-import { calculateRadarLayout, RING_LABEL_SIZE } from './radarLayout';
+import { RadarLabels } from './RadarLabels';
+import { calculateRadarLayout } from './radarLayout';
 
 const RADAR_RADIUS_RANGE = { minimum: 108, maximum: 164 };
 /** Room for a member on the outer ring. Android delivers no touch outside a parent's bounds. */
@@ -31,7 +32,7 @@ export function Radar({ cards, isSweeping, onExplainBands }: RadarProps) {
   const radarRadius = useRadarRadius();
   const centre = radarRadius + RADAR_MARGIN;
   const { rings, blips } = useMemo(() => {
-    const members = cards.map((scoredCard) => ({ ...scoredCard, ...scoredCard.card }));
+    const members = cards.map((item) => ({ ...item, userId: item.card.userId, band: item.card.band }));
     return calculateRadarLayout(members, radarRadius);
   }, [cards, radarRadius]);
 
@@ -49,18 +50,7 @@ export function Radar({ cards, isSweeping, onExplainBands }: RadarProps) {
         className="absolute items-center active:opacity-60"
         style={{ left: centre - TOUCH_TARGET_SIZE / 2, top: centre, width: TOUCH_TARGET_SIZE, height: radarRadius }}
       >
-        {rings.map(({ band, radius }) => (
-          <Text
-            key={band}
-            variant="footnote"
-            weight="semibold"
-            color="onHeroMuted"
-            allowFontScaling={false}
-            style={{ position: 'absolute', top: radius - RING_LABEL_SIZE.height, fontSize: 11 }}
-          >
-            {t('pulse.ringLabel', { band })}
-          </Text>
-        ))}
+        <RadarLabels rings={rings} radarRadius={radarRadius} />
       </Pressable>
       {blips.map(({ x, y, radius, member: { card, isGold } }, index) => (
         <Entrance

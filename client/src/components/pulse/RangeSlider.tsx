@@ -22,7 +22,7 @@ export function RangeSlider({ minimum, maximum, range, labels, onChange }: Range
   const stepWidth = trackWidth / (maximum - minimum);
   const limits = { lower: [minimum, range.upper], upper: [range.lower, maximum] } as const;
   // Where the thumbs overlap, the one with more room to move must be on top.
-  const bounds: Bound[] = range.lower > (minimum + maximum) / 2 ? ['upper', 'lower'] : ['lower', 'upper'];
+  const topBound = range.lower > (minimum + maximum) / 2 ? 'lower' : 'upper';
 
   function moveThumb(bound: Bound, value: number) {
     const [lowestValue, highestValue] = limits[bound];
@@ -41,7 +41,7 @@ export function RangeSlider({ minimum, maximum, range, labels, onChange }: Range
   }
 
   return (
-    <View className="-mx-2 h-11 justify-center">
+    <View className="-mx-2 h-11 select-none justify-center">
       <View
         className="h-1.5 rounded-full bg-border"
         style={{ marginHorizontal: THUMB_TARGET_SIZE / 2 }}
@@ -71,7 +71,7 @@ export function RangeSlider({ minimum, maximum, range, labels, onChange }: Range
           onResponderGrant={(event) => startDrag(bound, event)}
           onResponderMove={(event) => continueDrag(bound, event)}
           className="absolute top-0 h-11 w-11 items-center justify-center"
-          style={{ left: (range[bound] - minimum) * stepWidth, zIndex: bounds.indexOf(bound) }}
+          style={{ left: (range[bound] - minimum) * stepWidth, zIndex: bound === topBound ? 1 : 0 }}
         >
           <View
             className="h-7 w-7 rounded-full border-2 border-primary bg-surface"

@@ -4,13 +4,17 @@ import { View } from 'react-native';
 import { useProfile } from '../../hooks/useSession';
 import { Tag } from '../shared';
 
-const TOP_INTEREST_COUNT = 3;
+interface TopInterestsProps {
+  interests: Interest[];
+  count?: number;
+  className?: string;
+}
 
-/** Three of a user's interests. Those that the viewer shares come first and are highlighted. */
-export function TopInterests({ interests, className = '' }: { interests: Interest[]; className?: string }) {
+/** A few of a user's interests. Those that the viewer shares come first and are highlighted. */
+export function TopInterests({ interests, count = 3, className = '' }: TopInterestsProps) {
   const { t } = useTranslation();
   const sharedInterests = getSharedIds(interests, useProfile().interests);
-  const topInterests = [...new Set([...sharedInterests, ...interests])].slice(0, TOP_INTEREST_COUNT);
+  const topInterests = [...new Set([...sharedInterests, ...interests])].slice(0, count);
 
   return (
     <View className={`flex-row flex-wrap gap-1.5 ${className}`}>

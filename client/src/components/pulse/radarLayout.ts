@@ -2,7 +2,7 @@ import { DISTANCE_BANDS, getAvatarSeed, type DistanceBand } from '@nearlight/com
 
 // All coordinates are in points, relative to the centre of the radar, with y pointing down.
 
-export interface RadarMember {
+interface RadarMember {
   userId: string;
   band: DistanceBand;
   score: number;
@@ -14,25 +14,28 @@ export interface RadarRing {
   radius: number;
 }
 
-export interface Circle {
+interface Circle {
   x: number;
   y: number;
   radius: number;
 }
 
-export type RadarBlip<Member extends RadarMember> = Circle & { member: Member };
+type RadarBlip<Member extends RadarMember> = Circle & { member: Member };
 
-export const MAX_BLIP_COUNT = 12;
-export const CENTRE_RADIUS = 13;
+const MAX_BLIP_COUNT = 12;
+const CENTRE_RADIUS = 13;
 /** A label is centred below the radar's centre, with its bottom edge on its ring. */
 export const RING_LABEL_SIZE = { width: 42, height: 17 };
 
 const MIN_RING_WIDTH = RING_LABEL_SIZE.height + 2;
-const BLIP_RADIUS_RANGE = { minimum: 14, maximum: 21 };
+/** A member grows with the score, from 13 to 22 points in radius. */
+const BLIP_RADIUS = { base: 10, perRadarRadius: 0.03, perScore: 0.07 };
 const BLIP_GAP = 6;
+/** The share of an even angular spacing that members keep where there is room, so that they do not bunch up. */
+const SPREAD_RATIO = 0.65;
 const ANGLE_STEP_COUNT = 48;
 /** Positions across a ring's width, in order of preference. */
-const RING_FRACTIONS = [0.6, 0.9, 0.3];
+const RING_FRACTIONS = [0.6, 0.95, 0.3];
 
 /** Takes the members in turns from each band, so that one crowded band does not fill the radar. */
 function selectMembers<Member extends RadarMember>(members: readonly Member[]): Member[] {
@@ -78,6 +81,10 @@ function overlapsCircle(circle: Circle, other: Circle): boolean {
   return Math.hypot(circle.x - other.x, circle.y - other.y) < circle.radius + other.radius + BLIP_GAP;
 }
 
+function calculateAngleBetween(circle: Circle, other: Circle): number {
+  return Math.abs(Math.atan2(circle.x * other.y - circle.y * other.x, circle.x * other.x + circle.y * other.y));
+}
+
 function overlapsLabel({ x, y, radius }: Circle, ring: RadarRing): boolean {
   const horizontalGap = Math.max(0, Math.abs(x) - RING_LABEL_SIZE.width / 2);
   const verticalGap = Math.max(0, ring.radius - RING_LABEL_SIZE.height - y, y - ring.radius);
@@ -99,15 +106,18 @@ export function calculateRadarLayout<Member extends RadarMember>(
     Math.hypot(circle.x, circle.y) >= CENTRE_RADIUS + circle.radius &&
     !blips.some((blip) => overlapsCircle(circle, blip)) &&
     !rings.some((ring) => overlapsLabel(circle, ring));
+  const minAngle = (SPREAD_RATIO * 2 * Math.PI) / Math.max(2, selectedMembers.length);
+  const isSpread = (circle: Circle) => blips.every((blip) => calculateAngleBetween(circle, blip) >= minAngle);
 
   for (const ring of rings) {
     for (const member of selectedMembers.filter(({ band }) => band === ring.band)) {
-      const { minimum, maximum } = BLIP_RADIUS_RANGE;
-      const radius = Math.round(minimum + ((maximum - minimum) * member.score) / 100);
-      const position = [...generatePositions(ring, getPreferredAngle(member.userId))].find((candidate) =>
-        isFree({ ...candidate, radius }),
-      );
-      if (position) blips.push({ ...position, radius, member });
+      const { base, perRadarRadius, perScore } = BLIP_RADIUS;
+      const radius = Math.round(base + perRadarRadius * radarRadius + perScore * member.score);
+      const freeCircles = [...generatePositions(ring, getPreferredAngle(member.userId))]
+        .map((position) => ({ ...position, radius }))
+        .filter(isFree);
+      const circle = freeCircles.find(isSpread) ?? freeCircles[0];
+      if (circle) blips.push({ ...circle, member });
     }
   }
   return { rings, blips };

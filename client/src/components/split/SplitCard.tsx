@@ -5,14 +5,20 @@ import { scoreCard } from '../../hooks/usePulse';
 import { useHasFeature, useProfile } from '../../hooks/useSession';
 import { useSplitStore } from '../../stores/splitStore';
 import { SafetyButton } from '../moderation/SafetyButton';
+import { NameLine } from '../pulse/NameLine';
 import { TopInterests } from '../pulse/TopInterests';
-import { Avatar, Card, GradientFill, Text, VerifiedBadge } from '../shared';
+import { Avatar, Card, GradientFill, Text } from '../shared';
+import type { TextVariant } from '../shared/Text';
 import { PickCounter } from './PickCounter';
 
 export interface SplitCardSize {
   coverHeight: number;
   avatarSize: number;
+  nameVariant: TextVariant;
   bioLineCount: number;
+  /** Aligns the interests of two cards whose bios differ in length. */
+  bioMinHeight: number;
+  interestCount: number;
 }
 
 interface SplitCardProps {
@@ -21,8 +27,9 @@ interface SplitCardProps {
   onPick: () => void;
 }
 
-export function SplitCard({ card, size: { coverHeight, avatarSize, bioLineCount }, onPick }: SplitCardProps) {
+export function SplitCard({ card, size, onPick }: SplitCardProps) {
   const { t } = useTranslation();
+  const { coverHeight, avatarSize, nameVariant, bioLineCount, bioMinHeight, interestCount } = size;
   const { score, isGold } = scoreCard(card, useProfile(), useHasFeature('goldFrame'));
   const count = useSplitStore((state) => state.pickCounts[card.userId] ?? 0);
   const isPicked = useSplitStore((state) => state.pickedId === card.userId);
@@ -48,24 +55,17 @@ export function SplitCard({ card, size: { coverHeight, avatarSize, bioLineCount 
         </View>
         <View className="grow items-center gap-1 px-2 pb-3" style={{ marginTop: -avatarSize / 2 - 6 }}>
           <Avatar user={card} size={avatarSize} ring="surface" />
-          <View className="max-w-full flex-row items-center gap-1">
-            <Text variant="quote" numberOfLines={2} className="shrink text-center">
-              {t('pulse.nameAndAge', { name, age })}
-            </Text>
-            {card.verified && <VerifiedBadge />}
-          </View>
+          <NameLine card={card} variant={nameVariant} />
           <Text variant="footnote" color="textMuted" className="text-center">
             {t('split.details', { band, score })}
           </Text>
-          <Text
-            variant="label"
-            weight="medium"
-            numberOfLines={bioLineCount}
-            className="mt-1 max-w-full grow text-center"
-          >
-            {card.bio}
-          </Text>
-          <TopInterests interests={card.interests} className="my-2 max-w-full justify-center" />
+          <View className="mt-1 max-w-full" style={{ minHeight: bioMinHeight }}>
+            <Text variant="label" weight="medium" numberOfLines={bioLineCount} className="text-center">
+              {card.bio}
+            </Text>
+          </View>
+          <TopInterests interests={card.interests} count={interestCount} className="my-1.5 max-w-full justify-center" />
+          <View className="grow" />
           <PickCounter count={count} />
         </View>
       </Card>

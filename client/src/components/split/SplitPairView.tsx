@@ -8,10 +8,13 @@ import { Button, Card, Entrance, Skeleton, SkeletonGroup, Text } from '../shared
 import { SplitCard, type SplitCardSize } from './SplitCard';
 
 const DIVIDER_SIZE = 50;
-const REGULAR_SIZE = { coverHeight: 86, avatarSize: 72, bioLineCount: 6, minHeight: 430 };
-const COMPACT_SIZE = { coverHeight: 62, avatarSize: 48, bioLineCount: 3, minHeight: 300 };
 
-function useCardSize(): SplitCardSize & { minHeight: number } {
+type PairSize = SplitCardSize & { minHeight: number };
+
+const REGULAR_SIZE: PairSize = { coverHeight: 86, avatarSize: 72, nameVariant: 'heading', bioLineCount: 5, bioMinHeight: 100, interestCount: 3, minHeight: 440 };
+const COMPACT_SIZE: PairSize = { coverHeight: 62, avatarSize: 48, nameVariant: 'quote', bioLineCount: 3, bioMinHeight: 60, interestCount: 2, minHeight: 280 };
+
+function useCardSize(): PairSize {
   return useIsCompactWindow() ? COMPACT_SIZE : REGULAR_SIZE;
 }
 

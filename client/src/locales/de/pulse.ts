@@ -18,7 +18,7 @@ export const pulse: typeof english = {
   },
   radarBlip: '{{name}} auf dem Radar, {{band}}',
   empty: {
-    title: 'Gerade ist niemand in der Nähe',
+    title: 'Gerade niemand in der Nähe',
     message: 'Wer Nearlight öffnet, taucht hier auf. Hinterlass bis dahin einen Moment.',
     action: 'Moment teilen',
   },
@@ -64,7 +64,7 @@ export const pulse: typeof english = {
     verifiedOnly: 'Nur Verifizierte',
     minScore: 'Match mindestens',
     scoreLimit: '{{score}} %',
-    apply: 'Leute anzeigen',
+    apply: 'Anzeigen',
     reset: 'Zurücksetzen',
   },
   invisible: {
@@ -73,8 +73,8 @@ export const pulse: typeof english = {
     title: 'Du bist unsichtbar',
     message: 'Niemand sieht dich in Pulse oder Split.',
     endingTitle: 'Unsichtbar endet am {{date}}',
-    endingMessage: 'Dein Pro-Abo verlängert sich nicht. Danach sehen dich Leute in der Nähe wieder.',
-    endingAction: 'Pro behalten',
+    endingMessage: 'Dein Pro-Abo läuft aus.',
+    endingAction: 'Zu Pro',
   },
   settings: {
     tiers: { plus: 'Plus', pro: 'Pro' },

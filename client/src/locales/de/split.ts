@@ -1,7 +1,7 @@
 import type { split as english } from '../en/split';
 
 export const split: typeof english = {
-  subtitle: 'Wähl jemanden dreimal und schalte einen Spark frei',
+  subtitle: 'Dreimal wählen, Spark freischalten',
   or: 'oder',
   details: '{{band}} · {{score}} %',
   counter: '{{count}}/{{total}}',

@@ -17,7 +17,7 @@ export const pulse = {
   radarBlip: '{{name}} on the radar, {{band}}',
   empty: {
     title: 'Nobody nearby right now',
-    message: 'People appear here as they open Nearlight. Leave a Moment for them to find.',
+    message: 'People show up here as they arrive. Leave them a Moment to find.',
     action: 'Share a Moment',
   },
   emptyFiltered: {
@@ -69,7 +69,7 @@ export const pulse = {
     title: 'You’re invisible',
     message: 'You don’t appear in anyone’s Pulse or Split.',
     endingTitle: 'Invisible ends on {{date}}',
-    endingMessage: 'Your Pro plan won’t renew, so people nearby will see you again.',
+    endingMessage: 'Your Pro plan won’t renew.',
     endingAction: 'Keep Pro',
   },
   settings: {

@@ -1,0 +1,105 @@
+import { getCellId } from '@nearlight/common';
+import { getSplitPickReference } from '@nearlight/server/src/split/collections';
+import { callFunction } from '@nearlight/server/test/context';
+import { database } from '@nearlight/server/test/database';
+import { createRandomPosition } from '@nearlight/server/test/positions';
+import { createNearbyUsers } from '@nearlight/server/test/presence';
+import { createUser, getWallet } from '@nearlight/server/test/users';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import { useSplitStore } from '../../stores/splitStore';
+
+async function openSplit(names = ['Jonas', 'Amara']) {
+  const position = createRandomPosition();
+  const neighbours = await createNearbyUsers(names.length, (index) => ({
+    cell: getCellId(position),
+    profile: { displayName: names[index] },
+  }));
+  const user = await createUser();
+  const app = await renderApp({ user, position });
+  await screen.findByRole('button', { name: 'Filters' });
+  await app.navigate('Tabs', { screen: 'Split' });
+  const getPickCount = async () => (await getSplitPickReference(database, user.id, neighbours[0].id).get()).data()?.count;
+  return { ...app, user, neighbours, getPickCount };
+}
+
+const findCard = (name: string) => screen.findByLabelText(new RegExp(`^Pick ${name},`));
+
+/** Resolves when the next pair has replaced the card. */
+async function pickUser(name: string) {
+  const card = await findCard(name);
+  fireEvent.press(card);
+  await waitFor(() => expect(card).not.toBeOnTheScreen());
+}
+
+it('acceptance 5: the third pick unlocks the Spark, which uses the allowance', async () => {
+  const { user } = await openSplit();
+  await pickUser('Jonas');
+  await pickUser('Jonas');
+  expect(await findCard('Jonas')).toHaveTextContent(/2\/3/);
+  expect(screen.queryByText('Spark')).toBeNull();
+
+  await pickUser('Jonas');
+
+  expect(await screen.findByText('3/3 · unlocked')).toBeOnTheScreen();
+  fireEvent.press(await screen.findByText('Spark'));
+  await waitFor(async () => expect(await getWallet(user.id)).toMatchObject({ dailyUsed: 1 }));
+});
+
+it('shows the next pair without waiting for the network', async () => {
+  const { network } = await openSplit();
+  await findCard('Jonas');
+  network.holdRequests('recordSplitPick');
+  network.holdRequests('getSplitPairs');
+
+  await pickUser('Jonas');
+
+  expect(await findCard('Jonas')).toHaveTextContent(/1\/3/);
+});
+
+it('counts a double tap once', async () => {
+  await openSplit();
+  fireEvent.press(await findCard('Jonas'));
+  await pickUser('Jonas');
+  expect(await findCard('Jonas')).toHaveTextContent(/1\/3/);
+});
+
+it('skips through more than one batch without recording a pick', async () => {
+  const { network } = await openSplit();
+  for (let index = 0; index < 6; index++) fireEvent.press(await screen.findByText('Skip this pair'));
+  expect(await findCard('Jonas')).toHaveTextContent(/0\/3/);
+  expect(network.getRequests('recordSplitPick')).toEqual([]);
+});
+
+it('sends a pick made offline after a restart', async () => {
+  const app = await openSplit();
+  await findCard('Jonas');
+  await app.goOffline();
+  await pickUser('Jonas');
+
+  await app.restart(app.goOnline);
+
+  await waitFor(async () => expect(await app.getPickCount()).toBe(1));
+});
+
+it('drops the pairs of a user who has become unavailable', async () => {
+  const { user, neighbours } = await openSplit();
+  await findCard('Jonas');
+  await callFunction('blockUser', neighbours[0], { userId: user.id });
+
+  await pickUser('Jonas');
+
+  expect(await screen.findByText('Split takes two')).toBeOnTheScreen();
+  expect(useSplitStore.getState().pairs).toEqual([]);
+});
+
+it('explains that it takes two people', async () => {
+  await openSplit(['Jonas']);
+  expect(await screen.findByText('Split takes two')).toBeOnTheScreen();
+});
+
+it('offers report and block on both cards', async () => {
+  await openSplit();
+  await findCard('Jonas');
+  expect(screen.getAllByRole('button', { name: /^Report or block (Jonas|Amara)$/ })).toHaveLength(2);
+});
