@@ -2,7 +2,8 @@ import type { Position } from '@nearlight/common';
 import type { Exchange } from '@nearlight/dev/server/faultProxy';
 
 const COORDINATE_KEY_PATTERN = /\b(lat|latitude|lng|lon|longitude|coords|geohash)\b/gi;
-const NUMBER_PATTERN = /-?\d+\.\d{2,}/g;
+/** A decimal number that is not part of a version or a duration. */
+const NUMBER_PATTERN = /(?<![\d.])-?\d+\.\d{2,}(?![\d.]|ms)/g;
 /** About 1 km, which is finer than a cell. */
 const COORDINATE_TOLERANCE_DEGREES = 0.01;
 

@@ -1,6 +1,5 @@
 import { useCallback, useEffect } from 'react';
-import { isTransientError, SessionEndedError } from '../services/apiErrors';
-import { logError } from '../services/logError';
+import { logUnexpectedError } from '../services/logError';
 import { loadSplitPairs } from '../services/split/splitPairs';
 import { loadSplitUnlocks } from '../services/split/splitPicks';
 import { selectCurrentCell, useLocationStore } from '../stores/locationStore';
@@ -10,7 +9,7 @@ import { useRefreshOnFocus } from './useRefreshOnFocus';
 function refreshUnlocks(): void {
   // The saved list stays on screen, and the next focus tries again.
   loadSplitUnlocks().catch((error: unknown) => {
-    if (!isTransientError(error) && !(error instanceof SessionEndedError)) logError('listSplitUnlocks failed.', error);
+    logUnexpectedError('listSplitUnlocks failed.', error);
   });
 }
 

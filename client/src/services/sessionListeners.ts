@@ -4,9 +4,8 @@ import { getLocale, i18n } from '../locales/i18n';
 import { subscribeToResume, useDeviceStore } from '../stores/deviceStore';
 import { getPreferencesPath, preferencesOutbox, updatePreferences } from '../stores/preferencesOutbox';
 import { useSessionStore } from '../stores/sessionStore';
-import { isTransientError, SessionEndedError } from './apiErrors';
 import { callApi } from './callApi';
-import { logError } from './logError';
+import { logError, logUnexpectedError } from './logError';
 import { getServices } from './services';
 import { combineSubscriptions, subscribeToDocument, type Unsubscribe } from './subscriptions';
 import { getTimeZone } from './timeZone';
@@ -61,7 +60,7 @@ async function reportTimeZone(): Promise<void> {
     await callApi('updateTimeZone', { timeZone });
   } catch (error) {
     // The next resume reports it again.
-    if (!isTransientError(error) && !(error instanceof SessionEndedError)) logError('updateTimeZone failed.', error);
+    logUnexpectedError('updateTimeZone failed.', error);
   }
 }
 

@@ -3,12 +3,16 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../core/context';
 import { getHiddenUserIds } from '../moderation/hiddenUsers';
 import type { PulseSearch, SearchPosition } from './collections';
+import { findOccupiedCells } from './findOccupiedCells';
 import { loadNearbyCards, type Candidate } from './loadNearbyCards';
 import { scanPresences } from './scanPresences';
 import { getRemainingRanges } from './searchOrder';
 
 /** With the queries already under way, the page's 60 account reads and the wrapper, a call stays within 300 reads. */
 const MAX_SCAN_READ_COUNT = 170;
+
+/** The first band whose cells exceed one query. */
+const FIRST_WIDE_BAND = 10;
 
 async function findCandidates(
   context: RequestContext,
@@ -19,6 +23,7 @@ async function findCandidates(
   const candidates: Candidate[] = [];
   let mismatchCount = 0;
   let readCount = 0;
+  let occupancy: Awaited<ReturnType<typeof findOccupiedCells>> | undefined;
   const control = {
     // Each mismatch enlarges the next query, so that a narrow filter does not take one round trip per presence.
     getBatchSize: () => Math.min(PULSE_PAGE_SIZE, PULSE_PAGE_SIZE - candidates.length + mismatchCount),
@@ -27,9 +32,14 @@ async function findCandidates(
 
   for (const band of DISTANCE_BANDS) {
     if (band < (position?.band ?? 0) || band > filters.maxBand) continue;
+    if (band >= FIRST_WIDE_BAND && occupancy === undefined) {
+      occupancy = await findOccupiedCells(context, cell);
+      readCount += occupancy.readCount;
+    }
+    const cells = cellsByBand[band].filter((bandCell) => occupancy?.cells?.has(bandCell) ?? true);
     const ranges = getRemainingRanges(context.userId, position?.band === band ? position.userId : undefined);
 
-    for await (const presence of scanPresences(context, cellsByBand[band], ranges, control)) {
+    for await (const presence of scanPresences(context, cells, ranges, control)) {
       if (!matchesFilters({ ...presence, band }, filters)) mismatchCount++;
       else if (!hiddenUserIds.has(presence.userId)) candidates.push({ presence, band });
 

@@ -2,6 +2,7 @@ import { getCellIdsByBand, getDistanceBand } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import type { RequestContext } from '../core/context';
 import { getPresences, type Presence } from '../pulse/collections';
+import { findOccupiedCells } from '../pulse/findOccupiedCells';
 import type { Candidate } from '../pulse/loadNearbyCards';
 import { isPresenceFresh } from '../pulse/presence';
 import { scanPresences } from '../pulse/scanPresences';
@@ -25,21 +26,31 @@ export async function findReturningCandidates(
   });
 }
 
-/** Draws up to `count` users from all bands: those who follow a random id. */
+/** A sparse region is drawn from as a whole. Elsewhere the 25 km band, at ten queries, only makes up a shortfall. */
+async function getCellGroups(context: RequestContext, cell: string): Promise<string[][]> {
+  const { 25: outerCells, ...innerCellsByBand } = getCellIdsByBand(cell);
+  const innerCells = Object.values(innerCellsByBand).flat();
+  const { cells: occupiedCells } = await findOccupiedCells(context, cell);
+  if (occupiedCells === null) return [innerCells, outerCells];
+  return [[...innerCells, ...outerCells].filter((nearbyCell) => occupiedCells.has(nearbyCell))];
+}
+
+/** Draws up to `count` users: those who follow a random id. */
 export async function drawRandomCandidates(
   context: RequestContext,
   cell: string,
   count: number,
   excludedIds: Set<string>,
 ): Promise<Candidate[]> {
-  const cells = Object.values(getCellIdsByBand(cell)).flat();
   const candidates: Candidate[] = [];
-  const control = { getBatchSize: () => count };
+  const ranges = getRemainingRanges(randomUUID());
 
-  for await (const presence of scanPresences(context, cells, getRemainingRanges(randomUUID()), control)) {
-    const candidate = createCandidate(cell, presence);
-    if (candidate !== null && !excludedIds.has(presence.userId)) candidates.push(candidate);
-    if (candidates.length === count) break;
+  for (const cells of await getCellGroups(context, cell)) {
+    for await (const presence of scanPresences(context, cells, ranges, { getBatchSize: () => count })) {
+      const candidate = createCandidate(cell, presence);
+      if (candidate !== null && !excludedIds.has(presence.userId)) candidates.push(candidate);
+      if (candidates.length === count) return candidates;
+    }
   }
   return candidates;
 }

@@ -2,8 +2,7 @@ import type { SplitPair } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
-import { removeSplitPair } from '../../services/split/splitPairs';
-import { recordPick } from '../../services/split/splitPicks';
+import { recordPick, skipPair } from '../../services/split/splitPicks';
 import { Button, Card, Entrance, Skeleton, SkeletonGroup, Text } from '../shared';
 import { SplitCard, type SplitCardSize } from './SplitCard';
 
@@ -49,7 +48,7 @@ export function SplitPairView({ pair }: { pair: SplitPair }) {
         size="small"
         variant="ghost"
         label={t('split.skip')}
-        onPress={() => removeSplitPair(pair.id)}
+        onPress={() => skipPair(pair.id)}
         className="mt-1 self-center"
       />
     </View>

@@ -8,9 +8,11 @@ import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { CELL_PATTERN, findCoordinates, getReceivedText, getSentText } from '../../../test/privacy';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/signInSteps';
 import * as topInterestsModule from '../../components/pulse/TopInterests';
 import { navigationRef } from '../../navigation/navigationRef';
 import { storeFeed } from '../../services/pulse/pulseFeed';
+import { useLocationStore } from '../../stores/locationStore';
 import { usePulseStore } from '../../stores/pulseStore';
 
 let position;
@@ -35,7 +37,6 @@ async function openPulse(userOptions = {}, prepare?) {
 const matchCard = (name: string) => new RegExp(`^${name}, \\d+\\.`);
 const findCard = (name: string) => screen.findByLabelText(matchCard(name));
 const queryCard = (name: string) => screen.queryByLabelText(matchCard(name));
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function listCardNames(): string[] {
   return screen.getAllByLabelText(matchCard('\\w+')).map((card) => card.props.accessibilityLabel.split(',')[0]);
@@ -45,8 +46,8 @@ function waitUntilLoaded() {
   return waitFor(() => expect(usePulseStore.getState().isSearchLoaded).toBe(true));
 }
 
-async function pullToRefresh() {
-  await act(() => screen.getByTestId('pulse-list').props.refreshControl.props.onRefresh());
+function pullToRefresh() {
+  act(() => screen.getByTestId('pulse-list').props.refreshControl.props.onRefresh());
 }
 
 describe('location privacy', () => {
@@ -72,9 +73,13 @@ describe('location privacy', () => {
     const { fakes, network, user } = await openPulse();
     await waitFor(() => expect(network.getRequests('sendHeartbeat')).toHaveLength(1));
     const nextPosition = offsetPosition(position, 0, 3);
+    const { nextRefreshAt } = usePulseStore.getState();
+    const locationState = useLocationStore.getState();
 
-    await act(async () => fakes.locationSource.setState({ position: offsetPosition(position, -0.6) }));
-    await act(async () => fakes.locationSource.setState({ position: nextPosition }));
+    act(() => fakes.locationSource.setState({ position: offsetPosition(position, -0.6) }));
+    expect(useLocationStore.getState()).toEqual(locationState);
+    expect(usePulseStore.getState().nextRefreshAt).toBe(nextRefreshAt);
+    act(() => fakes.locationSource.setState({ position: nextPosition }));
 
     await waitFor(() => expect(network.getRequests('sendHeartbeat')).toHaveLength(2));
     const expectedCells = [position, nextPosition].map(getCellId);
@@ -126,7 +131,7 @@ describe('the list', () => {
 
     await pressButton('Show more people');
     await screen.findByText('32 people nearby');
-    await pullToRefresh();
+    pullToRefresh();
 
     await waitFor(() => expect(network.getRequests('getPulsePage')).toHaveLength(2));
     expect(screen.getByText('32 people nearby')).toBeOnTheScreen();
@@ -141,11 +146,11 @@ describe('the list', () => {
     const createCard = (fields: Partial<NearbyCard> = {}) => ({ ...feed.cards[0], userId: randomUUID(), ...fields });
     const cards = Array.from({ length: 500 }, () => createCard());
     const deliverCards = (newCards: NearbyCard[]) =>
-      act(async () => storeFeed(JSON.parse(JSON.stringify({ ...feed, refreshedAt: feed.refreshedAt + 1, cards: newCards }))));
-    await deliverCards(cards);
+      act(() => storeFeed(JSON.parse(JSON.stringify({ ...feed, refreshedAt: feed.refreshedAt + 1, cards: newCards }))));
+    deliverCards(cards);
     renderRow.mockClear();
 
-    await deliverCards([...cards, createCard({ displayName: 'Mira', band: 1 })]);
+    deliverCards([...cards, createCard({ displayName: 'Mira', band: 1 })]);
 
     expect(await findCard('Mira')).toBeOnTheScreen();
     expect(renderRow).toHaveBeenCalledTimes(1);
@@ -166,7 +171,7 @@ describe('without the server', () => {
     const app = await openPulse();
     await waitUntilLoaded();
 
-    await app.restart(app.goOffline);
+    await app.restart(() => void app.goOffline());
 
     expect(await screen.findByText('Showing what was saved just now')).toBeOnTheScreen();
     expect(await findCard('Mira')).not.toHaveAccessibleName(/Online/);
@@ -204,9 +209,9 @@ describe('without a location', () => {
     const app = await openPulse();
     await waitUntilLoaded();
 
-    await app.moveToBackground();
+    app.moveToBackground();
     app.fakes.locationSource.setState({ permission: 'denied' });
-    await app.moveToForeground();
+    app.moveToForeground();
 
     expect(await screen.findByText('Location access is off')).toBeOnTheScreen();
     await waitFor(async () => expect(await getPresence(app.user.id)).toMatchObject({ cell: null }));
@@ -274,7 +279,7 @@ describe('filters', () => {
     await waitUntilLoaded();
 
     act(() => usePulseStore.setState(({ filters }) => ({ filters: { ...filters, verifiedOnly: true } })));
-    await pullToRefresh();
+    pullToRefresh();
 
     await waitFor(() => expect(network.getRequests('refreshPulse')).toHaveLength(2));
     expect(network.getRequests('refreshPulse')[1].filters.verifiedOnly).toBe(false);
@@ -336,7 +341,7 @@ describe('Plus and Pro', () => {
     async function openSettings(tier: string, prepare?) {
       const app = await openPulse({ tier }, prepare);
       await screen.findByRole('button', { name: 'Filters' });
-      await app.navigate('Settings');
+      app.navigate('Settings');
       return app;
     }
 

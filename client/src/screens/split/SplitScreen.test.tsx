@@ -18,7 +18,7 @@ async function openSplit(names = ['Jonas', 'Amara']) {
   const user = await createUser();
   const app = await renderApp({ user, position });
   await screen.findByRole('button', { name: 'Filters' });
-  await app.navigate('Tabs', { screen: 'Split' });
+  app.navigate('Tabs', { screen: 'Split' });
   const getPickCount = async () => (await getSplitPickReference(database, user.id, neighbours[0].id).get()).data()?.count;
   return { ...app, user, neighbours, getPickCount };
 }
@@ -74,7 +74,7 @@ it('skips through more than one batch without recording a pick', async () => {
 it('sends a pick made offline after a restart', async () => {
   const app = await openSplit();
   await findCard('Jonas');
-  await app.goOffline();
+  app.goOffline();
   await pickUser('Jonas');
 
   await app.restart(app.goOnline);

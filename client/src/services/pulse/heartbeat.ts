@@ -1,9 +1,8 @@
 import { HEARTBEAT_INTERVAL_MS, SECOND_MS } from '@nearlight/common';
 import { subscribeToResume, useDeviceStore } from '../../stores/deviceStore';
 import { useLocationStore } from '../../stores/locationStore';
-import { isTransientError, SessionEndedError } from '../apiErrors';
 import { callApi } from '../callApi';
-import { logError } from '../logError';
+import { logUnexpectedError } from '../logError';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 import { enqueuePresenceRequest } from './presenceQueue';
 
@@ -16,10 +15,6 @@ async function sendHeartbeat(): Promise<void> {
   if (hasLocationResult && useDeviceStore.getState().isForeground) await callApi('sendHeartbeat', { cell });
 }
 
-function logHeartbeatError(error: unknown): void {
-  if (!isTransientError(error) && !(error instanceof SessionEndedError)) logError('sendHeartbeat failed.', error);
-}
-
 /** Sends a heartbeat on resume, in a new cell, and every 4 minutes. Movement inside a cell sends nothing. */
 export function startHeartbeat(): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -28,7 +23,7 @@ export function startHeartbeat(): Unsubscribe {
     clearTimeout(timer);
     timer = setTimeout(() => {
       scheduleHeartbeat(HEARTBEAT_INTERVAL_MS);
-      enqueuePresenceRequest(sendHeartbeat).catch(logHeartbeatError);
+      enqueuePresenceRequest(sendHeartbeat).catch((error: unknown) => logUnexpectedError('sendHeartbeat failed.', error));
     }, delayMs);
   }
 

@@ -8,9 +8,8 @@ import { subscribeToResume } from '../../stores/deviceStore';
 import { usePushStore } from '../../stores/pushStore';
 import { readSavedState, writeSavedState } from '../../stores/savedState';
 import { useSessionStore } from '../../stores/sessionStore';
-import { isTransientError, SessionEndedError } from '../apiErrors';
 import { callApi } from '../callApi';
-import { logError } from '../logError';
+import { logError, logUnexpectedError } from '../logError';
 import { getServices } from '../services';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 
@@ -59,7 +58,7 @@ async function applyRegistration(): Promise<void> {
 export function updatePushRegistration(): void {
   lastUpdate = lastUpdate.then(applyRegistration).catch((error: unknown) => {
     // The next resume tries again.
-    if (!isTransientError(error) && !(error instanceof SessionEndedError)) logError('Push registration failed.', error);
+    logUnexpectedError('Push registration failed.', error);
   });
 }
 

@@ -54,6 +54,10 @@ export const splitPickOutbox = createOutbox({
   },
 });
 
+export function skipPair(pairId: string): void {
+  if (useSplitStore.getState().pickedId === null) removeSplitPair(pairId);
+}
+
 /** Shows the pick at once, queues it, and then moves on to the next pair. */
 export function recordPick(pairId: string, pickedId: string): void {
   if (useSplitStore.getState().pickedId !== null) return;
