@@ -22,10 +22,15 @@ export async function refreshPulse(
 ): Promise<PulseFeed> {
   const { database, userId, now } = context;
   checkFilterAccess(context, filters);
-  await recordPresence(context, cell);
+  let recordedPresence: Promise<unknown> | undefined;
 
   return database.runTransaction(async (transaction) => {
-    const { cards, lastPosition } = await searchNearby(context, transaction, { cell, filters, position: null });
+    // It runs beside the search, and once however often the transaction is retried. Its refusal aborts the feed.
+    recordedPresence ??= recordPresence(context, cell);
+    const [{ cards, lastPosition }] = await Promise.all([
+      searchNearby(context, transaction, { cell, filters, position: null }),
+      recordedPresence,
+    ]);
     const search = { cell, filters, position: lastPosition };
     const feed: PulseFeed = {
       cards,
