@@ -38,7 +38,12 @@ async function createOtherUser() {
   const code = extractSignInCode(sentMails.at(-1));
   const { customToken } = await callFunction('verifySignInCode', null, { email: other.email, code, timeZone: 'UTC' });
   const { uid } = JSON.parse(decodeTokens(customToken));
-  const user = await createNearbyUser({ id: uid, birthDate: other.birthDate, cell: other.cell, profile: { displayName: 'Mira', languages: ['es'] } });
+  const user = await createNearbyUser({
+    id: uid,
+    birthDate: other.birthDate,
+    cell: other.cell,
+    profile: { displayName: 'Mira', languages: ['es'] },
+  });
   await callFunction('createMoment', user, { cell: other.cell, text: MOMENT_TEXT });
   return user;
 }

@@ -7,6 +7,7 @@ import { seedMoments } from './demoMoments';
 import { startModerationDemo } from './demoModeration';
 import { startDemoResponders } from './demoResponders';
 import { emitNotification } from './emitNotification';
+import { seedSplitPicks } from './demoSplit';
 import { createTestLoginToken, createTestUsers, type TestUsers } from './testLogins';
 
 const PRESENCE_INTERVAL_MS = 3 * MINUTE_MS;
@@ -15,6 +16,7 @@ const SEED_STEPS: ((city: DemoCity, testUsers: TestUsers) => Promise<void>)[] = 
   seedMediaChats,
   seedConversations,
   seedMoments,
+  seedSplitPicks,
 ];
 
 /** Loads the demo data, and keeps its users present and responding. The result stops them. */

@@ -25,7 +25,10 @@ export function PulseToolbar() {
           icon="options-outline"
           label={count === 0 ? t('pulse.filters.title') : t('pulse.filters.titleWithCount', { count })}
         />
-        <Chip {...chipProps} label={t(isNarrow ? 'pulse.ringLabel' : 'pulse.bandLimit', { band: settings.filters.maxBand })} />
+        <Chip
+          {...chipProps}
+          label={t(isNarrow ? 'pulse.ringLabel' : 'pulse.bandLimit', { band: settings.filters.maxBand })}
+        />
       </View>
       <SparksLeftLabel />
       {isEditing && <FilterSheet initialSettings={settings} onClose={() => setIsEditing(false)} />}

@@ -10,8 +10,24 @@ const DIVIDER_SIZE = 50;
 
 type PairSize = SplitCardSize & { minHeight: number };
 
-const REGULAR_SIZE: PairSize = { coverHeight: 86, avatarSize: 72, nameVariant: 'heading', bioLineCount: 5, bioMinHeight: 100, interestCount: 3, minHeight: 440 };
-const COMPACT_SIZE: PairSize = { coverHeight: 62, avatarSize: 48, nameVariant: 'quote', bioLineCount: 3, bioMinHeight: 60, interestCount: 2, minHeight: 280 };
+const REGULAR_SIZE: PairSize = {
+  coverHeight: 86,
+  avatarSize: 72,
+  nameVariant: 'heading',
+  bioLineCount: 5,
+  bioMinHeight: 100,
+  interestCount: 3,
+  minHeight: 440,
+};
+const COMPACT_SIZE: PairSize = {
+  coverHeight: 62,
+  avatarSize: 48,
+  nameVariant: 'quote',
+  bioLineCount: 3,
+  bioMinHeight: 60,
+  interestCount: 2,
+  minHeight: 280,
+};
 
 function useCardSize(): PairSize {
   return useIsCompactWindow() ? COMPACT_SIZE : REGULAR_SIZE;

@@ -310,7 +310,8 @@ describe('Plus and Pro', () => {
 
   it("acceptance 7: a Pro user who toggles Invisible is absent from another user's refresh", async () => {
     const other = await createNeighbour('Jonas');
-    const refreshAsOther = async () => (await callFunction('refreshPulse', other, { cell: getCellId(position) })).userIds;
+    const refreshAsOther = async () =>
+      (await callFunction('refreshPulse', other, { cell: getCellId(position) })).userIds;
     const { user } = await openPulse({ tier: 'pro' });
     await waitUntilLoaded();
     expect(await refreshAsOther()).toEqual([user.id]);

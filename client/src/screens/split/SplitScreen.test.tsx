@@ -19,7 +19,8 @@ async function openSplit(names = ['Jonas', 'Amara']) {
   const app = await renderApp({ user, position });
   await screen.findByRole('button', { name: 'Filters' });
   app.navigate('Tabs', { screen: 'Split' });
-  const getPickCount = async () => (await getSplitPickReference(database, user.id, neighbours[0].id).get()).data()?.count;
+  const getPickCount = async () =>
+    (await getSplitPickReference(database, user.id, neighbours[0].id).get()).data()?.count;
   return { ...app, user, neighbours, getPickCount };
 }
 

@@ -23,7 +23,9 @@ export function startHeartbeat(): Unsubscribe {
     clearTimeout(timer);
     timer = setTimeout(() => {
       scheduleHeartbeat(HEARTBEAT_INTERVAL_MS);
-      enqueuePresenceRequest(sendHeartbeat).catch((error: unknown) => logUnexpectedError('sendHeartbeat failed.', error));
+      enqueuePresenceRequest(sendHeartbeat).catch((error: unknown) =>
+        logUnexpectedError('sendHeartbeat failed.', error),
+      );
     }, delayMs);
   }
 
