@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 
 test('welcome and sign-in', async ({ openApp }) => {
-  const { page, captureScreen, failRequests } = await openApp();
+  const { page, captureScreen, failRequests } = await openApp({ passkeyMode: 'fake' });
   await captureScreen('welcome', { hasVariants: true });
 
   await page.getByRole('button', { name: 'Continue with e-mail' }).click();

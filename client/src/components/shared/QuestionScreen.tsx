@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { Entrance } from './Entrance';
 import { ScrollScreen } from './Screen';
 import { Text } from './Text';
 
-const NARROW_WINDOW_WIDTH = 360;
 
 interface QuestionScreenProps {
   header: ReactNode;
@@ -16,7 +16,7 @@ interface QuestionScreenProps {
 
 /** A screen that asks one thing, for sign-in and profile setup. */
 export function QuestionScreen({ header, title, subtitle, children, footer }: QuestionScreenProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <ScrollScreen

@@ -1,8 +1,9 @@
 import { SHADOWS } from '@nearlight/common';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { CountBadge } from './CountBadge';
 import { Entrance } from './Entrance';
 import { GradientFill } from './GradientFill';
@@ -19,7 +20,6 @@ const TAB_ICONS: Record<string, { active: IconName; inactive: IconName }> = {
   Profile: { active: 'person', inactive: 'person-outline' },
 };
 
-const NARROW_WINDOW_WIDTH = 360;
 
 interface TabProps {
   routeName: string;
@@ -74,7 +74,7 @@ function Tab({ routeName, label, badgeCount, isActive, isNarrow, onPress }: TabP
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const colors = useColors();
   const bottom = useBottomInset();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View

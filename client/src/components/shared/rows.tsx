@@ -1,11 +1,12 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, Switch, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { Card } from './Card';
 import { playHaptic } from './haptics';
 import { SectionTitle } from './headers';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { SwitchTrack } from './SwitchTrack';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
@@ -87,21 +88,24 @@ interface SwitchRowProps extends RowContentProps {
 }
 
 export function SwitchRow({ value, onValueChange, isDisabled = false, ...contentProps }: SwitchRowProps) {
-  const colors = useColors();
+  function toggleValue() {
+    playHaptic('selection');
+    onValueChange(!value);
+  }
+
   return (
-    <View className={ROW_CLASS_NAME}>
+    <Pressable
+      role="switch"
+      aria-label={contentProps.title}
+      accessibilityHint={contentProps.subtitle}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={toggleValue}
+      className={`active:opacity-60 ${ROW_CLASS_NAME}`}
+    >
       <RowContent {...contentProps} />
-      <View>
-        <Switch
-          aria-label={contentProps.title}
-          value={value}
-          disabled={isDisabled}
-          onValueChange={onValueChange}
-          trackColor={{ false: colors.borderStrong, true: colors.heroCore }}
-          thumbColor={colors.onHero}
-        />
-      </View>
-    </View>
+      <SwitchTrack isOn={value} />
+    </Pressable>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { LegalLink } from '../../components/account/LegalLink';
 import { PasskeySignInButton } from '../../components/auth/PasskeySignInButton';
 import { WelcomeRadar } from '../../components/auth/WelcomeRadar';
@@ -12,15 +12,15 @@ import {
   useBottomInset,
   useTopInset,
 } from '../../components/shared';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { ScreenProps } from '../../navigation/routes';
 
-const NARROW_WINDOW_WIDTH = 360;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const paddingTop = useTopInset();
   const paddingBottom = useBottomInset();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View className="flex-1 bg-hero">

@@ -53,7 +53,7 @@ export function Illustration({ name, width = 240 }: { name: IllustrationName; wi
           ))}
         </Defs>
         <Circle cx={120} cy={90} r={88} fill="none" stroke={colors.primary} strokeOpacity={0.16} />
-        <Circle cx={120} cy={90} r={70} fill={colors.primaryContainer} />
+        <Circle cx={120} cy={90} r={70} fill={colors.surfaceMuted} />
         <Sparkle x={34} y={36} size={15} fill={AVATAR_GRADIENTS.plum[0]} />
         <Sparkle x={214} y={92} size={11} fill={AVATAR_GRADIENTS.teal[0]} />
         <Circle cx={174} cy={21} r={3} fill={AVATAR_GRADIENTS.rose[0]} />
