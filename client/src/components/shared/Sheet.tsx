@@ -29,7 +29,7 @@ function OpenSheet({ onClose, title, subtitle, children, footer }: Omit<SheetPro
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismissSheet}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable tabIndex={-1} onPress={dismissSheet} className="flex-1 bg-scrim/60" />
+        <Pressable tabIndex={-1} onPress={dismissSheet} className="flex-1 bg-scrim/60 dark:bg-scrim/85" />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"

@@ -57,6 +57,7 @@ export function TextField({
           value={value}
           multiline={multiline}
           maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           textAlignVertical={multiline ? 'top' : 'center'}
           onFocus={(event) => {
@@ -67,9 +68,9 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 px-0 py-3 text-text placeholder:text-textMuted web:outline-none ${multiline ? 'max-h-56 min-h-32' : 'min-h-[49px]'}`}
+          className={`min-w-0 flex-1 px-0 py-3 web:outline-none web:placeholder:text-textMuted ${multiline ? 'max-h-56 min-h-32' : 'min-h-[49px]'}`}
           // On iOS a line height shifts the text of a single-line input off its baseline.
-          style={{ fontFamily, fontSize: Math.max(fontSize, 16), lineHeight: multiline ? lineHeight : undefined }}
+          style={{ color: colors.text, fontFamily, fontSize: Math.max(fontSize, 16), lineHeight: multiline ? lineHeight : undefined }}
           {...inputProps}
         />
       </View>

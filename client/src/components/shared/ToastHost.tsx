@@ -28,7 +28,7 @@ function ToastView({ toast }: { toast: Toast }) {
           <View
             accessible
             role={isError ? 'alert' : 'status'}
-            className={`min-h-12 flex-row items-center gap-2.5 rounded-button px-4 py-3 ${isError ? 'bg-badge' : 'bg-inverseSurface'}`}
+            className={`min-h-12 flex-row items-center gap-2.5 rounded-button border border-onHero/20 px-4 py-3 ${isError ? 'bg-badge' : 'bg-inverseSurface'}`}
             style={{ boxShadow: SHADOWS.floating }}
           >
             <Icon
