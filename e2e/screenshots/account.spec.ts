@@ -3,7 +3,9 @@ import { createOnboardingUser, createUser } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';
 
 test('settings, help and deletion', async ({ openApp }) => {
-  const { page, navigate, captureScreen, failRequests } = await openApp({ user: await createUser({ tier: 'pro', profile: { appearOffline: true } }) });
+  const { page, navigate, captureScreen, failRequests } = await openApp({
+    user: await createUser({ tier: 'pro', profile: { appearOffline: true } }),
+  });
   await navigate('Settings');
   await captureScreen('settings', { hasVariants: true });
 

@@ -1,11 +1,10 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
-import { useColors } from '../hooks/useColors';
+import { useColors, useIsDarkScheme } from '../hooks/useColors';
 
 /** Colours the surfaces that the navigators draw themselves, which show during transitions. */
 export function useNavigationTheme(): Theme {
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = useIsDarkScheme() ? DarkTheme : DefaultTheme;
   const { background, surface, primary, text, border } = useColors();
   return useMemo(
     () => ({ ...baseTheme, colors: { ...baseTheme.colors, background, card: surface, primary, text, border } }),

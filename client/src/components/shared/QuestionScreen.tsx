@@ -5,7 +5,6 @@ import { Entrance } from './Entrance';
 import { ScrollScreen } from './Screen';
 import { Text } from './Text';
 
-
 interface QuestionScreenProps {
   header: ReactNode;
   title: string;

@@ -29,7 +29,7 @@ function OpenSheet({ onClose, title, subtitle, children, footer }: Omit<SheetPro
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismissSheet}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable tabIndex={-1} onPress={dismissSheet} className="flex-1 bg-scrim/60 dark:bg-scrim/85" />
+        <Pressable tabIndex={-1} onPress={dismissSheet} className="flex-1 bg-scrim/60" />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -39,7 +39,7 @@ function OpenSheet({ onClose, title, subtitle, children, footer }: Omit<SheetPro
         <Animated.View style={[styles.panel, panelStyle]}>
           <View
             onAccessibilityEscape={dismissSheet}
-            className="shrink rounded-t-card bg-background"
+            className="shrink rounded-t-card border-t border-border bg-background"
             style={{ paddingBottom: bottomInset }}
           >
             <View {...panHandlers} className="px-5 pb-2 pt-2.5">

@@ -11,7 +11,9 @@ export function SwitchTrack({ isOn }: { isOn: boolean }) {
   }));
 
   return (
-    <View className={`w-[50px] flex-row rounded-full border-[1.5px] p-[2.5px] ${isOn ? 'border-primary bg-primary' : 'border-borderStrong bg-surfaceNeutral'}`}>
+    <View
+      className={`w-[50px] flex-row rounded-full border-[1.5px] p-[2.5px] ${isOn ? 'border-primary bg-primary' : 'border-borderStrong bg-surfaceNeutral'}`}
+    >
       <Animated.View style={thumbStyle}>
         <View className={`h-[22px] w-[22px] rounded-full ${isOn ? 'bg-onPrimary' : 'bg-borderStrong'}`} />
       </Animated.View>

@@ -20,7 +20,6 @@ const TAB_ICONS: Record<string, { active: IconName; inactive: IconName }> = {
   Profile: { active: 'person', inactive: 'person-outline' },
 };
 
-
 interface TabProps {
   routeName: string;
   label: string;

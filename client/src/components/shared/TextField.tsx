@@ -70,7 +70,12 @@ export function TextField({
           }}
           className={`min-w-0 flex-1 px-0 py-3 web:outline-none web:placeholder:text-textMuted ${multiline ? 'max-h-56 min-h-32' : 'min-h-[49px]'}`}
           // On iOS a line height shifts the text of a single-line input off its baseline.
-          style={{ color: colors.text, fontFamily, fontSize: Math.max(fontSize, 16), lineHeight: multiline ? lineHeight : undefined }}
+          style={{
+            color: colors.text,
+            fontFamily,
+            fontSize: Math.max(fontSize, 16),
+            lineHeight: multiline ? lineHeight : undefined,
+          }}
           {...inputProps}
         />
       </View>

@@ -15,7 +15,6 @@ import {
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { ScreenProps } from '../../navigation/routes';
 
-
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const paddingTop = useTopInset();
