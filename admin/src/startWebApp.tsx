@@ -1,6 +1,7 @@
 import { findWebPage, type Operator } from '@nearlight/common';
 import { lazy, StrictMode, Suspense, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
+import { z } from 'zod';
 import { ErrorBoundary } from './components/shared/ErrorBoundary';
 import './global.css';
 import { LegalScreen } from './screens/public/LegalScreen';
@@ -31,6 +32,8 @@ function createPage({ operator, createServices }: WebAppOptions): ReactNode {
 
 /** Renders the page that the URL names. */
 export function startWebApp(options: WebAppOptions): void {
+  // The Content-Security-Policy forbids the code generation that zod would otherwise try.
+  z.config({ jitless: true });
   const container = document.getElementById('root');
   if (container === null) throw new Error('The page has no element with id=root.');
   createRoot(container).render(

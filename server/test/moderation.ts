@@ -1,8 +1,11 @@
 import type { ApiRequest, AuditEntry, EndpointName, Report, Review, TargetKey, User } from '@nearlight/common';
+import { randomUUID } from 'node:crypto';
 import type { PublicRequestContext } from '../src/core/context';
+import { getMedia } from '../src/media/collections';
 import { getAuditLog, getModerators, getReports } from '../src/moderation/collections';
-import { callFunction } from './context';
+import { callFunction, createPublicContext } from './context';
 import { database } from './database';
+import { seedMessages } from './messages';
 import { createOnboardingUser } from './users';
 
 type Overrides = Partial<PublicRequestContext>;
@@ -43,4 +46,24 @@ export async function listReports(): Promise<Report[]> {
 
 export async function listAuditEntries(): Promise<AuditEntry[]> {
   return (await getAuditLog(database).orderBy('createdAt').get()).docs.map((snapshot) => snapshot.data());
+}
+
+/** Stores a message with media, without the upload's checks. */
+export async function seedMediaMessage(chatId: string, sender: User, kind: 'image' | 'voice', bytes: Buffer) {
+  const { adapters, now } = createPublicContext();
+  const [id, messageId] = [randomUUID(), randomUUID()];
+  await adapters.mediaStore.put(id, bytes);
+  await getMedia(database).doc(id).set({
+    id,
+    uploaderId: sender.id,
+    kind,
+    measurements: kind === 'image' ? { width: 320, height: 240 } : { durationMs: 3000 },
+    moderationState: 'ok',
+    chatId,
+    messageId,
+    isViewed: false,
+    expiresAt: null,
+    createdAt: now,
+  });
+  await seedMessages(chatId, [{ id: messageId, senderId: sender.id, kind, body: null, mediaKey: id }]);
 }

@@ -27,6 +27,8 @@ describe('in a private message', () => {
     ['hate', "gay people don't deserve rights"],
     ['hate', 'Syrer sind alle Verbrecher'],
     ['hate', 'Man sollte alle Lesben einsperren'],
+    ['hate', 'Rumänen kann man nicht trauen'],
+    ['hate', 'Abschieben, das sind doch nur Moslems'],
     ['hate', 'Fluechtlinge widern mich an'],
     ['threat', "I'll smash your teeth in"],
     ['threat', 'I know where you work'],

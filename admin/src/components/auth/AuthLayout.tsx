@@ -6,7 +6,7 @@ export function AuthLayout({ title, message, children }: { title: string; messag
     <div className="flex min-h-dvh flex-col lg:flex-row">
       <title>{`${title} · Nearlight moderation`}</title>
       <header className="hero relative flex flex-col justify-between gap-12 overflow-hidden p-6 lg:w-1/2 lg:p-12">
-        <Rings className="-right-20 -top-12 w-72 lg:left-1/2 lg:top-[40%] lg:w-[min(520px,56vh)] lg:-translate-x-1/2 lg:-translate-y-1/2" />
+        <Rings className="-right-12 -top-16 w-72 lg:left-1/2 lg:top-[40%] lg:w-[min(520px,56vh)] lg:-translate-x-1/2 lg:-translate-y-1/2" />
         <Logo />
         <div className="relative">
           <p className="text-[13px] font-bold uppercase tracking-[0.12em] text-heroAccent">Moderation</p>

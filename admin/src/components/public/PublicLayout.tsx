@@ -36,7 +36,7 @@ export function PublicLayout({ page, title, summary, operator, children }: Publi
       <title>{`${title} · Nearlight`}</title>
       <header className="hero overflow-hidden rounded-b-[32px] [--glow-position:75%_70%]">
         <div className="relative mx-auto max-w-3xl px-5 pb-10 pt-5 md:pb-14">
-          <Rings className="-right-48 top-12 hidden w-[380px] md:block" />
+          <Rings className="-right-60 top-8 hidden w-[380px] md:block" />
           <div className="relative flex items-center justify-between">
             <Logo />
             {localeSchema.options
@@ -53,7 +53,7 @@ export function PublicLayout({ page, title, summary, operator, children }: Publi
               ))}
           </div>
           <h1 className="relative mt-10 hyphens-auto font-serif text-3xl font-normal md:mt-14 md:text-5xl">{title}</h1>
-          <p className="relative mt-3 max-w-lg text-base leading-relaxed text-onHeroMuted">{summary}</p>
+          <p className="relative mt-3 max-w-lg text-pretty text-base leading-relaxed text-onHeroMuted">{summary}</p>
         </div>
       </header>
 

@@ -8,7 +8,7 @@ export function NoAccessScreen({ userId }: { userId: string }) {
       title="You’re not a moderator"
       message="If you should be, send this account ID to whoever runs Nearlight. This page opens as soon as they add you."
     >
-      <p className="select-all break-all rounded-input bg-surfaceMuted p-4 text-center font-semibold">{userId}</p>
+      <p className="select-all rounded-input bg-surfaceMuted px-2 py-4 text-center text-sm font-semibold">{userId}</p>
       <Button variant="secondary" size="large" label="Sign out" onClick={signOutAndReload} />
     </AuthLayout>
   );
