@@ -5,7 +5,8 @@ import type { PurchaseVerifier, StorePurchase } from '../src/adapters/billing/pu
 
 /** The records of a simulated store. They are in Firestore, so that every process of a test sees the same ones. */
 function getLedgerEntry(storeTxId: string) {
-  return getFirestore().collection('devStoreLedger').doc(storeTxId);
+  // The prefix keeps a transaction id such as __name__ from being one that Firestore reserves.
+  return getFirestore().collection('devStoreLedger').doc(`transaction_${storeTxId}`);
 }
 
 export async function getStorePurchase(storeTxId: string): Promise<StorePurchase | null> {
