@@ -3,7 +3,13 @@ import { revokeModeratorRole } from '@nearlight/server/src/moderation/moderator/
 import { database } from '@nearlight/server/test/database';
 import { createJpeg, readVoiceFixture } from '@nearlight/server/test/media';
 import { createUsersWithChat } from '@nearlight/server/test/messages';
-import { callAsModerator, createModerator, fileReport, reportAndReview, seedMediaMessage } from '@nearlight/server/test/moderation';
+import {
+  callAsModerator,
+  createModerator,
+  fileReport,
+  reportAndReview,
+  seedMediaMessage,
+} from '@nearlight/server/test/moderation';
 import { seedMoment } from '@nearlight/server/test/moments';
 import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createUser, getUser } from '@nearlight/server/test/users';

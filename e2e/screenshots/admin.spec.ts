@@ -68,6 +68,12 @@ test('moderation', async ({ page }) => {
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByRole('button', { name: 'Reinstate' })).toBeVisible();
   await capturePage(page, 'suspended');
+
+  await page.getByRole('button', { name: 'Reinstate' }).click();
+  await page.getByRole('button', { name: 'Appeal upheld' }).click();
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Nobody is suspended')).toBeVisible();
+  await capturePage(page, 'suspended-empty');
 });
 
 test('public pages', async ({ page }) => {

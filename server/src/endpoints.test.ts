@@ -32,7 +32,8 @@ const HOSTILE_VALUES = [
 /** Returns `value` with each of its parts, in turn, replaced by each hostile value. */
 function listMutations(value: unknown): unknown[] {
   if (typeof value !== 'object' || value === null) return HOSTILE_VALUES;
-  const replacePart = (key: string, part: unknown) => Object.assign(Array.isArray(value) ? [...value] : { ...value }, { [key]: part });
+  const replacePart = (key: string, part: unknown) =>
+    Object.assign(Array.isArray(value) ? [...value] : { ...value }, { [key]: part });
   const partMutations = Object.entries(value).flatMap(([key, part]) =>
     listMutations(part).map((mutation) => replacePart(key, mutation)),
   );
@@ -58,7 +59,9 @@ function sendData(name: EndpointName, caller: User, data: unknown): Promise<stri
     session: { userId: caller.id, signInProvider: 'custom', isModerator: true },
     ipAddress: '192.0.2.1',
   };
-  return getOutcome(callableDefinitions.find((definition) => definition.name === name).execute(createPublicContext(), request));
+  return getOutcome(
+    callableDefinitions.find((definition) => definition.name === name).execute(createPublicContext(), request),
+  );
 }
 
 it('every endpoint has one callable, and a well-formed sample request', async () => {
@@ -118,7 +121,9 @@ describe("a caller who names another user's resource", () => {
   const OWNED_COLLECTIONS = ['chats', 'media', 'momentReplies', 'moments', 'pairs', 'purchases', 'reports', 'sparks'];
 
   async function readOwnedDocuments() {
-    const queries = [...OWNED_COLLECTIONS, 'messages', 'chatSummaries'].map((name) => database.collectionGroup(name).get());
+    const queries = [...OWNED_COLLECTIONS, 'messages', 'chatSummaries'].map((name) =>
+      database.collectionGroup(name).get(),
+    );
     return (await Promise.all(queries)).flatMap(({ docs }) => docs.map((snapshot) => snapshot.data()));
   }
 

@@ -53,17 +53,19 @@ export async function seedMediaMessage(chatId: string, sender: User, kind: 'imag
   const { adapters, now } = createPublicContext();
   const [id, messageId] = [randomUUID(), randomUUID()];
   await adapters.mediaStore.put(id, bytes);
-  await getMedia(database).doc(id).set({
-    id,
-    uploaderId: sender.id,
-    kind,
-    measurements: kind === 'image' ? { width: 320, height: 240 } : { durationMs: 3000 },
-    moderationState: 'ok',
-    chatId,
-    messageId,
-    isViewed: false,
-    expiresAt: null,
-    createdAt: now,
-  });
+  await getMedia(database)
+    .doc(id)
+    .set({
+      id,
+      uploaderId: sender.id,
+      kind,
+      measurements: kind === 'image' ? { width: 320, height: 240 } : { durationMs: 3000 },
+      moderationState: 'ok',
+      chatId,
+      messageId,
+      isViewed: false,
+      expiresAt: null,
+      createdAt: now,
+    });
   await seedMessages(chatId, [{ id: messageId, senderId: sender.id, kind, body: null, mediaKey: id }]);
 }

@@ -7,7 +7,12 @@ import { database } from './database';
 
 export async function readQueuePage() {
   const [reports, flags] = await Promise.all([
-    getReports(database).where('state', '==', 'open').orderBy('isUnderage', 'desc').orderBy('createdAt').limit(QUEUE_PAGE_SIZE).get(),
+    getReports(database)
+      .where('state', '==', 'open')
+      .orderBy('isUnderage', 'desc')
+      .orderBy('createdAt')
+      .limit(QUEUE_PAGE_SIZE)
+      .get(),
     getPendingContent(database).orderBy('isUnderage', 'desc').orderBy('createdAt').limit(QUEUE_PAGE_SIZE).get(),
   ]);
   return { reports: reports.docs.map((report) => report.data()), flags: flags.docs.map((flag) => flag.data()) };

@@ -2,16 +2,17 @@ import { MAX_MODERATED_USER_COUNT, type ModeratedUser } from '@nearlight/common'
 import useSWR from 'swr';
 import { callApi } from '../services/callApi';
 
-async function fetchUsers(userIds: string[]): Promise<Map<string, ModeratedUser>> {
+// Not a Map: SWR finds any two Maps equal, and would keep the first result.
+async function fetchUsers(userIds: string[]): Promise<Record<string, ModeratedUser>> {
   const requests = [];
   for (let index = 0; index < userIds.length; index += MAX_MODERATED_USER_COUNT) {
     requests.push(callApi('getModeratedUsers', { userIds: userIds.slice(index, index + MAX_MODERATED_USER_COUNT) }));
   }
-  return new Map((await Promise.all(requests)).flatMap(({ users }) => users).map((user) => [user.id, user]));
+  return Object.fromEntries((await Promise.all(requests)).flatMap(({ users }) => users).map((user) => [user.id, user]));
 }
 
 /** Returns the users by id, for the names in a list. */
-export function useModeratedUsers(userIds: string[]): Map<string, ModeratedUser> | undefined {
+export function useModeratedUsers(userIds: string[]): Record<string, ModeratedUser> | undefined {
   const sortedIds = [...new Set(userIds)].sort();
   const options = { keepPreviousData: true, revalidateOnFocus: false };
   return useSWR(['users', sortedIds], () => fetchUsers(sortedIds), options).data;
@@ -20,5 +21,5 @@ export function useModeratedUsers(userIds: string[]): Map<string, ModeratedUser>
 /** `user` is undefined while it loads, and null once the account is erased. */
 export function useModeratedUser(userId: string) {
   const { data, error, mutate } = useSWR(['user', userId], () => fetchUsers([userId]));
-  return { user: data && (data.get(userId) ?? null), error, retry: () => void mutate() };
+  return { user: data && (data[userId] ?? null), error, retry: () => void mutate() };
 }

@@ -19,7 +19,7 @@ interface QueueCardProps {
 }
 
 function getExcerpt({ reports, flag }: QueueGroup): string {
-  if (flag !== undefined) return flag.mediaKey === null ? flag.text : MEDIA_LABELS.image;
+  if (flag !== undefined) return flag.mediaKey === null ? flag.text.trim().replace(/\n+/g, ' · ') : MEDIA_LABELS.image;
   const evidence = reports[0]?.evidence;
   const entry = evidence?.entries.findLast(({ isByAuthor }) => isByAuthor);
   return (entry && (entry.text ?? MEDIA_LABELS[entry.kind])) ?? evidence?.profile?.bio ?? '';
@@ -29,7 +29,7 @@ export function QueueCard({ group, user, isSelected, onOpen, onMove }: QueueCard
   const { target, reports, flag, createdAt } = group;
   const { label, icon } = TARGET_TYPES[target.targetType];
   const reasons = new Set([...reports.map(({ reason }) => reason), ...(flag?.category ? [flag.category] : [])]);
-  const name = user ? getUserName(user) : (reports[0]?.evidence?.profile?.displayName ?? 'Member');
+  const name = getUserName(user);
   const buttonRef = useRef<HTMLButtonElement>(null);
 
   useEffect(() => {
@@ -58,7 +58,7 @@ export function QueueCard({ group, user, isSelected, onOpen, onMove }: QueueCard
         onKeyDown={handleKeyDown}
         className={`card flex w-full scroll-my-4 gap-3.5 p-4 text-left ${isSelected ? 'md:ring-2 md:ring-primary' : 'hover:ring-2 hover:ring-border'}`}
       >
-        <Avatar userId={target.authorId} name={user ? user.displayName : name} badgeIcon={icon} />
+        <Avatar userId={target.authorId} name={user?.displayName} badgeIcon={icon} />
         <span className="flex min-w-0 flex-1 flex-col gap-2">
           <span>
             <span className="flex items-baseline justify-between gap-2 text-[13px] text-textMuted">

@@ -91,8 +91,8 @@ export function ReviewPanel({ target, onBack }: { target: ModerationTarget; onBa
           {group === undefined && (reports.error || flags.error ? <ErrorState /> : <SkeletonList count={2} />)}
           {group !== undefined && (
             <>
-              <EvidenceSections group={group} user={user} />
               <ReportsSection group={group} />
+              <EvidenceSections group={group} user={user} />
               <HistorySection userId={authorId} reviewedTargetId={targetId} />
             </>
           )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { IoDocumentText } from 'react-icons/io5';
 import { AuditRow } from '../../components/moderation/AuditRow';
+import { getUserName } from '../../components/moderation/UserHeader';
 import { Button } from '../../components/shared/Button';
 import { PageTitle, ScrollPage } from '../../components/shared/layout';
 import { EmptyState, ErrorState, SkeletonList } from '../../components/shared/states';
@@ -30,7 +31,7 @@ export function AuditLogScreen() {
     return (
       <ul className="card divide-y divide-border p-5">
         {entries.map((entry) => (
-          <AuditRow key={entry.id} entry={entry} userName={users?.get(entry.authorId)?.displayName ?? 'Member'} />
+          <AuditRow key={entry.id} entry={entry} userName={getUserName(users?.[entry.authorId])} />
         ))}
       </ul>
     );

@@ -55,7 +55,7 @@ export function QueueScreen() {
               <QueueCard
                 key={group.key}
                 group={group}
-                user={users?.get(group.target.authorId)}
+                user={users?.[group.target.authorId]}
                 isSelected={index === selectedIndex}
                 onMove={(offset) => selectIndex(index + offset)}
                 onOpen={() => {
