@@ -3,6 +3,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 const BUNDLE_DIRECTORY = path.resolve(__dirname, '../dist/_expo/static/js');
+const MAX_BUNDLE_MEGABYTES = 7;
 const FIRST_PARTY_SOURCE_PATTERN = /^\/?(client\/(index\.ts|global\.css|src\/|modules\/|assets\/)|common\/src\/)/;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
@@ -22,8 +23,13 @@ function checkBundle(platform: string): void {
   if (unexpectedSources.length > 0) {
     throw new Error(`The ${platform} bundle contains non-production modules: ${unexpectedSources.join(', ')}`);
   }
-  const megabytes = (statSync(bundlePath).size / 1e6).toFixed(2);
-  console.log(`${platform}: ${megabytes} MB of Hermes bytecode from ${sources.length} modules, none from dev/.`);
+  const megabytes = statSync(bundlePath).size / 1e6;
+  if (megabytes > MAX_BUNDLE_MEGABYTES) {
+    throw new Error(`The ${platform} bundle is ${megabytes} MB; the limit is ${MAX_BUNDLE_MEGABYTES} MB.`);
+  }
+  console.log(
+    `${platform}: ${megabytes.toFixed(2)} MB of Hermes bytecode from ${sources.length} modules, none from dev/.`,
+  );
 }
 
 ['ios', 'android'].forEach(checkBundle);

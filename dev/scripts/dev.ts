@@ -16,7 +16,7 @@ function printInstructions(isLan: boolean): void {
   console.log(`
 Nearlight is running. Ctrl-C stops everything.
 
-  App       http://localhost:${PORTS.metro} (use a private window for a second member)
+  App       http://localhost:${PORTS.metro} (in a phone-sized window; a second member needs a private one)
   Phone     ${phoneText}
   Admin     http://${LOOPBACK_HOST}:${PORTS.admin}/admin (public pages: /terms, /privacy, /delete-account)
   Dev menu  the tab on the app's right edge: test logins, sign-in codes, location

@@ -1,7 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@nearlight/common';
-import { getPasskeys, hashDocumentId } from '@nearlight/server/src/auth/passkeys/collections';
-import { database } from '@nearlight/server/test/database';
-import { registerPasskey } from '@nearlight/server/test/passkeys';
+import { seedPasskey } from '@nearlight/server/test/passkeys';
 import { createUser } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';
 
@@ -32,11 +30,12 @@ test('offer and empty list', async ({ openApp }) => {
 
 test('list', async ({ openApp }) => {
   const user = await createUser();
-  const { credentialId } = await registerPasskey(user, { aaguid: 'fbfc3007-154e-4ecc-8c0b-6e020557d7bd' });
-  await getPasskeys(database)
-    .doc(hashDocumentId(credentialId))
-    .update({ createdAt: Date.now() - 40 * DAY_MS, lastUsedAt: Date.now() - 3 * HOUR_MS });
-  await registerPasskey(user, { aaguid: 'ea9b8d66-4d01-1d21-3ce4-b6b48cb575d4' });
+  await seedPasskey(user, {
+    providerName: 'Apple Passwords',
+    createdAt: Date.now() - 40 * DAY_MS,
+    lastUsedAt: Date.now() - 3 * HOUR_MS,
+  });
+  await seedPasskey(user, { providerName: 'Google Password Manager' });
   const { page, navigate, goOffline, captureScreen } = await openApp({ user, passkeyMode: 'fake' });
 
   await navigate('Passkeys');

@@ -1,5 +1,5 @@
 import { buildSync } from 'esbuild';
-import { cpSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createBundleOptions, functionsManifest } from './bundleOptions';
 
@@ -9,3 +9,10 @@ rmSync(outputDirectory, { recursive: true, force: true });
 buildSync(createBundleOptions(path.resolve(__dirname, '../src/index.ts'), outputDirectory));
 writeFileSync(path.join(outputDirectory, 'package.json'), JSON.stringify(functionsManifest, null, 2));
 cpSync(path.resolve(__dirname, '../../admin/dist'), path.join(outputDirectory, 'web'), { recursive: true });
+
+// The Firebase CLI reads .env and .env.<project id> from the directory that it deploys.
+for (const fileName of readdirSync(path.dirname(outputDirectory))) {
+  if (fileName.startsWith('.env') && fileName !== '.env.example') {
+    cpSync(path.resolve(outputDirectory, '..', fileName), path.join(outputDirectory, fileName));
+  }
+}

@@ -14,8 +14,6 @@ export const mediaDetailsSchema = z.union([
   z.object({ durationMs: countSchema, waveform: waveformSchema }),
 ]);
 
-export type MediaDetails = z.infer<typeof mediaDetailsSchema>;
-
 /** chats/{chatId}/messages/{messageId}. Read by both users while the chat is open. */
 export const messageSchema = z.object({
   id: idSchema,

@@ -53,8 +53,6 @@ export const evidenceSchema = z.object({
   entries: z.array(evidenceEntrySchema),
 });
 
-export type Evidence = z.infer<typeof evidenceSchema>;
-
 const queueItemSchema = moderationTargetSchema.extend({ isUnderage: z.boolean(), createdAt: timestampSchema });
 
 /** reports/{reportId}. Read by moderators. */

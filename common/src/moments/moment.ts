@@ -46,8 +46,6 @@ export type ReceivedReply = z.infer<typeof receivedReplySchema>;
 
 export const repliesCursorSchema = z.object({ createdAt: timestampSchema, tieBreaker: z.number() });
 
-export type RepliesCursor = z.infer<typeof repliesCursorSchema>;
-
 export const repliesPageSchema = z.object({
   replies: z.array(receivedReplySchema),
   nextCursor: repliesCursorSchema.nullable(),

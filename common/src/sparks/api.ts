@@ -6,8 +6,6 @@ import { sparkBalanceSchema } from './allowance';
 
 export const sparkSourceSchema = z.enum(['pulse', 'moment', 'notification', 'split']);
 
-export type SparkSource = z.infer<typeof sparkSourceSchema>;
-
 export const sparksEndpoints = {
   sendSpark: {
     request: z.object({

@@ -1,25 +1,23 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePasskeyAction } from '../../hooks/usePasskeyAction';
 import { arePasskeysSupported, signInWithPasskey } from '../../services/auth/passkeys';
-import { Button, showToast } from '../shared';
+import { Banner, Button } from '../shared';
 
 export function PasskeySignInButton() {
   const { t } = useTranslation();
   const { run, isPending, errorText } = usePasskeyAction(signInWithPasskey);
 
-  useEffect(() => {
-    if (errorText !== null) showToast(errorText, { tone: 'error' });
-  }, [errorText]);
-
   if (!arePasskeysSupported()) return null;
   return (
-    <Button
-      label={t('auth.passkeys.signIn')}
-      icon="finger-print"
-      variant="onHeroMuted"
-      isLoading={isPending}
-      onPress={run}
-    />
+    <>
+      <Button
+        label={t('auth.passkeys.signIn')}
+        icon="finger-print"
+        variant="onHeroMuted"
+        isLoading={isPending}
+        onPress={run}
+      />
+      {errorText !== null && <Banner variant="error" title={errorText} />}
+    </>
   );
 }

@@ -17,7 +17,7 @@ export { HeroBackground } from './HeroBackground';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
-export { Illustration, type IllustrationName } from './illustrations/Illustration';
+export { Illustration } from './illustrations/Illustration';
 export { useBottomInset, useTabBarInset, useTopInset } from './insets';
 export { LightStatusBar } from './LightStatusBar';
 export { Note } from './Note';
