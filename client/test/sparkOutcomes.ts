@@ -45,7 +45,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export function waitForRoute(name: string): Promise<void> {
-  return waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe(name));
+  return waitFor(() => expect(navigationRef.isReady() && navigationRef.getCurrentRoute()?.name).toBe(name));
 }
 
 /** Declares one test for each outcome of a Spark that is sent by `path`. */

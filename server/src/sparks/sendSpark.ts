@@ -1,6 +1,5 @@
 import {
   ApiError,
-  getEffectiveSettings,
   getEffectiveSparkState,
   getSparkBalance,
   MINUTE_MS,
@@ -12,6 +11,7 @@ import {
   type Wallet,
 } from '@nearlight/common';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';
 import { readRateLimit, type RateLimit } from '../core/rateLimit';
@@ -19,8 +19,7 @@ import { checkText } from '../moderation/checkText';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { getMoments, isPublished } from '../moments/collections';
 import { writeNotification } from '../notifications/writeNotification';
-import { requireAvailableAccount } from '../profile/availableAccounts';
-import { getProfiles } from '../profile/collections';
+import { getAvailableAccounts } from '../profile/availableAccounts';
 import { getSplitPickReference } from '../split/collections';
 import { writeAcceptance } from './answerSpark';
 import { chargeWallet } from './chargeWallet';
@@ -40,9 +39,9 @@ async function getDocument<Model>(transaction: Transaction, reference: DocumentR
 async function getPublishedMomentId(
   { database, userId, now }: RequestContext,
   transaction: Transaction,
-  { toId, momentId }: Request,
+  { toId, source, momentId }: Request,
 ): Promise<string | null> {
-  if (momentId === null) return null;
+  if (momentId === null || source === 'split') return null;
   const moment = await getDocument(transaction, getMoments(database).doc(momentId));
   return moment !== undefined && isPublished(moment, now) && [userId, toId].includes(moment.authorId) ? momentId : null;
 }
@@ -57,33 +56,35 @@ async function isSplitLocked(
   return pickCount < SPLIT_UNLOCK_PICK_COUNT;
 }
 
-async function getPendingSpark(
-  { database, now }: RequestContext,
-  transaction: Transaction,
-  pair: Pair | undefined,
-): Promise<Spark | null> {
-  if (!pair?.pendingSparkId) return null;
-  const spark = await getDocument(transaction, getSparks(database).doc(pair.pendingSparkId));
-  return spark !== undefined && getEffectiveSparkState(spark, now) === 'pending' ? spark : null;
+/** Returns the Spark that an earlier attempt of this request created, and the pair's pending Spark. */
+async function getPairSparks(context: RequestContext, transaction: Transaction, pair: Pair | undefined) {
+  const sparkId = deriveDocumentId(context);
+  const pendingId = pair?.pendingSparkId ?? sparkId;
+  // Two users without a pair document have no Sparks.
+  const ids = pair === undefined ? [] : [...new Set([sparkId, pendingId])];
+  const sparks = await getDocumentsById(transaction, getSparks(context.database), ids);
+  const lastSpark = sparks.get(pendingId);
+  const isPending = lastSpark !== undefined && getEffectiveSparkState(lastSpark, context.now) === 'pending';
+  return { sentSpark: sparks.get(sparkId), pendingSpark: isPending ? lastSpark : null };
 }
 
 async function readState(context: RequestContext, transaction: Transaction, request: Request) {
   const { database, userId } = context;
-  const [recipient, recordRateLimitUse, momentId, isLocked, profile, wallet, pair, sentSpark] = await Promise.all([
-    requireAvailableAccount(context, transaction, userId, request.toId),
+  const { toId } = request;
+  const [accounts, recordRateLimitUse, momentId, isLocked, wallet, pair] = await Promise.all([
+    getAvailableAccounts(context, transaction, userId, [userId, toId]),
     readRateLimit(context, transaction, SPARK_RATE_LIMIT, userId),
     getPublishedMomentId(context, transaction, request),
     isSplitLocked(context, transaction, request),
-    getDocument(transaction, getProfiles(database).doc(userId)),
     getDocument(transaction, getWallets(database).doc(userId)),
-    getDocument(transaction, getPairReference(database, userId, request.toId)),
-    getDocument(transaction, getSparks(database).doc(deriveDocumentId(context))),
+    getDocument(transaction, getPairReference(database, userId, toId)),
   ]);
-  if (profile === undefined || wallet === undefined) {
-    throw new ApiError('accountDeleted', `User ${userId} has no profile or wallet.`);
-  }
-  const pendingSpark = await getPendingSpark(context, transaction, pair);
-  return { recipient, recordRateLimitUse, momentId, isLocked, profile, wallet, pair, sentSpark, pendingSpark };
+  const [sender, recipient] = [accounts.get(userId), accounts.get(toId)];
+  if (wallet === undefined) throw new ApiError('accountDeleted', `User ${userId} has no wallet.`);
+  if (sender === undefined) throw new ApiError('senderProfileHidden', `User ${userId} has no published profile.`);
+  if (recipient === undefined) throw new ApiError('userUnavailable', `User ${toId} is unavailable.`);
+  const sparks = await getPairSparks(context, transaction, pair);
+  return { sender, recipient, recordRateLimitUse, momentId, isLocked, wallet, pair, ...sparks };
 }
 
 function writeSpark(context: RequestContext, transaction: Transaction, spark: Spark, pair: Pair | undefined): void {
@@ -123,12 +124,10 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
   const moderationState = ultraMessage === null ? 'ok' : checkText(context, ultraMessage, 'message', 'ultraMessage');
 
   return database.runTransaction(async (transaction): Promise<Response> => {
-    const { sentSpark, pendingSpark, pair, profile, wallet, ...state } = await readState(context, transaction, request);
+    const { sentSpark, pendingSpark, pair, wallet, ...state } = await readState(context, transaction, request);
     if (sentSpark !== undefined) return createSentResponse(context, request, sentSpark, wallet); // Retried request.
     if (pair?.chatId) return { outcome: 'chatOpen', chatId: pair.chatId };
     if (pendingSpark?.fromId === user.id) return { outcome: 'alreadyPending' };
-    if (profile.moderationState === 'hidden')
-      throw new ApiError('senderProfileHidden', `User ${user.id} has a hidden profile.`);
     if (pendingSpark !== null)
       return { outcome: 'accepted', chatId: writeAcceptance(context, transaction, pendingSpark) };
 
@@ -150,7 +149,7 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
       state: 'pending',
       momentId: state.momentId,
       // The band would tell the recipient that an invisible sender is nearby.
-      band: getEffectiveSettings(profile, user, now).invisible ? null : request.band,
+      band: state.sender.settings.invisible ? null : request.band,
       chatId: null,
       createdAt: now,
       expiresAt: now + SPARK_LIFETIME_MS,

@@ -79,7 +79,7 @@ export function SparkFooter({ target }: { target: SparkTarget }) {
         </View>
       )}
       {caption !== null && (
-        <Text variant="caption" color="textMuted" className="text-center">
+        <Text variant="caption" color="textMuted" className="-mb-2 text-center">
           {caption}
         </Text>
       )}

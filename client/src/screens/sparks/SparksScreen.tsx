@@ -101,7 +101,7 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
           data={rows}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
-          maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0.2 }}
+          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: bottomInset }}
         />
       )}

@@ -96,6 +96,13 @@ it('marks a sandbox transaction as a test', async () => {
   expect(await getPurchase()).toMatchObject({ isTest: true });
 });
 
+it('finds a sandbox transaction while production answers status=401', async () => {
+  responsesByPath.set('/production/inApps/v1/transactions/2000', { status: 401 });
+  await addTransaction({ ...packTransaction, environment: 'Sandbox' }, 'sandbox');
+
+  expect(await getPurchase()).toMatchObject({ productId: 'sparks_5' });
+});
+
 it('reports a refund as revoked', async () => {
   await addTransaction({ ...packTransaction, revocationDate: 500 });
 
