@@ -1,11 +1,11 @@
 import { getOtherUserId, MINUTE_MS, type ApiResponse, type Message, type ParsedRequest } from '@nearlight/common';
+import { getUsers } from '../account/collections';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';
 import { readRateLimit, type RateLimit } from '../core/rateLimit';
 import { getMedia } from '../media/collections';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { writeNotification } from '../notifications/writeNotification';
-import { requireAvailableAccount } from '../profile/availableAccounts';
 import { createChatUnavailableError, isInOpenChat } from './chatAccess';
 import { getChats, getMessages } from './collections';
 import { prepareContent } from './prepareContent';
@@ -22,18 +22,20 @@ export function sendMessage(
   const messageId = deriveDocumentId(context);
 
   return database.runTransaction(async (transaction) => {
-    const [chatSnapshot, messageSnapshot, recordUse] = await Promise.all([
-      transaction.get(getChats(database).doc(chatId)),
-      transaction.get(getMessages(database, chatId).doc(messageId)),
-      readRateLimit(context, transaction, MESSAGE_RATE_LIMIT, userId),
-    ]);
-    const chat = chatSnapshot.data();
+    const chat = (await transaction.get(getChats(database).doc(chatId))).data();
     if (!isInOpenChat(chat, userId)) throw createChatUnavailableError(chatId);
-    const storedMessage = messageSnapshot.data();
-    if (storedMessage) return { message: storedMessage }; // Retried request.
 
     const recipientId = getOtherUserId(chat, userId);
-    await requireAvailableAccount(context, transaction, userId, recipientId);
+    const [messageSnapshot, recipientSnapshot, recordUse] = await Promise.all([
+      transaction.get(getMessages(database, chatId).doc(messageId)),
+      transaction.get(getUsers(database).doc(recipientId)),
+      readRateLimit(context, transaction, MESSAGE_RATE_LIMIT, userId),
+    ]);
+    const storedMessage = messageSnapshot.data();
+    if (storedMessage) return { message: storedMessage }; // Retried request.
+    // A block or an unmatch closes the chat in its own transaction, so only the recipient's status remains to check.
+    if (recipientSnapshot.data()?.status !== 'active') throw createChatUnavailableError(chatId);
+
     const message: Message = {
       ...(await prepareContent(context, transaction, chat, request)),
       id: messageId,
