@@ -6,7 +6,7 @@ import { database } from './database';
 import { createPoseFrame } from './faceFixtures';
 import { uploadBytes } from './media';
 
-export async function uploadFrames(user: User, { poses }: VerificationChallenge): Promise<string[]> {
+async function uploadFrames(user: User, { poses }: VerificationChallenge): Promise<string[]> {
   const frameKeys: string[] = [];
   for (const pose of poses) frameKeys.push(await uploadBytes(user, 'verification', await createPoseFrame(pose)));
   return frameKeys;

@@ -6,7 +6,7 @@ import { createAccountStore } from './accountStore';
 const MAX_AGE_MS = 30 * SECOND_MS;
 const MAX_SAVED_ENTRY_COUNT = 200;
 
-export interface LookupState<Value> {
+interface LookupState<Value> {
   /** `value` is null when the content is gone. */
   entries: Record<string, { value: Value | null; fetchedAt: number }>;
   failedKeys: string[];

@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 import { createAccountStore } from './accountStore';
 
-export interface Capture {
+interface Capture {
   challenge: VerificationChallenge;
   frames: Uint8Array[];
 }

@@ -16,12 +16,12 @@ export const REPLIES_PAGE_SIZE = 10;
 export const MAX_MOMENT_LOOKUP_COUNT = 30;
 
 /** The sort position of the last Moment that was scanned. It holds neither a cell nor a Moment's id. */
-export const momentsCursorSchema = z.object({ expiresAt: timestampSchema, tieBreaker: z.number() });
+const momentsCursorSchema = z.object({ expiresAt: timestampSchema, tieBreaker: z.number() });
 
 export type MomentsCursor = z.infer<typeof momentsCursorSchema>;
 
 /** A user replies to a Moment at most once, so this pair identifies a reply. */
-export const replyKeySchema = z.object({ momentId: idSchema, senderId: idSchema });
+const replyKeySchema = z.object({ momentId: idSchema, senderId: idSchema });
 
 export type ReplyKey = z.infer<typeof replyKeySchema>;
 

@@ -22,7 +22,7 @@ export const depthGridSchema = z.array(z.number().int().min(0).max(65535)).lengt
 
 export type DepthGrid = z.infer<typeof depthGridSchema>;
 
-export const verificationFailureSchema = z.enum([
+const verificationFailureSchema = z.enum([
   'noFace',
   'multipleFaces',
   'faceTooSmall',
@@ -64,7 +64,7 @@ export function getRecentRetryTimes(retryTimes: readonly number[], now: number):
   return retryTimes.filter((retryTime) => now - retryTime < DAY_MS);
 }
 
-export interface RetryAllowance {
+interface RetryAllowance {
   remainingCount: number;
   /** The time of the next possible retry, or null while remainingCount is positive. */
   availableAt: number | null;
