@@ -31,6 +31,8 @@ describe('in a private message', () => {
     ['hate', 'Abschieben, das sind doch nur Moslems'],
     ['hate', 'Fluechtlinge widern mich an'],
     ['threat', "I'll smash your teeth in"],
+    ['threat', "I'll kill you lol"],
+    ['threat', 'I will stab you at work'],
     ['threat', 'I know where you work'],
     ['threat', 'pay or I will leak your nudes'],
     ['threat', 'Das wirst du noch bereuen'],

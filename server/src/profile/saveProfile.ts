@@ -41,7 +41,9 @@ export async function saveProfile(
     // Unchanged text keeps its state, so that saving again neither undoes a moderator's decision nor queues it twice.
     const storedProfile = profileSnapshot.data();
     const isTextUnchanged = storedProfile?.displayName === fields.displayName && storedProfile.bio === fields.bio;
-    const moderationState = isTextUnchanged ? storedProfile.moderationState : moderateProfileText(context, fields);
+    let moderationState = isTextUnchanged ? storedProfile.moderationState : moderateProfileText(context, fields);
+    // A hidden profile returns to the queue, since changing one letter would otherwise undo the decision unseen.
+    if (!isTextUnchanged && storedProfile?.moderationState === 'hidden') moderationState = 'pending';
 
     transaction.set(profileReference, {
       ...DEFAULT_PAID_SETTINGS,

@@ -66,7 +66,7 @@ export function QueueCard({ group, user, isSelected, onOpen, onMove }: QueueCard
               <RelativeTime timestamp={createdAt} />
             </span>
             <span className="block text-[13px] text-textMuted">
-              {label} · {reports.length > 0 ? formatCount(reports.length, 'report') : 'flagged automatically'}
+              {label} · {reports.length > 0 ? formatCount(reports.length, 'report') : 'flagged'}
             </span>
           </span>
           <span className="user-text line-clamp-2 !whitespace-normal text-sm empty:hidden">{getExcerpt(group)}</span>

@@ -58,7 +58,7 @@ export function KeyHint({ letter }: { letter: string }) {
   return (
     <kbd
       aria-hidden
-      className="hidden size-5 items-center justify-center rounded-md font-sans text-xs font-semibold ring-1 ring-borderStrong/60 lg:inline-flex"
+      className="hidden size-5 shrink-0 items-center justify-center rounded-md font-sans text-xs font-semibold ring-1 ring-borderStrong/60 xl:inline-flex"
     >
       {letter}
     </kbd>

@@ -9,7 +9,7 @@ export type PatternElement =
   | { type: 'gap'; maximumWordCount: number; negations: PhraseIndex }
   | { type: 'clauseStart' | 'clauseEnd' };
 
-export interface Pattern {
+interface Pattern {
   rule: TextRule;
   elements: PatternElement[];
 }

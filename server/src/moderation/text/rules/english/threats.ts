@@ -33,7 +33,8 @@ export const THREAT_RULES: TextRule[] = [
     category: 'threat',
     results: QUEUE,
     patterns: [
-      '[{intent}, {desire}] ~4 [kill, {lethalAct}, {violentAct}] [{you}, {your} {relative}] ![a, an, some, at, lol, haha]',
+      '[{intent}, {desire}] ~4 [kill, {lethalAct}, {violentAct}] [{you}, {your} {relative}] ![a, an, some, at]',
+      '{intent} ~4 [kill, {lethalAct}] {you} at [night, home, work, {your}]',
       '[{intent}, {desire}] ~4 [{lethalAct}, kill, shoot] [him, her, them, everyone, everybody, people, my ex] ![a, an]',
       '[{intent}, {desire}] ~3 [break, smash, bash, crack, snap, crush, kick, punch, rip, knock] ~3 {your} ~1 {bodyPart}',
       '[{intent}, {desire}] ~3 [beat, fuck, cut, mess] {you} up',
