@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@nearlight/common';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { navigationRef } from '../navigation/navigationRef';
+import { useChatListStore } from '../stores/chatListStore';
 import { useOwnMomentsStore } from '../stores/momentsStore';
 import { usePushHistoryStore, usePushStore } from '../stores/pushStore';
 import { useSparksStore } from '../stores/sparksStore';
@@ -24,13 +25,14 @@ export function useIsPushOfferDue(): boolean {
   const hasAnsweredOffer = usePushHistoryStore((state) => state.hasAnsweredOffer);
   const hasSentSpark = useSparksStore(({ sent }) => Boolean(sent?.length));
   const hasMoment = useOwnMomentsStore(({ moments }) => moments.length > 0);
+  const hasChat = useChatListStore(({ summaries }) => summaries.length > 0);
   const isOfferRoute = useSyncExternalStore(subscribeToNavigation, isOnOfferRoute);
   // Each open sheet adds a toast host to the app's own.
   const isSheetOpen = useToastStore(({ hostIds }) => hostIds.length > 1);
   const [hasWaited, setHasWaited] = useState(false);
 
   const isOfferPending = isRequestable && !hasAnsweredOffer;
-  const canInterrupt = isOfferPending && (hasSentSpark || hasMoment) && isOfferRoute && !isSheetOpen;
+  const canInterrupt = isOfferPending && (hasSentSpark || hasMoment || hasChat) && isOfferRoute && !isSheetOpen;
 
   useEffect(() => {
     if (!canInterrupt) return;

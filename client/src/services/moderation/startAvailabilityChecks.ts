@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand';
+import { useChatListStore } from '../../stores/chatListStore';
 import { useNotificationStore } from '../../stores/notificationStore';
 import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
 import { usePulseStore } from '../../stores/pulseStore';
@@ -25,6 +26,7 @@ function watchUserIds<State>(
  */
 export function startAvailabilityChecks(): Unsubscribe {
   return combineSubscriptions([
+    watchUserIds(useChatListStore, ({ summaries }) => summaries.map(({ otherUserId }) => otherUserId)),
     watchUserIds(useNotificationStore, ({ notifications }) => notifications.map(({ actorId }) => actorId)),
     watchUserIds(useSparksStore, ({ received }) => received?.map(({ fromId }) => fromId) ?? []),
     watchUserIds(useSparksStore, ({ sent }) => sent?.map(({ toId }) => toId) ?? []),
