@@ -7,6 +7,7 @@ import { registerPushToken } from '../src/notifications/pushTokens';
 import { getNotificationId, writeNotification } from '../src/notifications/writeNotification';
 import { createContext, createPublicContext } from './context';
 import { database } from './database';
+import { seedMoment, seedReply } from './moments';
 import { createNearbyUser, type NearbyUserOptions } from './presence';
 
 /** Stores a notification and returns its id. */
@@ -21,14 +22,30 @@ export async function createNotification(
   return getNotificationId(input);
 }
 
+/** Stores a Moment by `author`, a reply to it by `sender`, and the reply's notification. */
+export async function createReplyNotification(
+  author: Pick<User, 'id'>,
+  sender: Pick<User, 'id'>,
+  { text = 'I have a spare racket. Saturday?', now = Date.now() } = {},
+) {
+  const moment = await seedMoment(author, { text: 'Looking for a tennis partner who forgives a bad backhand.' });
+  await seedReply(moment, sender, { text });
+  await createNotification(author, { kind: 'momentReply', actorId: sender.id, band: 5, momentId: moment.id }, now);
+  return moment;
+}
+
 export async function listNotifications(user: Pick<User, 'id'>): Promise<AppNotification[]> {
   return (await getNotifications(database, user.id).get()).docs.map((snapshot) => snapshot.data());
+}
+
+export async function setNearbyPreference(user: Pick<User, 'id'>, notifyNearby: boolean): Promise<void> {
+  await getPreferencesReference(database, user.id).set({ notifyNearby }, { merge: true });
 }
 
 /** A nearby user who has turned on nearby alerts. */
 export async function createNearbySubscriber(options: NearbyUserOptions = {}): Promise<User> {
   const user = await createNearbyUser({ ...options, presence: { acceptsNearbyAlerts: true } });
-  await getPreferencesReference(database, user.id).set({ notifyNearby: true }, { merge: true });
+  await setNearbyPreference(user, true);
   return user;
 }
 

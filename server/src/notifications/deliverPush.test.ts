@@ -23,7 +23,7 @@ beforeEach(async () => {
   ({ token } = await registerDevice(recipient));
 });
 
-function createReplyNotification() {
+function storeNotification() {
   return createNotification(recipient, { kind: 'momentReply', actorId: actor.id, band: 5, momentId: randomUUID() });
 }
 
@@ -41,7 +41,7 @@ async function runDelivery(notificationId: string, { pushes, pushSender } = crea
 }
 
 it('sends the actor’s name, a fixed text and ids, and no band', async () => {
-  const notificationId = await createReplyNotification();
+  const notificationId = await storeNotification();
 
   expect(await runDelivery(notificationId)).toEqual([
     {
@@ -65,7 +65,7 @@ it('sends the actor’s name, a fixed text and ids, and no band', async () => {
 it('writes the text in the recipient’s language', async () => {
   await setPreferences({ locale: 'de' });
 
-  expect(await runDelivery(await createReplyNotification())).toMatchObject([
+  expect(await runDelivery(await storeNotification())).toMatchObject([
     { body: 'Hat auf deinen Moment geantwortet' },
   ]);
 });
@@ -73,11 +73,11 @@ it('writes the text in the recipient’s language', async () => {
 it('keeps markup and placeholders in a name as text', async () => {
   actor = await createUser({ profile: { displayName: '<script>{{name}}$t(key)' } });
 
-  expect(await runDelivery(await createReplyNotification())).toMatchObject([{ title: '<script>{{name}}$t(key)' }]);
+  expect(await runDelivery(await storeNotification())).toMatchObject([{ title: '<script>{{name}}$t(key)' }]);
 });
 
 it('sends once when the trigger fires three times in parallel', async () => {
-  const notificationId = await createReplyNotification();
+  const notificationId = await storeNotification();
 
   const results = await Promise.all([1, 2, 3].map(() => runDelivery(notificationId)));
 
@@ -101,21 +101,21 @@ it.each(notificationKindSchema.options)('sends kind=%s only while its setting is
 });
 
 it('sends nothing for a notification that has been seen', async () => {
-  const notificationId = await createReplyNotification();
+  const notificationId = await storeNotification();
   await getNotifications(database, recipient.id).doc(notificationId).update({ seen: true });
 
   expect(await runDelivery(notificationId)).toEqual([]);
 });
 
 it('sends nothing after a block', async () => {
-  const notificationId = await createReplyNotification();
+  const notificationId = await storeNotification();
   await callFunction('blockUser', actor, { userId: recipient.id });
 
   expect(await runDelivery(notificationId)).toEqual([]);
 });
 
 it.each(['actor', 'recipient'] as const)('sends nothing after the %s is suspended', async (role) => {
-  const notificationId = await createReplyNotification();
+  const notificationId = await storeNotification();
   await getUsers(database).doc({ actor, recipient }[role].id).update({ status: 'suspended' });
 
   expect(await runDelivery(notificationId)).toEqual([]);
@@ -125,7 +125,7 @@ it('removes only the expired token', async () => {
   const validDevice = await registerDevice(recipient);
   const sender = createRecordingPushSender((device) => (device.token === token ? 'tokenExpired' : 'sent'));
 
-  await runDelivery(await createReplyNotification(), sender);
+  await runDelivery(await storeNotification(), sender);
 
   expect(await listPushTokens(recipient)).toEqual([validDevice.token]);
 });
@@ -137,5 +137,5 @@ it('reaches the other device when one send fails', async () => {
     return 'sent';
   });
 
-  expect(await runDelivery(await createReplyNotification(), sender)).toMatchObject([{ token: otherDevice.token }]);
+  expect(await runDelivery(await storeNotification(), sender)).toMatchObject([{ token: otherDevice.token }]);
 });

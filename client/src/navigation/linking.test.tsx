@@ -1,0 +1,51 @@
+import { createUser } from '@nearlight/server/test/users';
+import { act } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { getStackRouteNames } from '../../test/push';
+import { renderApp } from '../../test/renderApp';
+import { waitForRoute } from '../../test/sparkOutcomes';
+
+function setLaunchUrl(url: string | null) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+}
+
+afterEach(() => setLaunchUrl(null));
+
+it.each([
+  { url: 'nearlight://sparks', stack: ['Pulse', 'Sparks'] },
+  { url: 'nearlight://chats', stack: ['Chats'] },
+  { url: 'nearlight://unknown/path', stack: ['Pulse'] },
+  { url: 'nearlight://sparks?userId=1', stack: ['Pulse'] },
+])('launches $url as $stack', async ({ url, stack }) => {
+  setLaunchUrl(url);
+
+  await renderApp({ user: await createUser() });
+
+  await waitForRoute(stack.at(-1));
+  expect(getStackRouteNames()).toEqual(stack);
+});
+
+it('opens the launch link only after sign-in', async () => {
+  setLaunchUrl('nearlight://notifications');
+  const app = await renderApp();
+  await waitForRoute('Welcome');
+
+  await app.signIn(await createUser());
+
+  await waitForRoute('Notifications');
+});
+
+if (Platform.OS === 'android') {
+  it('goes back from a linked screen through its tab to Pulse', async () => {
+    const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    const app = await renderApp({ user: await createUser() });
+    await app.navigate('Tabs', { screen: 'Chats' });
+    await app.navigate('Sparks');
+
+    pressBack();
+    await waitForRoute('Chats');
+    pressBack();
+
+    await waitForRoute('Pulse');
+  });
+}

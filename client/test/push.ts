@@ -1,0 +1,42 @@
+import type { NotificationKind, PushMessage, User } from '@nearlight/common';
+import { listPushTokens } from '@nearlight/server/test/notifications';
+import { act, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { updatePushRegistration } from '../src/services/push/pushRegistration';
+import { renderApp } from './renderApp';
+
+export type App = Awaited<ReturnType<typeof renderApp>>;
+
+export function waitForPushToken({ fakes }: App, user: User): Promise<void> {
+  return waitFor(async () => expect(await listPushTokens(user)).toEqual([fakes.push.store.getState().token]));
+}
+
+export async function allowPushes(app: App, user: User): Promise<void> {
+  app.fakes.push.store.setState({ permission: 'granted' });
+  await act(async () => updatePushRegistration());
+  await waitForPushToken(app, user);
+}
+
+/** Resolves when the server has the device's token. */
+export async function renderAppWithPushes(user: User, options: Parameters<typeof renderApp>[0] = {}): Promise<App> {
+  const app = await renderApp({ user, ...options });
+  await allowPushes(app, user);
+  return app;
+}
+
+/** Returns the push of that kind once it is in the system's list. Works while the app is stopped too. */
+export function waitForPush({ fakes: { push } }: App, kind: NotificationKind): Promise<PushMessage> {
+  return waitFor(
+    async () => {
+      await push.fetchPushes();
+      const message = push.store.getState().presented.find(({ data }) => data.kind === kind);
+      expect(message).toBeDefined();
+      return message;
+    },
+    { interval: 200 },
+  );
+}
+
+export function getStackRouteNames(): string[] {
+  return navigationRef.getRootState().routes.map(({ name, state }) => state?.routes[state.index ?? 0].name ?? name);
+}
