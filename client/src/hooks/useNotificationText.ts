@@ -1,6 +1,7 @@
-import { HOUR_MS, type AppNotification, type ProfileCard, type Spark } from '@nearlight/common';
+import { getSharedIds, HOUR_MS, type AppNotification, type ProfileCard, type Spark } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { formatDuration, formatList, formatRelativeTime } from '../locales/format';
+import { formatDuration, formatRelativeTime } from '../locales/format';
+import { formatInterests } from '../locales/formatInterests';
 import { useNow } from './useNow';
 import { useProfile } from './useSession';
 
@@ -20,12 +21,11 @@ export function useNotificationText(
 
   function getHeadline(): string {
     if (waitingSpark?.ultra) return t('notifications.headlines.ultraSparkReceived');
-    const sharedInterests = interests.filter((interest) => actor?.interests.includes(interest));
+    const sharedInterests = getSharedIds(interests, actor?.interests ?? []).slice(0, MAX_NAMED_INTEREST_COUNT);
     if (kind !== 'nearby' || sharedInterests.length === 0) return t(`notifications.headlines.${kind}`);
 
-    const names = sharedInterests.slice(0, MAX_NAMED_INTEREST_COUNT).map((id) => t(`profile.interests.${id}`));
     const key = now - createdAt < NEARBY_PRESENT_TENSE_MS ? 'isNearby' : 'wasNearby';
-    return t(`notifications.headlines.${key}`, { interests: formatList(names) });
+    return t(`notifications.headlines.${key}`, { interests: formatInterests(sharedInterests) });
   }
 
   const time = waitingSpark

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { areas } from '../areas';
 import { AccountLoadingScreen } from '../screens/core/AccountLoadingScreen';
+import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
 import { Stack } from './navigators';
@@ -23,7 +24,7 @@ export function RootNavigator() {
 
   // The key discards the history of the previous stack, which `always` screens would otherwise carry over.
   return (
-    <NavigationContainer key={stackName} ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer key={stackName} ref={navigationRef} theme={theme} linking={stackName === 'active' ? linking : undefined} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stackName === 'active' && <Stack.Screen name="Tabs" component={MainTabs} />}
         {renderScreens(stackName)}

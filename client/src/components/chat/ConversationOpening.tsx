@@ -2,9 +2,8 @@ import { getSharedIds, sparkSchema, type Chat, type ProfileCard, type Spark } fr
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLocale } from '../../hooks/useLocale';
 import { useProfile } from '../../hooks/useSession';
-import { formatList } from '../../locales/format';
+import { formatInterests } from '../../locales/formatInterests';
 import { subscribeToDocument } from '../../services/subscriptions';
 import { MomentQuote } from '../moments/MomentQuote';
 import { Avatar, Card, Icon, Text } from '../shared';
@@ -35,13 +34,8 @@ function UltraSparkQuote({ sparkId, card }: { sparkId: string; card: ProfileCard
 /** Heads the first message of a conversation. */
 export function ConversationOpening({ chat, card }: { chat: Chat; card: ProfileCard }) {
   const { t } = useTranslation();
-  const locale = useLocale();
   const profile = useProfile();
-  const interests = getSharedIds(profile.interests, card.interests)
-    .slice(0, MAX_INTEREST_COUNT)
-    .map((interest) => t(`profile.interests.${interest}`))
-    // German capitalizes nouns inside a sentence too.
-    .map((name) => (locale === 'de' ? name : name.toLowerCase()));
+  const interests = getSharedIds(profile.interests, card.interests).slice(0, MAX_INTEREST_COUNT);
 
   return (
     <View className="items-center gap-1.5 px-4 pb-2 pt-4">
@@ -56,7 +50,7 @@ export function ConversationOpening({ chat, card }: { chat: Chat; card: ProfileC
       </Text>
       <Text variant="caption" color="textMuted" className="text-center">
         {interests.length > 0
-          ? t('chat.opening.sharedInterests', { interests: formatList(interests) })
+          ? t('chat.opening.sharedInterests', { interests: formatInterests(interests) })
           : t('chat.opening.noSharedInterests')}
       </Text>
       {chat.momentId !== null && (
