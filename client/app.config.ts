@@ -46,6 +46,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // FCM issues no push token without it.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Saved chats and profiles stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
