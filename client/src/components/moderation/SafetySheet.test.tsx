@@ -122,7 +122,7 @@ describe('a block', () => {
     await pressButton('Blocked people');
 
     await pressButton('Unblock Mira');
-    await pressButton('Unblock');
+    fireEvent.press(screen.getByLabelText('Unblock'));
 
     await screen.findByText('You haven’t blocked anyone');
     await app.navigate('Tabs', { screen: 'Moments' }, { pop: true });

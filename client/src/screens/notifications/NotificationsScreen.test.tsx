@@ -1,5 +1,5 @@
 import { getPreferencesReference, getUsers } from '@nearlight/server/src/account/collections';
-import { getMoments } from '@nearlight/server/src/moments/collections';
+import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import {
   createNotification,
@@ -82,7 +82,7 @@ it('shows the saved notifications offline, and stores that they were seen on rec
 
 it('says that a reply has gone with its Moment', async () => {
   const [user, mira] = await createUsers();
-  await getMoments(database).doc((await createReplyNotification(user, mira)).id).delete();
+  await callFunction('deleteMoment', user, { momentId: (await createReplyNotification(user, mira)).id });
 
   await openNotifications(user);
 
