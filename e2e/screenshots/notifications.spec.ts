@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type User } from '@nearlight/common';
 import { getUsers } from '@nearlight/server/src/account/collections';
-import { getMoments } from '@nearlight/server/src/moments/collections';
 import { getNotifications } from '@nearlight/server/src/notifications/collections';
 import { getProfiles } from '@nearlight/server/src/profile/collections';
 import { createChat } from '@nearlight/server/test/chats';
@@ -85,7 +84,7 @@ test('empty, the offers and the settings', async ({ openApp }) => {
   await pressButton(app, 'Back');
   await pressButton(app, 'No thanks');
   await pressButton(app, 'Turn on');
-  await expect(app.page.getByText('Push notifications are off')).toBeHidden();
+  await expect(app.page.getByText('Pushes are off')).toBeHidden();
   await app.captureScreen('empty');
 });
 
@@ -136,7 +135,7 @@ test.describe('the Spark action', () => {
     ['cooldown', /until you can send another/, declineEarlierSpark],
     ['verified-only', /from verified members only/, requireVerification],
     ['unavailable', /isn't available/, ({ tomas }) => getUsers(database).doc(tomas.id).update({ status: 'suspended' })],
-    ['moment-gone', /The Moment has gone/, ({ momentId }) => getMoments(database).doc(momentId).delete()],
+    ['moment-gone', /The Moment has gone/, ({ user, momentId }) => callFunction('deleteMoment', user, { momentId })],
   ];
 
   for (const [name, expectedText, change] of OUTCOMES) {

@@ -10,7 +10,10 @@ type SectionName = 'new' | 'earlier';
 
 export type NotificationListItem =
   | { type: 'section'; id: SectionName }
+  | { type: 'prompt'; id: 'prompt' }
   | { type: 'notification'; id: string; notification: AppNotification; isNew: boolean };
+
+const PROMPT_ITEM: NotificationListItem = { type: 'prompt', id: 'prompt' };
 
 function createSection(name: SectionName, notifications: AppNotification[]): NotificationListItem[] {
   if (notifications.length === 0) return [];
@@ -36,17 +39,11 @@ export function useNotificationSections(): NotificationListItem[] {
     if (isFocused && isForeground && unseenIds.length > 0) markAllNotificationsSeen();
   }, [isFocused, isForeground, unseenIds]);
 
-  return useMemo(
-    () => [
-      ...createSection(
-        'new',
-        notifications.filter(({ id }) => newIds.has(id)),
-      ),
-      ...createSection(
-        'earlier',
-        notifications.filter(({ id }) => !newIds.has(id)),
-      ),
-    ],
-    [notifications, newIds],
-  );
+  return useMemo(() => {
+    if (notifications.length === 0) return [];
+    const newNotifications = notifications.filter(({ id }) => newIds.has(id));
+    const earlierNotifications = notifications.filter(({ id }) => !newIds.has(id));
+    // The prompt follows what is new, so that it never pushes that off the screen.
+    return [...createSection('new', newNotifications), PROMPT_ITEM, ...createSection('earlier', earlierNotifications)];
+  }, [notifications, newIds]);
 }

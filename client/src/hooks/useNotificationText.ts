@@ -1,6 +1,6 @@
-import { getSharedIds, HOUR_MS, type AppNotification, type ProfileCard, type Spark } from '@nearlight/common';
+import { DAY_MS, getSharedIds, HOUR_MS, type AppNotification, type ProfileCard, type Spark } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { formatDuration, formatRelativeTime } from '../locales/format';
+import { formatDay, formatDuration, formatRelativeTime } from '../locales/format';
 import { formatInterests } from '../locales/formatInterests';
 import { useNow } from './useNow';
 import { useProfile } from './useSession';
@@ -28,8 +28,11 @@ export function useNotificationText(
     return t(`notifications.headlines.${key}`, { interests: formatInterests(sharedInterests) });
   }
 
-  const time = waitingSpark
-    ? t('notifications.expiresIn', { duration: formatDuration(waitingSpark.expiresAt - now) })
-    : formatRelativeTime(createdAt, now);
+  function getTimeText(): string {
+    if (waitingSpark) return t('notifications.expiresIn', { duration: formatDuration(waitingSpark.expiresAt - now) });
+    return now - createdAt < DAY_MS ? formatRelativeTime(createdAt, now) : formatDay(createdAt, now);
+  }
+
+  const time = getTimeText();
   return { headline: getHeadline(), detail: band === null ? time : `${t('pulse.band', { band })} · ${time}` };
 }

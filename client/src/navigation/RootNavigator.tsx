@@ -24,7 +24,13 @@ export function RootNavigator() {
 
   // The key discards the history of the previous stack, which `always` screens would otherwise carry over.
   return (
-    <NavigationContainer key={stackName} ref={navigationRef} theme={theme} linking={stackName === 'active' ? linking : undefined} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={stackName}
+      ref={navigationRef}
+      theme={theme}
+      linking={stackName === 'active' ? linking : undefined}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stackName === 'active' && <Stack.Screen name="Tabs" component={MainTabs} />}
         {renderScreens(stackName)}

@@ -65,9 +65,7 @@ it('sends the actor’s name, a fixed text and ids, and no band', async () => {
 it('writes the text in the recipient’s language', async () => {
   await setPreferences({ locale: 'de' });
 
-  expect(await runDelivery(await storeNotification())).toMatchObject([
-    { body: 'Hat auf deinen Moment geantwortet' },
-  ]);
+  expect(await runDelivery(await storeNotification())).toMatchObject([{ body: 'Hat auf deinen Moment geantwortet' }]);
 });
 
 it('keeps markup and placeholders in a name as text', async () => {

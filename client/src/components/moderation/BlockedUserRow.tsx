@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { BlockedUser } from '../../hooks/useBlockedUsers';
 import { formatDate } from '../../locales/format';
-import { Avatar, Button, Card, ListRow } from '../shared';
+import { Avatar, Button, Card, Text } from '../shared';
 
 interface BlockedUserRowProps {
   blockedUser: BlockedUser;
@@ -14,25 +15,25 @@ export function BlockedUserRow({ blockedUser, onUnblock }: BlockedUserRowProps) 
   const name = blockedUser.name ?? t('moderation.blockedList.unknownName');
 
   return (
-    <Card hasPadding={false} className="mx-5 mb-3 py-1">
-      <ListRow
-        leading={<Avatar user={{ userId, displayName: name }} size={44} />}
-        title={name}
-        subtitle={
-          blockedAt === null ? t('moderation.blockedList.queued') : formatDate(blockedAt, { dateStyle: 'medium' })
-        }
-        trailing={
-          blockedAt !== null && (
-            <Button
-              size="small"
-              variant="secondary"
-              label={t('moderation.blockedList.unblock')}
-              accessibilityLabel={t('moderation.blockedList.unblockName', { name })}
-              onPress={() => onUnblock(blockedUser)}
-            />
-          )
-        }
-      />
+    <Card className="mx-5 mb-3 flex-row items-center gap-3">
+      <Avatar user={{ userId, displayName: name }} size={44} />
+      <View className="flex-1">
+        <Text weight="semibold" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {blockedAt === null ? t('moderation.blockedList.queued') : formatDate(blockedAt, { dateStyle: 'medium' })}
+        </Text>
+      </View>
+      {blockedAt !== null && (
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('moderation.blockedList.unblock')}
+          accessibilityLabel={t('moderation.blockedList.unblockName', { name })}
+          onPress={() => onUnblock(blockedUser)}
+        />
+      )}
     </Card>
   );
 }

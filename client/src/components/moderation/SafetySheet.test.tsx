@@ -245,6 +245,8 @@ describe('an ended conversation', () => {
     await sendReport();
 
     await screen.findByText('Reported');
-    expect(await listReports(user)).toMatchObject([{ authorId: mira.id, evidence: { entries: [{ text: 'Tea or coffee?' }] } }]);
+    expect(await listReports(user)).toMatchObject([
+      { authorId: mira.id, evidence: { entries: [{ text: 'Tea or coffee?' }] } },
+    ]);
   });
 });

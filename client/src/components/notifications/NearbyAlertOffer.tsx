@@ -5,7 +5,7 @@ import { setNotificationKindEnabled } from '../../services/notifications/setNoti
 import { Button, Card, IconTile, showToast, Text } from '../shared';
 
 /** Either answer is stored, so the offer is made once. */
-export function NearbyAlertOffer() {
+export function NearbyAlertOffer({ className = '' }: { className?: string }) {
   const { t } = useTranslation();
 
   function acceptOffer() {
@@ -14,7 +14,7 @@ export function NearbyAlertOffer() {
   }
 
   return (
-    <Card className="gap-3">
+    <Card className={`gap-3 ${className}`}>
       <View className="flex-row gap-3">
         <IconTile icon="radio-outline" tone="info" size={46} />
         <View className="flex-1 gap-1">

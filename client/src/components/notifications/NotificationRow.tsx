@@ -5,6 +5,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useMomentReply } from '../../hooks/useMomentPreview';
 import { useNotificationText } from '../../hooks/useNotificationText';
 import { useProfileCard } from '../../hooks/useProfileCards';
+import { useSparkStatus } from '../../hooks/useSparkFlow';
 import { useWaitingSpark } from '../../hooks/useSparks';
 import { openActorProfile, openNotification } from '../../navigation/openNotification';
 import type { SafetyTarget } from '../../stores/safetySheetStore';
@@ -37,6 +38,8 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
   const replyKey = kind === 'momentReply' && momentId !== null ? { momentId, senderId: actorId } : null;
   const { status: replyStatus, reply } = useMomentReply(replyKey);
   const { headline, detail } = useNotificationText(notification, card, waitingSpark);
+  // Every other state of the Spark button needs the whole line.
+  const isSparkAvailable = useSparkStatus(actorId).kind === 'available';
 
   if (status === 'loading') return <SkeletonList count={1} />;
   const name = card?.displayName ?? t('notifications.unknownActor');
@@ -59,8 +62,11 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
             />
           </View>
           <View className="flex-1 gap-0.5">
-            <Text>
-              <Text weight="bold">{name}</Text> {headline}
+            <Text variant="label" weight="medium">
+              <Text variant="label" weight="bold">
+                {name}
+              </Text>{' '}
+              {headline}
             </Text>
             <Text variant="caption" color="textMuted">
               {detail}
@@ -86,13 +92,15 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
           {hasSparkAction(kind) && (
             <View className="flex-row flex-wrap items-center gap-2">
               <SparkButton target={{ userId: actorId, source: 'notification', band, momentId }} />
-              <Button
-                size="small"
-                variant="secondary"
-                label={t('notifications.viewProfile')}
-                accessibilityLabel={t('notifications.viewProfileOf', { name })}
-                onPress={() => openActorProfile(notification)}
-              />
+              {isSparkAvailable && (
+                <Button
+                  size="small"
+                  variant="secondary"
+                  label={t('notifications.viewProfile')}
+                  accessibilityLabel={t('notifications.viewProfileOf', { name })}
+                  onPress={() => openActorProfile(notification)}
+                />
+              )}
             </View>
           )}
         </View>

@@ -4,7 +4,7 @@ import { usePushStore } from '../../stores/pushStore';
 import { Banner } from '../shared';
 
 /** Renders nothing while pushes are permitted. */
-export function PushOffBanner() {
+export function PushOffBanner({ className }: { className?: string }) {
   const { t } = useTranslation();
   const permission = usePushStore((state) => state.permission);
   if (permission === null || permission === 'granted') return null;
@@ -14,10 +14,11 @@ export function PushOffBanner() {
   );
   return (
     <Banner
+      className={className}
       icon="notifications-off-outline"
       title={t('notifications.permission.offTitle')}
       message={t('notifications.permission.offMessage')}
-      action={{ label, onPress: requestPushPermission }}
+      action={{ label, onPress: () => void requestPushPermission() }}
     />
   );
 }

@@ -11,7 +11,7 @@ function closeOffer(): void {
 
 function acceptOffer(): void {
   closeOffer();
-  requestPushPermission();
+  void requestPushPermission();
 }
 
 /** Explains pushes before the system's prompt, which iOS shows only once. */

@@ -27,9 +27,8 @@ export const notifications: typeof english = {
   },
   offlineMessage: 'Deine Mitteilungen werden geladen, sobald du wieder online bist.',
   nearbyOffer: {
-    title: 'Erfahre, wer zu dir passt und nah ist',
-    message:
-      'Wir sagen Bescheid, wenn jemand mit deinen Interessen im Umkreis von 5 km auftaucht. Höchstens {{limit}}-mal am Tag.',
+    title: 'Erfahre, wer in der Nähe zu dir passt',
+    message: 'Ein Hinweis, wenn jemand mit deinen Interessen unter 5\u00A0km entfernt ist. Höchstens {{limit}} am Tag.',
     accept: 'Einschalten',
     decline: 'Nein, danke',
     accepted: 'Hinweise aus der Nähe sind an',
@@ -40,10 +39,10 @@ export const notifications: typeof english = {
       'Wir sagen Bescheid, wenn jemand deinen Spark annimmt, antwortet oder schreibt. Dein Sperrbildschirm zeigt einen Namen, nie den Text oder einen Ort.',
     allow: 'Mitteilungen einschalten',
     notNow: 'Jetzt nicht',
-    offTitle: 'Push-Mitteilungen sind aus',
-    offMessage: 'In der App siehst du trotzdem alles.',
-    turnOn: 'Einschalten',
-    openSettings: 'Einstellungen',
+    offTitle: 'Push ist aus',
+    offMessage: 'Hier siehst du weiter alles.',
+    turnOn: 'Erlauben',
+    openSettings: 'Ändern',
   },
   settings: {
     title: 'Mitteilungen einstellen',
@@ -51,7 +50,7 @@ export const notifications: typeof english = {
     pushFootnote: 'Ein Push zeigt einen Namen, nie eine Nachricht oder Entfernung. In der App siehst du immer alles.',
     nearbyGroup: 'In deiner Umgebung',
     nearbyFootnote:
-      'Jemand im Umkreis von 5 km, der eine Absicht und zwei Interessen mit dir teilt. Höchstens {{limit}}-mal am Tag und einmal im Monat pro Person.',
+      'Jemand im Umkreis von 5\u00A0km, der eine Absicht und zwei Interessen mit dir teilt. Höchstens {{limit}}-mal am Tag und einmal im Monat pro Person.',
   },
   kinds: {
     sparkReceived: 'Neue Sparks',

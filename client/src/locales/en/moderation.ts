@@ -19,7 +19,7 @@ export const moderation = {
   },
   reasons: {
     spam: { title: 'Spam or scam', description: 'Selling, links or asking for money' },
-    harassment: { title: 'Harassment or hate', description: 'Threats, insults or unwanted contact' },
+    harassment: { title: 'Harassment or hate', description: 'Threats, insults or pestering' },
     explicit: { title: 'Sexual or explicit', description: 'Unwanted sexual words or images' },
     underage: { title: 'Under 18', description: 'They seem to be a minor' },
     fake: { title: 'Fake profile', description: 'Pretending to be someone else' },

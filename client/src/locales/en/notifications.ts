@@ -27,7 +27,7 @@ export const notifications = {
   offlineMessage: 'Your notifications will load as soon as you’re back online.',
   nearbyOffer: {
     title: 'Know when your kind of person is near',
-    message: 'Get an alert when someone who shares your interests turns up within 5 km. At most {{limit}} a day.',
+    message: 'Get an alert when someone who shares your interests turns up within 5\u00A0km. At most {{limit}} a day.',
     accept: 'Turn on alerts',
     decline: 'No thanks',
     accepted: 'Nearby alerts are on',
@@ -38,8 +38,8 @@ export const notifications = {
       'We’ll let you know when someone accepts your Spark, replies or writes. Your lock screen shows a name, never their words or where they are.',
     allow: 'Turn on notifications',
     notNow: 'Not now',
-    offTitle: 'Push notifications are off',
-    offMessage: 'You still see everything in the app.',
+    offTitle: 'Pushes are off',
+    offMessage: 'It’s all still in the app.',
     turnOn: 'Turn on',
     openSettings: 'Open Settings',
   },
@@ -49,7 +49,7 @@ export const notifications = {
     pushFootnote: 'A push shows a name, never a message or a distance. You always see these in the app too.',
     nearbyGroup: 'Around you',
     nearbyFootnote:
-      'Someone within 5 km who shares an intention and two interests with you. At most {{limit}} a day, and once a month per person.',
+      'Someone within 5\u00A0km who shares an intention and two interests with you. At most {{limit}} a day, and once a month per person.',
   },
   kinds: {
     sparkReceived: 'New Sparks',

@@ -48,7 +48,7 @@ export function EndedConversationsScreen() {
         onPress={() => setSelectedChatId(chatId)}
       />
     );
-    return <ListRow key={chatId} icon="chatbubbles-outline" title={title} subtitle={subtitle} trailing={trailing} />;
+    return <ListRow key={chatId} title={title} subtitle={subtitle} trailing={trailing} />;
   }
 
   function renderContent() {

@@ -1,11 +1,7 @@
 import { getPreferencesReference, getUsers } from '@nearlight/server/src/account/collections';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
-import {
-  createNotification,
-  createReplyNotification,
-  listNotifications,
-} from '@nearlight/server/test/notifications';
+import { createNotification, createReplyNotification, listNotifications } from '@nearlight/server/test/notifications';
 import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';

@@ -6,5 +6,5 @@ import { requestPushPermission } from '../push/pushRegistration';
 /** Turning a kind on also shows the system's permission prompt, if that is still possible. */
 export function setNotificationKindEnabled(kind: NotificationKind, isEnabled: boolean): void {
   updatePreferences({ [NOTIFICATION_PREFERENCE_KEYS[kind]]: isEnabled });
-  if (isEnabled && usePushStore.getState().permission === 'requestable') requestPushPermission();
+  if (isEnabled && usePushStore.getState().permission === 'requestable') void requestPushPermission();
 }

@@ -52,7 +52,10 @@ it.each([
 });
 
 it('reports the action that launched the app to its listener only, and clears it', () => {
-  mocked.getLastNotificationResponse.mockReturnValue({ actionIdentifier: 'spark', notification: createNotification(data) });
+  mocked.getLastNotificationResponse.mockReturnValue({
+    actionIdentifier: 'spark',
+    notification: createNotification(data),
+  });
   const [onOpen, onSpark] = [jest.fn(), jest.fn()];
 
   expoPush.onAction('open', onOpen);

@@ -1,6 +1,7 @@
-import type { PushData } from '@nearlight/common';
+import type { AppNotification, PushData } from '@nearlight/common';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useAuthStore } from '../../stores/authStore';
+import { selectChatId, useChatListStore } from '../../stores/chatListStore';
 import { useDeviceStore } from '../../stores/deviceStore';
 import { selectUnseenNotifications, useNotificationStore } from '../../stores/notificationStore';
 import { useProfileCardStore } from '../../stores/profileCardStore';
@@ -10,23 +11,30 @@ import { getServices } from '../services';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 
 /** True when the screen in the foreground already shows what the notification is about. */
-function isSubjectOnScreen({
-  kind,
-  chatId,
-  momentId,
-}: Pick<PushData, 'kind'> & Partial<Record<'chatId' | 'momentId', string | null>>): boolean {
+function isSubjectOnScreen({ kind, actorId, chatId, momentId }: AppNotification | PushData): boolean {
   if (!navigationRef.isReady() || !useDeviceStore.getState().isForeground) return false;
   const route = navigationRef.getCurrentRoute();
-  if (route?.name === 'Conversation') return route.params.chatId === chatId;
-  if (route?.name === 'OwnMoment') return kind === 'momentReply' && route.params.momentId === momentId;
-  return route?.name === 'Sparks' && kind === 'sparkReceived';
+  switch (route?.name) {
+    case 'Conversation':
+      // A Spark that was accepted elsewhere has become this chat.
+      return (
+        route.params.chatId === (kind === 'sparkReceived' ? selectChatId(useChatListStore.getState(), actorId) : chatId)
+      );
+    case 'ProfileDetail':
+      return route.params.userId === actorId && (kind === 'sparkReceived' || kind === 'nearby');
+    case 'OwnMoment':
+      return route.params.momentId === momentId && kind === 'momentReply';
+    case 'Sparks':
+      return kind === 'sparkReceived';
+    default:
+      return false;
+  }
 }
 
 function shouldShowBanner(data: PushData): boolean {
   const actorEntry = useProfileCardStore.getState().entries[data.actorId];
   const wasBlockedSince = actorEntry?.card === null && actorEntry.fetchedAt >= data.createdAt;
-  const isOpenConversation = data.chatId !== undefined && isSubjectOnScreen(data);
-  return data.recipientId === useAuthStore.getState().userId && !wasBlockedSince && !isOpenConversation;
+  return data.recipientId === useAuthStore.getState().userId && !wasBlockedSince && !isSubjectOnScreen(data);
 }
 
 export function startPushBanners(): Unsubscribe {
@@ -50,6 +58,7 @@ export function startSeenTracking(): Unsubscribe {
   return combineSubscriptions([
     navigationRef.addListener('state', markOpenSubjectSeen),
     useDeviceStore.subscribe(markOpenSubjectSeen),
+    useChatListStore.subscribe(markOpenSubjectSeen),
     useNotificationStore.subscribe((state, previousState) => {
       markOpenSubjectSeen();
       updateSystemNotifications(getUnseenIds(previousState), getUnseenIds(state)).catch((error: unknown) =>

@@ -63,10 +63,14 @@ export function updatePushRegistration(): void {
 }
 
 /** Shows the system's prompt, or the system's settings once the prompt has been refused. */
-export function requestPushPermission(): void {
-  const isDenied = usePushStore.getState().permission === 'denied';
-  const request = isDenied ? Linking.openSettings() : getServices().push.requestPermission();
-  request.then(updatePushRegistration, (error: unknown) => logError('The push permission request failed.', error));
+export async function requestPushPermission(): Promise<void> {
+  try {
+    if (usePushStore.getState().permission === 'denied') await Linking.openSettings();
+    else await getServices().push.requestPermission();
+    updatePushRegistration();
+  } catch (error) {
+    logError('The push permission request failed.', error);
+  }
 }
 
 function configurePush(): void {
