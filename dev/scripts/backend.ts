@@ -10,7 +10,7 @@ import { addPasskeyEndpoints } from '../server/passkeyEndpoints';
 import { AUXILIARY_EMULATOR_PORTS, startFirebaseEmulators } from './firebaseEmulators';
 import { bundleFunctions } from './functionsBundle';
 import { assertPortsFree, assertPrerequisites, isPortInUse } from './prerequisites';
-import { registerCleanup } from './processes';
+import { registerCleanup, SetupError } from './processes';
 
 interface BackendOptions {
   entry: 'index.ts' | 'testEntry.ts';
@@ -44,6 +44,9 @@ export async function startBackend({ entry, host, watch }: BackendOptions): Prom
 
 /** Reuses the backend of `npm run emulators` if it is running. */
 export async function ensureTestBackend(): Promise<void> {
-  if (await isPortInUse(PORTS.devServer)) return;
-  await startBackend({ entry: 'testEntry.ts', host: LOOPBACK_HOST, watch: false });
+  if (!(await isPortInUse(PORTS.devServer))) {
+    await startBackend({ entry: 'testEntry.ts', host: LOOPBACK_HOST, watch: false });
+  } else if (await isPortInUse(PORTS.admin)) {
+    throw new SetupError('Stop `npm run dev` first: the tests need its ports for functions with fixed moderation rules.');
+  }
 }

@@ -1,28 +1,28 @@
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const SOURCE_PATHSPECS = [
-  'client',
-  'common',
-  'dev',
-  'package-lock.json',
-  ':!*.test.*',
-  ':!client/test',
-  ':!dev/admin',
-  ':!dev/server',
-];
+const SOURCE_DIRECTORIES = ['client/assets', 'client/modules', 'client/src', 'common/src', 'dev/client'];
+const CONFIG_DIRECTORIES = ['client', 'dev'];
 
 export const WEB_EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist/web');
 
+function listFiles(directory: string, recursive: boolean): string[] {
+  return readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive, withFileTypes: true })
+    .filter((entry) => entry.isFile() && !/\.(test\.tsx?|tsbuildinfo)$/.test(entry.name))
+    .map(({ parentPath, name }) => path.join(parentPath, name));
+}
+
 function hashSources(): string {
-  const gitArguments = ['ls-files', '-z', '--cached', '--others', '--exclude-standard', ...SOURCE_PATHSPECS];
-  const fileNames = execFileSync('git', gitArguments, { cwd: ROOT_DIRECTORY, encoding: 'utf8' }).split('\0');
-  const filePaths = fileNames.filter(Boolean).map((fileName) => path.join(ROOT_DIRECTORY, fileName));
+  const filePaths = [
+    path.join(ROOT_DIRECTORY, 'package-lock.json'),
+    ...SOURCE_DIRECTORIES.flatMap((directory) => listFiles(directory, true)),
+    ...CONFIG_DIRECTORIES.flatMap((directory) => listFiles(directory, false)),
+  ];
   const hash = createHash('sha1');
-  for (const filePath of filePaths.filter(existsSync).sort()) hash.update(filePath).update(readFileSync(filePath));
+  for (const filePath of filePaths.sort()) hash.update(filePath).update(readFileSync(filePath));
   return hash.digest('hex');
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePasskeyRegistration } from '../../hooks/usePasskeyAction';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { arePasskeysSupported, loadPasskeys } from '../../services/auth/passkeys';
-import { logError } from '../../services/logError';
+import { logUnexpectedError } from '../../services/logError';
 import { closePasskeyOffer, usePasskeyStore } from '../../stores/passkeyStore';
 import { Button, FieldError, Illustration, Note, Sheet, Text } from '../shared';
 
@@ -14,7 +14,7 @@ function OpenOffer() {
   const { run, isPending, errorText } = usePasskeyRegistration();
 
   useRefreshOnFocus(
-    useCallback(() => void loadPasskeys().catch((error) => logError('The passkeys did not load.', error)), []),
+    useCallback(() => void loadPasskeys().catch((error) => logUnexpectedError('The passkeys did not load.', error)), []),
   );
 
   return (
