@@ -47,6 +47,8 @@ export async function ensureTestBackend(): Promise<void> {
   if (!(await isPortInUse(PORTS.devServer))) {
     await startBackend({ entry: 'testEntry.ts', host: LOOPBACK_HOST, watch: false });
   } else if (await isPortInUse(PORTS.admin)) {
-    throw new SetupError('Stop `npm run dev` first: the tests need its ports for functions with fixed moderation rules.');
+    throw new SetupError(
+      'Stop `npm run dev` first: the tests need its ports for functions with fixed moderation rules.',
+    );
   }
 }

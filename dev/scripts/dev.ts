@@ -50,7 +50,7 @@ runScript(async () => {
       '--logLevel=warn',
     ],
     // Metro reads the keyboard.
-    { stdio: ['ignore', 'inherit', 'inherit'] },
+    { stdio: ['ignore', 'inherit', 'inherit'], env: { ...process.env, VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' } },
   );
   const metro = startProcess('expo', ['start', `--port=${PORTS.metro}`, isLan ? '--lan' : '--localhost'], {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),

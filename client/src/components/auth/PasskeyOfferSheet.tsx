@@ -14,7 +14,10 @@ function OpenOffer() {
   const { run, isPending, errorText } = usePasskeyRegistration();
 
   useRefreshOnFocus(
-    useCallback(() => void loadPasskeys().catch((error) => logUnexpectedError('The passkeys did not load.', error)), []),
+    useCallback(
+      () => void loadPasskeys().catch((error) => logUnexpectedError('The passkeys did not load.', error)),
+      [],
+    ),
   );
 
   return (
