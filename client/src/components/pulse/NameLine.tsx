@@ -3,17 +3,23 @@ import { View } from 'react-native';
 import { Text, VerifiedBadge } from '../shared';
 import type { TextVariant } from '../shared/Text';
 
-/** "Mira, 29" and the verified badge. A long name is shortened, so that the age and the badge stay visible. */
-export function NameLine({ card, variant }: { card: ProfileCard; variant: TextVariant }) {
+interface NameLineProps {
+  card: ProfileCard;
+  variant: TextVariant;
+  className?: string;
+}
+
+/** "Mira, 29" and the verified badge. After a long name, the age and the badge move to a second line. */
+export function NameLine({ card, variant, className = '' }: NameLineProps) {
   return (
-    <View className="max-w-full flex-row items-center">
-      <Text variant={variant} numberOfLines={1} className="shrink">
-        {card.displayName}
+    <View className={`max-w-full flex-row flex-wrap gap-x-1 ${className}`}>
+      <Text variant={variant} numberOfLines={1} className="max-w-full">
+        {card.displayName},
       </Text>
-      <Text variant={variant} numberOfLines={1} className={`shrink-0 ${card.verified ? 'mr-1' : ''}`}>
-        , {card.age}
-      </Text>
-      {card.verified && <VerifiedBadge />}
+      <View className="flex-row items-center gap-1">
+        <Text variant={variant}>{card.age}</Text>
+        {card.verified && <VerifiedBadge />}
+      </View>
     </View>
   );
 }

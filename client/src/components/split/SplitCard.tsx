@@ -8,13 +8,11 @@ import { SafetyButton } from '../moderation/SafetyButton';
 import { NameLine } from '../pulse/NameLine';
 import { TopInterests } from '../pulse/TopInterests';
 import { Avatar, Card, GradientFill, Text } from '../shared';
-import type { TextVariant } from '../shared/Text';
 import { PickCounter } from './PickCounter';
 
 export interface SplitCardSize {
   coverHeight: number;
   avatarSize: number;
-  nameVariant: TextVariant;
   bioLineCount: number;
   /** Aligns the interests of two cards whose bios differ in length. */
   bioMinHeight: number;
@@ -29,7 +27,7 @@ interface SplitCardProps {
 
 export function SplitCard({ card, size, onPick }: SplitCardProps) {
   const { t } = useTranslation();
-  const { coverHeight, avatarSize, nameVariant, bioLineCount, bioMinHeight, interestCount } = size;
+  const { coverHeight, avatarSize, bioLineCount, bioMinHeight, interestCount } = size;
   const { score, isGold } = scoreCard(card, useProfile(), useHasFeature('goldFrame'));
   const count = useSplitStore((state) => state.pickCounts[card.userId] ?? 0);
   const isPicked = useSplitStore((state) => state.pickedId === card.userId);
@@ -55,7 +53,7 @@ export function SplitCard({ card, size, onPick }: SplitCardProps) {
         </View>
         <View className="grow items-center gap-1 px-2 pb-3" style={{ marginTop: -avatarSize / 2 - 6 }}>
           <Avatar user={card} size={avatarSize} ring="surface" />
-          <NameLine card={card} variant={nameVariant} />
+          <NameLine card={card} variant="quote" className="justify-center" />
           <Text variant="footnote" color="textMuted" className="text-center">
             {t('split.details', { band, score })}
           </Text>

@@ -13,7 +13,6 @@ type PairSize = SplitCardSize & { minHeight: number };
 const REGULAR_SIZE: PairSize = {
   coverHeight: 86,
   avatarSize: 72,
-  nameVariant: 'heading',
   bioLineCount: 5,
   bioMinHeight: 100,
   interestCount: 3,
@@ -22,7 +21,6 @@ const REGULAR_SIZE: PairSize = {
 const COMPACT_SIZE: PairSize = {
   coverHeight: 62,
   avatarSize: 48,
-  nameVariant: 'quote',
   bioLineCount: 3,
   bioMinHeight: 60,
   interestCount: 2,

@@ -348,13 +348,13 @@ describe('Plus and Pro', () => {
 
     it('stores a switch', async () => {
       const { user } = await openSettings('pro');
-      fireEvent(await screen.findByRole('switch', { name: 'Appear offline' }), 'valueChange', true);
+      fireEvent.press(await screen.findByRole('switch', { name: 'Appear offline' }));
       await waitFor(async () => expect(await getProfile(user.id)).toMatchObject({ appearOffline: true }));
     });
 
     it('turns a switch back, with the cause, when saving fails', async () => {
       await openSettings('pro', ({ network }) => network.failRequests('updatePaidSettings'));
-      fireEvent(await screen.findByRole('switch', { name: 'Invisible' }), 'valueChange', true);
+      fireEvent.press(await screen.findByRole('switch', { name: 'Invisible' }));
       await screen.findByText(/^No connection/);
       expect(screen.getByRole('switch', { name: 'Invisible' })).not.toBeChecked();
     });
