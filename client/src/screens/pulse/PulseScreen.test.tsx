@@ -304,7 +304,7 @@ describe('Plus and Pro', () => {
 
     fireEvent.press(await findCard('Mira'));
 
-    expect(await screen.findByText(/Mira takes Sparks only from people who have verified/)).toBeOnTheScreen();
+    expect(await screen.findByText(/takes Sparks only from verified profiles/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send Spark' })).toBeDisabled();
   });
 
