@@ -1,9 +1,10 @@
-import { calculateAge, getCalendarDate } from '@nearlight/common';
+import { calculateAge } from '@nearlight/common';
+import { getDeviceDate } from '../services/timeZone';
 import { useNowSelector } from './useNow';
 import { useUser } from './useSession';
 
 /** The signed-in user's age, or null before the age gate. */
 export function useAge(): number | null {
-  const { birthDate, timeZone } = useUser();
-  return useNowSelector((now) => (birthDate === null ? null : calculateAge(birthDate, getCalendarDate(now, timeZone))));
+  const { birthDate } = useUser();
+  return useNowSelector((now) => (birthDate === null ? null : calculateAge(birthDate, getDeviceDate(now))));
 }

@@ -5,7 +5,7 @@ import { useChatListStore } from '../stores/chatListStore';
 import { useOwnMomentsStore } from '../stores/momentsStore';
 import { usePushHistoryStore, usePushStore } from '../stores/pushStore';
 import { useSparksStore } from '../stores/sparksStore';
-import { useToastStore } from '../stores/toastStore';
+import { selectIsSheetOpen, useToastStore } from '../stores/toastStore';
 
 // Lets the burst and the toast of a sent Spark be seen first.
 const OFFER_DELAY_MS = 2 * SECOND_MS;
@@ -27,8 +27,7 @@ export function useIsPushOfferDue(): boolean {
   const hasMoment = useOwnMomentsStore(({ moments }) => moments.length > 0);
   const hasChat = useChatListStore(({ summaries }) => summaries.length > 0);
   const isOfferRoute = useSyncExternalStore(subscribeToNavigation, isOnOfferRoute);
-  // Each open sheet adds a toast host to the app's own.
-  const isSheetOpen = useToastStore(({ hostIds }) => hostIds.length > 1);
+  const isSheetOpen = useToastStore(selectIsSheetOpen);
   const [hasWaited, setHasWaited] = useState(false);
 
   const isOfferPending = isRequestable && !hasAnsweredOffer;

@@ -2,6 +2,7 @@ import { MAX_VOICE_DURATION_MS } from '@nearlight/common';
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { deleteTemporaryFile, readTemporaryFile } from '../services/media/fileSystem';
 import { createFileName, unsentFiles } from '../services/media/mediaFiles';
@@ -34,6 +35,8 @@ interface RecorderCallbacks {
  */
 export function useVoiceRecorder({ onEnd, onError }: RecorderCallbacks) {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  // The screen can lock after 30 seconds without a touch, which would end the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -77,17 +80,24 @@ export function useVoiceRecorder({ onEnd, onError }: RecorderCallbacks) {
   const stopRecording = useEffectEvent(() => void endRecording(true));
 
   useEffect(() => {
+    let fileUri: string | null = null;
+
     async function startRecording() {
       stopPlayback();
       await configureAudioSession(true);
       await recorder.prepareToRecordAsync();
+      fileUri = recorder.uri;
       recorder.record();
     }
     startRef.current = startRecording();
     // endRecording awaits the same promise, and reports its failure.
     startRef.current.catch(() => stopRecording());
     const timer = setInterval(() => sampleRecorder(), METERING_INTERVAL_MS);
-    return () => clearInterval(timer);
+    return () => {
+      clearInterval(timer);
+      // The chat can end during a recording. The recorder is then already released, and leaves its file.
+      if (fileUri && !isEndingRef.current) deleteTemporaryFile(fileUri);
+    };
   }, [recorder]);
 
   // Timers do not run in the background, so this cannot wait for the next sample.

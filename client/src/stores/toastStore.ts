@@ -15,6 +15,11 @@ interface ToastState {
 
 export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
 
+/** Each open sheet adds a host to the app's own. */
+export function selectIsSheetOpen({ hostIds }: ToastState): boolean {
+  return hostIds.length > 1;
+}
+
 export function showToast(message: string, options: Omit<Toast, 'message'> = {}): void {
   useToastStore.setState({ toast: { message, ...options } });
 }

@@ -1,4 +1,4 @@
-import { calculateAge, getCalendarDate } from '@nearlight/common';
+import { calculateAge } from '@nearlight/common';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,7 +7,7 @@ import { useNowSelector } from '../../hooks/useNow';
 import { getErrorText } from '../../locales/errorText';
 import { formatDate } from '../../locales/format';
 import { callApi } from '../../services/callApi';
-import { getTimeZone } from '../../services/timeZone';
+import { getDeviceDate, getTimeZone } from '../../services/timeZone';
 import { Button, ConfirmSheet, FieldError, Note, QuestionScreen } from '../shared';
 import { BirthDateFields } from './BirthDateFields';
 import { parseBirthDateParts, type BirthDateParts } from './birthDateInput';
@@ -17,7 +17,7 @@ export function AgeGate({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   const [parts, setParts] = useState<BirthDateParts>({ day: '', month: '', year: '' });
   const [isConfirming, setIsConfirming] = useState(false);
-  const currentDate = useNowSelector((now) => getCalendarDate(now, getTimeZone()));
+  const currentDate = useNowSelector(getDeviceDate);
   const input = parseBirthDateParts(parts, currentDate);
   const submit = useAction((birthDate: string) => callApi('submitBirthDate', { birthDate, timeZone: getTimeZone() }));
 

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePasskeyRegistration } from '../../hooks/usePasskeyAction';
@@ -6,12 +6,18 @@ import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { arePasskeysSupported, loadPasskeys } from '../../services/auth/passkeys';
 import { logUnexpectedError } from '../../services/logError';
 import { closePasskeyOffer, usePasskeyStore } from '../../stores/passkeyStore';
+import { selectIsSheetOpen, useToastStore } from '../../stores/toastStore';
 import { Button, FieldError, Illustration, Note, Sheet, Text } from '../shared';
 
 function OpenOffer() {
   const { t } = useTranslation();
   const hasNoPasskey = usePasskeyStore(({ passkeys }) => passkeys?.length === 0);
   const { run, isPending, errorText } = usePasskeyRegistration();
+
+  // The list can arrive while another sheet is open, and iOS never presents a modal that is mounted beside one.
+  const isSheetOpen = useToastStore(selectIsSheetOpen);
+  const [isVisible, setIsVisible] = useState(false);
+  if (!isVisible && hasNoPasskey && !isSheetOpen) setIsVisible(true);
 
   useRefreshOnFocus(
     useCallback(
@@ -22,7 +28,7 @@ function OpenOffer() {
 
   return (
     <Sheet
-      isVisible={hasNoPasskey}
+      isVisible={isVisible}
       onClose={closePasskeyOffer}
       title={t('auth.passkeys.offerTitle')}
       footer={

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useInputColors } from '../../hooks/useInputColors';
 import { Text, TEXT_STYLES } from '../shared';
 
 const INPUT_STYLE = { ...TEXT_STYLES.body, fontSize: 16 };
@@ -9,6 +10,7 @@ const PADDING_CLASS_NAME = 'px-4 py-[11px]';
 export function MessageInput({ value, onChangeText }: { value: string; onChangeText: (text: string) => void }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const inputColors = useInputColors();
 
   // The hidden copy of the text sets the height, so the field also resizes for a restored or cleared draft.
   return (
@@ -20,8 +22,7 @@ export function MessageInput({ value, onChangeText }: { value: string; onChangeT
         multiline
         aria-label={t('chat.composer.placeholder')}
         placeholder={t('chat.composer.placeholder')}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
+        {...inputColors}
         maxFontSizeMultiplier={2}
         textAlignVertical="top"
         value={value}

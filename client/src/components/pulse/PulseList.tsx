@@ -41,6 +41,8 @@ export function PulseList({ cards }: { cards: ScoredCard[] }) {
         contentContainerStyle={{ paddingBottom: tabBarInset }}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         showsVerticalScrollIndicator={false}
+        // The header renders the filter sheet. By default the list would capture its taps while the keyboard is open.
+        keyboardShouldPersistTaps="handled"
         onEndReached={() => void loadNextPage()}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         refreshControl={

@@ -44,11 +44,13 @@ export function Text({ variant = 'body', color = 'text', weight, style, ...props
   const fontFamily = weight === undefined ? variantStyle.fontFamily : FONT_FAMILIES[weight];
   // Titles are large already; scaled further, single words no longer fit on a line.
   const maxFontSizeMultiplier = variantStyle.fontSize > 20 ? 1.3 : 2;
+  // iOS does not scale a fixed line height. When rounding leaves the frame below it, the font shrinks to 4 points.
+  const lineHeight = props.adjustsFontSizeToFit ? undefined : variantStyle.lineHeight;
 
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[variantStyle, { fontFamily, color: colors[color] }, style]}
+      style={[variantStyle, { fontFamily, lineHeight, color: colors[color] }, style]}
       {...props}
     />
   );

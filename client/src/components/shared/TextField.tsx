@@ -1,10 +1,15 @@
 import { countCharacters } from '@nearlight/common';
-import { useState, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useInputColors } from '../../hooks/useInputColors';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Text, TEXT_STYLES } from './Text';
+
+// Android opens no keyboard for a field that is focused before its window is, as in a sheet that is still opening.
+const IS_AUTO_FOCUS_DELAYED = Platform.OS === 'android';
+const AUTO_FOCUS_DELAY_MS = 300;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -30,16 +35,28 @@ export function TextField({
   textVariant = 'body',
   multiline = false,
   className = '',
+  autoFocus = false,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
+  const inputColors = useInputColors();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize, lineHeight } = TEXT_STYLES[textVariant];
   const characterCount = characterLimit === undefined ? 0 : countCharacters(value.trim());
   const isOverLimit = characterLimit !== undefined && characterCount > characterLimit;
   const validBorderClassName = isFocused ? 'border-primary' : 'border-border';
+
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
+
+  useEffect(() => {
+    if (!autoFocus || !IS_AUTO_FOCUS_DELAYED) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View className={`gap-2 ${className}`}>
@@ -53,12 +70,13 @@ export function TextField({
       >
         {icon !== undefined && <Icon name={icon} color={isFocused ? 'primary' : 'textMuted'} />}
         <TextInput
+          ref={inputRef}
+          autoFocus={autoFocus && !IS_AUTO_FOCUS_DELAYED}
           aria-label={label}
           value={value}
           multiline={multiline}
           maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
+          {...inputColors}
           textAlignVertical={multiline ? 'top' : 'center'}
           onFocus={(event) => {
             setIsFocused(true);

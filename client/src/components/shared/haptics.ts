@@ -1,13 +1,26 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
-const HAPTIC_EFFECTS = {
+const IOS_EFFECTS = {
   selection: () => Haptics.selectionAsync(),
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
-/** The system's haptics setting applies. A device without an actuator rejects the call, which needs no handling. */
-export function playHaptic(effect: keyof typeof HAPTIC_EFFECTS): void {
-  void Promise.allSettled([HAPTIC_EFFECTS[effect]()]);
+type HapticEffect = keyof typeof IOS_EFFECTS;
+
+// On Android the functions above drive the vibrator directly, whatever the system's touch feedback setting.
+const ANDROID_EFFECTS: Record<HapticEffect, Haptics.AndroidHaptics> = {
+  selection: Haptics.AndroidHaptics.Clock_Tick,
+  impact: Haptics.AndroidHaptics.Virtual_Key,
+  success: Haptics.AndroidHaptics.Confirm,
+  error: Haptics.AndroidHaptics.Reject,
+};
+
+/** The system's haptics setting applies. A device without the effect rejects the call, which needs no handling. */
+export function playHaptic(effect: HapticEffect): void {
+  const playback =
+    Platform.OS === 'android' ? Haptics.performAndroidHapticsAsync(ANDROID_EFFECTS[effect]) : IOS_EFFECTS[effect]();
+  void Promise.allSettled([playback]);
 }

@@ -1,9 +1,9 @@
 import { createUser } from '@nearlight/server/test/users';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { getServices } from '../../services/services';
 import { signOut } from '../../services/signOut';
-import { usePasskeyStore } from '../../stores/passkeyStore';
+import { closePasskeyOffer, usePasskeyStore } from '../../stores/passkeyStore';
 
 const OFFER_TITLE = 'Skip the code next time';
 
@@ -40,6 +40,19 @@ it('does not repeat a declined offer after a restart', async () => {
 
   expect(usePasskeyStore.getState().passkeys).toEqual([]);
   expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+});
+
+it('delays the offer until an open sheet has closed', async () => {
+  const app = await renderApp({ user: await createUser() });
+  await pressButton('Filters');
+  app.fakes.passkeyClient.setState({ isSupported: true });
+  act(() => closePasskeyOffer());
+  act(() => usePasskeyStore.setState({ passkeys: [], isOfferClosed: false }));
+  expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+
+  await pressButton('Close');
+
+  expect(await screen.findByText(OFFER_TITLE)).toBeOnTheScreen();
 });
 
 it('removes a passkey in Settings', async () => {
