@@ -3,6 +3,7 @@ import { readSignInCode } from '@nearlight/dev/server/signIn';
 import { createRandomPosition, offsetPosition } from '@nearlight/server/test/positions';
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { sendTypedText } from './support/chat';
 import { expect, test } from './support/fixtures';
 
 function clickButton(page: Page, name: string | RegExp): Promise<void> {
@@ -41,11 +42,6 @@ async function setUpProfile(page: Page, displayName: string): Promise<void> {
   await expect(page.getByRole('heading', { name: 'Pulse' })).toBeVisible();
 }
 
-async function sendMessage(page: Page, text: string): Promise<void> {
-  await page.getByPlaceholder('Message').fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-}
-
 test('two members go from sign-up to a conversation', async ({ openApp }) => {
   async function signUp(displayName: string, position: Position): Promise<Page> {
     const { page } = await openApp({ position, location: { permission: 'requestable' } });
@@ -64,11 +60,11 @@ test('two members go from sign-up to a conversation', async ({ openApp }) => {
 
   await clickButton(jonasPage, 'Sparks, 1 new');
   await clickButton(jonasPage, 'Accept');
-  await sendMessage(jonasPage, 'Which lake do you swim in?');
+  await sendTypedText(jonasPage, 'Which lake do you swim in?');
 
   await clickButton(miraPage, 'Open chat');
   await expect(miraPage.getByText('Which lake do you swim in?').last()).toBeVisible();
-  await sendMessage(miraPage, 'The coldest one.');
+  await sendTypedText(miraPage, 'The coldest one.');
 
   await expect(jonasPage.getByText('The coldest one.').last()).toBeVisible();
 });

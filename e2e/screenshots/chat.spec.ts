@@ -6,12 +6,9 @@ import { seedMessages } from '@nearlight/server/test/messages';
 import { seedMoment } from '@nearlight/server/test/moments';
 import { createNearbyUser } from '@nearlight/server/test/presence';
 import { createSpark } from '@nearlight/server/test/sparks';
-import { createUser, type UserOptions } from '@nearlight/server/test/users';
+import { createNamedUser, createUser } from '@nearlight/server/test/users';
 import { sendTypedText } from '../support/chat';
 import { test } from '../support/fixtures';
-
-const createNamedUser = (displayName: string, options?: UserOptions) =>
-  createUser({ profile: { displayName }, ...options });
 
 async function createConversation() {
   const sam = await createUser({ tier: 'pro' });

@@ -2,7 +2,7 @@ import { DAY_MS, getCellId, HOUR_MS, MINUTE_MS } from '@nearlight/common';
 import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
 import { seedMoment, seedReply } from '@nearlight/server/test/moments';
 import { createRandomPosition, offsetPosition } from '@nearlight/server/test/positions';
-import { createUser } from '@nearlight/server/test/users';
+import { createNamedUser, createUser } from '@nearlight/server/test/users';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
 
@@ -38,10 +38,6 @@ const REPLIES = [
   },
   { name: 'Noor', text: 'Only if the loser buys coffee.' },
 ];
-
-function createNamedUser(displayName: string, options = {}) {
-  return createUser({ ...options, profile: { displayName, ...options.profile } });
-}
 
 function seedFeed(position) {
   return Promise.all(

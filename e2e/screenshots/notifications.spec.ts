@@ -12,13 +12,10 @@ import {
   setNearbyPreference,
 } from '@nearlight/server/test/notifications';
 import { createSpark } from '@nearlight/server/test/sparks';
-import { createUser, type UserOptions } from '@nearlight/server/test/users';
+import { createNamedUser, createUser, type UserOptions } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';
 import type { App } from '../support/openApp';
 import { captureWhenVisible, pressButton, stretchToasts } from '../support/steps';
-
-const createNamedUser = (displayName: string, options: UserOptions = {}) =>
-  createUser({ ...options, profile: { displayName } });
 
 async function createViewer(options?: UserOptions): Promise<User> {
   const user = await createUser(options);

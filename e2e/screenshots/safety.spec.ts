@@ -5,11 +5,9 @@ import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import { sendText } from '@nearlight/server/test/messages';
 import { createReplyNotification } from '@nearlight/server/test/notifications';
-import { createUser } from '@nearlight/server/test/users';
+import { createNamedUser, createUser } from '@nearlight/server/test/users';
 import { test } from '../support/fixtures';
 import { captureWhenVisible, pressButton, stretchToasts } from '../support/steps';
-
-const createNamedUser = (displayName: string) => createUser({ profile: { displayName } });
 
 async function createEndedChat(user: User, ageInDays: number): Promise<void> {
   const chatId = await createChat(user, await createUser());

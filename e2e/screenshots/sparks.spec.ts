@@ -35,7 +35,7 @@ const createMira = (options: UserOptions = {}) =>
     },
   });
 
-const createNamedUser = (displayName: string, bio = '') =>
+const createSparkSender = (displayName: string, bio = '') =>
   createUser({ profile: { displayName, bio }, wallet: { ultraBalance: 1 } });
 
 async function openMomentProfile(openApp, viewerOptions: UserOptions = {}, authorOptions: UserOptions = {}) {
@@ -196,7 +196,7 @@ test('inbox', async ({ openApp }) => {
 
   const [priya, theo, noor, kenji, jonas, amara] = await Promise.all(
     ['Priya', 'Theo', 'Noor', 'Kenji', 'Jonas', 'Amara'].map((name) =>
-      createNamedUser(name, 'I cook for eight and live alone. Help me fix the ratio.'),
+      createSparkSender(name, 'I cook for eight and live alone. Help me fix the ratio.'),
     ),
   );
   const mira = await createMira();

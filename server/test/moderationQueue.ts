@@ -13,12 +13,12 @@ const REMOTE_CELL = getCellId({ latitude: -40, longitude: -20 });
 
 const createPastClock = (ageMs: number) => ({ now: Date.now() - ageMs });
 
-function createNamedUser(displayName: string, bio: string, birthDate = '1994-03-08'): Promise<User> {
+function createEstablishedUser(displayName: string, bio: string, birthDate = '1994-03-08'): Promise<User> {
   return createUser({ birthDate, createdAt: Date.now() - 40 * DAY_MS, profile: { displayName, bio } });
 }
 
 async function seedHarassment(reporter: User, moderator: User): Promise<void> {
-  const author = await createNamedUser('Viktor', 'Gym, cars, no time wasters.', '1988-09-21');
+  const author = await createEstablishedUser('Viktor', 'Gym, cars, no time wasters.', '1988-09-21');
   const moment = await seedMoment(author, { cell: REMOTE_CELL, text: 'The women in this town are all stuck up.' });
   const target = { targetType: 'moment', targetId: moment.id } as const;
   await fileReport(reporter, target, createPastClock(6 * DAY_MS));
@@ -43,7 +43,7 @@ async function seedHarassment(reporter: User, moderator: User): Promise<void> {
 }
 
 async function seedSpam(reporters: User[]): Promise<void> {
-  const author = await createNamedUser('Dario', 'Entrepreneur. Ask me about passive income.');
+  const author = await createEstablishedUser('Dario', 'Entrepreneur. Ask me about passive income.');
   const text = 'Quit my job at 29 thanks to one simple method. Spark me and I’ll show you how. Only 3 places left!';
   const moment = await seedMoment(author, { cell: REMOTE_CELL, text, createdAt: Date.now() - 2 * HOUR_MS });
   for (const [index, reporter] of reporters.entries()) {
@@ -54,11 +54,11 @@ async function seedSpam(reporters: User[]): Promise<void> {
 
 async function seedFlags(recipient: User): Promise<void> {
   const adapters = createTestAdapters({ moderateText });
-  const minor = await createNamedUser('Milo', 'Skating and drawing.', '2007-06-02');
+  const minor = await createEstablishedUser('Milo', 'Skating and drawing.', '2007-06-02');
   const body = 'tbh I’m only 16, I put my brother’s birthday';
   await sendText(minor, await createChat(minor, recipient), body, { adapters, ...createPastClock(12 * MINUTE_MS) });
 
-  const promoter = await createNamedUser('Bianca', '');
+  const promoter = await createEstablishedUser('Bianca', '');
   const profile = {
     displayName: 'Bianca',
     bio: 'Never on here! Insta: bianca.travels',
@@ -73,9 +73,9 @@ async function seedFlags(recipient: User): Promise<void> {
 export async function seedModerationQueue(): Promise<void> {
   const [moderator, firstReporter, secondReporter, scammer] = await Promise.all([
     createModerator('Kim'),
-    createNamedUser('Johanna', ''),
-    createNamedUser('Pablo', ''),
-    createNamedUser('Captain Reed', 'Widowed surgeon, stationed overseas.', '1975-02-11'),
+    createEstablishedUser('Johanna', ''),
+    createEstablishedUser('Pablo', ''),
+    createEstablishedUser('Captain Reed', 'Widowed surgeon, stationed overseas.', '1975-02-11'),
   ]);
   await seedHarassment(firstReporter, moderator);
   await seedSpam([firstReporter, secondReporter]);

@@ -52,6 +52,10 @@ export async function createUser({ profile = {}, wallet, ...overrides }: UserOpt
   return user;
 }
 
+export function createNamedUser(displayName: string, options: UserOptions = {}): Promise<User> {
+  return createUser({ ...options, profile: { displayName, ...options.profile } });
+}
+
 export function createOnboardingUser(overrides: UserOptions = {}): Promise<User> {
   return createUser({ status: 'onboarding', birthDate: null, termsAcceptedAt: null, profile: null, ...overrides });
 }

@@ -6,7 +6,7 @@ import { createUser, getProfile } from '../../test/users';
 const PRO_SETTINGS = [{ invisible: true }, { appearOffline: true }, { verifiedOnlySparks: true }];
 const COLOUR_SETTING = { colour: 'aurora' } as const;
 
-function refresh(viewer) {
+function refreshFeed(viewer) {
   return callFunction('refreshPulse', viewer, { cell: HOME_CELL });
 }
 
@@ -55,13 +55,13 @@ describe('updatePaidSettings', () => {
   it('lets an invisible user browse', async () => {
     const other = await createNearbyUser();
     const user = await createUser({ tier: 'pro', profile: { invisible: true } });
-    expect((await refresh(user)).userIds).toEqual([other.id]);
+    expect((await refreshFeed(user)).userIds).toEqual([other.id]);
   });
 
   it('shows a user again without waiting for a heartbeat', async () => {
     const user = await createNearbyUser({ tier: 'pro', profile: { invisible: true } });
     await callFunction('updatePaidSettings', user, { invisible: false });
-    expect((await refresh(await createUser())).userIds).toEqual([user.id]);
+    expect((await refreshFeed(await createUser())).userIds).toEqual([user.id]);
   });
 
   it.each([
@@ -70,6 +70,6 @@ describe('updatePaidSettings', () => {
     [COLOUR_SETTING, COLOUR_SETTING],
   ])('shows %j to others as %j', async (changes, expectedCard) => {
     await callFunction('updatePaidSettings', await createNearbyUser({ tier: 'pro' }), changes);
-    expect((await refresh(await createUser())).cards).toMatchObject([expectedCard]);
+    expect((await refreshFeed(await createUser())).cards).toMatchObject([expectedCard]);
   });
 });

@@ -21,7 +21,7 @@ beforeEach(async () => {
   viewer = await createUser();
 });
 
-function refresh(filters = {}, caller = viewer) {
+function refreshFeed(filters = {}, caller = viewer) {
   return callFunction('refreshPulse', caller, { cell: HOME_CELL, filters });
 }
 
@@ -30,7 +30,7 @@ function getUserIds({ cards }: PulsePage) {
 }
 
 async function getAllPages(filters = {}) {
-  const pages: PulsePage[] = [await refresh(filters)];
+  const pages: PulsePage[] = [await refreshFeed(filters)];
   while (pages.at(-1).nextCursor !== null) {
     pages.push(await callFunction('getPulsePage', viewer, { cursor: pages.at(-1).nextCursor }));
   }
@@ -43,26 +43,26 @@ describe('refreshPulse', () => {
     const users = await createNearbyUsers(4, (index) => ({ cell: getCellInBand(bands[index]) }));
     await createNearbyUser({ cell: 'r100c100' });
 
-    const { cards } = await refresh();
+    const { cards } = await refreshFeed();
 
     expect(cards).toMatchObject(users.map((user, index) => ({ userId: user.id, band: bands[index] })).reverse());
   });
 
   it("writes the page to the caller's feed", async () => {
     const user = await createNearbyUser();
-    const feed = await refresh();
+    const feed = await refreshFeed();
     expect(feed.userIds).toEqual([user.id]);
     expect(await getPulseFeed(viewer.id)).toEqual(feed);
   });
 
   it('makes the caller visible to others', async () => {
-    await refresh();
-    expect(getUserIds(await refresh({}, await createUser()))).toEqual([viewer.id]);
+    await refreshFeed();
+    expect(getUserIds(await refreshFeed({}, await createUser()))).toEqual([viewer.id]);
   });
 
   it('puts no cell and no timestamp of another user in the feed', async () => {
     await createNearbyUsers(PULSE_PAGE_SIZE + 1);
-    await refresh();
+    await refreshFeed();
 
     const { refreshedAt, ...feed } = (await database.doc(`pulseFeeds/${viewer.id}`).get()).data();
 
@@ -76,7 +76,7 @@ describe('refreshPulse', () => {
     [121, 0],
   ])('with a presence %d minutes old, returns %d cards', async (minuteCount, expectedCount) => {
     await createNearbyUser({ presence: { updatedAt: Date.now() - minuteCount * MINUTE_MS } });
-    expect((await refresh()).cards).toHaveLength(expectedCount);
+    expect((await refreshFeed()).cards).toHaveLength(expectedCount);
   });
 
   it.each([
@@ -84,33 +84,33 @@ describe('refreshPulse', () => {
     [6, false],
   ])('with a presence %d minutes old, returns online=%p', async (minuteCount, online) => {
     await createNearbyUser({ presence: { updatedAt: Date.now() - minuteCount * MINUTE_MS } });
-    expect((await refresh()).cards).toMatchObject([{ online }]);
+    expect((await refreshFeed()).cards).toMatchObject([{ online }]);
   });
 
   it('hides a blocked pair from each other', async () => {
     const blocker = await createNearbyUser();
     await callFunction('blockUser', blocker, { userId: viewer.id });
-    expect((await refresh()).cards).toEqual([]);
-    expect((await refresh({}, blocker)).cards).toEqual([]);
+    expect((await refreshFeed()).cards).toEqual([]);
+    expect((await refreshFeed({}, blocker)).cards).toEqual([]);
   });
 
   it('fills the page despite a block, so that its length does not reveal one', async () => {
     const [blocker] = await createNearbyUsers(1);
     await createNearbyUsers(PULSE_PAGE_SIZE, () => ({ cell: getCellInBand(5) }));
     await callFunction('blockUser', blocker, { userId: viewer.id });
-    expect((await refresh()).cards).toHaveLength(PULSE_PAGE_SIZE);
+    expect((await refreshFeed()).cards).toHaveLength(PULSE_PAGE_SIZE);
   });
 
   it.each(['suspended', 'deleted'] as const)('leaves out a %s user whose presence remains', async (status) => {
     const user = await createNearbyUser();
     await getUsers(database).doc(user.id).update({ status });
-    expect((await refresh()).cards).toEqual([]);
+    expect((await refreshFeed()).cards).toEqual([]);
   });
 
   it('leaves out an invisible user whose presence still says visible', async () => {
     const user = await createNearbyUser({ tier: 'pro' });
     await getProfiles(database).doc(user.id).update({ invisible: true });
-    expect((await refresh()).cards).toEqual([]);
+    expect((await refreshFeed()).cards).toEqual([]);
   });
 
   it('shows an invisible user once Pro has expired, before any job has run', async () => {
@@ -123,11 +123,11 @@ describe('refreshPulse', () => {
   it('refuses the 31st refresh in a minute', async () => {
     const usedAt = Array(30).fill(Date.now());
     await database.doc(`rateLimits/pulseRefreshes_${viewer.id}`).set({ subject: viewer.id, usedAt, expiresAt: 0 });
-    await expect(refresh()).rejects.toMatchObject({ reason: 'rateLimited', details: { limit: 30 } });
+    await expect(refreshFeed()).rejects.toMatchObject({ reason: 'rateLimited', details: { limit: 30 } });
   });
 
   it('refuses the 121st cell change in an hour, and keeps the previous cell', async () => {
-    await refresh();
+    await refreshFeed();
     const usedAt = Array(120).fill(Date.now());
     await database.doc(`rateLimits/cellChange_${viewer.id}`).set({ subject: viewer.id, usedAt, expiresAt: 0 });
 
@@ -148,24 +148,24 @@ describe('filters', () => {
     [{ verifiedOnly: true }, { verified: true }, {}],
   ])('applies %j', async (filters, matchingOptions, otherOptions) => {
     const [matchingUser] = await createNearbyUsers(2, (index) => [matchingOptions, otherOptions][index] as object);
-    expect(getUserIds(await refresh(filters, await createUser({ tier: 'plus' })))).toEqual([matchingUser.id]);
+    expect(getUserIds(await refreshFeed(filters, await createUser({ tier: 'plus' })))).toEqual([matchingUser.id]);
   });
 
   it('trusts the profile over the copy in the presence', async () => {
     await createNearbyUser({ profile: { intentions: ['chat'] }, presence: { intentions: ['dating'] } });
-    expect((await refresh({ intentions: ['dating'] })).cards).toEqual([]);
+    expect((await refreshFeed({ intentions: ['dating'] })).cards).toEqual([]);
   });
 
   it.each([{ minAge: 25 }, { maxAge: 40 }, { languages: ['de'] }, { verifiedOnly: true }])(
     'refuses %j from a Free user',
     async (filters) => {
-      await expect(refresh(filters)).rejects.toMatchObject({ reason: 'tierRequired' });
+      await expect(refreshFeed(filters)).rejects.toMatchObject({ reason: 'tierRequired' });
     },
   );
 
   it('refuses an advanced filter once the subscription has expired', async () => {
     const lapsedUser = await createUser({ tier: 'plus', tierExpiresAt: Date.now() - 1 });
-    await expect(refresh({ verifiedOnly: true }, lapsedUser)).rejects.toMatchObject({ reason: 'tierRequired' });
+    await expect(refreshFeed({ verifiedOnly: true }, lapsedUser)).rejects.toMatchObject({ reason: 'tierRequired' });
   });
 
   it('continues a narrow search past the read limit of one call', async () => {
@@ -205,7 +205,7 @@ describe('paging', () => {
 
     beforeEach(async () => {
       await createNearbyUsers(PULSE_PAGE_SIZE + 1);
-      feed = await refresh();
+      feed = await refreshFeed();
     });
 
     it('decodes to neither a cell nor a user id', () => {
@@ -235,13 +235,13 @@ describe('paging', () => {
 describe('a refresh that races with a change of visibility', () => {
   it('leaves no card of a user who blocks the viewer', async () => {
     const blocker = await createNearbyUser();
-    await Promise.all([refresh(), callFunction('blockUser', blocker, { userId: viewer.id })]);
+    await Promise.all([refreshFeed(), callFunction('blockUser', blocker, { userId: viewer.id })]);
     expect(await getPulseFeed(viewer.id)).toMatchObject({ cards: [] });
   });
 
   it('leaves no card of a user who goes invisible', async () => {
     const user = await createNearbyUser({ tier: 'pro' });
-    await Promise.all([refresh(), callFunction('updatePaidSettings', user, { invisible: true })]);
+    await Promise.all([refreshFeed(), callFunction('updatePaidSettings', user, { invisible: true })]);
     expect(await getPulseFeed(viewer.id)).toMatchObject({ cards: [] });
   });
 });

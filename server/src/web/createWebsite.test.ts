@@ -17,7 +17,7 @@ const config = {
 let directory: string;
 let server: Server;
 
-function request(requestPath: string, headers = {}): Promise<Response> {
+function fetchPath(requestPath: string, headers = {}): Promise<Response> {
   const { port } = server.address() as AddressInfo;
   return fetch(`http://127.0.0.1:${port}${requestPath}`, { headers, redirect: 'manual' });
 }
@@ -40,7 +40,7 @@ afterAll(() => {
 it.each(['/terms', '/privacy', '/child-safety', '/safety-tips', '/support', '/delete-account', '/admin'])(
   'serves %s under a policy that allows no inline script and no framing',
   async (pagePath) => {
-    const response = await request(pagePath);
+    const response = await fetchPath(pagePath);
 
     expect(response.status).toBe(200);
     expect(response.headers.get('content-security-policy')).toMatch(/script-src 'self';.*frame-ancestors 'none'/);
@@ -48,32 +48,32 @@ it.each(['/terms', '/privacy', '/child-safety', '/safety-tips', '/support', '/de
 );
 
 it('gives the page its configuration unchanged', async () => {
-  const [, json] = /id="config">(.*?)<\/script>/.exec(await (await request('/admin')).text());
+  const [, json] = /id="config">(.*?)<\/script>/.exec(await (await fetchPath('/admin')).text());
 
   expect(JSON.parse(json)).toEqual(config);
 });
 
 it("includes a legal text for readers without scripts, with the operator's name as text", async () => {
-  expect(await (await request('/privacy')).text()).toContain(
+  expect(await (await fetchPath('/privacy')).text()).toContain(
     'Ada &amp; Co &lt;/script&gt;&lt;b&gt;$&amp; is responsible',
   );
 });
 
 it("follows the browser's language", async () => {
-  expect(await (await request('/privacy', { 'Accept-Language': 'de-AT' })).text()).toContain('<h1>Datenschutz');
+  expect(await (await fetchPath('/privacy', { 'Accept-Language': 'de-AT' })).text()).toContain('<h1>Datenschutz');
 });
 
 it('lets a browser keep an asset', async () => {
-  expect((await request('/assets/index-1.js')).headers.get('cache-control')).toContain('immutable');
+  expect((await fetchPath('/assets/index-1.js')).headers.get('cache-control')).toContain('immutable');
 });
 
 it.each([
   ['/', 'https://nearlight.example/support'],
   ['/terms/', '../terms'],
 ])('redirects %s to %s', async (requestPath, location) => {
-  expect((await request(requestPath)).headers.get('location')).toBe(location);
+  expect((await fetchPath(requestPath)).headers.get('location')).toBe(location);
 });
 
 it.each(['/unknown', '/assets/unknown.js', '/assets/..%2Findex.html'])('answers 404 for %s', async (requestPath) => {
-  expect((await request(requestPath)).status).toBe(404);
+  expect((await fetchPath(requestPath)).status).toBe(404);
 });
