@@ -1,13 +1,14 @@
-import type { LocationPermission, LocationSource } from '@nearlight/client/src/services/location/LocationSource';
+import type { LocationSource } from '@nearlight/client/src/services/location/LocationSource';
+import type { Permission } from '@nearlight/client/src/services/permission';
 import type { Position } from '@nearlight/common';
 import { createStore } from 'zustand';
 
 export interface FakeLocationState {
   /** Null: the device gets no fix. */
   position: Position | null;
-  permission: LocationPermission;
+  permission: Permission;
   /** What the system prompt returns while the permission is `requestable`. */
-  promptResult: LocationPermission;
+  promptResult: Permission;
   isEnabled: boolean;
 }
 

@@ -1,4 +1,5 @@
-import type { Push, PushAction, PushLabels, PushPermission } from '@nearlight/client/src/services/push/Push';
+import type { Permission } from '@nearlight/client/src/services/permission';
+import type { Push, PushAction, PushLabels } from '@nearlight/client/src/services/push/Push';
 import type { PushData, PushMessage } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
@@ -9,9 +10,9 @@ import { DEV_HOST } from './devHost';
 const POLL_INTERVAL_MS = 700;
 
 interface FakePushState {
-  permission: PushPermission;
+  permission: Permission;
   /** What the system prompt returns while the permission is `requestable`. */
-  promptResult: PushPermission;
+  promptResult: Permission;
   labels: PushLabels | null;
   token: string;
   isRegistered: boolean;
@@ -38,28 +39,28 @@ export function createFakePush() {
   let receiveListener: ((data: PushData) => boolean) | null = null;
   let launchResponse: { action: PushAction; data: PushData } | null = null;
 
-  async function dismiss(predicate: (data: PushData) => boolean): Promise<void> {
+  async function dismissPushes(predicate: (data: PushData) => boolean): Promise<void> {
     setState(({ presented, banner }) => ({
       presented: presented.filter(({ data }) => !predicate(data)),
       banner: banner && predicate(banner.data) ? null : banner,
     }));
   }
 
-  function deliver(message: PushMessage): void {
+  function deliverPush(message: PushMessage): void {
     const isForeground = AppState.currentState === 'active';
     if (isForeground && receiveListener?.(message.data) === false) return;
-    void dismiss(({ notificationId }) => notificationId === message.data.notificationId);
+    void dismissPushes(({ notificationId }) => notificationId === message.data.notificationId);
     setState(({ presented }) => ({ presented: [...presented, message], banner: message }));
   }
 
   /** Delivers the pushes that the server has sent to this device. */
   async function fetchPushes(): Promise<void> {
     const { isRegistered, token } = getState();
-    if (isRegistered) (await callDevServer(DEV_HOST, 'takePushes', { token })).forEach(deliver);
+    if (isRegistered) (await callDevServer(DEV_HOST, 'takePushes', { token })).forEach(deliverPush);
   }
 
   const push: Push = {
-    dismiss,
+    dismiss: dismissPushes,
     configure: async (labels) => setState({ labels }),
     getPermission: async () => getState().permission,
     unregister: async () => setState({ isRegistered: false }),
@@ -103,7 +104,7 @@ export function createFakePush() {
   return {
     ...push,
     store,
-    deliver,
+    deliverPush,
     fetchPushes,
 
     /** Taps the notification or its button. While the app is not running, the next launch receives the response. */

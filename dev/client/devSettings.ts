@@ -1,4 +1,4 @@
-import type { PushPermission } from '@nearlight/client/src/services/push/Push';
+import type { Permission } from '@nearlight/client/src/services/permission';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -9,7 +9,7 @@ export interface DevSettings {
   isMenuVisible: boolean;
   /** Null selects the device's real location. */
   fakeLocation: Partial<FakeLocationState> | null;
-  pushPermission: PushPermission;
+  pushPermission: Permission;
   passkeyMode: 'fake' | 'device' | 'unsupported';
 }
 

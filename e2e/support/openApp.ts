@@ -1,4 +1,4 @@
-import type { PushPermission } from '@nearlight/client/src/services/push/Push';
+import type { Permission } from '@nearlight/client/src/services/permission';
 import type { EndpointName, Locale, Position, User } from '@nearlight/common';
 import type { DevSettings } from '@nearlight/dev/client/devSettings';
 import type { FakeLocationState } from '@nearlight/dev/client/FakeLocationSource';
@@ -22,7 +22,7 @@ export interface AppOptions {
   phone?: PhoneName;
   isDevMenuVisible?: boolean;
   /** The default is `denied`, so that no banner or permission sheet covers a screen. */
-  pushPermission?: PushPermission;
+  pushPermission?: Permission;
   /** The default is `unsupported`, so that no passkey offer covers the screen. */
   passkeyMode?: DevSettings['passkeyMode'];
 }

@@ -7,6 +7,7 @@ import { useSessionStore } from '../stores/sessionStore';
 import { callApi } from './callApi';
 import { logError, logUnexpectedError } from './logError';
 import { getServices } from './services';
+import { signOut } from './signOut';
 import { combineSubscriptions, subscribeToDocument, type Unsubscribe } from './subscriptions';
 import { getTimeZone } from './timeZone';
 
@@ -43,7 +44,7 @@ export function startUserListener(userId: string): Unsubscribe {
   return combineSubscriptions([
     subscribeToDocument(`users/${userId}`, userSchema, (user) => {
       if (user && user.status !== 'deleted') useSessionStore.setState({ user });
-      else void getServices().auth.signOut();
+      else void signOut();
     }),
     subscribeToReachability(userId),
   ]);

@@ -20,7 +20,7 @@ interface AccountStoreOptions<State> {
 
 interface RegisteredStore {
   /** Reads the saved state, and returns the function that applies it and starts saving. */
-  load: (userId: string) => Promise<() => Unsubscribe>;
+  loadSavedState: (userId: string) => Promise<() => Unsubscribe>;
   reset: () => void;
   removeUser: (userId: string) => void;
 }
@@ -42,7 +42,7 @@ export function createAccountStore<State extends object>({
     return Object.fromEntries(Object.entries(state).filter(([field]) => savedFields.includes(field)));
   }
 
-  async function load(userId: string) {
+  async function loadSavedState(userId: string) {
     const key = `${KEY_PREFIX}${userId}/${name}`;
     const savedState = schema ? await readSavedState<Partial<State>>(key, schema) : null;
     return () => {
@@ -55,7 +55,7 @@ export function createAccountStore<State extends object>({
   }
 
   storesByName.set(name, {
-    load,
+    loadSavedState,
     reset: () => store.setState(initialState, true),
     removeUser: (userId) => store.setState((state) => removeUser?.(state, userId) ?? state),
   });
@@ -65,7 +65,7 @@ export function createAccountStore<State extends object>({
 /** Fills every account store from the saved state of `userId`. The result stops saving and empties the stores. */
 export async function openAccountStores(userId: string): Promise<Unsubscribe> {
   const stores = [...storesByName.values()];
-  const loadedStores = await Promise.all(stores.map((store) => store.load(userId)));
+  const loadedStores = await Promise.all(stores.map((store) => store.loadSavedState(userId)));
   const stopSaving = combineSubscriptions(loadedStores.map((applyState) => applyState()));
   return () => {
     stopSaving();

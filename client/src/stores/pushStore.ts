@@ -1,7 +1,8 @@
 import type { PushData } from '@nearlight/common';
 import { z } from 'zod';
 import { create } from 'zustand';
-import type { PushAction, PushPermission } from '../services/push/Push';
+import type { Permission } from '../services/permission';
+import type { PushAction } from '../services/push/Push';
 import { createAccountStore } from './accountStore';
 
 export interface PushResponse {
@@ -11,7 +12,7 @@ export interface PushResponse {
 
 interface PushState {
   /** Null until the system has reported it. */
-  permission: PushPermission | null;
+  permission: Permission | null;
   /** The last tap or action, until the session and the navigator are ready for it. */
   pendingResponse: PushResponse | null;
 }

@@ -1,7 +1,7 @@
 import { KIND_ICONS } from '@nearlight/client/src/components/notifications/kindIcons';
 import { ListRow, RowGroup, SegmentedControl, SwitchRow } from '@nearlight/client/src/components/shared';
 import { useAction } from '@nearlight/client/src/hooks/useAction';
-import type { PushPermission } from '@nearlight/client/src/services/push/Push';
+import type { Permission } from '@nearlight/client/src/services/permission';
 import { updatePushRegistration } from '@nearlight/client/src/services/push/pushRegistration';
 import { useAuthStore } from '@nearlight/client/src/stores/authStore';
 import { notificationKindSchema, type NotificationKind } from '@nearlight/common';
@@ -13,7 +13,7 @@ import { useAppProcess } from '../appProcess';
 import { DEV_HOST } from '../devHost';
 import type { DevMenuSectionProps } from './sectionProps';
 
-const PERMISSION_OPTIONS: { value: PushPermission; label: string }[] = [
+const PERMISSION_OPTIONS: { value: Permission; label: string }[] = [
   { value: 'requestable', label: 'Not asked' },
   { value: 'granted', label: 'Allowed' },
   { value: 'denied', label: 'Refused' },
@@ -32,7 +32,7 @@ export function PushSection({ fakes: { push }, closeMenu }: DevMenuSectionProps)
   const permission = useStore(push.store, (state) => state.permission);
   const [isColdStart, setIsColdStart] = useState(false);
 
-  function setPermission(nextPermission: PushPermission) {
+  function setPermission(nextPermission: Permission) {
     push.store.setState({ permission: nextPermission });
     updatePushRegistration();
   }

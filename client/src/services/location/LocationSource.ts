@@ -1,12 +1,10 @@
 import type { Position } from '@nearlight/common';
-
-/** `requestable`: the system prompt can be shown. `denied`: only the system settings can grant access. */
-export type LocationPermission = 'granted' | 'requestable' | 'denied';
+import type { Permission } from '../permission';
 
 /** The device's position, in the foreground only. */
 export interface LocationSource {
-  getPermission(): Promise<LocationPermission>;
-  requestPermission(): Promise<LocationPermission>;
+  getPermission(): Promise<Permission>;
+  requestPermission(): Promise<Permission>;
   /** Whether location services are switched on for the device. */
   isEnabled(): Promise<boolean>;
   /** Can stay pending indefinitely; the caller sets the timeout. */

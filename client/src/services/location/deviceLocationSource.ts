@@ -8,19 +8,14 @@ import {
   requestForegroundPermissionsAsync,
   watchPositionAsync,
   type LocationOptions,
-  type LocationPermissionResponse,
 } from 'expo-location';
-import type { LocationPermission, LocationSource } from './LocationSource';
+import { convertPermission } from '../permission';
+import type { LocationSource } from './LocationSource';
 
 const WATCH_DISTANCE_METRES = 500;
 
 // A cell is 2.4 km wide, so neither GPS nor Android's prompt for improved accuracy is needed.
 const LOCATION_OPTIONS: LocationOptions = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false };
-
-function convertPermission({ granted, canAskAgain }: LocationPermissionResponse): LocationPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
-}
 
 export const deviceLocationSource: LocationSource = {
   getPermission: async () => convertPermission(await getForegroundPermissionsAsync()),

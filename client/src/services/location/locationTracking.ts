@@ -2,9 +2,9 @@ import { getCellId, SECOND_MS, type Position } from '@nearlight/common';
 import { subscribeToResume, useDeviceStore } from '../../stores/deviceStore';
 import { useLocationStore, type LocationProblem } from '../../stores/locationStore';
 import { logError } from '../logError';
+import type { Permission } from '../permission';
 import { getServices } from '../services';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
-import type { LocationPermission } from './LocationSource';
 
 const FIX_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -52,7 +52,7 @@ export async function updateLocation(): Promise<void> {
 }
 
 /** Shows the system prompt, and returns the answer without waiting for a fix. */
-export async function requestLocationAccess(): Promise<LocationPermission> {
+export async function requestLocationAccess(): Promise<Permission> {
   const permission = await getServices().locationSource.requestPermission();
   void updateLocation();
   return permission;

@@ -1,7 +1,6 @@
 import type { DevicePushToken, NotificationKind, PushData } from '@nearlight/common';
-
-/** `requestable`: the system prompt can be shown. `denied`: only the system settings can grant it. */
-export type PushPermission = 'granted' | 'requestable' | 'denied';
+import type { Permission } from '../permission';
+import type { Unsubscribe } from '../subscriptions';
 
 /** `open` is a tap on the notification itself. */
 export type PushAction = 'open' | 'spark';
@@ -12,13 +11,11 @@ export interface PushLabels {
   channels: { kind: NotificationKind; name: string }[];
 }
 
-type Unsubscribe = () => void;
-
 export interface Push {
   /** Creates or renames the Spark button and the Android channels. Precedes requestPermission and register. */
   configure(labels: PushLabels): Promise<void>;
-  getPermission(): Promise<PushPermission>;
-  requestPermission(): Promise<PushPermission>;
+  getPermission(): Promise<Permission>;
+  requestPermission(): Promise<Permission>;
   register(): Promise<DevicePushToken>;
   /** Tells the system to stop delivering pushes to this device. */
   unregister(): Promise<void>;

@@ -1,7 +1,8 @@
 import { devicePushTokenSchema, pushDataSchema, SPARK_CATEGORY_ID, type PushData } from '@nearlight/common';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Push, PushAction, PushPermission } from './Push';
+import { convertPermission } from '../permission';
+import type { Push, PushAction } from './Push';
 
 const ACTION_IDENTIFIERS: Record<PushAction, string> = {
   open: Notifications.DEFAULT_ACTION_IDENTIFIER,
@@ -11,11 +12,6 @@ const ACTION_IDENTIFIERS: Record<PushAction, string> = {
 /** Returns undefined for a push that this version of the app does not know. */
 function parsePushData(notification: Notifications.Notification): PushData | undefined {
   return pushDataSchema.safeParse(notification.request.content.data).data;
-}
-
-function convertPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
 }
 
 function convertToken({ type, data }: Notifications.DevicePushToken) {

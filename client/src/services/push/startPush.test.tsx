@@ -129,7 +129,7 @@ describe('the system’s notifications', () => {
     await app.navigate('Conversation', { chatId });
     await waitFor(() => expect(getPushState(app).presented).toEqual([]));
 
-    app.fakes.push.deliver(message);
+    app.fakes.push.deliverPush(message);
 
     expect(getPushState(app).banner).toBeNull();
   });
