@@ -1,6 +1,8 @@
-import type { User } from '@nearlight/common';
+import { DAY_MS, type User } from '@nearlight/common';
+import { getWallets } from '@nearlight/server/src/sparks/collections';
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
+import { database } from '@nearlight/server/test/database';
 import { sendText } from '@nearlight/server/test/messages';
 import { seedReply } from '@nearlight/server/test/moments';
 import { createNotification, createReplyNotification, setNearbyPreference } from '@nearlight/server/test/notifications';
@@ -9,6 +11,7 @@ import { createUser } from '@nearlight/server/test/users';
 import { act, screen } from '@testing-library/react-native';
 import { allowPushes, getStackRouteNames, renderAppWithPushes, waitForPush } from '../../../test/push';
 import { describeSparkOutcomes, pressButton, waitForRoute } from '../../../test/sparkOutcomes';
+import { useDeviceStore } from '../../stores/deviceStore';
 import { signOut } from '../signOut';
 
 const SENT_TEXT = 'Spark sent to Mira · 4 left today';
@@ -56,6 +59,27 @@ describe('delivery of the Spark action', () => {
 
     await screen.findByText(SENT_TEXT);
     expect(await listSentSparks(user)).toMatchObject([{ toId: mira.id, band: 5 }]);
+  });
+
+  it('opens the Store for an empty balance while Firestore is still reconnecting', async () => {
+    const { app, user, data } = await receiveReplyPush();
+    await getWallets(database)
+      .doc(user.id)
+      .update({ dailyUsed: 5, dailyResetAt: Date.now() + DAY_MS });
+    useDeviceStore.setState({ isServerReachable: false });
+
+    act(() => app.fakes.push.respond('spark', data));
+
+    expect(await screen.findByRole('heading', { name: 'Store' })).toBeOnTheScreen();
+  });
+
+  it('reports the Spark as queued when the network carries no request', async () => {
+    const { app, data } = await receiveReplyPush();
+    app.network.failRequests('sendSpark');
+
+    act(() => app.fakes.push.respond('spark', data));
+
+    expect(await screen.findByText('Your Spark to Mira goes out when you’re back online')).toBeOnTheScreen();
   });
 
   it('sends from a cold start, and shows the Spark in the notification’s row', async () => {

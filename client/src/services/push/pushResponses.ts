@@ -3,7 +3,7 @@ import { i18n } from '../../locales/i18n';
 import { openNotification } from '../../navigation/openNotification';
 import { openScreen } from '../../navigation/openScreen';
 import { useAuthStore } from '../../stores/authStore';
-import { selectIsOffline, useDeviceStore } from '../../stores/deviceStore';
+import { useDeviceStore } from '../../stores/deviceStore';
 import { useNotificationStore } from '../../stores/notificationStore';
 import { usePushHistoryStore, usePushStore, type PushResponse } from '../../stores/pushStore';
 import { showToast } from '../../stores/toastStore';
@@ -50,7 +50,7 @@ function recordResponse({ action, data }: PushResponse): boolean {
   return true;
 }
 
-/** A push has no band. It comes from the stored notification, which may still be loading after a launch. */
+/** A push has no band. It comes from the stored notification, which may still be loading after a resume. */
 function waitForBand({ notificationId }: PushData): Promise<AppNotification['band']> {
   const findNotification = () => useNotificationStore.getState().notifications.find(({ id }) => id === notificationId);
 
@@ -62,7 +62,7 @@ function waitForBand({ notificationId }: PushData): Promise<AppNotification['ban
       unsubscribe();
       resolve(findNotification()?.band ?? null);
     }
-    if (findNotification() || selectIsOffline(useDeviceStore.getState())) resolveBand();
+    if (findNotification() || !useDeviceStore.getState().hasNetwork) resolveBand();
   });
 }
 

@@ -56,6 +56,11 @@ function moveMessageToChatDraft(userId: string, ultraMessage: string): void {
   setUltraDraft(userId, undefined);
 }
 
+export function reportSparkQueued(userId: string): void {
+  closeUltraSheet(userId);
+  showToast(i18n.t('sparks.toast.queued', { name: getRecipientName(userId) }), { icon: 'cloud-offline' });
+}
+
 export function reportSparkOutcome(
   { target: { userId, momentId }, ultraMessage }: OutgoingSpark,
   response: ApiResponse<'sendSpark'>,

@@ -1,8 +1,9 @@
 import { SECOND_MS, type ErrorReason } from '@nearlight/common';
 import { createOutbox } from '../../stores/outbox';
+import { NetworkError } from '../apiErrors';
 import { callApi } from '../callApi';
 import type { OutboxEntry } from '../outboxProcessor';
-import { reportSparkOutcome, reportSparkRefusal } from './sparkFeedback';
+import { reportSparkOutcome, reportSparkQueued, reportSparkRefusal } from './sparkFeedback';
 import { outgoingSparkSchema, type OutgoingSpark } from './sparkTarget';
 
 const IMMEDIATE_WINDOW_MS = 15 * SECOND_MS;
@@ -23,8 +24,13 @@ export const sparkOutbox = createOutbox<OutgoingSpark>({
   async send(entry) {
     const { target, ultraMessage } = entry.payload;
     const { userId: toId, ...origin } = target;
-    const response = await callApi('sendSpark', { toId, ...origin, ultraMessage }, { requestId: entry.id });
-    reportSparkOutcome(entry.payload, response, { isImmediate: isImmediateEntry(entry) });
+    try {
+      const response = await callApi('sendSpark', { toId, ...origin, ultraMessage }, { requestId: entry.id });
+      reportSparkOutcome(entry.payload, response, { isImmediate: isImmediateEntry(entry) });
+    } catch (error) {
+      if (error instanceof NetworkError && isImmediateEntry(entry)) reportSparkQueued(toId);
+      throw error;
+    }
   },
 
   onRefused(entry, refusal) {

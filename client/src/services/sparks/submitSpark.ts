@@ -1,12 +1,11 @@
 import { playHaptic } from '../../components/shared/haptics';
 import { i18n } from '../../locales/i18n';
 import { useAuthStore } from '../../stores/authStore';
-import { selectIsOffline, useDeviceStore } from '../../stores/deviceStore';
+import { useDeviceStore } from '../../stores/deviceStore';
 import { requestProfileCards } from '../../stores/profileCardStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { closeUltraSheet } from '../../stores/sparkOverlayStore';
 import { showToast } from '../../stores/toastStore';
-import { getRecipientName } from './sparkFeedback';
+import { reportSparkQueued } from './sparkFeedback';
 import { findOutgoingSpark, sparkOutbox } from './sparkOutbox';
 import type { SparkTarget } from './sparkTarget';
 
@@ -41,14 +40,12 @@ export function submitSpark(
   if (earlierEntry?.refusal === null) return 'duplicate';
   if (earlierEntry !== undefined) sparkOutbox.remove(earlierEntry.id);
 
-  const isQueuedOffline = selectIsOffline(useDeviceStore.getState());
+  // Not isServerReachable: Firestore is still reconnecting when a push's action resumes the app.
+  const isQueuedOffline = !useDeviceStore.getState().hasNetwork;
   playHaptic('impact');
   requestProfileCards([target.userId]);
   sparkOutbox.enqueue({ target, ultraMessage, isQueuedOffline }, requestId);
-  if (isQueuedOffline) {
-    closeUltraSheet(target.userId);
-    showToast(i18n.t('sparks.toast.queued', { name: getRecipientName(target.userId) }), { icon: 'cloud-offline' });
-  }
+  if (isQueuedOffline) reportSparkQueued(target.userId);
   return 'submitted';
 }
 
