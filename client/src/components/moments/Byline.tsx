@@ -1,9 +1,10 @@
 import type { DistanceBand } from '@nearlight/common';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useNowSelector } from '../../hooks/useNow';
 import { formatRelativeTime } from '../../locales/format';
+import { BandSheet } from '../pulse/BandSheet';
 import { Avatar, Text, VerifiedBadge, type AvatarUser } from '../shared';
 
 interface BylineProps {
@@ -21,7 +22,8 @@ interface BylineProps {
 export function Byline({ user, name = user.displayName, band, createdAt, onPress, action }: BylineProps) {
   const { t } = useTranslation();
   const age = useNowSelector((now) => formatRelativeTime(createdAt, now));
-  const details = band === null ? age : `${t('pulse.band', { band })} · ${age}`;
+  const [isExplainingBands, setIsExplainingBands] = useState(false);
+  const bandText = band === null ? null : t('pulse.band', { band });
   const rowClassName = 'min-h-11 flex-1 flex-row items-center gap-2.5';
 
   const content = (
@@ -35,7 +37,15 @@ export function Byline({ user, name = user.displayName, band, createdAt, onPress
           {user.verified && <VerifiedBadge />}
         </View>
         <Text variant="footnote" color="textMuted">
-          {details}
+          {bandText !== null && (
+            <>
+              <Text variant="footnote" color="textMuted" onPress={() => setIsExplainingBands(true)}>
+                {bandText}
+              </Text>
+              {' · '}
+            </>
+          )}
+          {age}
         </Text>
       </View>
     </>
@@ -49,7 +59,7 @@ export function Byline({ user, name = user.displayName, band, createdAt, onPress
         <Pressable
           role="button"
           aria-label={t('moments.openProfile', { name })}
-          accessibilityHint={details}
+          accessibilityHint={[bandText, age].filter(Boolean).join(', ')}
           onPress={() => onPress()}
           className={`active:opacity-60 ${rowClassName}`}
         >
@@ -57,6 +67,7 @@ export function Byline({ user, name = user.displayName, band, createdAt, onPress
         </Pressable>
       )}
       {action}
+      <BandSheet isVisible={isExplainingBands} onClose={() => setIsExplainingBands(false)} />
     </View>
   );
 }

@@ -5,9 +5,11 @@ import { buildMoment, seedMoment, seedReply, storeMoments } from '@nearlight/ser
 import { createRandomPosition, offsetPosition } from '@nearlight/server/test/positions';
 import { listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/signInSteps';
+import { useLocationStore } from '../../stores/locationStore';
+import { useOwnMomentsStore } from '../../stores/momentsStore';
 
 const MOMENT_TEXT = 'Sunrise swim tomorrow?';
 
@@ -77,6 +79,26 @@ describe('the feed', () => {
 
     expect(await screen.findByText(MOMENT_TEXT)).toBeOnTheScreen();
     expect(screen.getAllByText('You’re offline')).not.toHaveLength(0);
+  });
+
+  it('keeps the saved copy on screen when the phone gets no fix offline', async () => {
+    await seedMoment(author, { cell, text: MOMENT_TEXT });
+    const app = await openMoments();
+    await screen.findByText(MOMENT_TEXT);
+    await app.goOffline();
+
+    act(() => useLocationStore.setState({ cell: null, problem: 'noFix' }));
+
+    expect(screen.getByText(MOMENT_TEXT)).toBeOnTheScreen();
+  });
+
+  it('explains that distances are approximate on a tap on a band', async () => {
+    await seedMoment(author, { cell });
+    await openMoments();
+
+    fireEvent.press(await screen.findByText('under 1 km'));
+
+    expect(await screen.findByText('Distances are approximate')).toBeOnTheScreen();
   });
 
   it('removes a Moment from the screen and the saved copy when it expires offline', async () => {
@@ -212,6 +234,18 @@ describe("the member's own Moment", () => {
     await pressButton('Show 1 reply');
 
     expect(await screen.findByText('Count me in.')).toBeOnTheScreen();
+  });
+
+  it('loads a Moment that was opened offline when the connection returns', async () => {
+    const app = await renderApp({ user: viewer, position });
+    await app.goOffline();
+    const { id: momentId } = await seedMoment(viewer, { cell, text: MOMENT_TEXT });
+    await app.navigate('OwnMoment', { momentId });
+    await waitFor(() => expect(useOwnMomentsStore.getState().refreshRequest.error).not.toBeNull());
+
+    await app.goOnline();
+
+    expect(await screen.findByText(MOMENT_TEXT)).toBeOnTheScreen();
   });
 
   it('answers a reply with a Spark that carries the Moment', async () => {

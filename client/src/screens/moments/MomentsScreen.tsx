@@ -6,13 +6,15 @@ import { NotificationsButton } from '../../components/notifications/Notification
 import { LocationExplainer } from '../../components/pulse/LocationExplainer';
 import { LargeHeader, Screen } from '../../components/shared';
 import { SparksButton } from '../../components/sparks/SparksButton';
+import { useLocationProblem } from '../../hooks/useLocationProblem';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { refreshStaleOwnMoments } from '../../services/moments/ownMoments';
-import { useLocationStore } from '../../stores/locationStore';
+import { useMomentFeedStore } from '../../stores/momentsStore';
 
 export function MomentsScreen() {
   const { t } = useTranslation();
-  const locationProblem = useLocationStore((state) => state.problem);
+  const hasSavedFeed = useMomentFeedStore(({ moments }) => moments.length > 0);
+  const locationProblem = useLocationProblem(hasSavedFeed);
   useRefreshOnFocus(refreshStaleOwnMoments);
 
   const actions = (

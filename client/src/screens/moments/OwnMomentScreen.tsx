@@ -7,7 +7,8 @@ import { RefreshBanner } from '../../components/moments/RefreshBanner';
 import { ReplyList } from '../../components/moments/ReplyList';
 import { EmptyState, ScrollScreen, StackHeader } from '../../components/shared';
 import type { ScreenProps } from '../../navigation/routes';
-import { refreshOwnMoments } from '../../services/moments/ownMoments';
+import { refreshOwnMoments, refreshStaleOwnMoments } from '../../services/moments/ownMoments';
+import { subscribeToResume } from '../../stores/deviceStore';
 import { useOwnMomentsStore } from '../../stores/momentsStore';
 
 function refreshReplies(): void {
@@ -25,6 +26,8 @@ export function OwnMomentScreen({ navigation, route }: ScreenProps<'OwnMoment'>)
   const isConfirmedGone = moment === undefined && refreshedAt !== null && refreshedAt >= openedAt;
 
   useEffect(refreshReplies, [momentId]);
+  // Not on focus, which would discard the older replies on return from a sender's profile.
+  useEffect(() => subscribeToResume(refreshStaleOwnMoments), []);
 
   return (
     <ScrollScreen header={<StackHeader title={t('moments.own.title')} />}>
