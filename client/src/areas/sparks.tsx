@@ -16,7 +16,7 @@ export const sparksArea: Area = {
     active: (
       <>
         <Stack.Screen name="Sparks" component={SparksScreen} />
-        <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} getId={({ params }) => params.userId} />
+        <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} />
       </>
     ),
   },

@@ -6,12 +6,12 @@ import { findOutgoingSpark, sparkOutbox } from '../services/sparks/sparkOutbox';
 import { getSparkStatus, isBalanceRefusal, type SparkStatus } from '../services/sparks/sparkStatus';
 import type { SparkTarget } from '../services/sparks/sparkTarget';
 import { resubmitSpark, submitSpark } from '../services/sparks/submitSpark';
-import { selectChatId, useChatListStore } from '../stores/chatListStore';
 import { useProfileCardStore } from '../stores/profileCardStore';
 import { openUltraSheet } from '../stores/sparkOverlayStore';
 import { useSparksStore } from '../stores/sparksStore';
 import { useIsOffline } from './useDevice';
 import { useNow } from './useNow';
+import { useOpenChatId } from './useOpenChatId';
 import { useUser } from './useSession';
 import { useSparkBalance } from './useSparks';
 
@@ -21,7 +21,7 @@ export function useSparkStatus(userId: string): SparkStatus {
     isSelf: user.id === userId,
     isViewerVerified: user.verified,
     card: useProfileCardStore(({ entries }) => entries[userId]?.card),
-    chatId: useChatListStore((state) => selectChatId(state, userId)),
+    chatId: useOpenChatId(userId),
     lastSentSpark: useSparksStore(({ sent }) => sent?.find(({ toId }) => toId === userId)),
     receivedSpark: useSparksStore(({ received }) => received?.find(({ fromId }) => fromId === userId)),
     serverAnswer: useSparksStore(({ serverAnswers }) => serverAnswers[userId]),

@@ -1,6 +1,7 @@
 import { getSparkBalance, type Spark, type SparkBalance } from '@nearlight/common';
 import { useShallow } from 'zustand/shallow';
 import { isPendingSpark } from '../services/sparks/sparkStatus';
+import { useProfileCardStore } from '../stores/profileCardStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSparksStore } from '../stores/sparksStore';
 import { useNow } from './useNow';
@@ -11,10 +12,23 @@ export function useSparkBalance(): SparkBalance | null {
   return useSessionStore(useShallow(({ wallet, user }) => wallet && user && getSparkBalance(wallet, user, now)));
 }
 
+/** The server keeps a Spark readable while the other user's profile is hidden, or a block is still in the outbox. */
+function useAvailableSparks(sparks: Spark[] | null, otherUserField: 'fromId' | 'toId'): Spark[] {
+  return useProfileCardStore(
+    useShallow(({ entries }) => (sparks ?? []).filter((spark) => entries[spark[otherUserField]]?.card !== null)),
+  );
+}
+
+export function useSentSparks(): Spark[] {
+  const sent = useSparksStore((state) => state.sent);
+  return useAvailableSparks(sent, 'toId');
+}
+
 /** The received Sparks that wait for an answer, Ultra first. */
 export function useWaitingSparks(): Spark[] {
   const now = useNow();
-  return useSparksStore(useShallow(({ received }) => (received ?? []).filter((spark) => isPendingSpark(spark, now))));
+  const received = useSparksStore((state) => state.received);
+  return useAvailableSparks(received, 'fromId').filter((spark) => isPendingSpark(spark, now));
 }
 
 /** Returns undefined once the Spark has been answered or has expired. */

@@ -6,8 +6,8 @@ import { i18n } from './i18n';
 
 /** Translates a refusal: an outbox entry's `refusal`, or the result of validateText. */
 export function getRefusalText({ reason, limit, retryAfterMs }: ErrorDetails): string {
-  if (reason === 'rateLimited' && retryAfterMs !== undefined) {
-    return i18n.t('core.rateLimitedWithDelay', { duration: formatDuration(retryAfterMs) });
+  if (reason === 'rateLimited' && limit !== undefined && retryAfterMs !== undefined) {
+    return i18n.t('core.rateLimitedWithDelay', { limit, duration: formatDuration(retryAfterMs) });
   }
   return i18n.t(`errors.${reason}`, { limit });
 }

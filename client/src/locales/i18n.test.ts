@@ -42,6 +42,12 @@ it.each(['en', 'de'])('has a complete %s text for every error reason', async (lo
   expect(texts.filter((text) => /^errors\.|\{\{|NaN/.test(text))).toEqual([]);
 });
 
+it('names the limit and the delay of a rate limit', () => {
+  const error = new ApiError('rateLimited', '', { limit: 20, retryAfterMs: 3 * HOUR_MS });
+
+  expect(getErrorText(error)).toBe('You’ve reached the limit of 20 for now. Try again in 3 h.');
+});
+
 it('uses no variable in German that the English text lacks', () => {
   function listVariables(texts: object, path = ''): string[] {
     return Object.entries(texts).flatMap(([key, value]) =>

@@ -1,4 +1,5 @@
 import type { AppNotification } from '@nearlight/common';
+import { selectChatId, useChatListStore } from '../stores/chatListStore';
 import { openScreen } from './openScreen';
 
 type NotificationSubject = Pick<AppNotification, 'kind' | 'actorId' | 'band'> &
@@ -10,8 +11,10 @@ export function openActorProfile({ actorId, band, momentId }: NotificationSubjec
 
 /** Opens the screen that a notification is about. */
 export function openNotification(subject: NotificationSubject): void {
-  const { kind, chatId, momentId } = subject;
-  if (kind === 'sparkReceived') openScreen('Sparks', undefined, 'Chats');
+  const { kind, actorId, momentId } = subject;
+  // An accepted Spark is no longer in the inbox.
+  const chatId = kind === 'sparkReceived' ? selectChatId(useChatListStore.getState(), actorId) : subject.chatId;
+  if (kind === 'sparkReceived' && !chatId) openScreen('Sparks', undefined, 'Chats');
   else if (kind === 'momentReply' && momentId) openScreen('OwnMoment', { momentId }, 'Moments');
   else if (chatId) openScreen('Conversation', { chatId }, 'Chats');
   else openActorProfile(subject);

@@ -1,5 +1,6 @@
 import { doc, onSnapshot, type DocumentSnapshot, type FirestoreError, type Query } from 'firebase/firestore';
 import type { z } from 'zod';
+import type { StoreApi } from 'zustand';
 import { logError } from './logError';
 import { getServices } from './services';
 
@@ -65,4 +66,19 @@ export function subscribeToQuery<Data>(
 
 export function combineSubscriptions(subscriptions: (Unsubscribe | undefined)[]): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+}
+
+/** Runs `subscribe`, and replaces its subscription after each change of `store` for which `shouldRestart` is true. */
+export function subscribeWithRestart<State>(
+  store: StoreApi<State>,
+  shouldRestart: (state: State, previousState: State) => boolean,
+  subscribe: () => Unsubscribe,
+): Unsubscribe {
+  let unsubscribe = subscribe();
+  const unsubscribeFromStore = store.subscribe((state, previousState) => {
+    if (!shouldRestart(state, previousState)) return;
+    unsubscribe();
+    unsubscribe = subscribe();
+  });
+  return combineSubscriptions([unsubscribeFromStore, () => unsubscribe()]);
 }

@@ -3,12 +3,19 @@ import { z } from 'zod';
 import type { ServerAnswer } from '../services/sparks/sparkStatus';
 import { createAccountStore } from './accountStore';
 
+export const SPARK_PAGE_SIZE = 100;
+
+export type SparkListName = 'received' | 'sent';
+
 interface SparksState {
   /** Pending Sparks only: Ultra first, then newest first. Null until the first load. */
   received: Spark[] | null;
   /** Newest first. Null until the first load. */
   sent: Spark[] | null;
   savedAt: number | null;
+  /** How many Sparks each listener asks for. */
+  queryLimits: Record<SparkListName, number>;
+  hasMore: Record<SparkListName, boolean>;
   hasLoadError: boolean;
   /** By user id. */
   serverAnswers: Record<string, ServerAnswer | undefined>;
@@ -18,12 +25,26 @@ interface SparksState {
 
 export const useSparksStore = createAccountStore<SparksState>({
   name: 'sparks',
-  initialState: { received: null, sent: null, savedAt: null, hasLoadError: false, serverAnswers: {}, ultraDrafts: {} },
+  initialState: {
+    received: null,
+    sent: null,
+    savedAt: null,
+    queryLimits: { received: SPARK_PAGE_SIZE, sent: SPARK_PAGE_SIZE },
+    hasMore: { received: false, sent: false },
+    hasLoadError: false,
+    serverAnswers: {},
+    ultraDrafts: {},
+  },
   schema: z.object({
     received: z.array(sparkSchema).nullable(),
     sent: z.array(sparkSchema).nullable(),
     savedAt: timestampSchema.nullable(),
     ultraDrafts: z.record(z.string(), z.string().optional()),
+  }),
+  selectSavedState: (state) => ({
+    ...state,
+    received: state.received?.slice(0, SPARK_PAGE_SIZE) ?? null,
+    sent: state.sent?.slice(0, SPARK_PAGE_SIZE) ?? null,
   }),
   removeUser: ({ received, sent, serverAnswers, ultraDrafts }, userId) => ({
     received: received && received.filter(({ fromId }) => fromId !== userId),
@@ -43,4 +64,13 @@ export function setUltraDraft(userId: string, message: string | undefined): void
 
 export function removeReceivedSpark(sparkId: string): void {
   useSparksStore.setState(({ received }) => ({ received: received && received.filter(({ id }) => id !== sparkId) }));
+}
+
+export function loadMoreSparks(listName: SparkListName): void {
+  const { hasMore, queryLimits } = useSparksStore.getState();
+  if (!hasMore[listName]) return;
+  useSparksStore.setState({
+    hasMore: { ...hasMore, [listName]: false },
+    queryLimits: { ...queryLimits, [listName]: queryLimits[listName] + SPARK_PAGE_SIZE },
+  });
 }

@@ -9,7 +9,7 @@ export function NotificationQuote({ status, text }: { status: LookupStatus; text
   if (text !== undefined) {
     return (
       <Text variant="quote" style={{ fontSize: 17, lineHeight: 24 }}>
-        {t('notifications.quote', { text })}
+        {t('shared.quote', { text })}
       </Text>
     );
   }

@@ -48,6 +48,7 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
   const score = calculateMatchScore(profile, card, band);
   const isGold = useHasFeature('goldFrame') && !isSelf && score >= GOLD_FRAME_MINIMUM_SCORE;
   const buttonVariant = isCollapsed ? 'muted' : 'onHero';
+  const chatId = status.kind === 'chatOpen' ? status.chatId : undefined;
   const receivedMessage = status.kind === 'received' ? status.spark.message : null;
 
   return (
@@ -61,7 +62,7 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
         <Text aria-hidden variant="heading" numberOfLines={1} className="flex-1">
           {isCollapsed && card.displayName}
         </Text>
-        {!isSelf && <SafetyButton target={{ userId }} name={card.displayName} variant={buttonVariant} />}
+        {!isSelf && <SafetyButton target={{ userId, chatId }} name={card.displayName} variant={buttonVariant} />}
       </View>
       <ScrollView
         tabIndex={0}

@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { Text } from '../shared';
 
 export function UltraMessage({ message }: { message: string | null }) {
-  return message === null ? null : <Text variant="quote">“{message}”</Text>;
+  const { t } = useTranslation();
+  return message === null ? null : <Text variant="quote">{t('shared.quote', { text: message })}</Text>;
 }

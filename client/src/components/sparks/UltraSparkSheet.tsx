@@ -2,6 +2,7 @@ import { TEXT_LIMITS, validateText } from '@nearlight/common';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useDevice';
 import { useSparkStatus } from '../../hooks/useSparkFlow';
 import { useSparkBalance } from '../../hooks/useSparks';
 import { getRefusalText } from '../../locales/errorText';
@@ -10,7 +11,7 @@ import type { SparkTarget } from '../../services/sparks/sparkTarget';
 import { discardSpark, submitSpark } from '../../services/sparks/submitSpark';
 import { closeUltraSheet, useSparkOverlayStore } from '../../stores/sparkOverlayStore';
 import { setUltraDraft, useSparksStore } from '../../stores/sparksStore';
-import { Button, IconTile, Sheet, Text, TextField } from '../shared';
+import { Button, IconTile, OfflineBanner, Sheet, Text, TextField } from '../shared';
 
 function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
   const message = useSparksStore(({ ultraDrafts }) => ultraDrafts[userId] ?? '');
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
+  const isStoreUnreachable = useIsOffline() && ultraBalance === 0;
   const name = getRecipientName(userId);
   const textError = validateText(message, 'ultraMessage');
   const refusal = status.kind === 'refused' && status.refusal.field === 'ultraMessage' ? status.refusal : null;
@@ -49,6 +51,7 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
           label={t(ultraBalance > 0 ? 'sparks.ultra.send' : 'sparks.ultra.continueToStore')}
           icon="star"
           variant="premium"
+          isDisabled={isStoreUnreachable}
           isLoading={status.kind === 'sending'}
           onPress={submitMessage}
         />
@@ -60,6 +63,7 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
           {t('sparks.ultra.explanation')}
         </Text>
       </View>
+      {isStoreUnreachable && <OfflineBanner />}
       <TextField
         multiline
         autoFocus

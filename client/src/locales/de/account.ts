@@ -33,8 +33,17 @@ export const account: typeof english = {
   signOut: {
     action: 'Abmelden',
     title: 'Abmelden?',
-    message:
-      'Dein Profil und deine Chats bleiben in deinem Konto. Was noch aufs Senden wartet, wird von diesem Handy entfernt.',
+    message: 'Dein Profil und deine Chats bleiben in deinem Konto. Entwürfe werden von diesem Handy entfernt.',
+    unsent: {
+      title: 'Noch nicht gesendet: {{items}}',
+      message: 'Wenn du dich jetzt abmeldest, geht alles Ungesendete verloren.',
+      messages_one: '{{count}} Nachricht',
+      messages_other: '{{count}} Nachrichten',
+      sparks_one: '{{count}} Spark',
+      sparks_other: '{{count}} Sparks',
+      blocks_one: '{{count}} Blockierung',
+      blocks_other: '{{count}} Blockierungen',
+    },
   },
   settings: {
     title: 'Einstellungen',

@@ -51,10 +51,10 @@ export const chat: typeof english = {
     attachImage: 'Bild anhängen',
   },
   offlineMessage: 'Nachrichten werden gesendet, sobald du wieder online bist.',
-  conversationOffline: 'Das Gespräch erscheint, sobald du wieder online bist.',
+  conversationOffline: 'Der Chat erscheint, sobald du wieder online bist.',
   olderMessagesFailed: 'Frühere Nachrichten wurden nicht geladen',
   scrollToNewest: 'Zur neuesten Nachricht',
-  endedTitle: 'Dieses Gespräch ist beendet',
+  endedTitle: 'Dieser Chat ist beendet',
   endedMessage:
     'Diese Person ist nicht verfügbar. Wenn etwas nicht in Ordnung war, kannst du es unter „Hilfe und Sicherheit“ melden.',
   endedAction: 'Zurück zu den Chats',

@@ -28,7 +28,8 @@ export const core: typeof english = {
   },
   list: '{{head}} und {{last}}',
   networkError: 'Keine Verbindung. Prüfe dein Netz und versuch es noch einmal.',
-  rateLimitedWithDelay: 'Das war viel auf einmal. Warte noch {{duration}} und versuch es dann erneut.',
+  rateLimitedWithDelay:
+    'Du hast das Limit von {{limit, number}} vorerst erreicht. Warte noch {{duration}} und versuch es dann erneut.',
   errors: {
     unauthenticated: 'Deine Sitzung ist abgelaufen. Bitte melde dich neu an.',
     forbidden: 'Das steht dir nicht zur Verfügung.',
@@ -43,7 +44,7 @@ export const core: typeof english = {
     textTooLarge: 'Der Text enthält zu viele gestapelte Zeichen. Bitte vereinfache ihn.',
     contentBlocked: 'Dieser Inhalt kann nicht veröffentlicht werden',
     rateLimited: 'Das war viel auf einmal. Versuch es etwas später noch einmal.',
-    tierRequired: 'Das ist in deinem Abo nicht enthalten.',
+    tierRequired: 'Das ist in deinem Tarif nicht enthalten.',
     userUnavailable: 'Diese Person ist nicht verfügbar',
     serviceUnavailable: 'Nearlight ist gerade ausgelastet. Versuch es gleich noch einmal.',
     internal: 'Bei uns ist etwas schiefgelaufen. Bitte versuch es noch einmal.',

@@ -28,7 +28,7 @@ export const moments: typeof english = {
     label: 'Dein Moment',
     placeholder: 'Ein Gedanke, ein Plan, eine Einladung …',
     hint: '7 Tage im Umkreis von 25 km sichtbar, nie mit deinem genauen Standort.',
-    invisibleTitle: 'Du bist auf Pulse unsichtbar',
+    invisibleTitle: 'Du bist in Pulse unsichtbar',
     invisibleMessage: 'Diesen Moment sehen Leute in der Nähe trotzdem, mit deinem Namen.',
     post: 'Moment posten',
     locating: 'Umgebung wird gesucht …',

@@ -19,7 +19,6 @@ export const notifications: typeof english = {
   replyGone: 'Dieser Moment ist vorbei, und mit ihm die Antwort.',
   replyUnloaded: 'Die Antwort erscheint, sobald du online bist.',
   expiresIn: 'Noch {{duration}} gültig',
-  quote: '„{{text}}“',
   empty: {
     title: 'Noch ist es ruhig',
     message: 'Hier landen Sparks, Nachrichten und Antworten auf deine Moments.',
@@ -46,8 +45,9 @@ export const notifications: typeof english = {
   },
   settings: {
     title: 'Mitteilungen einstellen',
-    pushGroup: 'Push senden für',
-    pushFootnote: 'Ein Push zeigt einen Namen, nie eine Nachricht oder Entfernung. In der App siehst du immer alles.',
+    pushGroup: 'Push-Mitteilungen',
+    pushFootnote:
+      'Dein Sperrbildschirm zeigt einen Namen, nie eine Nachricht oder Entfernung. In der App siehst du immer alles.',
     nearbyGroup: 'In deiner Umgebung',
     nearbyFootnote:
       'Jemand im Umkreis von 5\u00A0km, der eine Absicht und zwei Interessen mit dir teilt. Höchstens {{limit}}-mal am Tag und einmal im Monat pro Person.',

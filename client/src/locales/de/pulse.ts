@@ -74,13 +74,13 @@ export const pulse: typeof english = {
     message: 'Niemand sieht dich in Pulse oder Split.',
     endingTitle: 'Unsichtbar endet am {{date}}',
     endingMessage: 'Dein Pro-Abo läuft aus.',
-    endingAction: 'Zu Pro',
+    endingAction: 'Pro behalten',
   },
   settings: {
     tiers: { plus: 'Plus', pro: 'Pro' },
     invisible: { title: 'Unsichtbar', subtitle: 'Stöbern, ohne in Pulse oder Split zu erscheinen' },
     appearOffline: { title: 'Offline erscheinen', subtitle: 'Verbirgt deinen Online-Punkt' },
-    verifiedOnlySparks: { title: 'Nur verifizierte Sparks', subtitle: 'Nur Verifizierte können dir Sparks senden' },
+    verifiedOnlySparks: { title: 'Nur von Verifizierten', subtitle: 'Nur Verifizierte können dir Sparks senden' },
     colour: {
       title: 'Profilfarbe',
       save: 'Diese Farbe verwenden',

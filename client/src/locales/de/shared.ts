@@ -14,6 +14,7 @@ export const shared: typeof english = {
   savedAt: 'Zuletzt aktualisiert: {{time}}',
   continue: 'Weiter',
   done: 'Fertig',
+  quote: '„{{text}}“',
   discard: {
     title: 'Änderungen verwerfen?',
     message: 'Was du hier geändert hast, ist noch nicht gespeichert.',

@@ -50,7 +50,7 @@ export const sparks: typeof english = {
     pendingMessage: 'Bei einem Ja öffnet sich euer Chat.',
     pendingMessageWithTime: 'Bei einem Ja öffnet sich euer Chat. Noch {{duration}}.',
     queuedMessage: 'Er wird gesendet, sobald du online bist.',
-    receivedTitle: '{{name}} hat dir einen Spark gesendet',
+    receivedTitle: '{{name}} hat dir einen Spark geschickt',
     receivedMessage: 'Annehmen kostet nichts und öffnet euren Chat.',
     cooldownTitle: 'Diesmal nicht',
     cooldownMessage: 'Dein letzter Spark wurde abgelehnt. Noch {{duration}} bis zum nächsten Versuch.',

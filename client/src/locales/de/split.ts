@@ -18,6 +18,6 @@ export const split: typeof english = {
     action: 'Neu suchen',
   },
   errors: {
-    splitPairExpired: 'Das Paar war zu alt.',
+    splitPairExpired: 'Sie kam zu spät bei uns an.',
   },
 };

@@ -16,7 +16,7 @@ export const verification: typeof english = {
   },
   capture: {
     step: 'Schritt {{number}} von {{count}}',
-    waiting: { title: 'Einen Moment', message: 'Such dir einen Platz mit Licht im Gesicht.' },
+    waiting: { title: 'Einen Augenblick', message: 'Such dir einen Platz mit Licht im Gesicht.' },
     front: { title: 'Schau geradeaus', message: 'Fülle den Kreis mit deinem Gesicht und tippe auf den Auslöser.' },
     left: { title: 'Kopf nach links', message: 'Etwa halb bis zur Schulter. Still halten und tippen.' },
     right: { title: 'Kopf nach rechts', message: 'Etwa halb bis zur Schulter. Still halten und tippen.' },

@@ -31,7 +31,17 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your profile and chats stay in your account. Anything still waiting to send is removed from this phone.',
+    message: 'Your profile and chats stay in your account. Drafts are removed from this phone.',
+    unsent: {
+      title: 'Not sent yet: {{items}}',
+      message: 'If you sign out now, what hasn’t been sent is lost.',
+      messages_one: '{{count}} message',
+      messages_other: '{{count}} messages',
+      sparks_one: '{{count}} Spark',
+      sparks_other: '{{count}} Sparks',
+      blocks_one: '{{count}} block',
+      blocks_other: '{{count}} blocks',
+    },
   },
   settings: {
     title: 'Settings',

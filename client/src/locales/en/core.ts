@@ -26,7 +26,7 @@ export const core = {
   },
   list: '{{head}} and {{last}}',
   networkError: 'No connection. Check your network and try again.',
-  rateLimitedWithDelay: 'That’s a lot at once. Try again in {{duration}}.',
+  rateLimitedWithDelay: 'You’ve reached the limit of {{limit, number}} for now. Try again in {{duration}}.',
   errors: {
     unauthenticated: 'Your session has ended. Please sign in again.',
     forbidden: 'That isn’t available to you.',

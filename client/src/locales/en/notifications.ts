@@ -18,7 +18,6 @@ export const notifications = {
   replyGone: 'This Moment has ended, and the reply went with it.',
   replyUnloaded: 'The reply will show once you’re connected.',
   expiresIn: 'Expires in {{duration}}',
-  quote: '“{{text}}”',
   empty: {
     title: 'All quiet for now',
     message: 'Sparks, messages and replies to your Moments land here.',
@@ -45,8 +44,8 @@ export const notifications = {
   },
   settings: {
     title: 'Notification settings',
-    pushGroup: 'Send me a push for',
-    pushFootnote: 'A push shows a name, never a message or a distance. You always see these in the app too.',
+    pushGroup: 'Notify me about',
+    pushFootnote: 'Your lock screen shows a name, never a message or a distance. You always see these in the app too.',
     nearbyGroup: 'Around you',
     nearbyFootnote:
       'Someone within 5\u00A0km who shares an intention and two interests with you. At most {{limit}} a day, and once a month per person.',

@@ -12,6 +12,7 @@ export const shared = {
   savedAt: 'Showing what was saved {{time}}',
   continue: 'Continue',
   done: 'Done',
+  quote: '“{{text}}”',
   discard: {
     title: 'Discard your changes?',
     message: 'What you changed here hasn’t been saved.',

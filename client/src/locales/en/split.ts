@@ -16,6 +16,6 @@ export const split = {
     action: 'Look again',
   },
   errors: {
-    splitPairExpired: 'The pair was too old.',
+    splitPairExpired: 'It reached us too late.',
   },
 };

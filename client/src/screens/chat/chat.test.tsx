@@ -10,7 +10,7 @@ import {
   sendText,
 } from '@nearlight/server/test/messages';
 import { createUser } from '@nearlight/server/test/users';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { openConversation, pressButton, sendTypedText, waitForMessages } from '../../../test/chat';
 import { renderApp } from '../../../test/renderApp';
 import * as rowFrameModule from '../../components/chat/RowFrame';
@@ -41,13 +41,16 @@ describe('the Chats tab', () => {
     expect(await screen.findByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
   });
 
-  it('drops the badge, the row and the saved copy when the sender blocks', async () => {
+  it.each([
+    ['blocks', (sender, recipient) => callFunction('blockUser', sender, { userId: recipient.id })],
+    ['deletes the account', (sender) => callFunction('deleteAccount', sender, { confirmation: 'DELETE' })],
+  ])('drops the badge, the row and the saved copy when the sender %s', async (_, endChat) => {
     const { sender, recipient, chatId } = await createUsersWithChat(MIRA);
     await sendText(sender, chatId, 'See you at the jetty');
     const app = await openChatList(recipient);
     await screen.findByRole('button', { name: /^Mira, 1 unread/ });
 
-    await callFunction('blockUser', sender, { userId: recipient.id });
+    await endChat(sender, recipient);
 
     await screen.findByText('No chats yet');
     await screen.findByRole('tab', { name: 'Chats' });
@@ -128,6 +131,19 @@ describe('sending', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(2001));
   });
 
+  it('names the unsent messages before a sign-out discards them', async () => {
+    const { sender, chatId } = await createUsersWithChat();
+    const app = await openConversation(sender, chatId);
+    await app.goOffline();
+    await sendTypedText('Still queued');
+    await pressButton('Back');
+    await app.navigate('Tabs', { screen: 'Profile' });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Not sent yet: 1 message')).toBeOnTheScreen();
+  });
+
   it("gives the next account on the phone none of the previous one's queue or cache", async () => {
     const { sender, chatId } = await createUsersWithChat({}, MIRA);
     const app = await openConversation(sender, chatId);
@@ -158,6 +174,18 @@ describe('a conversation', () => {
 
     expect(await screen.findByText('Saved message')).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('has the composer and its send button inside the view that avoids the keyboard', async () => {
+    const { sender, chatId } = await createUsersWithChat();
+    await openConversation(sender, chatId);
+
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
+
+    // The tabs below the conversation have such a view too.
+    const avoidingView = within(screen.UNSAFE_getAllByProps({ behavior: 'padding' }).at(-1));
+    expect(avoidingView.getByLabelText('Message')).toBeOnTheScreen();
+    expect(avoidingView.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
   });
 
   it('loads earlier messages a page at a time', async () => {

@@ -7,6 +7,7 @@ import { createUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/sparkOutcomes';
+import { useChatListStore } from '../../stores/chatListStore';
 
 const REPLY_QUOTE = '“I have a spare racket. Saturday?”';
 
@@ -57,6 +58,17 @@ it('accepts a Spark from its notification', async () => {
   await openNotifications(user);
 
   await pressButton('Accept');
+
+  await waitForRoute('Conversation');
+});
+
+it('opens the chat from the notification of a Spark that has been accepted', async () => {
+  const [user, mira] = await createUsers();
+  await callFunction('acceptSpark', user, { sparkId: await createSpark(mira, user) });
+  await openNotifications(user);
+  await waitFor(() => expect(useChatListStore.getState().summaries).toHaveLength(1));
+
+  await pressButton(/^Mira sent you a Spark/);
 
   await waitForRoute('Conversation');
 });
@@ -124,7 +136,7 @@ it('stores a per-kind setting', async () => {
   await openNotifications(user);
   await pressButton('Notification settings');
 
-  fireEvent(await screen.findByLabelText('Messages'), 'valueChange', false);
+  fireEvent.press(await screen.findByRole('switch', { name: 'Messages' }));
 
   await waitForPreferences(user, { notifyMessage: false, notifySparkReceived: true });
 });

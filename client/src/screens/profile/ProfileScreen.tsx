@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SignOutSheet } from '../../components/account/SignOutSheet';
+import { UnsentItemsBanner } from '../../components/account/UnsentItemsBanner';
 import { StoreLink } from '../../components/billing/StoreLink';
 import { OwnProfileCard } from '../../components/profile/OwnProfileCard';
 import { OwnProfileHeader } from '../../components/profile/OwnProfileHeader';
@@ -41,7 +42,9 @@ export function ProfileScreen() {
         isVisible={isSigningOut}
         onClose={() => setIsSigningOut(false)}
         message={t('account.signOut.message')}
-      />
+      >
+        <UnsentItemsBanner />
+      </SignOutSheet>
     </ScrollScreen>
   );
 }

@@ -1,13 +1,19 @@
-import { MINUTE_MS, SPARK_LIFETIME_MS } from '@nearlight/common';
+import { CHAT_PAGE_SIZE, MINUTE_MS, SPARK_LIFETIME_MS } from '@nearlight/common';
+import { getProfiles } from '@nearlight/server/src/profile/collections';
+import { getSparks } from '@nearlight/server/src/sparks/collections';
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
+import { database } from '@nearlight/server/test/database';
 import { seedMoment } from '@nearlight/server/test/moments';
-import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
+import { createSpark, getSpark, listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser, type UserOptions } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { getStackRouteNames } from '../../../test/push';
 import { renderApp } from '../../../test/renderApp';
 import { describeSparkOutcomes, pressButton, waitForRoute } from '../../../test/sparkOutcomes';
 import { submitSpark } from '../../services/sparks/submitSpark';
+import { SPARK_PAGE_SIZE, useSparksStore } from '../../stores/sparksStore';
 
 describe('a Spark from a Moment author’s profile', () => {
   describeSparkOutcomes({
@@ -78,6 +84,47 @@ describe('Profile detail', () => {
     await pressButton('Open chat');
 
     await waitForRoute('Conversation');
+  });
+
+  it('offers a chat that is older than the loaded page of chats', async () => {
+    const [user, other] = await createUsers();
+    await createChat(other, user);
+    await Promise.all(Array.from({ length: CHAT_PAGE_SIZE }, () => createChat({ id: randomUUID() }, user)));
+
+    await openProfile(user, other);
+
+    expect(await screen.findByRole('button', { name: 'Open chat' })).toBeOnTheScreen();
+  });
+
+  it('offers Unmatch while a chat is open', async () => {
+    const [user, other] = await createUsers();
+    await createChat(other, user);
+    await openProfile(user, other);
+    await screen.findByRole('button', { name: 'Open chat' });
+
+    await pressButton('Report or block Mira');
+
+    expect(await screen.findByRole('button', { name: 'Unmatch' })).toBeOnTheScreen();
+  });
+
+  it('stays below the conversation when its header opens the profile again', async () => {
+    const [user, other] = await createUsers();
+    await createChat(other, user);
+    await openProfile(user, other);
+    await pressButton('Open chat');
+
+    await pressButton('View Mira’s profile');
+
+    expect(getStackRouteNames()).toEqual(['Pulse', 'ProfileDetail', 'Conversation', 'ProfileDetail']);
+  });
+
+  it('offers no Store for an Ultra Spark offline', async () => {
+    const app = await openProfile(...(await createUsers()));
+    await app.goOffline();
+
+    await pressButton('Ultra Spark');
+
+    expect(await screen.findByRole('button', { name: 'Continue to the Store' })).toBeDisabled();
   });
 
   it('disables the Spark button during a cooldown', async () => {
@@ -218,6 +265,37 @@ describe('the inbox', () => {
     await pressButton('Decline');
 
     await screen.findByText('No Sparks waiting');
+  });
+
+  it('omits the Spark of a hidden profile when the listener delivers it again', async () => {
+    const [user, sender] = await Promise.all([createUser(), createSender('Theo')]);
+    await createSpark(sender, user);
+    await getProfiles(database).doc(sender.id).update({ moderationState: 'hidden' });
+    const app = await renderApp({ user });
+    await app.navigate('Sparks');
+    await screen.findByText('No Sparks waiting');
+
+    await app.restart();
+    await waitFor(() => expect(useSparksStore.getState().received).toHaveLength(1));
+    await app.navigate('Sparks');
+
+    expect(await screen.findByText('No Sparks waiting')).toBeOnTheScreen();
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    const user = await createUser();
+    const spark = await getSpark(await createSpark(user, await createSender('Theo')));
+    const batch = database.batch();
+    for (const id of Array.from({ length: SPARK_PAGE_SIZE }, () => randomUUID())) {
+      batch.set(getSparks(database).doc(id), { ...spark, id, state: 'expired' });
+    }
+    await batch.commit();
+    await openInbox(user);
+    fireEvent.press(await screen.findByRole('tab', { name: 'Sent' }));
+
+    fireEvent(await screen.findByTestId('spark-list'), 'endReached');
+
+    await waitFor(() => expect(useSparksStore.getState().sent).toHaveLength(SPARK_PAGE_SIZE + 1));
   });
 
   it('shows the status of each sent Spark, and an expiry before the job has run', async () => {

@@ -19,36 +19,35 @@ import { SentSparkCard } from '../../components/sparks/SentSparkCard';
 import { SparksLeftLabel } from '../../components/sparks/SparksLeftLabel';
 import { UnsentSparkCard } from '../../components/sparks/UnsentSparkCard';
 import { useIsOffline } from '../../hooks/useDevice';
-import { useWaitingSparks } from '../../hooks/useSparks';
+import { useSentSparks, useWaitingSparks } from '../../hooks/useSparks';
 import type { ScreenProps } from '../../navigation/routes';
 import type { OutboxEntry } from '../../services/outboxProcessor';
 import { retrySparkListeners } from '../../services/sparks/sparkListeners';
 import { sparkOutbox } from '../../services/sparks/sparkOutbox';
 import type { OutgoingSpark } from '../../services/sparks/sparkTarget';
-import { useSparksStore } from '../../stores/sparksStore';
+import { loadMoreSparks, useSparksStore, type SparkListName } from '../../stores/sparksStore';
 
-type ListName = 'received' | 'sent';
 type Row = Spark | OutboxEntry<OutgoingSpark>;
 
 const EMPTY_ACTION_TABS = { received: 'Moments', sent: 'Pulse' } as const;
 
-function renderRow(row: Row, listName: ListName) {
+function renderRow(row: Row, listName: SparkListName) {
   if ('payload' in row) return <UnsentSparkCard entry={row} />;
   return listName === 'received' ? <ReceivedSparkCard spark={row} /> : <SentSparkCard spark={row} />;
 }
 
 export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
   const { t } = useTranslation();
-  const [listName, setListName] = useState<ListName>('received');
+  const [listName, setListName] = useState<SparkListName>('received');
   const bottomInset = useBottomInset();
   const isOffline = useIsOffline();
   const waitingSparks = useWaitingSparks();
-  const sentSparks = useSparksStore((state) => state.sent);
+  const sentSparks = useSentSparks();
   const unsentSparks = sparkOutbox.useStore((state) => state.entries);
   const isLoaded = useSparksStore((state) => state[listName] !== null);
   const hasLoadError = useSparksStore((state) => state.hasLoadError);
   const savedAt = useSparksStore((state) => state.savedAt);
-  const rows: Row[] = listName === 'received' ? waitingSparks : [...unsentSparks, ...(sentSparks ?? [])];
+  const rows: Row[] = listName === 'received' ? waitingSparks : [...unsentSparks, ...sentSparks];
 
   function renderEmptyList() {
     if (hasLoadError || (!isLoaded && isOffline)) {
@@ -98,6 +97,8 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
       ) : (
         <FlashList
           key={listName}
+          testID="spark-list"
+          onEndReached={() => loadMoreSparks(listName)}
           data={rows}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}

@@ -4,7 +4,7 @@ import { useChatListStore } from '../../stores/chatListStore';
 import { removeConversation } from '../../stores/conversationStore';
 import { requestProfileCards } from '../../stores/profileCardStore';
 import { getServices } from '../services';
-import { combineSubscriptions, subscribeToQuery, type Unsubscribe } from '../subscriptions';
+import { combineSubscriptions, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
 
 /** The badge shows "99+" from here on. */
 const MAX_UNREAD_CHAT_COUNT = 100;
@@ -26,8 +26,22 @@ function storeSummaries(summaries: ChatSummary[]): void {
   requestProfileCards(otherUserIds, 0);
 }
 
+function getSummaries(userId: string) {
+  return collection(getServices().firestore, 'users', userId, 'chatSummaries');
+}
+
+/** Reports the open chat of `userId` with `otherUserId`, or undefined when there is none. */
+export function subscribeToChatSummary(
+  userId: string,
+  otherUserId: string,
+  onSummary: (summary: ChatSummary | undefined) => void,
+): Unsubscribe {
+  const summaryQuery = query(getSummaries(userId), where('otherUserId', '==', otherUserId), limit(1));
+  return subscribeToQuery(summaryQuery, chatSummarySchema, ([summary]) => onSummary(summary));
+}
+
 export function startChatListListeners(userId: string): Unsubscribe {
-  const summaries = collection(getServices().firestore, 'users', userId, 'chatSummaries');
+  const summaries = getSummaries(userId);
 
   function subscribeToPages() {
     return subscribeToQuery(
@@ -38,15 +52,13 @@ export function startChatListListeners(userId: string): Unsubscribe {
     );
   }
 
-  let unsubscribeFromPages = subscribeToPages();
   return combineSubscriptions([
-    () => unsubscribeFromPages(),
-    useChatListStore.subscribe((state, previousState) => {
-      const isRetry = previousState.error !== null && state.error === null;
-      if (state.summaryLimit === previousState.summaryLimit && !isRetry) return;
-      unsubscribeFromPages();
-      unsubscribeFromPages = subscribeToPages();
-    }),
+    subscribeWithRestart(
+      useChatListStore,
+      (state, previousState) =>
+        state.summaryLimit !== previousState.summaryLimit || (previousState.error !== null && state.error === null),
+      subscribeToPages,
+    ),
     subscribeToQuery(
       query(summaries, where('unreadCount', '>', 0), limit(MAX_UNREAD_CHAT_COUNT)),
       chatSummarySchema,

@@ -6,7 +6,7 @@ import { retryNotifications, useNotificationStore } from '../../stores/notificat
 import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
 import { logError } from '../logError';
 import { getServices } from '../services';
-import { combineSubscriptions, subscribeToQuery, type Unsubscribe } from '../subscriptions';
+import { subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
 
 function getCollection(userId: string) {
   return collection(getServices().firestore, 'users', userId, 'notifications');
@@ -67,13 +67,10 @@ function subscribeToNotifications(userId: string): Unsubscribe {
 
 export function startNotificationListener(userId: string): Unsubscribe {
   retryNotifications();
-  let unsubscribe = subscribeToNotifications(userId);
-
-  const stopWatchingStore = useNotificationStore.subscribe((state, previousState) => {
-    const isRetry = state.error === null && previousState.error !== null;
-    if (!isRetry && state.queryLimit === previousState.queryLimit) return;
-    unsubscribe();
-    unsubscribe = subscribeToNotifications(userId);
-  });
-  return combineSubscriptions([stopWatchingStore, () => unsubscribe()]);
+  return subscribeWithRestart(
+    useNotificationStore,
+    (state, previousState) =>
+      state.queryLimit !== previousState.queryLimit || (previousState.error !== null && state.error === null),
+    () => subscribeToNotifications(userId),
+  );
 }

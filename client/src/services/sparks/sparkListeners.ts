@@ -1,55 +1,68 @@
-import { sparkSchema } from '@nearlight/common';
+import { sparkSchema, type Spark } from '@nearlight/common';
 import { collection, limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
-import { useSparksStore } from '../../stores/sparksStore';
+import { subscribeToResume } from '../../stores/deviceStore';
+import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
+import { useSparksStore, type SparkListName } from '../../stores/sparksStore';
 import { logError } from '../logError';
 import { getServices } from '../services';
-import { combineSubscriptions, subscribeToQuery, type Unsubscribe } from '../subscriptions';
+import { combineSubscriptions, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
 
-// Further received Sparks move up as these are answered or expire.
-const MAX_LISTED_SPARK_COUNT = 100;
+function storeSparks(listName: SparkListName, sparks: Spark[]): void {
+  useSparksStore.setState(({ hasMore, queryLimits }) => ({
+    [listName]: sparks,
+    hasMore: { ...hasMore, [listName]: sparks.length === queryLimits[listName] },
+    savedAt: Date.now(),
+  }));
 
-function subscribeToSparks(userId: string, list: 'received' | 'sent', constraints: QueryConstraint[]): Unsubscribe {
+  // The Sparks of an unavailable user are not shown, so no row would notice that the user is available again.
+  const { entries } = useProfileCardStore.getState();
+  const otherUserIds = sparks.map(({ fromId, toId }) => (listName === 'sent' ? toId : fromId));
+  requestProfileCards(otherUserIds.filter((userId) => entries[userId]?.card === null));
+}
+
+function subscribeToSparks(userId: string, listName: SparkListName, constraints: QueryConstraint[]): Unsubscribe {
   const sparksQuery = query(
     collection(getServices().firestore, 'sparks'),
     where('readerIds', 'array-contains', userId),
     ...constraints,
     orderBy('createdAt', 'desc'),
-    limit(MAX_LISTED_SPARK_COUNT),
+    limit(useSparksStore.getState().queryLimits[listName]),
   );
   return subscribeToQuery(
     sparksQuery,
     sparkSchema,
-    (sparks) => useSparksStore.setState({ [list]: sparks, savedAt: Date.now() }),
+    (sparks) => storeSparks(listName, sparks),
     (error) => {
-      if (error.code !== 'permission-denied') logError(`The listener of list=${list} failed.`, error);
+      if (error.code !== 'permission-denied') logError(`The listener of listName=${listName} failed.`, error);
       useSparksStore.setState({ hasLoadError: true });
     },
   );
 }
 
-function subscribeToInbox(userId: string): Unsubscribe {
-  return combineSubscriptions([
-    subscribeToSparks(userId, 'sent', [where('fromId', '==', userId)]),
-    subscribeToSparks(userId, 'received', [
-      where('toId', '==', userId),
-      where('state', '==', 'pending'),
-      orderBy('ultra', 'desc'),
-    ]),
-  ]);
+/** Firestore ends a listener at its first error, so clearing hasLoadError subscribes again. */
+function startListListener(userId: string, listName: SparkListName, constraints: QueryConstraint[]): Unsubscribe {
+  return subscribeWithRestart(
+    useSparksStore,
+    (state, previousState) =>
+      state.queryLimits[listName] !== previousState.queryLimits[listName] ||
+      (previousState.hasLoadError && !state.hasLoadError),
+    () => subscribeToSparks(userId, listName, constraints),
+  );
 }
 
 export function retrySparkListeners(): void {
   useSparksStore.setState({ hasLoadError: false });
 }
 
-/** Firestore ends a listener at its first error, so clearing hasLoadError subscribes again. */
 export function startSparkListeners(userId: string): Unsubscribe {
   retrySparkListeners();
-  let unsubscribe = subscribeToInbox(userId);
-  const stopWatchingErrors = useSparksStore.subscribe((state, previousState) => {
-    if (state.hasLoadError || !previousState.hasLoadError) return;
-    unsubscribe();
-    unsubscribe = subscribeToInbox(userId);
-  });
-  return combineSubscriptions([stopWatchingErrors, () => unsubscribe()]);
+  return combineSubscriptions([
+    startListListener(userId, 'sent', [where('fromId', '==', userId)]),
+    startListListener(userId, 'received', [
+      where('toId', '==', userId),
+      where('state', '==', 'pending'),
+      orderBy('ultra', 'desc'),
+    ]),
+    subscribeToResume(retrySparkListeners),
+  ]);
 }

@@ -28,7 +28,6 @@ export interface SparkStatusInput {
   /** Undefined until loaded; null for an unavailable user. */
   card: ProfileCard | null | undefined;
   isViewerVerified: boolean;
-  /** Null also for a chat beyond the loaded ones, which sendSpark then reports. */
   chatId: string | null;
   lastSentSpark: Spark | undefined;
   receivedSpark: Spark | undefined;
