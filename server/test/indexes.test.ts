@@ -1,4 +1,4 @@
-import { findMissingIndex } from './indexes';
+import { countComponents, findMissingIndex } from './indexes';
 
 const NO_INDEXES = { indexes: [], fieldOverrides: [] };
 
@@ -25,4 +25,12 @@ it('needs an index for a collection group filter', () => {
   expect(findMissingIndex(createQuery({ equalityFields: ['toId'], allDescendants: true }), NO_INDEXES)).toBe(
     'sparks (COLLECTION_GROUP): toId ASCENDING',
   );
+});
+
+it('counts every filter once for each value of an "in" filter', () => {
+  const query = createQuery({ equalityFields: ['state'], descendingField: 'createdAt' });
+  const value = { arrayValue: { values: Array(30).fill({ stringValue: 'id' }) } };
+  query.where.compositeFilter.filters.push({ fieldFilter: { field: { fieldPath: 'toId' }, op: 'IN', value } });
+
+  expect(countComponents(query)).toBe(63);
 });

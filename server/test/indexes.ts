@@ -9,7 +9,7 @@ interface FieldReference {
 
 interface Filter {
   compositeFilter?: { filters: Filter[] };
-  fieldFilter?: FieldReference & { op: string };
+  fieldFilter?: FieldReference & { op: string; value?: { arrayValue?: { values: unknown[] } } };
   unaryFilter?: FieldReference & { op: string };
 }
 
@@ -34,9 +34,10 @@ export interface IndexConfig {
   }[];
 }
 
+const MAX_COMPONENT_COUNT = 100;
 const EQUALITY_OPERATORS = ['EQUAL', 'IN', 'IS_NULL', 'ARRAY_CONTAINS', 'ARRAY_CONTAINS_ANY'];
 
-function flattenFilter(filter: Filter | undefined): (FieldReference & { op: string })[] {
+function flattenFilter(filter: Filter | undefined): NonNullable<Filter['fieldFilter']>[] {
   if (filter?.compositeFilter) return filter.compositeFilter.filters.flatMap(flattenFilter);
   const leafFilter = filter?.fieldFilter ?? filter?.unaryFilter;
   return leafFilter && leafFilter.field.fieldPath !== '__name__' ? [leafFilter] : [];
@@ -94,13 +95,27 @@ export function findMissingIndex(query: StructuredQuery, config: IndexConfig = i
   return `${collectionId} (${queryScope}): ${fields.join(', ')}`;
 }
 
-/** Adds the missing index of every query that the Admin SDK sends from now on to the returned set. */
+/** Counts the filters of the disjunctive normal form, the sort orders with the implicit one, and a parent path. */
+export function countComponents(query: StructuredQuery): number {
+  const filters = flattenFilter(query.where);
+  const disjunctionCount = filters.reduce((count, { value }) => count * (value?.arrayValue?.values.length ?? 1), 1);
+  return disjunctionCount * filters.length + getQueryFields(query).sortFields.length + 2;
+}
+
+/**
+ * Adds the missing index of every query that the Admin SDK sends from now on to the returned set. A query past
+ * Firestore's limit on components throws.
+ */
 export function recordMissingIndexes(): Set<string> {
   const missingIndexes = new Set<string>();
   const prototype = Query.prototype as unknown as { toStructuredQuery: () => StructuredQuery };
   const { toStructuredQuery } = prototype;
   prototype.toStructuredQuery = function checkAndConvertQuery() {
     const query = toStructuredQuery.call(this);
+    const componentCount = countComponents(query);
+    if (componentCount > MAX_COMPONENT_COUNT) {
+      throw new Error(`The query has componentCount=${componentCount}; at most ${MAX_COMPONENT_COUNT}.`);
+    }
     const missingIndex = findMissingIndex(query);
     if (missingIndex !== null) missingIndexes.add(missingIndex);
     return query;

@@ -22,15 +22,16 @@ async function* queryCells(
   let { afterId } = range;
   for (;;) {
     const limit = getBatchSize();
+    // Firestore allows 100 filters and sort orders, and counts each filter once per cell. Cursors are not counted.
     const { docs } = await getPresences(database)
       .where('cell', 'in', cells)
-      .where('userId', '>', afterId)
-      .where('userId', '<', range.beforeId)
       .where('updatedAt', '>=', now - PRESENCE_LIFETIME_MS)
       .where('invisibleUntil', '<=', now)
       .orderBy('userId')
       .orderBy('updatedAt')
       .orderBy('invisibleUntil')
+      .startAfter(afterId)
+      .endBefore(range.beforeId)
       .limit(limit)
       .get();
     onRead?.(Math.max(1, docs.length));
