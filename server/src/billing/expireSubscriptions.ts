@@ -1,12 +1,11 @@
 import { DAY_MS } from '@nearlight/common';
 import { getUsers } from '../account/collections';
+import { processEachDocument } from '../core/batches';
 import type { ServerContext } from '../core/context';
 import { logError } from '../core/errors';
 import { querySubscriptions } from './collections';
 import { prepareTierUpdate } from './entitlements';
 import { refreshPurchase } from './refreshPurchase';
-
-const MAX_USERS_PER_RUN = 500;
 
 /** How long the job waits for a store that does not answer before it stores the expiry anyway. */
 const STORE_OUTAGE_TOLERANCE_MS = DAY_MS;
@@ -32,14 +31,12 @@ async function checkForRenewal(context: ServerContext, userId: string): Promise<
  */
 export async function expireSubscriptions(context: ServerContext): Promise<void> {
   const { database, now } = context;
-  const users = await getUsers(database).where('tierExpiresAt', '<=', now).limit(MAX_USERS_PER_RUN).get();
-
-  for (const snapshot of users.docs) {
+  await processEachDocument(getUsers(database).where('tierExpiresAt', '<=', now), async (snapshot) => {
     const isOverdue = (snapshot.data().tierExpiresAt ?? 0) <= now - STORE_OUTAGE_TOLERANCE_MS;
-    if (!(await checkForRenewal(context, snapshot.id)) && !isOverdue) continue;
+    if (!(await checkForRenewal(context, snapshot.id)) && !isOverdue) return;
     await database.runTransaction(async (transaction) => {
       const updateTier = await prepareTierUpdate(context, transaction, snapshot.id, []);
       updateTier();
     });
-  }
+  });
 }

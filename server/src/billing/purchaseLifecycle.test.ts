@@ -125,6 +125,16 @@ describe('expireSubscriptions', () => {
     expect(await getProfile(userId)).toMatchObject(DEFAULT_PAID_SETTINGS);
   });
 
+  it('continues past an invalid user document', async () => {
+    const invalidUser = await createUser({ tier: 'pro', tierExpiresAt: 1 });
+    await database.doc(`users/${invalidUser.id}`).update({ status: 'invalid' });
+    const { userId } = await createBuyer('pro_1_month');
+
+    await expect(expireSubscriptions(createPublicContext({ now: expiresAt }))).rejects.toThrow();
+
+    expect(await getUser(userId)).toMatchObject({ tier: 'free' });
+  });
+
   it('finds a renewal whose notification was lost, and keeps the settings', async () => {
     const { userId, storeTxId } = await createBuyer('pro_1_month');
     await updateStorePurchase(storeTxId, { expiresAt: expiresAt + DAY_MS });

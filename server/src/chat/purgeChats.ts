@@ -1,14 +1,12 @@
 import { REPORTING_PERIOD_MS, type Chat } from '@nearlight/common';
 import type { Query } from 'firebase-admin/firestore';
-import { deleteInBatches, writeInBatches } from '../core/batches';
+import { deleteInBatches, processEachDocument, writeInBatches } from '../core/batches';
 import type { ServerContext } from '../core/context';
 import { purgeMediaOfChat } from '../media/deleteMedia';
 import { getHiddenContent } from '../moderation/collections';
 import { getPendingContent } from '../moderation/pendingContent';
 import { getPairs } from '../sparks/collections';
 import { getChats, getMessages } from './collections';
-
-const PAGE_SIZE = 50;
 
 /** The chat document goes last, so that an interrupted run finds the chat again. */
 async function purgeChat(context: ServerContext, chatId: string): Promise<void> {
@@ -25,12 +23,8 @@ async function purgeChat(context: ServerContext, chatId: string): Promise<void> 
 }
 
 /** Deletes every result of `query`, with its messages and media. */
-export async function purgeChats(context: ServerContext, query: Query<Chat>): Promise<void> {
-  for (;;) {
-    const { docs, empty } = await query.limit(PAGE_SIZE).get();
-    if (empty) return;
-    for (const { id } of docs) await purgeChat(context, id);
-  }
+export function purgeChats(context: ServerContext, query: Query<Chat>): Promise<void> {
+  return processEachDocument(query, ({ id }) => purgeChat(context, id));
 }
 
 export function purgeEndedChats(context: ServerContext): Promise<void> {

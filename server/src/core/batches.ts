@@ -1,6 +1,8 @@
 import type { Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 
-const BATCH_SIZE = 200;
+// A commit is limited to 10 MiB, which includes the documents that it deletes. A message can have 80 KB.
+const BATCH_SIZE = 100;
+const CONCURRENT_DOCUMENT_COUNT = 20;
 
 /**
  * Applies `write` to every result of `query`, in batches, and returns the count. `write` must remove the document
@@ -23,4 +25,24 @@ export async function writeInBatches<Model>(
 
 export function deleteInBatches<Model>(query: Query<Model>): Promise<number> {
   return writeInBatches(query, (batch, snapshot) => batch.delete(snapshot.ref));
+}
+
+/**
+ * Calls `processDocument` once for every result of `query`. A failure does not hold up the later documents: the first
+ * error is thrown after the last one.
+ */
+export async function processEachDocument<Model>(
+  query: Query<Model>,
+  processDocument: (snapshot: QueryDocumentSnapshot<Model>) => Promise<unknown>,
+): Promise<void> {
+  let firstFailure: PromiseRejectedResult | undefined;
+  let lastSnapshot: QueryDocumentSnapshot<Model> | undefined;
+  do {
+    const pageQuery = lastSnapshot === undefined ? query : query.startAfter(lastSnapshot);
+    const { docs } = await pageQuery.limit(CONCURRENT_DOCUMENT_COUNT).get();
+    const results = await Promise.allSettled(docs.map(async (snapshot) => processDocument(snapshot)));
+    firstFailure ??= results.find((result) => result.status === 'rejected');
+    lastSnapshot = docs[CONCURRENT_DOCUMENT_COUNT - 1];
+  } while (lastSnapshot !== undefined);
+  if (firstFailure !== undefined) throw firstFailure.reason;
 }

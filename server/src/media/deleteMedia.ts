@@ -1,10 +1,9 @@
 import type { MediaKind, ParsedRequest } from '@nearlight/common';
 import type { Query } from 'firebase-admin/firestore';
+import { processEachDocument } from '../core/batches';
 import type { RequestContext, ServerContext } from '../core/context';
 import { getMedia, type Media } from './collections';
 import { parseMediaKey } from './mediaKey';
-
-const PAGE_SIZE = 100;
 
 /** Deletes the bytes before the record, so that an interrupted deletion is found and repeated. */
 export async function purgeMedia({ database, adapters }: ServerContext, mediaId: string): Promise<void> {
@@ -12,12 +11,8 @@ export async function purgeMedia({ database, adapters }: ServerContext, mediaId:
   await getMedia(database).doc(mediaId).delete();
 }
 
-async function purgeMatchingMedia(context: ServerContext, query: Query<Media>): Promise<void> {
-  for (;;) {
-    const { docs, empty } = await query.limit(PAGE_SIZE).get();
-    if (empty) return;
-    await Promise.all(docs.map(({ id }) => purgeMedia(context, id)));
-  }
+function purgeMatchingMedia(context: ServerContext, query: Query<Media>): Promise<void> {
+  return processEachDocument(query, ({ id }) => purgeMedia(context, id));
 }
 
 /** Covers expired images, uploads that no message used, and abandoned verification frames. */

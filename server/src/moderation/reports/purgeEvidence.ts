@@ -1,24 +1,9 @@
-import type { EvidenceEntry, Report } from '@nearlight/common';
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { deleteInBatches, writeInBatches } from '../../core/batches';
+import type { EvidenceEntry } from '@nearlight/common';
+import { deleteInBatches, processEachDocument, writeInBatches } from '../../core/batches';
 import type { ServerContext } from '../../core/context';
 import { purgeMedia } from '../../media/deleteMedia';
 import { getAuditLog, getHiddenContent, getModerators, getReports } from '../collections';
 import { getPendingContent } from '../pendingContent';
-
-const PAGE_SIZE = 50;
-
-/** `updateReport` must remove the report from the results of `query`. */
-async function updateReports(
-  query: Query<Report>,
-  updateReport: (snapshot: QueryDocumentSnapshot<Report>) => Promise<void>,
-): Promise<void> {
-  for (;;) {
-    const { docs, empty } = await query.limit(PAGE_SIZE).get();
-    if (empty) return;
-    await Promise.all(docs.map(updateReport));
-  }
-}
 
 /** Comes before the report's own update, so that an interrupted run leaves no copy without a reference. */
 async function purgeMediaCopies(context: ServerContext, entries: EvidenceEntry[] = []): Promise<void> {
@@ -29,22 +14,22 @@ async function purgeMediaCopies(context: ServerContext, entries: EvidenceEntry[]
 
 export async function purgeExpiredEvidence(context: ServerContext): Promise<void> {
   const { database, now } = context;
-  await updateReports(getReports(database).where('evidenceExpiresAt', '<=', now), async (snapshot) => {
+  await deleteInBatches(getHiddenContent(database).where('expiresAt', '<=', now));
+  await processEachDocument(getReports(database).where('evidenceExpiresAt', '<=', now), async (snapshot) => {
     await purgeMediaCopies(context, snapshot.data().evidence?.entries);
     // The note goes too, since it often quotes the content.
     await snapshot.ref.update({ evidence: null, note: null, evidenceExpiresAt: null });
   });
-  await deleteInBatches(getHiddenContent(database).where('expiresAt', '<=', now));
 }
 
 /** Removes a deleted user from every moderation record. Reports that they filed stay, without their words or id. */
 export async function eraseModerationRecords(context: ServerContext, userId: string): Promise<void> {
   const { database } = context;
-  await updateReports(getReports(database).where('authorId', '==', userId), async (snapshot) => {
+  await processEachDocument(getReports(database).where('authorId', '==', userId), async (snapshot) => {
     await purgeMediaCopies(context, snapshot.data().evidence?.entries);
     await snapshot.ref.delete();
   });
-  await updateReports(getReports(database).where('reporterId', '==', userId), async (snapshot) => {
+  await processEachDocument(getReports(database).where('reporterId', '==', userId), async (snapshot) => {
     const { evidence } = snapshot.data();
     const reporterEntries = evidence?.entries.filter(({ isByAuthor }) => !isByAuthor);
     await purgeMediaCopies(context, reporterEntries);
