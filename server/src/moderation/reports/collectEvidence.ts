@@ -14,6 +14,8 @@ import { getMoments, getReplies } from '../../moments/collections';
 import { getSparks } from '../../sparks/collections';
 
 const EVIDENCE_MESSAGE_COUNT = 20;
+/** Keeps a report below Firestore's 1 MiB per document. It cuts only text of over 20 bytes a character. */
+const MAX_CONVERSATION_ENTRY_BYTE_COUNT = 40_000;
 
 type ReportRequest = ParsedRequest<'createReport'>;
 
@@ -32,6 +34,10 @@ function createMessageEntry({ kind, body, mediaKey, senderId, createdAt }: Messa
   return { kind, text: body, mediaKey, isByAuthor: senderId === authorId, createdAt };
 }
 
+function truncateEntry(entry: EvidenceEntry): EvidenceEntry {
+  return { ...entry, text: entry.text && Buffer.from(entry.text).toString('utf8', 0, MAX_CONVERSATION_ENTRY_BYTE_COUNT) };
+}
+
 /** An ended chat counts too: a block or a deletion is no escape from a report. */
 async function findOwnChat({ database, userId }: RequestContext, chatId: string): Promise<Chat | null> {
   const chat = (await getChats(database).doc(chatId).get()).data();
@@ -44,7 +50,7 @@ async function readConversation(context: RequestContext, chatId: string): Promis
   const authorId = getOtherUserId(chat, context.userId);
   const query = getMessages(context.database, chatId).orderBy('sequence', 'desc').limit(EVIDENCE_MESSAGE_COUNT);
   const entries = (await query.get()).docs.map((snapshot) => createMessageEntry(snapshot.data(), authorId));
-  return { authorId, parentId: chatId, entries: entries.reverse() };
+  return { authorId, parentId: chatId, entries: entries.reverse().map(truncateEntry) };
 }
 
 /** Each reader returns null when the target does not exist or was not addressed to the caller. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { callFunction } from '../../../test/context';
 import { database } from '../../../test/database';
 import { sendImage } from '../../../test/media';
-import { createUsersWithChat, createUsersWithUnlockedChat, seedTexts, sendText } from '../../../test/messages';
+import { createUsersWithChat, createUsersWithUnlockedChat, seedMessages, seedTexts, sendText } from '../../../test/messages';
 import { fileReport, listReports } from '../../../test/moderation';
 import { seedMoment, seedReply } from '../../../test/moments';
 import { createSpark } from '../../../test/sparks';
@@ -12,6 +12,18 @@ import { getMedia } from '../../media/collections';
 const UNAVAILABLE = { reason: 'reportTargetUnavailable' };
 
 describe('evidence', () => {
+  it('fits 20 messages of the largest allowed size into one report', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    const body = `e${'\u0316'.repeat(19)}`.repeat(2000);
+    await seedMessages(chatId, Array(20).fill({ senderId: sender.id, body }));
+
+    await fileReport(recipient, { targetType: 'conversation', targetId: chatId });
+
+    const [{ evidence }] = await listReports();
+    expect(evidence.entries).toHaveLength(20);
+    expect(evidence.entries[0].text.slice(0, 10_000)).toBe(body.slice(0, 10_000));
+  });
+
   it('copies the profile of a reported user', async () => {
     const reporter = await createUser();
     const author = await createUser({ profile: { displayName: 'Max', bio: 'Buy my coins' } });
