@@ -3,6 +3,7 @@ import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
 import { BLOCKED_WORD, PENDING_WORD } from '../../test/fixedModeration';
 import { seedMoment } from '../../test/moments';
+import { createNearbyUser } from '../../test/presence';
 import { createUser } from '../../test/users';
 import { getPendingContent } from '../moderation/pendingContent';
 import { getNotifications } from '../notifications/collections';
@@ -141,4 +142,16 @@ describe('replyToMoment', () => {
 
     await expect(sendReply()).rejects.toMatchObject({ reason: 'rateLimited', details: { limit: 30 } });
   });
+});
+
+it.each([
+  [false, 1],
+  [true, null],
+])('gives the reply of a sender with invisible=%s band=%s', async (invisible, band) => {
+  sender = await createNearbyUser({ tier: 'pro', profile: { invisible } });
+
+  await sendReply();
+
+  expect(await readAll(getReplies(database))).toMatchObject([{ band }]);
+  expect(await readAll(getNotifications(database, author.id))).toMatchObject([{ band }]);
 });

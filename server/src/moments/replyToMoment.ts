@@ -60,7 +60,7 @@ export async function replyToMoment(
 
   await database.runTransaction(async (transaction) => {
     const { moment, author } = await requireAvailableMoment(context, transaction, momentId);
-    const [existingReply, pair, presence, recordUse] = await Promise.all([
+    const [existingReply, pair, presence, recordUse, sender] = await Promise.all([
       transaction.get(getReplies(database).doc(id)),
       transaction.get(getPairReference(database, senderId, moment.authorId)),
       transaction.get(getPresences(database).doc(senderId)),
@@ -73,7 +73,8 @@ export async function replyToMoment(
     requireContactAllowed(context, author, pair.data());
     recordUse();
 
-    const senderCell = presence.data()?.cell;
+    // The band would tell the author that an invisible sender is nearby.
+    const senderCell = sender.settings.invisible ? null : presence.data()?.cell;
     storeReply(context, transaction, {
       id,
       momentId,
