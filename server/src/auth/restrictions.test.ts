@@ -81,6 +81,15 @@ it('erases an age block on the 18th birthday', async () => {
   expect(await findCollectionsContaining([emailHash])).toEqual([]);
 });
 
+it('keeps the age block of a suspended user under 18', async () => {
+  const { emailHash } = await createDeletedAccount({ ...UNDERAGE_USER, ...SUSPENDED_USER });
+  const { id: userId } = await signInAt(DURING_PERIOD, emailHash);
+
+  await callAsModerator('reinstateUser', await createModerator(), { userId, reason: 'Appeal' }, { now: DURING_PERIOD });
+
+  expect(await getUser(userId)).toMatchObject({ status: 'ineligible' });
+});
+
 it('applies the suspension of a deleted account to its successor', async () => {
   const { user, emailHash } = await createDeletedAccount();
   const successor = await signInAt(DURING_PERIOD, emailHash);

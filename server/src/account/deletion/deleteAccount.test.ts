@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions';
 import { createTestAdapters } from '../../../test/adapters';
+import { createChat } from '../../../test/chats';
 import { callFunction, createPublicContext } from '../../../test/context';
 import { database } from '../../../test/database';
 import { copyMessage, createFilledAccount, OWN_TEXT, requestDeletion } from '../../../test/filledAccount';
@@ -202,6 +203,16 @@ describe('continueAccountDeletions', () => {
     await runJobAfter(FINAL_RUN_DELAY_MS);
 
     expect(await findCollectionsContaining([user.id])).toEqual([]);
+  });
+
+  it('removes the chat that a request in flight opened, without waiting for the reporting period', async () => {
+    const [user, otherUser] = await Promise.all([createUser(), createUser()]);
+    await requestDeletion(user);
+    const chatId = await createChat(otherUser, user);
+
+    await runJobAfter(DELETION_RETRY_DELAY_MS);
+
+    expect(await getChatSummary(otherUser, chatId)).toBeUndefined();
   });
 
   it('finishes other deletions while one keeps failing', async () => {

@@ -1,8 +1,9 @@
-import { MINUTE_MS, REPORTING_PERIOD_MS, type User } from '@nearlight/common';
+import { MINIMUM_AGE, MINUTE_MS, REPORTING_PERIOD_MS, type User } from '@nearlight/common';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { logError } from '../../core/errors';
 import { getAccountDeletions, getUsers, type AccountDeletion } from '../collections';
 import { createInitialUser } from '../createAccount';
+import { getAge } from '../getAge';
 import { getCurrentUser } from '../getCurrentUser';
 import { DEFERRED_STEPS, IMMEDIATE_STEPS } from './deletionSteps';
 import { finishDeletion } from './finishDeletion';
@@ -12,7 +13,7 @@ export const DELETION_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
 /** Keeps only what blocks a return: a standing suspension, or the birth date of a user under 18. */
 function createTombstone(user: User, now: number): User {
-  const isUnderage = user.status === 'ineligible';
+  const isUnderage = (getAge(user, now) ?? MINIMUM_AGE) < MINIMUM_AGE;
   return {
     ...createInitialUser(user.id, isUnderage ? user.timeZone : 'UTC', now),
     status: 'deleted',
@@ -23,8 +24,10 @@ function createTombstone(user: User, now: number): User {
 }
 
 async function runDeletion(context: ServerContext, { userId, requestedAt }: AccountDeletion): Promise<void> {
-  // The last run repeats these steps, which removes what a request in flight at the time of deletion wrote.
   for (const runStep of IMMEDIATE_STEPS) await runStep(context, userId);
+
+  // The first run leaves the record due once more, which removes what a request in flight writes after these steps.
+  if (context.now === requestedAt) return;
 
   const finalRunAt = requestedAt + REPORTING_PERIOD_MS;
   if (context.now < finalRunAt) {
