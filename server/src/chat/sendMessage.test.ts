@@ -130,3 +130,9 @@ it('refuses the 121st message of a minute, and names the delay', async () => {
     details: { retryAfterMs: MINUTE_MS - 1000 },
   });
 });
+
+it('refuses a sender whose profile a moderator has hidden, since the recipient cannot open the chat', async () => {
+  const { sender, chatId } = await createUsersWithChat({ profile: { moderationState: 'hidden' } });
+
+  await expect(sendText(sender, chatId)).rejects.toMatchObject({ reason: 'senderProfileHidden' });
+});

@@ -1,4 +1,4 @@
-import { getOtherUserId, MINUTE_MS, type ApiResponse, type Message, type ParsedRequest } from '@nearlight/common';
+import { ApiError, getOtherUserId, MINUTE_MS, type ApiResponse, type Message, type ParsedRequest } from '@nearlight/common';
 import { getUsers } from '../account/collections';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';
@@ -6,6 +6,7 @@ import { readRateLimit, type RateLimit } from '../core/rateLimit';
 import { getMedia } from '../media/collections';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { writeNotification } from '../notifications/writeNotification';
+import { getProfiles } from '../profile/collections';
 import { createChatUnavailableError, isInOpenChat } from './chatAccess';
 import { getChats, getMessages } from './collections';
 import { prepareContent } from './prepareContent';
@@ -26,15 +27,20 @@ export function sendMessage(
     if (!isInOpenChat(chat, userId)) throw createChatUnavailableError(chatId);
 
     const recipientId = getOtherUserId(chat, userId);
-    const [messageSnapshot, recipientSnapshot, recordUse] = await Promise.all([
+    const [messageSnapshot, recipientSnapshot, profileSnapshot, recordUse] = await Promise.all([
       transaction.get(getMessages(database, chatId).doc(messageId)),
       transaction.get(getUsers(database).doc(recipientId)),
+      transaction.get(getProfiles(database).doc(userId)),
       readRateLimit(context, transaction, MESSAGE_RATE_LIMIT, userId),
     ]);
     const storedMessage = messageSnapshot.data();
     if (storedMessage) return { message: storedMessage }; // Retried request.
     // A block or an unmatch closes the chat in its own transaction, so only the recipient's status remains to check.
     if (recipientSnapshot.data()?.status !== 'active') throw createChatUnavailableError(chatId);
+    // The recipient gets no card of a hidden profile, and therefore cannot open this chat.
+    if (profileSnapshot.data()?.moderationState === 'hidden') {
+      throw new ApiError('senderProfileHidden', `User ${userId} has a hidden profile.`);
+    }
 
     const message: Message = {
       ...(await prepareContent(context, transaction, chat, request)),

@@ -1,5 +1,5 @@
-import { SPARK_LIFETIME_MS } from '@nearlight/common';
-import { callFunction, createPublicContext } from '../../test/context';
+import { ApiError, SPARK_LIFETIME_MS } from '@nearlight/common';
+import { callFunction, createContext, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { seedMoment } from '../../test/moments';
 import { createSpark, getSpark } from '../../test/sparks';
@@ -7,6 +7,8 @@ import { createUser, getWallet } from '../../test/users';
 import { getUsers } from '../account/collections';
 import { getChats } from '../chat/collections';
 import { getNotifications } from '../notifications/collections';
+import { getProfiles } from '../profile/collections';
+import { acceptSpark } from './answerSpark';
 import { expireSparks } from './expireSparks';
 
 async function createPendingSpark(now = Date.now()) {
@@ -15,6 +17,24 @@ async function createPendingSpark(now = Date.now()) {
 }
 
 describe('acceptSpark', () => {
+  it('refuses a caller whose profile a moderator has hidden', async () => {
+    const { recipient, sparkId } = await createPendingSpark();
+    await getProfiles(database).doc(recipient.id).update({ moderationState: 'hidden' });
+
+    await expect(callFunction('acceptSpark', recipient, { sparkId })).rejects.toMatchObject({
+      reason: 'senderProfileHidden',
+    });
+  });
+
+  it('opens no chat for a caller who was deleted after the authorization', async () => {
+    const { recipient, sparkId } = await createPendingSpark();
+    await getUsers(database).doc(recipient.id).update({ status: 'deleted' });
+
+    await expect(acceptSpark(createContext(recipient), { sparkId })).rejects.toThrow(ApiError);
+
+    expect((await getChats(database).get()).size).toBe(0);
+  });
+
   it('opens a chat that knows the Spark and its Moment', async () => {
     const [sender, recipient] = await Promise.all([createUser(), createUser()]);
     const { id: momentId } = await seedMoment(recipient);

@@ -10,7 +10,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { openChat } from '../chat/openChat';
 import type { RequestContext, ServerContext } from '../core/context';
 import { writeNotification } from '../notifications/writeNotification';
-import { requireAvailableAccount } from '../profile/availableAccounts';
+import { getAvailableAccounts } from '../profile/availableAccounts';
 import { getPairReference, getSparks } from './collections';
 
 async function getReceivedSpark(
@@ -56,7 +56,11 @@ export function acceptSpark(
 ): Promise<ApiResponse<'acceptSpark'>> {
   return context.database.runTransaction(async (transaction) => {
     const spark = await getReceivedSpark(context, transaction, sparkId);
-    await requireAvailableAccount(context, transaction, context.userId, spark.fromId);
+    const accounts = await getAvailableAccounts(context, transaction, spark.toId, [spark.toId, spark.fromId]);
+    if (!accounts.has(spark.toId)) {
+      throw new ApiError('senderProfileHidden', `User ${spark.toId} has no published profile.`);
+    }
+    if (!accounts.has(spark.fromId)) throw new ApiError('userUnavailable', `User ${spark.fromId} is unavailable.`);
     if (spark.chatId !== null) return { chatId: spark.chatId }; // Retried request.
     requirePending(spark, context.now);
     return { chatId: writeAcceptance(context, transaction, spark) };

@@ -145,6 +145,6 @@ export const sparks: typeof english = {
     verificationRequired: 'Diese Person nimmt nur Sparks von verifizierten Mitgliedern an.',
     sparkSplitLocked: 'Wähle diese Person dreimal, um einen Spark freizuschalten.',
     sparkNotPending: 'Dieser Spark wartet nicht mehr auf eine Antwort.',
-    senderProfileHidden: 'Dein Profil ist ausgeblendet. Bearbeite es, um wieder Sparks zu senden.',
+    senderProfileHidden: 'Dein Profil ist ausgeblendet. Bearbeite es, um wieder Sparks und Nachrichten zu senden.',
   },
 };

@@ -137,6 +137,6 @@ export const sparks = {
     verificationRequired: 'This person takes Sparks from verified members only.',
     sparkSplitLocked: 'Pick this person three times to unlock a Spark.',
     sparkNotPending: 'This Spark is no longer waiting for an answer.',
-    senderProfileHidden: 'Your profile is hidden. Edit it to send Sparks again.',
+    senderProfileHidden: 'Your profile is hidden. Edit it to send Sparks and messages again.',
   },
 };
