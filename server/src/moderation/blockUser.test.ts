@@ -1,14 +1,16 @@
-import { MAX_BLOCK_COUNT, UNMATCH_DURATION_MS, type User } from '@nearlight/common';
+import { MAX_BLOCK_COUNT, SPARK_LIFETIME_MS, UNMATCH_DURATION_MS, type User } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { createChat } from '../../test/chats';
-import { callFunction } from '../../test/context';
+import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { createNotification, listNotifications } from '../../test/notifications';
 import { createNearbyUser, getPulseFeed, HOME_CELL } from '../../test/presence';
+import { createSpark } from '../../test/sparks';
 import { createUser } from '../../test/users';
 import { getChats, getChatSummaries } from '../chat/collections';
 import { getSparks } from '../sparks/collections';
 import { getBlocks } from './collections';
+import { getHiddenUsers, purgeLapsedUnmatches } from './hiddenUsers';
 
 let sam: User;
 let mira: User;
@@ -149,6 +151,23 @@ describe('unblockUser', () => {
     expect(await listBlocks(sam)).toEqual([]);
   });
 
+  it('does not let the blocker repeat their own cancelled Spark before it would have expired', async () => {
+    await createSpark(sam, mira);
+    await block(sam, mira);
+    await unblock(sam, mira);
+
+    await expect(createSpark(sam, mira)).rejects.toMatchObject({ reason: 'sparkCooldown' });
+    await expect(createSpark(sam, mira, {}, { now: Date.now() + SPARK_LIFETIME_MS })).resolves.toBeDefined();
+  });
+
+  it('gives the blocked user no cooldown, which would reveal the block', async () => {
+    await createSpark(mira, sam);
+    await block(sam, mira);
+    await unblock(sam, mira);
+
+    await expect(createSpark(mira, sam)).resolves.toBeDefined();
+  });
+
   it('does not reopen the chat', async () => {
     const chatId = await createChat(sam, mira);
     await block(sam, mira);
@@ -197,5 +216,38 @@ describe('unmatchUser', () => {
     await expect(callFunction('unmatchUser', await createUser(), { chatId })).rejects.toMatchObject({
       reason: 'forbidden',
     });
+  });
+});
+
+describe('purgeLapsedUnmatches', () => {
+  const now = Date.now();
+
+  async function unmatchAt(unmatchedAt: number, otherUser: User) {
+    await callFunction('unmatchUser', sam, { chatId: await createChat(sam, otherUser) }, { now: unmatchedAt });
+  }
+
+  async function listEntryIds(user: User) {
+    return (await getHiddenUsers(database).doc(user.id).get()).data().entries.map(({ userId }) => userId);
+  }
+
+  it('erases each unmatch for both users once it has lapsed', async () => {
+    const laterUser = await createUser();
+    await unmatchAt(now, mira);
+    await unmatchAt(now + 1, laterUser);
+
+    await purgeLapsedUnmatches(createPublicContext({ now: now + UNMATCH_DURATION_MS }));
+    expect([await listEntryIds(sam), await listEntryIds(mira)]).toEqual([[laterUser.id], []]);
+
+    await purgeLapsedUnmatches(createPublicContext({ now: now + 1 + UNMATCH_DURATION_MS }));
+    expect(await listEntryIds(sam)).toEqual([]);
+  });
+
+  it('keeps a block between the same users', async () => {
+    await unmatchAt(now, mira);
+    await block(mira, sam);
+
+    await purgeLapsedUnmatches(createPublicContext({ now: now + UNMATCH_DURATION_MS }));
+
+    expect(await getVisibility(now + UNMATCH_DURATION_MS)).toEqual([false, false]);
   });
 });

@@ -1,6 +1,7 @@
 import { defineCallable } from '../core/callable';
 import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { blockUser } from './blockUser';
+import { purgeLapsedUnmatches } from './hiddenUsers';
 import { reinstateUser, suspendUser } from './moderator/accountActions';
 import { dismissReview, hideContent, restoreContent } from './moderator/contentActions';
 import { defineModeratorCallable } from './moderator/defineModeratorCallable';
@@ -26,4 +27,5 @@ export const moderationFunctions: FunctionDefinition[] = [
   defineModeratorCallable('listSuspendedUsers', listSuspendedUsers),
   defineModeratorCallable('getEvidenceUrl', getEvidenceUrl),
   defineJob('purgeExpiredEvidence', { intervalMinutes: 60, run: purgeExpiredEvidence }),
+  defineJob('purgeLapsedUnmatches', { intervalMinutes: 60, run: purgeLapsedUnmatches }),
 ];

@@ -35,20 +35,26 @@ async function prepareOneDirection(
 export async function separateUsers(
   context: ServerContext,
   transaction: Transaction,
-  userIdA: string,
-  userIdB: string,
+  initiatorId: string,
+  targetId: string,
 ): Promise<void> {
-  const pairReference = getPairReference(context.database, userIdA, userIdB);
-  const [pairSnapshot, removeFromA, removeFromB] = await Promise.all([
+  const pairReference = getPairReference(context.database, initiatorId, targetId);
+  const [pairSnapshot, removeFromInitiator, removeFromTarget] = await Promise.all([
     transaction.get(pairReference),
-    prepareOneDirection(context, transaction, userIdA, userIdB),
-    prepareOneDirection(context, transaction, userIdB, userIdA),
+    prepareOneDirection(context, transaction, initiatorId, targetId),
+    prepareOneDirection(context, transaction, targetId, initiatorId),
   ]);
-  removeFromA();
-  removeFromB();
-
   const pair = pairSnapshot.data();
+  const pendingSpark = pair?.pendingSparkId
+    ? (await transaction.get(getSparks(context.database).doc(pair.pendingSparkId))).data()
+    : undefined;
+  removeFromInitiator();
+  removeFromTarget();
+
   if (pair === undefined) return;
   if (pair.chatId !== null) closeChat(context, transaction, pair.chatId, pair.userIds);
-  transaction.update(pairReference, { pendingSparkId: null, chatId: null });
+  // Blocking and unblocking must not let a sender repeat a Spark, and its push, before the recipient can decline it.
+  const cooldown = pendingSpark?.fromId === initiatorId ? { [initiatorId]: pendingSpark.expiresAt } : {};
+  const cooldownEndsAt = { ...pair.cooldownEndsAt, ...cooldown };
+  transaction.update(pairReference, { pendingSparkId: null, chatId: null, cooldownEndsAt });
 }

@@ -1,7 +1,7 @@
 import { ApiError, UNMATCH_DURATION_MS, type ParsedRequest } from '@nearlight/common';
 import { getChats } from '../chat/collections';
 import type { RequestContext } from '../core/context';
-import { hideUsersFromEachOther } from './hiddenUsers';
+import { hideUsersFromEachOther, preparePurgeSchedule } from './hiddenUsers';
 import { separateUsers } from './separateUsers';
 
 /** Has the effects of a block, for UNMATCH_DURATION_MS, and leaves no entry in the blocked list. */
@@ -16,11 +16,10 @@ export async function unmatchUser(context: RequestContext, { chatId }: ParsedReq
     if (chat.state === 'closed') return; // Retried request, or the other user ended it first.
 
     const targetId = chat.userA === userId ? chat.userB : chat.userA;
+    const expiresAt = now + UNMATCH_DURATION_MS;
+    const schedulePurge = await preparePurgeSchedule(context, transaction, [userId, targetId], expiresAt);
     await separateUsers(context, transaction, userId, targetId);
-    hideUsersFromEachOther(context, transaction, {
-      initiatorId: userId,
-      targetId,
-      expiresAt: now + UNMATCH_DURATION_MS,
-    });
+    hideUsersFromEachOther(context, transaction, { initiatorId: userId, targetId, expiresAt });
+    schedulePurge();
   });
 }

@@ -45,7 +45,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Bilder im Chat verfallen 24 Stunden nach dem ersten Ansehen, ungeöffnet nach 30 Tagen. Bilder von Pro-Mitgliedern bleiben im Chat.',
           'Die Nachrichten eines beendeten Chats bleiben 28 Tage gespeichert, für beide unsichtbar, damit er noch gemeldet werden kann.',
           'Mitteilungen werden nach 30 Tagen gelöscht.',
-          'Ein aufgelöstes Match verfällt nach 30 Tagen. Eine Blockierung gilt, bis du sie aufhebst.',
+          'Ein aufgelöstes Match verfällt nach 30 Tagen. Eine Blockierung gilt, bis du sie aufhebst oder eines der beiden Konten gelöscht wird.',
           'Die Kopie eines Inhalts in einer Meldung wird 30 Tage nach deren Abschluss gelöscht, und binnen 30 Tagen, wenn die Person, von der er stammt, ihr Konto löscht.',
         ],
       },
