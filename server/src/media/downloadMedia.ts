@@ -5,6 +5,9 @@ import { logError } from '../core/errors';
 import { getMedia, isUnexpired } from './collections';
 import { verifyMediaQuery } from './mediaUrl';
 
+/** A download holds several copies of up to 1 MB. The default of 80 would exceed the function's 256 MiB. */
+const DOWNLOAD_CONCURRENCY = 20;
+
 /** Returns the media that a signed query names. Null when the query is invalid or the media is no longer available. */
 export async function readSignedMedia(context: ServerContext, query: unknown) {
   const { database, adapters, now } = context;
@@ -24,7 +27,7 @@ export async function readSignedMedia(context: ServerContext, query: unknown) {
 
 export function createDownloadFunction(createContext: () => ServerContext) {
   // The signature is the only credential, so any origin may fetch it, as the moderator screen does.
-  return onRequest({ cors: true }, async (request, response) => {
+  return onRequest({ cors: true, concurrency: DOWNLOAD_CONCURRENCY }, async (request, response) => {
     response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
     try {
       const media = await readSignedMedia(createContext(), request.query);
