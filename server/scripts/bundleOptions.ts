@@ -2,7 +2,15 @@ import type { BuildOptions } from 'esbuild';
 import { dependencies } from '../package.json';
 
 /** Every function loads these. Inlining drops their unused exports and saves a file lookup per module at cold start. */
-const INLINED_PACKAGES = ['@nearlight/common', '@date-fns/tz', 'date-fns', 'glin-profanity', 'uuid', 'zod'];
+const INLINED_PACKAGES = [
+  '@nearlight/common',
+  '@date-fns/tz',
+  'date-fns',
+  'glin-profanity',
+  'ipaddr.js',
+  'uuid',
+  'zod',
+];
 
 /** The packages that the bundle loads from node_modules, with their versions. */
 export const externalDependencies = Object.fromEntries(

@@ -5,6 +5,7 @@ import { createTestAdapters, sentMails } from '../../test/adapters';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { getUser } from '../../test/users';
+import { getRateLimits } from '../core/rateLimit';
 import { getSignInCodes } from './collections';
 import { purgeSignInCodes } from './signInCode';
 
@@ -147,6 +148,19 @@ it('refuses the 101st code in an hour from one IP address', async () => {
   for (let index = 0; index < 100; index++) await requestCode(`user${index}@example.com`);
 
   await expect(requestCode()).rejects.toMatchObject({ reason: 'rateLimited', details: { limit: 100 } });
+});
+
+it.each([
+  ['two addresses of one IPv6 /64 network', '2001:db8:0:1::1', '2001:db8::1:abcd:0:0:2', 1],
+  ['an IPv4 address and its IPv6-mapped form', '192.0.2.1', '::ffff:192.0.2.1', 1],
+  ['two IPv6 /64 networks', '2001:db8:0:1::1', '2001:db8:0:2::1', 2],
+  ['two IPv6-mapped IPv4 addresses', '::ffff:192.0.2.1', '::ffff:192.0.2.2', 2],
+])('counts the codes of %s (%s, %s) in %d counters', async (_, firstAddress, secondAddress, counterCount) => {
+  await requestCode(EMAIL, { ipAddress: firstAddress });
+  await requestCode(EMAIL, { ipAddress: secondAddress });
+
+  const { docs } = await getRateLimits(database).get();
+  expect(docs.filter(({ id }) => id.startsWith('codesPerIpAddress'))).toHaveLength(counterCount);
 });
 
 it('reports an SMTP failure and stores no code', async () => {

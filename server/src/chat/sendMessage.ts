@@ -1,4 +1,11 @@
-import { ApiError, getOtherUserId, MINUTE_MS, type ApiResponse, type Message, type ParsedRequest } from '@nearlight/common';
+import {
+  ApiError,
+  getOtherUserId,
+  MINUTE_MS,
+  type ApiResponse,
+  type Message,
+  type ParsedRequest,
+} from '@nearlight/common';
 import { getUsers } from '../account/collections';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';

@@ -12,6 +12,7 @@ import { authorizeCaller, type AccessOptions } from './authorization';
 import type { PublicRequestContext, RequestContext, ServerContext } from './context';
 import { convertToApiError, convertToHttpsError, createValidationError } from './errors';
 import type { CallableDefinition, IncomingRequest } from './functionDefinition';
+import { getNetworkId } from './getNetworkId';
 import { createKeyedHash } from './identifiers';
 import { enforceRateLimit, type RateLimit } from './rateLimit';
 
@@ -106,7 +107,9 @@ export function definePublicCallable<Name extends EndpointName>(
   return createDefinition({ name, isPublic: true }, runtimeOptions, async (serverContext, incomingRequest) => {
     const context = createPublicContext(serverContext, incomingRequest);
     const request = parseRequest(requestSchemas[name].request, incomingRequest.data);
-    if (rateLimit) await enforceRateLimit(context, rateLimit, createKeyedHash(context, 'ip', context.ipAddress));
+    if (rateLimit) {
+      await enforceRateLimit(context, rateLimit, createKeyedHash(context, 'ip', getNetworkId(context.ipAddress)));
+    }
     return handle(context, request);
   });
 }

@@ -35,7 +35,10 @@ function createMessageEntry({ kind, body, mediaKey, senderId, createdAt }: Messa
 }
 
 function truncateEntry(entry: EvidenceEntry): EvidenceEntry {
-  return { ...entry, text: entry.text && Buffer.from(entry.text).toString('utf8', 0, MAX_CONVERSATION_ENTRY_BYTE_COUNT) };
+  return {
+    ...entry,
+    text: entry.text && Buffer.from(entry.text).toString('utf8', 0, MAX_CONVERSATION_ENTRY_BYTE_COUNT),
+  };
 }
 
 /** An ended chat counts too: a block or a deletion is no escape from a report. */

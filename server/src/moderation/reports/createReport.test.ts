@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { callFunction } from '../../../test/context';
 import { database } from '../../../test/database';
 import { sendImage } from '../../../test/media';
-import { createUsersWithChat, createUsersWithUnlockedChat, seedMessages, seedTexts, sendText } from '../../../test/messages';
+import {
+  createUsersWithChat,
+  createUsersWithUnlockedChat,
+  seedMessages,
+  seedTexts,
+  sendText,
+} from '../../../test/messages';
 import { fileReport, listReports } from '../../../test/moderation';
 import { seedMoment, seedReply } from '../../../test/moments';
 import { createSpark } from '../../../test/sparks';
