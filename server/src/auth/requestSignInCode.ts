@@ -6,7 +6,7 @@ import { getSignInCodes, hashEmailAddress } from './collections';
 import { generateSignInCode, hashSignInCode } from './signInCode';
 import { createSignInMail } from './signInMail';
 
-const CODES_PER_ADDRESS: RateLimit = { name: 'codesPerAddress', limit: 5, windowMs: HOUR_MS };
+const ADDRESS_RATE_LIMIT: RateLimit = { name: 'codesPerAddress', limit: 5, windowMs: HOUR_MS };
 
 /** Reads no account, so neither the response nor its timing shows whether the address has one. */
 export async function requestSignInCode(
@@ -21,7 +21,7 @@ export async function requestSignInCode(
   const isRetry = await database.runTransaction(async (transaction) => {
     const [storedCode, recordUse] = await Promise.all([
       transaction.get(codeReference),
-      readRateLimit(context, transaction, CODES_PER_ADDRESS, emailHash),
+      readRateLimit(context, transaction, ADDRESS_RATE_LIMIT, emailHash),
     ]);
     if (storedCode.data()?.issueRequestId === requestId) return true;
     recordUse();

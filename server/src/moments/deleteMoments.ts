@@ -1,4 +1,4 @@
-import { ApiError, type ParsedRequest } from '@nearlight/common';
+import { ApiError, formatTargetKey, type ParsedRequest } from '@nearlight/common';
 import type { Query } from 'firebase-admin/firestore';
 import { writeInBatches } from '../core/batches';
 import type { RequestContext, ServerContext } from '../core/context';
@@ -13,7 +13,7 @@ export function deleteContent<Content extends Moment | MomentReply>(
   return writeInBatches(query, (batch, snapshot) => {
     batch.delete(snapshot.ref);
     if (snapshot.data().moderationState !== 'pending') return;
-    batch.delete(getPendingContent(query.firestore).doc(`${targetType}_${snapshot.id}`));
+    batch.delete(getPendingContent(query.firestore).doc(formatTargetKey({ targetType, targetId: snapshot.id })));
   });
 }
 

@@ -10,6 +10,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
+import { runReadOnlyTransaction } from '../core/transactions';
 import { getAvailableAccounts } from '../profile/availableAccounts';
 import { getMoments, getReplies, getReplyId, isPublished, type Moment } from './collections';
 import { enforceCellChangeLimit } from './enforceCellChangeLimit';
@@ -65,23 +66,20 @@ export async function listMoments(
   const getViewerReplyId = (moment: Moment) => getReplyId({ momentId: moment.id, senderId: userId });
   await enforceCellChangeLimit(context, request.cell);
 
-  return database.runTransaction(
-    async (transaction) => {
-      const { matches, nextCursor } = await scanMoments(context, transaction, request);
-      const authorIds = matches.map(({ moment }) => moment.authorId);
-      const replyIds = matches.map(({ moment }) => getViewerReplyId(moment));
-      const [authors, viewerReplies] = await Promise.all([
-        getAvailableAccounts(context, transaction, userId, authorIds),
-        getDocumentsById(transaction, getReplies(database), replyIds),
-      ]);
-      const moments = matches.flatMap(({ moment, band }) => {
-        const author = authors.get(moment.authorId);
-        if (author === undefined) return [];
-        const viewerReply = viewerReplies.get(getViewerReplyId(moment))?.text ?? null;
-        return { ...createMomentPreview(moment), author: createOfflineCard(context, author), band, viewerReply };
-      });
-      return { moments, nextCursor };
-    },
-    { readOnly: true },
-  );
+  return runReadOnlyTransaction(database, async (transaction) => {
+    const { matches, nextCursor } = await scanMoments(context, transaction, request);
+    const authorIds = matches.map(({ moment }) => moment.authorId);
+    const replyIds = matches.map(({ moment }) => getViewerReplyId(moment));
+    const [authors, viewerReplies] = await Promise.all([
+      getAvailableAccounts(context, transaction, userId, authorIds),
+      getDocumentsById(transaction, getReplies(database), replyIds),
+    ]);
+    const moments = matches.flatMap(({ moment, band }) => {
+      const author = authors.get(moment.authorId);
+      if (author === undefined) return [];
+      const viewerReply = viewerReplies.get(getViewerReplyId(moment))?.text ?? null;
+      return { ...createMomentPreview(moment), author: createOfflineCard(context, author), band, viewerReply };
+    });
+    return { moments, nextCursor };
+  });
 }

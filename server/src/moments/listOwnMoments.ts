@@ -1,5 +1,6 @@
 import type { ApiResponse } from '@nearlight/common';
 import type { RequestContext } from '../core/context';
+import { runReadOnlyTransaction } from '../core/transactions';
 import { getMoments, isPublished } from './collections';
 import { createMomentPreview } from './projections';
 import { readRepliesPage } from './receivedReplies';
@@ -12,18 +13,15 @@ export function listOwnMoments(context: RequestContext): Promise<ApiResponse<'li
     .where('expiresAt', '>', now)
     .orderBy('expiresAt', 'desc');
 
-  return database.runTransaction(
-    async (transaction) => {
-      const { docs } = await transaction.get(query);
-      const publishedMoments = docs.map((snapshot) => snapshot.data()).filter((moment) => isPublished(moment, now));
-      const moments = await Promise.all(
-        publishedMoments.map(async (moment) => ({
-          ...createMomentPreview(moment),
-          ...(await readRepliesPage(context, transaction, { momentId: moment.id, cursor: null })),
-        })),
-      );
-      return { moments };
-    },
-    { readOnly: true },
-  );
+  return runReadOnlyTransaction(database, async (transaction) => {
+    const { docs } = await transaction.get(query);
+    const publishedMoments = docs.map((snapshot) => snapshot.data()).filter((moment) => isPublished(moment, now));
+    const moments = await Promise.all(
+      publishedMoments.map(async (moment) => ({
+        ...createMomentPreview(moment),
+        ...(await readRepliesPage(context, transaction, { momentId: moment.id, cursor: null })),
+      })),
+    );
+    return { moments };
+  });
 }

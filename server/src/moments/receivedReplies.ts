@@ -8,6 +8,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
+import { runReadOnlyTransaction } from '../core/transactions';
 import { getAvailableAccounts } from '../profile/availableAccounts';
 import { getReplies, getReplyId, isPublished, type MomentReply } from './collections';
 import { createOfflineCard } from './projections';
@@ -59,20 +60,15 @@ export function listMomentReplies(
   context: RequestContext,
   request: ParsedRequest<'listMomentReplies'>,
 ): Promise<ApiResponse<'listMomentReplies'>> {
-  return context.database.runTransaction((transaction) => readRepliesPage(context, transaction, request), {
-    readOnly: true,
-  });
+  return runReadOnlyTransaction(context.database, (transaction) => readRepliesPage(context, transaction, request));
 }
 
 export function getMomentReplies(
   context: RequestContext,
   { keys }: ParsedRequest<'getMomentReplies'>,
 ): Promise<ApiResponse<'getMomentReplies'>> {
-  return context.database.runTransaction(
-    async (transaction) => {
-      const replies = await getDocumentsById(transaction, getReplies(context.database), keys.map(getReplyId));
-      return { replies: await createReceivedReplies(context, transaction, [...replies.values()]) };
-    },
-    { readOnly: true },
-  );
+  return runReadOnlyTransaction(context.database, async (transaction) => {
+    const replies = await getDocumentsById(transaction, getReplies(context.database), keys.map(getReplyId));
+    return { replies: await createReceivedReplies(context, transaction, [...replies.values()]) };
+  });
 }

@@ -2,6 +2,7 @@ import { DAY_MS } from '@nearlight/common';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { logError } from '../core/errors';
+import { runReadOnlyTransaction } from '../core/transactions';
 import { getPushReceipts, getPushTokens } from './collections';
 import { preparePush } from './preparePush';
 
@@ -28,9 +29,8 @@ export async function deliverPush(context: ServerContext, recipientId: string, n
   if (tokens.empty) return;
 
   // Read-only, so that it holds no lock that the next message of the chat would wait for.
-  const message = await database.runTransaction(
-    (transaction) => preparePush(context, transaction, recipientId, notificationId),
-    { readOnly: true },
+  const message = await runReadOnlyTransaction(database, (transaction) =>
+    preparePush(context, transaction, recipientId, notificationId),
   );
   if (message === null || !(await createReceipt(context, message.data.pushId))) return;
 

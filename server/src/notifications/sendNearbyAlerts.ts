@@ -11,10 +11,10 @@ import { getPreferencesReference } from '../account/collections';
 import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { readRateLimit, type RateLimit } from '../core/rateLimit';
-import { getHiddenUserIds } from '../moderation/hiddenUsers';
 import { getActiveAccounts, type Account } from '../profile/availableAccounts';
 import { getPresences, type Presence } from '../pulse/collections';
 import { PRESENCE_LIFETIME_MS } from '../pulse/presence';
+import { readArrival } from '../pulse/readArrival';
 import { getPairReference } from '../sparks/collections';
 import { getNearbyAlerts } from './collections';
 import { writeNotification } from './writeNotification';
@@ -52,7 +52,7 @@ async function excludeAlertedPairs(context: RequestContext, transaction: Transac
 async function prepareAlert(
   context: RequestContext,
   transaction: Transaction,
-  arrival: Account,
+  actor: Account,
   { recipientId, band }: { recipientId: string; band: DistanceBand },
 ): Promise<() => void> {
   const { database, userId, now } = context;
@@ -70,7 +70,7 @@ async function prepareAlert(
 
   return () => {
     if (recipient === undefined || preferences.data()?.notifyNearby !== true || isInContact || hasCooldown) return;
-    if (!qualifiesForNearbyAlert(arrival.profile, recipient.profile)) return;
+    if (!qualifiesForNearbyAlert(actor.profile, recipient.profile)) return;
     try {
       recordUse();
     } catch (error) {
@@ -87,26 +87,21 @@ async function prepareAlert(
 
 /** Alerts a bounded number of users that the caller has arrived in `cell`. */
 export async function sendNearbyAlerts(context: RequestContext, cell: string): Promise<void> {
-  const { database, userId } = context;
   const subscribers = await findSubscribers(context, cell);
   if (subscribers.length === 0) return;
 
-  await database.runTransaction(async (transaction) => {
-    const [accounts, hiddenUserIds] = await Promise.all([
-      getActiveAccounts(context, transaction, [userId]),
-      getHiddenUserIds(context, transaction, userId),
-    ]);
-    const arrival = accounts.get(userId);
-    // An alert shows that its subject is active, which appearOffline hides.
-    if (arrival === undefined || arrival.settings.invisible || arrival.settings.appearOffline) return;
+  await context.database.runTransaction(async (transaction) => {
+    const arrival = await readArrival(context, transaction);
+    if (arrival === null) return;
+    const { account, hiddenUserIds } = arrival;
 
     const matches = subscribers.filter(
-      (presence) => !hiddenUserIds.has(presence.userId) && qualifiesForNearbyAlert(arrival.profile, presence),
+      (presence) => !hiddenUserIds.has(presence.userId) && qualifiesForNearbyAlert(account.profile, presence),
     );
     const recipients = (await excludeAlertedPairs(context, transaction, matches)).slice(0, MAX_ALERTS_PER_ARRIVAL);
     const writeAlerts = await Promise.all(
       recipients.map((presence) =>
-        prepareAlert(context, transaction, arrival, {
+        prepareAlert(context, transaction, account, {
           recipientId: presence.userId,
           band: presence.cell === cell ? 1 : 5,
         }),

@@ -6,19 +6,19 @@ import { getProfileCards } from './getProfileCards';
 import { checkProfileText, saveProfile } from './saveProfile';
 import { updatePaidSettings } from './updatePaidSettings';
 
-const PROFILE_EDITS: RateLimit = { name: 'profileEdits', limit: 30, windowMs: MINUTE_MS };
+const PROFILE_EDIT_RATE_LIMIT: RateLimit = { name: 'profileEdits', limit: 30, windowMs: MINUTE_MS };
 
 export const profileFunctions: FunctionDefinition[] = [
   defineCallable('checkProfileText', {
     handle: checkProfileText,
     allowedStatuses: ['onboarding', 'active'],
-    rateLimit: PROFILE_EDITS,
+    rateLimit: PROFILE_EDIT_RATE_LIMIT,
   }),
   defineCallable('saveProfile', {
     handle: saveProfile,
     allowedStatuses: ['onboarding', 'active'],
-    rateLimit: PROFILE_EDITS,
+    rateLimit: PROFILE_EDIT_RATE_LIMIT,
   }),
-  defineCallable('updatePaidSettings', { handle: updatePaidSettings, rateLimit: PROFILE_EDITS }),
+  defineCallable('updatePaidSettings', { handle: updatePaidSettings, rateLimit: PROFILE_EDIT_RATE_LIMIT }),
   defineCallable('getProfileCards', { handle: getProfileCards }),
 ];

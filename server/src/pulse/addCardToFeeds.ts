@@ -8,10 +8,10 @@ import {
 } from '@nearlight/common';
 import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
-import { getHiddenUserIds } from '../moderation/hiddenUsers';
-import { getActiveAccounts, type Account } from '../profile/availableAccounts';
+import { type Account } from '../profile/availableAccounts';
 import { createProfileCard } from '../profile/createProfileCard';
 import { getPresences, getPulseFeeds, type Presence } from './collections';
+import { readArrival } from './readArrival';
 import { writeFeedCards } from './removeCard';
 import { isPositionAfter } from './searchOrder';
 
@@ -49,13 +49,9 @@ export async function addCardToFeeds(context: RequestContext, cell: string): Pro
   if (viewers.length === 0) return;
 
   await database.runTransaction(async (transaction) => {
-    const [accounts, hiddenUserIds] = await Promise.all([
-      getActiveAccounts(context, transaction, [userId]),
-      getHiddenUserIds(context, transaction, userId),
-    ]);
-    const account = accounts.get(userId);
-    // A card that appears live shows that its user is active, which appearOffline hides.
-    if (account === undefined || account.settings.invisible || account.settings.appearOffline) return;
+    const arrival = await readArrival(context, transaction);
+    if (arrival === null) return;
+    const { account, hiddenUserIds } = arrival;
 
     const updates = viewers
       .filter((viewer) => !hiddenUserIds.has(viewer.userId))

@@ -7,6 +7,7 @@ import {
 } from '@nearlight/common';
 import { requireFeature } from '../billing/requireFeature';
 import type { RequestContext } from '../core/context';
+import { runReadOnlyTransaction } from '../core/transactions';
 import { getPresences, getPulseFeeds } from './collections';
 import { recordPresence } from './presence';
 import { decodeCursor, encodeCursor } from './pulseCursor';
@@ -52,9 +53,8 @@ export async function getPulsePage(
   checkFilterAccess(context, search.filters);
   await recordPresence(context, search.cell);
 
-  const { cards, lastPosition } = await context.database.runTransaction(
-    (transaction) => searchNearby(context, transaction, search),
-    { readOnly: true },
+  const { cards, lastPosition } = await runReadOnlyTransaction(context.database, (transaction) =>
+    searchNearby(context, transaction, search),
   );
   return { cards, nextCursor: await encodeCursor(context, { ...search, position: lastPosition }) };
 }

@@ -12,6 +12,7 @@ import { getEmailAccounts, hashEmailAddress } from '../../auth/collections';
 import { getSuccessorUserId } from '../../auth/restrictions';
 import { getDocumentsById } from '../../core/collections';
 import type { ServerContext } from '../../core/context';
+import { runReadOnlyTransaction } from '../../core/transactions';
 import { createMediaUnavailableError, getMedia, isUnexpired } from '../../media/collections';
 import { createMediaPath } from '../../media/mediaUrl';
 import { getProfiles } from '../../profile/collections';
@@ -50,10 +51,9 @@ export function getModeratedUsers(
   context: ServerContext,
   { userIds }: ParsedRequest<'getModeratedUsers'>,
 ): Promise<ApiResponse<'getModeratedUsers'>> {
-  return context.database.runTransaction(
-    async (transaction) => ({ users: await readModeratedUsers(context, transaction, userIds) }),
-    { readOnly: true },
-  );
+  return runReadOnlyTransaction(context.database, async (transaction) => ({
+    users: await readModeratedUsers(context, transaction, userIds),
+  }));
 }
 
 /** `email` finds the account behind an appeal. It finds no other account, so it does not reveal who is a user. */
