@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { getErrorText } from '../locales/errorText';
 import { SessionEndedError } from '../services/apiErrors';
 
 /** Tracks an asynchronous action that a control starts. A call while the action is pending is ignored. */
@@ -21,6 +22,7 @@ export function useAction<Arguments extends unknown[]>(action: (...args: Argumen
 
   return {
     ...state,
+    errorText: state.error === null ? null : getErrorText(state.error),
     run: (...args: Arguments): void => {
       if (!isPendingRef.current) void executeAction(args);
     },

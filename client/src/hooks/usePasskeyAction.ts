@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { playHaptic, showToast } from '../components/shared';
-import { getErrorText } from '../locales/errorText';
 import { PasskeyError } from '../services/auth/PasskeyClient';
 import { registerPasskey } from '../services/auth/passkeys';
 import { useAction } from './useAction';
@@ -8,10 +7,10 @@ import { useAction } from './useAction';
 /** Tracks an action that shows the system's passkey prompt. Cancelling the prompt is not an error. */
 export function usePasskeyAction(action: () => Promise<void>) {
   const { t } = useTranslation();
-  const { run, isPending, error } = useAction(action);
+  const { run, isPending, error, errorText } = useAction(action);
 
   function getFailureText(): string | null {
-    if (!(error instanceof PasskeyError)) return error === null ? null : getErrorText(error);
+    if (!(error instanceof PasskeyError)) return errorText;
     return error.failure === 'cancelled' ? null : t(`auth.passkeys.failures.${error.failure}`);
   }
 

@@ -1,7 +1,7 @@
 import { validateText, type ApiRequest, type ReportReason } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { getErrorText, getRefusalText } from '../locales/errorText';
+import { getRefusalText } from '../locales/errorText';
 import { callApi } from '../services/callApi';
 import { useAction } from './useAction';
 
@@ -15,7 +15,7 @@ export function useReportForm(onSent: () => void) {
   const [note, setNote] = useState('');
   const noteError = validateText(note, 'reportNote');
 
-  const { run, isPending, error } = useAction(async (subject: ReportSubject) => {
+  const { run, isPending, errorText } = useAction(async (subject: ReportSubject) => {
     if (reason === null) return;
     await callApi('createReport', { ...subject, reason, note }, { requestId });
     onSent();
@@ -27,7 +27,7 @@ export function useReportForm(onSent: () => void) {
     note,
     setNote,
     noteErrorText: noteError && getRefusalText(noteError),
-    errorText: error === null ? null : getErrorText(error),
+    errorText,
     canSubmit: reason !== null && noteError === null,
     isPending,
     submit: run,

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useNowSelector } from '../../hooks/useNow';
-import { getErrorText } from '../../locales/errorText';
 import { formatDate } from '../../locales/format';
 import { callApi } from '../../services/callApi';
 import { getDeviceDate, getTimeZone } from '../../services/timeZone';
@@ -49,7 +48,7 @@ export function AgeGate({ header }: { header: ReactNode }) {
           confirmLabel={t('account.ageGate.confirm')}
           cancelLabel={t('account.ageGate.change')}
           isLoading={submit.isPending}
-          error={submit.error ? getErrorText(submit.error) : null}
+          error={submit.errorText}
           onConfirm={() => submit.run(input.birthDate)}
         />
       )}

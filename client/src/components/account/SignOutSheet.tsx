@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { getErrorText } from '../../locales/errorText';
 import { signOut } from '../../services/signOut';
 import { ConfirmSheet } from '../shared';
 
@@ -15,7 +14,7 @@ interface SignOutSheetProps {
 
 export function SignOutSheet(props: SignOutSheetProps) {
   const { t } = useTranslation();
-  const { run, isPending, error } = useAction(signOut);
+  const { run, isPending, errorText } = useAction(signOut);
 
   return (
     <ConfirmSheet
@@ -23,7 +22,7 @@ export function SignOutSheet(props: SignOutSheetProps) {
       title={t('account.signOut.title')}
       confirmLabel={t('account.signOut.action')}
       isLoading={isPending}
-      error={error ? getErrorText(error) : null}
+      error={errorText}
       onConfirm={run}
     />
   );

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { getErrorText } from '../../locales/errorText';
 import { downloadAccountData } from '../../services/account/downloadAccountData';
 import { FieldError, ListRow } from '../shared';
 
 export function DownloadDataRow() {
   const { t } = useTranslation();
-  const { run, isPending, error } = useAction(downloadAccountData);
+  const { run, isPending, errorText } = useAction(downloadAccountData);
 
   return (
     <View>
@@ -19,7 +18,7 @@ export function DownloadDataRow() {
         isLoading={isPending}
         onPress={run}
       />
-      {error ? <FieldError message={getErrorText(error)} className="px-3.5 pb-3" /> : null}
+      {errorText !== null && <FieldError message={errorText} className="px-3.5 pb-3" />}
     </View>
   );
 }

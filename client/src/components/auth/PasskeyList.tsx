@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
-import { getErrorText } from '../../locales/errorText';
 import { formatDate, formatRelativeTime } from '../../locales/format';
 import { deletePasskey } from '../../services/auth/passkeys';
 import { ConfirmSheet, IconButton, ListRow, RowGroup, showToast } from '../shared';
@@ -25,7 +24,7 @@ function RemovePasskeySheet({ passkey, onClose }: { passkey: Passkey; onClose: (
       message={t('auth.passkeys.removeMessage')}
       confirmLabel={t('auth.passkeys.remove')}
       isLoading={removal.isPending}
-      error={removal.error ? getErrorText(removal.error) : null}
+      error={removal.errorText}
       onConfirm={removal.run}
       onClose={onClose}
     />

@@ -73,7 +73,7 @@ export function AttachImageButton({ address, recipientName, isUnlocked }: Attach
           text={isLasting ? t('media.image.previewLasting') : t('media.image.previewExpiry', { name: recipientName })}
         />
         <Note icon="shield-checkmark-outline" text={t('media.image.previewPrivacy')} />
-        {send.error !== null && <FieldError message={getErrorText(send.error)} />}
+        {send.errorText !== null && <FieldError message={send.errorText} />}
       </Sheet>
     </>
   );

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { getErrorText } from '../../locales/errorText';
 import { blockUser, unmatchUser } from '../../services/moderation/blocking';
 import { closeSafetySheet, useSafetySheetStore, type SafetyTarget } from '../../stores/safetySheetStore';
 import { Button, FieldError, Illustration, playHaptic, Sheet, showToast, Text } from '../shared';
@@ -84,7 +83,7 @@ function OpenSafetySheet({ target, name }: { target: SafetyTarget; name: string 
       children: <ConsequenceList action="unmatch" />,
       footer: (
         <>
-          {unmatch.error !== null && <FieldError message={getErrorText(unmatch.error)} />}
+          {unmatch.errorText !== null && <FieldError message={unmatch.errorText} />}
           <Button
             variant="danger"
             label={t('moderation.menu.unmatch')}

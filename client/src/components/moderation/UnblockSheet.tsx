@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import type { BlockedUser } from '../../hooks/useBlockedUsers';
-import { getErrorText } from '../../locales/errorText';
 import { unblockUser } from '../../services/moderation/blocking';
 import { ConfirmSheet, showToast } from '../shared';
 
 export function UnblockSheet({ blockedUser, onClose }: { blockedUser: BlockedUser; onClose: () => void }) {
   const { t } = useTranslation();
   const name = blockedUser.name ?? t('moderation.unknownName');
-  const { run, isPending, error } = useAction(async () => {
+  const { run, isPending, errorText } = useAction(async () => {
     await unblockUser(blockedUser.userId);
     onClose();
     showToast(t('moderation.blockedList.unblocked', { name }));
@@ -21,7 +20,7 @@ export function UnblockSheet({ blockedUser, onClose }: { blockedUser: BlockedUse
       message={t('moderation.blockedList.confirmMessage')}
       confirmLabel={t('moderation.blockedList.unblock')}
       isLoading={isPending}
-      error={error === null ? null : getErrorText(error)}
+      error={errorText}
       onConfirm={run}
       onClose={onClose}
     />

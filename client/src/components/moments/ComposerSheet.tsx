@@ -2,7 +2,6 @@ import { TEXT_LIMITS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { usePaidSetting } from '../../hooks/usePaidSetting';
-import { getErrorText } from '../../locales/errorText';
 import { postMomentDraft } from '../../services/moments/momentActions';
 import { useLocationStore } from '../../stores/locationStore';
 import { setMomentDraft, useMomentDraftStore } from '../../stores/momentsStore';
@@ -45,7 +44,7 @@ export function ComposerSheet({ onClose }: { onClose: () => void }) {
         hint={t('moments.composer.hint')}
         characterLimit={TEXT_LIMITS.moment.maximum}
         value={text}
-        error={post.error === null ? null : getErrorText(post.error)}
+        error={post.errorText}
         onChangeText={(newText) => {
           post.clearError();
           setMomentDraft(newText);

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { getErrorText } from '../../locales/errorText';
 import { deleteMoment } from '../../services/moments/momentActions';
 import { ConfirmSheet, showToast } from '../shared';
 
@@ -28,7 +27,7 @@ export function DeleteMomentSheet({ momentId, onClose, onDeleted }: DeleteMoment
       message={t('moments.own.deleteMessage')}
       confirmLabel={t('moments.own.delete')}
       isLoading={deletion.isPending}
-      error={deletion.error === null ? null : getErrorText(deletion.error)}
+      error={deletion.errorText}
       onConfirm={deletion.run}
     />
   );

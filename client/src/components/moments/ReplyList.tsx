@@ -2,7 +2,6 @@ import type { OwnMoment } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { getErrorText } from '../../locales/errorText';
 import { loadOlderReplies } from '../../services/moments/ownMoments';
 import { Button, EmptyState, Entrance, FieldError, SectionTitle, Text } from '../shared';
 import { formatReplyCount } from './RepliesSummary';
@@ -35,7 +34,7 @@ export function ReplyList({ moment }: { moment: OwnMoment }) {
           <ReplyCard reply={reply} moment={moment} />
         </Entrance>
       ))}
-      {olderPage.error !== null && <FieldError message={getErrorText(olderPage.error)} />}
+      {olderPage.errorText !== null && <FieldError message={olderPage.errorText} />}
       {moment.nextCursor !== null && (
         <Button
           variant="ghost"

@@ -1,7 +1,8 @@
 import { hasSparkAction, type AppNotification } from '@nearlight/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useMomentReply } from '../../hooks/useMomentPreview';
 import { useNotificationText } from '../../hooks/useNotificationText';
 import { useProfileCard } from '../../hooks/useProfileCards';
@@ -16,9 +17,6 @@ import { SparkButton } from '../sparks/SparkButton';
 import { KIND_ICONS } from './kindIcons';
 import { NotificationQuote } from './NotificationQuote';
 
-/** Below this width in scaled points, the quote and the buttons also use the room under the avatar. */
-const MIN_INDENTED_WIDTH = 370;
-
 interface NotificationRowProps {
   notification: AppNotification;
   isNew: boolean;
@@ -31,7 +29,8 @@ function getReportedContent({ kind, sparkId }: AppNotification, replyId?: string
 
 export const NotificationRow = memo(function NotificationRow({ notification, isNew }: NotificationRowProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  // When narrow, the quote and the buttons also use the room under the avatar.
+  const isNarrow = useIsNarrow();
   const { kind, actorId, band, sparkId, chatId, momentId } = notification;
   const { status, card } = useProfileCard(actorId);
   const waitingSpark = useWaitingSpark(kind === 'sparkReceived' ? sparkId : null);
@@ -85,7 +84,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
       </View>
 
       {hasActions && (
-        <View className={`gap-2.5 ${width / fontScale >= MIN_INDENTED_WIDTH ? 'pl-[58px]' : 'pt-1.5'}`}>
+        <View className={`gap-2.5 ${isNarrow ? 'pt-1.5' : 'pl-[58px]'}`}>
           {replyKey !== null && <NotificationQuote status={replyStatus} text={reply?.text} />}
           {waitingSpark?.message ? <NotificationQuote status="available" text={waitingSpark.message} /> : null}
           {waitingSpark !== undefined && <SparkAnswerButtons sparkId={waitingSpark.id} />}

@@ -9,7 +9,7 @@ import { RadarLabels } from './RadarLabels';
 import { calculateRadarLayout } from './radarLayout';
 
 const RADAR_RADIUS_RANGE = { minimum: 108, maximum: 164 };
-/** Room for a member on the outer ring. Android delivers no touch outside a parent's bounds. */
+/** Room for a user on the outer ring. Android delivers no touch outside a parent's bounds. */
 const RADAR_MARGIN = 18;
 const TOUCH_TARGET_SIZE = 44;
 const AVATAR_RING_WIDTH = 2;
@@ -32,8 +32,8 @@ export function Radar({ cards, isSweeping, onExplainBands }: RadarProps) {
   const radarRadius = useRadarRadius();
   const centre = radarRadius + RADAR_MARGIN;
   const { rings, blips } = useMemo(() => {
-    const members = cards.map((item) => ({ ...item, userId: item.card.userId, band: item.card.band }));
-    return calculateRadarLayout(members, radarRadius);
+    const users = cards.map((item) => ({ ...item, userId: item.card.userId, band: item.card.band }));
+    return calculateRadarLayout(users, radarRadius);
   }, [cards, radarRadius]);
 
   return (
@@ -52,7 +52,7 @@ export function Radar({ cards, isSweeping, onExplainBands }: RadarProps) {
       >
         <RadarLabels rings={rings} radarRadius={radarRadius} />
       </Pressable>
-      {blips.map(({ x, y, radius, member: { card, isGold } }, index) => (
+      {blips.map(({ x, y, radius, user: { card, isGold } }, index) => (
         <Entrance
           key={card.userId}
           effect="pop"

@@ -2,7 +2,7 @@ import { DISTANCE_BANDS, getAvatarSeed, type DistanceBand } from '@nearlight/com
 
 // All coordinates are in points, relative to the centre of the radar, with y pointing down.
 
-interface RadarMember {
+interface RadarUser {
   userId: string;
   band: DistanceBand;
   score: number;
@@ -20,7 +20,7 @@ interface Circle {
   radius: number;
 }
 
-type RadarBlip<Member extends RadarMember> = Circle & { member: Member };
+type RadarBlip<Item extends RadarUser> = Circle & { user: Item };
 
 const MAX_BLIP_COUNT = 12;
 const CENTRE_RADIUS = 13;
@@ -28,39 +28,39 @@ const CENTRE_RADIUS = 13;
 export const RING_LABEL_SIZE = { width: 42, height: 17 };
 
 const MIN_RING_WIDTH = RING_LABEL_SIZE.height + 2;
-/** A member grows with the score, from 13 to 22 points in radius. */
+/** A user grows with the score, from 13 to 22 points in radius. */
 const BLIP_RADIUS = { base: 10, perRadarRadius: 0.03, perScore: 0.07 };
 const BLIP_GAP = 6;
-/** The share of an even angular spacing that members keep where there is room, so that they do not bunch up. */
+/** The share of an even angular spacing that users keep where there is room, so that they do not bunch up. */
 const SPREAD_RATIO = 0.65;
 const ANGLE_STEP_COUNT = 48;
 /** Positions across a ring's width, in order of preference. */
 const RING_FRACTIONS = [0.6, 0.95, 0.3];
 
-/** Takes the members in turns from each band, so that one crowded band does not fill the radar. */
-function selectMembers<Member extends RadarMember>(members: readonly Member[]): Member[] {
+/** Takes the users in turns from each band, so that one crowded band does not fill the radar. */
+function selectUsers<Item extends RadarUser>(users: readonly Item[]): Item[] {
   return DISTANCE_BANDS.flatMap((band) =>
-    members.filter((member) => member.band === band).map((member, rank) => ({ member, rank })),
+    users.filter((user) => user.band === band).map((user, rank) => ({ user, rank })),
   )
     .sort((first, second) => first.rank - second.rank)
     .slice(0, MAX_BLIP_COUNT)
-    .map(({ member }) => member);
+    .map(({ user }) => user);
 }
 
-function calculateRings(members: readonly RadarMember[], radarRadius: number): RadarRing[] {
+function calculateRings(users: readonly RadarUser[], radarRadius: number): RadarRing[] {
   const flexibleWidth = radarRadius - CENTRE_RADIUS - DISTANCE_BANDS.length * MIN_RING_WIDTH;
-  const totalWeight = members.length + DISTANCE_BANDS.length;
+  const totalWeight = users.length + DISTANCE_BANDS.length;
   let radius = CENTRE_RADIUS;
 
   return DISTANCE_BANDS.map((band) => {
-    const weight = 1 + members.filter((member) => member.band === band).length;
+    const weight = 1 + users.filter((user) => user.band === band).length;
     const innerRadius = radius;
     radius += MIN_RING_WIDTH + (flexibleWidth * weight) / totalWeight;
     return { band, innerRadius, radius };
   });
 }
 
-/** The angle depends on the id alone, so it says nothing about where the member is. */
+/** The angle depends on the id alone, so it says nothing about where the user is. */
 function getPreferredAngle(userId: string): number {
   return ((getAvatarSeed(userId) % 359) / 359) * 2 * Math.PI;
 }
@@ -92,32 +92,32 @@ function overlapsLabel({ x, y, radius }: Circle, ring: RadarRing): boolean {
 }
 
 /**
- * Lays out one ring per band and up to 12 members, each with its centre in its own band. `members` is in order of
- * priority. A member who fits nowhere without an overlap is left out.
+ * Lays out one ring per band and up to 12 users, each with its centre in its own band. `users` is in order of
+ * priority. A user who fits nowhere without an overlap is left out.
  */
-export function calculateRadarLayout<Member extends RadarMember>(
-  members: readonly Member[],
+export function calculateRadarLayout<Item extends RadarUser>(
+  users: readonly Item[],
   radarRadius: number,
-): { rings: RadarRing[]; blips: RadarBlip<Member>[] } {
-  const selectedMembers = selectMembers(members);
-  const rings = calculateRings(selectedMembers, radarRadius);
-  const blips: RadarBlip<Member>[] = [];
+): { rings: RadarRing[]; blips: RadarBlip<Item>[] } {
+  const selectedUsers = selectUsers(users);
+  const rings = calculateRings(selectedUsers, radarRadius);
+  const blips: RadarBlip<Item>[] = [];
   const isFree = (circle: Circle) =>
     Math.hypot(circle.x, circle.y) >= CENTRE_RADIUS + circle.radius &&
     !blips.some((blip) => overlapsCircle(circle, blip)) &&
     !rings.some((ring) => overlapsLabel(circle, ring));
-  const minAngle = (SPREAD_RATIO * 2 * Math.PI) / Math.max(2, selectedMembers.length);
+  const minAngle = (SPREAD_RATIO * 2 * Math.PI) / Math.max(2, selectedUsers.length);
   const isSpread = (circle: Circle) => blips.every((blip) => calculateAngleBetween(circle, blip) >= minAngle);
 
   for (const ring of rings) {
-    for (const member of selectedMembers.filter(({ band }) => band === ring.band)) {
+    for (const user of selectedUsers.filter(({ band }) => band === ring.band)) {
       const { base, perRadarRadius, perScore } = BLIP_RADIUS;
-      const radius = Math.round(base + perRadarRadius * radarRadius + perScore * member.score);
-      const freeCircles = [...generatePositions(ring, getPreferredAngle(member.userId))]
+      const radius = Math.round(base + perRadarRadius * radarRadius + perScore * user.score);
+      const freeCircles = [...generatePositions(ring, getPreferredAngle(user.userId))]
         .map((position) => ({ ...position, radius }))
         .filter(isFree);
       const circle = freeCircles.find(isSpread) ?? freeCircles[0];
-      if (circle) blips.push({ ...circle, member });
+      if (circle) blips.push({ ...circle, user });
     }
   }
   return { rings, blips };

@@ -16,7 +16,6 @@ import {
   TextField,
 } from '../../components/shared';
 import { useAction } from '../../hooks/useAction';
-import { getErrorText } from '../../locales/errorText';
 import { deleteAccount } from '../../services/account/deleteAccount';
 
 const CONSEQUENCES = [
@@ -29,14 +28,14 @@ const CONSEQUENCES = [
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const [confirmation, setConfirmation] = useState('');
-  const { run, isPending, error } = useAction(() => deleteAccount(confirmation));
+  const { run, isPending, errorText } = useAction(() => deleteAccount(confirmation));
 
   return (
     <ScrollScreen
       header={<StackHeader title={t('account.deletion.title')} />}
       footer={
         <>
-          {error ? <FieldError message={getErrorText(error)} /> : null}
+          {errorText !== null && <FieldError message={errorText} />}
           <Button
             label={t('account.deletion.action')}
             variant="danger"

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Note, QuestionScreen, StackHeader, TextField } from '../../components/shared';
 import { useAction } from '../../hooks/useAction';
-import { getErrorText } from '../../locales/errorText';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestSignInCode } from '../../services/auth/emailSignIn';
 
@@ -15,7 +14,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
     await requestSignInCode(email);
     navigation.navigate('SignInCode', { email });
   });
-  const requestError = request.error ? getErrorText(request.error) : null;
+  const requestError = request.errorText;
 
   function changeInput(text: string) {
     setInput(text);

@@ -1,4 +1,3 @@
-import { ApiError, validateText, type TextField } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
 import {
   setMomentDraft,
@@ -8,13 +7,9 @@ import {
   useOwnMomentsStore,
 } from '../../stores/momentsStore';
 import { hasErrorReason } from '../apiErrors';
+import { assertValidText } from '../assertValidText';
 import { callApi } from '../callApi';
 import { removeMomentFromCaches } from './momentRemoval';
-
-function assertValidText(text: string, field: TextField): void {
-  const error = validateText(text, field);
-  if (error) throw new ApiError(error.reason, `Text of field=${field} is invalid.`, { limit: error.limit });
-}
 
 function prependOnce<Moment extends { id: string }>(moments: Moment[], newMoment: Moment): Moment[] {
   return [newMoment, ...moments.filter((moment) => moment.id !== newMoment.id)];

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { useAge } from '../../../hooks/useAge';
 import { useUser } from '../../../hooks/useSession';
-import { getErrorText } from '../../../locales/errorText';
 import { callApi } from '../../../services/callApi';
 import { useProfileSetupStore } from '../../../stores/profileSetupStore';
 import { LegalLink } from '../../account/LegalLink';
@@ -36,7 +35,7 @@ export function ReviewStep() {
       step="review"
       footer={
         <>
-          {save.error ? <FieldError message={getErrorText(save.error)} /> : null}
+          {save.errorText !== null && <FieldError message={save.errorText} />}
           <Card variant={acceptsTerms ? 'selected' : 'muted'} hasPadding={false}>
             <ChoiceRow
               role="checkbox"

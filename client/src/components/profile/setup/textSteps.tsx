@@ -1,9 +1,8 @@
-import { ApiError, validateText } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { useUser } from '../../../hooks/useSession';
-import { getErrorText } from '../../../locales/errorText';
+import { assertValidText } from '../../../services/assertValidText';
 import { callApi } from '../../../services/callApi';
 import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profileSetupStore';
 import { Avatar, Button, Card, Note, Text } from '../../shared';
@@ -18,8 +17,7 @@ function useTextStep(step: keyof typeof DRAFT_FIELDS) {
   const field = DRAFT_FIELDS[step];
   const value = useProfileSetupStore(({ draft }) => draft[field]);
   const check = useAction(async () => {
-    const textError = validateText(value, step);
-    if (textError) throw new ApiError(textError.reason, `${field} is invalid.`, { limit: textError.limit });
+    assertValidText(value, step);
     if (value.trim() !== '') await callApi('checkProfileText', { [field]: value });
     // The user can go back or keep typing while the request is pending.
     const currentState = useProfileSetupStore.getState();
@@ -32,7 +30,7 @@ function useTextStep(step: keyof typeof DRAFT_FIELDS) {
   }
 
   return {
-    fieldProps: { value, onChangeText, error: check.error ? getErrorText(check.error) : null },
+    fieldProps: { value, onChangeText, error: check.errorText },
     buttonProps: { isLoading: check.isPending, onPress: check.run },
   };
 }
