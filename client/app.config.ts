@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.nearlight';
+// The tokens heroTop and heroCore. Expo loads this file without a bundler, so it cannot import them.
 const HERO_COLOR = '#241A40';
 const PRIMARY_COLOR = '#7D5BA6';
 // Resolves from client/ and from any sibling project that extends this config.

@@ -84,6 +84,7 @@ export function createFakePush() {
     onReceive(listener) {
       receiveListener = listener;
       // While the dev server is unreachable, its pushes wait for a later poll.
+      // A poll fails while the device is offline, and the next one fetches the same pushes.
       const timer = setInterval(() => fetchPushes().catch(() => undefined), POLL_INTERVAL_MS);
       return () => {
         receiveListener = null;

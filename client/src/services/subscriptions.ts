@@ -10,7 +10,7 @@ export type Unsubscribe = () => void;
 // changes, the server's confirmation arrives as a snapshot even when the data is the same.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-function logListenerError(error: FirestoreError): void {
+export function logListenerError(error: FirestoreError): void {
   // A listener loses its permission in normal use: at sign-out, at suspension, or when a chat closes.
   if (error.code !== 'permission-denied') logError('A Firestore listener failed.', error);
 }

@@ -67,7 +67,7 @@ function NobodyFound() {
   const isFiltered = countActiveFilters(usePulseSettings()) > 0;
   const textKey = isFiltered ? 'emptyFiltered' : 'empty';
 
-  function takeNextStep() {
+  function runSuggestedAction() {
     if (isFiltered) updatePulseSettings(DEFAULT_PULSE_SETTINGS);
     else navigation.navigate('Tabs', { screen: 'Moments' });
   }
@@ -76,7 +76,7 @@ function NobodyFound() {
     <RadarMessage
       title={t(`pulse.${textKey}.title`)}
       message={t(`pulse.${textKey}.message`)}
-      action={{ label: t(`pulse.${textKey}.action`), onPress: takeNextStep }}
+      action={{ label: t(`pulse.${textKey}.action`), onPress: runSuggestedAction }}
     />
   );
 }

@@ -14,7 +14,6 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
     await requestSignInCode(email);
     navigation.navigate('SignInCode', { email });
   });
-  const requestError = request.errorText;
 
   function changeInput(text: string) {
     setInput(text);
@@ -50,7 +49,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
         value={input}
         onChangeText={changeInput}
         onSubmitEditing={submitEmail}
-        error={isInvalid ? t('auth.email.invalid') : requestError}
+        error={isInvalid ? t('auth.email.invalid') : request.errorText}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -34,12 +34,12 @@ async function openPulse(userOptions = {}, prepare?) {
   return { user, ...(await renderApp({ user, position, prepare })) };
 }
 
-const matchCard = (name: string) => new RegExp(`^${name}, \\d+\\.`);
-const findCard = (name: string) => screen.findByLabelText(matchCard(name));
-const queryCard = (name: string) => screen.queryByLabelText(matchCard(name));
+const createCardPattern = (name: string) => new RegExp(`^${name}, \\d+\\.`);
+const findCard = (name: string) => screen.findByLabelText(createCardPattern(name));
+const queryCard = (name: string) => screen.queryByLabelText(createCardPattern(name));
 
 function listCardNames(): string[] {
-  return screen.getAllByLabelText(matchCard('\\w+')).map((card) => card.props.accessibilityLabel.split(',')[0]);
+  return screen.getAllByLabelText(createCardPattern('\\w+')).map((card) => card.props.accessibilityLabel.split(',')[0]);
 }
 
 function waitUntilLoaded() {

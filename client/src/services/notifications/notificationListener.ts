@@ -1,14 +1,14 @@
 import { notificationSchema, type AppNotification } from '@nearlight/common';
-import { collection, doc, limit, orderBy, query, updateDoc } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, updateDoc, type FirestoreError } from 'firebase/firestore';
 import { getUserId } from '../../stores/authStore';
 import { selectIsOffline, useDeviceStore } from '../../stores/deviceStore';
 import { retryNotifications, useNotificationStore } from '../../stores/notificationStore';
 import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
 import { logError } from '../logError';
 import { getServices } from '../services';
-import { subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
+import { logListenerError, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
 
-function getCollection(userId: string) {
+function getNotificationCollection(userId: string) {
   return collection(getServices().firestore, 'users', userId, 'notifications');
 }
 
@@ -17,8 +17,11 @@ export function writeSeenFlags(predicate: (notification: AppNotification) => boo
   if (selectIsOffline(useDeviceStore.getState())) return;
   for (const notification of useNotificationStore.getState().notifications) {
     if (notification.seen || !predicate(notification)) continue;
-    // A write is refused when a block has just deleted the notification, which leaves nothing to mark.
-    updateDoc(doc(getCollection(getUserId()), notification.id), { seen: true }).catch(() => undefined);
+    const reference = doc(getNotificationCollection(getUserId()), notification.id);
+    updateDoc(reference, { seen: true }).catch((error: FirestoreError) => {
+      // A write is denied when a block has just deleted the notification, which leaves nothing to mark.
+      if (error.code !== 'permission-denied') logError('Could not mark a notification as seen.', error);
+    });
   }
 }
 
@@ -55,11 +58,11 @@ function storeNotifications(notifications: AppNotification[]): void {
 function subscribeToNotifications(userId: string): Unsubscribe {
   const { queryLimit } = useNotificationStore.getState();
   return subscribeToQuery(
-    query(getCollection(userId), orderBy('createdAt', 'desc'), limit(queryLimit)),
+    query(getNotificationCollection(userId), orderBy('createdAt', 'desc'), limit(queryLimit)),
     notificationSchema,
     storeNotifications,
     (error) => {
-      if (error.code !== 'permission-denied') logError('The notification listener failed.', error);
+      logListenerError(error);
       useNotificationStore.setState({ error });
     },
   );

@@ -3,9 +3,14 @@ import { collection, limit, orderBy, query, where, type QueryConstraint } from '
 import { subscribeToResume } from '../../stores/deviceStore';
 import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
 import { useSparksStore, type SparkListName } from '../../stores/sparksStore';
-import { logError } from '../logError';
 import { getServices } from '../services';
-import { combineSubscriptions, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
+import {
+  combineSubscriptions,
+  logListenerError,
+  subscribeToQuery,
+  subscribeWithRestart,
+  type Unsubscribe,
+} from '../subscriptions';
 
 function storeSparks(listName: SparkListName, sparks: Spark[]): void {
   useSparksStore.setState(({ hasMore, queryLimits }) => ({
@@ -33,7 +38,7 @@ function subscribeToSparks(userId: string, listName: SparkListName, constraints:
     sparkSchema,
     (sparks) => storeSparks(listName, sparks),
     (error) => {
-      if (error.code !== 'permission-denied') logError(`The listener of listName=${listName} failed.`, error);
+      logListenerError(error);
       useSparksStore.setState({ hasLoadError: true });
     },
   );
