@@ -1,7 +1,11 @@
 import { ApiError, type Chat } from '@nearlight/common';
 
+export function isInChat(chat: Chat | undefined, userId: string): chat is Chat {
+  return chat?.userA === userId || chat?.userB === userId;
+}
+
 export function isInOpenChat(chat: Chat | undefined, userId: string): chat is Chat {
-  return chat?.state === 'open' && (chat.userA === userId || chat.userB === userId);
+  return isInChat(chat, userId) && chat.state === 'open';
 }
 
 /** The same for a closed, unknown or foreign chat, so that neither a block nor a chat's existence is revealed. */

@@ -2,7 +2,7 @@ import { ApiError, MAX_BLOCK_COUNT, type ParsedRequest } from '@nearlight/common
 import { getUsers } from '../account/collections';
 import type { RequestContext } from '../core/context';
 import { getAvailableAccounts } from '../profile/availableAccounts';
-import { getBlocks } from './collections';
+import { getBlockReference, getBlocks } from './collections';
 import { hideUsersFromEachOther } from './hiddenUsers';
 import { separateUsers } from './separateUsers';
 
@@ -14,7 +14,7 @@ export async function blockUser(
   if (blockedId === blockerId) {
     throw new ApiError('invalidRequest', 'userId must not be the caller.', { field: 'userId' });
   }
-  const blockReference = getBlocks(database).doc(`${blockerId}_${blockedId}`);
+  const blockReference = getBlockReference(database, blockerId, blockedId);
 
   await database.runTransaction(async (transaction) => {
     const [block, blockedUser, availableAccounts, blockCount] = await Promise.all([

@@ -6,6 +6,10 @@ export function getBlocks(database: Firestore) {
   return openCollection(database, 'blocks', blockSchema);
 }
 
+export function getBlockReference(database: Firestore, blockerId: string, blockedId: string) {
+  return getBlocks(database).doc(`${blockerId}_${blockedId}`);
+}
+
 export function getReports(database: Firestore) {
   return openCollection(database, 'reports', reportSchema);
 }

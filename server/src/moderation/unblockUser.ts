@@ -1,6 +1,6 @@
 import type { ParsedRequest } from '@nearlight/common';
 import type { RequestContext } from '../core/context';
-import { getBlocks } from './collections';
+import { getBlockReference } from './collections';
 import { removeBlockEntries } from './hiddenUsers';
 
 /** The chat and the Sparks that the block ended stay ended. A block by the other user stays in force. */
@@ -9,7 +9,7 @@ export async function unblockUser(
   { userId: blockedId }: ParsedRequest<'unblockUser'>,
 ): Promise<void> {
   const { database, userId: blockerId } = context;
-  const blockReference = getBlocks(database).doc(`${blockerId}_${blockedId}`);
+  const blockReference = getBlockReference(database, blockerId, blockedId);
 
   await database.runTransaction(async (transaction) => {
     if (!(await transaction.get(blockReference)).exists) return; // Retried request.

@@ -1,4 +1,5 @@
-import { ApiError, UNMATCH_DURATION_MS, type ParsedRequest } from '@nearlight/common';
+import { ApiError, getOtherUserId, UNMATCH_DURATION_MS, type ParsedRequest } from '@nearlight/common';
+import { isInChat } from '../chat/chatAccess';
 import { getChats } from '../chat/collections';
 import type { RequestContext } from '../core/context';
 import { hideUsersFromEachOther, preparePurgeSchedule } from './hiddenUsers';
@@ -10,12 +11,12 @@ export async function unmatchUser(context: RequestContext, { chatId }: ParsedReq
 
   await database.runTransaction(async (transaction) => {
     const chat = (await transaction.get(getChats(database).doc(chatId))).data();
-    if (chat === undefined || ![chat.userA, chat.userB].includes(userId)) {
+    if (!isInChat(chat, userId)) {
       throw new ApiError('forbidden', `The caller is not in chat ${chatId}.`);
     }
     if (chat.state === 'closed') return; // Retried request, or the other user ended it first.
 
-    const targetId = chat.userA === userId ? chat.userB : chat.userA;
+    const targetId = getOtherUserId(chat, userId);
     const expiresAt = now + UNMATCH_DURATION_MS;
     const schedulePurge = await preparePurgeSchedule(context, transaction, [userId, targetId], expiresAt);
     await separateUsers(context, transaction, userId, targetId);

@@ -17,7 +17,7 @@ const createPair = (sender: UserOptions = {}, recipient: UserOptions = {}) =>
 
 const createUsers = (count: number) => Promise.all(Array.from({ length: count }, () => createUser()));
 
-async function expectFreeRefusal(sender: User, reason: string, sendRequest: () => Promise<unknown>) {
+async function expectRefusalWithoutCharge(sender: User, reason: string, sendRequest: () => Promise<unknown>) {
   const [wallet, sparks] = [await getWallet(sender.id), await listSentSparks(sender)];
 
   await expect(sendRequest()).rejects.toMatchObject({ reason });
@@ -104,7 +104,7 @@ describe('the allowance', () => {
   ] as const)('refuses a %s user who has used it', async (_, options) => {
     const [sender, recipient] = await createPair(options);
 
-    await expectFreeRefusal(sender, 'sparkBalanceEmpty', () => callSendSpark(sender, recipient));
+    await expectRefusalWithoutCharge(sender, 'sparkBalanceEmpty', () => callSendSpark(sender, recipient));
   });
 
   it('does not limit Pro, whose pack is kept', async () => {
@@ -163,7 +163,7 @@ describe('an Ultra Spark', () => {
   ] as const)('is refused with %s', async (reason, options, ultraMessage) => {
     const [sender, recipient] = await createPair(options);
 
-    await expectFreeRefusal(sender, reason, () => callSendSpark(sender, recipient, { ultraMessage }));
+    await expectRefusalWithoutCharge(sender, reason, () => callSendSpark(sender, recipient, { ultraMessage }));
   });
 
   it('queues a doubtful message for a moderator', async () => {
@@ -228,7 +228,7 @@ describe('after a decline', () => {
   it('the sender is refused for 7 days', async () => {
     const [sender, recipient] = await createDeclinedPair(Date.now() - SPARK_COOLDOWN_MS + MINUTE_MS);
 
-    await expectFreeRefusal(sender, 'sparkCooldown', () => callSendSpark(sender, recipient));
+    await expectRefusalWithoutCharge(sender, 'sparkCooldown', () => callSendSpark(sender, recipient));
   });
 
   it('the sender may spark again after 7 days', async () => {
@@ -257,13 +257,13 @@ describe('a recipient', () => {
     const [sender, recipient] = await createPair();
     await makeUnavailable(sender, recipient);
 
-    await expectFreeRefusal(sender, 'userUnavailable', () => callSendSpark(sender, recipient));
+    await expectRefusalWithoutCharge(sender, 'userUnavailable', () => callSendSpark(sender, recipient));
   });
 
   it('with verified-only Sparks refuses an unverified sender', async () => {
     const [sender, recipient] = await createPair({}, verifiedOnly);
 
-    await expectFreeRefusal(sender, 'verificationRequired', () => callSendSpark(sender, recipient));
+    await expectRefusalWithoutCharge(sender, 'verificationRequired', () => callSendSpark(sender, recipient));
   });
 
   it.each([
@@ -280,13 +280,13 @@ describe('a sender', () => {
   it('cannot spark themselves', async () => {
     const sender = await createUser();
 
-    await expectFreeRefusal(sender, 'sparkToSelf', () => callSendSpark(sender, sender));
+    await expectRefusalWithoutCharge(sender, 'sparkToSelf', () => callSendSpark(sender, sender));
   });
 
   it('is refused while a moderator hides their profile', async () => {
     const [sender, recipient] = await createPair({ profile: { moderationState: 'hidden' } });
 
-    await expectFreeRefusal(sender, 'senderProfileHidden', () => callSendSpark(sender, recipient));
+    await expectRefusalWithoutCharge(sender, 'senderProfileHidden', () => callSendSpark(sender, recipient));
   });
 
   it('is limited to 30 Sparks a minute, on Pro too', async () => {
@@ -294,7 +294,7 @@ describe('a sender', () => {
     const now = Date.now();
     for (const recipient of await createUsers(30)) await createSpark(sender, recipient, {}, { now });
 
-    await expectFreeRefusal(sender, 'rateLimited', () => callSendSpark(sender, lastRecipient, {}, { now }));
+    await expectRefusalWithoutCharge(sender, 'rateLimited', () => callSendSpark(sender, lastRecipient, {}, { now }));
   });
 });
 
@@ -313,7 +313,9 @@ describe('source=split', () => {
   it('is refused after two picks', async () => {
     const [sender, recipient] = await createPickedPair(2);
 
-    await expectFreeRefusal(sender, 'sparkSplitLocked', () => callSendSpark(sender, recipient, { source: 'split' }));
+    await expectRefusalWithoutCharge(sender, 'sparkSplitLocked', () =>
+      callSendSpark(sender, recipient, { source: 'split' }),
+    );
   });
 
   it('uses the allowance after three picks', async () => {

@@ -8,6 +8,7 @@ import {
   type ParsedRequest,
 } from '@nearlight/common';
 import { getUsers } from '../../account/collections';
+import { isInChat } from '../../chat/chatAccess';
 import { getChats, getMessages } from '../../chat/collections';
 import type { RequestContext } from '../../core/context';
 import { getMoments, getReplies } from '../../moments/collections';
@@ -44,7 +45,7 @@ function truncateEntry(entry: EvidenceEntry): EvidenceEntry {
 /** An ended chat counts too: a block or a deletion is no escape from a report. */
 async function findOwnChat({ database, userId }: RequestContext, chatId: string): Promise<Chat | null> {
   const chat = (await getChats(database).doc(chatId).get()).data();
-  return chat?.userA === userId || chat?.userB === userId ? chat : null;
+  return isInChat(chat, userId) ? chat : null;
 }
 
 async function readConversation(context: RequestContext, chatId: string): Promise<ReportedContent | null> {
