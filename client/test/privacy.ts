@@ -7,7 +7,6 @@ const NUMBER_PATTERN = /(?<![\d.])-?\d+\.\d{2,}(?![\d.]|ms)/g;
 /** About 1 km, which is finer than a cell. */
 const COORDINATE_TOLERANCE_DEGREES = 0.01;
 
-export const SCORE_PATTERN = /score/i;
 export const CELL_PATTERN = /\b[ra]\d{1,4}c\d{1,5}\b/;
 
 /** Returns each key that names a coordinate, and each number close to the position's latitude or longitude. */

@@ -31,7 +31,10 @@ export async function uploadBytes(user: User, kind: MediaKind, bytes: Buffer, ov
 // sendImage and sendVoice bypass uploadMedia, whose dynamic imports neither Playwright nor the phone presets can load.
 export async function sendImage(sender: User, chatId: string, image?: Buffer, overrides?: Overrides): Promise<Message> {
   const upload = await sanitizeImage(image ?? (await createJpeg()), 75);
-  const moderationState = upload.measurements.width === PENDING_IMAGE_WIDTH ? 'pending' : 'ok';
+  const isPending = overrides?.adapters
+    ? (await overrides.adapters.moderateImage(upload.bytes)) === 'pending'
+    : upload.measurements.width === PENDING_IMAGE_WIDTH;
+  const moderationState = isPending ? 'pending' : 'ok';
   const mediaKey = await storeUpload(createContext(sender, overrides), 'image', { ...upload, moderationState });
   return (await callFunction('sendMessage', sender, { chatId, kind: 'image', mediaKey }, overrides)).message;
 }
