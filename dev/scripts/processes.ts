@@ -31,6 +31,7 @@ export async function waitForExit(child: ChildProcess): Promise<number> {
 
 /** Starts a child process that is interrupted when the script ends. */
 export function startProcess(command: string, commandArguments: string[], options: SpawnOptions = {}): ChildProcess {
+  if (isExiting) throw new SetupError(`The script is exiting; command=${command} was not started.`);
   const child = spawn(command, commandArguments, { cwd: ROOT_DIRECTORY, stdio: 'inherit', ...options });
   registerCleanup(() => {
     child.kill('SIGINT');

@@ -71,6 +71,7 @@ describe('location privacy', () => {
 
   it('sends nothing for movement inside a cell, and the new cell on leaving it', async () => {
     const { fakes, network, user } = await openPulse();
+    await waitUntilLoaded();
     await waitFor(() => expect(network.getRequests('sendHeartbeat')).toHaveLength(1));
     const nextPosition = offsetPosition(position, 0, 3);
     const { nextRefreshAt } = usePulseStore.getState();
@@ -82,9 +83,10 @@ describe('location privacy', () => {
     act(() => fakes.locationSource.setState({ position: nextPosition }));
 
     await waitFor(() => expect(network.getRequests('sendHeartbeat')).toHaveLength(2));
+    await waitFor(() => expect(network.getRequests('refreshPulse')).toHaveLength(2));
     const expectedCells = [position, nextPosition].map(getCellId);
     expect(network.getRequests('refreshPulse').map(({ cell }) => cell)).toEqual(expectedCells);
-    expect(await getPresence(user.id)).toMatchObject({ cell: expectedCells[1] });
+    await waitFor(async () => expect(await getPresence(user.id)).toMatchObject({ cell: expectedCells[1] }));
   });
 });
 
