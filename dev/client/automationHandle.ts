@@ -1,6 +1,8 @@
 import { navigationRef } from '@nearlight/client/src/navigation/navigationRef';
-import { getServices } from '@nearlight/client/src/services/services';
+import { getServices, setServices } from '@nearlight/client/src/services/services';
 import { selectLanguage } from '@nearlight/client/src/stores/languageStore';
+import { setPurchaseProgress } from '@nearlight/client/src/stores/purchaseStore';
+import { useSparksStore } from '@nearlight/client/src/stores/sparksStore';
 import { signInWithCustomToken } from 'firebase/auth';
 import type { Fakes } from './createDevServices';
 
@@ -9,5 +11,11 @@ export function exposeAutomationHandle(fakes: Fakes): void {
   async function signInWithToken(customToken: string): Promise<void> {
     await signInWithCustomToken(getServices().auth, customToken);
   }
-  Object.assign(globalThis, { nearlight: { fakes, navigationRef, selectLanguage, signInWithToken } });
+  // States that neither the fakes nor the emulators produce on demand.
+  const overrides = {
+    removeBilling: () => setServices({ ...getServices(), billing: null }),
+    setPurchaseProgress,
+    setSparksState: useSparksStore.setState,
+  };
+  Object.assign(globalThis, { nearlight: { fakes, navigationRef, overrides, selectLanguage, signInWithToken } });
 }

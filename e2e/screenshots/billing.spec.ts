@@ -68,3 +68,20 @@ test('a pending sync, success and the current plan', async ({ openApp }) => {
   await scrollToEnd(app);
   await app.captureScreen('restored');
 });
+
+test('a plan change for the next renewal', async ({ openApp }) => {
+  const app = await openApp({ user: await createUser({ tier: 'pro' }) });
+  await app.navigate('Store', {});
+  await expect(app.page.getByText('Ultra Sparks').first()).toBeVisible();
+  await app.page.evaluate(() =>
+    nearlight.overrides.setPurchaseProgress({ status: 'scheduled', productId: 'plus_1_month' }),
+  );
+  await captureWhenVisible(app, 'Continue', 'scheduled', { hasVariants: true });
+});
+
+test('a build without an app store', async ({ openApp }) => {
+  const app = await openApp({ user: await createUser() });
+  await app.page.evaluate(() => nearlight.overrides.removeBilling());
+  await app.navigate('Store', {});
+  await captureWhenVisible(app, /^Purchases/, 'unsupported');
+});

@@ -73,7 +73,7 @@ test('feed, reply and offline', async ({ openApp }) => {
   await captureScreen('replied');
 
   await goOffline();
-  await expect(page.getByText(/Showing what was saved/).last()).toBeVisible();
+  await expect(page.getByText(/Last updated/).last()).toBeVisible();
   await captureScreen('offline');
 });
 

@@ -48,7 +48,7 @@ test('every kind', async ({ openApp }) => {
   await app.page.getByText('New', { exact: true }).evaluate((element) => element.scrollIntoView({ block: 'end' }));
 
   await app.goOffline();
-  await captureWhenVisible(app, /^Showing what was saved/, 'offline');
+  await captureWhenVisible(app, /^Last updated/, 'offline');
 });
 
 test('an Ultra Spark, and a reply that is loading or cannot load', async ({ openApp }) => {
@@ -81,7 +81,7 @@ test('empty, the offers and the settings', async ({ openApp }) => {
   await pressButton(app, 'Back');
   await pressButton(app, 'No thanks');
   await pressButton(app, 'Turn on');
-  await expect(app.page.getByText('Pushes are off')).toBeHidden();
+  await expect(app.page.getByText('Notifications are off')).toBeHidden();
   await app.captureScreen('empty');
 });
 

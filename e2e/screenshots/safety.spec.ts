@@ -80,7 +80,7 @@ test('the blocked list', async ({ openApp }) => {
   await app.captureScreen('unblock');
   await pressButton(app, 'Cancel');
   await app.goOffline();
-  await captureWhenVisible(app, /^Showing what was saved/, 'blocked-offline');
+  await captureWhenVisible(app, /^Last updated/, 'blocked-offline');
 });
 
 test('ended conversations', async ({ openApp }) => {

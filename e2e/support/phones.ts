@@ -19,14 +19,16 @@ export function scaleText(page: Page, factor: number): Promise<void> {
   return page.evaluate((scale) => {
     document.getElementById('text-scale')?.remove();
     if (scale === 1) return;
-    const rules = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')].map((element, index) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      element.dataset.textIndex = String(index);
-      // Icons and avatar initials keep their size on a phone.
-      if (/ionicons/i.test(fontFamily) || (/serif/i.test(fontFamily) && element.textContent.length === 1)) return '';
-      const scaledLineHeight = lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`;
-      return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: ${scaledLineHeight} !important }`;
-    });
+    const rules = [...document.querySelectorAll<HTMLElement>('[dir], [dir] > span, input, textarea')].map(
+      (element, index) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        element.dataset.textIndex = String(index);
+        // Icons and avatar initials keep their size on a phone.
+        if (/ionicons/i.test(fontFamily) || (/serif/i.test(fontFamily) && element.textContent.length === 1)) return '';
+        const scaledLineHeight = lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`;
+        return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: ${scaledLineHeight} !important }`;
+      },
+    );
     document.head.append(
       Object.assign(document.createElement('style'), { id: 'text-scale', textContent: rules.join('\n') }),
     );

@@ -29,6 +29,7 @@ export function AgeGate({ header }: { header: ReactNode }) {
   return (
     <QuestionScreen
       header={header}
+      illustration="birthday"
       title={t('account.ageGate.title')}
       subtitle={t('account.ageGate.subtitle')}
       footer={<Button label={t('shared.continue')} isDisabled={input.status !== 'valid'} onPress={openConfirmation} />}

@@ -9,12 +9,13 @@ import { AttachImageButton } from '../media/AttachImageButton';
 import { RecordButton } from '../media/RecordButton';
 import { VoicePreview } from '../media/VoicePreview';
 import { VoiceRecorder } from '../media/VoiceRecorder';
-import { FieldError, IconButton, useBottomInset } from '../shared';
+import { FieldError, IconButton, useBottomBarLayout, useBottomInset } from '../shared';
 import { MessageInput } from './MessageInput';
 
 export function Composer({ chat, card }: { chat: Chat; card: ProfileCard }) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  const handleLayout = useBottomBarLayout();
   const recipientId = card.userId;
   const address = { chatId: chat.id, recipientId };
   const { text, recording } = useDraftStore((state) => selectDraft(state, recipientId));
@@ -55,7 +56,11 @@ export function Composer({ chat, card }: { chat: Chat; card: ProfileCard }) {
   }
 
   return (
-    <View className="gap-2 border-t border-border bg-surface pl-1.5 pr-4 pt-3" style={{ paddingBottom: bottomInset }}>
+    <View
+      onLayout={handleLayout}
+      className="gap-2 border-t border-border bg-surface pl-1.5 pr-4 pt-3"
+      style={{ paddingBottom: bottomInset }}
+    >
       {textError !== null && !isEmpty && <FieldError message={getRefusalText(textError)} className="ml-3" />}
       <View className="flex-row items-end">{renderControls()}</View>
     </View>

@@ -6,8 +6,8 @@ import { useProfile } from '../../hooks/useSession';
 import { formatInterests } from '../../locales/formatInterests';
 import { subscribeToDocument } from '../../services/subscriptions';
 import { MomentQuote } from '../moments/MomentQuote';
-import { Avatar, Card, Icon, Text } from '../shared';
-import { UltraMessage } from '../sparks/UltraMessage';
+import { Avatar, Text } from '../shared';
+import { UltraMessageCard } from '../sparks/UltraMessage';
 
 const MAX_INTEREST_COUNT = 3;
 
@@ -19,15 +19,11 @@ function UltraSparkQuote({ sparkId, card }: { sparkId: string; card: ProfileCard
 
   const isOwn = spark.toId === card.userId;
   return (
-    <Card variant="gold" className="mt-2 gap-1.5 self-stretch">
-      <View className="flex-row items-center gap-1.5">
-        <Icon name="star" size={13} color="onPremiumContainer" />
-        <Text variant="overline" color="onPremiumContainer" className="shrink">
-          {isOwn ? t('chat.opening.ownUltraSpark') : t('chat.opening.ultraSpark', { name: card.displayName })}
-        </Text>
-      </View>
-      <UltraMessage message={spark.message} />
-    </Card>
+    <UltraMessageCard
+      label={isOwn ? t('chat.opening.ownUltraSpark') : t('chat.opening.ultraSpark', { name: card.displayName })}
+      message={spark.message}
+      className="mt-2 self-stretch"
+    />
   );
 }
 

@@ -41,8 +41,12 @@ export function useReportPage({ title, subject, onSent, onClose }: ReportPageOpt
         children: <Text color="textMuted">{t('moderation.report.discardMessage')}</Text>,
         footer: (
           <>
-            <Button label={t('moderation.report.keepWriting')} onPress={() => setIsConfirmingDiscard(false)} />
-            <Button variant="ghost" label={t('moderation.report.discard')} onPress={onClose} />
+            <Button variant="danger" label={t('moderation.report.discard')} onPress={onClose} />
+            <Button
+              variant="ghost"
+              label={t('moderation.report.keepWriting')}
+              onPress={() => setIsConfirmingDiscard(false)}
+            />
           </>
         ),
       };

@@ -5,6 +5,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useMomentFeed } from '../../hooks/useMomentFeed';
 import { useUser } from '../../hooks/useSession';
 import { loadOlderMoments } from '../../services/moments/momentFeed';
@@ -26,6 +27,7 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 export function MomentFeed() {
   const { t } = useTranslation();
   const colors = useColors();
+  const isCompact = useIsCompactWindow();
   const tabBarInset = useTabBarInset();
   const userId = useUser().id;
   const { moments, refreshedAt, error, pull, trackScroll } = useMomentFeed();
@@ -79,18 +81,20 @@ export function MomentFeed() {
           </View>
         }
         ListEmptyComponent={
-          <View className="px-5">
-            {refreshedAt === null ? (
+          refreshedAt === null ? (
+            <View className="px-5">
               <FirstLoadState error={error} onRetry={pull.run} />
-            ) : (
+            </View>
+          ) : (
+            <View className={isCompact ? '-mt-3' : 'pt-12'}>
               <EmptyState
                 illustration="moments"
                 title={t('moments.feed.emptyTitle')}
                 message={t('moments.feed.emptyMessage')}
                 action={{ label: t('moments.feed.emptyAction'), icon: 'sparkles', onPress: () => setIsComposing(true) }}
               />
-            )}
-          </View>
+            </View>
+          )
         }
         ListFooterComponent={
           <View className="px-5">

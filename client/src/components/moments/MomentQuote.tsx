@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMomentPreview } from '../../hooks/useMomentPreview';
-import { Card, Icon, Skeleton, SkeletonGroup, Text } from '../shared';
+import { Card, QuoteLabel, Skeleton, SkeletonGroup, Text } from '../shared';
 
 interface MomentQuoteProps {
   momentId: string;
@@ -21,12 +21,7 @@ export function MomentQuote({ momentId, label, variant = 'card', numberOfLines, 
 
   const content = (
     <>
-      <View className="flex-row items-center gap-1.5">
-        <Icon name="sparkles" size={13} color={labelColor} />
-        <Text variant="overline" color={labelColor} className="shrink" style={{ letterSpacing: 0.3 }}>
-          {label}
-        </Text>
-      </View>
+      <QuoteLabel icon="sparkles" label={label} color={labelColor} />
       {moment !== null && (
         <Text variant={isInset ? 'body' : 'quote'} weight="serif" numberOfLines={numberOfLines}>
           {moment.text}

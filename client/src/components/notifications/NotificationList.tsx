@@ -15,7 +15,7 @@ export function NotificationList({ items }: { items: NotificationListItem[] }) {
   const { t } = useTranslation();
   const syncedAt = useNotificationStore((state) => state.syncedAt);
   const isOffline = useIsOffline();
-  // Toasts appear at the height of the tab bar.
+  // Leaves room for the toast that follows a Spark from the last row.
   const paddingBottom = useTabBarInset();
 
   function renderItem({ item }: { item: NotificationListItem }) {

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAge } from '../../hooks/useAge';
 import { useHasFeature, useProfile, useUser } from '../../hooks/useSession';
-import { Avatar, Button, IconButton, ProfileCover, Text, useTopInset, VerifiedBadge } from '../shared';
-
-const COVER_HEIGHT_BELOW_INSET = 112;
+import { Button, IconButton, ProfileCover, ProfileHeading, useProfileHeaderSize, useTopInset } from '../shared';
 
 export function OwnProfileHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const topInset = useTopInset();
+  const { coverHeight } = useProfileHeaderSize();
   const { verified } = useUser();
   const profile = useProfile();
   const age = useAge();
@@ -18,24 +17,18 @@ export function OwnProfileHeader() {
 
   return (
     <View>
-      <ProfileCover user={avatarUser} height={topInset + COVER_HEIGHT_BELOW_INSET}>
+      <ProfileCover user={avatarUser} height={coverHeight}>
         <View className="items-end px-5" style={{ paddingTop: topInset }}>
           <IconButton
             icon="settings-outline"
             label={t('account.settings.title')}
-            variant="onHeroSelected"
+            variant="onCoverFilled"
             onPress={() => navigation.navigate('Settings')}
           />
         </View>
       </ProfileCover>
-      <View className="-mt-14 items-center gap-1 px-5">
-        <Avatar user={avatarUser} size={104} ring="background" />
-        <View className="flex-row items-center gap-2">
-          <Text role="heading" variant="display" className="shrink text-center">
-            {t('pulse.nameAndAge', { name: profile.displayName, age })}
-          </Text>
-          {verified && <VerifiedBadge size={20} />}
-        </View>
+      <View className="items-center gap-1 px-5">
+        <ProfileHeading user={avatarUser} age={age} isVerified={verified} />
         <Button
           label={t('profile.edit.title')}
           icon="create-outline"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { usePaidSetting } from '../../hooks/usePaidSetting';
 import { useProfile } from '../../hooks/useSession';
-import { Avatar, Button, Card, GradientFill, Icon, ListRow, playHaptic, ProfileCover, Sheet, Text } from '../shared';
+import { Button, GradientFill, Icon, ListRow, playHaptic, ProfilePreview, Sheet, Text } from '../shared';
 import { TierTag } from './PaidSwitchRow';
 
 /** Null is the colour that derives from the user id. */
@@ -54,7 +54,6 @@ function ColourSheet({ initialColour, isLocked, onConfirm, onClose }: ColourShee
   const { t } = useTranslation();
   const { userId, displayName } = useProfile();
   const [colour, setColour] = useState(initialColour);
-  const previewUser = { userId, displayName, colour };
   const footer = (
     <Button
       variant={isLocked ? 'premium' : 'primary'}
@@ -70,17 +69,7 @@ function ColourSheet({ initialColour, isLocked, onConfirm, onClose }: ColourShee
 
   return (
     <Sheet isVisible onClose={onClose} title={t('pulse.settings.colour.title')} footer={footer}>
-      <Card hasPadding={false}>
-        <View className="-mx-0.5 -mt-0.5 overflow-hidden rounded-t-card">
-          <ProfileCover user={previewUser} height={76} />
-        </View>
-        <View className="-mt-10 items-center px-4 pb-3">
-          <Avatar user={previewUser} size={68} ring="surface" />
-          <Text variant="heading" numberOfLines={1}>
-            {displayName}
-          </Text>
-        </View>
-      </Card>
+      <ProfilePreview user={{ userId, displayName, colour }} />
       <View role="radiogroup" aria-label={t('pulse.settings.colour.title')} className="flex-row flex-wrap">
         {COLOUR_OPTIONS.map((option) => (
           <Swatch key={option} colour={option} isSelected={option === colour} onPress={() => selectColour(option)} />

@@ -2,6 +2,7 @@ import { getSharedIds, PROFILE_COLOUR_GRADIENTS, type Gradient, type ProfileColo
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ScoredCard } from '../../hooks/usePulse';
 import { useProfile } from '../../hooks/useSession';
 import { openSafetySheet } from '../../stores/safetySheetStore';
@@ -22,6 +23,7 @@ interface PulseCardProps extends ScoredCard {
 
 export const PulseCard = memo(function PulseCard({ card, score, isGold, isOnline }: PulseCardProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [intention] = [...getSharedIds(card.intentions, useProfile().intentions), ...card.intentions];
   const name = t('pulse.nameAndAge', { name: card.displayName, age: card.age });
   const details = [t('pulse.band', { band: card.band }), intention && t(`profile.intentions.${intention}`)];
@@ -40,26 +42,29 @@ export const PulseCard = memo(function PulseCard({ card, score, isGold, isOnline
       accessibilityLabel={labelParts.filter(Boolean).join('. ')}
       onPress={() => openProfile(card)}
       onLongPress={() => openSafetySheet({ userId: card.userId }, card.displayName)}
-      className="mx-5 mb-3 flex-row items-start gap-3"
+      className="mx-5 mb-3"
     >
       {card.colour !== null && (
         <View testID="colour-tint" className="absolute -inset-0.5 overflow-hidden rounded-card opacity-20">
           <GradientFill gradient={createTintGradient(card.colour)} direction="horizontal" />
         </View>
       )}
-      <Avatar user={card} size={52} isOnline={isOnline} />
-      <View className="flex-1 gap-1">
-        <View className="flex-row items-start gap-2">
-          <View className="flex-1">
-            <NameLine card={card} variant="strong" />
-            <Text variant="caption" color="textMuted">
-              {details.join(' · ')}
-            </Text>
+      <View className="flex-row items-start gap-3">
+        <Avatar user={card} size={isNarrow ? 44 : 52} isOnline={isOnline} />
+        <View className="flex-1 gap-1">
+          <View className="flex-row items-start gap-2">
+            <View className="flex-1">
+              <NameLine card={card} variant="strong" />
+              <Text variant="caption" color="textMuted">
+                {details.join(' · ')}
+              </Text>
+            </View>
+            <ScoreDisc score={score} size={44} isGold={isGold} />
           </View>
-          <ScoreDisc score={score} size={44} isGold={isGold} />
+          {!isNarrow && <TopInterests interests={card.interests} />}
         </View>
-        <TopInterests interests={card.interests} />
       </View>
+      {isNarrow && <TopInterests interests={card.interests} className="mt-2.5" />}
     </Card>
   );
 });

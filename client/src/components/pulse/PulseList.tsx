@@ -29,7 +29,7 @@ export function PulseList({ cards }: { cards: ScoredCard[] }) {
   return (
     <View className="flex-1">
       {/* Continues the hero above the list while iOS pulls it down. */}
-      {!isScrolled && <View className="absolute inset-x-0 top-0 h-72 bg-heroTop" />}
+      {!isScrolled && <View className={`absolute inset-x-0 top-0 bg-heroTop ${cards.length > 0 ? 'h-72' : 'h-36'}`} />}
       <FlashList
         testID="pulse-list"
         data={cards}

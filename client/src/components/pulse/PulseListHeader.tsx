@@ -1,13 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../../hooks/useDevice';
 import { useIsPulseStale, type ScoredCard } from '../../hooks/usePulse';
 import { selectNextCursor, usePulseStore } from '../../stores/pulseStore';
+import { RadarRings } from '../shared';
 import { BandSheet } from './BandSheet';
 import { PulseHero } from './PulseHero';
 import { InvisibleNotice, StaleListNotice } from './PulseNotices';
 import { PulseToolbar } from './PulseToolbar';
 import { Radar } from './Radar';
+
+/** Below this height in scaled points, the full radar would push an empty state's button behind the tab bar. */
+const MIN_FULL_RADAR_HEIGHT = 640;
 
 function useSubtitle(count: number): string {
   const { t } = useTranslation();
@@ -26,12 +31,20 @@ function useSubtitle(count: number): string {
 export function PulseListHeader({ cards }: { cards: ScoredCard[] }) {
   const isOffline = useIsOffline();
   const subtitle = useSubtitle(cards.length);
+  const { height, fontScale } = useWindowDimensions();
+  const isRadarReduced = cards.length === 0 && height / fontScale < MIN_FULL_RADAR_HEIGHT;
   const [isExplainingBands, setIsExplainingBands] = useState(false);
 
   return (
     <>
       <PulseHero subtitle={subtitle}>
-        <Radar cards={cards} isSweeping={!isOffline} onExplainBands={() => setIsExplainingBands(true)} />
+        {isRadarReduced ? (
+          <View className="items-center pb-3">
+            <RadarRings size={104} isSweeping={false} />
+          </View>
+        ) : (
+          <Radar cards={cards} isSweeping={!isOffline} onExplainBands={() => setIsExplainingBands(true)} />
+        )}
       </PulseHero>
       <PulseToolbar />
       <InvisibleNotice />

@@ -30,29 +30,32 @@ export function Banner({ title, message, variant = 'info', icon, action, classNa
       className={`flex-row items-center gap-3 rounded-button px-3.5 py-3 ${containerClassName} ${className}`}
     >
       <Icon name={icon ?? defaultIcon} size={22} color={color} />
-      <View className="flex-1">
-        <Text variant="caption" weight="bold" color={color}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text variant="caption" color={color}>
-            {message}
+      {/* The action moves below the text where the two do not fit on one line. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+        <View className="shrink">
+          <Text variant="caption" weight="bold" color={color}>
+            {title}
           </Text>
+          {message !== undefined && (
+            <Text variant="caption" color={color}>
+              {message}
+            </Text>
+          )}
+        </View>
+        {action !== undefined && (
+          <Pressable
+            role="button"
+            aria-label={action.label}
+            hitSlop={6}
+            onPress={() => action.onPress()}
+            className="min-h-8 max-w-full justify-center rounded-full bg-surface px-3 py-1 active:opacity-60"
+          >
+            <Text variant="caption" weight="bold" color={color} className="text-center">
+              {action.label}
+            </Text>
+          </Pressable>
         )}
       </View>
-      {action !== undefined && (
-        <Pressable
-          role="button"
-          aria-label={action.label}
-          hitSlop={6}
-          onPress={() => action.onPress()}
-          className="min-h-8 max-w-[40%] justify-center rounded-full bg-surface px-3 py-1 active:opacity-60"
-        >
-          <Text variant="caption" weight="bold" color={color} className="text-center">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { TONES } from './tones';
 const VARIANTS = {
   primary: { containerClassName: 'bg-primary', color: 'onPrimary' },
   secondary: TONES.primary,
+  neutral: TONES.neutral,
   outline: { containerClassName: 'border border-border bg-surface', color: 'text' },
   ghost: { containerClassName: '', color: 'primary' },
   success: TONES.info,
@@ -50,8 +51,8 @@ export function Button({
   const colors = useColors();
   const { containerClassName, color } = VARIANTS[variant];
   const isLarge = size === 'large';
-  // A success button reports a finished action, so it stays legible while disabled.
-  const isDimmed = isDisabled && variant !== 'success';
+  // A success or neutral button reports a status, so it stays legible while disabled.
+  const isDimmed = isDisabled && variant !== 'success' && variant !== 'neutral';
   const hasShadow = variant === 'primary' && isLarge && !isDisabled;
 
   return (

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 const VARIANTS = {
   raised: { containerClassName: 'border-transparent bg-surface', style: { boxShadow: SHADOWS.card } },
-  muted: { containerClassName: 'border-transparent bg-surfaceMuted', style: {} },
+  muted: { containerClassName: 'border-transparent bg-surfaceMuted/60', style: {} },
   selected: { containerClassName: 'border-primary bg-surface', style: { boxShadow: SHADOWS.card } },
   gold: { containerClassName: 'border-premium bg-surface', style: { boxShadow: SHADOWS.gold } },
 };

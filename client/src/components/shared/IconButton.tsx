@@ -10,6 +10,7 @@ const VARIANTS = {
   plain: { containerClassName: '', color: 'textMuted' },
   onHero: { containerClassName: 'bg-onHero/15', color: 'onHero' },
   onCover: { containerClassName: '', color: 'onHero' },
+  onCoverFilled: { containerClassName: 'bg-hero/30', color: 'onHero' },
   onHeroSelected: { containerClassName: 'bg-onHero', color: 'hero' },
 } as const satisfies Record<string, { containerClassName: string; color: ColorToken }>;
 

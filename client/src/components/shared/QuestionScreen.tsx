@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { Entrance } from './Entrance';
+import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { ScrollScreen } from './Screen';
 import { Text } from './Text';
 
@@ -11,11 +13,14 @@ interface QuestionScreenProps {
   subtitle: string;
   children: ReactNode;
   footer: ReactNode;
+  /** Fills the space below a short form, which the keyboard covers while it is open. */
+  illustration?: IllustrationName;
 }
 
 /** A screen that asks one thing, for sign-in and profile setup. */
-export function QuestionScreen({ header, title, subtitle, children, footer }: QuestionScreenProps) {
+export function QuestionScreen({ header, title, subtitle, children, footer, illustration }: QuestionScreenProps) {
   const isNarrow = useIsNarrowWindow();
+  const isCompact = useIsCompactWindow();
 
   return (
     <ScrollScreen
@@ -35,6 +40,13 @@ export function QuestionScreen({ header, title, subtitle, children, footer }: Qu
       <Entrance index={1}>
         <View className="gap-4">{children}</View>
       </Entrance>
+      {illustration !== undefined && !isCompact && (
+        <View className="grow items-center justify-center">
+          <Entrance index={2} effect="pop">
+            <Illustration name={illustration} />
+          </Entrance>
+        </View>
+      )}
     </ScrollScreen>
   );
 }

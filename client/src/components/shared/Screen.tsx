@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useColors } from '../../hooks/useColors';
-import { GradientFill } from './GradientFill';
+import { BackgroundFade } from './BackgroundFade';
+import { useBottomBarLayout } from './bottomBars';
 import { useBottomInset, useTabBarInset, useTopInset } from './insets';
 import { StatusBarCover } from './StatusBarCover';
 
 const FLEX_STYLE = { flex: 1 };
+const HEADER_SCROLL_OFFSET = 8;
 const COVER_SCROLL_OFFSET = 48;
 const KEYBOARD_GAP = 12;
 /** Room below a focused field for its error and counter. */
@@ -37,12 +38,10 @@ function ScreenFrame({ children, header, backdrop, hasTopInset = true }: Omit<Sc
 
 function ScreenFooter({ children }: { children: ReactNode }) {
   const bottomInset = useBottomInset();
-  const { background } = useColors();
+  const handleLayout = useBottomBarLayout();
   return (
-    <View className="gap-2 bg-background px-5 pt-2" style={{ paddingBottom: bottomInset }}>
-      <View className="pointer-events-none absolute inset-x-0 -top-4 h-4">
-        <GradientFill gradient={[`${background}00`, background]} direction="vertical" />
-      </View>
+    <View onLayout={handleLayout} className="gap-2 bg-background px-5 pt-2" style={{ paddingBottom: bottomInset }}>
+      <BackgroundFade />
       {children}
     </View>
   );
@@ -87,11 +86,14 @@ export function ScrollScreen({
 
   return (
     <ScreenFrame {...frameProps}>
+      {frameProps.header && isScrolled ? <View className="z-10 -mb-px h-px bg-border" /> : null}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > COVER_SCROLL_OFFSET)}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > (frameProps.header ? HEADER_SCROLL_OFFSET : COVER_SCROLL_OFFSET))
+        }
         style={FLEX_STYLE}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 24 : edgePadding }}
       >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
+import { BackgroundFade } from './BackgroundFade';
 import { IconButton } from './IconButton';
 import { useBottomInset, useTopInset } from './insets';
 import { Text } from './Text';
@@ -61,11 +62,16 @@ function OpenSheet({ onClose, title, subtitle, children, footer }: Omit<SheetPro
             <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" className="grow-0">
               <View className="gap-3 px-5 pb-3 pt-1">{children}</View>
             </ScrollView>
-            {footer ? <View className="gap-2 px-5 pt-2">{footer}</View> : null}
+            {footer ? (
+              <View className="gap-2 px-5 pt-2">
+                <BackgroundFade height={12} />
+                {footer}
+              </View>
+            ) : null}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <ToastHost edge="top" />
     </Modal>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { BackgroundFade } from './BackgroundFade';
+import { useBottomBar } from './bottomBars';
 import { CountBadge } from './CountBadge';
 import { Entrance } from './Entrance';
 import { GradientFill } from './GradientFill';
@@ -74,41 +76,50 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const colors = useColors();
   const bottom = useBottomInset();
   const isNarrow = useIsNarrowWindow();
+  useBottomBar(bottom + TAB_BAR_HEIGHT);
 
   return (
-    <View
-      className={`absolute rounded-full bg-surface ${isNarrow ? 'inset-x-2' : 'inset-x-4'}`}
-      style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: SHADOWS.floating }}
-    >
+    <>
       <View
-        role="tablist"
-        className="flex-1 flex-row items-center overflow-hidden rounded-full border border-border/70 px-2"
+        className="pointer-events-none absolute inset-x-0 bottom-0 bg-background"
+        style={{ height: bottom + TAB_BAR_HEIGHT / 3 }}
       >
-        <GradientFill gradient={[colors.tabBar, colors.tabBarEnd]} direction="horizontal" />
-        {state.routes.map((route, index) => {
-          const options = descriptors[route.key]?.options;
-          const isActive = index === state.index;
-
-          function selectTab() {
-            const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (isActive || event.defaultPrevented) return;
-            playHaptic('selection');
-            navigation.navigate(route.name, route.params);
-          }
-
-          return (
-            <Tab
-              key={route.key}
-              routeName={route.name}
-              label={options?.title ?? route.name}
-              badgeCount={Number(options?.tabBarBadge ?? 0)}
-              isActive={isActive}
-              isNarrow={isNarrow}
-              onPress={selectTab}
-            />
-          );
-        })}
+        <BackgroundFade height={TAB_BAR_HEIGHT} />
       </View>
-    </View>
+      <View
+        className={`absolute rounded-full bg-surface ${isNarrow ? 'inset-x-2' : 'inset-x-4'}`}
+        style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: SHADOWS.floating }}
+      >
+        <View
+          role="tablist"
+          className="flex-1 flex-row items-center overflow-hidden rounded-full border border-border/70 px-2"
+        >
+          <GradientFill gradient={[colors.tabBar, colors.tabBarEnd]} direction="horizontal" />
+          {state.routes.map((route, index) => {
+            const options = descriptors[route.key]?.options;
+            const isActive = index === state.index;
+
+            function selectTab() {
+              const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              if (isActive || event.defaultPrevented) return;
+              playHaptic('selection');
+              navigation.navigate(route.name, route.params);
+            }
+
+            return (
+              <Tab
+                key={route.key}
+                routeName={route.name}
+                label={options?.title ?? route.name}
+                badgeCount={Number(options?.tabBarBadge ?? 0)}
+                isActive={isActive}
+                isNarrow={isNarrow}
+                onPress={selectTab}
+              />
+            );
+          })}
+        </View>
+      </View>
+    </>
   );
 }

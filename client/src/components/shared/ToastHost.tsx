@@ -3,16 +3,21 @@ import { useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { hideToast, registerToastHost, useToastStore, type Toast } from '../../stores/toastStore';
+import { useBottomBarHeight } from './bottomBars';
 import { Entrance } from './Entrance';
 import { Icon } from './Icon';
-import { useTabBarInset } from './insets';
+import { useBottomInset, useTopInset } from './insets';
 import { Text } from './Text';
 
 const BASE_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 40;
+const BOTTOM_BAR_GAP = 10;
 
-function ToastView({ toast }: { toast: Toast }) {
-  const bottom = useTabBarInset();
+type ToastEdge = 'top' | 'bottom';
+
+function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
+  const top = useTopInset();
+  const bottom = Math.max(useBottomInset(), useBottomBarHeight() + BOTTOM_BAR_GAP);
   const isError = toast.tone === 'error';
 
   useEffect(() => {
@@ -22,8 +27,8 @@ function ToastView({ toast }: { toast: Toast }) {
   }, [toast]);
 
   return (
-    <View className="pointer-events-none absolute inset-x-5" style={{ bottom }}>
-      <KeyboardStickyView>
+    <View className="pointer-events-none absolute inset-x-5" style={edge === 'top' ? { top } : { bottom }}>
+      <KeyboardStickyView enabled={edge === 'bottom'}>
         <Entrance key={toast.message}>
           <View
             accessible
@@ -47,11 +52,11 @@ function ToastView({ toast }: { toast: Toast }) {
 }
 
 /** Draws the toast of `showToast`. The app mounts one above the navigator, and each open sheet mounts its own. */
-export function ToastHost() {
+export function ToastHost({ edge = 'bottom' }: { edge?: ToastEdge }) {
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 
   useEffect(() => registerToastHost(hostId), [hostId]);
 
-  return toast === null ? null : <ToastView toast={toast} />;
+  return toast === null ? null : <ToastView toast={toast} edge={edge} />;
 }

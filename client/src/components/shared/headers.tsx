@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Text } from './Text';
 
@@ -54,12 +55,13 @@ interface StackHeaderProps {
 
 /** The header of a pushed screen. */
 export function StackHeader({ title, actions, onBack }: StackHeaderProps) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3">
       <BackButton onPress={onBack} />
       <View className="flex-1">
         {title !== undefined && (
-          <Text role="heading" variant="title" numberOfLines={2} adjustsFontSizeToFit>
+          <Text role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={2} adjustsFontSizeToFit>
             {title}
           </Text>
         )}

@@ -2,7 +2,6 @@ import { calculateMatchScore, GOLD_FRAME_MINIMUM_SCORE, type ProfileCard } from 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
 import { useIsOffline } from '../../hooks/useDevice';
 import { useHasFeature, useProfile } from '../../hooks/useSession';
 import { useSparkStatus } from '../../hooks/useSparkFlow';
@@ -12,33 +11,30 @@ import { SafetyButton } from '../moderation/SafetyButton';
 import { MomentQuote } from '../moments/MomentQuote';
 import {
   BackButton,
-  Card,
-  GradientFill,
   LightStatusBar,
   OfflineBanner,
   ProfileCover,
   Screen,
-  Tag,
   Text,
+  useProfileHeaderSize,
   useTopInset,
 } from '../shared';
 import { MatchCard } from './MatchCard';
 import { ProfileAboutCard } from './ProfileAboutCard';
 import { ProfileIdentity } from './ProfileIdentity';
+import { ProfileReply } from './ProfileReply';
 import { SparkFooter } from './SparkFooter';
 import { SparkMoment } from './SparkMoment';
-import { UltraMessage } from './UltraMessage';
+import { UltraMessageCard } from './UltraMessage';
 
-const COVER_HEIGHT_BELOW_INSET = 120;
-/** The scroll offset at which the cover has left the space behind the header's buttons. */
-const HEADER_COLLAPSE_OFFSET = 64;
+const HEADER_BUTTON_HEIGHT = 44;
 
 export function ProfileDetail({ card, target }: { card: ProfileCard; target: SparkTarget }) {
   const { t } = useTranslation();
   const { userId, band, source, momentId } = target;
-  const colors = useColors();
   const profile = useProfile();
   const topInset = useTopInset();
+  const { coverHeight } = useProfileHeaderSize();
   const isOffline = useIsOffline();
   const status = useSparkStatus(userId);
   const savedAt = useProfileCardStore(({ entries }) => entries[userId]?.fetchedAt);
@@ -47,8 +43,10 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
   const isSelf = status.kind === 'self';
   const score = calculateMatchScore(profile, card, band);
   const isGold = useHasFeature('goldFrame') && !isSelf && score >= GOLD_FRAME_MINIMUM_SCORE;
-  const buttonVariant = isCollapsed ? 'muted' : 'onHero';
   const chatId = status.kind === 'chatOpen' ? status.chatId : undefined;
+  // At this scroll offset the cover has left the space behind the header's buttons.
+  const collapseOffset = coverHeight - topInset - HEADER_BUTTON_HEIGHT;
+  const buttonVariant = isCollapsed ? 'muted' : 'onCoverFilled';
   const receivedMessage = status.kind === 'received' ? status.spark.message : null;
 
   return (
@@ -67,29 +65,22 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
       <ScrollView
         tabIndex={0}
         scrollEventThrottle={32}
-        onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > HEADER_COLLAPSE_OFFSET)}
+        onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
       >
-        <ProfileCover user={card} height={topInset + COVER_HEIGHT_BELOW_INSET} />
+        <ProfileCover user={card} height={coverHeight} />
         <View className="gap-3 px-5 pb-6">
           <ProfileIdentity card={card} band={band} isGold={isGold} />
           {isOffline && <OfflineBanner savedAt={savedAt} />}
-          {receivedMessage !== null && (
-            <Card variant="gold" className="items-start gap-2">
-              <Tag tone="premium" icon="star" label={t('sparks.action.ultra')} />
-              <UltraMessage message={receivedMessage} />
-            </Card>
-          )}
+          {receivedMessage !== null && <UltraMessageCard label={t('sparks.action.ultra')} message={receivedMessage} />}
           {momentId && source === 'moment' && (
             <MomentQuote momentId={momentId} label={t('sparks.profile.openedMoment')} />
           )}
           {momentId && source !== 'moment' && <SparkMoment momentId={momentId} otherUserId={userId} variant="card" />}
+          {momentId && !isSelf && <ProfileReply momentId={momentId} senderId={userId} />}
           {!isSelf && <MatchCard card={card} band={band} score={score} isGold={isGold} />}
           <ProfileAboutCard card={card} />
         </View>
       </ScrollView>
-      <View className="pointer-events-none absolute inset-x-0 bottom-0 h-6">
-        <GradientFill gradient={[`${colors.background}00`, colors.background]} direction="vertical" />
-      </View>
     </Screen>
   );
 }

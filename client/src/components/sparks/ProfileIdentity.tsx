@@ -1,12 +1,9 @@
-import { countCharacters, type DistanceBand, type ProfileCard } from '@nearlight/common';
+import type { DistanceBand, ProfileCard } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { BandSheet } from '../pulse/BandSheet';
-import { Avatar, Text, VerifiedBadge } from '../shared';
-
-/** A longer name is set in smaller type. */
-const MAX_DISPLAY_SIZE_LENGTH = 12;
+import { ProfileHeading, Text } from '../shared';
 
 interface ProfileIdentityProps {
   card: ProfileCard;
@@ -14,7 +11,7 @@ interface ProfileIdentityProps {
   isGold: boolean;
 }
 
-/** The avatar, which overlaps the cover above it, with the name, band and intentions. */
+/** Another user's heading, with their band and intentions. */
 export function ProfileIdentity({ card, band, isGold }: ProfileIdentityProps) {
   const { t } = useTranslation();
   const [isBandSheetVisible, setIsBandSheetVisible] = useState(false);
@@ -29,24 +26,8 @@ export function ProfileIdentity({ card, band, isGold }: ProfileIdentityProps) {
   );
 
   return (
-    <View className="-mt-14 items-center">
-      <View
-        accessible={card.online}
-        role={card.online ? 'img' : undefined}
-        aria-label={card.online ? t('sparks.profile.online') : undefined}
-      >
-        <Avatar user={card} size={104} ring={isGold ? 'gold' : 'background'} isOnline={card.online} />
-      </View>
-      <View className="mt-1 flex-row items-center gap-2">
-        <Text
-          role="heading"
-          variant={countCharacters(card.displayName) > MAX_DISPLAY_SIZE_LENGTH ? 'heading' : 'display'}
-          className="shrink text-center"
-        >
-          {t('pulse.nameAndAge', { name: card.displayName, age: card.age })}
-        </Text>
-        {card.verified && <VerifiedBadge size={20} />}
-      </View>
+    <View className="items-center">
+      <ProfileHeading user={card} age={card.age} isVerified={card.verified} isOnline={card.online} isGold={isGold} />
       {band === null ? (
         detailText
       ) : (

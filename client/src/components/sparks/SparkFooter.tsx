@@ -66,6 +66,11 @@ export function SparkFooter({ target }: { target: SparkTarget }) {
   return (
     <>
       <SparkStatusBanner userId={target.userId} status={status} />
+      {caption !== null && (
+        <Text variant="caption" color="textMuted" className="text-center">
+          {caption}
+        </Text>
+      )}
       {status.kind === 'received' && <SparkAnswerButtons sparkId={status.spark.id} size="large" />}
       {status.kind !== 'received' && status.kind !== 'self' && (
         <View className="flex-row flex-wrap gap-2.5">
@@ -77,11 +82,6 @@ export function SparkFooter({ target }: { target: SparkTarget }) {
             className="grow-[6]"
           />
         </View>
-      )}
-      {caption !== null && (
-        <Text variant="caption" color="textMuted" className="-mb-2 text-center">
-          {caption}
-        </Text>
       )}
     </>
   );

@@ -1,7 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from '../shared';
+import { Card, QuoteLabel, Text } from '../shared';
 
 export function UltraMessage({ message }: { message: string | null }) {
   const { t } = useTranslation();
   return message === null ? null : <Text variant="quote">{t('shared.quote', { text: message })}</Text>;
+}
+
+interface UltraMessageCardProps {
+  label: string;
+  message: string;
+  className?: string;
+}
+
+export function UltraMessageCard({ label, message, className = '' }: UltraMessageCardProps) {
+  return (
+    <Card variant="gold" className={`gap-1.5 ${className}`}>
+      <QuoteLabel icon="star" label={label} color="onPremiumContainer" />
+      <UltraMessage message={message} />
+    </Card>
+  );
 }

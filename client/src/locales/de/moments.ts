@@ -2,7 +2,7 @@ import type { moments as english } from '../en/moments';
 
 export const moments: typeof english = {
   title: 'Moments',
-  subtitle: 'Gedanken und Pläne bis 25 km',
+  subtitle: 'Im Umkreis von 25 km',
   you: 'Du',
   openProfile: 'Profil von {{name}} öffnen',
   timeLeft: {
@@ -74,6 +74,7 @@ export const moments: typeof english = {
     deleted: 'Moment gelöscht',
   },
   quote: {
+    theirReply: 'Antwort an dich',
     unavailable: 'Dieser Moment ist nicht mehr verfügbar.',
     error: 'Dieser Moment wird geladen, sobald du wieder online bist.',
   },

@@ -32,7 +32,7 @@ export const profile: typeof english = {
     name: {
       title: 'Wie sollen dich andere nennen?',
       subtitle: 'Ein Vorname oder Spitzname genügt.',
-      avatarTitle: 'So erscheinst du hier',
+      placeholderName: 'Du',
       avatarBody: 'Eine Initiale und eine Farbe. Nie ein Foto.',
     },
     bio: {

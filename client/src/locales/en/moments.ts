@@ -13,7 +13,7 @@ export const moments = {
   feed: {
     emptyTitle: 'It’s quiet around here',
     emptyMessage: 'Share a thought or a plan, and give someone nearby a reason to say hello.',
-    emptyAction: 'Write a Moment',
+    emptyAction: 'Share a Moment',
     refreshFailed: 'Moments couldn’t be refreshed',
     pageFailed: 'Older Moments didn’t load',
     loadOlder: 'Look for older Moments',
@@ -72,6 +72,7 @@ export const moments = {
     deleted: 'Moment deleted',
   },
   quote: {
+    theirReply: 'Their reply',
     unavailable: 'This Moment is no longer available.',
     error: 'This Moment will load when you’re back online.',
   },

@@ -37,7 +37,7 @@ export const notifications = {
       'We’ll let you know when someone accepts your Spark, replies or writes. Your lock screen shows a name, never their words or where they are.',
     allow: 'Turn on notifications',
     notNow: 'Not now',
-    offTitle: 'Pushes are off',
+    offTitle: 'Notifications are off',
     offMessage: 'It’s all still in the app.',
     turnOn: 'Turn on',
     openSettings: 'Open Settings',

@@ -31,7 +31,7 @@ export const profile = {
     name: {
       title: 'What should people call you?',
       subtitle: 'A first name or a nickname is plenty.',
-      avatarTitle: 'This is you on Nearlight',
+      placeholderName: 'You',
       avatarBody: 'An initial and a colour. No photo, ever.',
     },
     bio: {

@@ -9,7 +9,7 @@ export const shared = {
   labelWithCount: '{{label}}, {{count}} new',
   errorTitle: 'That didn’t load',
   offlineTitle: 'You’re offline',
-  savedAt: 'Showing what was saved {{time}}',
+  savedAt: 'Last updated {{time}}',
   continue: 'Continue',
   done: 'Done',
   quote: '“{{text}}”',

@@ -38,7 +38,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>) {
 
   return (
     <ScrollScreen header={<StackHeader title={title} />} contentClassName="gap-6 px-5 pt-2">
-      <View className="gap-3 overflow-hidden rounded-card p-5">
+      <View className="gap-3 overflow-hidden rounded-card border border-onHero/10 p-5">
         <HeroBackground />
         <Icon name={LEGAL_ICONS[name]} size={26} color="heroAccent" />
         <Text variant="quote" color="onHero">

@@ -42,6 +42,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   return (
     <QuestionScreen
       header={<StackHeader />}
+      illustration="mail"
       title={t('auth.code.title')}
       subtitle={t('auth.code.subtitle', { email })}
       footer={
@@ -59,7 +60,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
       <Button
         label={isWaitingToResend ? t('auth.code.resendIn', { seconds: remainingSeconds }) : t('auth.code.resend')}
         icon="refresh"
-        variant="secondary"
+        variant={isWaitingToResend ? 'neutral' : 'secondary'}
         size="small"
         className="self-start"
         isDisabled={isWaitingToResend}

@@ -30,6 +30,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
   return (
     <QuestionScreen
       header={<StackHeader />}
+      illustration="mail"
       title={t('auth.email.title')}
       subtitle={t('auth.email.subtitle')}
       footer={

@@ -9,6 +9,7 @@ import {
   HeroBackground,
   LightStatusBar,
   Text,
+  useBottomBarLayout,
   useBottomInset,
   useTopInset,
 } from '../../components/shared';
@@ -19,6 +20,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const paddingTop = useTopInset();
   const paddingBottom = useBottomInset();
+  const handleLayout = useBottomBarLayout();
   const isNarrow = useIsNarrowWindow();
 
   return (
@@ -26,35 +28,37 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <LightStatusBar />
       <HeroBackground glowPosition={0.36} />
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
-        <View className="grow px-6" style={{ paddingTop, paddingBottom }}>
+        <View className="grow px-6" style={{ paddingTop }}>
           <WelcomeRadar />
-          <Entrance>
-            <View className="gap-2">
-              <Text variant="overline" color="heroAccent">
-                {t('auth.welcome.appName')}
-              </Text>
-              <Text role="heading" variant={isNarrow ? 'display' : 'hero'} color="onHero">
-                {t('auth.welcome.title')}
-              </Text>
-              <Text color="onHeroMuted">{t('auth.welcome.body')}</Text>
+          <View onLayout={handleLayout} style={{ paddingBottom }}>
+            <Entrance>
+              <View className="gap-2">
+                <Text variant="overline" color="heroAccent">
+                  {t('auth.welcome.appName')}
+                </Text>
+                <Text role="heading" variant={isNarrow ? 'display' : 'hero'} color="onHero">
+                  {t('auth.welcome.title')}
+                </Text>
+                <Text color="onHeroMuted">{t('auth.welcome.body')}</Text>
+              </View>
+            </Entrance>
+            <View className={`gap-3 ${isNarrow ? 'mt-4' : 'mt-8'}`}>
+              <Button
+                label={t('auth.welcome.continueWithEmail')}
+                icon="mail-outline"
+                variant="onHero"
+                onPress={() => navigation.navigate('SignInEmail')}
+              />
+              <PasskeySignInButton />
             </View>
-          </Entrance>
-          <View className={`gap-3 ${isNarrow ? 'mt-4' : 'mt-8'}`}>
-            <Button
-              label={t('auth.welcome.continueWithEmail')}
-              icon="mail-outline"
-              variant="onHero"
-              onPress={() => navigation.navigate('SignInEmail')}
-            />
-            <PasskeySignInButton />
-          </View>
-          <View className="mt-2 flex-row flex-wrap items-center justify-center gap-x-3">
-            <Text variant="footnote" color="onHeroMuted">
-              {t('auth.welcome.adultsOnly')}
-            </Text>
-            <View className="flex-row gap-3">
-              <LegalLink name="terms" label={t('auth.welcome.terms')} color="onHeroMuted" />
-              <LegalLink name="privacy" label={t('auth.welcome.privacy')} color="onHeroMuted" />
+            <View className="mt-2 flex-row flex-wrap items-center justify-center gap-x-3">
+              <Text variant="footnote" color="onHeroMuted">
+                {t('auth.welcome.adultsOnly')}
+              </Text>
+              <View className="flex-row gap-3">
+                <LegalLink name="terms" label={t('auth.welcome.terms')} color="onHeroMuted" />
+                <LegalLink name="privacy" label={t('auth.welcome.privacy')} color="onHeroMuted" />
+              </View>
             </View>
           </View>
         </View>

@@ -175,7 +175,7 @@ describe('without the server', () => {
 
     await app.restart(() => void app.goOffline());
 
-    expect(await screen.findByText('Showing what was saved just now')).toBeOnTheScreen();
+    expect(await screen.findByText('Last updated just now')).toBeOnTheScreen();
     expect(await findCard('Mira')).not.toHaveAccessibleName(/Online/);
   });
 

@@ -4,7 +4,7 @@ import { getSparks } from '@nearlight/server/src/sparks/collections';
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
-import { seedMoment } from '@nearlight/server/test/moments';
+import { seedMoment, seedReply } from '@nearlight/server/test/moments';
 import { createSpark, getSpark, listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser, type UserOptions } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -60,6 +60,17 @@ describe('Profile detail', () => {
       (name) => screen.getByRole('progressbar', { name }).props['aria-valuenow'],
     );
     expect(parts).toEqual([50, 100, 100, 75]);
+  });
+
+  it('shows their reply to the viewer’s Moment', async () => {
+    const [user, mira] = await createUsers();
+    const moment = await seedMoment(user);
+    const reply = await seedReply(moment, mira);
+    const app = await renderApp({ user });
+
+    await app.navigate('ProfileDetail', { userId: mira.id, source: 'notification', band: 5, momentId: moment.id });
+
+    expect(await screen.findByText(`“${reply.text}”`)).toBeOnTheScreen();
   });
 
   it('shows no distance, and scores proximity 0, without a band', async () => {

@@ -16,9 +16,9 @@ export function ProfileDetailScreen({ navigation, route: { params } }: ScreenPro
   if (card !== null) {
     return <ProfileDetail card={card} target={{ ...params, band: params.band ?? getSavedBand(params.userId) }} />;
   }
+  if (status === 'loading') return <ProfileSkeleton />;
   return (
     <Screen header={<StackHeader />}>
-      {status === 'loading' && <ProfileSkeleton />}
       {status === 'error' && <ErrorState isOffline={isOffline} message={getErrorText(error)} onRetry={refresh} />}
       {status === 'unavailable' && (
         <EmptyState

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { useUser } from '../../../hooks/useSession';
 import { assertValidText } from '../../../services/assertValidText';
 import { callApi } from '../../../services/callApi';
 import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profileSetupStore';
-import { Avatar, Button, Card, Note, Text } from '../../shared';
+import { Button, Card, Note, ProfilePreview, Text } from '../../shared';
 import { BioField, NameField } from '../profileTextFields';
 import { SetupStepScreen } from './SetupStepScreen';
 
@@ -47,15 +46,11 @@ export function NameStep() {
       footer={<Button label={t('shared.continue')} isDisabled={fieldProps.value === ''} {...buttonProps} />}
     >
       <NameField autoFocus enterKeyHint="next" onSubmitEditing={() => buttonProps.onPress()} {...fieldProps} />
-      <Card className="flex-row items-center gap-3">
-        <Avatar user={{ userId, displayName: displayName || '?' }} size={56} />
-        <View className="flex-1">
-          <Text variant="strong">{t('profile.setup.name.avatarTitle')}</Text>
-          <Text variant="caption" color="textMuted">
-            {t('profile.setup.name.avatarBody')}
-          </Text>
-        </View>
-      </Card>
+      <ProfilePreview user={{ userId, displayName: displayName || t('profile.setup.name.placeholderName') }}>
+        <Text variant="caption" color="textMuted" className="mb-1 text-center">
+          {t('profile.setup.name.avatarBody')}
+        </Text>
+      </ProfilePreview>
     </SetupStepScreen>
   );
 }

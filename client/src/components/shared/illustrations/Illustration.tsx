@@ -6,6 +6,7 @@ import { useColors } from '../../../hooks/useColors';
 import { ChatsScene, MomentsScene, NotificationsScene, PulseScene, SparksScene, SplitScene } from './featureScenes';
 import { GradientIdContext, Sparkle } from './shapes';
 import {
+  BirthdayScene,
   ErrorScene,
   HourglassScene,
   LocationScene,
@@ -32,6 +33,7 @@ const SCENES = {
   mail: MailScene,
   passkey: PasskeyScene,
   hourglass: HourglassScene,
+  birthday: BirthdayScene,
 };
 
 export type IllustrationName = keyof typeof SCENES;

@@ -133,3 +133,24 @@ export function HourglassScene() {
     </G>
   );
 }
+
+export function BirthdayScene() {
+  const colors = useColors();
+  const getFill = useGradientFill();
+  return (
+    <>
+      {[100, 120, 140].map((x) => (
+        <G key={x} transform={`translate(${x} ${x === 120 ? 36 : 42})`}>
+          <Path d="M0 0C5 6 7 9 7 12A7 7 0 0 1-7 12C-7 9-5 6 0 0Z" fill={getFill('amber')} />
+          <Rect x={-3} y={22} width={6} height={32} rx={3} fill={getFill('teal')} />
+        </G>
+      ))}
+      <Rect x={76} y={84} width={88} height={52} rx={14} fill={getFill('plum')} />
+      <Path
+        d="M76 98A14 14 0 0 1 90 84H150A14 14 0 0 1 164 98V102A11 11 0 0 1 142 102 11 11 0 0 1 120 102 11 11 0 0 1 98 102 11 11 0 0 1 76 102Z"
+        fill={getFill('rose')}
+      />
+      <Rect x={62} y={132} width={116} height={9} rx={4.5} fill={colors.surfaceRaised} />
+    </>
+  );
+}
