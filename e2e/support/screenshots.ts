@@ -47,6 +47,8 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /** Writes a dark and a light screenshot of any page. A serious axe finding fails the test after it has finished. */
 export async function capturePage(page: Page, name: string): Promise<void> {
+  // Chromium drops the change event of a media query that a render reads first, as expo-status-bar does.
+  await waitUntilSettled(page);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await writeScreenshot(page, `${name}.${colorScheme}`);

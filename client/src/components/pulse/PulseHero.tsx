@@ -7,7 +7,7 @@ import { PulseHeader } from './PulseHeader';
 export function PulseHero({ subtitle, children }: { subtitle: string; children?: ReactNode }) {
   const topInset = useTopInset();
   return (
-    <View className="overflow-hidden rounded-b-[32px]" style={{ paddingTop: topInset }}>
+    <View className="overflow-hidden rounded-b-[32px] border-b border-border" style={{ paddingTop: topInset }}>
       <HeroBackground glowPosition={0.6} />
       <PulseHeader subtitle={subtitle} />
       {children ? <View className="-mt-4">{children}</View> : <View className="h-2" />}

@@ -128,7 +128,7 @@ export const sparks: typeof english = {
     strong: 'Ein starkes Match',
     good: 'Einiges gemeinsam',
     low: 'Verschiedene Welten',
-    privacy: 'Auf deinem Handy berechnet, nie gespeichert',
+    privacy: 'Nur auf deinem Handy berechnet',
     interests: 'Interessen',
     intentions: 'Absichten',
     language: 'Sprache',

@@ -98,7 +98,7 @@ export const verification: typeof english = {
     uploading: { title: 'Selfie wird gesendet', subtitle: 'Lass Nearlight kurz geöffnet' },
     uploadFailed: { title: 'Selfie nicht gesendet', subtitle: 'Tippe, um es erneut zu senden' },
     pending: { title: 'Verifizierung läuft', subtitle: 'Das dauert meist nur Sekunden' },
-    verified: { title: 'Du bist verifiziert', subtitle: 'Andere sehen das Abzeichen neben deinem Namen' },
+    verified: { title: 'Du bist verifiziert', subtitle: 'Andere sehen dein Abzeichen' },
     failed: { title: 'Verifizierung fehlgeschlagen' },
   },
   errors: {

@@ -120,7 +120,7 @@ export const sparks = {
     strong: 'A strong match',
     good: 'Some common ground',
     low: 'Different worlds',
-    privacy: 'Worked out on your phone, never stored',
+    privacy: 'Scored only on your phone',
     interests: 'Interests',
     intentions: 'Intentions',
     language: 'Language',

@@ -96,7 +96,7 @@ export const verification = {
     uploading: { title: 'Sending your selfie', subtitle: 'Keep Nearlight open for a few seconds' },
     uploadFailed: { title: 'Your selfie wasn’t sent', subtitle: 'Tap to send it again' },
     pending: { title: 'Verification pending', subtitle: 'This usually takes a few seconds' },
-    verified: { title: 'You’re verified', subtitle: 'Others see the badge beside your name' },
+    verified: { title: 'You’re verified', subtitle: 'Others see your badge' },
     failed: { title: 'Verification failed' },
   },
   errors: {
