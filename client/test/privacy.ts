@@ -7,7 +7,8 @@ const NUMBER_PATTERN = /(?<![\d.])-?\d+\.\d{2,}(?![\d.]|ms)/g;
 /** About 1 km, which is finer than a cell. */
 const COORDINATE_TOLERANCE_DEGREES = 0.01;
 
-export const CELL_PATTERN = /\b[ra]\d{1,4}c\d{1,5}\b/;
+/** The lookarounds exclude a part of a UUID, such as `a77c1296-`. */
+export const CELL_PATTERN = /(?<![\w-])[ra]\d{1,4}c\d{1,5}(?![\w-])/;
 
 /** Returns each key that names a coordinate, and each number close to the position's latitude or longitude. */
 export function findCoordinates(text: string, { latitude, longitude }: Position): string[] {

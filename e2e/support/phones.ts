@@ -24,7 +24,7 @@ export function scaleText(page: Page, factor: number): Promise<void> {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
         element.dataset.textIndex = String(index);
         // Icons, avatar initials and the score disc keep their size on a phone.
-      if (element.closest('[role="img"]')) return '';
+        if (element.closest('[role="img"]')) return '';
         if (/ionicons/i.test(fontFamily) || (/serif/i.test(fontFamily) && element.textContent.length === 1)) return '';
         const scaledLineHeight = lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`;
         return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: ${scaledLineHeight} !important }`;
