@@ -69,6 +69,14 @@ describe('purgeMoments', () => {
     expect(await listIds(getMoments(database))).toEqual([unexpired.id]);
   });
 
+  it('deletes an expired document that fails validation', async () => {
+    await database.collection('moments').add({ expiresAt: 1 });
+
+    await purgeMoments(createPublicContext());
+
+    expect(await listIds(getMoments(database))).toEqual([]);
+  });
+
   it('deletes only the replies of expired Moments', async () => {
     await seedReply(await seedMoment(author, expiredAt), sender);
     const unexpired = await seedReply(await seedMoment(author), sender);

@@ -12,7 +12,7 @@ export function deleteContent<Content extends Moment | MomentReply>(
 ): Promise<number> {
   return writeInBatches(query, (batch, snapshot) => {
     batch.delete(snapshot.ref);
-    if (snapshot.data().moderationState !== 'pending') return;
+    if (snapshot.get('moderationState') !== 'pending') return;
     batch.delete(getPendingContent(query.firestore).doc(formatTargetKey({ targetType, targetId: snapshot.id })));
   });
 }
