@@ -96,6 +96,26 @@ test('the permission offer, refused', async ({ openApp }) => {
   await captureWhenVisible(app, 'Open Settings', 'permission-denied');
 });
 
+test('a cold start from the dev menu', async ({ openApp }) => {
+  const [user, tomas] = await Promise.all([createViewer(), createNamedUser('Tomás')]);
+  const app = await openApp({ user, pushPermission: 'granted', isDevMenuVisible: true });
+  await stretchToasts(app);
+  await expect.poll(() => listPushTokens(user)).toHaveLength(1);
+  // The test backend has no demo city, whose users this endpoint needs.
+  await app.page.route('**/emitNotification', (route) =>
+    route.fulfill({ body: 'null', headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await pressButton(app, 'Open the dev menu');
+  await app.page.getByRole('switch', { name: 'As a cold start' }).click();
+  await app.captureScreen('dev-menu');
+  await pressButton(app, 'Moment reply');
+  await createReplyNotification(user, tomas);
+  await captureWhenVisible(app, 'Replied to your Moment', 'dev-cold-start');
+
+  await pressButton(app, 'Spark');
+  await captureWhenVisible(app, /^Spark sent to Tomás/, 'spark-cold-start');
+});
+
 test.describe('the Spark action', () => {
   interface Scenario {
     app: App;
