@@ -90,9 +90,23 @@ describe('delivery of the Spark action', () => {
       app.fakes.push.respond('spark', (await waitForPush(app, 'momentReply')).data);
     });
 
+    await screen.findByText(SENT_TEXT);
     await screen.findByRole('button', { name: 'Spark sent' });
     expect(getStackRouteNames()).toEqual(['Pulse', 'Notifications']);
     expect(await listSentSparks(user)).toHaveLength(1);
+  });
+
+  it('reports at a cold start that the other user has blocked since', async () => {
+    const { app, user, mira } = await startScenario();
+
+    await app.restart(async () => {
+      await createReplyNotification(user, mira);
+      app.fakes.push.respond('spark', (await waitForPush(app, 'momentReply')).data);
+      await callFunction('blockUser', mira, { userId: user.id });
+    });
+
+    await screen.findByText("This person isn't available");
+    expect(await listSentSparks(user)).toEqual([]);
   });
 
   it('ignores the same action when a later launch delivers it again', async () => {

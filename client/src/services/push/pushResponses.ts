@@ -1,19 +1,17 @@
-import { hasSparkAction, SECOND_MS, type AppNotification, type PushData } from '@nearlight/common';
+import { hasSparkAction } from '@nearlight/common';
 import { i18n } from '../../locales/i18n';
 import { openNotification } from '../../navigation/openNotification';
 import { openScreen } from '../../navigation/openScreen';
 import { useAuthStore } from '../../stores/authStore';
-import { useDeviceStore } from '../../stores/deviceStore';
-import { useNotificationStore } from '../../stores/notificationStore';
 import { usePushHistoryStore, usePushStore, type PushResponse } from '../../stores/pushStore';
 import { showToast } from '../../stores/toastStore';
 import { logError } from '../logError';
 import { getServices } from '../services';
 import { submitSpark } from '../sparks/submitSpark';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { loadPushSubject } from './loadPushSubject';
 
 const MAX_HANDLED_KEY_COUNT = 100;
-const NOTIFICATION_TIMEOUT_MS = 1.5 * SECOND_MS;
 
 /** Discards a response that is not for the open account. It is not kept for a later sign-in. */
 function refuseForeignResponse(): void {
@@ -50,22 +48,6 @@ function recordResponse({ action, data }: PushResponse): boolean {
   return true;
 }
 
-/** A push has no band. It comes from the stored notification, which may still be loading after a resume. */
-function waitForBand({ notificationId }: PushData): Promise<AppNotification['band']> {
-  const findNotification = () => useNotificationStore.getState().notifications.find(({ id }) => id === notificationId);
-
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolveBand, NOTIFICATION_TIMEOUT_MS);
-    const unsubscribe = useNotificationStore.subscribe(() => findNotification() && resolveBand());
-    function resolveBand() {
-      clearTimeout(timer);
-      unsubscribe();
-      resolve(findNotification()?.band ?? null);
-    }
-    if (findNotification() || !useDeviceStore.getState().hasNetwork) resolveBand();
-  });
-}
-
 /** Call once the navigator of an active account is mounted. */
 export async function handlePendingResponse(): Promise<void> {
   const response = usePushStore.getState().pendingResponse;
@@ -84,7 +66,8 @@ export async function handlePendingResponse(): Promise<void> {
   const isSpark = action === 'spark' && hasSparkAction(kind);
   // The notification's row shows the state of the Spark.
   if (isSpark) openScreen('Notifications', undefined);
-  const band = isSpark || kind === 'nearby' ? await waitForBand(data) : null;
+  const notification = isSpark || kind === 'nearby' ? await loadPushSubject(data) : undefined;
+  const band = notification?.band ?? null;
 
   if (isSpark) {
     submitSpark(
