@@ -18,6 +18,7 @@ import { readRateLimit, type RateLimit } from '../core/rateLimit';
 import { checkText } from '../moderation/checkText';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { getMoments, isPublished } from '../moments/collections';
+import { getNotifiedBand } from '../notifications/getNotifiedBand';
 import { writeNotification } from '../notifications/writeNotification';
 import { getAvailableAccounts } from '../profile/availableAccounts';
 import { getSplitPickReference } from '../split/collections';
@@ -54,6 +55,12 @@ async function isSplitLocked(
   if (source !== 'split') return false;
   const pickCount = (await getDocument(transaction, getSplitPickReference(database, userId, toId)))?.count ?? 0;
   return pickCount < SPLIT_UNLOCK_PICK_COUNT;
+}
+
+/** A push carries no band, so its Spark action sends none. */
+async function getShownBand(context: RequestContext, transaction: Transaction, request: Request) {
+  const { band, source, toId, momentId } = request;
+  return band === null && source === 'notification' ? getNotifiedBand(context, transaction, toId, momentId) : band;
 }
 
 /** Returns the Spark that an earlier attempt of this request created, and the pair's pending Spark. */
@@ -136,6 +143,7 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
       throw new ApiError('sparkSplitLocked', `source=split needs ${SPLIT_UNLOCK_PICK_COUNT} picks of user ${toId}.`);
     }
     const chargedWallet = chargeWallet(wallet, user, ultraMessage !== null, now);
+    const band = await getShownBand(context, transaction, request);
     state.recordRateLimitUse();
 
     const spark: Spark = {
@@ -149,7 +157,7 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
       state: 'pending',
       momentId: state.momentId,
       // The band would tell the recipient that an invisible sender is nearby.
-      band: state.sender.settings.invisible ? null : request.band,
+      band: state.sender.settings.invisible ? null : band,
       chatId: null,
       createdAt: now,
       expiresAt: now + SPARK_LIFETIME_MS,

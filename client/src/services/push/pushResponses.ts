@@ -9,7 +9,7 @@ import { logError } from '../logError';
 import { getServices } from '../services';
 import { submitSpark } from '../sparks/submitSpark';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
-import { loadPushSubject } from './loadPushSubject';
+import { loadActorCard, waitForBand } from './pushSubject';
 
 const MAX_HANDLED_KEY_COUNT = 100;
 
@@ -63,18 +63,15 @@ export async function handlePendingResponse(): Promise<void> {
     .push.dismiss((presented) => presented.pushId === pushId)
     .catch((error: unknown) => logError('Could not dismiss a push.', error));
 
-  const isSpark = action === 'spark' && hasSparkAction(kind);
-  // The notification's row shows the state of the Spark.
-  if (isSpark) openScreen('Notifications', undefined);
-  const notification = isSpark || kind === 'nearby' ? await loadPushSubject(data) : undefined;
-  const band = notification?.band ?? null;
-
-  if (isSpark) {
-    submitSpark(
-      { userId: actorId, source: 'notification', band, momentId },
-      { requestId: pushId, accountId: recipientId },
-    );
-  } else if (isRecipientSignedIn()) {
-    openNotification({ ...data, band });
+  if (action === 'spark' && hasSparkAction(kind)) {
+    // The notification's row shows the state of the Spark.
+    openScreen('Notifications', undefined);
+    await loadActorCard(data);
+    // The server takes the band from the stored notification.
+    const target = { userId: actorId, source: 'notification', band: null, momentId } as const;
+    submitSpark(target, { requestId: pushId, accountId: recipientId });
+    return;
   }
+  const band = kind === 'nearby' ? await waitForBand(data) : null;
+  if (isRecipientSignedIn()) openNotification({ ...data, band });
 }
