@@ -8,10 +8,11 @@ import { seedReply } from '@nearlight/server/test/moments';
 import { createNotification, createReplyNotification, setNearbyPreference } from '@nearlight/server/test/notifications';
 import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { allowPushes, getStackRouteNames, renderAppWithPushes, waitForPush } from '../../../test/push';
 import { describeSparkOutcomes, pressButton, waitForRoute } from '../../../test/sparkOutcomes';
 import { useDeviceStore } from '../../stores/deviceStore';
+import { useProfileCardStore } from '../../stores/profileCardStore';
 import { signOut } from '../signOut';
 
 const SENT_TEXT = 'Spark sent to Mira · 4 left today';
@@ -26,6 +27,8 @@ describe('the Spark action of a reply’s push', () => {
       await createNotification(sender, { kind: 'momentReply', actorId: recipient.id, band: 5, momentId: moment.id });
       const { data } = await waitForPush(app, 'momentReply');
       await screen.findByRole('button', { name: 'Notifications, 1 new' });
+      // The offline outcomes name the recipient, which needs their card on the device.
+      await waitFor(() => expect(useProfileCardStore.getState().entries[recipient.id]).toBeDefined());
       return () => act(() => app.fakes.push.respond('spark', data));
     },
 
