@@ -23,30 +23,46 @@ export function getRateLimits(database: Firestore) {
   return openCollection(database, 'rateLimits', rateLimitSchema);
 }
 
-/**
- * The read half of a rate limit, for a handler's own transaction. Returns `recordUse`, which throws `rateLimited`
- * or writes the use. Call it after the check for a retried request, so that a retry is not counted.
- */
-export async function readRateLimit(
+async function readUses(
   { database, now }: ServerContext,
   transaction: Transaction,
   { name, limit, windowMs }: RateLimit,
   subject: string,
-): Promise<() => void> {
+) {
   const reference = getRateLimits(database).doc(`${name}_${subject}`);
   const storedUses = (await transaction.get(reference)).data()?.usedAt ?? [];
   const usedAt = storedUses.filter((timestamp) => timestamp > now - windowMs);
 
-  return function recordUse() {
-    if (usedAt.length >= limit) {
-      const retryAfterMs = Math.min(...usedAt) + windowMs - now;
-      throw new ApiError('rateLimited', `Rate limit ${name} allows ${limit} uses in ${windowMs} ms.`, {
-        limit,
-        retryAfterMs,
-      });
-    }
+  function checkLimit(): void {
+    if (usedAt.length < limit) return;
+    const retryAfterMs = Math.min(...usedAt) + windowMs - now;
+    throw new ApiError('rateLimited', `Rate limit ${name} allows ${limit} uses in ${windowMs} ms.`, {
+      limit,
+      retryAfterMs,
+    });
+  }
+
+  function recordUse(): void {
+    checkLimit();
     transaction.set(reference, { subject, usedAt: [...usedAt, now], expiresAt: now + windowMs });
-  };
+  }
+
+  return { checkLimit, recordUse };
+}
+
+/**
+ * The read half of a rate limit, for a handler's own transaction. Returns `recordUse`, which throws `rateLimited`
+ * or writes the use. Call it after the check for a retried request, so that a retry is not counted.
+ */
+export async function readRateLimit(...parameters: Parameters<typeof readUses>): Promise<() => void> {
+  return (await readUses(...parameters)).recordUse;
+}
+
+/** Like readRateLimit, but throws `rateLimited` at once, before the transaction's other reads are paid for. */
+export async function checkRateLimit(...parameters: Parameters<typeof readUses>): Promise<() => void> {
+  const { checkLimit, recordUse } = await readUses(...parameters);
+  checkLimit();
+  return recordUse;
 }
 
 /** Counts one use in a transaction of its own, or throws `rateLimited`. */

@@ -58,13 +58,9 @@ async function scanMoments(
   return { matches, nextCursor };
 }
 
-export async function listMoments(
-  context: RequestContext,
-  request: ParsedRequest<'listMoments'>,
-): Promise<ApiResponse<'listMoments'>> {
+function readPage(context: RequestContext, request: ParsedRequest<'listMoments'>): Promise<ApiResponse<'listMoments'>> {
   const { database, userId } = context;
   const getViewerReplyId = (moment: Moment) => getReplyId({ momentId: moment.id, senderId: userId });
-  await enforceCellChangeLimit(context, request.cell);
 
   return runReadOnlyTransaction(database, async (transaction) => {
     const { matches, nextCursor } = await scanMoments(context, transaction, request);
@@ -82,4 +78,12 @@ export async function listMoments(
     });
     return { moments, nextCursor };
   });
+}
+
+export async function listMoments(
+  context: RequestContext,
+  request: ParsedRequest<'listMoments'>,
+): Promise<ApiResponse<'listMoments'>> {
+  const [page] = await Promise.all([readPage(context, request), enforceCellChangeLimit(context, request.cell)]);
+  return page;
 }

@@ -17,7 +17,7 @@ const FIRST_WIDE_BAND = 10;
 async function findCandidates(
   context: RequestContext,
   { cell, filters, position }: PulseSearch,
-  hiddenUserIds: Set<string>,
+  hiddenUserIds: Promise<Set<string>>,
 ): Promise<{ candidates: Candidate[]; lastPosition: SearchPosition | null }> {
   const cellsByBand = getCellIdsByBand(cell);
   const candidates: Candidate[] = [];
@@ -41,7 +41,7 @@ async function findCandidates(
 
     for await (const presence of scanPresences(context, cells, ranges, control)) {
       if (!matchesFilters({ ...presence, band }, filters)) mismatchCount++;
-      else if (!hiddenUserIds.has(presence.userId)) candidates.push({ presence, band });
+      else if (!(await hiddenUserIds).has(presence.userId)) candidates.push({ presence, band });
 
       if (candidates.length === PULSE_PAGE_SIZE || readCount >= MAX_SCAN_READ_COUNT) {
         return { candidates, lastPosition: { band, userId: presence.userId } };
@@ -60,8 +60,12 @@ export async function searchNearby(
   transaction: Transaction,
   search: PulseSearch,
 ): Promise<{ cards: NearbyCard[]; lastPosition: SearchPosition | null }> {
-  const hiddenUserIds = await getHiddenUserIds(context, transaction, context.userId);
-  const { candidates, lastPosition } = await findCandidates(context, search, hiddenUserIds);
+  // The first query does not wait for the blocks, which only filter its results.
+  const hiddenUserIds = getHiddenUserIds(context, transaction, context.userId);
+  const [{ candidates, lastPosition }] = await Promise.all([
+    findCandidates(context, search, hiddenUserIds),
+    hiddenUserIds,
+  ]);
   const cards = await loadNearbyCards(context, transaction, candidates);
   return { cards: cards.filter((card) => matchesFilters(card, search.filters)), lastPosition };
 }
