@@ -1,4 +1,5 @@
 import { convertToApiError, convertToHttpsError } from '@nearlight/server/src/core/errors';
+import type { CallableDefinition } from '@nearlight/server/src/core/functionDefinition';
 import { callableDefinitions, createPublicContext } from '@nearlight/server/test/context';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
@@ -6,10 +7,17 @@ import { json } from 'node:stream/consumers';
 import { z } from 'zod';
 import { LOOPBACK_HOST } from '../../devApi';
 
-async function executeRequest(request: IncomingMessage): Promise<{ status: number; body: object }> {
+interface Callable extends Pick<CallableDefinition, 'execute'> {
+  name: string;
+}
+
+async function executeRequest(
+  request: IncomingMessage,
+  callables: Callable[],
+): Promise<{ status: number; body: object }> {
   const name = request.url?.slice(1) ?? '';
   try {
-    const definition = callableDefinitions.find((candidate) => candidate.name === name);
+    const definition = callables.find((candidate) => candidate.name === name);
     if (definition === undefined) throw new Error(`Callable ${name} is not registered.`);
     const { data } = z.object({ data: z.unknown() }).parse(await json(request));
     const userId = request.headers.authorization?.replace('Bearer ', '') ?? '';
@@ -26,9 +34,9 @@ async function executeRequest(request: IncomingMessage): Promise<{ status: numbe
  * Serves the real callables from this process, and takes the bearer token as the user id. Unlike the Functions
  * emulator, which runs one call at a time, it lets a retry race with the request that it repeats.
  */
-export async function startCallableServer() {
+export async function startCallableServer(callables: Callable[] = callableDefinitions) {
   const server = createServer((request, response) => {
-    void executeRequest(request).then(({ status, body }) => {
+    void executeRequest(request, callables).then(({ status, body }) => {
       response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
     });
   });
