@@ -154,7 +154,7 @@ describe('Profile detail', () => {
 
     await pressButton('Send Spark');
 
-    screen.getByRole('button', { name: 'Sending…' });
+    expect(screen.getByRole('button', { name: 'Sending…' })).toBeOnTheScreen();
   });
 
   it('keeps a queued Spark across a restart', async () => {
