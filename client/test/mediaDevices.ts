@@ -44,14 +44,15 @@ export function manipulateImage(uri: string, size?: object) {
 
 export const audioRecorder = {
   uri: null as string | null,
-  async prepareToRecordAsync() {},
+  async prepareToRecordAsync() {
+    audioRecorder.uri = writeTemporaryFile(readVoiceFixture());
+  },
   record() {
     Object.assign(mediaDevices.recorderStatus, { isRecording: true, durationMillis: 3000 });
   },
   getStatus: () => mediaDevices.recorderStatus,
   async stop() {
     Object.assign(mediaDevices.recorderStatus, { isRecording: false, durationMillis: 0 });
-    audioRecorder.uri = writeTemporaryFile(readVoiceFixture());
   },
 };
 

@@ -9,8 +9,9 @@ import {
   sendText,
 } from '@nearlight/server/test/messages';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { openConversation, pressButton, sendTypedText, waitForMessages } from '../../../test/chat';
-import { mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
+import { audioRecorder, mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
 import { navigationRef } from '../../navigation/navigationRef';
 import { cachedFiles, unsentFiles } from '../../services/media/mediaFiles';
 import { signOut } from '../../services/signOut';
@@ -168,6 +169,15 @@ describe('voice messages', () => {
 
     await screen.findByLabelText('Message');
     expect([await unsentFiles.list(), await listMessages(chatId)]).toEqual([[], []]);
+  });
+
+  it("delete the recorder's file when the session ends during a recording", async () => {
+    await startRecording();
+    expect(new File(audioRecorder.uri).exists).toBe(true);
+
+    await act(signOut);
+
+    await waitFor(() => expect(new File(audioRecorder.uri).exists).toBe(false));
   });
 
   it('stop at 60 s', async () => {

@@ -1,13 +1,19 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { encodeImage, type EncodedImage } from './encodeImage';
 import { deleteTemporaryFile } from './fileSystem';
+
+// iOS returns the image while its picker is still animating out, and can refuse to present a sheet during that.
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 500 : 0;
 
 /** Opens the system's picker, which needs no permission. Returns null when the user cancels. */
 export async function pickImage(): Promise<EncodedImage | null> {
   const uri = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0]?.uri;
   if (uri === undefined) return null;
   try {
-    return await encodeImage(uri);
+    const dismissal = new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+    const [image] = await Promise.all([encodeImage(uri), dismissal]);
+    return image;
   } finally {
     // The picker's copy still holds the photo's location.
     deleteTemporaryFile(uri);
