@@ -179,7 +179,7 @@ export function describeSparkOutcomes(path: SparkPath): void {
       callFunction('declineSpark', recipient, { sparkId: await createSpark(sender, recipient) }),
     );
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/6 days until you can send another/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/7 days until you can send another/);
     expect(await listSentSparks(sender)).toMatchObject([{ state: 'declined' }]);
   });
 

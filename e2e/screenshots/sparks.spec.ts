@@ -160,6 +160,16 @@ test('offline, and a later refusal', async ({ openApp }) => {
   await captureWhenVisible(app, /wasn’t sent/, 'refused-later', { hasVariants: true });
 });
 
+test('signing out with a queued Spark', async ({ openApp }) => {
+  const { app } = await openMomentProfile(openApp);
+  await app.goOffline();
+  await pressButton(app, 'Send Spark');
+  await pressButton(app, 'Back');
+  await app.page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(app, 'Sign out');
+  await captureWhenVisible(app, 'Not sent yet: 1 Spark', 'sign-out-unsent', { hasVariants: true });
+});
+
 test('own Moment, and loading, sending and error states', async ({ openApp }) => {
   const [viewer, mira] = await Promise.all([createViewer(), createMira()]);
   const app = await openApp({ user: viewer });

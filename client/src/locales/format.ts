@@ -37,9 +37,9 @@ export function formatDay(timestamp: number, now: number): string {
   return formatDate(timestamp, { day: 'numeric', month: 'short', year });
 }
 
-/** "40 s", "5 min", "3 h" or "2 days", rounded down to the largest unit. */
+/** "40 s", "5 min", "3 h" or "2 days". Days are rounded to the nearest, so that a new 7-day wait reads "7 days". */
 export function formatDuration(durationMs: number): string {
-  if (durationMs >= DAY_MS) return i18n.t('core.time.days', { count: Math.floor(durationMs / DAY_MS) });
+  if (durationMs >= DAY_MS) return i18n.t('core.time.days', { count: Math.round(durationMs / DAY_MS) });
   if (durationMs >= HOUR_MS) return i18n.t('core.time.hours', { count: Math.floor(durationMs / HOUR_MS) });
   if (durationMs >= MINUTE_MS) return i18n.t('core.time.minutes', { count: Math.floor(durationMs / MINUTE_MS) });
   return i18n.t('core.time.seconds', { count: Math.max(1, Math.floor(durationMs / SECOND_MS)) });

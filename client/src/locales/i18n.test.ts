@@ -2,7 +2,7 @@ import { ApiError, DAY_MS, errorReasonSchema, HOUR_MS, MINUTE_MS } from '@nearli
 import { de } from './de';
 import { en } from './en';
 import { getErrorText } from './errorText';
-import { formatList, formatRelativeTime } from './format';
+import { formatDuration, formatList, formatRelativeTime } from './format';
 import { i18n } from './i18n';
 
 afterEach(() => i18n.changeLanguage('en'));
@@ -26,6 +26,10 @@ it.each([
   await i18n.changeLanguage(locale);
 
   expect(formatRelativeTime(0, ageMs)).toBe(expectedText);
+});
+
+it.each([-MINUTE_MS, MINUTE_MS])('formats a duration of 7 days and %i ms as "7 days"', (offsetMs) => {
+  expect(formatDuration(7 * DAY_MS + offsetMs)).toBe('7 days');
 });
 
 it('joins a list in the current language', async () => {

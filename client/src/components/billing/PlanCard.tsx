@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useUser } from '../../hooks/useSession';
 import type { StoreFeature } from '../../navigation/openStore';
 import type { StoreProduct } from '../../services/billing/Billing';
-import { Button, HeroBackground, Icon, Text } from '../shared';
+import { openSubscriptionSettings } from '../../services/billing/openSubscriptionSettings';
+import { Button, HeroBackground, Icon, Text, type ButtonProps } from '../shared';
 import { PlanBenefits } from './PlanBenefits';
 import { getPlanOffers, type PlanOffer } from './planOffers';
 import { TermOption } from './TermOption';
@@ -34,16 +36,37 @@ export function PlanCard({
 }: PlanCardProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
-  const [monthCount, setMonthCount] = useState(12);
+  const { tierWillRenew } = useUser();
+  const [selectedMonthCount, setMonthCount] = useState<number>();
   const offers = getPlanOffers(products, tier);
+  const currentOffer = offers.find(({ productId }) => productId === currentSubscription?.productId);
+  const monthCount = selectedMonthCount ?? currentOffer?.monthCount ?? 12;
   const offer = offers.find((candidate) => candidate.monthCount === monthCount) ?? offers[0];
-  const isCurrent = offer?.productId === currentSubscription?.productId;
   // One store cannot replace the other's subscription, so the user would pay for both.
   const otherStore = currentSubscription?.store === store ? undefined : currentSubscription?.store;
 
   function getBadge({ productId, monthCount, savingPercent }: PlanOffer): string | null {
     if (productId === currentSubscription?.productId) return t('billing.currentBadge');
     return monthCount === 12 && savingPercent > 0 ? t('billing.saving', { percent: savingPercent }) : null;
+  }
+
+  function getButtonProps({ productId, monthCount, displayPrice }: PlanOffer): ButtonProps {
+    if (productId !== currentSubscription?.productId) {
+      return {
+        label: t(`billing.subscribe.months${monthCount}`, {
+          tier: t(`billing.tierNames.${tier}`),
+          price: displayPrice,
+        }),
+        variant: 'premium',
+        isLoading: busyProductId === productId,
+        isDisabled: otherStore !== undefined || (busyProductId ?? productId) !== productId,
+        onPress: () => onPurchase(productId),
+      };
+    }
+    const onPress = () => openSubscriptionSettings(currentSubscription.store);
+    return tierWillRenew
+      ? { label: t('billing.currentPlan'), variant: 'success', icon: 'checkmark', isDisabled: true, onPress }
+      : { label: t('billing.resumeRenewal'), variant: 'premium', icon: 'open-outline', onPress };
   }
 
   return (
@@ -70,21 +93,7 @@ export function PlanCard({
               />
             ))}
           </View>
-          <Button
-            label={
-              isCurrent
-                ? t('billing.currentPlan')
-                : t(`billing.subscribe.months${offer.monthCount}`, {
-                    tier: t(`billing.tierNames.${tier}`),
-                    price: offer.displayPrice,
-                  })
-            }
-            variant={isCurrent ? 'success' : 'premium'}
-            icon={isCurrent ? 'checkmark' : undefined}
-            isLoading={busyProductId === offer.productId}
-            isDisabled={isCurrent || otherStore !== undefined || (busyProductId ?? offer.productId) !== offer.productId}
-            onPress={() => onPurchase(offer.productId)}
-          />
+          <Button {...getButtonProps(offer)} />
           <Text variant="footnote" color="onHeroMuted" className="text-center">
             {otherStore === undefined
               ? t('billing.renewalNote')

@@ -1,31 +1,26 @@
 import { ApiError, type StoreName } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useTier } from '../../hooks/useSession';
 import { getErrorText } from '../../locales/errorText';
 import type { Billing } from '../../services/billing/Billing';
+import { openSubscriptionSettings } from '../../services/billing/openSubscriptionSettings';
 import { restorePurchases } from '../../services/billing/purchaseFlow';
 import { Button, FieldError, Icon, ListRow, RowGroup, showToast, Text } from '../shared';
 import { PlanRow } from './PlanRow';
-
-const MANAGEMENT_URLS: Record<StoreName, string> = {
-  appStore: 'https://apps.apple.com/account/subscriptions',
-  googlePlay: 'https://play.google.com/store/account/subscriptions',
-};
 
 /** The current plan, Restore purchases, and the renewal terms that both stores require. */
 export function StoreAccountSection({ billing, planStore }: { billing: Billing; planStore: StoreName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSubscribed = useTier() !== 'free';
-  const management = useAction(() => Linking.openURL(MANAGEMENT_URLS[planStore]));
   const restoration = useAction(async () => {
     const isRestored = await restorePurchases(billing);
     showToast(t(isRestored ? 'billing.restore.done' : 'billing.restore.empty'), { icon: 'refresh' });
   });
-  const error = restoration.error ?? management.error;
+  const { error } = restoration;
 
   return (
     <>
@@ -36,7 +31,7 @@ export function StoreAccountSection({ billing, planStore }: { billing: Billing; 
             icon="card-outline"
             title={t('billing.manage')}
             trailing={<Icon name="open-outline" size={18} color="borderStrong" />}
-            onPress={management.run}
+            onPress={() => openSubscriptionSettings(planStore)}
           />
         )}
         <ListRow

@@ -35,6 +35,7 @@ export const billing: typeof english = {
   saving: 'Spare {{percent}} %',
   currentBadge: 'Aktuell',
   currentPlan: 'Dein aktuelles Abo',
+  resumeRenewal: 'Abo fortsetzen',
   subscribe: {
     months1: '{{tier}} für {{price}} im Monat',
     months3: '{{tier}} für {{price}} im Quartal',

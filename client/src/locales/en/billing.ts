@@ -33,6 +33,7 @@ export const billing = {
   saving: 'Save {{percent}}%',
   currentBadge: 'Current',
   currentPlan: 'Your current plan',
+  resumeRenewal: 'Turn renewal back on',
   subscribe: {
     months1: 'Get {{tier}} for {{price}} a month',
     months3: 'Get {{tier}} for {{price}} a quarter',

@@ -1,7 +1,10 @@
+import { getUsers } from '@nearlight/server/src/account/collections';
 import { callFunction } from '@nearlight/server/test/context';
+import { database } from '@nearlight/server/test/database';
 import { addStorePurchase } from '@nearlight/server/test/storeLedger';
 import { createUser, getUser, getWallet } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/sparkOutcomes';
 import { signOut } from '../../services/signOut';
@@ -50,6 +53,18 @@ describe('the catalog', () => {
     await openStore({}, { services: { billing: null } });
 
     await screen.findByText('Purchases are unavailable');
+  });
+
+  it('leads to the store’s settings for a plan that will not renew', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const user = await createUser();
+    await callFunction('syncPurchase', user, await addStorePurchase(user.id, 'pro_1_month'));
+    await getUsers(database).doc(user.id).update({ tierWillRenew: false });
+    await openStore({ feature: 'invisible' }, { user });
+
+    await pressButton('Turn renewal back on');
+
+    expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/account\/subscriptions$/));
   });
 
   it('sells no second subscription to a subscriber of the other store', async () => {

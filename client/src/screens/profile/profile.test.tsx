@@ -138,6 +138,20 @@ describe('setup', () => {
 
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
+
+  it('continues on return when location access was granted in Settings', async () => {
+    const app = await renderSetup('location', {
+      prepare: ({ fakes }) => fakes.locationSource.setState({ permission: 'requestable', promptResult: 'denied' }),
+    });
+    await pressButton('Allow location');
+    await screen.findByRole('button', { name: 'Open Settings' });
+
+    await app.moveToBackground();
+    app.fakes.locationSource.setState({ permission: 'granted' });
+    await app.moveToForeground();
+
+    expect(await screen.findByText('This is you')).toBeOnTheScreen();
+  });
 });
 
 describe('editing', () => {

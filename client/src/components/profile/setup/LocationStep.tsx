@@ -1,10 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { getErrorText } from '../../../locales/errorText';
 import { requestLocationAccess } from '../../../services/location/locationTracking';
-import { moveSetupStep } from '../../../stores/profileSetupStore';
+import { logError } from '../../../services/logError';
+import { getServices } from '../../../services/services';
+import { subscribeToResume } from '../../../stores/deviceStore';
+import { moveSetupStep, useProfileSetupStore } from '../../../stores/profileSetupStore';
 import { Banner, Button, FieldError, Illustration, ListRow, RowGroup } from '../../shared';
 import { SetupStepScreen } from './SetupStepScreen';
 
@@ -14,6 +17,11 @@ const PRIVACY_FACTS = [
   { id: 'foreground', icon: 'moon-outline' },
 ] as const;
 
+async function continueIfGranted(): Promise<void> {
+  const permission = await getServices().locationSource.getPermission();
+  if (permission === 'granted' && useProfileSetupStore.getState().step === 'location') moveSetupStep(1);
+}
+
 export function LocationStep() {
   const { t } = useTranslation();
   const [isDenied, setIsDenied] = useState(false);
@@ -21,6 +29,14 @@ export function LocationStep() {
     if ((await requestLocationAccess()) === 'granted') moveSetupStep(1);
     else setIsDenied(true);
   });
+
+  // The user returns from the system's settings.
+  useEffect(() => {
+    if (!isDenied) return;
+    return subscribeToResume(() => {
+      continueIfGranted().catch((error: unknown) => logError('The location permission could not be read.', error));
+    });
+  }, [isDenied]);
 
   return (
     <SetupStepScreen
