@@ -64,7 +64,11 @@ test('feed, reply and offline', async ({ openApp }) => {
   await expect(page.getByText(FEED[0].text)).toBeVisible();
   await captureScreen('feed', { hasVariants: true });
 
-  await page.getByTestId('moment-feed').getByText(/^under \d+ km$/).first().click();
+  await page
+    .getByTestId('moment-feed')
+    .getByText(/^under \d+ km$/)
+    .first()
+    .click();
   await expect(page.getByText('Distances are approximate')).toBeVisible();
   await captureScreen('band');
   await press('Got it');

@@ -161,9 +161,13 @@ test('offline, and a later refusal', async ({ openApp }) => {
 });
 
 test('signing out with a queued Spark', async ({ openApp }) => {
-  const { app } = await openMomentProfile(openApp);
+  const [viewer, mira] = await Promise.all([createViewer({}), createMira()]);
+  const app = await openApp({ user: viewer });
+  await app.navigate('ProfileDetail', { userId: mira.id, band: 1, source: 'pulse' });
+  await expect(app.page.getByRole('button', { name: 'Send Spark' })).toBeVisible();
   await app.goOffline();
   await pressButton(app, 'Send Spark');
+  await expect(app.page.getByText(/^Your Spark to Mira goes out/)).toBeHidden();
   await pressButton(app, 'Back');
   await app.page.getByRole('tab', { name: 'Profile' }).click();
   await pressButton(app, 'Sign out');
