@@ -2,6 +2,7 @@ import type { Position, User } from '@nearlight/common';
 import { connectToEmulators, createFakes, type Fakes } from '@nearlight/dev/client/createDevServices';
 import { LOOPBACK_HOST } from '@nearlight/dev/devApi';
 import { createSignInToken } from '@nearlight/dev/server/signIn';
+import { clearRegion } from '@nearlight/server/test/clearRegion';
 import { createRandomPosition } from '@nearlight/server/test/positions';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
@@ -52,10 +53,10 @@ async function deleteFirebaseApps(): Promise<void> {
 }
 
 /** Launches the whole app against the emulators, and resolves when its first screen is shown. One app per test. */
-export async function renderApp({ user, position, languageCode = 'en', services, prepare }: RenderOptions = {}) {
+export async function renderApp({ user, position = createRandomPosition(), languageCode = 'en', services, prepare }: RenderOptions = {}) {
   const network = await startNetwork();
   const fakes = createFakes();
-  fakes.locationSource.setState({ position: position ?? createRandomPosition() });
+  fakes.locationSource.setState({ position });
   device.setState({ languageCode });
   await prepare?.({ fakes, network });
 
@@ -63,7 +64,7 @@ export async function renderApp({ user, position, languageCode = 'en', services,
     const App = createApp({ ...connectToEmulators(LOOPBACK_HOST, network.ports), ...fakes, ...services });
     if (initialUser) await signIn(initialUser);
     const { unmount } = render(<App />);
-    cleanupSteps.splice(0, Infinity, unmount, deleteFirebaseApps, network.stop);
+    cleanupSteps.splice(0, Infinity, unmount, deleteFirebaseApps, network.stop, () => clearRegion(position));
     await waitForNavigator();
   }
 
