@@ -35,7 +35,8 @@ export async function startFaultProxy(
     const fault = await selectFault(exchange);
     if (fault === 'dropRequest') return void response.destroy();
 
-    const upstreamRequest = sendRequest({ host: LOOPBACK_HOST, port: targetPort, method, path: url, headers });
+    // The Firestore emulator resets connections that it has declared reusable, so each request gets its own.
+    const upstreamRequest = sendRequest({ host: LOOPBACK_HOST, port: targetPort, method, path: url, headers, agent: false });
     upstreamRequest.on('error', () => response.destroy());
     upstreamRequest.end(body).on('response', (upstreamResponse) => {
       response.on('close', () => upstreamResponse.destroy());
@@ -49,6 +50,8 @@ export async function startFaultProxy(
   const server = createServer((request, response) => {
     forwardRequest(request, response).catch(() => response.destroy());
   });
+  // Closing an idle connection can race with the client's next request on it.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
   return {
