@@ -15,7 +15,8 @@ import { inspect } from 'node:util';
 import { sendTypedText, waitForMessages } from '../test/chat';
 import { CELL_PATTERN, decodeTokens, findCoordinates, getReceivedText, getSentText } from '../test/privacy';
 import { renderApp } from '../test/renderApp';
-import { createEmailAddress, pressButton, signInWithEmail } from '../test/signInSteps';
+import { createEmailAddress, signInWithEmail } from '../test/signInSteps';
+import { pressButton, typeText } from '../test/steps';
 import { getUserId } from './stores/authStore';
 
 const FUNCTIONS_LOG_PATH = path.resolve(__dirname, '../../emulators.log');
@@ -46,10 +47,6 @@ async function createOtherUser() {
   });
   await callFunction('createMoment', user, { cell: other.cell, text: MOMENT_TEXT });
   return user;
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function pickOptions(...labels: string[]) {

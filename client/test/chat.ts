@@ -2,10 +2,6 @@ import { listMessages } from '@nearlight/server/test/messages';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from './renderApp';
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 /** Launches the app, and resolves when the conversation has loaded. */
 export async function openConversation(user, chatId: string) {
   const app = await renderApp({ user });
@@ -16,7 +12,8 @@ export async function openConversation(user, chatId: string) {
 
 export async function sendTypedText(text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await pressButton('Send');
+  // Not pressButton: the button stays disabled for a text that is too long.
+  fireEvent.press(await screen.findByRole('button', { name: 'Send' }));
 }
 
 /** Waits until the server holds exactly these messages after the first `skippedCount`. */

@@ -53,7 +53,13 @@ async function deleteFirebaseApps(): Promise<void> {
 }
 
 /** Launches the whole app against the emulators, and resolves when its first screen is shown. One app per test. */
-export async function renderApp({ user, position = createRandomPosition(), languageCode = 'en', services, prepare }: RenderOptions = {}) {
+export async function renderApp({
+  user,
+  position = createRandomPosition(),
+  languageCode = 'en',
+  services,
+  prepare,
+}: RenderOptions = {}) {
   const network = await startNetwork();
   const fakes = createFakes();
   fakes.locationSource.setState({ position });
@@ -97,3 +103,5 @@ export async function renderApp({ user, position = createRandomPosition(), langu
     },
   };
 }
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;

@@ -1,19 +1,16 @@
 import { readSignInCode } from '@nearlight/dev/server/signIn';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
+import { pressButton, typeText } from './steps';
 
 export function createEmailAddress(): string {
   return `${randomUUID()}@example.com`;
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 /** Goes from the welcome screen to the code screen. */
 export async function requestCode(email: string): Promise<void> {
   await pressButton('Continue with e-mail');
-  fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
+  await typeText('E-mail address', email);
   await pressButton('Send code');
   await screen.findByLabelText('6-digit code');
 }

@@ -11,16 +11,14 @@ import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser, getWallet, type UserOptions } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { navigationRef } from '../src/navigation/navigationRef';
 import { signOut } from '../src/services/signOut';
 import { useAuthStore } from '../src/stores/authStore';
 import { useSparkOverlayStore } from '../src/stores/sparkOverlayStore';
-import { renderApp } from './renderApp';
-
-type App = Awaited<ReturnType<typeof renderApp>>;
+import { renderApp, type RenderedApp } from './renderApp';
+import { pressButton, typeText, waitForRoute } from './steps';
 
 export interface SparkScenario {
-  app: App;
+  app: RenderedApp;
   /** Signed in. */
   sender: User;
   /** Named Mira. */
@@ -38,14 +36,6 @@ export interface SparkPath {
   reachControl(scenario: SparkScenario): Promise<() => void>;
   /** Navigates from that control to the recipient's profile. */
   reachProfile(scenario: SparkScenario): Promise<unknown>;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export function waitForRoute(name: string): Promise<void> {
-  return waitFor(() => expect(navigationRef.isReady() && navigationRef.getCurrentRoute()?.name).toBe(name));
 }
 
 /** Declares one test for each outcome of a Spark that is sent by `path`. */
@@ -77,7 +67,7 @@ export function describeSparkOutcomes(path: SparkPath): void {
     const scenario = await startScenario({ wallet: { ultraBalance: 2 } });
     await path.reachProfile(scenario);
     await pressButton('Ultra Spark');
-    fireEvent.changeText(await screen.findByLabelText('Your message'), message);
+    await typeText('Your message', message);
     await pressButton('Send Ultra Spark');
     return scenario;
   }

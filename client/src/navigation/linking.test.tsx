@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { getStackRouteNames } from '../../test/push';
 import { renderApp } from '../../test/renderApp';
-import { waitForRoute } from '../../test/sparkOutcomes';
+import { waitForRoute } from '../../test/steps';
 
 function setLaunchUrl(url: string | null) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);

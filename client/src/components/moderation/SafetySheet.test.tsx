@@ -11,7 +11,7 @@ import { createSpark } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, waitForRoute } from '../../../test/sparkOutcomes';
+import { pressButton, waitForRoute } from '../../../test/steps';
 
 const MOMENT_TEXT = 'Sunrise swim tomorrow. Brave enough?';
 const MENU_LABEL = 'Report or block Mira';

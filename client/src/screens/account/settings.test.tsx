@@ -5,7 +5,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { renderApp } from '../../../test/renderApp';
-import { createEmailAddress, pressButton, signInWithEmail } from '../../../test/signInSteps';
+import { createEmailAddress, signInWithEmail } from '../../../test/signInSteps';
+import { pressButton, typeText } from '../../../test/steps';
 import { getUserId } from '../../stores/authStore';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -20,7 +21,7 @@ async function renderSettings(user) {
 
 async function confirmDeletion(confirmation = 'DELETE') {
   await pressButton('Delete account');
-  fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), confirmation);
+  await typeText('Type DELETE to confirm', confirmation);
   await pressButton('Delete my account');
 }
 
@@ -56,7 +57,7 @@ it('keeps the delete button disabled until the whole word is typed', async () =>
   await renderSettings();
   await pressButton('Delete account');
 
-  fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELET');
+  await typeText('Type DELETE to confirm', 'DELET');
 
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 });

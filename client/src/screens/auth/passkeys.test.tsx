@@ -1,6 +1,7 @@
 import { createUser } from '@nearlight/server/test/users';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/steps';
 import { getServices } from '../../services/services';
 import { signOut } from '../../services/signOut';
 import { closePasskeyOffer, usePasskeyStore } from '../../stores/passkeyStore';
@@ -9,10 +10,6 @@ const OFFER_TITLE = 'Skip the code next time';
 
 function renderWithPasskeys(user?) {
   return renderApp({ user, prepare: ({ fakes }) => fakes.passkeyClient.setState({ isSupported: true }) });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function acceptOffer() {

@@ -2,7 +2,8 @@ import { createUser } from '@nearlight/server/test/users';
 import { readSignInCode } from '@nearlight/dev/server/signIn';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { createEmailAddress, pressButton, requestCode, signInWithEmail } from '../../../test/signInSteps';
+import { createEmailAddress, requestCode, signInWithEmail } from '../../../test/signInSteps';
+import { pressButton, typeText } from '../../../test/steps';
 import { getServices } from '../../services/services';
 
 function enterCode(code) {
@@ -24,7 +25,7 @@ it('names a malformed address without sending it', async () => {
   const { network } = await renderApp();
   await pressButton('Continue with e-mail');
 
-  fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'sam@example');
+  await typeText('E-mail address', 'sam@example');
   await pressButton('Send code');
 
   expect(screen.getByText(/doesn’t look like an e-mail address/)).toBeOnTheScreen();
@@ -76,7 +77,7 @@ it('acceptance 11: a birth date 17 years ago blocks the account, across sign-ins
   await renderApp();
   await signInWithEmail(email);
 
-  fireEvent.changeText(await screen.findByLabelText('Day'), '1');
+  await typeText('Day', '1');
   fireEvent.changeText(screen.getByLabelText('Month'), '1');
   fireEvent.changeText(screen.getByLabelText('Year'), String(new Date().getFullYear() - 17));
   await pressButton('Continue');

@@ -6,7 +6,7 @@ import { createUser, getUser, getWallet } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, waitForRoute } from '../../../test/sparkOutcomes';
+import { pressButton, waitForRoute } from '../../../test/steps';
 import { signOut } from '../../services/signOut';
 
 async function openStore(params = {}, options = {}) {

@@ -11,8 +11,9 @@ import {
 } from '@nearlight/server/test/messages';
 import { createUser } from '@nearlight/server/test/users';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { openConversation, pressButton, sendTypedText, waitForMessages } from '../../../test/chat';
+import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/steps';
 import * as rowFrameModule from '../../components/chat/RowFrame';
 import * as chatPreviewModule from '../../hooks/useChatPreview';
 import { signOut } from '../../services/signOut';

@@ -10,8 +10,9 @@ import {
 } from '@nearlight/server/test/messages';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { openConversation, pressButton, sendTypedText, waitForMessages } from '../../../test/chat';
+import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
 import { audioRecorder, mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
+import { pressButton } from '../../../test/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { cachedFiles, unsentFiles } from '../../services/media/mediaFiles';
 import { signOut } from '../../services/signOut';

@@ -7,7 +7,7 @@ import { listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/signInSteps';
+import { pressButton } from '../../../test/steps';
 import { useLocationStore } from '../../stores/locationStore';
 import { useOwnMomentsStore } from '../../stores/momentsStore';
 

@@ -6,7 +6,7 @@ import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, waitForRoute } from '../../../test/sparkOutcomes';
+import { pressButton, waitForRoute } from '../../../test/steps';
 import { useChatListStore } from '../../stores/chatListStore';
 
 const REPLY_QUOTE = '“I have a spare racket. Saturday?”';

@@ -3,14 +3,10 @@ import { createOnboardingUser, createUser, getProfile, getUser } from '@nearligh
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/signInSteps';
+import { pressButton, typeText } from '../../../test/steps';
 import { useProfileSetupStore } from '../../stores/profileSetupStore';
 
 const MODERATION_MESSAGE = "This content can't be posted";
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 function pickOptions(...names) {
   for (const name of names) fireEvent.press(screen.getByLabelText(name));

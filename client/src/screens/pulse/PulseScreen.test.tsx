@@ -8,7 +8,7 @@ import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { CELL_PATTERN, findCoordinates, getReceivedText, getSentText } from '../../../test/privacy';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/signInSteps';
+import { pressButton } from '../../../test/steps';
 import * as topInterestsModule from '../../components/pulse/TopInterests';
 import { navigationRef } from '../../navigation/navigationRef';
 import { storeFeed } from '../../services/pulse/pulseFeed';

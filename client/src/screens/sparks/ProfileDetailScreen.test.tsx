@@ -11,7 +11,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { getStackRouteNames } from '../../../test/push';
 import { renderApp } from '../../../test/renderApp';
-import { describeSparkOutcomes, pressButton, waitForRoute } from '../../../test/sparkOutcomes';
+import { describeSparkOutcomes } from '../../../test/sparkOutcomes';
+import { pressButton, typeText, waitForRoute } from '../../../test/steps';
 import { submitSpark } from '../../services/sparks/submitSpark';
 import { SPARK_PAGE_SIZE, useSparksStore } from '../../stores/sparksStore';
 
@@ -184,7 +185,7 @@ describe('Profile detail', () => {
     const [user, other] = await createUsers({ wallet: { ultraBalance: 1 } });
     await openProfile(user, other);
     await pressButton('Ultra Spark');
-    fireEvent.changeText(await screen.findByLabelText('Your message'), 'Which jetty?');
+    await typeText('Your message', 'Which jetty?');
     await createSpark(other, user);
 
     await pressButton('Send Ultra Spark');
@@ -195,7 +196,7 @@ describe('Profile detail', () => {
   it('keeps the Ultra message when the sheet is closed', async () => {
     await openProfile(...(await createUsers()));
     await pressButton('Ultra Spark');
-    fireEvent.changeText(await screen.findByLabelText('Your message'), 'Half a thought');
+    await typeText('Your message', 'Half a thought');
 
     await pressButton('Close');
     await waitFor(() => expect(screen.queryByLabelText('Your message')).not.toBeOnTheScreen());

@@ -3,7 +3,7 @@ import { createUser, getUser } from '@nearlight/server/test/users';
 import { seedFailedVerification } from '@nearlight/server/test/verification';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/signInSteps';
+import { pressButton } from '../../../test/steps';
 import { useSessionStore } from '../../stores/sessionStore';
 
 let user;

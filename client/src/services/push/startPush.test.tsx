@@ -7,13 +7,13 @@ import { createUser } from '@nearlight/server/test/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
-import { renderAppWithPushes, waitForPush, waitForPushToken, type App } from '../../../test/push';
-import { renderApp } from '../../../test/renderApp';
-import { pressButton, waitForRoute } from '../../../test/sparkOutcomes';
+import { renderAppWithPushes, waitForPush, waitForPushToken } from '../../../test/push';
+import { renderApp, type RenderedApp } from '../../../test/renderApp';
+import { pressButton, waitForRoute } from '../../../test/steps';
 import { selectLanguage } from '../../stores/languageStore';
 import { signOut } from '../signOut';
 
-const getPushState = (app: App) => app.fakes.push.store.getState();
+const getPushState = (app: RenderedApp) => app.fakes.push.store.getState();
 
 async function signOutAndWait() {
   await act(signOut);
