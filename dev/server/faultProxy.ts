@@ -36,7 +36,14 @@ export async function startFaultProxy(
     if (fault === 'dropRequest') return void response.destroy();
 
     // The Firestore emulator resets connections that it has declared reusable, so each request gets its own.
-    const upstreamRequest = sendRequest({ host: LOOPBACK_HOST, port: targetPort, method, path: url, headers, agent: false });
+    const upstreamRequest = sendRequest({
+      host: LOOPBACK_HOST,
+      port: targetPort,
+      method,
+      path: url,
+      headers,
+      agent: false,
+    });
     upstreamRequest.on('error', () => response.destroy());
     upstreamRequest.end(body).on('response', (upstreamResponse) => {
       response.on('close', () => upstreamResponse.destroy());
