@@ -36,7 +36,7 @@ it('opens the launch link only after sign-in', async () => {
 });
 
 if (Platform.OS === 'android') {
-  it('goes back from a linked screen through its tab to Pulse', async () => {
+  it('goes back from a linked screen through its tab to Pulse with Android’s back button', async () => {
     const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
     const app = await renderApp({ user: await createUser() });
     await app.navigate('Tabs', { screen: 'Chats' });
