@@ -12,6 +12,12 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
 }));
 
+// jest-expo has no mock of these two Android modules.
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+  ExpoNotificationChannelGroupManager: {},
+});
+
 it('boots the production entry to the Welcome screen', async () => {
   Object.assign(process.env, {
     EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
