@@ -59,7 +59,7 @@ module.exports = {
     createPhoneProject('android'),
   ],
   // A contended transaction on the emulator takes several seconds, and so does the first render of the app.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   // The Firestore SDKs keep idle connections open for 45 seconds.
   forceExit: true,
 };

@@ -31,6 +31,9 @@ interface RenderOptions {
 // Firestore logs each connection that goOffline or the end of a test closes.
 setLogLevel('silent');
 
+// xhr2 cannot stream a response. The SDK would detect that only after a timeout, at every launch.
+const FIRESTORE_SETTINGS = { experimentalForceLongPolling: true };
+
 const cleanupSteps: (() => unknown)[] = [];
 
 afterEach(async () => {
@@ -67,7 +70,11 @@ export async function renderApp({
   await prepare?.({ fakes, network });
 
   async function launchApp(initialUser?: Pick<User, 'id'>) {
-    const App = createApp({ ...connectToEmulators(LOOPBACK_HOST, network.ports), ...fakes, ...services });
+    const App = createApp({
+      ...connectToEmulators(LOOPBACK_HOST, network.ports, FIRESTORE_SETTINGS),
+      ...fakes,
+      ...services,
+    });
     if (initialUser) await signIn(initialUser);
     const { unmount } = render(<App />);
     cleanupSteps.splice(0, Infinity, unmount, deleteFirebaseApps, network.stop, () => clearRegion(position));

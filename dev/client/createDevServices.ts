@@ -2,7 +2,7 @@ import { createFirebase } from '@nearlight/client/src/services/firebase';
 import { functionsMediaStore } from '@nearlight/client/src/services/media/functionsMediaStore';
 import type { Services } from '@nearlight/client/src/services/services';
 import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator, type FirestoreSettings } from 'firebase/firestore';
 import { Platform } from 'react-native';
 import { DEMO_CITY_CENTRE, getFunctionsUrl, PORTS, PROJECT_ID } from '../devApi';
 import { createFakeBilling } from './FakeBilling';
@@ -29,6 +29,7 @@ export type Fakes = ReturnType<typeof createFakes>;
 export function connectToEmulators(
   host: string,
   ports: Pick<typeof PORTS, 'auth' | 'firestore' | 'functions'> = PORTS,
+  firestoreSettings?: FirestoreSettings,
 ): Pick<Services, 'config' | 'auth' | 'firestore' | 'mediaStore'> {
   const config = {
     firebase: { apiKey: 'demo-api-key', projectId: PROJECT_ID },
@@ -38,7 +39,7 @@ export function connectToEmulators(
   };
   // A browser has no Keychain.
   const persistence = Platform.OS === 'web' ? browserLocalPersistence : undefined;
-  const { auth, firestore } = createFirebase(config.firebase, persistence);
+  const { auth, firestore } = createFirebase(config.firebase, persistence, firestoreSettings);
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, ports.firestore);
   return { config, auth, firestore, mediaStore: functionsMediaStore };

@@ -19,7 +19,7 @@ interface Step {
 
 const REPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'test-results');
 // More workers only queue at the emulators.
-const WORKER_COUNT = Math.min(availableParallelism(), 4);
+const WORKER_COUNT = Math.min(availableParallelism(), 3);
 
 // Both presets run the same JavaScript, so Android repeats only the acceptance checks, the entries and its own branches.
 const ANDROID_TEST_PATTERN = 'acceptance \\d+:|boots the|Android';

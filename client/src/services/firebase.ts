@@ -1,7 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore, type FirestoreSettings } from 'firebase/firestore';
 import type { Config } from './config';
 import type { Services } from './services';
 
@@ -24,7 +24,8 @@ export function createSecurePersistence(): Persistence {
 export function createFirebase(
   options: Config['firebase'],
   persistence = createSecurePersistence(),
+  firestoreSettings: FirestoreSettings = {},
 ): Pick<Services, 'auth' | 'firestore'> {
   const app = initializeApp(options);
-  return { auth: initializeAuth(app, { persistence }), firestore: getFirestore(app) };
+  return { auth: initializeAuth(app, { persistence }), firestore: initializeFirestore(app, firestoreSettings) };
 }
