@@ -9,7 +9,7 @@ import {
   productIdSchema,
   pushMessageSchema,
 } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import firebaseConfig from '../firebase.dev.json';
 
 export const PROJECT_ID = 'demo-nearlight';

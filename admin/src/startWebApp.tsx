@@ -1,7 +1,7 @@
 import { findWebPage, type Operator } from '@nearlight/common';
 import { lazy, StrictMode, Suspense, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { z } from 'zod';
+import * as z from 'zod';
 import { ErrorBoundary } from './components/shared/ErrorBoundary';
 import './global.css';
 import { LegalScreen } from './screens/public/LegalScreen';

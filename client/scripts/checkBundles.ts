@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const BUNDLE_DIRECTORY = path.resolve(__dirname, '../dist/_expo/static/js');
 const MAX_BUNDLE_MEGABYTES = 7;

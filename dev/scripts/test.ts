@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
 import { ensureTestBackend } from './backend';
 import { ROOT_DIRECTORY, runProcess, runScript } from './processes';
 

@@ -2,7 +2,7 @@ import type { ServerAdapters } from '@nearlight/server/src/adapters/serverAdapte
 import { createFunctions } from '@nearlight/server/src/createFunctions';
 import { subscribe } from 'node:diagnostics_channel';
 import { ServerResponse } from 'node:http';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const requestStartSchema = z.object({ response: z.instanceof(ServerResponse) });
 

@@ -2,7 +2,7 @@ import { idSchema } from '@nearlight/common';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getModerators } from '../src/moderation/collections';
 import { grantModeratorRole, revokeModeratorRole } from '../src/moderation/moderator/moderatorRole';
 

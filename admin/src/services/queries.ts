@@ -1,6 +1,6 @@
 import { auditEntrySchema, hiddenContentSchema, pendingContentSchema, reportSchema } from '@nearlight/common';
 import { collection, limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { getServices } from './services';
 
 export interface LiveQuery<Model> {

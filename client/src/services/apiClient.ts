@@ -9,7 +9,7 @@ import {
 } from '@nearlight/common';
 import axios, { isAxiosError, isCancel } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
-import { z } from 'zod';
+import * as z from 'zod';
 import { hasErrorReason, NetworkError, SessionEndedError } from './apiErrors';
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;

@@ -1,5 +1,5 @@
 import { blockSchema, timestampSchema, type Block } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 interface BlockState {

@@ -1,5 +1,5 @@
 import { CHAT_PAGE_SIZE, chatSummarySchema, countSchema, timestampSchema, type ChatSummary } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 interface ChatListState {

@@ -6,7 +6,7 @@ import {
   type Chat,
   type Message,
 } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 import { updateCacheEntries } from './mediaCacheStore';
 

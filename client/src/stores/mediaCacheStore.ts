@@ -1,5 +1,5 @@
 import { timestampSchema, type Message } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createFileName } from '../services/media/mediaFiles';
 import { createAccountStore } from './accountStore';
 

@@ -9,7 +9,7 @@ import {
   type MomentsCursor,
   type OwnMoment,
 } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 const MAX_SAVED_FEED_LENGTH = 2 * MOMENTS_PAGE_SIZE;

@@ -1,5 +1,5 @@
 import { notificationSchema, timestampSchema, type AppNotification } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 export const NOTIFICATION_PAGE_SIZE = 50;

@@ -1,5 +1,5 @@
 import { passkeySchema, timestampSchema, type Passkey } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 interface PasskeyState {

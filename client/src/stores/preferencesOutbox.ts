@@ -1,6 +1,6 @@
 import { preferencesSchema, type Preferences } from '@nearlight/common';
 import { doc, setDoc } from 'firebase/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getServices } from '../services/services';
 import { getUserId } from './authStore';
 import { createOutbox } from './outbox';

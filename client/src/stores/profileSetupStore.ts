@@ -1,5 +1,5 @@
 import { profileSchema } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 export const SETUP_STEPS = ['name', 'bio', 'interests', 'intentions', 'languages', 'location', 'review'] as const;

@@ -10,7 +10,7 @@ import {
   type PulseFilters,
   type PulsePage,
 } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 export interface PulseSettings {

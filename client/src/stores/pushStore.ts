@@ -1,5 +1,5 @@
 import type { PushData } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { create } from 'zustand';
 import type { Permission } from '../services/permission';
 import type { PushAction } from '../services/push/Push';

@@ -8,7 +8,7 @@ import {
   type User,
   type Wallet,
 } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 interface SessionState {

@@ -6,7 +6,7 @@ import {
   type Verification,
   type VerificationChallenge,
 } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 interface Capture {

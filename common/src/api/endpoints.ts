@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { accountEndpoints } from '../account/api';
 import { authEndpoints } from '../auth/api';
 import { billingEndpoints } from '../billing/api';

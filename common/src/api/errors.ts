@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountErrorReasons } from '../account/api';
 import { authErrorReasons } from '../auth/api';
 import { billingErrorReasons } from '../billing/api';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The version of every stored Firestore document, written to its `formatVersion` field. */
 export const DATA_FORMAT_VERSION = 1;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptySchema } from '../api/primitives';
 import { localeSchema } from '../account/preferences';
 import { timeZoneSchema } from '../time';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MINUTE_MS } from '../time';
 
 export const SIGN_IN_CODE_LENGTH = 6;

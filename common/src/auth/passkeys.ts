@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptySchema, timestampSchema } from '../api/primitives';
 import { MINUTE_MS } from '../time';
 

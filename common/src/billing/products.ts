@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Tier } from './tiers';
 
 /** The same ids are registered in App Store Connect and the Play Console. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { countSchema, emptySchema, idSchema } from '../api/primitives';
 import { mediaKeySchema } from '../media/media';
 import { createTextSchema } from '../text';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 
 /** chats/{chatId}. Read by userA and userB while it is open. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 import { moderationStateSchema } from '../moderation/moderationState';
 import { messageKindSchema } from './chat';

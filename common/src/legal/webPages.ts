@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LEGAL_DOCUMENT_NAMES } from './legalDocument';
 
 const WEB_PAGES = [...LEGAL_DOCUMENT_NAMES, 'deleteAccount', 'admin'] as const;

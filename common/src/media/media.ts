@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { DAY_MS, SECOND_MS } from '../time';
 
 export const mediaKindSchema = z.enum(['image', 'voice', 'verification']);

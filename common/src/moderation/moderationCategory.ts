@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Why an automatic check refused or queued content. */
 export const moderationCategorySchema = z.enum([

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** `pending` content is published and queued for a moderator. */
 export const moderationStateSchema = z.enum(['ok', 'pending', 'hidden']);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountStatusSchema } from '../account/user';
 import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 import { messageKindSchema } from '../chat/chat';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptySchema, idSchema, timestampSchema } from '../api/primitives';
 import { cellIdSchema } from '../pulse/grid';
 import { createTextSchema } from '../text';

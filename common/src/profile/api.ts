@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptySchema, idSchema } from '../api/primitives';
 import { createTextSchema } from '../text';
 import { intentionSchema, interestSchema, languageSchema } from './catalog';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // These ids are stored in profiles: add to the lists, and never rename or remove an entry.
 

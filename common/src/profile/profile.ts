@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../api/primitives';
 import { hasFeature, type PaidFeature, type Subscription } from '../billing/tiers';
 import { moderationStateSchema } from '../moderation/moderationState';

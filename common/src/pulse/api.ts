@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptySchema } from '../api/primitives';
 import { cellIdSchema } from './grid';
 import { pulseFeedSchema, pulsePageSchema } from './pulseFeed';

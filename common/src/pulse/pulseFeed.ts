@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { timestampSchema } from '../api/primitives';
 import { profileCardSchema } from '../profile/profileCard';
 import { MINUTE_MS } from '../time/durations';

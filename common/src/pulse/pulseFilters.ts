@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { intentionSchema, languageSchema } from '../profile/catalog';
 import { distanceBandSchema, MAX_DISTANCE_BAND } from './grid';
 import { getSharedIds } from './matchScore';

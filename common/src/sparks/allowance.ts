@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { countSchema } from '../api/primitives';
 import { getEffectiveTier, type Subscription, type Tier } from '../billing/tiers';
 import type { Wallet } from './wallet';

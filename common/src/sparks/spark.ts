@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
 import { moderationStateSchema } from '../moderation/moderationState';
 import { distanceBandSchema } from '../pulse/grid';

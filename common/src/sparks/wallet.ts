@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 
 /** wallets/{userId}. Read by its owner; written only by the server. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A date without a time or a zone, as YYYY-MM-DD. Rejects dates that do not exist, such as 31 February. */
 export const calendarDateSchema = z.iso.date();

@@ -13,7 +13,7 @@ import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import { createPresence } from '@nearlight/server/test/presence';
 import { createUser, getUser } from '@nearlight/server/test/users';
-import { z } from 'zod';
+import * as z from 'zod';
 import { DEMO_CITY_CENTRE } from '../../devApi';
 import { createDevAdapters } from '../createDevAdapters';
 import demoUsersJson from './demoUsers.json';

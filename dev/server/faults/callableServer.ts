@@ -4,7 +4,7 @@ import { callableDefinitions, createPublicContext } from '@nearlight/server/test
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { z } from 'zod';
+import * as z from 'zod';
 import { LOOPBACK_HOST } from '../../devApi';
 
 interface Callable extends Pick<CallableDefinition, 'execute'> {

@@ -1,6 +1,6 @@
 import { idSchema, preferencesSchema, timestampSchema, userSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { openCollection } from '../core/collections';
 
 export function getUsers(database: Firestore) {

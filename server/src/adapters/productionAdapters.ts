@@ -1,5 +1,5 @@
 import { getFirestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readServerConfig } from '../core/config';
 import { readEnvironment } from '../core/environment';
 import { moderateImage } from '../media/moderateImage';

@@ -1,6 +1,6 @@
 import { countSchema, idSchema, timestampSchema, userSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { openCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { createKeyedHash } from '../core/identifiers';

@@ -1,5 +1,5 @@
 import type { StoreName } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { jwsPayloadSchema } from '../adapters/billing/jwsPayload';
 import type { ServerContext } from '../core/context';
 import { logError } from '../core/errors';

@@ -7,7 +7,7 @@ import {
   type ParsedRequest,
 } from '@nearlight/common';
 import { onCall, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
-import { z } from 'zod';
+import * as z from 'zod';
 import { authorizeCaller, type AccessOptions } from './authorization';
 import type { PublicRequestContext, RequestContext, ServerContext } from './context';
 import { convertToApiError, convertToHttpsError, createValidationError } from './errors';

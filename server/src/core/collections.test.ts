@@ -1,5 +1,5 @@
 import { DATA_FORMAT_VERSION } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { database } from '../../test/database';
 import { openCollection } from './collections';
 

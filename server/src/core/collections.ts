@@ -6,7 +6,7 @@ import type {
   FirestoreDataConverter,
   Transaction,
 } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /** Stamps each written document with the format version, and validates each one that is read. */
 export function createConverter<Model extends DocumentData>(schema: z.ZodType<Model>): FirestoreDataConverter<Model> {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Validates process.env against `schema`. The error names each missing or invalid variable, and no value. */
 export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {

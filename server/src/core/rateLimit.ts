@@ -1,6 +1,6 @@
 import { ApiError, timestampSchema } from '@nearlight/common';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { deleteInBatches } from './batches';
 import { openCollection } from './collections';
 import type { ServerContext } from './context';

@@ -1,6 +1,6 @@
 import { ApiError, countSchema, idSchema, mediaKindSchema, timestampSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { openCollection } from '../core/collections';
 
 /** media/{mediaId}. Server-only. The bytes are in the MediaStore, under the same id. */

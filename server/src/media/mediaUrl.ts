@@ -1,6 +1,6 @@
 import { idSchema, MINUTE_MS } from '@nearlight/common';
 import { timingSafeEqual } from 'node:crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerContext } from '../core/context';
 import { createKeyedHash } from '../core/identifiers';
 

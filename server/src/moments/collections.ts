@@ -9,7 +9,7 @@ import {
 } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import { v5 as createNameBasedUuid } from 'uuid';
-import { z } from 'zod';
+import * as z from 'zod';
 import { openCollection } from '../core/collections';
 
 /** A random number that orders equal timestamps, so that a cursor need not hold the id of a filtered document. */

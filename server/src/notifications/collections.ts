@@ -1,6 +1,6 @@
 import { devicePushTokenSchema, idSchema, notificationSchema, timestampSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createConverter, openCollection } from '../core/collections';
 
 export function getNotifications(database: Firestore, userId: string) {

@@ -1,6 +1,6 @@
 import { idSchema, sparkSchema, timestampSchema, walletSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { openCollection } from '../core/collections';
 
 /** The state between two users, in one server-only document, which also serializes crossed Sparks. */

@@ -1,6 +1,6 @@
 import { idSchema } from '@nearlight/common';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { openCollection } from '../core/collections';
 import type { RequestContext } from '../core/context';
 

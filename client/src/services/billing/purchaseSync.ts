@@ -1,5 +1,5 @@
 import { isSubscriptionProduct, storeTransactionSchema, type StoreTransaction } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { playHaptic } from '../../components/shared/haptics';
 import { getRefusalText } from '../../locales/errorText';
 import { i18n } from '../../locales/i18n';

@@ -1,5 +1,5 @@
 import { countSchema, idSchema } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { recordingSchema } from '../../stores/draftStore';
 import type { OutboxEntry } from '../outboxProcessor';
 

@@ -1,7 +1,7 @@
 import { notificationKindSchema, idSchema } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { i18n } from '../../locales/i18n';
 import { useAuthStore } from '../../stores/authStore';
 import { subscribeToResume } from '../../stores/deviceStore';

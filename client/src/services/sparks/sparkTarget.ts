@@ -1,5 +1,5 @@
 import { distanceBandSchema, idSchema, sparkSourceSchema } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The recipient of a Spark, and where the user found them. */
 export const sparkTargetSchema = z.object({

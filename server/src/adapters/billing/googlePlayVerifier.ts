@@ -1,5 +1,5 @@
 import { isSubscriptionProduct, type StoreTransaction } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { fetchStoreResource } from './fetchStoreResource';
 import type { PurchaseVerifier, StorePurchase } from './purchaseVerifier';
 

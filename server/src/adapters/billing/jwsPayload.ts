@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Decodes the payload of a compact JWS. It does not check the signature. */
 export const jwsPayloadSchema = z

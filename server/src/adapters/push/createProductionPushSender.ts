@@ -1,5 +1,5 @@
 import { getApp } from 'firebase-admin/app';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readEnvironment } from '../../core/environment';
 import type { PushSender } from './PushSender';
 

@@ -1,7 +1,7 @@
 import { countSchema, idSchema, passkeySchema, timestampSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 import { openCollection } from '../../core/collections';
 
 const storedPasskeySchema = passkeySchema.extend({
