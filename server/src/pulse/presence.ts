@@ -7,7 +7,7 @@ import {
   type Profile,
   type User,
 } from '@nearlight/common';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type PartialWithFieldValue } from 'firebase-admin/firestore';
 import { getAge } from '../account/getAge';
 import type { RequestContext } from '../core/context';
 import { enforceRateLimit } from '../core/rateLimit';
@@ -42,12 +42,14 @@ export function buildPresence(user: User, profile: Profile, cell: string | null,
   };
 }
 
-/** Stores that the caller is in `cell` now. Every search calls it, so a viewer is seen where they look. */
-export async function recordPresence(context: RequestContext, cell: string | null): Promise<Presence> {
+/** Returns the caller's presence in `cell`, and the fields that store it by a merge. Counts a change of cell. */
+export async function preparePresence(
+  context: RequestContext,
+  cell: string | null,
+): Promise<{ presence: Presence; fields: PartialWithFieldValue<Presence> }> {
   const { database, user, now } = context;
-  const reference = getPresences(database).doc(user.id);
   const [presenceSnapshot, profileSnapshot] = await Promise.all([
-    reference.get(),
+    getPresences(database).doc(user.id).get(),
     getProfiles(database).doc(user.id).get(),
   ]);
   const previousPresence = presenceSnapshot.data();
@@ -67,6 +69,12 @@ export async function recordPresence(context: RequestContext, cell: string | nul
     }),
   };
   const isSearchExpired = (previousPresence?.feedSearch?.refreshedAt ?? now) <= now - PULSE_FEED_LIFETIME_MS;
-  await reference.set(isSearchExpired ? { ...presence, feedSearch: FieldValue.delete() } : presence, { merge: true });
+  return { presence, fields: isSearchExpired ? { ...presence, feedSearch: FieldValue.delete() } : presence };
+}
+
+/** Stores that the caller is in `cell` now. Every search does so, and a viewer is therefore seen where they look. */
+export async function recordPresence(context: RequestContext, cell: string | null): Promise<Presence> {
+  const { presence, fields } = await preparePresence(context, cell);
+  await getPresences(context.database).doc(context.userId).set(fields, { merge: true });
   return presence;
 }

@@ -10,7 +10,7 @@ import type { RequestContext } from '../core/context';
 import { checkRateLimit } from '../core/rateLimit';
 import { runReadOnlyTransaction } from '../core/transactions';
 import { getPresences, getPulseFeeds } from './collections';
-import { recordPresence } from './presence';
+import { preparePresence, recordPresence } from './presence';
 import { decodeCursor, encodeCursor } from './pulseCursor';
 import { PULSE_REFRESH_RATE_LIMIT } from './rateLimits';
 import { searchNearby } from './searchNearby';
@@ -25,18 +25,14 @@ export async function refreshPulse(
 ): Promise<PulseFeed> {
   const { database, userId, now } = context;
   checkFilterAccess(context, filters);
-  let recordedPresence: Promise<unknown> | undefined;
 
   return database.runTransaction(async (transaction) => {
-    // Counted here and not by the wrapper, which would spend a commit on it before the search.
-    const recordUse = await checkRateLimit(context, transaction, PULSE_REFRESH_RATE_LIMIT, userId);
-    // It runs beside the search, and once however often the transaction is retried. Its refusal aborts the feed.
-    recordedPresence ??= recordPresence(context, cell);
-    const searchResult = searchNearby(context, transaction, { cell, filters, position: null });
-    // The search ends before a refusal rolls back. A read after that would open a transaction and hold its locks.
-    await Promise.allSettled([searchResult, recordedPresence]);
-    await recordedPresence;
-    const { cards, lastPosition } = await searchResult;
+    // The rate limit and the presence share the feed's commit, which saves a round trip and a write.
+    const [recordUse, { fields }] = await Promise.all([
+      checkRateLimit(context, transaction, PULSE_REFRESH_RATE_LIMIT, userId),
+      preparePresence(context, cell),
+    ]);
+    const { cards, lastPosition } = await searchNearby(context, transaction, { cell, filters, position: null });
 
     const search = { cell, filters, position: lastPosition };
     const feed: PulseFeed = {
@@ -47,7 +43,8 @@ export async function refreshPulse(
     };
     recordUse();
     transaction.set(getPulseFeeds(database).doc(userId), feed);
-    transaction.update(getPresences(database).doc(userId), { feedSearch: { ...search, refreshedAt: now } });
+    const feedSearch = { ...search, refreshedAt: now };
+    transaction.set(getPresences(database).doc(userId), { ...fields, feedSearch }, { merge: true });
     return feed;
   });
 }

@@ -1,10 +1,10 @@
-import { DISTANCE_BANDS, getCellIdsByBand, matchesFilters, PULSE_PAGE_SIZE, type NearbyCard } from '@nearlight/common';
+import { DISTANCE_BANDS, getCellIdsInBand, matchesFilters, PULSE_PAGE_SIZE, type NearbyCard } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../core/context';
 import { getHiddenUserIds } from '../moderation/hiddenUsers';
-import type { PulseSearch, SearchPosition } from './collections';
-import { findOccupiedCells } from './findOccupiedCells';
+import type { Presence, PulseSearch, SearchPosition } from './collections';
 import { loadNearbyCards, type Candidate } from './loadNearbyCards';
+import { readSparseRegion, selectPresences } from './readSparseRegion';
 import { scanPresences } from './scanPresences';
 import { getRemainingRanges } from './searchOrder';
 
@@ -19,11 +19,10 @@ async function findCandidates(
   { cell, filters, position }: PulseSearch,
   hiddenUserIds: Promise<Set<string>>,
 ): Promise<{ candidates: Candidate[]; lastPosition: SearchPosition | null }> {
-  const cellsByBand = getCellIdsByBand(cell);
   const candidates: Candidate[] = [];
   let mismatchCount = 0;
   let readCount = 0;
-  let occupancy: Awaited<ReturnType<typeof findOccupiedCells>> | undefined;
+  let sparsePresences: Presence[] | null | undefined;
   const control = {
     // Each mismatch enlarges the next query, so that a narrow filter does not take one round trip per presence.
     getBatchSize: () => Math.min(PULSE_PAGE_SIZE, PULSE_PAGE_SIZE - candidates.length + mismatchCount),
@@ -32,14 +31,15 @@ async function findCandidates(
 
   for (const band of DISTANCE_BANDS) {
     if (band < (position?.band ?? 0) || band > filters.maxBand) continue;
-    if (band >= FIRST_WIDE_BAND && occupancy === undefined) {
-      occupancy = await findOccupiedCells(context, cell);
-      readCount += occupancy.readCount;
-    }
-    const cells = cellsByBand[band].filter((bandCell) => occupancy?.cells?.has(bandCell) ?? true);
+    if (band >= FIRST_WIDE_BAND && sparsePresences === undefined)
+      sparsePresences = await readSparseRegion(context, cell);
+    const cells = getCellIdsInBand(cell, band);
     const ranges = getRemainingRanges(context.userId, position?.band === band ? position.userId : undefined);
+    const presences = sparsePresences
+      ? selectPresences(sparsePresences, cells, ranges)
+      : scanPresences(context, cells, ranges, control);
 
-    for await (const presence of scanPresences(context, cells, ranges, control)) {
+    for await (const presence of presences) {
       if (!matchesFilters({ ...presence, band }, filters)) mismatchCount++;
       else if (!(await hiddenUserIds).has(presence.userId)) candidates.push({ presence, band });
 

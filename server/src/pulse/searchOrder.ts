@@ -21,9 +21,11 @@ export function getRemainingRanges(pivotId: string, lastId = pivotId): IdRange[]
   ];
 }
 
+export function isInRange(userId: string, { afterId, beforeId }: IdRange): boolean {
+  return afterId < userId && userId < beforeId;
+}
+
 export function isPositionAfter(position: SearchPosition, other: SearchPosition, pivotId: string): boolean {
   if (position.band !== other.band) return position.band > other.band;
-  return getRemainingRanges(pivotId, other.userId).some(
-    ({ afterId, beforeId }) => afterId < position.userId && position.userId < beforeId,
-  );
+  return getRemainingRanges(pivotId, other.userId).some((range) => isInRange(position.userId, range));
 }

@@ -2,9 +2,9 @@ import { getCellIdsByBand, getDistanceBand } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import type { RequestContext } from '../core/context';
 import { getPresences, type Presence } from '../pulse/collections';
-import { findOccupiedCells } from '../pulse/findOccupiedCells';
 import type { Candidate } from '../pulse/loadNearbyCards';
 import { isPresenceFresh } from '../pulse/presence';
+import { readSparseRegion, selectPresences } from '../pulse/readSparseRegion';
 import { scanPresences } from '../pulse/scanPresences';
 import { getRemainingRanges } from '../pulse/searchOrder';
 
@@ -27,12 +27,18 @@ export async function findReturningCandidates(
 }
 
 /** A sparse region is drawn from as a whole. Elsewhere the 25 km band, at ten queries, only makes up a shortfall. */
-async function getCellGroups(context: RequestContext, cell: string): Promise<string[][]> {
+async function* scanFromRandomId(context: RequestContext, cell: string, batchSize: number): AsyncGenerator<Presence> {
+  const ranges = getRemainingRanges(randomUUID());
   const { 25: outerCells, ...innerCellsByBand } = getCellIdsByBand(cell);
   const innerCells = Object.values(innerCellsByBand).flat();
-  const { cells: occupiedCells } = await findOccupiedCells(context, cell);
-  if (occupiedCells === null) return [innerCells, outerCells];
-  return [[...innerCells, ...outerCells].filter((nearbyCell) => occupiedCells.has(nearbyCell))];
+  const sparsePresences = await readSparseRegion(context, cell);
+
+  if (sparsePresences) {
+    yield* selectPresences(sparsePresences, [...innerCells, ...outerCells], ranges);
+  } else {
+    yield* scanPresences(context, innerCells, ranges, { getBatchSize: () => batchSize });
+    yield* scanPresences(context, outerCells, ranges, { getBatchSize: () => batchSize });
+  }
 }
 
 /** Draws up to `count` users: those who follow a random id. */
@@ -43,14 +49,10 @@ export async function drawRandomCandidates(
   excludedIds: Set<string>,
 ): Promise<Candidate[]> {
   const candidates: Candidate[] = [];
-  const ranges = getRemainingRanges(randomUUID());
-
-  for (const cells of await getCellGroups(context, cell)) {
-    for await (const presence of scanPresences(context, cells, ranges, { getBatchSize: () => count })) {
-      const candidate = createCandidate(cell, presence);
-      if (candidate !== null && !excludedIds.has(presence.userId)) candidates.push(candidate);
-      if (candidates.length === count) return candidates;
-    }
+  for await (const presence of scanFromRandomId(context, cell, count)) {
+    const candidate = createCandidate(cell, presence);
+    if (candidate !== null && !excludedIds.has(presence.userId)) candidates.push(candidate);
+    if (candidates.length === count) break;
   }
   return candidates;
 }
