@@ -1,4 +1,4 @@
-import { getCellId, type Position, type User } from '@nearlight/common';
+import type { User } from '@nearlight/common';
 import { getUsers } from '@nearlight/server/src/account/collections';
 import { getMoments } from '@nearlight/server/src/moments/collections';
 import { getProfiles } from '@nearlight/server/src/profile/collections';
@@ -6,75 +6,22 @@ import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
-import { seedMoment } from '@nearlight/server/test/moments';
-import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
-import { createUser, getWallet, type UserOptions } from '@nearlight/server/test/users';
+import { createUser, getWallet } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '../src/services/signOut';
 import { useAuthStore } from '../src/stores/authStore';
 import { useSparkOverlayStore } from '../src/stores/sparkOverlayStore';
-import { renderApp, type RenderedApp } from './renderApp';
-import { pressButton, typeText, waitForRoute } from './steps';
+import { createSparkSteps, type SparkPath, type SparkScenario } from './sparkScenario';
+import { pressButton, waitForRoute } from './steps';
 
-export interface SparkScenario {
-  app: RenderedApp;
-  /** Signed in. */
-  sender: User;
-  /** Named Mira. */
-  recipient: User;
-  moment: Awaited<ReturnType<typeof seedMoment>>;
-  position: Position;
-}
-
-/** One way to send a Spark. */
-export interface SparkPath {
-  momentAuthor: 'sender' | 'recipient';
-  /** Stores what the path needs besides the two users and the Moment. Runs before the launch. */
-  seed?(scenario: Omit<SparkScenario, 'app'>): Promise<unknown>;
-  /** Navigates to the control that sends the Spark, and returns the function that activates it. */
-  reachControl(scenario: SparkScenario): Promise<() => void>;
-  /** Navigates from that control to the recipient's profile. */
-  reachProfile(scenario: SparkScenario): Promise<unknown>;
+async function expectNoSpark(sender: User) {
+  expect(await listSentSparks(sender)).toEqual([]);
 }
 
 /** Declares one test for each outcome of a Spark that is sent by `path`. */
 export function describeSparkOutcomes(path: SparkPath): void {
-  async function startScenario(senderOptions: UserOptions = {}) {
-    const position = createRandomPosition();
-    const [sender, recipient] = await Promise.all([
-      createUser(senderOptions),
-      createUser({ tier: 'pro', profile: { displayName: 'Mira' } }),
-    ]);
-    const moment = await seedMoment({ sender, recipient }[path.momentAuthor], { cell: getCellId(position) });
-    await path.seed?.({ sender, recipient, moment, position });
-    const scenario = { app: await renderApp({ user: sender, position }), sender, recipient, moment, position };
-    return { ...scenario, activateControl: await path.reachControl(scenario) };
-  }
-
-  /** Sends the Spark, and applies `change` before the request reaches the server. */
-  async function sendDuring(change: (scenario: SparkScenario) => Promise<unknown>) {
-    const scenario = await startScenario();
-    const releaseRequests = scenario.app.network.holdRequests('sendSpark');
-    scenario.activateControl();
-    await waitFor(() => expect(scenario.app.network.getRequests('sendSpark')).toHaveLength(1));
-    await change(scenario);
-    releaseRequests();
-    return scenario;
-  }
-
-  async function writeUltraSpark(message: string) {
-    const scenario = await startScenario({ wallet: { ultraBalance: 2 } });
-    await path.reachProfile(scenario);
-    await pressButton('Ultra Spark');
-    await typeText('Your message', message);
-    await pressButton('Send Ultra Spark');
-    return scenario;
-  }
-
-  async function expectNoSpark(sender: User) {
-    expect(await listSentSparks(sender)).toEqual([]);
-  }
+  const { startScenario, sendDuring, writeUltraSpark } = createSparkSteps(path);
 
   it('sent: confirms with the Sparks left, and carries the Moment', async () => {
     const { sender, recipient, moment, activateControl } = await startScenario();

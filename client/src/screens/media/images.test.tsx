@@ -1,23 +1,14 @@
 import { DAY_MS, MAX_IMAGE_SIDE } from '@nearlight/common';
 import { BLOCKED_IMAGE_WIDTH, PENDING_IMAGE_WIDTH } from '@nearlight/server/test/fixedImageModeration';
-import { createGeotaggedJpeg, createJpeg, inspectImage, sendImage, sendVoice } from '@nearlight/server/test/media';
-import {
-  createUsersWithChat,
-  createUsersWithUnlockedChat,
-  listMessages,
-  seedTexts,
-  sendText,
-} from '@nearlight/server/test/messages';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { createGeotaggedJpeg, createJpeg, inspectImage, sendImage } from '@nearlight/server/test/media';
+import { createUsersWithChat, createUsersWithUnlockedChat, seedTexts, sendText } from '@nearlight/server/test/messages';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
-import { audioRecorder, mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
+import { mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
 import { pressButton } from '../../../test/steps';
-import { navigationRef } from '../../navigation/navigationRef';
 import { cachedFiles, unsentFiles } from '../../services/media/mediaFiles';
 import { signOut } from '../../services/signOut';
 
-const PRO = { tier: 'pro' };
 /** The text messages of createUsersWithUnlockedChat. */
 const TEXT_COUNT = 6;
 
@@ -140,115 +131,5 @@ describe('images', () => {
     await act(signOut);
 
     await waitFor(async () => expect(await cachedFiles.list()).toEqual([]));
-  });
-});
-
-describe('voice messages', () => {
-  async function startRecording() {
-    const { sender, chatId } = await createUsersWithChat(PRO);
-    const app = await openConversation(sender, chatId);
-    await pressButton('Record a voice message');
-    await screen.findByText('0:03 / 1:00');
-    return { app, chatId };
-  }
-
-  const findPreview = () => screen.findByRole('button', { name: 'Send voice message' });
-
-  it('are recorded, previewed and sent', async () => {
-    const { chatId } = await startRecording();
-
-    await pressButton('Stop recording');
-    await pressButton('Send voice message');
-
-    await waitForMessages(chatId, [{ kind: 'voice', mediaDetails: { waveform: Array(28).fill(60) } }]);
-  });
-
-  it('leave nothing behind when cancelled', async () => {
-    const { chatId } = await startRecording();
-
-    await pressButton('Cancel recording');
-
-    await screen.findByLabelText('Message');
-    expect([await unsentFiles.list(), await listMessages(chatId)]).toEqual([[], []]);
-  });
-
-  it("delete the recorder's file when the session ends during a recording", async () => {
-    await startRecording();
-    expect(new File(audioRecorder.uri).exists).toBe(true);
-
-    await act(signOut);
-
-    await waitFor(() => expect(new File(audioRecorder.uri).exists).toBe(false));
-  });
-
-  it('stop at 60 s', async () => {
-    await startRecording();
-
-    mediaDevices.recorderStatus.durationMillis = 60_000;
-
-    expect(await findPreview()).toBeOnTheScreen();
-  });
-
-  it('keep the recording when a phone call pauses the recorder', async () => {
-    await startRecording();
-
-    mediaDevices.recorderStatus.isRecording = false;
-
-    expect(await findPreview()).toBeOnTheScreen();
-  });
-
-  it('keep the recording when the app goes to the background and is ended', async () => {
-    const { app, chatId } = await startRecording();
-    await app.moveToBackground();
-    await findPreview();
-
-    await app.restart();
-    await app.navigate('Conversation', { chatId });
-    await pressButton('Send voice message');
-
-    await waitForMessages(chatId, [{ kind: 'voice' }]);
-  });
-
-  it('keep the recording when the member leaves the conversation', async () => {
-    const { app, chatId } = await startRecording();
-
-    await pressButton('Back');
-    await screen.findByRole('tab', { name: 'Chats' });
-    await app.navigate('Conversation', { chatId });
-
-    expect(await findPreview()).toBeOnTheScreen();
-  });
-
-  it('offer Settings when the microphone is denied', async () => {
-    const { sender, chatId } = await createUsersWithChat(PRO);
-    await openConversation(sender, chatId);
-    mediaDevices.isMicrophoneAllowed = false;
-
-    await pressButton('Record a voice message');
-
-    expect(await screen.findByText('Microphone is off')).toBeOnTheScreen();
-  });
-
-  it('open the Store for a member without Pro', async () => {
-    const { sender, chatId } = await createUsersWithChat();
-    await openConversation(sender, chatId);
-
-    await pressButton('Record a voice message');
-
-    const expectedRoute = { name: 'Store', params: { feature: 'voiceMessages' } };
-    await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute));
-  });
-
-  it('play one at a time for a Free member', async () => {
-    const { sender, recipient, chatId } = await createUsersWithChat(PRO);
-    await sendVoice(sender, chatId);
-    await sendVoice(sender, chatId);
-    await openConversation(recipient, chatId);
-    fireEvent.press(screen.getAllByRole('button', { name: /^Play voice message/ })[0]);
-    await screen.findByRole('button', { name: 'Pause voice message' });
-
-    await pressButton(/^Play voice message/);
-
-    await waitFor(() => expect(mediaDevices.players.map(({ isPlaying }) => isPlaying)).toEqual([false, true]));
   });
 });

@@ -1,0 +1,126 @@
+import { createChat } from '@nearlight/server/test/chats';
+import { callFunction } from '@nearlight/server/test/context';
+import { sendText } from '@nearlight/server/test/messages';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../test/renderApp';
+import {
+  confirmBlock,
+  createScenario,
+  listBlocks,
+  listReports,
+  MENU_LABEL,
+  MOMENT_TEXT,
+  openMomentMenu,
+  sendReport,
+} from '../../../test/safetySheet';
+import { pressButton, waitForRoute } from '../../../test/steps';
+
+/** Mira also has an unread message in a chat, and is on Pulse, Moments and Chats, in that order. */
+async function showMiraEverywhere() {
+  const scenario = await createScenario();
+  const chatId = await createChat(scenario.user, scenario.mira);
+  await sendText(scenario.mira, chatId, 'Tea or coffee?');
+  const app = await renderApp(scenario);
+  await screen.findAllByRole('button', { name: /^Mira, / });
+  await app.navigate('Tabs', { screen: 'Moments' });
+  await screen.findByText(MOMENT_TEXT);
+  await app.navigate('Tabs', { screen: 'Chats' });
+  await screen.findByText('Tea or coffee?');
+  return { ...scenario, app, chatId };
+}
+
+function waitUntilStorageOmitsMira(app) {
+  return waitFor(async () => expect(JSON.stringify(await app.readStorage())).not.toMatch(/Mira|Sunrise swim|Tea or/));
+}
+
+describe('a block', () => {
+  it('acceptance 10: A blocks B, and A appears nowhere in B’s Pulse, Moments and Chats', async () => {
+    const { app, user, mira } = await showMiraEverywhere();
+
+    await callFunction('blockUser', mira, { userId: user.id });
+
+    await screen.findByText('No chats yet');
+    await app.navigate('Tabs', { screen: 'Moments' });
+    await screen.findByText('It’s quiet around here');
+    await app.navigate('Tabs', { screen: 'Pulse' });
+    await screen.findByText('Nobody nearby right now');
+    expect(screen.queryAllByText(/Mira/, { includeHiddenElements: true })).toHaveLength(0);
+  });
+
+  it('clears the blocked user’s saved caches without a visit to each screen', async () => {
+    const { app, user, mira } = await showMiraEverywhere();
+
+    await callFunction('blockUser', mira, { userId: user.id });
+
+    await waitUntilStorageOmitsMira(app);
+  });
+
+  it('from a conversation leaves it, and clears the blocker’s saved caches', async () => {
+    const { app, chatId } = await showMiraEverywhere();
+    await app.navigate('Conversation', { chatId });
+    await pressButton(MENU_LABEL);
+
+    await confirmBlock();
+
+    await waitForRoute('Chats');
+    await waitUntilStorageOmitsMira(app);
+  });
+
+  it('hides the Moment at once offline, and reaches the server after a restart', async () => {
+    const { app, user, mira } = await openMomentMenu();
+    await app.goOffline();
+
+    await confirmBlock();
+
+    expect(screen.queryByText(MOMENT_TEXT)).not.toBeOnTheScreen();
+    await app.restart();
+    await app.goOnline();
+    await waitFor(async () => expect(await listBlocks(user)).toMatchObject([{ blockedId: mira.id }]));
+  });
+
+  it('is lifted from the blocked list', async () => {
+    const scenario = await createScenario();
+    await callFunction('blockUser', scenario.user, { userId: scenario.mira.id });
+    const app = await renderApp(scenario);
+    await app.navigate('Settings');
+    await pressButton('Blocked people');
+
+    await pressButton('Unblock Mira');
+    fireEvent.press(screen.getByLabelText('Unblock'));
+
+    await screen.findByText('You haven’t blocked anyone');
+    await app.navigate('Tabs', { screen: 'Moments' }, { pop: true });
+    await screen.findByText(MOMENT_TEXT);
+  });
+});
+
+describe('an ended conversation', () => {
+  it('results from Unmatch, which blocks nobody', async () => {
+    const { app, user, chatId } = await showMiraEverywhere();
+    await app.navigate('Conversation', { chatId });
+    await pressButton(MENU_LABEL);
+    await pressButton('Unmatch');
+
+    await pressButton('Unmatch');
+
+    await screen.findByText('No chats yet');
+    expect(await listBlocks(user)).toEqual([]);
+  });
+
+  it('can be reported by the user who was blocked', async () => {
+    const scenario = await createScenario();
+    const { user, mira } = scenario;
+    await sendText(mira, await createChat(user, mira), 'Tea or coffee?');
+    await callFunction('blockUser', mira, { userId: user.id });
+    await (await renderApp(scenario)).navigate('Help');
+    await pressButton('Ended conversations');
+    await pressButton(/^Report: Ended/);
+
+    await sendReport();
+
+    await screen.findByText('Reported');
+    expect(await listReports(user)).toMatchObject([
+      { authorId: mira.id, evidence: { entries: [{ text: 'Tea or coffee?' }] } },
+    ]);
+  });
+});
