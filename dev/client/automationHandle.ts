@@ -4,6 +4,7 @@ import { selectLanguage } from '@nearlight/client/src/stores/languageStore';
 import { setPurchaseProgress } from '@nearlight/client/src/stores/purchaseStore';
 import { useSparksStore } from '@nearlight/client/src/stores/sparksStore';
 import { signInWithCustomToken } from 'firebase/auth';
+import { setFontScale } from './browserFontScale';
 import type { Fakes } from './createDevServices';
 
 /** Lets the browser tests sign in, navigate and control the fakes, through `globalThis.nearlight`. */
@@ -17,5 +18,7 @@ export function exposeAutomationHandle(fakes: Fakes): void {
     setPurchaseProgress,
     setSparksState: useSparksStore.setState,
   };
-  Object.assign(globalThis, { nearlight: { fakes, navigationRef, overrides, selectLanguage, signInWithToken } });
+  Object.assign(globalThis, {
+    nearlight: { fakes, navigationRef, overrides, selectLanguage, setFontScale, signInWithToken },
+  });
 }

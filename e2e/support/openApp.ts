@@ -6,8 +6,9 @@ import { DEV_SETTINGS_KEY, PORTS } from '@nearlight/dev/devApi';
 import { createSignInToken } from '@nearlight/dev/server/signIn';
 import { createRandomPosition } from '@nearlight/server/test/positions';
 import type { BrowserContext, BrowserContextOptions, Route } from '@playwright/test';
-import { emulatePhone, PHONES, scaleText, type PhoneName } from './phones';
-import { capturePage, writeScreenshot } from './screenshots';
+import { emulatePhone, PHONES, type PhoneName } from './phones';
+import { capturePage, waitUntilSettled, writeScreenshot } from './screenshots';
+import { applyTextLayout, resetTextLayout } from './textLayout';
 
 // WebAuthn refuses an IP address as the relying party.
 const APP_URL = `http://localhost:${PORTS.webExport}`;
@@ -79,14 +80,20 @@ export async function openApp(context: BrowserContext, options: AppOptions) {
     return () => page.unroute(`**/${name}`, handleRoute);
   }
 
+  async function captureAtFontScale(fileName: string, fontScale: number): Promise<void> {
+    await page.evaluate((value) => nearlight.setFontScale(value), fontScale);
+    await waitUntilSettled(page);
+    await applyTextLayout(page, fontScale);
+    await writeScreenshot(page, fileName);
+    await resetTextLayout(page);
+  }
+
   async function captureVariants(name: string): Promise<void> {
-    await scaleText(page, 1.5);
-    await writeScreenshot(page, `${name}.large-text`);
-    await scaleText(page, 1);
+    await captureAtFontScale(`${name}.large-text`, 1.5);
 
     await emulatePhone(page, session, 'small');
     await page.evaluate(() => nearlight.selectLanguage('de'));
-    await writeScreenshot(page, `${name}.small-de`);
+    await captureAtFontScale(`${name}.small-de`, 1);
     await emulatePhone(page, session, phone);
     await page.evaluate(() => nearlight.selectLanguage(null));
   }

@@ -7,7 +7,7 @@ const QUIET_PERIOD_MS = 250;
 const MAX_SETTLE_MS = 2000;
 
 /** Resolves when the DOM has stopped changing, or after MAX_SETTLE_MS for a screen that keeps moving. */
-function waitUntilSettled(page: Page): Promise<void> {
+export function waitUntilSettled(page: Page): Promise<void> {
   return page.evaluate(
     ([quietPeriodMs, maxSettleMs]) =>
       new Promise<void>((resolve) => {
