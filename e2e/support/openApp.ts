@@ -84,6 +84,9 @@ export async function openApp(context: BrowserContext, options: AppOptions) {
     await page.evaluate((value) => nearlight.setFontScale(value), fontScale);
     await waitUntilSettled(page);
     await applyTextLayout(page, fontScale);
+    // The resized text can make a list mount or recycle rows.
+    await waitUntilSettled(page);
+    await applyTextLayout(page, fontScale);
     await writeScreenshot(page, fileName);
     await resetTextLayout(page);
   }

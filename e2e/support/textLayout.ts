@@ -41,14 +41,15 @@ function writeTextRules(fontScale: number): void {
           sheet.cssRules.length,
         );
       const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? Infinity) : 1;
-      setScale(scale);
+      if (scale !== 1) setScale(scale);
       return { element, scale, setScale, adjustsFontSizeToFit };
     },
   );
   document.adoptedStyleSheets = [sheet];
 
   for (const { element, scale, setScale } of texts.filter((text) => text.adjustsFontSizeToFit)) {
-    const isTruncated = () => element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight + 2;
+    const isTruncated = () =>
+      element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight + 2;
     for (let fit = 1; fit > MIN_FIT_SCALE && isTruncated(); fit -= FIT_STEP) setScale(scale * (fit - FIT_STEP));
   }
 }

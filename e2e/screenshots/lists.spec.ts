@@ -1,0 +1,67 @@
+import { getCellId, MOMENTS_PAGE_SIZE, PULSE_PAGE_SIZE } from '@nearlight/common';
+import { seedMoment } from '@nearlight/server/test/moments';
+import { createRandomPosition } from '@nearlight/server/test/positions';
+import { createNamedUser, createUser } from '@nearlight/server/test/users';
+import { expect, test } from '../support/fixtures';
+import { createNeighbourhood, NEIGHBOURS } from '../support/neighbourhood';
+import type { App } from '../support/openApp';
+import { captureWhenVisible } from '../support/steps';
+
+/** Redirects the queries of `collectionId` to a collection that the rules deny, which fails their listeners. */
+function denyQueries({ page }: App, collectionId: string) {
+  const encodeField = (id: string) => encodeURIComponent(`"collectionId":"${id}"`);
+  return page.route(/\/Listen\/channel/, (route) =>
+    route.continue({
+      postData: route.request().postData()?.replaceAll(encodeField(collectionId), encodeField('denied')),
+    }),
+  );
+}
+
+async function scrollToNextPageSkeleton({ page }: App, listTestId: string): Promise<void> {
+  const list = page.getByTestId(listTestId);
+  await expect(async () => {
+    await list.hover();
+    await page.mouse.wheel(0, 10_000);
+    await expect(list.getByRole('progressbar')).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass();
+}
+
+for (const [routeName, collectionId, name] of [
+  ['Notifications', 'notifications', 'notifications-error'],
+  ['BlockedList', 'blocks', 'blocked-error'],
+]) {
+  test(name, async ({ openApp }) => {
+    const app = await openApp();
+    await denyQueries(app, collectionId);
+    await app.signIn(await createUser());
+    await app.navigate(routeName);
+    await captureWhenVisible(app, 'That didn’t load', name, { hasVariants: true });
+  });
+}
+
+test('Pulse loading its next page', async ({ openApp }) => {
+  const position = createRandomPosition();
+  const neighbours = Array.from({ length: PULSE_PAGE_SIZE + 5 }, (_, index) => NEIGHBOURS[index % NEIGHBOURS.length]);
+  await createNeighbourhood(position, neighbours);
+  const app = await openApp({ user: await createUser(), position });
+  await app.holdRequests('getPulsePage');
+  await expect(app.page.getByRole('button', { name: /^Mira, / }).first()).toBeVisible();
+
+  await scrollToNextPageSkeleton(app, 'pulse-list');
+  await app.captureScreen('pulse-next-page');
+});
+
+test('Moments loading its next page', async ({ openApp }) => {
+  const position = createRandomPosition();
+  const author = await createNamedUser('Mira');
+  await Promise.all(
+    Array.from({ length: MOMENTS_PAGE_SIZE + 5 }, () => seedMoment(author, { cell: getCellId(position) })),
+  );
+  const app = await openApp({ user: await createUser(), position });
+  await app.navigate('Tabs', { screen: 'Moments' });
+  await expect(app.page.getByRole('button', { name: 'Reply to Mira' }).first()).toBeVisible();
+  await app.holdRequests('listMoments');
+
+  await scrollToNextPageSkeleton(app, 'moment-feed');
+  await app.captureScreen('moments-next-page');
+});
