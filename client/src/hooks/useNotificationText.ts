@@ -1,6 +1,6 @@
 import { DAY_MS, getSharedIds, HOUR_MS, type AppNotification, type ProfileCard, type Spark } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { formatDay, formatDuration, formatRelativeTime } from '../locales/format';
+import { formatDay, formatDetails, formatDuration, formatRelativeTime } from '../locales/format';
 import { formatInterests } from '../locales/formatInterests';
 import { useNow } from './useNow';
 import { useProfile } from './useSession';
@@ -33,6 +33,5 @@ export function useNotificationText(
     return now - createdAt < DAY_MS ? formatRelativeTime(createdAt, now) : formatDay(createdAt, now);
   }
 
-  const time = getTimeText();
-  return { headline: getHeadline(), detail: band === null ? time : `${t('pulse.band', { band })} · ${time}` };
+  return { headline: getHeadline(), detail: formatDetails([band && t('pulse.band', { band }), getTimeText()]) };
 }

@@ -11,6 +11,8 @@ export const AVATAR_GRADIENTS = {
   moss: ['#7FBF7A', '#2C6E4F'],
 } as const satisfies Record<string, Gradient>;
 
+export const PREMIUM_GRADIENT: Gradient = ['#FBE08F', '#E3A324'];
+
 export const PROFILE_COLOUR_GRADIENTS: Record<ProfileColour, Gradient> = {
   aurora: ['#2FC7A8', '#6A35D0'],
   ember: ['#FF9A3D', '#B3122E'],

@@ -14,6 +14,7 @@ const TEXT_PAIRS = [
   ]),
   ['onPrimary', 'primary'],
   ['onPrimaryContainer', 'primaryContainer'],
+  ['onPrimaryContainer', 'activeTab'],
   ['onSecondaryContainer', 'secondaryContainer'],
   ['onPremiumContainer', 'premiumContainer'],
   ['onPremium', 'heroPremium'],

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { signOut } from '../../services/signOut';
 import { Button, EmptyState, RowGroup, ScrollScreen } from '../shared';
@@ -15,7 +16,9 @@ export function RestrictedAccount(props: ComponentProps<typeof EmptyState>) {
     <ScrollScreen
       footer={<Button label={t('account.signOut.action')} variant="secondary" isLoading={isPending} onPress={run} />}
     >
-      <EmptyState {...props} />
+      <View className="-mx-5 grow">
+        <EmptyState {...props} />
+      </View>
       <RowGroup>
         <ContactSupportRow />
         <DeleteAccountRow />

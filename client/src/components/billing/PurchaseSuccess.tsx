@@ -1,6 +1,7 @@
-import { AVATAR_GRADIENTS, PRODUCTS, SHADOWS, type ProductId } from '@nearlight/common';
+import { PREMIUM_GRADIENT, PRODUCTS, SHADOWS, type ProductId } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { getProductName } from '../../locales/productName';
 import { getRecipientName } from '../../services/sparks/sparkFeedback';
 import { findOutgoingSpark, sparkOutbox } from '../../services/sparks/sparkOutbox';
@@ -21,6 +22,8 @@ interface PurchaseSuccessProps {
 /** Confirms a purchase, and returns the user to what they reached for. */
 export function PurchaseSuccess({ productId, isScheduled, sparkRecipientId, onClose }: PurchaseSuccessProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
+  const ringClassName = isCompact ? 'p-2.5' : 'p-6';
   const product = PRODUCTS[productId];
   const waitingSpark = sparkOutbox.useStore(({ entries }) => findOutgoingSpark(entries, sparkRecipientId)?.payload);
   const isUltraProduct = product.kind === 'ultra';
@@ -50,22 +53,28 @@ export function PurchaseSuccess({ productId, isScheduled, sparkRecipientId, onCl
       <View className="grow items-center justify-center gap-2 overflow-hidden rounded-card border border-onHero/10 bg-hero p-6">
         <HeroBackground glowPosition={0.35} />
         <Entrance effect="pop">
-          <View className="rounded-full border border-onHero/10 p-6">
-            <View className="rounded-full border border-onHero/20 p-6">
+          <View className={`rounded-full border border-onHero/10 ${ringClassName}`}>
+            <View className={`rounded-full border border-onHero/20 ${ringClassName}`}>
               <View className="rounded-full" style={{ boxShadow: SHADOWS.glow }}>
                 <View className="h-24 w-24 items-center justify-center overflow-hidden rounded-full">
-                  <GradientFill gradient={product.kind === 'pack' ? AVATAR_GRADIENTS.plum : AVATAR_GRADIENTS.amber} />
+                  <GradientFill gradient={PREMIUM_GRADIENT} />
                   <Icon
                     name={product.kind === 'subscription' ? PLAN_ICONS[product.tier] : ONE_TIME_ICONS[product.kind]}
                     size={46}
-                    color="onHero"
+                    color="onPremium"
                   />
                 </View>
               </View>
             </View>
           </View>
         </Entrance>
-        <Text role="heading" aria-live="polite" variant="display" color="onHero" className="mt-3 text-center">
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant={isCompact ? 'title' : 'display'}
+          color="onHero"
+          className="mt-3 text-center"
+        >
           {t(`billing.success.${textName}.title`, { product: getProductName(productId) })}
         </Text>
         <Text color="onHeroMuted" className="text-center">

@@ -15,7 +15,7 @@ export function ConversationHeader({ chatId, card }: { chatId: string; card: Pro
       className="flex-row items-center gap-1 border-b border-border bg-surface pb-3 pl-1.5 pr-4"
       style={{ paddingTop: topInset }}
     >
-      <BackButton variant="plain" />
+      <BackButton variant="plainStrong" />
       {card === null ? (
         <Text role="heading" variant="strong">
           {t('chat.header.title')}

@@ -78,7 +78,7 @@ export function MessageList({ chat, card, messages }: MessageListProps) {
         renderItem={({ item }) => renderRow(item)}
         ListFooterComponent={renderListStart()}
         ListFooterComponentStyle={rows.length === 0 ? { flexGrow: 1, justifyContent: 'center' } : undefined}
-        contentContainerStyle={{ flexGrow: 1, paddingTop: 4, paddingBottom: 20 }}
+        contentContainerStyle={{ flexGrow: 1, paddingTop: 4, paddingBottom: 4 }}
         initialNumToRender={16}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}

@@ -41,7 +41,7 @@ export const MomentCard = memo(function MomentCard({ moment, onReply }: MomentCa
           </Text>
         </View>
       )}
-      <View className="min-h-10 flex-row items-center justify-between gap-3">
+      <View className="min-h-10 flex-row items-center justify-between gap-1.5">
         <TimeLeftLabel expiresAt={moment.expiresAt} />
         {viewerReply === null ? (
           <Button

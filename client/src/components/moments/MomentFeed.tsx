@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useIsScrolled } from '../../hooks/useIsScrolled';
 import { useMomentFeed } from '../../hooks/useMomentFeed';
 import { useUser } from '../../hooks/useSession';
 import { loadOlderMoments } from '../../services/moments/momentFeed';
-import { EmptyState, useTabBarInset } from '../shared';
+import { EmptyState, HeaderDivider, useTabBarInset } from '../shared';
 import { ComposerBar } from './ComposerBar';
 import { ComposerSheet } from './ComposerSheet';
 import { DeleteMomentSheet } from './DeleteMomentSheet';
@@ -27,10 +28,11 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 export function MomentFeed() {
   const { t } = useTranslation();
   const colors = useColors();
-  const isCompact = useIsCompactWindow();
+  const messageClassName = useIsCompactWindow() ? '-mt-6' : 'pt-12';
   const tabBarInset = useTabBarInset();
   const userId = useUser().id;
   const { moments, refreshedAt, error, pull, trackScroll } = useMomentFeed();
+  const { isScrolled, handleScroll } = useIsScrolled();
   const [isComposing, setIsComposing] = useState(false);
   const [replyMoment, setReplyMoment] = useState<FeedMoment | null>(null);
   const [deletionMomentId, setDeletionMomentId] = useState<string | null>(null);
@@ -52,6 +54,7 @@ export function MomentFeed() {
 
   return (
     <>
+      <HeaderDivider isVisible={isScrolled} />
       <FlashList
         ref={listRef}
         testID="moment-feed"
@@ -61,7 +64,10 @@ export function MomentFeed() {
         renderItem={renderMoment}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         contentContainerStyle={{ paddingBottom: tabBarInset }}
-        onScroll={trackScroll}
+        onScroll={(event) => {
+          trackScroll(event);
+          handleScroll(event);
+        }}
         onEndReached={() => void loadOlderMoments()}
         onEndReachedThreshold={1}
         refreshControl={
@@ -82,11 +88,11 @@ export function MomentFeed() {
         }
         ListEmptyComponent={
           refreshedAt === null ? (
-            <View className="px-5">
+            <View className={error === null ? 'px-5' : messageClassName}>
               <FirstLoadState error={error} onRetry={pull.run} />
             </View>
           ) : (
-            <View className={isCompact ? '-mt-3' : 'pt-12'}>
+            <View className={messageClassName}>
               <EmptyState
                 illustration="moments"
                 title={t('moments.feed.emptyTitle')}

@@ -11,7 +11,7 @@ import { useWaitingSpark } from '../../hooks/useSparks';
 import { openActorProfile, openNotification } from '../../navigation/openNotification';
 import type { SafetyTarget } from '../../stores/safetySheetStore';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Button, Card, SkeletonList, Text } from '../shared';
+import { Avatar, Button, Card, SkeletonList, Text, ULTRA_BADGE } from '../shared';
 import { SparkAnswerButtons } from '../sparks/SparkAnswerButtons';
 import { SparkButton } from '../sparks/SparkButton';
 import { KIND_ICONS } from './kindIcons';
@@ -57,7 +57,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
             <Avatar
               user={card ?? { userId: actorId, displayName: name }}
               size={46}
-              badgeIcon={waitingSpark?.ultra ? 'star' : KIND_ICONS[kind]}
+              badge={waitingSpark?.ultra ? ULTRA_BADGE : { icon: KIND_ICONS[kind] }}
             />
           </View>
           <View className="flex-1 gap-0.5">
@@ -84,7 +84,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
       </View>
 
       {hasActions && (
-        <View className={`gap-2.5 ${isNarrow ? 'pt-1.5' : 'pl-[58px]'}`}>
+        <View className={`gap-2.5 ${isNarrow ? 'pt-1.5' : 'pl-[58px] pt-0.5'}`}>
           {replyKey !== null && <NotificationQuote status={replyStatus} text={reply?.text} />}
           {waitingSpark?.message ? <NotificationQuote status="available" text={waitingSpark.message} /> : null}
           {waitingSpark !== undefined && <SparkAnswerButtons sparkId={waitingSpark.id} />}

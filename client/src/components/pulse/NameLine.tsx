@@ -9,17 +9,15 @@ interface NameLineProps {
   className?: string;
 }
 
-/** "Mira, 29" and the verified badge. After a long name, the age and the badge move to a second line. */
+/** "Mira, 29" and the verified badge. A long name is truncated, so that the age and the badge stay. */
 export function NameLine({ card, variant, className = '' }: NameLineProps) {
   return (
-    <View className={`max-w-full flex-row flex-wrap gap-x-1 ${className}`}>
-      <Text variant={variant} numberOfLines={1} className="max-w-full">
+    <View className={`max-w-full flex-row items-center gap-1 ${className}`}>
+      <Text variant={variant} numberOfLines={1} className="shrink">
         {card.displayName},
       </Text>
-      <View className="flex-row items-center gap-1">
-        <Text variant={variant}>{card.age}</Text>
-        {card.verified && <VerifiedBadge />}
-      </View>
+      <Text variant={variant}>{card.age}</Text>
+      {card.verified && <VerifiedBadge />}
     </View>
   );
 }

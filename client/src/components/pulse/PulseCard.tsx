@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ScoredCard } from '../../hooks/usePulse';
 import { useProfile } from '../../hooks/useSession';
+import { formatDetails } from '../../locales/format';
 import { openSafetySheet } from '../../stores/safetySheetStore';
 import { Avatar, Card, GradientFill, ScoreDisc, Text } from '../shared';
 import { NameLine } from './NameLine';
@@ -56,7 +57,7 @@ export const PulseCard = memo(function PulseCard({ card, score, isGold, isOnline
             <View className="flex-1">
               <NameLine card={card} variant="strong" />
               <Text variant="caption" color="textMuted">
-                {details.join(' · ')}
+                {formatDetails(details)}
               </Text>
             </View>
             <ScoreDisc score={score} size={44} isGold={isGold} />

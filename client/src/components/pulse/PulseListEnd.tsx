@@ -76,7 +76,11 @@ function NobodyFound() {
     <RadarMessage
       title={t(`pulse.${textKey}.title`)}
       message={t(`pulse.${textKey}.message`)}
-      action={{ label: t(`pulse.${textKey}.action`), onPress: runSuggestedAction }}
+      action={{
+        label: t(`pulse.${textKey}.action`),
+        icon: isFiltered ? undefined : 'sparkles',
+        onPress: runSuggestedAction,
+      }}
     />
   );
 }

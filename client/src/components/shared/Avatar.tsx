@@ -3,6 +3,7 @@ import {
   getFirstCharacter,
   getUserGradient,
   SHADOWS,
+  type ColorToken,
   type Gradient,
   type ProfileColour,
 } from '@nearlight/common';
@@ -26,13 +27,15 @@ const RING_CLASS_NAMES = {
   goldGlow: 'bg-heroPremium p-0.5',
 };
 
+export const ULTRA_BADGE = { icon: 'star', color: 'premium' } as const;
+
 interface AvatarProps {
   user: AvatarUser;
   /** The diameter without the ring. */
   size?: number;
   ring?: keyof typeof RING_CLASS_NAMES;
   isOnline?: boolean;
-  badgeIcon?: IconName;
+  badge?: { icon: IconName; color?: ColorToken };
   /** Replaces the user's gradient, in illustrations. */
   gradient?: Gradient;
 }
@@ -50,7 +53,7 @@ function getDiscStyle(size: number, diameterRatio: number, angle: number) {
 }
 
 /** Decorative: the name, and the online state, belong in the text or label beside it. */
-export function Avatar({ user, size = 48, ring = 'none', isOnline = false, badgeIcon, gradient }: AvatarProps) {
+export function Avatar({ user, size = 48, ring = 'none', isOnline = false, badge, gradient }: AvatarProps) {
   const discAngle = 0.3 + (getAvatarSeed(user.userId) % 11) / 10;
   const dotSize = Math.min(22, Math.max(13, size * 0.28));
 
@@ -80,9 +83,9 @@ export function Avatar({ user, size = 48, ring = 'none', isOnline = false, badge
           style={{ width: dotSize, height: dotSize, bottom: size * 0.03 - 1, right: size * 0.03 - 1 }}
         />
       )}
-      {badgeIcon !== undefined && (
+      {badge !== undefined && (
         <View className="absolute -bottom-1.5 -right-1.5 h-6 w-6 items-center justify-center rounded-full bg-surface">
-          <Icon name={badgeIcon} size={13} color="primary" />
+          <Icon name={badge.icon} size={13} color={badge.color ?? 'primary'} />
         </View>
       )}
     </View>

@@ -2,12 +2,21 @@ import { View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { GradientFill } from './GradientFill';
 
-/** Stands on its parent's top edge, and fades out the content that scrolls behind that parent. */
-export function BackgroundFade({ height = 20 }: { height?: number }) {
+interface BackgroundFadeProps {
+  height?: number;
+  edge?: 'top' | 'bottom';
+}
+
+/** Extends from one edge of its parent, and fades out the content that scrolls behind that parent. */
+export function BackgroundFade({ height = 20, edge = 'top' }: BackgroundFadeProps) {
   const { background } = useColors();
+  const transparent = `${background}00`;
   return (
-    <View className="pointer-events-none absolute inset-x-0" style={{ top: -height, height }}>
-      <GradientFill gradient={[`${background}00`, background]} direction="vertical" />
+    <View className="pointer-events-none absolute inset-x-0" style={{ [edge]: -height, height }}>
+      <GradientFill
+        gradient={edge === 'top' ? [transparent, background] : [background, transparent]}
+        direction="vertical"
+      />
     </View>
   );
 }

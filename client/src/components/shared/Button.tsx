@@ -20,6 +20,9 @@ const VARIANTS = {
   onHeroMuted: { containerClassName: 'bg-onHero/10', color: 'onHero' },
 } as const satisfies Record<string, { containerClassName: string; color: ColorToken }>;
 
+/** Replaces a solid fill, whose label would be illegible if the button were only dimmed. */
+const DISABLED_VARIANT = { containerClassName: 'bg-border/70', color: 'textMuted' } as const;
+
 const SIZE_CLASS_NAMES = {
   large: 'min-h-14 gap-2 rounded-button px-4 py-2',
   small: 'min-h-10 gap-1.5 rounded-full px-4 py-1.5',
@@ -49,10 +52,11 @@ export function Button({
   className = '',
 }: ButtonProps) {
   const colors = useColors();
-  const { containerClassName, color } = VARIANTS[variant];
+  const isGreyedOut = isDisabled && (variant === 'primary' || variant === 'danger');
+  const { containerClassName, color } = isGreyedOut ? DISABLED_VARIANT : VARIANTS[variant];
   const isLarge = size === 'large';
   // A success or neutral button reports a status, so it stays legible while disabled.
-  const isDimmed = isDisabled && variant !== 'success' && variant !== 'neutral';
+  const isDimmed = isDisabled && !isGreyedOut && variant !== 'success' && variant !== 'neutral';
   const hasShadow = variant === 'primary' && isLarge && !isDisabled;
 
   return (

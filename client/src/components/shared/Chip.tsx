@@ -38,7 +38,7 @@ export function Chip({
       disabled={isDisabled}
       hitSlop={size === 'small' ? 4 : 0}
       onPress={handlePress}
-      className={`max-w-full flex-row items-center gap-1.5 rounded-full border px-[15px] py-1 active:opacity-70 ${size === 'small' ? 'min-h-9' : 'min-h-11'} ${stateClassName} ${isDisabled ? 'opacity-45' : ''}`}
+      className={`max-w-full flex-row items-center gap-1.5 rounded-full border py-1 active:opacity-70 ${size === 'small' ? 'min-h-9 px-3' : 'min-h-11 px-[15px]'} ${stateClassName} ${isDisabled ? 'opacity-45' : ''}`}
     >
       {icon !== undefined && <Icon name={icon} size={17} color={color} />}
       <Text variant="label" color={color} className="shrink">

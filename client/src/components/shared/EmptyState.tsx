@@ -37,7 +37,7 @@ export function EmptyState({
       <Text role="heading" variant="heading" className="mt-2 text-center">
         {title}
       </Text>
-      <Text color="textMuted" className="max-w-[320px] text-center">
+      <Text color="textMuted" className={`text-center ${isCompactWindow ? '' : 'max-w-[320px]'}`}>
         {message}
       </Text>
       {children}

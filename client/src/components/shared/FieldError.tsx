@@ -13,7 +13,7 @@ export function FieldError({ message, className = '' }: FieldErrorProps) {
 
   return (
     <View accessible role="alert" className={`flex-row gap-1.5 ${className}`}>
-      <Icon name="alert-circle" size={17} color="danger" />
+      <Icon isInline name="alert-circle" size={17} color="danger" />
       <Text variant="caption" color="danger" className="shrink">
         {message}
       </Text>

@@ -8,10 +8,21 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorToken;
+  /** Grows with the system text size, for an icon that is aligned with a line of text. */
+  isInline?: boolean;
 }
 
 /** Decorative: the surrounding control carries the label. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+export function Icon({ name, size = 20, color = 'text', isInline = false }: IconProps) {
   const colors = useColors();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling={isInline}
+      maxFontSizeMultiplier={2}
+    />
+  );
 }

@@ -8,6 +8,7 @@ const VARIANTS = {
   muted: { containerClassName: 'bg-surfaceMuted', color: 'text' },
   primary: { containerClassName: 'bg-primary', color: 'onPrimary' },
   plain: { containerClassName: '', color: 'textMuted' },
+  plainStrong: { containerClassName: '', color: 'text' },
   onHero: { containerClassName: 'bg-onHero/15', color: 'onHero' },
   onCover: { containerClassName: '', color: 'onHero' },
   onCoverFilled: { containerClassName: 'bg-hero/30', color: 'onHero' },

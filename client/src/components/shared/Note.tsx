@@ -6,7 +6,7 @@ import { Text } from './Text';
 export function Note({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View className="flex-row gap-2">
-      <Icon name={icon} size={17} color="secondary" />
+      <Icon isInline name={icon} size={17} color="secondary" />
       <Text variant="caption" color="textMuted" className="flex-1">
         {text}
       </Text>

@@ -2,10 +2,11 @@ import { countCharacters } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { NO_BREAK_SPACE } from '../../locales/format';
 import { Avatar, type AvatarUser } from './Avatar';
+import { Icon } from './Icon';
 import { useTopInset } from './insets';
 import { Text } from './Text';
-import { VerifiedBadge } from './VerifiedBadge';
 
 /** A longer name is set in smaller type. */
 const MAX_DISPLAY_SIZE_LENGTH = 12;
@@ -30,6 +31,9 @@ interface ProfileHeadingProps {
 export function ProfileHeading({ user, age, isVerified, isOnline = false, isGold = false }: ProfileHeadingProps) {
   const { t } = useTranslation();
   const { avatarSize } = useProfileHeaderSize();
+  const nameAndAge = t('pulse.nameAndAge', { name: user.displayName, age });
+  const isLongName = countCharacters(user.displayName) > MAX_DISPLAY_SIZE_LENGTH;
+  const variant = isLongName ? 'heading' : 'display';
 
   return (
     <View className="max-w-full items-center gap-1" style={{ marginTop: -avatarSize / 2 - 4 }}>
@@ -40,16 +44,21 @@ export function ProfileHeading({ user, age, isVerified, isOnline = false, isGold
       >
         <Avatar user={user} size={avatarSize} ring={isGold ? 'gold' : 'background'} isOnline={isOnline} />
       </View>
-      <View className="max-w-full flex-row items-center gap-2">
-        <Text
-          role="heading"
-          variant={countCharacters(user.displayName) > MAX_DISPLAY_SIZE_LENGTH ? 'heading' : 'display'}
-          className="shrink text-center"
-        >
-          {t('pulse.nameAndAge', { name: user.displayName, age })}
-        </Text>
-        {isVerified && <VerifiedBadge size={20} />}
-      </View>
+      {/* A wrapped Text takes the full width, so the badge is a glyph inside it instead of a sibling. */}
+      <Text
+        role="heading"
+        aria-label={isVerified ? `${nameAndAge}, ${t('shared.verified')}` : nameAndAge}
+        variant={variant}
+        className="text-center"
+      >
+        <Text variant={variant}>{nameAndAge}</Text>
+        {isVerified && (
+          <>
+            {NO_BREAK_SPACE}
+            <Icon name="shield-checkmark" size={isLongName ? 17 : 20} color="secondary" />
+          </>
+        )}
+      </Text>
     </View>
   );
 }

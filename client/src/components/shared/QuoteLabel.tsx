@@ -7,7 +7,7 @@ import { Text } from './Text';
 export function QuoteLabel({ icon, label, color }: { icon: IconName; label: string; color: ColorToken }) {
   return (
     <View className="flex-row items-center gap-1.5">
-      <Icon name={icon} size={13} color={color} />
+      <Icon isInline name={icon} size={13} color={color} />
       <Text variant="overline" color={color} className="shrink" style={{ letterSpacing: 0.3 }}>
         {label}
       </Text>

@@ -1,13 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useIsScrolled } from '../../hooks/useIsScrolled';
 import { BackgroundFade } from './BackgroundFade';
 import { useBottomBarLayout } from './bottomBars';
+import { HeaderDivider } from './HeaderDivider';
 import { useBottomInset, useTabBarInset, useTopInset } from './insets';
 import { StatusBarCover } from './StatusBarCover';
 
 const FLEX_STYLE = { flex: 1 };
-const HEADER_SCROLL_OFFSET = 8;
 const COVER_SCROLL_OFFSET = 48;
 const KEYBOARD_GAP = 12;
 /** Room below a focused field for its error and counter. */
@@ -81,19 +82,17 @@ export function ScrollScreen({
   const bottomInset = useBottomInset();
   const tabBarInset = useTabBarInset();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { isScrolled, handleScroll } = useIsScrolled(frameProps.header ? undefined : COVER_SCROLL_OFFSET);
   const edgePadding = hasTabBar ? tabBarInset : bottomInset + 16;
 
   return (
     <ScreenFrame {...frameProps}>
-      {frameProps.header && isScrolled ? <View className="z-10 -mb-px h-px bg-border" /> : null}
+      {frameProps.header ? <HeaderDivider isVisible={isScrolled} /> : null}
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > (frameProps.header ? HEADER_SCROLL_OFFSET : COVER_SCROLL_OFFSET))
-        }
+        onScroll={handleScroll}
         style={FLEX_STYLE}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 24 : edgePadding }}
       >

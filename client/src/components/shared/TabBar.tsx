@@ -34,7 +34,7 @@ interface TabProps {
 function Tab({ routeName, label, badgeCount, isActive, isNarrow, onPress }: TabProps) {
   const { t } = useTranslation();
   const icons = TAB_ICONS[routeName];
-  const activeClassName = `shrink bg-primaryContainer ${isNarrow ? 'gap-1 px-2.5' : 'gap-1.5 px-4'}`;
+  const activeClassName = `shrink bg-activeTab ${isNarrow ? 'gap-1 px-2.5' : 'gap-1.5 px-4'}`;
 
   return (
     <Pressable

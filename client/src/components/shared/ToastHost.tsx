@@ -33,13 +33,13 @@ function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
           <View
             accessible
             role={isError ? 'alert' : 'status'}
-            className={`min-h-12 flex-row items-center gap-2.5 rounded-button border border-onHero/20 px-4 py-3 ${isError ? 'bg-badge' : 'bg-inverseSurface'}`}
+            className={`min-h-12 flex-row items-center gap-2.5 rounded-button border bg-inverseSurface px-4 py-3 ${isError ? 'border-heroDanger' : 'border-onHero/20'}`}
             style={{ boxShadow: SHADOWS.floating }}
           >
             <Icon
               name={toast.icon ?? (isError ? 'alert-circle' : 'checkmark-circle')}
               size={19}
-              color={isError ? 'onHero' : 'heroAccent'}
+              color={isError ? 'heroDanger' : 'heroAccent'}
             />
             <Text variant="label" color="onHero" className="flex-1">
               {toast.message}

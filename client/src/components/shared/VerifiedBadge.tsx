@@ -6,7 +6,7 @@ export function VerifiedBadge({ size = 16 }: { size?: number }) {
   const { t } = useTranslation();
   return (
     <View accessible role="img" aria-label={t('shared.verified')}>
-      <Icon name="shield-checkmark" size={size} color="secondary" />
+      <Icon isInline name="shield-checkmark" size={size} color="secondary" />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 export { showToast } from '../../stores/toastStore';
-export { Avatar, type AvatarUser } from './Avatar';
+export { Avatar, ULTRA_BADGE, type AvatarUser } from './Avatar';
+export { BackgroundFade } from './BackgroundFade';
 export { Banner } from './Banner';
 export { useBottomBarLayout } from './bottomBars';
 export { Button, type ButtonProps } from './Button';
@@ -13,6 +14,7 @@ export { Entrance } from './Entrance';
 export { FieldError } from './FieldError';
 export { GradientFill } from './GradientFill';
 export { playHaptic } from './haptics';
+export { HeaderDivider } from './HeaderDivider';
 export { BackButton, LargeHeader, SectionTitle, StackHeader } from './headers';
 export { HeroBackground } from './HeroBackground';
 export { Icon, type IconName } from './Icon';

@@ -160,7 +160,7 @@ export function RowGroup({ children, title, footnote }: RowGroupProps) {
         ))}
       </Card>
       {footnote !== undefined && (
-        <Text variant="caption" color="textMuted" className="px-1">
+        <Text variant="caption" color="textMuted">
           {footnote}
         </Text>
       )}

@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { formatDetails } from '../../locales/format';
 import type { SparkTarget } from '../../services/sparks/sparkTarget';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Skeleton, Tag, Text, VerifiedBadge, type Tone } from '../shared';
+import { Avatar, Skeleton, Tag, Text, ULTRA_BADGE, VerifiedBadge, type Tone } from '../shared';
 
 interface SparkCardHeaderProps {
   target: SparkTarget;
@@ -23,7 +24,7 @@ interface SparkCardHeaderProps {
 export function SparkCardHeader({ target, card, details, isUltra, tag, reportContext }: SparkCardHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const detailText = details.filter(Boolean).join(' · ');
+  const detailText = formatDetails(details);
 
   return (
     <View className="flex-row items-center gap-2">
@@ -34,7 +35,11 @@ export function SparkCardHeader({ target, card, details, isUltra, tag, reportCon
         onPress={() => navigation.navigate('ProfileDetail', target)}
         className="flex-1 flex-row items-center gap-3 active:opacity-70"
       >
-        {card ? <Avatar user={card} badgeIcon={isUltra ? 'star' : 'flash'} /> : <Skeleton className="h-12 w-12" />}
+        {card ? (
+          <Avatar user={card} badge={isUltra ? ULTRA_BADGE : { icon: 'flash' }} />
+        ) : (
+          <Skeleton className="h-12 w-12" />
+        )}
         <View className="flex-1 gap-0.5">
           {card ? (
             <View className="flex-row items-center gap-1.5">

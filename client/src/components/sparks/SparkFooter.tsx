@@ -79,6 +79,7 @@ export function SparkFooter({ target }: { target: SparkTarget }) {
             {...action}
             label={hasShortLabel ? t('sparks.action.sendShort') : action.label}
             accessibilityLabel={action.label}
+            icon={isNarrow && status.kind === 'refused' ? undefined : action.icon}
             className="grow-[6]"
           />
         </View>

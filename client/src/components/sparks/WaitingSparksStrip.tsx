@@ -26,10 +26,10 @@ export function WaitingSparksStrip({ className = '' }: { className?: string }) {
       className={`flex-row items-center gap-3 ${className}`}
     >
       <View className="flex-row">
-        {cards.length === 0 && <IconTile icon="flash" size={44} />}
+        {cards.length === 0 && <IconTile icon="flash" size={52} />}
         {cards.map((card, index) => (
-          <View key={card.userId} className={index > 0 ? '-ml-5' : ''}>
-            <Avatar user={card} size={38} ring="surface" />
+          <View key={card.userId} className={index > 0 ? '-ml-7' : ''}>
+            <Avatar user={card} size={44} ring="surface" />
           </View>
         ))}
       </View>

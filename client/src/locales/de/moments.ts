@@ -15,7 +15,7 @@ export const moments: typeof english = {
   feed: {
     emptyTitle: 'Hier ist es noch still',
     emptyMessage: 'Teile einen Gedanken oder Plan und gib jemandem in der Nähe einen Grund, Hallo zu sagen.',
-    emptyAction: 'Moment schreiben',
+    emptyAction: 'Moment teilen',
     refreshFailed: 'Aktualisieren hat nicht geklappt',
     pageFailed: 'Ältere Moments wurden nicht geladen',
     loadOlder: 'Nach älteren Moments suchen',

@@ -36,7 +36,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
                 <Text variant="overline" color="heroAccent">
                   {t('auth.welcome.appName')}
                 </Text>
-                <Text role="heading" variant={isNarrow ? 'display' : 'hero'} color="onHero">
+                <Text role="heading" variant={isNarrow ? 'display' : 'hero'} color="onHero" maxFontSizeMultiplier={1.1}>
                   {t('auth.welcome.title')}
                 </Text>
                 <Text color="onHeroMuted">{t('auth.welcome.body')}</Text>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import {
   EmptyState,
   ErrorState,
+  HeaderDivider,
   OfflineBanner,
   Screen,
   SegmentedControl,
@@ -19,6 +20,7 @@ import { SentSparkCard } from '../../components/sparks/SentSparkCard';
 import { SparksLeftLabel } from '../../components/sparks/SparksLeftLabel';
 import { UnsentSparkCard } from '../../components/sparks/UnsentSparkCard';
 import { useIsOffline } from '../../hooks/useDevice';
+import { useIsScrolled } from '../../hooks/useIsScrolled';
 import { useSentSparks, useWaitingSparks } from '../../hooks/useSparks';
 import type { ScreenProps } from '../../navigation/routes';
 import type { OutboxEntry } from '../../services/outboxProcessor';
@@ -29,17 +31,39 @@ import { loadMoreSparks, useSparksStore, type SparkListName } from '../../stores
 
 type Row = Spark | OutboxEntry<OutgoingSpark>;
 
-const EMPTY_ACTION_TABS = { received: 'Moments', sent: 'Pulse' } as const;
+const EMPTY_ACTIONS = {
+  received: { tab: 'Moments', icon: 'sparkles' },
+  sent: { tab: 'Pulse', icon: undefined },
+} as const;
 
 function renderRow(row: Row, listName: SparkListName) {
   if ('payload' in row) return <UnsentSparkCard entry={row} />;
   return listName === 'received' ? <ReceivedSparkCard spark={row} /> : <SentSparkCard spark={row} />;
 }
 
+function SparkList({ listName, rows }: { listName: SparkListName; rows: Row[] }) {
+  const bottomInset = useBottomInset();
+  const { isScrolled, handleScroll } = useIsScrolled();
+  return (
+    <>
+      <HeaderDivider isVisible={isScrolled} />
+      <FlashList
+        testID="spark-list"
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
+        onScroll={handleScroll}
+        onEndReached={() => loadMoreSparks(listName)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+      />
+    </>
+  );
+}
+
 export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
   const { t } = useTranslation();
   const [listName, setListName] = useState<SparkListName>('received');
-  const bottomInset = useBottomInset();
   const isOffline = useIsOffline();
   const waitingSparks = useWaitingSparks();
   const sentSparks = useSentSparks();
@@ -69,7 +93,8 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
         message={t(`sparks.inbox.empty.${listName}.message`)}
         action={{
           label: t(`sparks.inbox.empty.${listName}.action`),
-          onPress: () => navigation.popTo('Tabs', { screen: EMPTY_ACTION_TABS[listName] }),
+          icon: EMPTY_ACTIONS[listName].icon,
+          onPress: () => navigation.popTo('Tabs', { screen: EMPTY_ACTIONS[listName].tab }),
         }}
       />
     );
@@ -92,20 +117,7 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
         />
         {isOffline && isLoaded && <OfflineBanner savedAt={savedAt} />}
       </View>
-      {rows.length === 0 ? (
-        renderEmptyList()
-      ) : (
-        <FlashList
-          key={listName}
-          testID="spark-list"
-          onEndReached={() => loadMoreSparks(listName)}
-          data={rows}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: bottomInset }}
-        />
-      )}
+      {rows.length === 0 ? renderEmptyList() : <SparkList key={listName} listName={listName} rows={rows} />}
     </Screen>
   );
 }
