@@ -1,6 +1,15 @@
-import { getEffectiveTier, hasFeature, type PaidFeature, type Profile, type Tier, type User } from '@nearlight/common';
+import {
+  getEffectivePlan,
+  getEffectiveTier,
+  hasFeature,
+  type PaidFeature,
+  type Plan,
+  type Profile,
+  type Tier,
+  type User,
+} from '@nearlight/common';
 import { useSessionStore } from '../stores/sessionStore';
-import { useNowSelector } from './useNow';
+import { useNow, useNowSelector } from './useNow';
 
 /** For every screen behind sign-in, which the navigator shows only once the user has loaded. */
 export function useUser(): User {
@@ -14,6 +23,11 @@ export function useProfile(): Profile {
   const profile = useSessionStore((state) => state.profile);
   if (!profile) throw new Error('useProfile was called before profile setup.');
   return profile;
+}
+
+/** The plan that applies now. The component renders on every tick of the clock. */
+export function usePlan(): Plan {
+  return getEffectivePlan(useUser(), useNow());
 }
 
 /** The effective tier, which becomes `free` when the subscription expires. */

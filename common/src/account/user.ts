@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
-import { tierSchema } from '../billing/tiers';
+import { subscriptionSchema } from '../billing/tiers';
 import { calendarDateSchema } from '../time';
 
 export const accountStatusSchema = z.enum(['onboarding', 'active', 'ineligible', 'suspended', 'deleted']);
@@ -14,10 +14,7 @@ export const userSchema = z.object({
   status: accountStatusSchema,
   birthDate: calendarDateSchema.nullable(),
   timeZone: z.string(),
-  /** The purchased tier. Use getEffectiveTier, which also applies tierExpiresAt. */
-  tier: tierSchema,
-  tierExpiresAt: timestampSchema.nullable(),
-  tierWillRenew: z.boolean(),
+  ...subscriptionSchema.shape,
   verified: z.boolean(),
   verificationState: z.enum(['none', 'pending', 'verified', 'failed']),
   suspensionReason: z.string().nullable(),

@@ -1,4 +1,4 @@
-import type { User, Wallet } from '@nearlight/common';
+import { FREE_PLAN, type User, type Wallet } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getWallets } from '../sparks/collections';
@@ -11,9 +11,8 @@ export function createInitialUser(userId: string, timeZone: string, now: number)
     status: 'onboarding',
     birthDate: null,
     timeZone,
-    tier: 'free',
-    tierExpiresAt: null,
-    tierWillRenew: false,
+    ...FREE_PLAN,
+    fallbackPlan: null,
     verified: false,
     verificationState: 'none',
     suspensionReason: null,

@@ -44,8 +44,8 @@ const MESSAGE_FIELDS: (keyof Message)[] = ['id', 'chatId', 'kind', 'body', 'crea
 // prettier-ignore
 export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('account', getUsers, 'id', [
-    'id', 'status', 'birthDate', 'timeZone', 'tier', 'tierExpiresAt', 'tierWillRenew', 'verified', 'verificationState',
-    'suspensionReason', 'termsAcceptedAt', 'createdAt',
+    'id', 'status', 'birthDate', 'timeZone', 'tier', 'tierExpiresAt', 'tierWillRenew', 'fallbackPlan', 'verified',
+    'verificationState', 'suspensionReason', 'termsAcceptedAt', 'createdAt',
   ]),
   defineSection('profile', getProfiles, 'userId', [
     'displayName', 'bio', 'interests', 'intentions', 'languages', 'colour', 'invisible', 'appearOffline',

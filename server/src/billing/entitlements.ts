@@ -1,11 +1,13 @@
 import {
+  FREE_PLAN,
   getEffectiveSettings,
   getProductTier,
   isActivePurchase,
   PRODUCTS,
   selectCurrentSubscription,
+  type Plan,
   type Purchase,
-  type User,
+  type Subscription,
 } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../account/collections';
@@ -14,15 +16,15 @@ import { getProfiles } from '../profile/collections';
 import { getWallets } from '../sparks/collections';
 import { querySubscriptions } from './collections';
 
-type TierFields = Pick<User, 'tier' | 'tierExpiresAt' | 'tierWillRenew'>;
+function createPlan({ productId, expiresAt, willRenew }: Purchase): Plan {
+  return { tier: getProductTier(productId), tierExpiresAt: expiresAt, tierWillRenew: willRenew };
+}
 
-function getTierFields(purchases: Purchase[], now: number): TierFields {
-  const subscription = selectCurrentSubscription(purchases, now);
-  return {
-    tier: subscription === undefined ? 'free' : getProductTier(subscription.productId),
-    tierExpiresAt: subscription?.expiresAt ?? null,
-    tierWillRenew: subscription?.willRenew ?? false,
-  };
+function getTierFields(purchases: Purchase[], now: number): Subscription {
+  const currentPurchase = selectCurrentSubscription(purchases, now);
+  if (currentPurchase === undefined) return { ...FREE_PLAN, fallbackPlan: null };
+  const nextPurchase = selectCurrentSubscription(purchases, currentPurchase.expiresAt ?? now);
+  return { ...createPlan(currentPurchase), fallbackPlan: nextPurchase === undefined ? null : createPlan(nextPurchase) };
 }
 
 /**

@@ -1,4 +1,11 @@
-import { DAY_MS, DEFAULT_PAID_SETTINGS, profileColourSchema, type ProductId } from '@nearlight/common';
+import {
+  DAY_MS,
+  DEFAULT_PAID_SETTINGS,
+  getEffectiveTier,
+  profileColourSchema,
+  type ProductId,
+} from '@nearlight/common';
+import { FieldValue } from 'firebase-admin/firestore';
 import { SignJWT, type JWTPayload } from 'jose';
 import { createTestAdapters } from '../../test/adapters';
 import { callFunction, createPublicContext } from '../../test/context';
@@ -113,6 +120,49 @@ describe('a store notification', () => {
     expect(await handleStoreNotification(context, store, body)).toBe(200);
     expect(context.adapters.purchaseVerifier.getPurchase).not.toHaveBeenCalled();
   });
+});
+
+describe('Pro with a separate Plus subscription that lasts a day longer', () => {
+  async function createBuyerOfBothTiers() {
+    const { userId } = await createBuyer('pro_1_month', 'appStore');
+    const transaction = await addStorePurchase(userId, 'plus_1_month', { expiresAt: expiresAt + DAY_MS });
+    await callFunction('syncPurchase', { id: userId }, { ...transaction, store: 'googlePlay' });
+    return { userId, plusStoreTxId: transaction.storeTxId };
+  }
+
+  it.each([
+    ['pro', 'before Pro ends', expiresAt - 1],
+    ['plus', 'when Pro ends', expiresAt],
+    ['free', 'when Plus ends', expiresAt + DAY_MS],
+  ])('is %s %s, without a job', async (expectedTier, _, now) => {
+    const { userId } = await createBuyerOfBothTiers();
+
+    expect(getEffectiveTier(await getUser(userId), now)).toBe(expectedTier);
+  });
+
+  it('is Free when Pro ends after Plus has been refunded', async () => {
+    const { userId, plusStoreTxId } = await createBuyerOfBothTiers();
+    await updateStorePurchase(plusStoreTxId, { state: 'revoked' });
+
+    await notifyFromPlay(plusStoreTxId);
+
+    expect(getEffectiveTier(await getUser(userId), expiresAt)).toBe('free');
+  });
+
+  it('is stored as Plus by the next job', async () => {
+    const { userId } = await createBuyerOfBothTiers();
+
+    await expireSubscriptions(createPublicContext({ now: expiresAt }));
+
+    expect(await getUser(userId)).toMatchObject({ tier: 'plus', fallbackPlan: null });
+  });
+});
+
+it('reads a user of release 1.0.0, which has no fallbackPlan', async () => {
+  const { userId } = await createBuyer('pro_1_month');
+  await database.doc(`users/${userId}`).update({ fallbackPlan: FieldValue.delete() });
+
+  expect(await getUser(userId)).toMatchObject({ tier: 'pro', fallbackPlan: null });
 });
 
 describe('expireSubscriptions', () => {

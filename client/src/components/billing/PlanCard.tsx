@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useUser } from '../../hooks/useSession';
+import { usePlan } from '../../hooks/useSession';
 import type { StoreFeature } from '../../navigation/openStore';
 import type { StoreProduct } from '../../services/billing/Billing';
 import { openSubscriptionSettings } from '../../services/billing/openSubscriptionSettings';
@@ -36,7 +36,7 @@ export function PlanCard({
 }: PlanCardProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
-  const { tierWillRenew } = useUser();
+  const { tierWillRenew } = usePlan();
   const [selectedMonthCount, setMonthCount] = useState<number>();
   const offers = getPlanOffers(products, tier);
   const currentOffer = offers.find(({ productId }) => productId === currentSubscription?.productId);

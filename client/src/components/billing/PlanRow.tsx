@@ -1,7 +1,7 @@
 import { DAILY_SPARK_ALLOWANCES } from '@nearlight/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTier, useUser } from '../../hooks/useSession';
+import { usePlan } from '../../hooks/useSession';
 import { formatDate } from '../../locales/format';
 import { ListRow } from '../shared';
 import { PLAN_ICONS } from './PlanCard';
@@ -9,8 +9,7 @@ import { PLAN_ICONS } from './PlanCard';
 /** The current plan, with the date on which it renews or ends. */
 export function PlanRow({ onPress, trailing }: { onPress?: () => void; trailing?: ReactNode }) {
   const { t } = useTranslation();
-  const tier = useTier();
-  const { tierExpiresAt, tierWillRenew } = useUser();
+  const { tier, tierExpiresAt, tierWillRenew } = usePlan();
   const subtitle =
     tier === 'free' || tierExpiresAt === null
       ? t('billing.freeSummary', { sparkCount: DAILY_SPARK_ALLOWANCES.free })
