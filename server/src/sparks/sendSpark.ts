@@ -1,5 +1,6 @@
 import {
   ApiError,
+  getEffectiveSettings,
   getEffectiveSparkState,
   getSparkBalance,
   MINUTE_MS,
@@ -21,6 +22,7 @@ import { getMoments, isPublished } from '../moments/collections';
 import { getNotifiedBand } from '../notifications/getNotifiedBand';
 import { writeNotification } from '../notifications/writeNotification';
 import { getAvailableAccounts } from '../profile/availableAccounts';
+import { getProfiles } from '../profile/collections';
 import { getSplitPickReference } from '../split/collections';
 import { writeAcceptance } from './answerSpark';
 import { chargeWallet } from './chargeWallet';
@@ -76,22 +78,26 @@ async function getPairSparks(context: RequestContext, transaction: Transaction, 
 }
 
 async function readState(context: RequestContext, transaction: Transaction, request: Request) {
-  const { database, userId } = context;
+  const { database, userId, user, now } = context;
   const { toId } = request;
-  const [accounts, recordRateLimitUse, momentId, isLocked, wallet, pair] = await Promise.all([
-    getAvailableAccounts(context, transaction, userId, [userId, toId]),
+  const [accounts, senderProfile, recordRateLimitUse, momentId, isLocked, wallet, pair] = await Promise.all([
+    getAvailableAccounts(context, transaction, userId, [toId]),
+    getDocument(transaction, getProfiles(database).doc(userId)),
     readRateLimit(context, transaction, SPARK_RATE_LIMIT, userId),
     getPublishedMomentId(context, transaction, request),
     isSplitLocked(context, transaction, request),
     getDocument(transaction, getWallets(database).doc(userId)),
     getDocument(transaction, getPairReference(database, userId, toId)),
   ]);
-  const [sender, recipient] = [accounts.get(userId), accounts.get(toId)];
+  const recipient = accounts.get(toId);
   if (wallet === undefined) throw new ApiError('accountDeleted', `User ${userId} has no wallet.`);
-  if (sender === undefined) throw new ApiError('senderProfileHidden', `User ${userId} has no published profile.`);
+  if (senderProfile === undefined || senderProfile.moderationState === 'hidden') {
+    throw new ApiError('senderProfileHidden', `User ${userId} has no published profile.`);
+  }
   if (recipient === undefined) throw new ApiError('userUnavailable', `User ${toId} is unavailable.`);
   const sparks = await getPairSparks(context, transaction, pair);
-  return { sender, recipient, recordRateLimitUse, momentId, isLocked, wallet, pair, ...sparks };
+  const isSenderInvisible = getEffectiveSettings(senderProfile, user, now).invisible;
+  return { isSenderInvisible, recipient, recordRateLimitUse, momentId, isLocked, wallet, pair, ...sparks };
 }
 
 function writeSpark(context: RequestContext, transaction: Transaction, spark: Spark, pair: Pair | undefined): void {
@@ -157,7 +163,7 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
       state: 'pending',
       momentId: state.momentId,
       // The band would tell the recipient that an invisible sender is nearby.
-      band: state.sender.settings.invisible ? null : band,
+      band: state.isSenderInvisible ? null : band,
       chatId: null,
       createdAt: now,
       expiresAt: now + SPARK_LIFETIME_MS,
