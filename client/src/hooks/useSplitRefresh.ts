@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { logUnexpectedError } from '../services/logError';
 import { loadSplitPairs } from '../services/split/splitPairs';
-import { loadSplitUnlocks } from '../services/split/splitPicks';
+import { loadSplitUnlocks } from '../services/split/splitUnlocks';
 import { selectCurrentCell, useLocationStore } from '../stores/locationStore';
 import { useSplitStore } from '../stores/splitStore';
 import { useRefreshOnFocus } from './useRefreshOnFocus';

@@ -1,4 +1,4 @@
-import { profileCardSchema, type ProfileCard, type SplitPair } from '@nearlight/common';
+import { MAX_CARDS_PER_REQUEST, profileCardSchema, type ProfileCard, type SplitPair } from '@nearlight/common';
 import { z } from 'zod';
 import { createAccountStore } from './accountStore';
 
@@ -15,6 +15,8 @@ interface SplitState {
   loadError: unknown;
   /** Confirmed by the server. */
   unlockedCards: ProfileCard[];
+  /** Null when there are no earlier unlocks. */
+  unlocksCursor: number | null;
 }
 
 export const useSplitStore = createAccountStore<SplitState>({
@@ -27,8 +29,10 @@ export const useSplitStore = createAccountStore<SplitState>({
     isLoading: false,
     loadError: null,
     unlockedCards: [],
+    unlocksCursor: null,
   },
   schema: z.object({ unlockedCards: z.array(profileCardSchema) }),
+  selectSavedState: ({ unlockedCards }) => ({ unlockedCards: unlockedCards.slice(0, MAX_CARDS_PER_REQUEST) }),
   removeUser: ({ pairs, unlockedCards }, userId) => ({
     pairs: pairs.filter(({ cards }) => cards.every((card) => card.userId !== userId)),
     unlockedCards: unlockedCards.filter((card) => card.userId !== userId),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countSchema, emptySchema, idSchema } from '../api/primitives';
+import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 import { profileCardSchema } from '../profile/profileCard';
 import { cellIdSchema } from '../pulse/grid';
 import { nearbyCardSchema } from '../pulse/pulseFeed';
@@ -23,8 +23,9 @@ export const splitEndpoints = {
   },
   /** The most recently unlocked users first. Their cards have no band, since they may no longer be nearby. */
   listSplitUnlocks: {
-    request: emptySchema,
-    response: z.object({ cards: z.array(profileCardSchema) }),
+    /** A cursor is the time of the last pick that was scanned. An id could name a user whom the page omits. */
+    request: z.object({ cursor: timestampSchema.nullable().default(null) }),
+    response: z.object({ cards: z.array(profileCardSchema), nextCursor: timestampSchema.nullable() }),
   },
 };
 

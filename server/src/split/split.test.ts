@@ -1,7 +1,8 @@
-import { HOUR_MS, SPLIT_BATCH_PAIR_COUNT, type SplitPair } from '@nearlight/common';
+import { HOUR_MS, MAX_CARDS_PER_REQUEST, SPLIT_BATCH_PAIR_COUNT, type SplitPair } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { callFunction } from '../../test/context';
 import { createNearbyUser, createNearbyUsers, createPresence, getCellInBand, HOME_CELL } from '../../test/presence';
+import { seedSplitUnlocks } from '../../test/split';
 import { createUser } from '../../test/users';
 
 let viewer;
@@ -163,6 +164,15 @@ describe('listSplitUnlocks', () => {
   it('lists the latest unlock first', async () => {
     await recordPicks(other, 3);
     expect(await listUnlockedIds()).toEqual([other.id, favourite.id]);
+  });
+
+  it('continues after a full page', async () => {
+    await seedSplitUnlocks(viewer, MAX_CARDS_PER_REQUEST);
+    const { nextCursor } = await callFunction('listSplitUnlocks', viewer, {});
+
+    const secondPage = await callFunction('listSplitUnlocks', viewer, { cursor: nextCursor });
+
+    expect(secondPage).toMatchObject({ cards: [{ userId: favourite.id }], nextCursor: null });
   });
 
   it('tells the picked user nothing', async () => {

@@ -1,10 +1,12 @@
 import { SPLIT_UNLOCK_PICK_COUNT, type ProfileCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { loadEarlierSplitUnlocks } from '../../services/split/splitUnlocks';
 import { getSavedBand } from '../../stores/pulseStore';
 import { useSplitStore } from '../../stores/splitStore';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Card, Entrance, Text } from '../shared';
+import { Avatar, Button, Card, Entrance, FieldError, Text } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
 
 function UnlockedRow({ card }: { card: ProfileCard }) {
@@ -34,10 +36,27 @@ function UnlockedRow({ card }: { card: ProfileCard }) {
 
 /** The users picked three times. It is in order of time, never of rank. */
 export function UnlockedList() {
+  const { t } = useTranslation();
   const cards = useSplitStore((state) => state.unlockedCards);
-  return cards.map((card) => (
-    <Entrance key={card.userId}>
-      <UnlockedRow card={card} />
-    </Entrance>
-  ));
+  const cursor = useSplitStore((state) => state.unlocksCursor);
+  const earlierPage = useAction(loadEarlierSplitUnlocks);
+
+  return (
+    <>
+      {cards.map((card) => (
+        <Entrance key={card.userId}>
+          <UnlockedRow card={card} />
+        </Entrance>
+      ))}
+      {earlierPage.errorText !== null && <FieldError message={earlierPage.errorText} />}
+      {cursor !== null && (
+        <Button
+          variant="ghost"
+          label={t('split.showEarlier')}
+          isLoading={earlierPage.isPending}
+          onPress={() => earlierPage.run(cursor)}
+        />
+      )}
+    </>
+  );
 }

@@ -9,6 +9,7 @@ export const split: typeof english = {
   skip: 'Dieses Paar überspringen',
   privacyNote: 'Deine Wahl ist privat. Niemand sieht sie.',
   unlocked: '{{total}}/{{total}} · freigeschaltet',
+  showEarlier: 'Frühere anzeigen',
   unlockedToast: 'Du kannst {{name}} jetzt einen Spark senden',
   pickFailed: 'Diese Wahl wurde nicht gezählt. {{reason}}',
   offline: 'Deine Wahl wird gesendet, sobald du wieder online bist.',

@@ -7,6 +7,7 @@ export const split = {
   skip: 'Skip this pair',
   privacyNote: 'Your picks are private. Nobody sees them.',
   unlocked: '{{total}}/{{total}} · unlocked',
+  showEarlier: 'Show earlier picks',
   unlockedToast: 'You can now Spark {{name}}',
   pickFailed: 'That pick didn’t count. {{reason}}',
   offline: 'Your picks are sent once you’re back online.',

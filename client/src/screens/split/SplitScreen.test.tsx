@@ -1,9 +1,10 @@
-import { getCellId } from '@nearlight/common';
+import { getCellId, MAX_CARDS_PER_REQUEST } from '@nearlight/common';
 import { getSplitPickReference } from '@nearlight/server/src/split/collections';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createNearbyUsers } from '@nearlight/server/test/presence';
+import { seedSplitUnlocks } from '@nearlight/server/test/split';
 import { createUser, getWallet } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
@@ -92,6 +93,18 @@ it('drops the pairs of a user who has become unavailable', async () => {
 
   expect(await screen.findByText('Split takes two')).toBeOnTheScreen();
   expect(useSplitStore.getState().pairs).toEqual([]);
+});
+
+it('loads earlier unlocks a page at a time', async () => {
+  const user = await createUser();
+  await seedSplitUnlocks(user, MAX_CARDS_PER_REQUEST + 1);
+  const app = await renderApp({ user });
+  await app.navigate('Tabs', { screen: 'Split' });
+
+  fireEvent.press(await screen.findByText('Show earlier picks'));
+
+  await screen.findByText('Member 1');
+  expect(screen.getAllByText('3/3 · unlocked')).toHaveLength(MAX_CARDS_PER_REQUEST + 1);
 });
 
 it('explains that it takes two people', async () => {

@@ -5,10 +5,12 @@ import { getRefusalText } from '../../locales/errorText';
 import { i18n } from '../../locales/i18n';
 import { removeUserFromCaches } from '../../stores/accountStore';
 import { createOutbox } from '../../stores/outbox';
-import { storeProfileCards } from '../../stores/profileCardStore';
 import { useSplitStore } from '../../stores/splitStore';
+import { isTransientError } from '../apiErrors';
 import { callApi } from '../callApi';
+import { logUnexpectedError } from '../logError';
 import { removeSplitPair } from './splitPairs';
+import { loadSplitUnlocks } from './splitUnlocks';
 
 /** Long enough to see the counter rise. */
 const PICK_FEEDBACK_MS = 450;
@@ -18,12 +20,6 @@ function changePickCount(userId: string, difference: number): void {
     const count = Math.min(SPLIT_UNLOCK_PICK_COUNT, Math.max(0, (pickCounts[userId] ?? 0) + difference));
     return { pickCounts: { ...pickCounts, [userId]: count } };
   });
-}
-
-export async function loadSplitUnlocks(): Promise<void> {
-  const { cards } = await callApi('listSplitUnlocks', {});
-  storeProfileCards(cards);
-  useSplitStore.setState({ unlockedCards: cards });
 }
 
 async function announceUnlock(userId: string): Promise<void> {
@@ -43,7 +39,12 @@ export const splitPickOutbox = createOutbox({
 
   async send({ id, payload }) {
     const { count } = await callApi('recordSplitPick', payload, { requestId: id });
-    if (count === SPLIT_UNLOCK_PICK_COUNT) await announceUnlock(payload.pickedId);
+    if (count < SPLIT_UNLOCK_PICK_COUNT) return;
+    await announceUnlock(payload.pickedId).catch((error: unknown) => {
+      // The pick is stored, so only a failure that the outbox retries may reach it.
+      if (isTransientError(error)) throw error;
+      logUnexpectedError('listSplitUnlocks failed.', error);
+    });
   },
 
   onRefused({ id, payload }, refusal) {

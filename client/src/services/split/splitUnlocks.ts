@@ -1,0 +1,19 @@
+import { storeProfileCards } from '../../stores/profileCardStore';
+import { useSplitStore } from '../../stores/splitStore';
+import { callApi } from '../callApi';
+
+/** Replaces the unlocked users with the first page. */
+export async function loadSplitUnlocks(): Promise<void> {
+  const { cards, nextCursor } = await callApi('listSplitUnlocks', { cursor: null });
+  storeProfileCards(cards);
+  useSplitStore.setState({ unlockedCards: cards, unlocksCursor: nextCursor });
+}
+
+export async function loadEarlierSplitUnlocks(cursor: number): Promise<void> {
+  const { cards, nextCursor } = await callApi('listSplitUnlocks', { cursor });
+  const { unlockedCards, unlocksCursor } = useSplitStore.getState();
+  // The first page has replaced the list meanwhile, so this page would leave a gap.
+  if (unlocksCursor !== cursor) return;
+  storeProfileCards(cards);
+  useSplitStore.setState({ unlockedCards: [...unlockedCards, ...cards], unlocksCursor: nextCursor });
+}
