@@ -15,6 +15,13 @@ export function CodeInput({ code, onChangeCode, hasError }: CodeInputProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
 
+  function changeText(text: string) {
+    const digits = extractDigits(text);
+    // A pasted code is appended to the digits in the field, and has to replace them.
+    const isPasted = digits.startsWith(code) && digits.length === code.length + SIGN_IN_CODE_LENGTH;
+    onChangeCode(isPasted ? digits.slice(code.length) : digits.slice(0, SIGN_IN_CODE_LENGTH));
+  }
+
   function getBorderClassName(index: number) {
     if (isFocused && index === code.length) return 'border-primary';
     return hasError ? 'border-danger' : 'border-border';
@@ -39,7 +46,7 @@ export function CodeInput({ code, onChangeCode, hasError }: CodeInputProps) {
         caretHidden
         aria-label={t('auth.code.label')}
         value={code}
-        onChangeText={(text) => onChangeCode(extractDigits(text).slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         inputMode="numeric"

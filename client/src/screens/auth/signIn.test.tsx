@@ -43,6 +43,20 @@ it('creates no session for a wrong code', async () => {
   expect(getServices().auth.currentUser).toBeNull();
 });
 
+it('accepts a code that is pasted after a wrong one', async () => {
+  const email = createEmailAddress();
+  await renderApp();
+  await requestCode(email);
+  const code = await readSignInCode(email);
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  enterCode(wrongCode);
+  await screen.findByText(/That code isn’t right/);
+
+  enterCode(`${wrongCode}${code}`);
+
+  expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
+});
+
 it('signs in on a retry after the server used the code and its response was lost', async () => {
   const email = createEmailAddress();
   const { network } = await renderApp();
