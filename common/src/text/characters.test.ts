@@ -22,6 +22,10 @@ describe('getFirstCharacter', () => {
     expect(getFirstCharacter('👩🏽‍🚀 Ada')).toBe('👩🏽‍🚀');
   });
 
+  it.each(['\u200eAda', '\u200bAda', '\u3164 Ada'])('skips the invisible start of %j', (text) => {
+    expect(getFirstCharacter(text)).toBe('A');
+  });
+
   it('returns the empty string for empty text', () => {
     expect(getFirstCharacter('')).toBe('');
   });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { countCharacters } from './characters';
+import { countCharacters, removeInvisibleCharacters } from './characters';
 
 export const TEXT_LIMITS = {
   name: { minimum: 2, maximum: 30, isMultiline: false },
@@ -24,11 +24,6 @@ const MAX_BYTES_PER_CHARACTER = 40;
 
 // Control characters, unpaired surrogates, and the bidirectional overrides that reorder surrounding text.
 const UNSAFE_CHARACTERS = /(?![\n\t])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
-const INVISIBLE_CHARACTERS = /[\s\p{Default_Ignorable_Code_Point}\u2800]/gu;
-
-function removeInvisibleCharacters(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '');
-}
 
 /** Returns `text` as it is stored. Text without a visible character becomes the empty string. */
 export function normalizeText(text: string, field: TextField): string {
