@@ -1,7 +1,10 @@
 import { isUnexpired, MAX_MOMENT_LOOKUP_COUNT, SECOND_MS, timestampSchema } from '@nearlight/common';
 import { z } from 'zod';
 import { SessionEndedError } from '../services/apiErrors';
+import { createRequestBatcher } from '../services/createRequestBatcher';
+import { logUnexpectedError } from '../services/logError';
 import { createAccountStore } from './accountStore';
+import { selectNewestEntries } from './selectNewestEntries';
 
 const MAX_AGE_MS = 30 * SECOND_MS;
 const MAX_SAVED_ENTRY_COUNT = 200;
@@ -40,14 +43,9 @@ export function createMomentLookup<Value extends { expiresAt: number }>(options:
     name,
     initialState: { entries: {}, failedKeys: [] },
     schema: z.object({ entries: entriesSchema }),
-    selectSavedState: ({ entries }) => {
-      const newestFirst = Object.entries(entries).sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt);
-      return { entries: Object.fromEntries(newestFirst.slice(0, MAX_SAVED_ENTRY_COUNT)) };
-    },
+    selectSavedState: ({ entries }) => ({ entries: selectNewestEntries(entries, MAX_SAVED_ENTRY_COUNT) }),
     removeUser: ({ entries }, userId) => ({ entries: clearValues(entries, (value) => getAuthorId(value) === userId) }),
   });
-  const queuedKeys: string[] = [];
-  const requestedKeys = new Set<string>();
 
   function setValues(valuesByKey: [string, Value | null][]): void {
     const changes = Object.fromEntries(valuesByKey.map(([key, value]) => [key, { value, fetchedAt: Date.now() }]));
@@ -64,15 +62,12 @@ export function createMomentLookup<Value extends { expiresAt: number }>(options:
       setValues(unchangedKeys.map((key) => [key, values.find((value) => getKey(value) === key) ?? null]));
     } catch (error) {
       if (error instanceof SessionEndedError) return;
+      logUnexpectedError(`The lookup name=${name} failed.`, error);
       useStore.setState((state) => ({ failedKeys: [...state.failedKeys, ...keys] }));
-    } finally {
-      keys.forEach((key) => requestedKeys.delete(key));
     }
   }
 
-  function fetchQueuedKeys(): void {
-    while (queuedKeys.length > 0) void fetchBatch(queuedKeys.splice(0, MAX_MOMENT_LOOKUP_COUNT));
-  }
+  const { fetchKey } = createRequestBatcher(MAX_MOMENT_LOOKUP_COUNT, fetchBatch);
 
   return {
     useStore,
@@ -80,10 +75,7 @@ export function createMomentLookup<Value extends { expiresAt: number }>(options:
     /** Fetches the value unless its entry is fresh. */
     requestValue(key: string): void {
       const fetchedAt = useStore.getState().entries[key]?.fetchedAt ?? 0;
-      if (Date.now() - fetchedAt < MAX_AGE_MS || requestedKeys.has(key)) return;
-      if (queuedKeys.length === 0) queueMicrotask(fetchQueuedKeys);
-      queuedKeys.push(key);
-      requestedKeys.add(key);
+      if (Date.now() - fetchedAt >= MAX_AGE_MS) fetchKey(key);
     },
 
     /** Caches a value that arrived with another response. It shows at once, and is confirmed on first use. */

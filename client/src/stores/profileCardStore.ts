@@ -8,12 +8,14 @@ import {
 import { z } from 'zod';
 import { SessionEndedError } from '../services/apiErrors';
 import { callApi } from '../services/callApi';
+import { createRequestBatcher } from '../services/createRequestBatcher';
 import { createAccountStore, removeUserFromCaches } from './accountStore';
+import { selectNewestEntries } from './selectNewestEntries';
 
 const MAX_SAVED_CARD_COUNT = 500;
 
 /** Shorter than the 5 minutes for which a user counts as online. */
-export const CARD_MAX_AGE_MS = 2 * MINUTE_MS;
+const CARD_MAX_AGE_MS = 2 * MINUTE_MS;
 
 /** `card` is null for an unavailable user. */
 const cardEntrySchema = z.object({ card: profileCardSchema.nullable(), fetchedAt: timestampSchema });
@@ -28,10 +30,7 @@ export const useProfileCardStore = createAccountStore<ProfileCardState>({
   name: 'profileCards',
   initialState: { entries: {}, errors: {} },
   schema: z.object({ entries: z.record(z.string(), cardEntrySchema) }),
-  selectSavedState: ({ entries }) => {
-    const newestFirst = Object.entries(entries).sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt);
-    return { entries: Object.fromEntries(newestFirst.slice(0, MAX_SAVED_CARD_COUNT)) };
-  },
+  selectSavedState: ({ entries }) => ({ entries: selectNewestEntries(entries, MAX_SAVED_CARD_COUNT) }),
   removeUser: ({ entries }, userId) => ({ entries: { ...entries, [userId]: { card: null, fetchedAt: Date.now() } } }),
 });
 
@@ -53,9 +52,6 @@ function setErrors(userIds: string[], error: unknown): void {
   useProfileCardStore.setState(({ errors }) => ({ errors: { ...errors, ...change } }));
 }
 
-const queuedUserIds = new Set<string>();
-const requestedUserIds = new Set<string>();
-
 async function fetchCards(userIds: string[]): Promise<void> {
   const entriesAtRequest = useProfileCardStore.getState().entries;
   setErrors(userIds, undefined);
@@ -67,25 +63,19 @@ async function fetchCards(userIds: string[]): Promise<void> {
     userIds.filter((userId) => !cards.some((card) => card.userId === userId)).forEach(removeUserFromCaches);
   } catch (error) {
     if (!(error instanceof SessionEndedError)) setErrors(userIds, error);
-  } finally {
-    userIds.forEach((userId) => requestedUserIds.delete(userId));
   }
 }
 
-function fetchQueuedCards(): void {
-  const userIds = [...queuedUserIds];
-  queuedUserIds.clear();
-  while (userIds.length > 0) void fetchCards(userIds.splice(0, MAX_CARDS_PER_REQUEST));
-}
+const { fetchKey, refetchKey } = createRequestBatcher(MAX_CARDS_PER_REQUEST, fetchCards);
 
-/** Fetches the cards that are absent or older than `maxAgeMs`. Calls from one render share one request. */
+/**
+ * Fetches the cards that are absent or older than `maxAgeMs`. Calls from one render share one request. With
+ * `maxAgeMs` 0, a response that is already in flight counts as too old.
+ */
 export function requestProfileCards(userIds: string[], maxAgeMs = CARD_MAX_AGE_MS): void {
   const { entries } = useProfileCardStore.getState();
   for (const userId of userIds) {
-    const isFresh = Date.now() - (entries[userId]?.fetchedAt ?? 0) < maxAgeMs;
-    if (isFresh || requestedUserIds.has(userId)) continue;
-    if (queuedUserIds.size === 0) queueMicrotask(fetchQueuedCards);
-    queuedUserIds.add(userId);
-    requestedUserIds.add(userId);
+    if (maxAgeMs === 0) refetchKey(userId);
+    else if (Date.now() - (entries[userId]?.fetchedAt ?? 0) >= maxAgeMs) fetchKey(userId);
   }
 }

@@ -1,0 +1,8 @@
+/** Returns the `count` most recently fetched entries of a cache. */
+export function selectNewestEntries<Entry extends { fetchedAt: number }>(
+  entries: Record<string, Entry>,
+  count: number,
+): Record<string, Entry> {
+  const newestFirst = Object.entries(entries).sort(([, a], [, b]) => b.fetchedAt - a.fetchedAt);
+  return Object.fromEntries(newestFirst.slice(0, count));
+}
