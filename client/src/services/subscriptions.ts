@@ -68,6 +68,11 @@ export function combineSubscriptions(subscriptions: (Unsubscribe | undefined)[])
   return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
 }
 
+/** Firestore ends a listener at its first error. A store holds that error, and clearing it requests a restart. */
+export function isErrorCleared(state: { error: unknown }, previousState: { error: unknown }): boolean {
+  return previousState.error !== null && state.error === null;
+}
+
 /** Runs `subscribe`, and replaces its subscription after each change of `store` for which `shouldRestart` is true. */
 export function subscribeWithRestart<State>(
   store: StoreApi<State>,

@@ -2,10 +2,11 @@ import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
 import { createUsersWithChat, getChatSummary, seedTexts, sendText } from '@nearlight/server/test/messages';
 import { createUser } from '@nearlight/server/test/users';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
 import * as chatPreviewModule from '../../hooks/useChatPreview';
+import { useChatListStore } from '../../stores/chatListStore';
 
 const MIRA = { profile: { displayName: 'Mira' } };
 
@@ -45,6 +46,19 @@ describe('the Chats tab', () => {
     await screen.findByText('No chats yet');
     await screen.findByRole('tab', { name: 'Chats' });
     await waitFor(async () => expect(JSON.stringify(await app.readStorage())).not.toMatch(/jetty|Mira/));
+  });
+
+  it('marks the list as out of date after a listener error, until the app resumes', async () => {
+    const { recipient } = await createUsersWithChat(MIRA);
+    const app = await openChatList(recipient);
+    await screen.findByRole('button', { name: /^Mira, / });
+    act(() => useChatListStore.setState({ error: new Error('The listener failed.') }));
+    await screen.findByText('This list may be out of date');
+
+    await app.moveToBackground();
+    await app.moveToForeground();
+
+    expect(screen.queryByText('This list may be out of date')).not.toBeOnTheScreen();
   });
 
   it('renders only the row whose chat has a new message', async () => {

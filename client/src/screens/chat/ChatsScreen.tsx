@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ChatRow } from '../../components/chat/ChatRow';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
 import {
+  Banner,
   EmptyState,
   ErrorState,
   LargeHeader,
@@ -52,12 +53,23 @@ function EmptyChatList() {
   );
 }
 
-function ChatListHeader() {
+function ChatListHeader({ hasChats }: { hasChats: boolean }) {
+  const { t } = useTranslation();
+  const error = useChatListStore((state) => state.error);
   const isOffline = useIsOffline();
   const syncedAt = useChatListStore((state) => state.syncedAt);
   return (
     <View className="px-5 pt-1">
       {isOffline && syncedAt !== null && <OfflineBanner savedAt={syncedAt} className="mb-3" />}
+      {hasChats && error !== null && (
+        <Banner
+          variant="error"
+          title={t('pulse.refreshFailed')}
+          message={getErrorText(error)}
+          action={{ label: t('shared.retry'), onPress: retryChatList }}
+          className="mb-3"
+        />
+      )}
       <WaitingSparksStrip className="mb-3" />
     </View>
   );
@@ -86,7 +98,7 @@ export function ChatsScreen() {
   if (availableSummaries.length === 0) {
     return (
       <ScrollScreen hasTabBar header={header} contentClassName="">
-        <ChatListHeader />
+        <ChatListHeader hasChats={false} />
         <EmptyChatList />
       </ScrollScreen>
     );
@@ -98,7 +110,7 @@ export function ChatsScreen() {
         data={availableSummaries}
         keyExtractor={({ chatId }) => chatId}
         renderItem={({ item }) => <ChatRow summary={item} card={cardsById[item.otherUserId] ?? undefined} />}
-        ListHeaderComponent={ChatListHeader}
+        ListHeaderComponent={<ChatListHeader hasChats />}
         contentContainerStyle={{ paddingBottom }}
         // Anchoring would scroll a chat that moves to the top out of view.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,10 +1,10 @@
 import { CHAT_PAGE_SIZE, chatSummarySchema, type ChatSummary } from '@nearlight/common';
-import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, limit, orderBy, query, where, type FirestoreError } from 'firebase/firestore';
 import { useChatListStore } from '../../stores/chatListStore';
 import { removeConversation } from '../../stores/conversationStore';
-import { requestProfileCards } from '../../stores/profileCardStore';
+import { subscribeToResume } from '../../stores/deviceStore';
 import { getServices } from '../services';
-import { combineSubscriptions, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
+import { combineSubscriptions, isErrorCleared, logListenerError, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
 
 /** The badge shows "99+" from here on. */
 const MAX_UNREAD_CHAT_COUNT = 100;
@@ -12,7 +12,7 @@ const MAX_UNREAD_CHAT_COUNT = 100;
 function storeSummaries(summaries: ChatSummary[]): void {
   const { summaries: previousSummaries, summaryLimit } = useChatListStore.getState();
   const hasMore = summaries.length === summaryLimit;
-  useChatListStore.setState({ summaries, hasMore, syncedAt: Date.now(), error: null });
+  useChatListStore.setState({ summaries, hasMore, syncedAt: Date.now() });
 
   // A chat that is missing, and was not pushed off the end of a full page, has closed.
   const chatIds = new Set(summaries.map(({ chatId }) => chatId));
@@ -21,9 +21,6 @@ function storeSummaries(summaries: ChatSummary[]): void {
     ({ chatId, updatedAt }) => !chatIds.has(chatId) && updatedAt > oldestUpdatedAt,
   );
   closedSummaries.forEach(({ chatId }) => removeConversation(chatId));
-  // Finding the other user unavailable removes them from every other cache.
-  const otherUserIds = closedSummaries.map(({ otherUserId }) => otherUserId);
-  requestProfileCards(otherUserIds, 0);
 }
 
 function getSummaries(userId: string) {
@@ -40,30 +37,36 @@ export function subscribeToChatSummary(
   return subscribeToQuery(summaryQuery, chatSummarySchema, ([summary]) => onSummary(summary));
 }
 
+function storeListenerError(error: FirestoreError): void {
+  logListenerError(error);
+  useChatListStore.setState({ error });
+}
+
+function subscribeToPages(userId: string): Unsubscribe {
+  const { summaryLimit } = useChatListStore.getState();
+  const pagesQuery = query(getSummaries(userId), orderBy('updatedAt', 'desc'), limit(summaryLimit));
+  return subscribeToQuery(pagesQuery, chatSummarySchema, storeSummaries, storeListenerError);
+}
+
+function subscribeToUnreadChats(userId: string): Unsubscribe {
+  return subscribeToQuery(
+    query(getSummaries(userId), where('unreadCount', '>', 0), limit(MAX_UNREAD_CHAT_COUNT)),
+    chatSummarySchema,
+    (unreadSummaries) => useChatListStore.setState({ unreadSummaries }),
+    storeListenerError,
+  );
+}
+
 export function startChatListListeners(userId: string): Unsubscribe {
-  const summaries = getSummaries(userId);
-
-  function subscribeToPages() {
-    return subscribeToQuery(
-      query(summaries, orderBy('updatedAt', 'desc'), limit(useChatListStore.getState().summaryLimit)),
-      chatSummarySchema,
-      storeSummaries,
-      (error) => useChatListStore.setState({ error }),
-    );
-  }
-
+  retryChatList();
   return combineSubscriptions([
     subscribeWithRestart(
       useChatListStore,
-      (state, previousState) =>
-        state.summaryLimit !== previousState.summaryLimit || (previousState.error !== null && state.error === null),
-      subscribeToPages,
+      (state, previousState) => state.summaryLimit !== previousState.summaryLimit || isErrorCleared(state, previousState),
+      () => subscribeToPages(userId),
     ),
-    subscribeToQuery(
-      query(summaries, where('unreadCount', '>', 0), limit(MAX_UNREAD_CHAT_COUNT)),
-      chatSummarySchema,
-      (unreadSummaries) => useChatListStore.setState({ unreadSummaries }),
-    ),
+    subscribeWithRestart(useChatListStore, isErrorCleared, () => subscribeToUnreadChats(userId)),
+    subscribeToResume(retryChatList),
   ]);
 }
 

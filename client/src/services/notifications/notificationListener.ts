@@ -1,12 +1,12 @@
 import { notificationSchema, type AppNotification } from '@nearlight/common';
 import { collection, doc, limit, orderBy, query, updateDoc, type FirestoreError } from 'firebase/firestore';
 import { getUserId } from '../../stores/authStore';
-import { selectIsOffline, useDeviceStore } from '../../stores/deviceStore';
+import { selectIsOffline, subscribeToResume, useDeviceStore } from '../../stores/deviceStore';
 import { retryNotifications, useNotificationStore } from '../../stores/notificationStore';
 import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
 import { logError } from '../logError';
 import { getServices } from '../services';
-import { logListenerError, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
+import { combineSubscriptions, isErrorCleared, logListenerError, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
 
 function getNotificationCollection(userId: string) {
   return collection(getServices().firestore, 'users', userId, 'notifications');
@@ -70,10 +70,12 @@ function subscribeToNotifications(userId: string): Unsubscribe {
 
 export function startNotificationListener(userId: string): Unsubscribe {
   retryNotifications();
-  return subscribeWithRestart(
-    useNotificationStore,
-    (state, previousState) =>
-      state.queryLimit !== previousState.queryLimit || (previousState.error !== null && state.error === null),
-    () => subscribeToNotifications(userId),
-  );
+  return combineSubscriptions([
+    subscribeWithRestart(
+      useNotificationStore,
+      (state, previousState) => state.queryLimit !== previousState.queryLimit || isErrorCleared(state, previousState),
+      () => subscribeToNotifications(userId),
+    ),
+    subscribeToResume(retryNotifications),
+  ]);
 }
