@@ -11,10 +11,10 @@ export function useProfileEditor() {
   const profile = useProfile();
   const [initialDraft] = useState(() => profileDraftSchema.parse(profile));
   const [draft, setDraft] = useState(initialDraft);
-  const [isSaved, setIsSaved] = useState(false);
+  const [savedDraft, setSavedDraft] = useState<ProfileDraft | null>(null);
   const save = useAction(async () => {
     await callApi('saveProfile', draft);
-    setIsSaved(true);
+    setSavedDraft(draft);
   });
   const invalidFields = profileInputSchema.safeParse(draft).error?.issues.map(({ path }) => path[0]) ?? [];
   const refusedField = save.error instanceof ApiError ? save.error.details.field : undefined;
@@ -34,8 +34,9 @@ export function useProfileEditor() {
   return {
     draft,
     updateDraft,
-    isSaved,
-    hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
+    /** False after a save if the draft changed while the request was pending. */
+    isSaved: draft === savedDraft,
+    hasChanges: JSON.stringify(draft) !== JSON.stringify(savedDraft ?? initialDraft),
     invalidFields,
     nameError: getTextError('displayName'),
     bioError: getTextError('bio'),

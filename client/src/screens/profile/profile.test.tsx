@@ -183,6 +183,20 @@ describe('editing', () => {
     expect(screen.getByLabelText('About you')).toHaveDisplayValue('New words.');
   });
 
+  it('keeps text that is typed while a save is pending, for another save', async () => {
+    const { network, user } = await renderEditor();
+    const releaseRequests = network.holdRequests('saveProfile');
+    await typeText('About you', 'New');
+    await pressButton('Save');
+
+    await typeText('About you', 'New words.');
+    releaseRequests();
+    await pressButton('Save');
+
+    await screen.findByText('Profile saved');
+    expect(await getProfile(user.id)).toMatchObject({ bio: 'New words.' });
+  });
+
   it('asks before it discards a draft', async () => {
     await renderEditor();
     await typeText('About you', 'New words.');
