@@ -1,11 +1,13 @@
+import { ApiError } from '@nearlight/common';
 import { useRef, useState } from 'react';
 import { getErrorText } from '../locales/errorText';
 import { SessionEndedError } from '../services/apiErrors';
+import { logUnexpectedError } from '../services/logError';
 
 /** Tracks an asynchronous action that a control starts. A call while the action is pending is ignored. */
 export function useAction<Arguments extends unknown[]>(action: (...args: Arguments) => Promise<unknown>) {
   const [state, setState] = useState<{ isPending: boolean; error: unknown }>({ isPending: false, error: null });
-  // State alone would let a second tap in the same frame through.
+  // `state.isPending` is still false for a second tap in the same frame.
   const isPendingRef = useRef(false);
 
   async function executeAction(args: Arguments) {
@@ -15,6 +17,8 @@ export function useAction<Arguments extends unknown[]>(action: (...args: Argumen
       await action(...args);
       setState({ isPending: false, error: null });
     } catch (error) {
+      // errorText names the cause of a refusal only.
+      if (!(error instanceof ApiError)) logUnexpectedError('An action failed.', error);
       setState({ isPending: false, error: error instanceof SessionEndedError ? null : error });
     }
     isPendingRef.current = false;

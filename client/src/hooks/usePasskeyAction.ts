@@ -4,17 +4,17 @@ import { PasskeyError } from '../services/auth/PasskeyClient';
 import { registerPasskey } from '../services/auth/passkeys';
 import { useAction } from './useAction';
 
+function ignoreCancellation(error: unknown): void {
+  if (!(error instanceof PasskeyError && error.failure === 'cancelled')) throw error;
+}
+
 /** Tracks an action that shows the system's passkey prompt. Cancelling the prompt is not an error. */
 export function usePasskeyAction(action: () => Promise<void>) {
   const { t } = useTranslation();
-  const { run, isPending, error, errorText } = useAction(action);
-
-  function getFailureText(): string | null {
-    if (!(error instanceof PasskeyError)) return errorText;
-    return error.failure === 'cancelled' ? null : t(`auth.passkeys.failures.${error.failure}`);
-  }
-
-  return { run, isPending, errorText: getFailureText() };
+  const { run, isPending, error, errorText } = useAction(() => action().catch(ignoreCancellation));
+  const failureText =
+    error instanceof PasskeyError && error.failure !== 'cancelled' ? t(`auth.passkeys.failures.${error.failure}`) : null;
+  return { run, isPending, errorText: failureText ?? errorText };
 }
 
 export function usePasskeyRegistration() {

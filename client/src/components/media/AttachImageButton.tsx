@@ -43,6 +43,11 @@ export function AttachImageButton({ address, recipientName, isUnlocked }: Attach
     setPreview(null);
   });
 
+  function closePreview() {
+    setPreview(null);
+    send.clearError();
+  }
+
   return (
     <>
       <IconButton
@@ -56,7 +61,7 @@ export function AttachImageButton({ address, recipientName, isUnlocked }: Attach
       <Sheet
         isVisible={preview !== null}
         title={t('media.image.previewTitle')}
-        onClose={() => setPreview(null)}
+        onClose={closePreview}
         footer={<Button label={t('media.image.send')} icon="arrow-up" isLoading={send.isPending} onPress={send.run} />}
       >
         <View className="items-center overflow-hidden rounded-card bg-surfaceMuted">

@@ -107,7 +107,7 @@ export async function loadNextPage(): Promise<void> {
     usePulseStore.setState({ isLoadingPage: false });
   } catch (error) {
     if (error instanceof SessionEndedError) return;
-    usePulseStore.setState({ isLoadingPage: false, pageError: error });
+    usePulseStore.setState({ isLoadingPage: false, pageError: isLatestSearch() ? error : null });
     if (hasErrorReason(error, 'pulseCursorExpired')) invalidatePulse();
   }
 }
