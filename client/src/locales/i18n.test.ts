@@ -71,3 +71,8 @@ it('uses no variable in German that the English text lacks', () => {
 
   expect(listVariables(de).filter((variable) => !englishVariables.has(variable))).toEqual([]);
 });
+
+// A German duration can end in an abbreviation's period, as "3 Std." does.
+it('has no German text with a period directly after a duration or a relative time', () => {
+  expect(JSON.stringify(de).match(/[^"]*\{\{(duration|time)\}\}\./g)).toBeNull();
+});

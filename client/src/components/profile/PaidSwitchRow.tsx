@@ -12,7 +12,7 @@ const ICONS = {
 /** Names the plan that unlocks a feature. */
 export function TierTag({ feature }: { feature: PaidFeature }) {
   const { t } = useTranslation();
-  return <Tag tone="premium" icon="lock-closed" label={t(`pulse.settings.tiers.${FEATURE_TIERS[feature]}`)} />;
+  return <Tag tone="premium" icon="lock-closed" label={t(`billing.tierNames.${FEATURE_TIERS[feature]}`)} />;
 }
 
 /** A switch for a subscriber, and otherwise a row that opens the Store on the feature. */

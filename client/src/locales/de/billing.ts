@@ -42,9 +42,9 @@ export const billing: typeof english = {
     months12: '{{tier}} für {{price}} im Jahr',
   },
   renewalNote: 'Verlängert sich, bis du im Store kündigst',
-  otherStoreNote: 'Dein Abo läuft über {{store}}. Ändere es dort.',
+  otherStoreNote: 'Dein Abo läuft über dein {{store}}-Konto. Ändere es dort.',
   renewalTerms:
-    'Die Zahlung läuft über dein Konto bei {{store}}. Ein Abo verlängert sich zum gleichen Preis um die gleiche Laufzeit, wenn du es nicht spätestens 24 Stunden vor Ablauf in den Store-Einstellungen kündigst. Das Löschen der App oder deines Kontos beendet es nicht.',
+    'Die Zahlung läuft über dein {{store}}-Konto. Ein Abo verlängert sich zum gleichen Preis um die gleiche Laufzeit, wenn du es nicht spätestens 24 Stunden vor Ablauf in den Store-Einstellungen kündigst. Das Löschen der App oder deines Kontos beendet es nicht.',
   sections: { pack: 'Spark-Pakete', ultra: 'Ultra Sparks', account: 'Dein Tarif' },
   sectionNotes: {
     pack: 'Für den Fall, dass deine täglichen Sparks ausgehen. Sie verfallen nie.',
@@ -89,7 +89,7 @@ export const billing: typeof english = {
     ultra: { title: '{{product}} für dich', message: 'Sag etwas, das nur du sagen würdest.' },
     sendSpark: 'Spark an {{name}} senden',
     sendUltra: 'Ultra Spark an {{name}} senden',
-    later: 'Nicht jetzt',
+    later: 'Jetzt nicht',
     continue: 'Weiter',
   },
   unavailable: {

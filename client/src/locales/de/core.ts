@@ -12,7 +12,6 @@ export const core: typeof english = {
     title: 'Nearlight ist nicht erreichbar',
     body: 'Prüfe deine Verbindung. Sobald sie wieder steht, öffnet sich dein Konto.',
   },
-  signOut: 'Abmelden',
   time: {
     now: 'gerade eben',
     ago: 'vor {{duration}}',

@@ -40,7 +40,6 @@ export const de: typeof en = {
     ...media.errors,
     ...moderation.errors,
     ...moments.errors,
-    ...notifications.errors,
     ...profile.errors,
     ...pulse.errors,
     ...sparks.errors,

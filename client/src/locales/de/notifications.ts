@@ -64,5 +64,4 @@ export const notifications: typeof english = {
     signedOut: 'Melde dich an, um die Mitteilung zu sehen.',
     wrongAccount: 'Diese Mitteilung war für ein anderes Konto.',
   },
-  errors: {},
 };

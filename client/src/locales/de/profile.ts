@@ -43,7 +43,7 @@ export const profile: typeof english = {
       ideas: {
         sunday: 'Beschreib deinen idealen Sonntag.',
         topic: 'Worüber könntest du eine Stunde reden?',
-        place: 'Welchen Ort würdest du einem Besuch zeigen?',
+        place: 'Welchen Ort würdest du deinem Besuch zeigen?',
       },
     },
     interests: {
@@ -59,9 +59,9 @@ export const profile: typeof english = {
       subtitle: 'Wähle jede, in der du gern schreibst.',
     },
     location: {
-      title: 'Bereit zu sehen, wer nah ist?',
+      title: 'Sieh, wer in der Nähe ist',
       subtitle: 'Nearlight braucht deinen ungefähren Standort.',
-      skip: 'Nicht jetzt',
+      skip: 'Jetzt nicht',
       denied:
         'Pulse, Moments und Split bleiben gesperrt, bis du ihn in den Einstellungen erlaubst. Sparks und Chats gehen auch ohne.',
       facts: {

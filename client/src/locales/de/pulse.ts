@@ -50,7 +50,7 @@ export const pulse: typeof english = {
     title: 'Filter',
     titleWithCount: 'Filter · {{count}}',
     distance: 'Entfernung bis',
-    intentions: 'Hier für',
+    intentions: 'Auf der Suche nach',
     lockedTitle: 'Gezielter suchen mit Plus',
     lockedAction: 'Zu Plus',
     age: 'Alter',
@@ -77,7 +77,6 @@ export const pulse: typeof english = {
     endingAction: 'Pro behalten',
   },
   settings: {
-    tiers: { plus: 'Plus', pro: 'Pro' },
     invisible: { title: 'Unsichtbar', subtitle: 'Stöbern, ohne in Pulse oder Split zu erscheinen' },
     appearOffline: { title: 'Offline erscheinen', subtitle: 'Verbirgt deinen Online-Punkt' },
     verifiedOnlySparks: { title: 'Nur von Verifizierten', subtitle: 'Nur Verifizierte können dir Sparks senden' },

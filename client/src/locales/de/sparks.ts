@@ -48,7 +48,7 @@ export const sparks: typeof english = {
   },
   status: {
     pendingMessage: 'Bei einem Ja öffnet sich euer Chat.',
-    pendingMessageWithTime: 'Bei einem Ja öffnet sich euer Chat. Noch {{duration}}.',
+    pendingMessageWithTime: 'Bei einem Ja öffnet sich euer Chat. Noch {{duration}} Zeit.',
     queuedMessage: 'Er wird gesendet, sobald du online bist.',
     receivedTitle: '{{name}} hat dir einen Spark geschickt',
     receivedMessage: 'Annehmen kostet nichts und öffnet euren Chat.',

@@ -42,7 +42,7 @@ export const verification: typeof english = {
     upload: 'Verschlüsselt senden',
     check: 'Einmal automatisch prüfen',
     delete: 'Bilder löschen',
-    leave: 'Solange weitermachen',
+    leave: 'Inzwischen weitermachen',
   },
   uploadFailed: {
     title: 'Selfie nicht gesendet',
@@ -56,7 +56,7 @@ export const verification: typeof english = {
     preview: 'So sehen andere deinen Namen',
     sparks: {
       title: 'Mehr Leute erreichen',
-      subtitle: 'Deine Sparks und Antworten kommen jetzt auch bei „Nur Verifizierte“ an',
+      subtitle: 'Auch alle, die nur von Verifizierten hören möchten',
     },
     deletion: { title: 'Deine Bilder sind gelöscht', subtitle: 'Nur das Ergebnis bleibt gespeichert' },
     done: 'Fertig',
@@ -91,7 +91,7 @@ export const verification: typeof english = {
     label: 'Verifizierung erneut versuchen',
     remaining_one: 'Heute noch {{count}} Versuch',
     remaining_other: 'Heute noch {{count}} Versuche',
-    delay: 'Keine Versuche mehr. Der nächste geht in {{duration}}',
+    delay: 'Keine Versuche mehr. Wieder möglich in {{duration}}',
   },
   card: {
     none: { title: 'Jetzt verifizieren', subtitle: 'Ein kurzes Selfie, einmal geprüft' },

@@ -82,7 +82,7 @@ export const billing = {
   grantedToast: '{{product}} added to your account',
   success: {
     subscription: { title: 'Welcome to {{product}}', message: 'All of this is yours now.' },
-    scheduled: { title: 'Plan change booked', message: 'It starts when your current term ends.' },
+    scheduled: { title: 'Plan change scheduled', message: 'It starts when your current term ends.' },
     pack: { title: '{{product}} added', message: 'They never expire, and are used after your daily Sparks.' },
     ultra: { title: '{{product}} added', message: 'Say something that only you would say.' },
     sendSpark: 'Send Spark to {{name}}',

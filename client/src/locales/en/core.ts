@@ -10,7 +10,6 @@ export const core = {
     title: 'We can’t reach Nearlight',
     body: 'Check your connection. Your account opens as soon as it’s back.',
   },
-  signOut: 'Sign out',
   time: {
     now: 'just now',
     ago: '{{duration}} ago',

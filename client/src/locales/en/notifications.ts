@@ -62,5 +62,4 @@ export const notifications = {
     signedOut: 'Sign in to see that notification.',
     wrongAccount: 'That notification was for another account.',
   },
-  errors: {},
 };

@@ -73,7 +73,6 @@ export const pulse = {
     endingAction: 'Keep Pro',
   },
   settings: {
-    tiers: { plus: 'Plus', pro: 'Pro' },
     invisible: { title: 'Invisible', subtitle: 'Browse without showing up in Pulse or Split' },
     appearOffline: { title: 'Appear offline', subtitle: 'Hide your online dot' },
     verifiedOnlySparks: { title: 'Verified Sparks only', subtitle: 'Only verified people can Spark you' },

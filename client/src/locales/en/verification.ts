@@ -37,7 +37,7 @@ export const verification = {
     upload: 'Send it encrypted',
     check: 'Run one automatic check',
     delete: 'Delete the pictures',
-    leave: 'Carry on meanwhile',
+    leave: 'Continue while it runs',
   },
   uploadFailed: {
     title: 'Your selfie wasn’t sent',

@@ -15,7 +15,7 @@ export function AccountLoadingScreen() {
   const { t } = useTranslation();
   const colors = useColors();
   const isOffline = useIsOffline();
-  const leave = useAction(signOut);
+  const signOutAction = useAction(signOut);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
   useEffect(() => {
@@ -36,7 +36,7 @@ export function AccountLoadingScreen() {
         illustration="offline"
         title={t('core.accountLoading.title')}
         message={t('core.accountLoading.body')}
-        secondaryAction={{ label: t('core.signOut'), isLoading: leave.isPending, onPress: leave.run }}
+        secondaryAction={{ label: t('account.signOut.action'), isLoading: signOutAction.isPending, onPress: signOutAction.run }}
       />
     </ScrollScreen>
   );

@@ -9,7 +9,7 @@ import { useAuthStore } from '../../stores/authStore';
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   const isSignedIn = useAuthStore(({ userId }) => userId !== null);
-  const leave = useAction(signOut);
+  const signOutAction = useAction(signOut);
 
   return (
     <ScrollScreen>
@@ -19,7 +19,7 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
         message={t('core.recovery.body')}
         action={{ label: t('core.recovery.restart'), icon: 'refresh', onPress: () => resetErrorBoundary() }}
         secondaryAction={
-          isSignedIn ? { label: t('core.signOut'), isLoading: leave.isPending, onPress: leave.run } : undefined
+          isSignedIn ? { label: t('account.signOut.action'), isLoading: signOutAction.isPending, onPress: signOutAction.run } : undefined
         }
       />
     </ScrollScreen>
