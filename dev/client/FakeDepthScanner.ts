@@ -3,7 +3,7 @@ import { createDepthGrid, getHeadHeight } from '@nearlight/common/test/depthGrid
 import { create } from 'zustand';
 
 export interface FakeDepthScannerState {
-  /** What the sensor sees. Null is a phone without one. */
+  /** The scanned shape. Null is a phone without a depth sensor. */
   surface: 'head' | 'plane' | null;
 }
 

@@ -22,7 +22,7 @@ interface FakePushState {
   badgeCount: number;
 }
 
-/** Stands in for the phone's push service and notification centre. Its pushes are the server's real ones. */
+/** A fake of the phone's push service and notification centre. Its pushes are the server's real ones. */
 export function createFakePush() {
   const store = createStore<FakePushState>(() => ({
     permission: 'denied',
@@ -83,7 +83,6 @@ export function createFakePush() {
 
     onReceive(listener) {
       receiveListener = listener;
-      // While the dev server is unreachable, its pushes wait for a later poll.
       // A poll fails while the device is offline, and the next one fetches the same pushes.
       const timer = setInterval(() => fetchPushes().catch(() => undefined), POLL_INTERVAL_MS);
       return () => {

@@ -12,7 +12,7 @@ import { callDevServer, type SelfieSubject } from '../devApi';
 import { DEV_HOST } from './devHost';
 
 export interface FakeSelfieCameraState {
-  /** What the camera sees. Null selects the device's camera in the dev app. */
+  /** The content of the frames. Null selects the device's camera in the dev app. */
   subject: SelfieSubject | null;
   permission: CameraPermission;
   isBroken: boolean;

@@ -5,7 +5,7 @@ import type { Fakes } from './createDevServices';
 import { FakeSystemNotifications } from './FakeSystemNotifications';
 import { DevMenu } from './menu/DevMenu';
 
-/** Draws the dev menu, and whatever stands in for the system's own interface, above the app. */
+/** Draws the dev menu and the fake system notifications above the app. */
 export function createDevRoot(App: ComponentType, fakes: Fakes): ComponentType {
   return function DevRoot() {
     const isAppRunning = useAppProcess((state) => state.isRunning);

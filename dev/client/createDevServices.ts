@@ -12,7 +12,7 @@ import { createFakePush } from './FakePush';
 import { createFakeSelfieCamera } from './FakeSelfieCamera';
 import { createFakePasskeyClient } from './FakePasskeyClient';
 
-/** The stand-ins for device and store services, shared by the dev entry and the phone tests. */
+/** The fakes of device and store services, shared by the dev entry and the phone tests. */
 export function createFakes() {
   return {
     billing: createFakeBilling(),

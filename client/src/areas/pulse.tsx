@@ -6,8 +6,6 @@ import { startPulseFeedListener } from '../services/pulse/pulseFeed';
 import { combineSubscriptions } from '../services/subscriptions';
 import type { Area } from './area';
 
-export type PulseRoutes = Record<never, never>;
-
 export const pulseArea: Area = {
   tab: <Tab.Screen name="Pulse" component={PulseScreen} />,
   startListeners: (userId) =>

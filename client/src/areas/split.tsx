@@ -3,8 +3,6 @@ import { SplitScreen } from '../screens/split/SplitScreen';
 import { splitPickOutbox } from '../services/split/splitPicks';
 import type { Area } from './area';
 
-export type SplitRoutes = Record<never, never>;
-
 export const splitArea: Area = {
   tab: <Tab.Screen name="Split" component={SplitScreen} />,
   startListeners: splitPickOutbox.start,

@@ -28,16 +28,16 @@ export function useIsPushOfferDue(): boolean {
   const hasChat = useChatListStore(({ summaries }) => summaries.length > 0);
   const isOfferRoute = useSyncExternalStore(subscribeToNavigation, isOnOfferRoute);
   const isSheetOpen = useToastStore(selectIsSheetOpen);
-  const [hasWaited, setHasWaited] = useState(false);
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   const isOfferPending = isRequestable && !hasAnsweredOffer;
   const canInterrupt = isOfferPending && (hasSentSpark || hasMoment || hasChat) && isOfferRoute && !isSheetOpen;
 
   useEffect(() => {
     if (!canInterrupt) return;
-    const timer = setTimeout(() => setHasWaited(true), OFFER_DELAY_MS);
+    const timer = setTimeout(() => setHasDelayElapsed(true), OFFER_DELAY_MS);
     return () => clearTimeout(timer);
   }, [canInterrupt]);
 
-  return isOfferPending && hasWaited;
+  return isOfferPending && hasDelayElapsed;
 }

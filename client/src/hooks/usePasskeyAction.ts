@@ -13,7 +13,9 @@ export function usePasskeyAction(action: () => Promise<void>) {
   const { t } = useTranslation();
   const { run, isPending, error, errorText } = useAction(() => action().catch(ignoreCancellation));
   const failureText =
-    error instanceof PasskeyError && error.failure !== 'cancelled' ? t(`auth.passkeys.failures.${error.failure}`) : null;
+    error instanceof PasskeyError && error.failure !== 'cancelled'
+      ? t(`auth.passkeys.failures.${error.failure}`)
+      : null;
   return { run, isPending, errorText: failureText ?? errorText };
 }
 

@@ -9,9 +9,7 @@ import type { ModerationRoutes } from '../areas/moderation';
 import type { MomentsRoutes } from '../areas/moments';
 import type { NotificationsRoutes } from '../areas/notifications';
 import type { ProfileRoutes } from '../areas/profile';
-import type { PulseRoutes } from '../areas/pulse';
 import type { SparksRoutes } from '../areas/sparks';
-import type { SplitRoutes } from '../areas/split';
 import type { VerificationRoutes } from '../areas/verification';
 
 export type TabRoutes = {
@@ -31,9 +29,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   MomentsRoutes &
   NotificationsRoutes &
   ProfileRoutes &
-  PulseRoutes &
   SparksRoutes &
-  SplitRoutes &
   VerificationRoutes;
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -8,7 +8,7 @@ export interface PlanOffer extends StoreProduct {
   savingPercent: number;
 }
 
-// The yearly term stands in the middle.
+// By monthCount. The yearly term is the middle column.
 const DISPLAY_ORDER = [1, 12, 3];
 
 export function getPlanOffers(products: StoreProduct[], tier: PaidTier): PlanOffer[] {

@@ -27,7 +27,7 @@ function UltraSparkQuote({ sparkId, card }: { sparkId: string; card: ProfileCard
   );
 }
 
-/** Heads the first message of a conversation. */
+/** Rendered above the first message of a conversation. */
 export function ConversationOpening({ chat, card }: { chat: Chat; card: ProfileCard }) {
   const { t } = useTranslation();
   const profile = useProfile();

@@ -7,7 +7,7 @@ interface MomentQuoteProps {
   momentId: string;
   /** The caption above the text, such as "From the Moment you opened". */
   label: string;
-  /** `card` stands on the screen's background, and `inset` inside another card. */
+  /** `card` is for the screen's background, and `inset` for use inside another card. */
   variant?: 'card' | 'inset';
   numberOfLines?: number;
   className?: string;

@@ -5,7 +5,7 @@ import { useOwnMomentsStore } from '../../stores/momentsStore';
 import { Icon, Text } from '../shared';
 import { formatReplyCount } from './RepliesSummary';
 
-/** Leads to the user's own Moments, which the feed omits once the user is 25 km from where they were posted. */
+/** Opens the user's own Moments, which the feed omits once the user is 25 km from where they were posted. */
 export function OwnMomentsLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();

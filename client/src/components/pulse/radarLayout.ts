@@ -31,7 +31,7 @@ const MIN_RING_WIDTH = RING_LABEL_SIZE.height + 2;
 /** A user grows with the score, from 13 to 22 points in radius. */
 const BLIP_RADIUS = { base: 10, perRadarRadius: 0.03, perScore: 0.07 };
 const BLIP_GAP = 6;
-/** The share of an even angular spacing that users keep where there is room, so that they do not bunch up. */
+/** The preferred minimum angle between two users, as a fraction of an even angular spacing. */
 const SPREAD_RATIO = 0.65;
 const ANGLE_STEP_COUNT = 48;
 /** Positions across a ring's width, in order of preference. */

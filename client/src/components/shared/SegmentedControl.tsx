@@ -7,22 +7,16 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; badgeCount?: number }[];
   value: Value;
   onChange: (value: Value) => void;
-  className?: string;
 }
 
-export function SegmentedControl<Value extends string>({
-  options,
-  value,
-  onChange,
-  className = '',
-}: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>) {
   function selectOption(optionValue: Value) {
     playHaptic('selection');
     onChange(optionValue);
   }
 
   return (
-    <View role="tablist" className={`flex-row rounded-full bg-surfaceMuted p-1 ${className}`}>
+    <View role="tablist" className="flex-row rounded-full bg-surfaceMuted p-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

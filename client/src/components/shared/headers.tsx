@@ -49,16 +49,14 @@ export function BackButton({ onPress, variant }: Partial<Pick<IconButtonProps, '
 interface StackHeaderProps {
   title?: string;
   actions?: ReactNode;
-  /** Defaults to navigating back. */
-  onBack?: () => void;
 }
 
 /** The header of a pushed screen. */
-export function StackHeader({ title, actions, onBack }: StackHeaderProps) {
+export function StackHeader({ title, actions }: StackHeaderProps) {
   const isNarrow = useIsNarrowWindow();
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3">
-      <BackButton onPress={onBack} />
+      <BackButton />
       <View className="flex-1">
         {title !== undefined && (
           <Text role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={2} adjustsFontSizeToFit>

@@ -36,7 +36,11 @@ export function AccountLoadingScreen() {
         illustration="offline"
         title={t('core.accountLoading.title')}
         message={t('core.accountLoading.body')}
-        secondaryAction={{ label: t('account.signOut.action'), isLoading: signOutAction.isPending, onPress: signOutAction.run }}
+        secondaryAction={{
+          label: t('account.signOut.action'),
+          isLoading: signOutAction.isPending,
+          onPress: signOutAction.run,
+        }}
       />
     </ScrollScreen>
   );

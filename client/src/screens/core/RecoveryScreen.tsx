@@ -19,7 +19,9 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
         message={t('core.recovery.body')}
         action={{ label: t('core.recovery.restart'), icon: 'refresh', onPress: () => resetErrorBoundary() }}
         secondaryAction={
-          isSignedIn ? { label: t('account.signOut.action'), isLoading: signOutAction.isPending, onPress: signOutAction.run } : undefined
+          isSignedIn
+            ? { label: t('account.signOut.action'), isLoading: signOutAction.isPending, onPress: signOutAction.run }
+            : undefined
         }
       />
     </ScrollScreen>

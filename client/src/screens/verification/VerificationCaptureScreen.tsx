@@ -57,7 +57,7 @@ export function VerificationCaptureScreen({ navigation }: ScreenProps<'Verificat
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ flexGrow: 1 }}>
         <View className="grow items-center justify-evenly gap-2 px-5">
           <CaptureRing size={ringSize} progress={stepCount === 0 ? 0 : stepIndex / stepCount}>
-            {/* The depth scan needs the front camera to itself, so the preview is unmounted for that step. */}
+            {/* The depth scan needs exclusive access to the front camera, so that step unmounts the preview. */}
             {pose !== null && <Preview {...previewProps} />}
             {step === 'depth' && <HeadFigure pose="front" size={ringSize * 0.56} color="heroAccent" />}
           </CaptureRing>

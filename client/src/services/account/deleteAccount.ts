@@ -9,7 +9,7 @@ export async function deleteAccount(confirmation: string): Promise<void> {
     await callApi('deleteAccount', { confirmation });
     await signOut();
   } catch (error) {
-    // accountDeleted answers a retry. The session ends first when the user document's listener sees the deletion.
+    // A retry fails with accountDeleted. SessionEndedError means that the user document's listener signed out first.
     if (hasErrorReason(error, 'accountDeleted')) await signOut();
     else if (!(error instanceof SessionEndedError)) throw error;
   }

@@ -4,7 +4,14 @@ import { useChatListStore } from '../../stores/chatListStore';
 import { removeConversation } from '../../stores/conversationStore';
 import { subscribeToResume } from '../../stores/deviceStore';
 import { getServices } from '../services';
-import { combineSubscriptions, isErrorCleared, logListenerError, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
+import {
+  combineSubscriptions,
+  isErrorCleared,
+  logListenerError,
+  subscribeToQuery,
+  subscribeWithRestart,
+  type Unsubscribe,
+} from '../subscriptions';
 
 /** The badge shows "99+" from here on. */
 const MAX_UNREAD_CHAT_COUNT = 100;
@@ -62,7 +69,8 @@ export function startChatListListeners(userId: string): Unsubscribe {
   return combineSubscriptions([
     subscribeWithRestart(
       useChatListStore,
-      (state, previousState) => state.summaryLimit !== previousState.summaryLimit || isErrorCleared(state, previousState),
+      (state, previousState) =>
+        state.summaryLimit !== previousState.summaryLimit || isErrorCleared(state, previousState),
       () => subscribeToPages(userId),
     ),
     subscribeWithRestart(useChatListStore, isErrorCleared, () => subscribeToUnreadChats(userId)),

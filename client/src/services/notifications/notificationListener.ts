@@ -6,7 +6,14 @@ import { retryNotifications, useNotificationStore } from '../../stores/notificat
 import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
 import { logError } from '../logError';
 import { getServices } from '../services';
-import { combineSubscriptions, isErrorCleared, logListenerError, subscribeToQuery, subscribeWithRestart, type Unsubscribe } from '../subscriptions';
+import {
+  combineSubscriptions,
+  isErrorCleared,
+  logListenerError,
+  subscribeToQuery,
+  subscribeWithRestart,
+  type Unsubscribe,
+} from '../subscriptions';
 
 function getNotificationCollection(userId: string) {
   return collection(getServices().firestore, 'users', userId, 'notifications');

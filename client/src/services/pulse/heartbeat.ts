@@ -6,7 +6,7 @@ import { logUnexpectedError } from '../logError';
 import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 import { enqueuePresenceRequest } from './presenceQueue';
 
-/** Lets the search of the visible screen go first, since the user is waiting for it. */
+/** Queues the heartbeat behind the visible screen's search, whose latency the user notices. */
 const HEARTBEAT_DELAY_MS = SECOND_MS / 2;
 
 async function sendHeartbeat(): Promise<void> {

@@ -25,7 +25,7 @@ let lastUpdate = Promise.resolve();
 async function dropRegistration(registrationId: string): Promise<void> {
   const { push } = getServices();
   registeredToken = null;
-  // iOS stops delivery at once, even offline. Android needs a connection, and the request runs whatever it returns.
+  // iOS stops delivery at once, even offline. Android needs a connection, so the request does not wait for it.
   const deviceCleanup = Promise.allSettled([push.unregister(), push.dismiss(() => true), push.setBadgeCount(0)]);
   await callApi('unregisterPushToken', { registrationId });
   await writeSavedState(REGISTRATION_KEY, null);

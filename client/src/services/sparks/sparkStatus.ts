@@ -8,7 +8,7 @@ import {
 import type { OutboxEntry } from '../outboxProcessor';
 import type { OutgoingSpark } from './sparkTarget';
 
-/** Where the signed-in user stands with another user. */
+/** The state of the Spark flow between the signed-in user and another user. */
 export type SparkStatus =
   | { kind: 'available' | 'self' | 'unavailable' | 'verificationRequired' | 'sending' | 'queued' }
   | { kind: 'received'; spark: Spark }

@@ -18,8 +18,6 @@ interface SubmitOptions {
   accountId?: string;
 }
 
-export type SubmitResult = 'submitted' | 'duplicate' | 'signedOut' | 'wrongAccount';
-
 /**
  * The one way to send a Spark. It reports every outcome to the user itself. At a cold start, call it once the
  * session has loaded.
@@ -27,17 +25,16 @@ export type SubmitResult = 'submitted' | 'duplicate' | 'signedOut' | 'wrongAccou
 export function submitSpark(
   target: SparkTarget,
   { ultraMessage = null, requestId, accountId }: SubmitOptions = {},
-): SubmitResult {
+): void {
   const { userId } = useAuthStore.getState();
   const isWrongAccount = userId !== null && accountId !== undefined && accountId !== userId;
   if (isWrongAccount || useSessionStore.getState().user?.status !== 'active') {
-    const result = isWrongAccount ? 'wrongAccount' : 'signedOut';
-    showToast(i18n.t(`sparks.toast.${result}`), { tone: 'error' });
-    return result;
+    showToast(i18n.t(`sparks.toast.${isWrongAccount ? 'wrongAccount' : 'signedOut'}`), { tone: 'error' });
+    return;
   }
 
   const earlierEntry = findOutgoingSpark(sparkOutbox.useStore.getState().entries, target.userId);
-  if (earlierEntry?.refusal === null) return 'duplicate';
+  if (earlierEntry?.refusal === null) return;
   if (earlierEntry !== undefined) sparkOutbox.remove(earlierEntry.id);
 
   // Not isServerReachable: Firestore is still reconnecting when a push's action resumes the app.
@@ -46,7 +43,6 @@ export function submitSpark(
   requestProfileCards([target.userId]);
   sparkOutbox.enqueue({ target, ultraMessage, isQueuedOffline }, requestId);
   if (isQueuedOffline) reportSparkQueued(target.userId);
-  return 'submitted';
 }
 
 /** Sends the refused Spark for `userId` again, with its Moment and message. */

@@ -12,7 +12,7 @@ function hasCurrentBatch(cell: string): boolean {
   return lastBatch?.cell === cell && Date.now() - lastBatch.loadedAt < HEARTBEAT_INTERVAL_MS;
 }
 
-/** Tops up the pairs when few remain, and replaces them when they are old or from another cell. */
+/** Appends a batch when few pairs remain, and replaces them when they are old or from another cell. */
 export async function loadSplitPairs(cell: string): Promise<void> {
   const isCurrent = hasCurrentBatch(cell);
   const { isLoading, pairs: remainingPairs } = useSplitStore.getState();
@@ -23,7 +23,7 @@ export async function loadSplitPairs(cell: string): Promise<void> {
     const batch = await enqueuePresenceRequest(() => callApi('getSplitPairs', { cell }));
     useSplitStore.setState(({ pairs, pickCounts }) => ({
       pairs: isCurrent && batch.pairs.length > 0 ? [...pairs, ...batch.pairs] : batch.pairs,
-      // The device's count is the higher one while a pick is still on its way.
+      // The device's count is the higher one while a pick is still in the outbox.
       pickCounts: Object.entries(batch.pickCounts).reduce(
         (counts, [userId, count]) => ({ ...counts, [userId]: Math.max(count, counts[userId] ?? 0) }),
         pickCounts,

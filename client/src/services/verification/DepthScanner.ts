@@ -2,6 +2,6 @@ import type { DepthGrid } from '@nearlight/common';
 
 export interface DepthScanner {
   isAvailable: () => boolean;
-  /** Needs the camera permission, and the front camera to itself. */
+  /** Needs the camera permission, and exclusive access to the front camera. */
   scanDepthGrid: () => Promise<DepthGrid>;
 }

@@ -32,7 +32,7 @@ export function discardCapture(): void {
   useVerificationStore.setState({ capture: null });
 }
 
-/** Forgets the frames. The server's cleanup job deletes an uploaded one if this request fails. */
+/** Discards the frames. The server's cleanup job deletes an uploaded one if this request fails. */
 export function discardSubmission(): void {
   const frameKeys = useVerificationStore.getState().submission?.frameKeys ?? [];
   useVerificationStore.setState({ submission: null });
