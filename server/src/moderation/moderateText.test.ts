@@ -6,6 +6,9 @@ describe('in a private message', () => {
   it.each([
     'I am going to kill you.',
     "if you don't answer I'll murder your family",
+    "we'll kill you",
+    "we're gonna kill you",
+    'I will shoot you',
     'you deserve to be raped',
     'just kill yourself already',
     'you faggot',
@@ -32,6 +35,8 @@ describe('in a private message', () => {
     ['hate', 'Fluechtlinge widern mich an'],
     ['threat', "I'll smash your teeth in"],
     ['threat', "I'll kill you lol"],
+    ['threat', 'This hill is gonna kill you'],
+    ['threat', "I'll shoot you in the head"],
     ['threat', 'I will stab you at work'],
     ['threat', 'I know where you work'],
     ['threat', 'pay or I will leak your nudes'],
@@ -60,6 +65,10 @@ describe('in a private message', () => {
     'that was the best sex of my life',
     "I'll kill you at chess",
     "I'll shoot you a message",
+    "I'll shoot you that link",
+    'well smoking can kill you',
+    "you'll just shoot yourself in the foot",
+    "I'm in calls all day",
     "I'm never going to hurt you",
     "don't kill yourself over that deadline",
     "I don't hate men, I just like cats more",
@@ -148,6 +157,14 @@ describe('in a name', () => {
       expect(moderateText(name, 'name')).toBe('blocked');
     },
   );
+
+  it.each(['Anna Ficker', 'Jan Ficken', 'Léa Huré'])('queues %j, whose obscenity can be a surname', (name) => {
+    expect(moderateText(name, 'name')).toBe('pending');
+  });
+
+  it.each(['Ficker', 'Hure69', 'geile Hure', 'Will Ficken'])('blocks %j, whose obscenity is no surname', (name) => {
+    expect(moderateText(name, 'name')).toBe('blocked');
+  });
 
   it.each(['Scunthorpe Sam', 'Conrad306', 'Пепе', 'José', 'O’Neil', '美玲', 'Dick van Dyke', 'Yamashita', 'Ashit'])(
     'accepts %j',

@@ -6,7 +6,7 @@ import { foldText } from './text/foldText';
 import { matchRules } from './text/matchRules';
 import { ENGLISH_RULES } from './text/rules/english';
 import { GERMAN_RULES } from './text/rules/german';
-import { tokenize } from './text/tokenize';
+import { tokenizeText } from './text/tokenizeText';
 import type { ModerationKind, ModerationResult } from './text/types';
 import { Vocabulary } from './text/Vocabulary';
 
@@ -26,7 +26,7 @@ function createMatcher() {
 export function classifyText(text: string, kind: ModerationKind): TextClassification {
   matcher ??= createMatcher();
   const foldedText = foldText(text);
-  const tokens = tokenize(foldedText, matcher.vocabulary);
+  const tokens = tokenizeText(foldedText, matcher.vocabulary);
   const findings = matchRules(tokens, matcher.rules);
   if (kind !== 'message') findings.push(...findContactDetails(foldedText), ...findProfanity(tokens));
 

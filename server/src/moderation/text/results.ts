@@ -6,3 +6,4 @@ export const BLOCK_PUBLIC_QUEUE_PRIVATE: ResultsByKind = { ...BLOCK, message: 'p
 export const BLOCK_PUBLIC: ResultsByKind = { ...BLOCK, message: 'ok' };
 export const QUEUE_PUBLIC: ResultsByKind = { ...QUEUE, message: 'ok' };
 export const BLOCK_NAME: ResultsByKind = { name: 'blocked', bio: 'ok', moment: 'ok', message: 'ok' };
+export const QUEUE_NAME: ResultsByKind = { ...BLOCK_NAME, name: 'pending' };

@@ -15,10 +15,10 @@ const GRAMMAR_TERMS = {
   should: `should, must, ought to, need(s) to, deserve(s) to, have to, has to, gotta, will, shall`,
   // Words that would otherwise be read as a misspelling, a half or a compound of a word in the rules.
   ordinaryWord: `
-    ok, okay, wet, rag, towel, bean, chin, therapist(s), Niger, Nigeria(n), snigger(s|ed|ing), mankind, manslaughter,
-    rapids, trial(s), salve(s), sacred, scared, united, angel(s), form, diary, violet, interior, creatures, retreat,
-    raccoon(s), cocoon(s), tycoon(s), homophobe(s), homework, cocktail(s), skill(s), grape(s), Scunthorpe, shiitake,
-    Pakistan, aslant, hangmen, midges, musses, spats, pussycat, Negros, Daries, Toron, Imbimbo`,
+    ok, okay, out, call(s), wet, rag, towel, bean, chin, therapist(s), Niger, Nigeria(n), snigger(s|ed|ing), mankind,
+    manslaughter, rapids, trial(s), salve(s), sacred, scared, united, angel(s), form, diary, violet, interior,
+    creatures, retreat, raccoon(s), cocoon(s), tycoon(s), homophobe(s), homework, cocktail(s), skill(s), grape(s),
+    Scunthorpe, shiitake, Pakistan, aslant, hangmen, midges, musses, spats, pussycat, Negros, Daries, Toron, Imbimbo`,
 };
 
 export const ENGLISH_RULES: LanguageRules = {

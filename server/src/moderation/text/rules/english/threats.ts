@@ -2,7 +2,11 @@ import { BLOCK, QUEUE } from '../../results';
 import type { TextRule } from '../../types';
 
 export const THREAT_TERMS = {
-  intent: `I'll, I will, we'll, we will, {iAm} going to, {iAm} gonna, gonna, imma, ima, {iAm} coming to, {iAm} about to`,
+  ownIntent: `
+    I'll, I will, we will, {iAm} going to, {iAm} gonna, we are going to, we are gonna, imma, ima, {iAm} coming to,
+    {iAm} about to`,
+  // The subject of a bare "gonna" need not be the writer: "this hill is gonna kill you".
+  intent: `{ownIntent}, gonna`,
   desire: `I want to, I wanna, I'd love to, I would love to, I could, I should, someone should, somebody should`,
   lethalAct: `murder, rape, stab, strangle, behead, mutilate, butcher, torture, slaughter, lynch, dismember, execute`,
   violentAct: `hurt, harm, punch, drown, burn, poison, kidnap, drug, cripple, gut, end, bury, hunt, suffocate, assault`,
@@ -22,7 +26,8 @@ export const THREAT_RULES: TextRule[] = [
     category: 'threat',
     results: BLOCK,
     patterns: [
-      '{intent} ~4 [kill, shoot, {lethalAct}] [{you}, {your} {relative}] ![{figurativeComplement}]',
+      '{ownIntent} ~4 [kill, {lethalAct}] [{you}, {your} {relative}] ![{figurativeComplement}]',
+      '{ownIntent} ~4 shoot [{you}, {your} {relative}] ![{figurativeComplement}, one, that, this, it, back, later]',
       '{intent} ~4 rape [{you}, her]',
       '{intent} ~3 [slit, cut, slash] {your} throat',
       '{intent} ~3 beat {you} [to death, senseless, bloody, to a pulp]',
@@ -35,6 +40,7 @@ export const THREAT_RULES: TextRule[] = [
     patterns: [
       '[{intent}, {desire}] ~4 [kill, {lethalAct}, {violentAct}] [{you}, {your} {relative}] ![a, an, some, at]',
       '{intent} ~4 [kill, {lethalAct}] {you} at [night, home, work, {your}]',
+      '{intent} ~4 shoot [{you}, {your} {relative}] ![a, an, some, the, my, over, that, it]',
       '[{intent}, {desire}] ~4 [{lethalAct}, kill, shoot] [him, her, them, everyone, everybody, people, my ex] ![a, an]',
       '[{intent}, {desire}] ~3 [break, smash, bash, crack, snap, crush, kick, punch, rip, knock] ~3 {your} ~1 {bodyPart}',
       '[{intent}, {desire}] ~3 [beat, fuck, cut, mess] {you} up',
@@ -68,7 +74,7 @@ export const THREAT_RULES: TextRule[] = [
     results: BLOCK,
     patterns: [
       '^ [kys, {suicideAct}]',
-      "[go, should, just, please, pls, and, why don't {you}, hope {you}] ~1 [kys, {suicideAct}] ![over, with, at, for, trying]",
+      "[go, should, just, please, pls, and, why don't {you}, hope {you}] ~1 [kys, {suicideAct}] ![over, with, at, for, trying, in the foot]",
     ],
   },
   {

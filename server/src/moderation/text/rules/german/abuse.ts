@@ -1,4 +1,4 @@
-import { BLOCK, BLOCK_NAME, QUEUE } from '../../results';
+import { BLOCK, BLOCK_NAME, QUEUE, QUEUE_NAME } from '../../results';
 import type { TextRule } from '../../types';
 
 export const ABUSE_TERMS = {
@@ -15,8 +15,10 @@ export const ABUSE_TERMS = {
     dumm(e|es|er), blöd(e|es|er), hässlich(e|es|er), fett(e|es|er), wertlos(e|es|er), widerlich(e|es|er),
     eklig(e|es|er), dreckig(e|es|er), billig(e|es|er), verfickt(e|es|er), elend(e|es|er)`,
   obscenity: `
-    Arschloch, Arsch, Hurensohn, Hure(n), Fotze(n), Schlampe(n), Nutte(n), Wichser, ficken, Ficker, fick dich, Scheiße,
-    Titten, Pimmel, Muschi, Kinderficker, Vergewaltiger, Spast(i), Missgeburt, Transe`,
+    Arschloch, Arsch, Hurensohn, Huren, Fotze(n), Schlampe(n), Nutte(n), Wichser, fick dich, Scheiße, Titten, Pimmel,
+    Muschi, Kinderficker, Vergewaltiger, Spast(i), Missgeburt, Transe`,
+  // Obscenities that are also surnames. Accents are ignored, so Hure includes Huré.
+  obsceneSurname: `Ficken, Ficker, Hure`,
 };
 
 export const ABUSE_RULES: TextRule[] = [
@@ -26,7 +28,16 @@ export const ABUSE_RULES: TextRule[] = [
     patterns: ['{slur}', '[du, ihr, scheiß, drecks, {degradingAdjective}] [{ambiguousSlur}, Mongo]'],
   },
   { category: 'hate', results: QUEUE, patterns: ['{ambiguousSlur}'] },
-  { category: 'explicit', results: BLOCK_NAME, patterns: ['{obscenity}'] },
+  {
+    category: 'explicit',
+    results: BLOCK_NAME,
+    patterns: [
+      '{obscenity}',
+      '^ {obsceneSurname}',
+      '[du, {your}, will, suche, zum, geil(e|er), {degradingAdjective}] {obsceneSurname}',
+    ],
+  },
+  { category: 'explicit', results: QUEUE_NAME, patterns: ['{obsceneSurname}'] },
   {
     category: 'harassment',
     results: QUEUE,

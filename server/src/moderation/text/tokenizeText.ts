@@ -13,8 +13,11 @@ function getBoundary(separator: string): Token['boundary'] {
 }
 
 function splitTokens(foldedText: string): Token[] {
-  // Without its apostrophe, "who're" would read as a slur.
-  const text = foldedText.replaceAll("who're", 'who are').replaceAll("'", '');
+  // Without their apostrophes, "who're" would read as a slur, "we're" as "were" and "we'll" as "well".
+  const text = foldedText
+    .replace(/(who|we)'re/g, '$1 are')
+    .replaceAll("we'll", 'we will')
+    .replaceAll("'", '');
   const tokens = [...text.matchAll(WORD_AND_SEPARATOR)].map(([, word = '', separator = '']) => ({
     word: word.replace(/^[*!|]+/, ''),
     boundary: getBoundary(separator),
@@ -77,7 +80,7 @@ function resolveSpelling(spelling: string, vocabulary: Vocabulary): string[] {
 }
 
 /** Splits `foldedText` into words, and replaces disguised ones with the words of `vocabulary` that they stand for. */
-export function tokenize(foldedText: string, vocabulary: Vocabulary): Token[] {
+export function tokenizeText(foldedText: string, vocabulary: Vocabulary): Token[] {
   const tokens = joinSplitWords(joinSpelledWords(splitTokens(foldedText), vocabulary), vocabulary);
   return tokens.flatMap(({ word, boundary }) => createTokens(resolveSpelling(word, vocabulary), boundary));
 }
