@@ -13,3 +13,8 @@ it('names a missing variable', () => {
   delete process.env.MAIL_FROM;
   expect(createProductionAdapters).toThrow('MAIL_FROM');
 });
+
+it('removes the trailing slash of a URL', () => {
+  process.env.PUBLIC_URL = 'https://nearlight.example/';
+  expect(createProductionAdapters().config.publicUrl).toBe('https://nearlight.example');
+});

@@ -14,13 +14,16 @@ export interface ServerConfig {
   passkeys: PasskeyConfig;
 }
 
+/** A URL to which a path is appended after a slash. */
+const baseUrlSchema = z.url({ protocol: /^https$/ }).transform((url) => url.replace(/\/+$/, ''));
+
 const environmentSchema = z.object({
   HASH_SECRET: z.string().min(32),
-  PUBLIC_URL: z.url(),
+  PUBLIC_URL: baseUrlSchema,
   OPERATOR_NAME: z.string().min(1),
   SUPPORT_EMAIL: z.email(),
   WEB_API_KEY: z.string().min(1),
-  FUNCTIONS_URL: z.url({ protocol: /^https$/ }),
+  FUNCTIONS_URL: baseUrlSchema,
   // Set by Cloud Functions.
   GCLOUD_PROJECT: z.string().min(1),
 });

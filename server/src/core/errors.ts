@@ -46,7 +46,9 @@ export function createValidationError({ issues: [issue] }: z.ZodError): ApiError
 
 export function convertToApiError(functionName: string, error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (transientErrorSchema.safeParse(error).success) {
+  const { data: transientError } = transientErrorSchema.safeParse(error);
+  if (transientError !== undefined) {
+    logger.warn(`${functionName} met a transient Firestore error.`, { errorCode: transientError.code });
     return new ApiError('serviceUnavailable', `${functionName} met a transient Firestore error; retry the request.`);
   }
   logError(functionName, error);

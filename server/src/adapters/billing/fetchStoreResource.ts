@@ -1,10 +1,12 @@
 import { ApiError, SECOND_MS } from '@nearlight/common';
+import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 // 400: a malformed id, or a token of another app or product. 410: a subscription that ended over 60 days ago.
 const NOT_FOUND_STATUSES = [400, 404, 410];
+const CREDENTIAL_ERROR_STATUSES = [401, 403];
 
 /** Returns the parsed resource, or null when the store does not know it. Any other failure is retryable. */
 export async function fetchStoreResource<Schema extends z.ZodType>(
@@ -21,6 +23,9 @@ export async function fetchStoreResource<Schema extends z.ZodType>(
     throw new ApiError('serviceUnavailable', `Request to host=${host} failed: ${String(error)}`);
   });
   if (NOT_FOUND_STATUSES.includes(response.status)) return null;
+  if (CREDENTIAL_ERROR_STATUSES.includes(response.status)) {
+    logger.error(`host=${host} refused the store credentials with status=${response.status}.`);
+  }
   if (!response.ok) throw new ApiError('serviceUnavailable', `host=${host} returned status=${response.status}.`);
   return schema.parse(await response.json());
 }

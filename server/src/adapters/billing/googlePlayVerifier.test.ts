@@ -1,4 +1,5 @@
 import type { ProductId } from '@nearlight/common';
+import { logger } from 'firebase-functions';
 import { startJsonServer, type JsonResponse } from '../../../test/startJsonServer';
 import { createGooglePlayVerifier } from './googlePlayVerifier';
 import { createPurchaseVerifier } from './purchaseVerifier';
@@ -89,6 +90,17 @@ it('rejects as retryable on status=503', async () => {
   responsesByPath.set(PACK_PATH, { status: 503 });
 
   await expect(getPurchase('sparks_5')).rejects.toMatchObject({ reason: 'serviceUnavailable' });
+});
+
+it('logs a refusal of the credentials, without the purchase token', async () => {
+  const logError = jest.spyOn(logger, 'error').mockImplementation();
+  responsesByPath.set(PACK_PATH, { status: 403 });
+
+  await expect(getPurchase('sparks_5')).rejects.toThrow();
+
+  expect(logError.mock.calls).toEqual([
+    [`host=${new URL(server.url).host} refused the store credentials with status=403.`],
+  ]);
 });
 
 describe('a test purchase', () => {

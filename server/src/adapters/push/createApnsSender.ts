@@ -57,7 +57,8 @@ export function createApnsSender(settings: ApnsSettings, retryDelaysMs = PUSH_RE
       tokenProvider.invalidateToken();
       throw new TransientPushError('APNs returned reason=ExpiredProviderToken.');
     }
-    throw new Error(`APNs returned status=${status}, reason=${reason}.`);
+    // logError records an error's code, and not its message.
+    throw Object.assign(new Error(`APNs returned status=${status}, reason=${reason}.`), { code: reason });
   }
 
   return { send: ({ token }, message) => retryTransient(() => sendOnce(token, message), retryDelaysMs) };
