@@ -16,14 +16,14 @@ export const notificationsFunctions: FunctionDefinition[] = [
     handle: unregisterPushToken,
     rateLimit: { name: 'pushUnregistrations', limit: 300, windowMs: HOUR_MS },
   }),
-  // A trigger, so that a push neither delays nor fails the action behind it.
+  // A trigger, so that a push neither delays nor fails the action behind it. Both triggers are idempotent.
   defineFunction('deliverPush', (createContext) =>
-    onDocumentWritten('users/{userId}/notifications/{notificationId}', async ({ params, data }) => {
+    onDocumentWritten({ document: 'users/{userId}/notifications/{notificationId}', retry: true }, async ({ params, data }) => {
       if (data?.after.get('seen') === false) await deliverPush(createContext(), params.userId, params.notificationId);
     }),
   ),
   defineFunction('updateNearbySubscription', (createContext) =>
-    onDocumentWritten('users/{userId}/preferences/app', async ({ params, data }) => {
+    onDocumentWritten({ document: 'users/{userId}/preferences/app', retry: true }, async ({ params, data }) => {
       const hasChanged = data?.before.get('notifyNearby') !== data?.after.get('notifyNearby');
       if (hasChanged) await updateNearbySubscription(createContext(), params.userId);
     }),
