@@ -18,9 +18,12 @@ export const notificationsFunctions: FunctionDefinition[] = [
   }),
   // A trigger, so that a push neither delays nor fails the action behind it. Both triggers are idempotent.
   defineFunction('deliverPush', (createContext) =>
-    onDocumentWritten({ document: 'users/{userId}/notifications/{notificationId}', retry: true }, async ({ params, data }) => {
-      if (data?.after.get('seen') === false) await deliverPush(createContext(), params.userId, params.notificationId);
-    }),
+    onDocumentWritten(
+      { document: 'users/{userId}/notifications/{notificationId}', retry: true },
+      async ({ params, data }) => {
+        if (data?.after.get('seen') === false) await deliverPush(createContext(), params.userId, params.notificationId);
+      },
+    ),
   ),
   defineFunction('updateNearbySubscription', (createContext) =>
     onDocumentWritten({ document: 'users/{userId}/preferences/app', retry: true }, async ({ params, data }) => {
