@@ -6,10 +6,12 @@ import { expoPush } from './expoPush';
 jest.mock('expo-notifications', () => ({
   DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(async () => 'id'),
   setNotificationCategoryAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -81,4 +83,28 @@ it.each([true, false])('shows a foreground banner when the listener returns true
   const [{ handleNotification }] = mocked.setNotificationHandler.mock.calls[0];
 
   expect(await handleNotification(createNotification(data))).toMatchObject({ shouldShowBanner: isShown });
+});
+
+describe('a notification that arrives in the foreground', () => {
+  const content = { title: 'Mira', body: 'Is nearby', data, categoryIdentifier: 'spark' };
+
+  function receiveNotification(trigger) {
+    expoPush.onReceive(() => true);
+    for (const [listener] of mocked.addNotificationReceivedListener.mock.calls) {
+      listener({ request: { identifier: 'id', content, trigger } });
+    }
+  }
+
+  it('is posted locally with its channel and Spark button on Android only', () => {
+    receiveNotification({ type: 'push' });
+
+    const expectedRequest = { identifier: 'id', content, trigger: { channelId: 'nearby' } };
+    expect(mocked.scheduleNotificationAsync.mock.calls).toEqual(Platform.OS === 'android' ? [[expectedRequest]] : []);
+  });
+
+  it("is not posted again when it is Android's local copy", () => {
+    receiveNotification({ channelId: 'nearby' });
+
+    expect(mocked.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
 });

@@ -1,6 +1,7 @@
 import { devicePushTokenSchema, pushDataSchema, SPARK_CATEGORY_ID, type PushData } from '@nearlight/common';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { logError } from '../logError';
 import { convertPermission } from '../permission';
 import type { Push, PushAction } from './Push';
 
@@ -16,6 +17,22 @@ function parsePushData(notification: Notifications.Notification): PushData | und
 
 function convertToken({ type, data }: Notifications.DevicePushToken) {
   return devicePushTokenSchema.parse({ platform: type, token: data });
+}
+
+/**
+ * In the foreground, Android neither shows a data-only push nor passes it to the notification handler. A local copy
+ * does reach the handler, which decides whether to show it.
+ */
+function postLocalCopy(notification: Notifications.Notification): void {
+  const { identifier, content, trigger } = notification.request;
+  const isRemote = trigger !== null && 'type' in trigger && trigger.type === 'push';
+  const data = parsePushData(notification);
+  if (!isRemote || data === undefined) return;
+  Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title: content.title, body: content.body, data, categoryIdentifier: content.categoryIdentifier ?? undefined },
+    trigger: { channelId: data.kind },
+  }).catch((error: unknown) => logError('Could not show a foreground push.', error));
 }
 
 export const expoPush: Push = {
@@ -57,7 +74,11 @@ export const expoPush: Push = {
         return { shouldShowBanner: isShown, shouldShowList: isShown, shouldPlaySound: isShown, shouldSetBadge: false };
       },
     });
-    return () => Notifications.setNotificationHandler(null);
+    const subscription = Platform.OS === 'android' ? Notifications.addNotificationReceivedListener(postLocalCopy) : null;
+    return () => {
+      subscription?.remove();
+      Notifications.setNotificationHandler(null);
+    };
   },
 
   onAction(action, listener) {
