@@ -2,6 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth, type Persistence } from 'firebase/auth';
 import { initializeFirestore, type FirestoreSettings } from 'firebase/firestore';
+import { isNewInstallation } from '../stores/savedState';
 import type { Config } from './config';
 import type { Services } from './services';
 
@@ -15,7 +16,11 @@ export function createSecurePersistence(): Persistence {
   // A push can launch the app while the phone is locked.
   const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
   return getReactNativePersistence({
-    getItem: (key) => SecureStore.getItemAsync(encodeKey(key), options),
+    async getItem(key) {
+      // The Keychain outlives the app's deletion, which would sign a new installation in to the previous account.
+      if (await isNewInstallation()) await SecureStore.deleteItemAsync(encodeKey(key), options);
+      return SecureStore.getItemAsync(encodeKey(key), options);
+    },
     setItem: (key, value) => SecureStore.setItemAsync(encodeKey(key), value, options),
     removeItem: (key) => SecureStore.deleteItemAsync(encodeKey(key), options),
   });

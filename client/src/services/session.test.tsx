@@ -3,6 +3,7 @@ import { createUser, getUser } from '@nearlight/server/test/users';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openConversation } from '../../test/chat';
+import { secureStoreItems } from '../../test/device';
 import { renderApp } from '../../test/renderApp';
 import { pressButton } from '../../test/steps';
 import * as unreadCountModule from '../hooks/useUnreadMessageCount';
@@ -28,6 +29,15 @@ it.each([
   );
 
   expect(await screen.findByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+it('starts signed out after a reinstallation, although the Keychain kept the session', async () => {
+  const app = await renderApp({ user: await createUser() });
+
+  await app.restart(() => AsyncStorage.clear());
+
+  expect(await screen.findByRole('button', { name: 'Continue with e-mail' })).toBeOnTheScreen();
+  expect(secureStoreItems.size).toBe(0);
 });
 
 it('shows a recovery screen after a render error, and recovers from it', async () => {

@@ -3,15 +3,13 @@ import { z } from 'zod';
 import { deleteSavedAccounts, openAccountStores } from '../stores/accountStore';
 import { useAuthStore } from '../stores/authStore';
 import { restoreLanguage } from '../stores/languageStore';
-import { readSavedState, writeSavedState } from '../stores/savedState';
+import { readSavedState, USER_ID_KEY, writeSavedState } from '../stores/savedState';
 import { useSessionStore } from '../stores/sessionStore';
 import { logError } from './logError';
 import { deleteAllMediaFiles } from './media/mediaFiles';
 import { getServices } from './services';
 import { startActiveSessionListeners, startUserListener } from './sessionListeners';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
-
-const USER_ID_KEY = 'nearlight/userId';
 
 type StartListeners = (userId: string) => Unsubscribe;
 

@@ -5,6 +5,18 @@ import { logError } from '../services/logError';
 /** The version of everything in AsyncStorage. State of another version is not read. */
 const SAVED_FORMAT_VERSION = 1;
 
+/** Holds the id of the open account, or null. Every launch writes it, so only a new installation lacks it. */
+export const USER_ID_KEY = 'nearlight/userId';
+
+export async function isNewInstallation(): Promise<boolean> {
+  try {
+    return (await AsyncStorage.getItem(USER_ID_KEY)) === null;
+  } catch (error) {
+    logError(`Could not read key=${USER_ID_KEY}.`, error);
+    return false;
+  }
+}
+
 /** Returns null when `key` is absent, unreadable or invalid, so that a corrupt cache never stops the launch. */
 export async function readSavedState<State>(key: string, schema: z.ZodType<State>): Promise<State | null> {
   try {
