@@ -15,6 +15,7 @@ const PERMISSION_TEXTS = {
       'The camera takes the selfie that verifies you are real. It is checked once and then deleted.',
     NSMicrophoneUsageDescription: 'The microphone records the voice messages that you send in a chat.',
     NSPhotoLibraryUsageDescription: 'Choose an image to send in a chat. Its location data is removed first.',
+    NSMotionUsageDescription: 'Nearlight does not read your motion or fitness data, and never asks for it.',
   },
   de: {
     NSLocationWhenInUseUsageDescription:
@@ -23,6 +24,7 @@ const PERMISSION_TEXTS = {
       'Die Kamera nimmt das Selfie auf, das zeigt, dass du echt bist. Es wird einmal geprüft und dann gelöscht.',
     NSMicrophoneUsageDescription: 'Das Mikrofon nimmt die Sprachnachrichten auf, die du im Chat sendest.',
     NSPhotoLibraryUsageDescription: 'Wähle ein Bild für den Chat. Standortdaten werden vorher entfernt.',
+    NSMotionUsageDescription: 'Nearlight liest deine Bewegungs- und Fitnessdaten nicht und fragt nie danach.',
   },
 };
 
@@ -60,11 +62,15 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // NetInfo needs it only for the details of a Wi-Fi network.
+      'android.permission.ACCESS_WIFI_STATE',
       // expo-notifications needs it only for scheduled notifications.
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
   },
   plugins: [
+    // An app built with Xcode 27 does not launch without the scene life cycle. Expo SDK 58 adopts it by default.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: `${ASSET_DIRECTORY}/splash-icon.png`, imageWidth: 200, backgroundColor: HERO_COLOR },
@@ -77,7 +83,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested. expo-location links Core Motion, so App Store Connect refuses a build without this text.
+        motionUsagePermission: PERMISSION_TEXTS.en.NSMotionUsageDescription,
       },
     ],
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
