@@ -7,12 +7,14 @@ export const mediaDevices = {
   /** What the user picks. Null cancels the picker. */
   pickedImage: null as Uint8Array | null,
   isMicrophoneAllowed: true,
+  /** Counts the times that iOS let other apps' audio resume. */
+  sessionDeactivationCount: 0,
   recorderStatus: { isRecording: false, durationMillis: 0, metering: -20 },
   players: [] as { isPlaying: boolean; emitStatus: (status: object) => void }[],
 };
 
 export function resetMediaDevices(): void {
-  Object.assign(mediaDevices, { pickedImage: null, isMicrophoneAllowed: true, players: [] });
+  Object.assign(mediaDevices, { pickedImage: null, isMicrophoneAllowed: true, sessionDeactivationCount: 0, players: [] });
 }
 
 function writeTemporaryFile(bytes: Uint8Array): string {
@@ -56,12 +58,19 @@ export const audioRecorder = {
   },
 };
 
-export function createAudioPlayer() {
+export function setIsAudioActive(isActive: boolean): void {
+  if (!isActive) mediaDevices.sessionDeactivationCount += 1;
+}
+
+export function createAudioPlayer({ keepAudioSessionActive = false }) {
   const state = { isPlaying: false, emitStatus: (_status: object) => {} };
   mediaDevices.players.push(state);
   return {
     play: () => (state.isPlaying = true),
-    pause: () => (state.isPlaying = false),
+    pause() {
+      state.isPlaying = false;
+      setIsAudioActive(keepAudioSessionActive);
+    },
     addListener: (_eventName, listener) => (state.emitStatus = listener),
     removeAllListeners() {},
     remove() {},

@@ -4,9 +4,10 @@ import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-
 import { randomUUID } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { configureAudioSession, deactivateAudioSession } from '../services/media/audioSession';
 import { deleteTemporaryFile, readTemporaryFile } from '../services/media/fileSystem';
 import { createFileName, unsentFiles } from '../services/media/mediaFiles';
-import { configureAudioSession, stopPlayback } from '../services/media/voicePlayer';
+import { releasePlayer, usePlaybackStore } from '../services/media/voicePlayer';
 import { convertMetering, createWaveform } from '../services/media/waveform';
 import type { Recording } from '../stores/draftStore';
 import { useIsForeground } from './useDevice';
@@ -60,7 +61,6 @@ export function useVoiceRecorder({ onEnd, onError }: RecorderCallbacks) {
       const { uri } = recorder;
       const recording = uri && shouldKeep && progress.durationMs >= MIN_DURATION_MS ? await saveRecording(uri) : null;
       if (uri) deleteTemporaryFile(uri);
-      await configureAudioSession(false);
       onEnd(recording);
     } catch (error) {
       onError(error);
@@ -83,8 +83,8 @@ export function useVoiceRecorder({ onEnd, onError }: RecorderCallbacks) {
     let fileUri: string | null = null;
 
     async function startRecording() {
-      stopPlayback();
-      await configureAudioSession(true);
+      releasePlayer();
+      await configureAudioSession('recording');
       await recorder.prepareToRecordAsync();
       fileUri = recorder.uri;
       recorder.record();
@@ -95,6 +95,8 @@ export function useVoiceRecorder({ onEnd, onError }: RecorderCallbacks) {
     const timer = setInterval(() => sampleRecorder(), METERING_INTERVAL_MS);
     return () => {
       clearInterval(timer);
+      // Playing a voice message ends the recording, and takes over the session.
+      if (usePlaybackStore.getState().activeId === null) deactivateAudioSession();
       // The chat can end during a recording. The recorder is then already released, and leaves its file.
       if (fileUri && !isEndingRef.current) deleteTemporaryFile(fileUri);
     };

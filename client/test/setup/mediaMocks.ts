@@ -13,7 +13,8 @@ jest.mock('expo-image-manipulator', () => ({
 jest.mock('expo-audio', () => ({
   RecordingPresets: { HIGH_QUALITY: {} },
   setAudioModeAsync: async () => {},
+  setIsAudioActiveAsync: async (isActive) => mockGetDevices().setIsAudioActive(isActive),
   requestRecordingPermissionsAsync: async () => ({ granted: mockGetDevices().mediaDevices.isMicrophoneAllowed }),
   useAudioRecorder: () => mockGetDevices().audioRecorder,
-  createAudioPlayer: () => mockGetDevices().createAudioPlayer(),
+  createAudioPlayer: (_source, options) => mockGetDevices().createAudioPlayer(options),
 }));

@@ -2,6 +2,7 @@ import { sendVoice } from '@nearlight/server/test/media';
 import { createUsersWithChat, listMessages } from '@nearlight/server/test/messages';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { openConversation, waitForMessages } from '../../../test/chat';
 import { audioRecorder, mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
 import { pressButton } from '../../../test/steps';
@@ -11,10 +12,7 @@ import { signOut } from '../../services/signOut';
 
 const PRO = { tier: 'pro' };
 
-afterEach(() => {
-  resetMediaDevices();
-  jest.restoreAllMocks();
-});
+beforeEach(resetMediaDevices);
 
 describe('voice messages', () => {
   async function startRecording() {
@@ -123,5 +121,40 @@ describe('voice messages', () => {
     await pressButton(/^Play voice message/);
 
     await waitFor(() => expect(mediaDevices.players.map(({ isPlaying }) => isPlaying)).toEqual([false, true]));
+  });
+
+  async function startPlayback() {
+    const { sender, chatId } = await createUsersWithChat(PRO);
+    await sendVoice(sender, chatId);
+    const app = await openConversation(sender, chatId);
+    await pressButton(/^Play voice message/);
+    await screen.findByRole('button', { name: 'Pause voice message' });
+    return app;
+  }
+
+  it('stop playing in the background, where a paused player would resume by itself', async () => {
+    const app = await startPlayback();
+
+    await app.moveToBackground();
+
+    expect(screen.getByRole('button', { name: /^Play voice message/ })).toBeOnTheScreen();
+  });
+
+  it('keep the audio session active when a recording replaces the playback', async () => {
+    await startPlayback();
+
+    await pressButton('Record a voice message');
+
+    await screen.findByText('0:03 / 1:00');
+    expect(mediaDevices.sessionDeactivationCount).toBe(0);
+  });
+
+  it("let other apps' audio resume after a recording, which Android does by itself", async () => {
+    await startRecording();
+
+    await pressButton('Stop recording');
+
+    await findPreview();
+    await waitFor(() => expect(mediaDevices.sessionDeactivationCount).toBe(Platform.OS === 'ios' ? 1 : 0));
   });
 });

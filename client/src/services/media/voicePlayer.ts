@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@nearlight/common';
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { create } from 'zustand';
+import { configureAudioSession, deactivateAudioSession } from './audioSession';
 
-const STATUS_INTERVAL_MS = 100;
+// By default iOS deactivates the session 100 ms after a pause, which stops a recorder or player that has just started.
+const PLAYER_OPTIONS = { updateInterval: 100, keepAudioSessionActive: true };
 
 interface PlaybackState {
   /** Identifies the voice message or recording that is loaded. There is at most one. */
@@ -18,7 +20,8 @@ export const usePlaybackStore = create<PlaybackState>(() => IDLE_STATE);
 
 let player: AudioPlayer | null = null;
 
-export function stopPlayback(): void {
+/** Leaves the audio session active, for the player or recorder that follows. */
+export function releasePlayer(): void {
   player?.removeAllListeners('playbackStatusUpdate');
   player?.pause();
   player?.remove();
@@ -27,9 +30,10 @@ export function stopPlayback(): void {
   usePlaybackStore.setState(IDLE_STATE);
 }
 
-/** iOS plays through the earpiece while the session allows recording, so only the recorder turns that on. */
-export function configureAudioSession(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'doNotMix' });
+export function stopPlayback(): void {
+  if (usePlaybackStore.getState().activeId === null) return;
+  releasePlayer();
+  deactivateAudioSession();
 }
 
 /** Pauses or resumes `id` if it is loaded. Otherwise it replaces what is playing with the file that `getUri` returns. */
@@ -42,13 +46,13 @@ export async function togglePlayback(id: string, getUri: () => Promise<string | 
     return;
   }
 
-  stopPlayback();
+  releasePlayer();
   usePlaybackStore.setState({ activeId: id });
-  const [uri] = await Promise.all([getUri(), configureAudioSession(false)]);
+  const [uri] = await Promise.all([getUri(), configureAudioSession('playback')]);
   // The user has started another message, or left the screen, during the download.
   if (usePlaybackStore.getState().activeId !== id || player !== null) return;
 
-  player = createAudioPlayer({ uri: uri ?? undefined }, { updateInterval: STATUS_INTERVAL_MS });
+  player = createAudioPlayer({ uri: uri ?? undefined }, PLAYER_OPTIONS);
   player.addListener('playbackStatusUpdate', ({ playing, currentTime, didJustFinish, error }) => {
     if (didJustFinish || error) stopPlayback();
     else usePlaybackStore.setState({ isPlaying: playing, positionMs: currentTime * SECOND_MS });
