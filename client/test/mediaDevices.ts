@@ -14,7 +14,12 @@ export const mediaDevices = {
 };
 
 export function resetMediaDevices(): void {
-  Object.assign(mediaDevices, { pickedImage: null, isMicrophoneAllowed: true, sessionDeactivationCount: 0, players: [] });
+  Object.assign(mediaDevices, {
+    pickedImage: null,
+    isMicrophoneAllowed: true,
+    sessionDeactivationCount: 0,
+    players: [],
+  });
 }
 
 function writeTemporaryFile(bytes: Uint8Array): string {

@@ -32,6 +32,9 @@ test('received images', async ({ openApp }) => {
   await app.page.getByRole('button', { name: 'Close' }).waitFor();
   await app.captureScreen('image-viewer');
 
+  await app.page.getByRole('img', { name: 'Image' }).last().dblclick();
+  await app.captureScreen('image-viewer-zoomed');
+
   await app.page.getByRole('button', { name: 'Close' }).click();
   await app.captureScreen('image-viewed');
 });

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
 import './mediaMocks';
 import { device as mockDevice, secureStoreItems as mockItems, subscribeToDevice as mockSubscribe } from '../device';
 

@@ -30,7 +30,13 @@ export function ImageBubble({ message, size, otherUserId, ...owner }: ImageBubbl
   const open = useAction(async () => {
     const loadedUri = await loadMessageMedia(message, otherUserId);
     if (navigation.isFocused()) {
-      navigation.navigate('ImageViewer', { chatId: message.chatId, messageId: message.id, uri: loadedUri });
+      const aspectRatio = size.width / size.height;
+      navigation.navigate('ImageViewer', {
+        chatId: message.chatId,
+        messageId: message.id,
+        uri: loadedUri,
+        aspectRatio,
+      });
     }
   });
 

@@ -1,8 +1,8 @@
 import { getOtherUserId } from '@nearlight/common';
-import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { ZoomableImage } from '../../components/media/ZoomableImage';
 import { SafetyButton } from '../../components/moderation/SafetyButton';
 import { IconButton, LightStatusBar, Text, useTopInset } from '../../components/shared';
 import { useNowSelector } from '../../hooks/useNow';
@@ -13,12 +13,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { hasMediaExpired } from '../../services/media/messageMedia';
 import { useConversationStore } from '../../stores/conversationStore';
 
-const MAX_ZOOM_SCALE = 4;
-
 export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewer'>) {
   const { t } = useTranslation();
-  const { chatId, messageId, uri } = route.params;
-  const { width, height } = useWindowDimensions();
+  const { chatId, messageId, uri, aspectRatio } = route.params;
   const topInset = useTopInset();
   const { id: userId } = useUser();
   const conversation = useConversationStore(({ conversations }) => conversations[chatId]);
@@ -35,15 +32,7 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
   return (
     <View className="flex-1 bg-scrim">
       <LightStatusBar />
-      <ScrollView centerContent maximumZoomScale={MAX_ZOOM_SCALE} showsVerticalScrollIndicator={false}>
-        <Image
-          source={isGone ? null : uri}
-          accessibilityLabel={t('media.image.name')}
-          contentFit="contain"
-          cachePolicy="memory"
-          style={{ width, height }}
-        />
-      </ScrollView>
+      {!isGone && <ZoomableImage uri={uri} aspectRatio={aspectRatio} />}
       <View
         className="absolute inset-x-0 top-0 flex-row items-center gap-3 bg-scrim/60 px-4 pb-3"
         style={{ paddingTop: topInset }}

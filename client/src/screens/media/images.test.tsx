@@ -3,6 +3,8 @@ import { BLOCKED_IMAGE_WIDTH, PENDING_IMAGE_WIDTH } from '@nearlight/server/test
 import { createGeotaggedJpeg, createJpeg, inspectImage, sendImage } from '@nearlight/server/test/media';
 import { createUsersWithChat, createUsersWithUnlockedChat, seedTexts, sendText } from '@nearlight/server/test/messages';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
 import { mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
 import { pressButton } from '../../../test/steps';
@@ -109,6 +111,17 @@ describe('images', () => {
 
     expect(await screen.findByText('May be sensitive')).toBeOnTheScreen();
     expect(app.network.getRequests('getMediaUrl')).toEqual([]);
+  });
+
+  it('zooms on a double tap in the viewer, on Android too', async () => {
+    await openReceivedImage();
+    await pressButton('Image');
+    // The test ids are those of react-native-zoom-toolkit.
+    const zoomedView = await screen.findByTestId('root');
+
+    fireGestureHandler(getByGestureTestId('doubleTap'));
+
+    await waitFor(() => expect(getAnimatedStyle(zoomedView).transform).toContainEqual({ scale: 4 }));
   });
 
   it("expires 24 h after the first view, with the device's copy", async () => {

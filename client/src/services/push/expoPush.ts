@@ -30,7 +30,12 @@ function postLocalCopy(notification: Notifications.Notification): void {
   if (!isRemote || data === undefined) return;
   Notifications.scheduleNotificationAsync({
     identifier,
-    content: { title: content.title, body: content.body, data, categoryIdentifier: content.categoryIdentifier ?? undefined },
+    content: {
+      title: content.title,
+      body: content.body,
+      data,
+      categoryIdentifier: content.categoryIdentifier ?? undefined,
+    },
     trigger: { channelId: data.kind },
   }).catch((error: unknown) => logError('Could not show a foreground push.', error));
 }
@@ -74,7 +79,8 @@ export const expoPush: Push = {
         return { shouldShowBanner: isShown, shouldShowList: isShown, shouldPlaySound: isShown, shouldSetBadge: false };
       },
     });
-    const subscription = Platform.OS === 'android' ? Notifications.addNotificationReceivedListener(postLocalCopy) : null;
+    const subscription =
+      Platform.OS === 'android' ? Notifications.addNotificationReceivedListener(postLocalCopy) : null;
     return () => {
       subscription?.remove();
       Notifications.setNotificationHandler(null);
