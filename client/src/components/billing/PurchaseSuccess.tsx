@@ -19,7 +19,7 @@ interface PurchaseSuccessProps {
   onClose: () => void;
 }
 
-/** Confirms a purchase, and returns the user to what they reached for. */
+/** Confirms a purchase, and offers to resubmit the refused Spark to `sparkRecipientId`. */
 export function PurchaseSuccess({ productId, isScheduled, sparkRecipientId, onClose }: PurchaseSuccessProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompactWindow();

@@ -5,7 +5,7 @@ import { NetworkError } from '../../services/apiErrors';
 import { ErrorState } from '../shared';
 import { MomentSkeletons } from './MomentSkeletons';
 
-/** Stands in for a list of Moments that has never loaded. */
+/** The loading, offline or error state of a list of Moments that has never loaded. */
 export function FirstLoadState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline() || error instanceof NetworkError;

@@ -85,7 +85,7 @@ function NobodyFound() {
   );
 }
 
-/** What follows the last card, or stands in for the cards: the loading, error, paging and empty states. */
+/** The list footer: the loading, error, paging and empty states. */
 export function PulseListEnd({ hasCards }: { hasCards: boolean }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();

@@ -8,7 +8,6 @@ interface ChipProps {
   onPress: () => void;
   icon?: IconName;
   isSelected?: boolean;
-  isDisabled?: boolean;
   role?: 'checkbox' | 'radio' | 'button';
   size?: 'large' | 'small';
 }
@@ -18,7 +17,6 @@ export function Chip({
   onPress,
   icon,
   isSelected = false,
-  isDisabled = false,
   role = 'checkbox',
   size = 'large',
 }: ChipProps) {
@@ -35,10 +33,9 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      disabled={isDisabled}
       hitSlop={size === 'small' ? 4 : 0}
       onPress={handlePress}
-      className={`max-w-full flex-row items-center gap-1.5 rounded-full border py-1 active:opacity-70 ${size === 'small' ? 'min-h-9 px-3' : 'min-h-11 px-[15px]'} ${stateClassName} ${isDisabled ? 'opacity-45' : ''}`}
+      className={`max-w-full flex-row items-center gap-1.5 rounded-full border py-1 active:opacity-70 ${size === 'small' ? 'min-h-9 px-3' : 'min-h-11 px-[15px]'} ${stateClassName}`}
     >
       {icon !== undefined && <Icon name={icon} size={17} color={color} />}
       <Text variant="label" color={color} className="shrink">

@@ -55,17 +55,16 @@ interface ErrorStateProps extends Pick<EmptyStateProps, 'message' | 'isCompact'>
   onRetry: () => void;
   title?: string;
   isOffline?: boolean;
-  isRetrying?: boolean;
 }
 
-export function ErrorState({ title, onRetry, isOffline = false, isRetrying, ...props }: ErrorStateProps) {
+export function ErrorState({ title, onRetry, isOffline = false, ...props }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
       {...props}
       illustration={isOffline ? 'offline' : 'error'}
       title={title ?? t(isOffline ? 'shared.offlineTitle' : 'shared.errorTitle')}
-      action={{ label: t('shared.retry'), icon: 'refresh', isLoading: isRetrying, onPress: onRetry }}
+      action={{ label: t('shared.retry'), icon: 'refresh', onPress: onRetry }}
     />
   );
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-/** A quiet line of reassurance or explanation. */
+/** A muted caption with an icon. */
 export function Note({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View className="flex-row gap-2">

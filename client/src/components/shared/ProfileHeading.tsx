@@ -11,7 +11,7 @@ import { Text } from './Text';
 /** A longer name is set in smaller type. */
 const MAX_DISPLAY_SIZE_LENGTH = 12;
 
-/** A short phone gets a lower cover and a smaller avatar, which leaves room for the user's words. */
+/** Both sizes are smaller in a compact window, so that the bio is visible without scrolling. */
 export function useProfileHeaderSize(): { coverHeight: number; avatarSize: number } {
   const topInset = useTopInset();
   return useIsCompactWindow()

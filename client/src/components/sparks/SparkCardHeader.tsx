@@ -14,7 +14,7 @@ interface SparkCardHeaderProps {
   card: ProfileCard | undefined;
   details: (string | null)[];
   isUltra: boolean;
-  /** Stands before the details. */
+  /** Rendered before `details`. */
   tag?: { label: string; tone?: Tone };
   /** What a report from this card is about, besides the user. */
   reportContext?: Omit<ComponentProps<typeof SafetyButton>['target'], 'userId'>;

@@ -7,7 +7,7 @@ import { Avatar, Card, Icon, IconTile, Text } from '../shared';
 
 const MAX_AVATAR_COUNT = 3;
 
-/** Heads the Chats tab while Sparks wait for an answer, and opens the inbox. */
+/** Shown above the chat list while a received Spark is pending. Opens the inbox. */
 export function WaitingSparksStrip({ className = '' }: { className?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
