@@ -8,6 +8,7 @@ import { seedSplitUnlocks } from '@nearlight/server/test/split';
 import { createUser, getWallet } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/steps';
 import { useSplitStore } from '../../stores/splitStore';
 
 async function openSplit(names = ['Jonas', 'Amara']) {
@@ -64,6 +65,17 @@ it('counts a double tap once', async () => {
   fireEvent.press(await findCard('Jonas'));
   await pickUser('Jonas');
   expect(await findCard('Jonas')).toHaveTextContent(/1\/3/);
+});
+
+it('omits a blocked user from a batch that arrives before the block is stored', async () => {
+  const { network } = await openSplit();
+  network.holdRequests('blockUser');
+  await pressButton('Report or block Jonas');
+  await pressButton('Block Jonas');
+
+  await pressButton('Block');
+
+  expect(await screen.findByText('Split takes two')).toBeOnTheScreen();
 });
 
 it('skips through more than one batch without recording a pick', async () => {

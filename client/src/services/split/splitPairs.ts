@@ -1,4 +1,5 @@
-import { HEARTBEAT_INTERVAL_MS } from '@nearlight/common';
+import { HEARTBEAT_INTERVAL_MS, MINUTE_MS, type SplitPair } from '@nearlight/common';
+import { useProfileCardStore } from '../../stores/profileCardStore';
 import { useSplitStore } from '../../stores/splitStore';
 import { SessionEndedError } from '../apiErrors';
 import { callApi } from '../callApi';
@@ -6,6 +7,16 @@ import { enqueuePresenceRequest } from '../pulse/presenceQueue';
 
 /** The next batch is requested while this many pairs remain, so that a tap never waits for the network. */
 const PREFETCH_PAIR_COUNT = 2;
+
+/** For this long after a block, a batch may have been built before the server stored the block. */
+const BLOCK_DELIVERY_MS = MINUTE_MS;
+
+function omitRemovedUsers(pairs: SplitPair[]): SplitPair[] {
+  const { entries } = useProfileCardStore.getState();
+  const wasJustRemoved = ({ userId }: { userId: string }) =>
+    entries[userId]?.card === null && Date.now() - entries[userId].fetchedAt < BLOCK_DELIVERY_MS;
+  return pairs.filter(({ cards }) => !cards.some(wasJustRemoved));
+}
 
 function hasCurrentBatch(cell: string): boolean {
   const { lastBatch } = useSplitStore.getState();
@@ -22,7 +33,7 @@ export async function loadSplitPairs(cell: string): Promise<void> {
   try {
     const batch = await enqueuePresenceRequest(() => callApi('getSplitPairs', { cell }));
     useSplitStore.setState(({ pairs, pickCounts }) => ({
-      pairs: isCurrent && batch.pairs.length > 0 ? [...pairs, ...batch.pairs] : batch.pairs,
+      pairs: omitRemovedUsers(isCurrent && batch.pairs.length > 0 ? [...pairs, ...batch.pairs] : batch.pairs),
       // The device's count is the higher one while a pick is still in the outbox.
       pickCounts: Object.entries(batch.pickCounts).reduce(
         (counts, [userId, count]) => ({ ...counts, [userId]: Math.max(count, counts[userId] ?? 0) }),
