@@ -1,16 +1,14 @@
 import {
-  calculateMatchScore,
-  GOLD_FRAME_MINIMUM_SCORE,
   HEARTBEAT_INTERVAL_MS,
   matchesFilters,
   MINUTE_MS,
   removeAdvancedFilters,
-  type MatchTraits,
   type NearbyCard,
 } from '@nearlight/common';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { createSearchKey, refreshPulse } from '../services/pulse/pulseFeed';
+import { scoreMatch } from '../services/scoreMatch';
 import { selectCurrentCell, useLocationStore } from '../stores/locationStore';
 import { usePulseStore, type PulseSettings } from '../stores/pulseStore';
 import { useIsForeground, useIsOffline } from './useDevice';
@@ -23,11 +21,6 @@ export interface ScoredCard {
   card: NearbyCard;
   score: number;
   isGold: boolean;
-}
-
-export function scoreCard(card: NearbyCard, viewer: MatchTraits, hasGoldFrame: boolean): ScoredCard {
-  const score = calculateMatchScore(viewer, card, card.band);
-  return { card, score, isGold: hasGoldFrame && score >= GOLD_FRAME_MINIMUM_SCORE };
 }
 
 /** The settings that apply now: the advanced ones lapse with the subscription. */
@@ -55,7 +48,7 @@ export function usePulseCards(): ScoredCard[] {
     for (const page of [feed, ...laterPages]) {
       (page?.cards ?? [])
         .filter((card) => !cardsByUserId.has(card.userId) && matchesFilters(card, filters))
-        .map((card) => scoreCard(card, profile, hasGoldFrame))
+        .map((card) => ({ card, ...scoreMatch(profile, card, hasGoldFrame) }))
         .filter(({ score }) => score >= matchThreshold)
         .sort((first, second) => first.card.band - second.card.band || second.score - first.score)
         .forEach((scoredCard) => cardsByUserId.set(scoredCard.card.userId, scoredCard));

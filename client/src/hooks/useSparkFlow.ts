@@ -1,7 +1,8 @@
 import { selectSparkPayment } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../components/shared';
-import { openConversation, openStoreForSpark } from '../services/sparks/sparkFeedback';
+import { openConversation } from '../navigation/openConversation';
+import { openStoreForSpark } from '../navigation/openStore';
 import { findOutgoingSpark, sparkOutbox } from '../services/sparks/sparkOutbox';
 import { getSparkStatus, isBalanceRefusal, type SparkStatus } from '../services/sparks/sparkStatus';
 import type { SparkTarget } from '../services/sparks/sparkTarget';

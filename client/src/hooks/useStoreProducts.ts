@@ -1,12 +1,6 @@
-import { purchaseSchema, selectCurrentSubscription, type Purchase } from '@nearlight/common';
-import { collection, query, where } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 import type { Billing, StoreProduct } from '../services/billing/Billing';
 import { logError } from '../services/logError';
-import { getServices } from '../services/services';
-import { subscribeToQuery } from '../services/subscriptions';
-import { useNow } from './useNow';
-import { useUser } from './useSession';
 
 /** `products` is null while it loads, and empty when the store is unavailable. */
 export function useStoreProducts(billing: Billing) {
@@ -22,18 +16,4 @@ export function useStoreProducts(billing: Billing) {
   }, [billing, isLoading]);
 
   return { products, reload: () => setProducts(null) };
-}
-
-/** The purchase behind the user's tier. Undefined for Free, and until it has loaded. */
-export function useCurrentSubscription(): Purchase | undefined {
-  const userId = useUser().id;
-  const [subscriptions, setSubscriptions] = useState<Purchase[]>([]);
-
-  useEffect(() => {
-    const purchases = collection(getServices().firestore, 'purchases');
-    const subscriptionsQuery = query(purchases, where('userId', '==', userId), where('kind', '==', 'subscription'));
-    return subscribeToQuery(subscriptionsQuery, purchaseSchema, setSubscriptions);
-  }, [userId]);
-
-  return selectCurrentSubscription(subscriptions, useNow());
 }

@@ -7,3 +7,9 @@ export type StoreFeature = PaidFeature | 'sparks' | 'ultraSparks';
 export function openStore(feature?: StoreFeature): void {
   if (navigationRef.isReady()) navigationRef.navigate('Store', { feature });
 }
+
+/** Opens the Store for the Spark to `sparkRecipientId`, which was refused for an empty balance. */
+export function openStoreForSpark(sparkRecipientId: string, isUltra: boolean): void {
+  if (!navigationRef.isReady()) return;
+  navigationRef.navigate('Store', { feature: isUltra ? 'ultraSparks' : 'sparks', sparkRecipientId });
+}

@@ -1,8 +1,9 @@
 import { FEATURE_TIERS, type PaidTier, type ProductId, type Tier } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentSubscription } from '../../hooks/useCurrentSubscription';
 import { useTier } from '../../hooks/useSession';
-import { useCurrentSubscription, useStoreProducts } from '../../hooks/useStoreProducts';
+import { useStoreProducts } from '../../hooks/useStoreProducts';
 import type { StoreFeature } from '../../navigation/openStore';
 import type { Billing } from '../../services/billing/Billing';
 import { purchaseProduct } from '../../services/billing/purchaseFlow';

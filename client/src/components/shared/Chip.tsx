@@ -12,14 +12,7 @@ interface ChipProps {
   size?: 'large' | 'small';
 }
 
-export function Chip({
-  label,
-  onPress,
-  icon,
-  isSelected = false,
-  role = 'checkbox',
-  size = 'large',
-}: ChipProps) {
+export function Chip({ label, onPress, icon, isSelected = false, role = 'checkbox', size = 'large' }: ChipProps) {
   const color = isSelected ? 'onPrimaryContainer' : 'text';
   const stateClassName = isSelected ? 'border-primary bg-primaryContainer' : 'border-border bg-surface';
 

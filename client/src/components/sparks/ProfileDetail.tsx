@@ -1,10 +1,11 @@
-import { calculateMatchScore, GOLD_FRAME_MINIMUM_SCORE, type ProfileCard } from '@nearlight/common';
+import type { ProfileCard } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useIsOffline } from '../../hooks/useDevice';
 import { useHasFeature, useProfile } from '../../hooks/useSession';
 import { useSparkStatus } from '../../hooks/useSparkFlow';
+import { scoreMatch } from '../../services/scoreMatch';
 import type { SparkTarget } from '../../services/sparks/sparkTarget';
 import { useProfileCardStore } from '../../stores/profileCardStore';
 import { SafetyButton } from '../moderation/SafetyButton';
@@ -41,8 +42,7 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const isSelf = status.kind === 'self';
-  const score = calculateMatchScore(profile, card, band);
-  const isGold = useHasFeature('goldFrame') && !isSelf && score >= GOLD_FRAME_MINIMUM_SCORE;
+  const { score, isGold } = scoreMatch(profile, { ...card, band }, useHasFeature('goldFrame') && !isSelf);
   const chatId = status.kind === 'chatOpen' ? status.chatId : undefined;
   // At this scroll offset the cover has left the space behind the header's buttons.
   const collapseOffset = coverHeight - topInset - HEADER_BUTTON_HEIGHT;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useProfileCard } from '../../hooks/useProfileCards';
 import { formatDuration, formatRelativeTime } from '../../locales/format';
-import { openConversation } from '../../services/sparks/sparkFeedback';
+import { openConversation } from '../../navigation/openConversation';
 import { Button, Card, type Tone } from '../shared';
 import { SparkCardHeader } from './SparkCardHeader';
 import { SparkMoment } from './SparkMoment';

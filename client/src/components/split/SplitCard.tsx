@@ -1,8 +1,8 @@
 import { getUserGradient, SPLIT_UNLOCK_PICK_COUNT, type NearbyCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { scoreCard } from '../../hooks/usePulse';
 import { useHasFeature, useProfile } from '../../hooks/useSession';
+import { scoreMatch } from '../../services/scoreMatch';
 import { useSplitStore } from '../../stores/splitStore';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { NameLine } from '../pulse/NameLine';
@@ -28,7 +28,7 @@ interface SplitCardProps {
 export function SplitCard({ card, size, onPick }: SplitCardProps) {
   const { t } = useTranslation();
   const { coverHeight, avatarSize, bioLineCount, bioMinHeight, interestCount } = size;
-  const { score, isGold } = scoreCard(card, useProfile(), useHasFeature('goldFrame'));
+  const { score, isGold } = scoreMatch(useProfile(), card, useHasFeature('goldFrame'));
   const count = useSplitStore((state) => state.pickCounts[card.userId] ?? 0);
   const isPicked = useSplitStore((state) => state.pickedId === card.userId);
   const { userId, displayName: name, age } = card;

@@ -33,7 +33,7 @@ describe('the inbox', () => {
       'Priya',
       'Theo',
     ]);
-    screen.getByText('“{{name}} $t(key) <script>”');
+    expect(screen.getByText('“{{name}} $t(key) <script>”')).toBeOnTheScreen();
   });
 
   it('says which Moment a Spark is about', async () => {
@@ -44,7 +44,7 @@ describe('the inbox', () => {
     await openInbox(user, 'Sparks, 1 new');
 
     await screen.findByText('About your Moment');
-    screen.getByText(moment.text);
+    expect(screen.getByText(moment.text)).toBeOnTheScreen();
   });
 
   it('opens the chat on accept, also when the Moment has been deleted', async () => {

@@ -1,12 +1,13 @@
 import type { Spark } from '@nearlight/common';
 import { getErrorText } from '../../locales/errorText';
 import { i18n } from '../../locales/i18n';
+import { openConversation } from '../../navigation/openConversation';
 import { removeUserFromCaches } from '../../stores/accountStore';
 import { removeReceivedSpark } from '../../stores/sparksStore';
 import { showToast } from '../../stores/toastStore';
 import { hasErrorReason, SessionEndedError } from '../apiErrors';
 import { callApi } from '../callApi';
-import { openConversation, playBurst } from './sparkFeedback';
+import { playBurst } from './sparkFeedback';
 
 export type SparkAnswer = 'accept' | 'decline';
 

@@ -3,7 +3,8 @@ import { playHaptic } from '../../components/shared/haptics';
 import { getRefusalText } from '../../locales/errorText';
 import { formatDuration } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
-import { navigationRef } from '../../navigation/navigationRef';
+import { openConversation } from '../../navigation/openConversation';
+import { openStoreForSpark } from '../../navigation/openStore';
 import { removeUserFromCaches } from '../../stores/accountStore';
 import { selectDraft, updateDraft, useDraftStore } from '../../stores/draftStore';
 import { previewLookup } from '../../stores/momentLookups';
@@ -27,15 +28,6 @@ export function getRecipientName(userId: string): string {
 export function playBurst(kind: BurstKind): void {
   playHaptic('success');
   useSparkOverlayStore.setState({ burst: { kind, startedAt: Date.now() } });
-}
-
-export function openConversation(chatId: string): void {
-  if (navigationRef.isReady()) navigationRef.navigate('Conversation', { chatId }, { pop: true });
-}
-
-export function openStoreForSpark(sparkRecipientId: string, isUltra: boolean): void {
-  if (!navigationRef.isReady()) return;
-  navigationRef.navigate('Store', { feature: isUltra ? 'ultraSparks' : 'sparks', sparkRecipientId });
 }
 
 function getRemainingText({ dailyRemaining, packBalance, ultraBalance }: SparkBalance, isUltra: boolean) {
