@@ -1,5 +1,5 @@
 import type { NativeTransaction, StoreBillingModule } from '@nearlight/client/modules/store-billing';
-import { getLocale } from '@nearlight/client/src/locales/i18n';
+import { formatPrice } from '@nearlight/client/src/locales/format';
 import { createStoreBilling } from '@nearlight/client/src/services/billing/createStoreBilling';
 import { isSubscriptionProduct, productIdSchema, type ProductId } from '@nearlight/common';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -53,10 +53,9 @@ export function createFakeBilling() {
       const { catalogOutcome } = state.getState();
       if (catalogOutcome === 'failure') throw new Error('FakeBilling has catalogOutcome=failure.');
       if (catalogOutcome === 'open') return createOpenPromise();
-      const priceFormat = new Intl.NumberFormat(getLocale(), { style: 'currency', currency: 'EUR' });
       return productIds.map((productId) => {
         const price = EURO_PRICES[productIdSchema.parse(productId)];
-        return { productId, price, currencyCode: 'EUR', displayPrice: priceFormat.format(price) };
+        return { productId, price, currencyCode: 'EUR', displayPrice: formatPrice(price, 'EUR') };
       });
     },
 

@@ -25,6 +25,11 @@ export function formatDate(timestamp: number, options: Intl.DateTimeFormatOption
   return formatter.format(timestamp);
 }
 
+/** Formats in the device's locale, whatever the app's language, so that it matches the stores' own prices. */
+export function formatPrice(price: number, currency: string): string {
+  return new Intl.NumberFormat(getLocales()[0].languageTag, { style: 'currency', currency }).format(price);
+}
+
 /** "18:05" or "6:05 PM". */
 export function formatClockTime(timestamp: number): string {
   return formatDate(timestamp, { hour: 'numeric', minute: '2-digit' });

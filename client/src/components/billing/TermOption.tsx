@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { getLocale } from '../../locales/i18n';
+import { formatPrice } from '../../locales/format';
 import { playHaptic, Text } from '../shared';
 import type { PlanOffer } from './planOffers';
 
@@ -16,8 +16,7 @@ interface TermOptionProps {
 export function TermOption({ offer, isSelected, badge, isRow, onSelect }: TermOptionProps) {
   const { t } = useTranslation();
   const term = t('billing.term', { count: offer.monthCount });
-  const priceFormat = new Intl.NumberFormat(getLocale(), { style: 'currency', currency: offer.currencyCode });
-  const monthlyPrice = t('billing.monthlyPrice', { price: priceFormat.format(offer.monthlyPrice) });
+  const monthlyPrice = t('billing.monthlyPrice', { price: formatPrice(offer.monthlyPrice, offer.currencyCode) });
 
   function handlePress() {
     playHaptic('selection');

@@ -32,6 +32,13 @@ describe('the catalog', () => {
     screen.getByRole('button', { name: 'Get Pro for €26.99 a quarter' });
   });
 
+  it('formats prices by the device’s locale, not by the app’s language', async () => {
+    // The app has no French, and falls back to English.
+    await openStore({}, { languageCode: 'fr' });
+
+    expect(await screen.findByRole('radio', { name: /^12 months, 71,90\s€, 5,99\s€\/month/ })).toBeOnTheScreen();
+  });
+
   it('opens on the plan that has the feature', async () => {
     await openStore({ feature: 'advancedFilters' });
 
