@@ -6,6 +6,12 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
+/** Selects the action with `label` from the list that a screen reader offers for `element`. */
+export function runAccessibilityAction(element, label: string): void {
+  const { name } = element.props.accessibilityActions.find((action) => action.label === label);
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName: name } });
+}
+
 export async function typeText(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

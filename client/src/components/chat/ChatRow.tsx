@@ -37,7 +37,10 @@ export const ChatRow = memo(function ChatRow({ summary, card }: ChatRowProps) {
       <Card
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Conversation', { chatId })}
-        onLongPress={() => openSafetySheet({ userId: otherUserId, chatId }, card?.displayName)}
+        secondaryAction={{
+          label: t('moderation.openMenu', { name: card?.displayName ?? t('moderation.unknownName') }),
+          onPress: () => openSafetySheet({ userId: otherUserId, chatId }, card?.displayName),
+        }}
         className="flex-row items-center gap-3"
       >
         {card ? <Avatar user={card} size={52} isOnline={card.online} /> : <Skeleton className="h-[52px] w-[52px]" />}

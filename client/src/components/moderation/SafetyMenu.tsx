@@ -12,6 +12,7 @@ interface SafetyMenuProps {
 
 export function SafetyMenu({ target: { content, chatId }, name, onChoose }: SafetyMenuProps) {
   const { t } = useTranslation();
+  const isChatMenu = chatId !== undefined && content === undefined;
   return (
     <RowGroup>
       {content !== undefined && (
@@ -25,7 +26,7 @@ export function SafetyMenu({ target: { content, chatId }, name, onChoose }: Safe
       <ListRow
         icon={content === undefined ? 'flag-outline' : 'person-outline'}
         title={t('moderation.menu.reportUser', { name })}
-        subtitle={t('moderation.menu.reportUserHint')}
+        subtitle={t(isChatMenu ? 'moderation.menu.reportChatHint' : 'moderation.menu.reportUserHint')}
         onPress={() => onChoose('reportUser')}
       />
       {chatId !== undefined && (

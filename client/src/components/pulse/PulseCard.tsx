@@ -42,7 +42,10 @@ export const PulseCard = memo(function PulseCard({ card, score, isGold, isOnline
       variant={isGold ? 'gold' : 'raised'}
       accessibilityLabel={labelParts.filter(Boolean).join('. ')}
       onPress={() => openProfile(card)}
-      onLongPress={() => openSafetySheet({ userId: card.userId }, card.displayName)}
+      secondaryAction={{
+        label: t('moderation.openMenu', { name: card.displayName }),
+        onPress: () => openSafetySheet({ userId: card.userId }, card.displayName),
+      }}
       className="mx-5 mb-3"
     >
       {card.colour !== null && (

@@ -15,7 +15,8 @@ interface CardProps {
   hasPadding?: boolean;
   /** Makes the whole card one button, so it must not contain another. */
   onPress?: () => void;
-  onLongPress?: () => void;
+  /** Runs on a long press, and a screen reader lists it among the card's actions. */
+  secondaryAction?: { label: string; onPress: () => void };
   accessibilityLabel?: string;
   className?: string;
   testID?: string;
@@ -26,7 +27,7 @@ export function Card({
   variant = 'raised',
   hasPadding = true,
   onPress,
-  onLongPress,
+  secondaryAction,
   accessibilityLabel,
   className = '',
   testID,
@@ -48,7 +49,9 @@ export function Card({
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
+      onLongPress={secondaryAction?.onPress}
+      accessibilityActions={secondaryAction && [{ name: 'secondary', label: secondaryAction.label }]}
+      onAccessibilityAction={secondaryAction?.onPress}
       className={`active:opacity-80 ${cardClassName}`}
       style={style}
     >

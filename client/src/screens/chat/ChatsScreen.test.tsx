@@ -4,7 +4,7 @@ import { createUsersWithChat, getChatSummary, seedTexts, sendText } from '@nearl
 import { createUser } from '@nearlight/server/test/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/steps';
+import { pressButton, runAccessibilityAction } from '../../../test/steps';
 import * as chatPreviewModule from '../../hooks/useChatPreview';
 import { useChatListStore } from '../../stores/chatListStore';
 
@@ -59,6 +59,15 @@ describe('the Chats tab', () => {
     await app.moveToForeground();
 
     expect(screen.queryByText('This list may be out of date')).not.toBeOnTheScreen();
+  });
+
+  it('offers report and block to a screen reader as an action of the row', async () => {
+    const { recipient } = await createUsersWithChat(MIRA);
+    await openChatList(recipient);
+
+    runAccessibilityAction(await screen.findByRole('button', { name: /^Mira, / }), 'Report or block Mira');
+
+    expect(await screen.findByText('Block Mira')).toBeOnTheScreen();
   });
 
   it('renders only the row whose chat has a new message', async () => {

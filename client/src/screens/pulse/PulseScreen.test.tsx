@@ -16,7 +16,7 @@ import {
   pullToRefresh,
   waitUntilLoaded,
 } from '../../../test/pulse';
-import { pressButton } from '../../../test/steps';
+import { pressButton, runAccessibilityAction } from '../../../test/steps';
 import * as topInterestsModule from '../../components/pulse/TopInterests';
 import { navigationRef } from '../../navigation/navigationRef';
 import { storeFeed } from '../../services/pulse/pulseFeed';
@@ -24,6 +24,15 @@ import { useLocationStore } from '../../stores/locationStore';
 import { usePulseStore } from '../../stores/pulseStore';
 
 afterEach(() => jest.restoreAllMocks());
+
+it('offers report and block to a screen reader as an action of the card', async () => {
+  await createNeighbour('Mira');
+  await openPulse();
+
+  runAccessibilityAction(await findCard('Mira'), 'Report or block Mira');
+
+  expect(await screen.findByText('Block Mira')).toBeOnTheScreen();
+});
 
 describe('location privacy', () => {
   it('acceptance 4: a user 3 km away reads "under 5 km", and no coordinates are sent or stored', async () => {
