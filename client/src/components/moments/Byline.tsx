@@ -23,49 +23,54 @@ export function Byline({ user, name = user.displayName, band, createdAt, onPress
   const { t } = useTranslation();
   const age = useNowSelector((now) => formatRelativeTime(createdAt, now));
   const [isExplainingBands, setIsExplainingBands] = useState(false);
-  const bandText = band === null ? null : t('pulse.band', { band });
-  const rowClassName = 'min-h-11 flex-1 flex-row items-center gap-2.5';
-
-  const content = (
+  const authorClassName = 'min-h-11 flex-row gap-2.5 pt-0.5';
+  const author = (
     <>
       <Avatar user={user} size={40} />
-      <View className="flex-1">
-        <View className="flex-row items-center gap-1">
-          <Text weight="bold" numberOfLines={1} className="shrink">
-            {name}
-          </Text>
-          {user.verified && <VerifiedBadge />}
-        </View>
-        <Text variant="footnote" color="textMuted">
-          {bandText !== null && (
-            <>
-              <Text variant="footnote" color="textMuted" onPress={() => setIsExplainingBands(true)}>
-                {bandText}
-              </Text>
-              {' · '}
-            </>
-          )}
-          {age}
+      {/* The bottom padding is the space of the second line, which is a sibling so that the band can be a button. */}
+      <View className="flex-1 flex-row items-center gap-1 self-start pb-5">
+        <Text weight="bold" numberOfLines={1} className="shrink">
+          {name}
         </Text>
+        {user.verified && <VerifiedBadge />}
       </View>
     </>
   );
 
+  // The band's touch target is 44 points high. The negative margin lets it overlap the text below the byline.
   return (
-    <View className="-mr-2 flex-row items-center">
-      {onPress === undefined ? (
-        <View className={rowClassName}>{content}</View>
-      ) : (
-        <Pressable
-          role="button"
-          aria-label={t('moments.openProfile', { name })}
-          accessibilityHint={[bandText, age].filter(Boolean).join(', ')}
-          onPress={() => onPress()}
-          className={`active:opacity-60 ${rowClassName}`}
-        >
-          {content}
-        </Pressable>
-      )}
+    <View className="z-10 -mb-6 -mr-2 flex-row items-start">
+      <View className="flex-1">
+        {onPress === undefined ? (
+          <View className={authorClassName}>{author}</View>
+        ) : (
+          <Pressable
+            role="button"
+            aria-label={t('moments.openProfile', { name })}
+            onPress={() => onPress()}
+            className={`active:opacity-60 ${authorClassName}`}
+          >
+            {author}
+          </Pressable>
+        )}
+        <View className="-mt-5 ml-[50px] flex-row self-start">
+          {band !== null && (
+            <Pressable
+              role="button"
+              accessibilityHint={t('pulse.bands.open')}
+              onPress={() => setIsExplainingBands(true)}
+              className="pb-7 active:opacity-60"
+            >
+              <Text variant="footnote" color="textMuted">
+                {t('pulse.band', { band })}
+              </Text>
+            </Pressable>
+          )}
+          <Text variant="footnote" color="textMuted" className="shrink pb-7">
+            {band === null ? age : `\u00a0· ${age}`}
+          </Text>
+        </View>
+      </View>
       {action}
       <BandSheet isVisible={isExplainingBands} onClose={() => setIsExplainingBands(false)} />
     </View>

@@ -37,7 +37,8 @@ describe('the feed', () => {
 
     const { network } = await openMoments();
 
-    expect(await screen.findByText('under 5 km · 2 days ago')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'under 5 km' })).toBeOnTheScreen();
+    expect(screen.getByText('· 2 days ago')).toBeOnTheScreen();
     expect(screen.getByText('5 days left')).toBeOnTheScreen();
     expect(JSON.stringify(network.exchanges)).not.toContain(momentCell);
   });
