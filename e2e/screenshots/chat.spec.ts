@@ -86,7 +86,11 @@ test('a conversation', async ({ openApp }) => {
   await app.goOnline();
   await callFunction('blockUser', mira, { userId: sam.id });
   await app.page.getByText('This conversation has ended').waitFor({ timeout: 60_000 });
-  await app.captureScreen('conversation-ended');
+  await app.page.getByRole('heading', { name: 'Not sent' }).last().waitFor();
+  await app.captureScreen('conversation-ended', { hasVariants: true });
+
+  await app.page.getByRole('button', { name: 'Back to Chats' }).click();
+  await app.captureScreen('list-undeliverable', { hasVariants: true });
 });
 
 test('messages that were not sent', async ({ openApp }) => {

@@ -15,7 +15,7 @@ import { subscribeToResume } from './deviceStore';
 interface OutboxOptions<Payload> extends OutboxHandlers<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
-  /** The user whom an entry is for. removeUserFromCaches drops that user's entries. */
+  /** Makes removeUserFromCaches drop the entries for that user without notice. Omit it where that would be a loss. */
   getRecipientId?: (payload: Payload) => string;
 }
 
@@ -63,6 +63,10 @@ export function createOutbox<Payload>({ name, payloadSchema, getRecipientId, ...
 
     remove(id: string): void {
       removeOutboxEntry(useStore, id);
+    },
+
+    removeMatching(shouldRemove: (payload: Payload) => boolean): void {
+      useStore.setState(({ entries }) => ({ entries: entries.filter(({ payload }) => !shouldRemove(payload)) }));
     },
 
     /** Call from the area's startListeners. */

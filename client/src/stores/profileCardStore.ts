@@ -34,6 +34,10 @@ export const useProfileCardStore = createAccountStore<ProfileCardState>({
   removeUser: ({ entries }, userId) => ({ entries: { ...entries, [userId]: { card: null, fetchedAt: Date.now() } } }),
 });
 
+export function isAnyUserAvailableAgain({ entries }: ProfileCardState, previousState: ProfileCardState): boolean {
+  return Object.entries(previousState.entries).some(([userId, { card }]) => card === null && entries[userId]?.card);
+}
+
 /** Caches cards that arrived with another response. An unchanged card keeps its object identity. */
 export function storeProfileCards(cards: ProfileCard[]): void {
   useProfileCardStore.setState((state) => {

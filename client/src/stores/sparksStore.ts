@@ -46,11 +46,10 @@ export const useSparksStore = createAccountStore<SparksState>({
     received: state.received?.slice(0, SPARK_PAGE_SIZE) ?? null,
     sent: state.sent?.slice(0, SPARK_PAGE_SIZE) ?? null,
   }),
-  removeUser: ({ received, sent, serverAnswers, ultraDrafts }, userId) => ({
+  removeUser: ({ received, sent, serverAnswers }, userId) => ({
     received: received && received.filter(({ fromId }) => fromId !== userId),
     sent: sent && sent.filter(({ toId }) => toId !== userId),
     serverAnswers: { ...serverAnswers, [userId]: undefined },
-    ultraDrafts: { ...ultraDrafts, [userId]: undefined },
   }),
 });
 

@@ -45,6 +45,11 @@ export const chat: typeof english = {
     delete: 'Löschen',
     report: 'Nachricht melden',
   },
+  undeliverable: {
+    title: 'Nicht gesendet',
+    message: 'Der Chat ist nicht verfügbar. Was du geschrieben hast, bleibt hier, bis du es löschst.',
+    discard: 'Ungesendete Nachricht löschen',
+  },
   composer: {
     placeholder: 'Nachricht',
     send: 'Senden',

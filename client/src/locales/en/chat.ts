@@ -43,6 +43,11 @@ export const chat = {
     delete: 'Delete',
     report: 'Report message',
   },
+  undeliverable: {
+    title: 'Not sent',
+    message: 'This chat isn’t available. What you wrote stays here until you delete it.',
+    discard: 'Delete unsent message',
+  },
   composer: {
     placeholder: 'Message',
     send: 'Send',

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChatRow } from '../../components/chat/ChatRow';
+import { UndeliverableCard } from '../../components/chat/UndeliverableCard';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
 import {
   Banner,
@@ -71,6 +72,7 @@ function ChatListHeader({ hasChats }: { hasChats: boolean }) {
         />
       )}
       <WaitingSparksStrip className="mb-3" />
+      <UndeliverableCard className="mb-3" />
     </View>
   );
 }

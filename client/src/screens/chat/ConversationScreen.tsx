@@ -8,6 +8,7 @@ import { ConversationBanner } from '../../components/chat/ConversationBanner';
 import { ConversationHeader } from '../../components/chat/ConversationHeader';
 import { ConversationSkeleton } from '../../components/chat/ConversationSkeleton';
 import { MessageList } from '../../components/chat/MessageList';
+import { UndeliverableCard } from '../../components/chat/UndeliverableCard';
 import { EmptyState, ErrorState, useBottomInset } from '../../components/shared';
 import { useConversation, useMarkRead } from '../../hooks/useConversation';
 import { useIsOffline } from '../../hooks/useDevice';
@@ -46,6 +47,7 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
       const action = { label: t('chat.endedAction'), onPress: () => navigation.popTo('Tabs', { screen: 'Chats' }) };
       return (
         <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}>
+          {otherUserId !== undefined && <UndeliverableCard recipientId={otherUserId} className="mx-5 mt-4" />}
           <EmptyState
             illustration="chats"
             title={t('chat.endedTitle')}

@@ -3,6 +3,8 @@ import { collection, limit, orderBy, query, where, type FirestoreError } from 'f
 import { useChatListStore } from '../../stores/chatListStore';
 import { removeConversation } from '../../stores/conversationStore';
 import { subscribeToResume } from '../../stores/deviceStore';
+import { markDraftUndeliverable } from '../../stores/draftStore';
+import { isAnyUserAvailableAgain, useProfileCardStore } from '../../stores/profileCardStore';
 import { getServices } from '../services';
 import {
   combineSubscriptions,
@@ -27,7 +29,10 @@ function storeSummaries(summaries: ChatSummary[]): void {
   const closedSummaries = previousSummaries.filter(
     ({ chatId, updatedAt }) => !chatIds.has(chatId) && updatedAt > oldestUpdatedAt,
   );
-  closedSummaries.forEach(({ chatId }) => removeConversation(chatId));
+  for (const { chatId, otherUserId } of closedSummaries) {
+    removeConversation(chatId);
+    markDraftUndeliverable(otherUserId);
+  }
 }
 
 function getSummaries(userId: string) {
@@ -64,7 +69,7 @@ function subscribeToUnreadChats(userId: string): Unsubscribe {
   );
 }
 
-export function startChatListListeners(userId: string): Unsubscribe {
+function subscribeToChatList(userId: string): Unsubscribe {
   retryChatList();
   return combineSubscriptions([
     subscribeWithRestart(
@@ -76,6 +81,11 @@ export function startChatListListeners(userId: string): Unsubscribe {
     subscribeWithRestart(useChatListStore, isErrorCleared, () => subscribeToUnreadChats(userId)),
     subscribeToResume(retryChatList),
   ]);
+}
+
+/** The chat of a hidden profile leaves the store but not the query, so only a new listener brings it back. */
+export function startChatListListeners(userId: string): Unsubscribe {
+  return subscribeWithRestart(useProfileCardStore, isAnyUserAvailableAgain, () => subscribeToChatList(userId));
 }
 
 export function loadMoreChats(): void {

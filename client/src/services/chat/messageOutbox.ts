@@ -74,7 +74,6 @@ export const messageOutbox = createOutbox({
   payloadSchema: queuedMessageSchema,
   send: sendEntry,
   getOrderKey: ({ chatId }) => chatId,
-  getRecipientId: ({ recipientId }) => recipientId,
   onRefused: ({ payload }, { reason }) => {
     if (reason === 'userUnavailable') removeUserFromCaches(payload.recipientId);
   },

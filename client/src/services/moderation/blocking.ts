@@ -9,6 +9,7 @@ import { requestProfileCards } from '../../stores/profileCardStore';
 import type { SafetyTarget } from '../../stores/safetySheetStore';
 import { showToast } from '../../stores/toastStore';
 import { callApi } from '../callApi';
+import { discardUnsentItems } from '../discardUnsentItems';
 
 export const blockOutbox = createOutbox({
   name: 'blockOutbox',
@@ -41,6 +42,7 @@ function closeScreensOfUser({ userId, chatId }: SafetyTarget): void {
 export function blockUser(target: SafetyTarget, name: string): void {
   blockOutbox.enqueue({ userId: target.userId, name });
   closeScreensOfUser(target);
+  discardUnsentItems(target.userId);
   removeUserFromCaches(target.userId);
 }
 
@@ -52,5 +54,6 @@ export async function unblockUser(userId: string): Promise<void> {
 export async function unmatchUser(target: SafetyTarget, chatId: string): Promise<void> {
   await callApi('unmatchUser', { chatId });
   closeScreensOfUser(target);
+  discardUnsentItems(target.userId);
   removeUserFromCaches(target.userId);
 }

@@ -19,7 +19,6 @@ function isImmediateEntry({ payload, failedAttemptCount, createdAt }: OutboxEntr
 export const sparkOutbox = createOutbox<OutgoingSpark>({
   name: 'sparkOutbox',
   payloadSchema: outgoingSparkSchema,
-  getRecipientId: ({ target }) => target.userId,
 
   async send(entry) {
     const { target, ultraMessage } = entry.payload;
@@ -36,7 +35,9 @@ export const sparkOutbox = createOutbox<OutgoingSpark>({
   onRefused(entry, refusal) {
     const isImmediate = isImmediateEntry(entry);
     reportSparkRefusal(entry.payload, refusal, { isImmediate });
-    if (isImmediate && FINAL_REASONS.includes(refusal.reason)) sparkOutbox.remove(entry.id);
+    // The inbox can show no entry for an unavailable user. An Ultra message remains as its draft.
+    const isFinal = refusal.reason === 'userUnavailable' || (isImmediate && FINAL_REASONS.includes(refusal.reason));
+    if (isFinal) sparkOutbox.remove(entry.id);
   },
 });
 

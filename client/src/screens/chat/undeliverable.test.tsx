@@ -1,0 +1,84 @@
+import { callFunction } from '@nearlight/server/test/context';
+import { createUsersWithChat } from '@nearlight/server/test/messages';
+import { callAsModerator, createModerator, reportAndReview } from '@nearlight/server/test/moderation';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openConversation, sendTypedText } from '../../../test/chat';
+import { confirmBlock, MENU_LABEL } from '../../../test/safetySheet';
+import { pressButton, typeText } from '../../../test/steps';
+import { requestProfileCards } from '../../stores/profileCardStore';
+
+const DRAFT_TEXT = 'Half a thought';
+
+async function openChatWithDraft() {
+  const { sender: user, recipient: mira, chatId } = await createUsersWithChat({}, { profile: { displayName: 'Mira' } });
+  const app = await openConversation(user, chatId);
+  await typeText('Message', DRAFT_TEXT);
+  return { app, user, mira, chatId };
+}
+
+async function openChatAfterBlockByMira() {
+  const scenario = await openChatWithDraft();
+  await callFunction('blockUser', scenario.mira, { userId: scenario.user.id });
+  await screen.findByText('This conversation has ended');
+  return scenario;
+}
+
+function waitUntilStorageOmits(app, pattern: string | RegExp) {
+  return waitFor(async () => expect(JSON.stringify(await app.readStorage())).not.toMatch(pattern));
+}
+
+it('shows the draft in a conversation that the other user has ended', async () => {
+  await openChatAfterBlockByMira();
+
+  await screen.findByRole('heading', { name: 'Not sent' });
+  expect(screen.getByText(DRAFT_TEXT)).toBeOnTheScreen();
+});
+
+it('deletes such a draft on request', async () => {
+  const { app } = await openChatAfterBlockByMira();
+
+  await pressButton('Delete unsent message');
+
+  await waitUntilStorageOmits(app, DRAFT_TEXT);
+});
+
+it('shows a queued message in Chats, without a name, when its recipient blocked while the app was closed', async () => {
+  const { app, user, mira } = await openChatWithDraft();
+  await app.goOffline();
+  await sendTypedText('Still queued');
+
+  await app.restart(() => callFunction('blockUser', mira, { userId: user.id }));
+  await app.goOnline();
+  await app.navigate('Tabs', { screen: 'Chats' });
+
+  await screen.findByRole('heading', { name: 'Not sent' });
+  expect(screen.getByText('Still queued')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(/Mira/)).not.toBeOnTheScreen());
+});
+
+it('returns the chat with its draft when a hidden profile is restored', async () => {
+  const { user, mira } = await openChatWithDraft();
+  const moderator = await createModerator();
+  const target = { targetType: 'user', targetId: mira.id } as const;
+  await callAsModerator('hideContent', moderator, { review: await reportAndReview(user, target), reason: 'Spam' });
+  await act(() => requestProfileCards([mira.id], 0));
+  await pressButton('Back to Chats');
+
+  await callAsModerator('restoreContent', moderator, { ...target, reason: 'A mistake' });
+  await act(() => requestProfileCards([mira.id], 0));
+
+  await screen.findByText(`Draft: ${DRAFT_TEXT}`);
+  expect(screen.queryByText('Not sent')).not.toBeOnTheScreen();
+});
+
+it('deletes the draft and the queued messages at the user’s own block', async () => {
+  const { app } = await openChatWithDraft();
+  await app.goOffline();
+  await sendTypedText('Still queued');
+  await typeText('Message', DRAFT_TEXT);
+  await pressButton(MENU_LABEL);
+
+  await confirmBlock();
+
+  await waitUntilStorageOmits(app, /Still queued|Half a thought/);
+});
