@@ -8,13 +8,22 @@ export function useRefreshOnFocus(refresh: () => void): void {
   const navigation = useContext(NavigationContext);
 
   useEffect(() => {
-    const refreshIfFocused = () => {
-      if (navigation?.isFocused() ?? true) refresh();
-    };
+    let isFocused = navigation?.isFocused() ?? true;
+    function refreshIfFocused() {
+      if (isFocused) refresh();
+    }
+    function handleFocus() {
+      // A screen that mounts focused receives a focus event too.
+      if (isFocused) return;
+      isFocused = true;
+      refresh();
+    }
+
     refreshIfFocused();
     return combineSubscriptions([
       subscribeToResume(refreshIfFocused),
-      navigation?.addListener('focus', refreshIfFocused),
+      navigation?.addListener('focus', handleFocus),
+      navigation?.addListener('blur', () => (isFocused = false)),
     ]);
   }, [refresh, navigation]);
 }
