@@ -8,11 +8,10 @@ import {
   type ParsedRequest,
 } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { runReadOnlyTransaction } from '../core/transactions';
 import { getAvailableAccounts } from '../profile/availableAccounts';
-import { getMoments, getReplies, getReplyId, isPublished, type Moment } from './collections';
+import { getMoments, getReplies, isPublished, type Moment } from './collections';
 import { enforceCellChangeLimit } from './enforceCellChangeLimit';
 import { createMomentPreview, createOfflineCard } from './projections';
 
@@ -58,22 +57,32 @@ async function scanMoments(
   return { matches, nextCursor };
 }
 
+/** Returns the caller's reply texts by Moment id. Unlike reads by id, a query is not billed for a missing reply. */
+async function readViewerReplies(
+  { database, userId }: RequestContext,
+  transaction: Transaction,
+  momentIds: string[],
+): Promise<Map<string, string>> {
+  if (momentIds.length === 0) return new Map();
+  const query = getReplies(database).where('senderId', '==', userId).where('momentId', 'in', momentIds);
+  const replies = (await transaction.get(query)).docs.map((snapshot) => snapshot.data());
+  return new Map(replies.map(({ momentId, text }) => [momentId, text]));
+}
+
 function readPage(context: RequestContext, request: ParsedRequest<'listMoments'>): Promise<ApiResponse<'listMoments'>> {
   const { database, userId } = context;
-  const getViewerReplyId = (moment: Moment) => getReplyId({ momentId: moment.id, senderId: userId });
-
   return runReadOnlyTransaction(database, async (transaction) => {
     const { matches, nextCursor } = await scanMoments(context, transaction, request);
     const authorIds = matches.map(({ moment }) => moment.authorId);
-    const replyIds = matches.map(({ moment }) => getViewerReplyId(moment));
+    const momentIds = matches.map(({ moment }) => moment.id);
     const [authors, viewerReplies] = await Promise.all([
       getAvailableAccounts(context, transaction, userId, authorIds),
-      getDocumentsById(transaction, getReplies(database), replyIds),
+      readViewerReplies(context, transaction, momentIds),
     ]);
     const moments = matches.flatMap(({ moment, band }) => {
       const author = authors.get(moment.authorId);
       if (author === undefined) return [];
-      const viewerReply = viewerReplies.get(getViewerReplyId(moment))?.text ?? null;
+      const viewerReply = viewerReplies.get(moment.id) ?? null;
       return { ...createMomentPreview(moment), author: createOfflineCard(context, author), band, viewerReply };
     });
     return { moments, nextCursor };

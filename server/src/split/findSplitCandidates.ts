@@ -1,4 +1,4 @@
-import { getCellIdsByBand, getDistanceBand } from '@nearlight/common';
+import { getCellIdsByBand, getDistanceBand, SPLIT_BATCH_PAIR_COUNT } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import type { RequestContext } from '../core/context';
 import { getPresences, type Presence } from '../pulse/collections';
@@ -8,13 +8,15 @@ import { readSparseRegion, selectPresences } from '../pulse/readSparseRegion';
 import { scanPresences } from '../pulse/scanPresences';
 import { getRemainingRanges } from '../pulse/searchOrder';
 
+const BATCH_USER_COUNT = 2 * SPLIT_BATCH_PAIR_COUNT;
+
 function createCandidate(viewerCell: string, presence: Presence): Candidate | null {
   const band = presence.cell === null ? null : getDistanceBand(viewerCell, presence.cell);
   return band === null ? null : { presence, band };
 }
 
 /** Returns those of `userIds` who are still nearby, in the same order. */
-export async function findReturningCandidates(
+async function findReturningCandidates(
   { database, now }: RequestContext,
   cell: string,
   userIds: string[],
@@ -27,32 +29,41 @@ export async function findReturningCandidates(
 }
 
 /** A sparse region is drawn from as a whole. Elsewhere the 25 km band, at ten queries, only makes up a shortfall. */
-async function* scanFromRandomId(context: RequestContext, cell: string, batchSize: number): AsyncGenerator<Presence> {
+async function* scanFromRandomId(
+  context: RequestContext,
+  cell: string,
+  sparsePresences: Presence[] | null,
+  userCount: number,
+): AsyncGenerator<Presence> {
   const ranges = getRemainingRanges(randomUUID());
   const { 25: outerCells, ...innerCellsByBand } = getCellIdsByBand(cell);
   const innerCells = Object.values(innerCellsByBand).flat();
-  const sparsePresences = await readSparseRegion(context, cell);
-
   if (sparsePresences) {
     yield* selectPresences(sparsePresences, [...innerCells, ...outerCells], ranges);
-  } else {
-    yield* scanPresences(context, innerCells, ranges, { getBatchSize: () => batchSize });
-    yield* scanPresences(context, outerCells, ranges, { getBatchSize: () => batchSize });
+    return;
   }
+  // Parallel queries share the batch size. With only its exact share, one of them would need a second round trip.
+  const control = { getBatchSize: () => 2 * userCount };
+  yield* scanPresences(context, innerCells, ranges, control);
+  yield* scanPresences(context, outerCells, ranges, control);
 }
 
-/** Draws up to `count` users: those who follow a random id. */
-export async function drawRandomCandidates(
+/** Returns the users of one batch: those of `returningIds` who are still nearby, then those who follow a random id. */
+export async function findSplitCandidates(
   context: RequestContext,
   cell: string,
-  count: number,
-  excludedIds: Set<string>,
+  returningIds: string[],
+  hiddenUserIds: Set<string>,
 ): Promise<Candidate[]> {
-  const candidates: Candidate[] = [];
-  for await (const presence of scanFromRandomId(context, cell, count)) {
+  const [candidates, sparsePresences] = await Promise.all([
+    findReturningCandidates(context, cell, returningIds),
+    readSparseRegion(context, cell),
+  ]);
+  const excludedIds = new Set([context.userId, ...hiddenUserIds, ...returningIds]);
+  for await (const presence of scanFromRandomId(context, cell, sparsePresences, BATCH_USER_COUNT - candidates.length)) {
     const candidate = createCandidate(cell, presence);
     if (candidate !== null && !excludedIds.has(presence.userId)) candidates.push(candidate);
-    if (candidates.length === count) break;
+    if (candidates.length === BATCH_USER_COUNT) break;
   }
   return candidates;
 }

@@ -1,7 +1,14 @@
 import { HOUR_MS, MAX_CARDS_PER_REQUEST, SPLIT_BATCH_PAIR_COUNT, type SplitPair } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { callFunction } from '../../test/context';
-import { createNearbyUser, createNearbyUsers, createPresence, getCellInBand, HOME_CELL } from '../../test/presence';
+import {
+  createNearbyUser,
+  createNearbyUsers,
+  createPresence,
+  getCellInBand,
+  getPresence,
+  HOME_CELL,
+} from '../../test/presence';
 import { seedSplitUnlocks } from '../../test/split';
 import { createUser } from '../../test/users';
 
@@ -38,6 +45,16 @@ describe('getSplitPairs', () => {
     await createNearbyUsers(userCount);
     const { pairs } = await getBatch();
     expect(pairs.map((pair) => new Set(getUserIds([pair])).size)).toEqual(Array(SPLIT_BATCH_PAIR_COUNT).fill(2));
+  });
+
+  it("stores the caller's presence, also when nobody is nearby", async () => {
+    await getBatch();
+    expect(await getPresence(viewer.id)).toMatchObject({ cell: HOME_CELL });
+  });
+
+  it('refuses the 31st batch of a minute', async () => {
+    for (let count = 0; count < 30; count += 1) await getBatch();
+    await expect(getBatch()).rejects.toMatchObject({ reason: 'rateLimited' });
   });
 
   it('repeats nobody in a batch when enough users are nearby', async () => {
