@@ -8,6 +8,7 @@ const INLINED_PACKAGES = [
   'date-fns',
   'glin-profanity',
   'ipaddr.js',
+  'jose',
   'uuid',
   'zod',
 ];
