@@ -1,10 +1,7 @@
 import type { ProductId } from '@nearlight/common';
-import * as logger from 'firebase-functions/logger';
 import { startJsonServer, type JsonResponse } from '../../../test/startJsonServer';
 import { createGooglePlayVerifier } from './googlePlayVerifier';
 import { createPurchaseVerifier } from './purchaseVerifier';
-
-jest.mock('firebase-functions/logger');
 
 const PURCHASES_PATH = '/androidpublisher/v3/applications/app.example.nearlight/purchases';
 const PACK_PATH = `${PURCHASES_PATH}/products/sparks_5/tokens/token.1`;
@@ -95,11 +92,12 @@ it('rejects as retryable on status=503', async () => {
 });
 
 it('logs a refusal of the credentials, without the purchase token', async () => {
+  const logError = jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
   responsesByPath.set(PACK_PATH, { status: 403 });
 
   await expect(getPurchase('sparks_5')).rejects.toThrow();
 
-  expect(jest.mocked(logger.error).mock.calls).toEqual([
+  expect(logError.mock.calls).toEqual([
     [`host=${new URL(server.url).host} refused the store credentials with status=403.`],
   ]);
 });
