@@ -4,12 +4,13 @@ import { createServerContext } from './core/context';
 import { functionDefinitions } from './functionDefinitions';
 
 /**
- * Returns every Cloud Function by name. `createAdapters` runs when an instance starts serving, because
- * secrets are absent while the Firebase CLI loads the module to list its functions.
+ * Returns every Cloud Function by name. `createAdapters` runs when an instance starts, so invalid configuration fails
+ * the deployment. It does not run while the Firebase CLI loads the module, without secrets, to list its functions.
  */
 export function createFunctions(createAdapters: () => ServerAdapters): Record<string, unknown> {
   if (getApps().length === 0) initializeApp();
-  let adapters: ServerAdapters | undefined;
+  // Cloud Run sets K_SERVICE in every instance.
+  let adapters = process.env.K_SERVICE === undefined ? undefined : createAdapters();
   const createContext = () => createServerContext((adapters ??= createAdapters()), Date.now());
   return Object.fromEntries(
     functionDefinitions.map(({ name, createFunction }) => [name, createFunction(createContext)]),
