@@ -4,6 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
+import { useAuthorAvailabilityCheck } from '../../hooks/useAuthorAvailabilityCheck';
 import { useColors } from '../../hooks/useColors';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useIsScrolled } from '../../hooks/useIsScrolled';
@@ -38,6 +39,7 @@ export function MomentFeed() {
   const [deletionMomentId, setDeletionMomentId] = useState<string | null>(null);
   const listRef = useRef<FlashListRef<FeedMoment>>(null);
   useScrollToTop(listRef);
+  useAuthorAvailabilityCheck(listRef, userId);
 
   const renderMoment = useCallback(
     ({ item }: { item: FeedMoment }) => (

@@ -1,4 +1,5 @@
 import { getCellId, MAX_CARDS_PER_REQUEST } from '@nearlight/common';
+import { getUsers } from '@nearlight/server/src/account/collections';
 import { getSplitPickReference } from '@nearlight/server/src/split/collections';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
@@ -117,6 +118,18 @@ it('loads earlier unlocks a page at a time', async () => {
 
   await screen.findByText('Member 1');
   expect(screen.getAllByText('3/3 · unlocked')).toHaveLength(MAX_CARDS_PER_REQUEST + 1);
+});
+
+it('drops the pairs of a user who became unavailable in the background, without a pick', async () => {
+  const { neighbours, moveToBackground, moveToForeground } = await openSplit();
+  await findCard('Jonas');
+  await moveToBackground();
+  // No listener reports this change, so only the check at resume can notice it.
+  await getUsers(database).doc(neighbours[0].id).update({ status: 'suspended' });
+
+  await moveToForeground();
+
+  expect(await screen.findByText('Split takes two')).toBeOnTheScreen();
 });
 
 it('explains that it takes two people', async () => {

@@ -13,15 +13,21 @@ import {
 } from '../../components/shared';
 import { SplitPairSkeleton, SplitPairView } from '../../components/split/SplitPairView';
 import { UnlockedList } from '../../components/split/UnlockedList';
+import { useAvailabilityCheck } from '../../hooks/useAvailabilityCheck';
 import { useIsOffline } from '../../hooks/useDevice';
 import { useSplitRefresh } from '../../hooks/useSplitRefresh';
 import { getErrorText } from '../../locales/errorText';
 import { useLocationStore } from '../../stores/locationStore';
 import { useSplitStore } from '../../stores/splitStore';
 
+function getCurrentPairUserIds(): string[] {
+  return useSplitStore.getState().pairs[0]?.cards.map(({ userId }) => userId) ?? [];
+}
+
 function CurrentPair() {
   const { t } = useTranslation();
   const loadPairs = useSplitRefresh();
+  useAvailabilityCheck(getCurrentPairUserIds);
   const isOffline = useIsOffline();
   const pair = useSplitStore((state) => state.pairs[0]);
   const isWaiting = useSplitStore((state) => state.isLoading || state.lastBatch === null);

@@ -6,6 +6,7 @@ import {
   useMomentFeedStore,
   useOwnMomentsStore,
 } from '../../stores/momentsStore';
+import { requestProfileCards } from '../../stores/profileCardStore';
 import { hasErrorReason } from '../apiErrors';
 import { assertValidText } from '../assertValidText';
 import { callApi } from '../callApi';
@@ -34,6 +35,13 @@ export async function postMomentDraft(cell: string): Promise<void> {
   if (useMomentDraftStore.getState().momentText === text) setMomentDraft('');
 }
 
+/** The cause may be the author, whose other Moments then go too. */
+function removeUnavailableMoment(momentId: string): void {
+  const moment = useMomentFeedStore.getState().moments.find(({ id }) => id === momentId);
+  if (moment !== undefined) requestProfileCards([moment.authorId], 0);
+  removeMomentFromCaches(momentId);
+}
+
 export async function sendReplyDraft(momentId: string): Promise<void> {
   const text = useMomentDraftStore.getState().replyTexts[momentId] ?? '';
   assertValidText(text, 'reply');
@@ -45,7 +53,7 @@ export async function sendReplyDraft(momentId: string): Promise<void> {
     }));
     setReplyDraft(momentId, '');
   } catch (error) {
-    if (hasErrorReason(error, 'momentUnavailable')) removeMomentFromCaches(momentId);
+    if (hasErrorReason(error, 'momentUnavailable')) removeUnavailableMoment(momentId);
     throw error;
   }
 }
