@@ -1,4 +1,4 @@
-import { getCellId } from '@nearlight/common';
+import { getCellId, SAFETY_LIST_PAGE_SIZE } from '@nearlight/common';
 import { revokeModeratorRole } from '@nearlight/server/src/moderation/moderator/moderatorRole';
 import { database } from '@nearlight/server/test/database';
 import { createJpeg, readVoiceFixture } from '@nearlight/server/test/media';
@@ -99,6 +99,16 @@ test('image and voice evidence loads on request', async ({ page }) => {
 
   await expect(page.getByRole('img', { name: 'Evidence' })).toHaveJSProperty('naturalWidth', 320);
   await expect(page.locator('audio')).toHaveJSProperty('readyState', 4);
+});
+
+test('the suspended list continues past its first page', async ({ page }) => {
+  await Promise.all(Array.from({ length: SAFETY_LIST_PAGE_SIZE + 1 }, () => createUser({ status: 'suspended' })));
+  await signInAsModerator(page);
+  await page.getByRole('link', { name: 'Suspended' }).click();
+
+  await page.getByRole('button', { name: 'Show more' }).click();
+
+  await expect(page.getByRole('main').getByRole('listitem')).toHaveCount(SAFETY_LIST_PAGE_SIZE + 1);
 });
 
 test('revoking the role closes the open screen', async ({ page }) => {

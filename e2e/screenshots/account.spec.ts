@@ -1,4 +1,7 @@
 import { LEGAL_DOCUMENT_NAMES } from '@nearlight/common';
+import { readVoiceFixture } from '@nearlight/server/test/media';
+import { createUsersWithChat } from '@nearlight/server/test/messages';
+import { seedMediaMessage } from '@nearlight/server/test/moderation';
 import { createOnboardingUser, createUser } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';
 
@@ -48,4 +51,17 @@ test('suspended', async ({ openApp }) => {
   const user = await createUser({ status: 'suspended', suspensionReason: 'Repeated requests for money in chats.' });
   const { captureScreen } = await openApp({ user });
   await captureScreen('suspended', { hasVariants: true });
+});
+
+test('an export with media', async ({ openApp }) => {
+  const { sender, chatId } = await createUsersWithChat();
+  await seedMediaMessage(chatId, sender, 'voice', readVoiceFixture());
+  const { page, navigate, captureScreen, holdRequests } = await openApp({ user: sender });
+  await navigate('Settings');
+  await holdRequests('exportMediaFile');
+
+  await page.getByRole('button', { name: 'Download my data' }).click();
+
+  await expect(page.getByText('Adding media: 1 of 1')).toBeVisible();
+  await captureScreen('export-progress');
 });

@@ -1,9 +1,10 @@
-import { DAY_MS, type User } from '@nearlight/common';
+import { DAY_MS, SAFETY_LIST_PAGE_SIZE, type User } from '@nearlight/common';
 import { getChats } from '@nearlight/server/src/chat/collections';
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import { sendText } from '@nearlight/server/test/messages';
+import { seedEndedChats } from '@nearlight/server/test/moderation';
 import { createReplyNotification } from '@nearlight/server/test/notifications';
 import { createNamedUser, createUser } from '@nearlight/server/test/users';
 import { test } from '../support/fixtures';
@@ -103,4 +104,17 @@ test('ended conversations', async ({ openApp }) => {
   await pressButton(app, 'Spam or scam');
   await pressButton(app, 'Send report');
   await captureWhenVisible(app, /^Reported$/, 'ended', { hasVariants: true });
+});
+
+test('older ended conversations', async ({ openApp }) => {
+  const user = await createUser();
+  await seedEndedChats(user, SAFETY_LIST_PAGE_SIZE + 1);
+  const app = await openApp({ user });
+  await app.navigate('EndedConversations');
+  await app.page.getByRole('button', { name: 'Show older' }).waitFor();
+  await app.failRequests('listEndedConversations');
+  await pressButton(app, 'Show older');
+  await app.page.getByText(/^No connection/).waitFor();
+  await app.page.getByRole('button', { name: 'Show older' }).scrollIntoViewIfNeeded();
+  await app.captureScreen('ended-page-failed');
 });

@@ -17,7 +17,7 @@ const PUBLIC_NAMES: EndpointName[] = [
 ];
 
 /** A suspended user keeps the right to their data. */
-const OPEN_TO_SUSPENDED_NAMES: EndpointName[] = ['deleteAccount', 'exportAccountData'];
+const OPEN_TO_SUSPENDED_NAMES: EndpointName[] = ['deleteAccount', 'exportAccountData', 'exportMediaFile'];
 
 const SEED = 20_270_110;
 const INVALID_SAMPLE_COUNT = 8;
@@ -135,6 +135,7 @@ describe("a caller who names another user's resource", () => {
     ['markChatRead', { reason: 'userUnavailable' }],
     ['unmatchUser', { reason: 'forbidden' }],
     ['getMediaUrl', { reason: 'mediaUnavailable' }],
+    ['exportMediaFile', { response: { base64: null } }],
     ['deleteMedia', { response: {} }],
     ['deleteMoment', { reason: 'forbidden' }],
     ['listMomentReplies', { response: { replies: [], nextCursor: null } }],

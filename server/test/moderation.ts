@@ -1,8 +1,10 @@
 import type { ApiRequest, AuditEntry, EndpointName, Report, Review, TargetKey, User } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
+import { getChats } from '../src/chat/collections';
 import type { PublicRequestContext } from '../src/core/context';
 import { getMedia } from '../src/media/collections';
-import { getAuditLog, getModerators, getReports } from '../src/moderation/collections';
+import { getAuditLog, getBlockReference, getModerators, getReports } from '../src/moderation/collections';
+import { createChat } from './chats';
 import { callFunction, createPublicContext } from './context';
 import { database } from './database';
 import { seedMessages } from './messages';
@@ -68,4 +70,28 @@ export async function seedMediaMessage(chatId: string, sender: User, kind: 'imag
       createdAt: now,
     });
   await seedMessages(chatId, [{ id: messageId, senderId: sender.id, kind, body: null, mediaKey: id }]);
+}
+
+/** Stores blocks of the users "Blocked 1" to "Blocked `count`", newest first, who have no account. */
+export async function seedBlocks(blocker: Pick<User, 'id'>, count: number): Promise<void> {
+  const batch = database.batch();
+  const now = Date.now();
+  for (let number = 1; number <= count; number++) {
+    const blockedId = randomUUID();
+    const block = { blockerId: blocker.id, blockedId, blockedName: `Blocked ${number}`, createdAt: now - number };
+    batch.set(getBlockReference(database, blocker.id, blockedId), block);
+  }
+  await batch.commit();
+}
+
+/** Stores `count` chats that ended at `closedAt`, with the user on alternating sides, and returns their ids. */
+export function seedEndedChats(user: Pick<User, 'id'>, count: number, closedAt = Date.now()): Promise<string[]> {
+  return Promise.all(
+    Array.from({ length: count }, async (_, index) => {
+      const otherUser = { id: randomUUID() };
+      const chatId = await (index % 2 === 0 ? createChat(user, otherUser) : createChat(otherUser, user));
+      await getChats(database).doc(chatId).update({ state: 'closed', closedAt });
+      return chatId;
+    }),
+  );
 }

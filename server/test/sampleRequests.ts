@@ -48,6 +48,7 @@ export async function createSampleRequests(): Promise<{ owner: User; moderator: 
     submitBirthDate: { birthDate: '1996-05-17', timeZone },
     updateTimeZone: { timeZone },
     exportAccountData: { cursor: { sectionIndex: 0, documentPath: `users/${owner.id}` } },
+    exportMediaFile: { mediaId: mediaKey },
     deleteAccount: { confirmation: DELETION_CONFIRMATION },
 
     checkProfileText: { displayName: 'Sam', bio: 'Hello' },
@@ -102,7 +103,7 @@ export async function createSampleRequests(): Promise<{ owner: User; moderator: 
     unblockUser: { userId: neighbour.id },
     unmatchUser: { chatId },
     createReport: { targetType: 'message', targetId: image.id, chatId, reason: 'spam', note: 'Hello' },
-    listEndedConversations: {},
+    listEndedConversations: { cursor: { endedAt: Date.now(), chatId } },
 
     dismissReview: { review, reason },
     hideContent: { review, reason },
@@ -110,7 +111,7 @@ export async function createSampleRequests(): Promise<{ owner: User; moderator: 
     suspendUser: { userId: neighbour.id, review, reason },
     reinstateUser: { userId: neighbour.id, reason },
     getModeratedUsers: { userIds: [neighbour.id] },
-    listSuspendedUsers: { email: 'sam@example.com' },
+    listSuspendedUsers: { email: 'sam@example.com', cursor: owner.id },
     getEvidenceUrl: { mediaKey },
   };
   return { owner, moderator, requests };

@@ -10,7 +10,8 @@ export interface LiveQuery<Model> {
   schema: z.ZodType<Model>;
 }
 
-const MAX_DETAIL_COUNT = 50;
+export const DETAIL_PAGE_SIZE = 50;
+
 const QUEUE_ORDER = [orderBy('isUnderage', 'desc'), orderBy('createdAt')];
 const NEWEST_FIRST = orderBy('createdAt', 'desc');
 const IS_OPEN = where('state', '==', 'open');
@@ -38,23 +39,23 @@ export function queryQueuedFlags(count: number) {
 
 export function queryOpenReportsOfTarget(targetId: string) {
   const isOfTarget = where('targetId', '==', targetId);
-  return queryReports(`target/${targetId}`, isOfTarget, IS_OPEN, orderBy('createdAt'), limit(MAX_DETAIL_COUNT));
+  return queryReports(`target/${targetId}`, isOfTarget, IS_OPEN, orderBy('createdAt'), limit(DETAIL_PAGE_SIZE));
 }
 
 export function queryFlagsOfTarget(targetId: string) {
   return queryFlags(`target/${targetId}`, where('targetId', '==', targetId));
 }
 
-export function queryReportsOfUser(userId: string) {
-  return queryReports(`user/${userId}`, where('authorId', '==', userId), NEWEST_FIRST, limit(MAX_DETAIL_COUNT));
+export function queryReportsOfUser(userId: string, count: number) {
+  return queryReports(`user/${userId}/${count}`, where('authorId', '==', userId), NEWEST_FIRST, limit(count));
 }
 
-export function queryHiddenContentOfUser(userId: string) {
-  return queryHiddenContent(`user/${userId}`, where('authorId', '==', userId), NEWEST_FIRST, limit(MAX_DETAIL_COUNT));
+export function queryHiddenContentOfUser(userId: string, count: number) {
+  return queryHiddenContent(`user/${userId}/${count}`, where('authorId', '==', userId), NEWEST_FIRST, limit(count));
 }
 
-export function queryAuditEntriesOfUser(userId: string) {
-  return queryAuditLog(`user/${userId}`, where('authorId', '==', userId), NEWEST_FIRST, limit(MAX_DETAIL_COUNT));
+export function queryAuditEntriesOfUser(userId: string, count: number) {
+  return queryAuditLog(`user/${userId}/${count}`, where('authorId', '==', userId), NEWEST_FIRST, limit(count));
 }
 
 export function queryAuditEntries(count: number) {

@@ -6,7 +6,7 @@ import { LegalScreen } from '../screens/account/LegalScreen';
 import { NotEligibleScreen } from '../screens/account/NotEligibleScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { SuspendedScreen } from '../screens/account/SuspendedScreen';
-import { deleteSharedFiles } from '../services/account/shareJsonFile';
+import { deleteSharedFiles } from '../services/account/sharedArchive';
 import type { Area } from './area';
 
 export type AccountRoutes = {

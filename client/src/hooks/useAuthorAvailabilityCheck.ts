@@ -5,7 +5,10 @@ import { useMomentFeedStore } from '../stores/momentsStore';
 import { useAvailabilityCheck } from './useAvailabilityCheck';
 
 /** Checks the other users whose Moments the feed has on screen. */
-export function useAuthorAvailabilityCheck(listRef: RefObject<FlashListRef<FeedMoment> | null>, viewerId: string): void {
+export function useAuthorAvailabilityCheck(
+  listRef: RefObject<FlashListRef<FeedMoment> | null>,
+  viewerId: string,
+): void {
   useAvailabilityCheck(
     useCallback(() => {
       if (listRef.current === null) return [];

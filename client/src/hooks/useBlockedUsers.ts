@@ -1,10 +1,9 @@
-import { blockSchema } from '@nearlight/common';
-import { collection, orderBy, query, where } from 'firebase/firestore';
+import { SAFETY_LIST_PAGE_SIZE, type Block } from '@nearlight/common';
 import { useEffect, useState } from 'react';
+import { fetchBlocksAfter, subscribeToNewestBlocks } from '../services/moderation/blockedList';
 import { blockOutbox } from '../services/moderation/blocking';
-import { getServices } from '../services/services';
-import { subscribeToQuery } from '../services/subscriptions';
 import { useBlockStore } from '../stores/blockStore';
+import { useAction } from './useAction';
 import { useUser } from './useSession';
 
 export interface BlockedUser {
@@ -14,38 +13,44 @@ export interface BlockedUser {
   blockedAt: number | null;
 }
 
-/** Listens only while it is mounted. `blockedUsers` is null until there is something to show. */
+function omitRepeatedUsers(users: BlockedUser[]): BlockedUser[] {
+  return [...new Map(users.map((user) => [user.userId, user])).values()];
+}
+
+/** The first page is live while the hook is mounted. `blockedUsers` is null until there is something to show. */
 export function useBlockedUsers() {
   const { id: userId } = useUser();
-  const { blocks, savedAt } = useBlockStore();
+  const { blocks: firstPage, savedAt } = useBlockStore();
   const queuedEntries = blockOutbox.useStore((state) => state.entries);
+  // Includes the first page of that time, so that a block which a newer one pushes off that page stays listed.
+  const [loadedBlocks, setLoadedBlocks] = useState<Block[]>([]);
+  const [isComplete, setIsComplete] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
-  useEffect(() => {
-    if (error !== null) return;
-    const blocksQuery = query(
-      collection(getServices().firestore, 'blocks'),
-      where('blockerId', '==', userId),
-      orderBy('createdAt', 'desc'),
-    );
-    return subscribeToQuery(
-      blocksQuery,
-      blockSchema,
-      (storedBlocks) => useBlockStore.setState({ blocks: storedBlocks, savedAt: Date.now() }),
-      setError,
-    );
-  }, [userId, error]);
+  useEffect(() => (error === null ? subscribeToNewestBlocks(userId, setError) : undefined), [userId, error]);
 
-  const storedUsers = (blocks ?? []).map((block) => ({
-    userId: block.blockedId,
-    name: block.blockedName,
-    blockedAt: block.createdAt,
-  }));
-  const queuedUsers = queuedEntries
-    .map(({ payload }) => ({ ...payload, blockedAt: null }))
-    .filter((queuedUser) => !storedUsers.some((storedUser) => storedUser.userId === queuedUser.userId));
-  const blockedUsers: BlockedUser[] | null =
-    blocks === null && queuedUsers.length === 0 ? null : [...queuedUsers, ...storedUsers];
+  const firstPageIds = new Set(firstPage?.map(({ blockedId }) => blockedId));
+  const blocks = [...(firstPage ?? []), ...loadedBlocks.filter(({ blockedId }) => !firstPageIds.has(blockedId))];
+  const hasNextPage = firstPageIds.size >= SAFETY_LIST_PAGE_SIZE && !isComplete;
 
-  return { blockedUsers, savedAt, error, retry: () => setError(null) };
+  const nextPage = useAction(async () => {
+    const lastBlock = blocks.at(-1);
+    if (!hasNextPage || lastBlock === undefined) return;
+    const page = await fetchBlocksAfter(lastBlock);
+    setLoadedBlocks([...blocks, ...page]);
+    setIsComplete(page.length < SAFETY_LIST_PAGE_SIZE);
+  });
+
+  function removeUser(unblockedId: string) {
+    setLoadedBlocks((currentBlocks) => currentBlocks.filter(({ blockedId }) => blockedId !== unblockedId));
+  }
+
+  // A block is briefly both queued and stored. The stored one comes later, and so wins.
+  const users = omitRepeatedUsers([
+    ...queuedEntries.map(({ payload }) => ({ ...payload, blockedAt: null })),
+    ...blocks.map((block) => ({ userId: block.blockedId, name: block.blockedName, blockedAt: block.createdAt })),
+  ]);
+  const blockedUsers = firstPage === null && users.length === 0 ? null : users;
+
+  return { blockedUsers, savedAt, error, retry: () => setError(null), hasNextPage, nextPage, removeUser };
 }

@@ -1,24 +1,43 @@
-import type { EndedConversation } from '@nearlight/common';
+import type { ApiResponse } from '@nearlight/common';
 import { useCallback, useState } from 'react';
 import { callApi } from '../services/callApi';
+import { useAction } from './useAction';
 import { useRefreshOnFocus } from './useRefreshOnFocus';
 
 /** `conversations` is null until the first load. The list is not saved on the device. */
 export function useEndedConversations() {
-  const [conversations, setConversations] = useState<EndedConversation[] | null>(null);
+  const [list, setList] = useState<ApiResponse<'listEndedConversations'> | null>(null);
   const [error, setError] = useState<unknown>(null);
 
-  const reload = useCallback(() => {
+  // A loaded list is not replaced, which would discard its older pages.
+  const isLoaded = list !== null;
+  const loadFirstPage = useCallback(() => {
+    if (isLoaded) return;
     setError(null);
-    callApi('listEndedConversations', {}).then((response) => setConversations(response.conversations), setError);
-  }, []);
-  useRefreshOnFocus(reload);
+    callApi('listEndedConversations', {}).then((page) => setList((currentList) => currentList ?? page), setError);
+  }, [isLoaded]);
+  useRefreshOnFocus(loadFirstPage);
+
+  const cursor = list?.nextCursor ?? null;
+  const nextPage = useAction(async () => {
+    const { conversations, nextCursor } = await callApi('listEndedConversations', { cursor });
+    setList(
+      (currentList) => currentList && { conversations: [...currentList.conversations, ...conversations], nextCursor },
+    );
+  });
 
   function markReported(chatId: string) {
-    setConversations(
-      (list) => list && list.map((item) => (item.chatId === chatId ? { ...item, isReported: true } : item)),
+    setList(
+      (currentList) =>
+        currentList && {
+          ...currentList,
+          conversations: currentList.conversations.map((item) =>
+            item.chatId === chatId ? { ...item, isReported: true } : item,
+          ),
+        },
     );
   }
 
-  return { conversations, error, reload, markReported };
+  const conversations = list?.conversations ?? null;
+  return { conversations, error, retry: loadFirstPage, markReported, hasNextPage: cursor !== null, nextPage };
 }

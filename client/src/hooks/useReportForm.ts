@@ -5,7 +5,7 @@ import { getRefusalText } from '../locales/errorText';
 import { callApi } from '../services/callApi';
 import { useAction } from './useAction';
 
-export type ReportSubject = Pick<ApiRequest<'createReport'>, 'targetType' | 'targetId' | 'chatId'>;
+export type ReportSubject = Pick<ApiRequest<'createReport'>, 'targetType' | 'targetId' | 'chatId' | 'authorId'>;
 
 /** The state of one report. A failure keeps the reason and the note. */
 export function useReportForm(onSent: () => void) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emptySchema } from '../api/primitives';
+import { emptySchema, idSchema } from '../api/primitives';
 import { timeZoneSchema } from '../time';
 import { exportCursorSchema, exportSectionsSchema } from './dataExport';
 import { deletionConfirmationSchema } from './deletion';
@@ -17,6 +17,11 @@ export const accountEndpoints = {
   exportAccountData: {
     request: z.object({ cursor: exportCursorSchema.nullable() }),
     response: z.object({ sections: exportSectionsSchema, nextCursor: exportCursorSchema.nullable() }),
+  },
+  exportMediaFile: {
+    request: z.object({ mediaId: idSchema }),
+    /** Null when the media has expired, was hidden by a moderator, or is not the caller's image or voice message. */
+    response: z.object({ base64: z.string().nullable() }),
   },
   updateTimeZone: {
     request: z.object({ timeZone: timeZoneSchema }),

@@ -9,9 +9,13 @@ export const UNMATCH_DURATION_MS = 30 * DAY_MS;
 export const blockSchema = z.object({
   blockerId: idSchema,
   blockedId: idSchema,
-  /** The name at the time of the block. Null when the user was already hidden from the blocker. */
+  /** The name at the time of the block. Null once the user is suspended or deleted, or has hidden from the blocker. */
   blockedName: z.string().nullable(),
   createdAt: timestampSchema,
 });
 
 export type Block = z.infer<typeof blockSchema>;
+
+export function formatBlockId(blockerId: string, blockedId: string): string {
+  return `${blockerId}_${blockedId}`;
+}

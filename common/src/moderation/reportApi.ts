@@ -5,6 +5,9 @@ import { createTextSchema } from '../text/textFields';
 import { moderatedUserSchema } from './moderatorAction';
 import { reportReasonSchema, targetTypeSchema } from './report';
 
+/** The rows in one page of the blocked list, the ended conversations and the suspended users. Firestore limits an "in" filter to 30 values. */
+export const SAFETY_LIST_PAGE_SIZE = 30;
+
 /** It names neither the other user nor the cause, so that a block, an unmatch and a deletion look the same. */
 export const endedConversationSchema = z.object({
   chatId: idSchema,
@@ -15,6 +18,9 @@ export const endedConversationSchema = z.object({
 
 export type EndedConversation = z.infer<typeof endedConversationSchema>;
 
+/** The last conversation of the previous page. */
+const endedConversationCursorSchema = endedConversationSchema.pick({ endedAt: true, chatId: true });
+
 export const reportEndpoints = {
   createReport: {
     request: z.object({
@@ -23,14 +29,19 @@ export const reportEndpoints = {
       targetId: idSchema,
       /** Required for a message. For a user, it adds the last messages of that chat to the evidence. */
       chatId: idSchema.optional(),
+      /** Whom to report instead, if the Moment, reply or Spark no longer exists. */
+      authorId: idSchema.optional(),
       reason: reportReasonSchema,
       note: createTextSchema('reportNote').optional(),
     }),
     response: emptySchema,
   },
   listEndedConversations: {
-    request: emptySchema,
-    response: z.object({ conversations: z.array(endedConversationSchema) }),
+    request: z.object({ cursor: endedConversationCursorSchema.nullable().default(null) }),
+    response: z.object({
+      conversations: z.array(endedConversationSchema),
+      nextCursor: endedConversationCursorSchema.nullable(),
+    }),
   },
 };
 
@@ -60,8 +71,9 @@ export const moderatorEndpoints = {
     response: z.object({ path: z.string() }),
   },
   listSuspendedUsers: {
-    request: z.object({ email: emailAddressSchema.optional() }),
-    response: z.object({ users: z.array(moderatedUserSchema) }),
+    /** `cursor` is the id of the last user of the previous page. */
+    request: z.object({ email: emailAddressSchema.optional(), cursor: idSchema.nullable().default(null) }),
+    response: z.object({ users: z.array(moderatedUserSchema), nextCursor: idSchema.nullable() }),
   },
   getModeratedUsers: {
     request: z.object({ userIds: z.array(idSchema).max(MAX_MODERATED_USER_COUNT) }),

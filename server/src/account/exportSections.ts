@@ -18,6 +18,8 @@ export interface ExportSection {
   name: string;
   getQuery: (database: Firestore, userId: string) => Query;
   isCollectionGroup?: boolean;
+  /** A record is exported only while the user in this field is available to the caller. */
+  otherUserField?: string;
 }
 
 /** `fields` is an allow-list, so that a new field is never exported by accident. */
@@ -26,9 +28,11 @@ function defineSection<Model>(
   getCollection: (database: Firestore, userId: string) => Query<Model>,
   ownerField: (keyof Model & string) | null,
   fields: (keyof Model & string)[],
+  otherUserField?: keyof Model & string,
 ): ExportSection {
   return {
     name,
+    otherUserField,
     getQuery(database, userId) {
       const query = getCollection(database, userId)
         .withConverter(null)
@@ -59,11 +63,11 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('wallet', getWallets, 'userId', ['dailyUsed', 'dailyResetAt', 'packBalance', 'ultraBalance']),
   defineSection('purchases', getPurchases, 'userId', ['productId', 'store', 'storeTxId', 'grantedAt', 'expiresAt', 'isRevoked']),
   // Without `state`: a cancelled Spark would reveal a block.
-  defineSection('sentSparks', getSparks, 'fromId', ['toId', 'ultra', 'message', 'createdAt']),
-  defineSection('receivedSparks', getSparks, 'toId', ['fromId', 'ultra', 'createdAt']),
+  defineSection('sentSparks', getSparks, 'fromId', ['toId', 'ultra', 'message', 'createdAt'], 'toId'),
+  defineSection('receivedSparks', getSparks, 'toId', ['fromId', 'ultra', 'createdAt'], 'fromId'),
   defineSection('moments', getMoments, 'authorId', ['id', 'text', 'cell', 'createdAt', 'expiresAt']),
-  defineSection('momentReplies', getReplies, 'senderId', ['momentId', 'text', 'createdAt']),
-  defineSection('splitPicks', getSplitPicks, 'pickerId', ['pickedId', 'count', 'pickedAt']),
+  defineSection('momentReplies', getReplies, 'senderId', ['momentId', 'recipientId', 'text', 'createdAt'], 'recipientId'),
+  defineSection('splitPicks', getSplitPicks, 'pickerId', ['pickedId', 'count', 'pickedAt'], 'pickedId'),
   defineSection('chats', getChatSummaries, null, ['chatId', 'otherUserId', 'updatedAt']),
   {
     name: 'sentMessages',
@@ -71,7 +75,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
     getQuery: (database, userId) =>
       database.collectionGroup('messages').where('senderId', '==', userId).select(...MESSAGE_FIELDS),
   },
-  defineSection('media', getMedia, 'uploaderId', ['kind', 'measurements', 'chatId', 'messageId', 'createdAt', 'expiresAt']),
+  defineSection('media', getMedia, 'uploaderId', ['id', 'kind', 'measurements', 'chatId', 'messageId', 'createdAt', 'expiresAt']),
   defineSection('notifications', getNotifications, null, ['kind', 'actorId', 'seen', 'createdAt']),
   defineSection('devices', getPushTokens, 'userId', ['platform', 'updatedAt']),
   defineSection('reports', getReports, 'reporterId', ['targetType', 'reason', 'note', 'state', 'createdAt']),

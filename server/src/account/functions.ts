@@ -3,6 +3,7 @@ import { defineCallable } from '../core/callable';
 import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { continueAccountDeletions, deleteAccount } from './deletion/deleteAccount';
 import { exportAccountData } from './exportAccountData';
+import { exportMediaFile } from './exportMediaFile';
 import { submitBirthDate } from './submitBirthDate';
 import { updateTimeZone } from './updateTimeZone';
 
@@ -20,6 +21,12 @@ export const accountFunctions: FunctionDefinition[] = [
     handle: exportAccountData,
     allowedStatuses: UNDELETED_STATUSES,
     rateLimit: { name: 'exportPages', limit: 600, windowMs: HOUR_MS },
+  }),
+  defineCallable('exportMediaFile', {
+    handle: exportMediaFile,
+    allowedStatuses: UNDELETED_STATUSES,
+    // A call holds several copies of up to 1.4 MB. The default of 80 would exceed the function's 256 MiB.
+    runtimeOptions: { concurrency: 10 },
   }),
   defineJob('continueAccountDeletions', { intervalMinutes: 10, run: continueAccountDeletions }),
 ];

@@ -1,4 +1,11 @@
-import { auditEntrySchema, blockSchema, hiddenContentSchema, moderatorSchema, reportSchema } from '@nearlight/common';
+import {
+  auditEntrySchema,
+  blockSchema,
+  formatBlockId,
+  hiddenContentSchema,
+  moderatorSchema,
+  reportSchema,
+} from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import { openCollection } from '../core/collections';
 
@@ -7,7 +14,7 @@ export function getBlocks(database: Firestore) {
 }
 
 export function getBlockReference(database: Firestore, blockerId: string, blockedId: string) {
-  return getBlocks(database).doc(`${blockerId}_${blockedId}`);
+  return getBlocks(database).doc(formatBlockId(blockerId, blockedId));
 }
 
 export function getReports(database: Firestore) {

@@ -1,95 +1,94 @@
-import { idSchema, timestampSchema } from '@nearlight/common';
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import type { Transaction } from 'firebase-admin/firestore';
 import { processEachDocument } from '../core/batches';
-import { getDocumentsById, openCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { runReadOnlyTransaction } from '../core/transactions';
+import {
+  getHiddenUsers,
+  prepareEntryInsertion,
+  prepareEntryRemoval,
+  readPages,
+  writePage,
+  type HiddenUserEntry,
+} from './hiddenUserPages';
 
-const hiddenUsersSchema = z.object({
-  entries: z.array(
-    z.object({
-      userId: idSchema,
-      /** The user who blocked or unmatched. */
-      initiatorId: idSchema,
-      /** Null for a block. */
-      expiresAt: timestampSchema.nullable(),
-    }),
-  ),
-  /** No unmatch in `entries` lapses earlier. Absent without one. */
-  nextExpiryAt: timestampSchema.optional(),
-});
+const CONCURRENT_USER_COUNT = 20;
 
-/** hiddenUsers/{userId}: blocks and unmatches in both directions, so that any query applies them with one read. */
-export function getHiddenUsers(database: Firestore) {
-  return openCollection(database, 'hiddenUsers', hiddenUsersSchema);
+interface Separation extends Omit<HiddenUserEntry, 'userId'> {
+  targetId: string;
 }
 
-function isInForce({ expiresAt }: { expiresAt: number | null }, now: number): boolean {
+function isInForce({ expiresAt }: HiddenUserEntry, now: number): boolean {
   return expiresAt === null || expiresAt > now;
 }
 
+/** Costs 1 read, and 1 more for each overflow page. */
 export async function getHiddenUserIds(
   { database, now }: ServerContext,
   transaction: Transaction,
   userId: string,
 ): Promise<Set<string>> {
-  const entries = (await transaction.get(getHiddenUsers(database).doc(userId))).data()?.entries ?? [];
+  const entries = [...(await readPages(database, transaction, userId)).values()].flatMap((page) => page.entries);
   return new Set(entries.filter((entry) => isInForce(entry, now)).map((entry) => entry.userId));
 }
 
-export function hideUsersFromEachOther(
+/** Reads both users' entries, and returns the function that hides the users from each other. */
+export async function prepareMutualHiding(
   { database }: ServerContext,
   transaction: Transaction,
-  { initiatorId, targetId, expiresAt }: { initiatorId: string; targetId: string; expiresAt: number | null },
-): void {
-  const addEntry = (ownerId: string, userId: string) =>
-    transaction.set(
-      getHiddenUsers(database).doc(ownerId),
-      { entries: FieldValue.arrayUnion({ userId, initiatorId, expiresAt }) },
-      { merge: true },
-    );
-  addEntry(initiatorId, targetId);
-  addEntry(targetId, initiatorId);
-}
-
-/** Reads both users' documents, and returns the function that makes purgeLapsedUnmatches visit them by `expiresAt`. */
-export async function preparePurgeSchedule(
-  { database }: ServerContext,
-  transaction: Transaction,
-  userIds: string[],
-  expiresAt: number,
+  { initiatorId, targetId, expiresAt }: Separation,
 ): Promise<() => void> {
-  const documents = await getDocumentsById(transaction, getHiddenUsers(database), userIds);
-  return () => {
-    for (const userId of userIds) {
-      const nextExpiryAt = documents.get(userId)?.nextExpiryAt ?? expiresAt;
-      transaction.set(getHiddenUsers(database).doc(userId), { nextExpiryAt }, { merge: true });
-    }
-  };
+  const insertions = await Promise.all([
+    prepareEntryInsertion(database, transaction, initiatorId, { userId: targetId, initiatorId, expiresAt }),
+    prepareEntryInsertion(database, transaction, targetId, { userId: initiatorId, initiatorId, expiresAt }),
+  ]);
+  return () => insertions.forEach((insertEntry) => insertEntry());
 }
 
-/** Removes the entries that getHiddenUserIds already ignores, which would otherwise fill the document over time. */
-export function purgeLapsedUnmatches({ database, now }: ServerContext): Promise<void> {
-  return processEachDocument(getHiddenUsers(database).where('nextExpiryAt', '<=', now), ({ ref }) =>
-    database.runTransaction(async (transaction) => {
-      const entries = (await transaction.get(ref)).data()?.entries.filter((entry) => isInForce(entry, now));
-      if (entries === undefined) return;
-      const expiryTimes = entries.flatMap(({ expiresAt }) => expiresAt ?? []);
-      transaction.set(ref, { entries, ...(expiryTimes.length > 0 && { nextExpiryAt: Math.min(...expiryTimes) }) });
-    }),
-  );
-}
-
-export function removeBlockEntries(
+/** Reads and then writes, so it comes after the other reads of `transaction`. */
+export async function removeBlockEntries(
   { database }: ServerContext,
   transaction: Transaction,
   blockerId: string,
   blockedId: string,
-): void {
-  const removeEntry = (ownerId: string, userId: string) =>
-    transaction.update(getHiddenUsers(database).doc(ownerId), {
-      entries: FieldValue.arrayRemove({ userId, initiatorId: blockerId, expiresAt: null }),
+): Promise<void> {
+  const isOfBlock = ({ userId, initiatorId, expiresAt }: HiddenUserEntry, otherId: string) =>
+    userId === otherId && initiatorId === blockerId && expiresAt === null;
+  const removals = await Promise.all([
+    prepareEntryRemoval(database, transaction, blockerId, (entry) => isOfBlock(entry, blockedId)),
+    prepareEntryRemoval(database, transaction, blockedId, (entry) => isOfBlock(entry, blockerId)),
+  ]);
+  removals.forEach((removeEntries) => removeEntries());
+}
+
+/** Removes the entries that getHiddenUserIds already ignores, which would otherwise fill the pages over time. */
+export function purgeLapsedUnmatches({ database, now }: ServerContext): Promise<void> {
+  return processEachDocument(getHiddenUsers(database).where('nextExpiryAt', '<=', now), ({ ref }) =>
+    database.runTransaction(async (transaction) => {
+      const page = (await transaction.get(ref)).data();
+      if (page === undefined) return;
+      const entries = page.entries.filter((entry) => isInForce(entry, now));
+      writePage(database, transaction, ref.id, { ...page, entries });
+    }),
+  );
+}
+
+/** A page goes after its mirrored entries, because it is their only index. The first page, which counts the others, goes last. */
+export async function deleteHiddenUserEntries({ database }: ServerContext, userId: string): Promise<void> {
+  const removeMirroredEntries = (otherId: string) =>
+    database.runTransaction(async (transaction) => {
+      const removeEntries = await prepareEntryRemoval(
+        database,
+        transaction,
+        otherId,
+        (entry) => entry.userId === userId,
+      );
+      removeEntries();
     });
-  removeEntry(blockerId, blockedId);
-  removeEntry(blockedId, blockerId);
+
+  const pages = await runReadOnlyTransaction(database, (transaction) => readPages(database, transaction, userId));
+  for (const [pageId, { entries }] of pages) {
+    const otherIds = [...new Set(entries.map((entry) => entry.userId))];
+    while (otherIds.length > 0) await Promise.all(otherIds.splice(0, CONCURRENT_USER_COUNT).map(removeMirroredEntries));
+    await getHiddenUsers(database).doc(pageId).delete();
+  }
 }

@@ -13,7 +13,7 @@ export async function unblockUser(
 
   await database.runTransaction(async (transaction) => {
     if (!(await transaction.get(blockReference)).exists) return; // Retried request.
-    removeBlockEntries(context, transaction, blockerId, blockedId);
+    await removeBlockEntries(context, transaction, blockerId, blockedId);
     transaction.delete(blockReference);
   });
 }

@@ -4,7 +4,8 @@ import { createChat } from '../../test/chats';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { createUser } from '../../test/users';
-import { getHiddenUsers, purgeLapsedUnmatches } from './hiddenUsers';
+import { getHiddenUsers } from './hiddenUserPages';
+import { purgeLapsedUnmatches } from './hiddenUsers';
 
 describe('unmatchUser', () => {
   it('lapses after 30 days', async () => {

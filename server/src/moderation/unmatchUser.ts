@@ -2,7 +2,7 @@ import { ApiError, getOtherUserId, UNMATCH_DURATION_MS, type ParsedRequest } fro
 import { isInChat } from '../chat/chatAccess';
 import { getChats } from '../chat/collections';
 import type { RequestContext } from '../core/context';
-import { hideUsersFromEachOther, preparePurgeSchedule } from './hiddenUsers';
+import { prepareMutualHiding } from './hiddenUsers';
 import { separateUsers } from './separateUsers';
 
 /** Has the effects of a block, for UNMATCH_DURATION_MS, and leaves no entry in the blocked list. */
@@ -17,10 +17,9 @@ export async function unmatchUser(context: RequestContext, { chatId }: ParsedReq
     if (chat.state === 'closed') return; // Retried request, or the other user ended it first.
 
     const targetId = getOtherUserId(chat, userId);
-    const expiresAt = now + UNMATCH_DURATION_MS;
-    const schedulePurge = await preparePurgeSchedule(context, transaction, [userId, targetId], expiresAt);
+    const separation = { initiatorId: userId, targetId, expiresAt: now + UNMATCH_DURATION_MS };
+    const hideUsers = await prepareMutualHiding(context, transaction, separation);
     await separateUsers(context, transaction, userId, targetId);
-    hideUsersFromEachOther(context, transaction, { initiatorId: userId, targetId, expiresAt });
-    schedulePurge();
+    hideUsers();
   });
 }

@@ -19,8 +19,13 @@ async function getReceivedSpark(
   sparkId: string,
 ): Promise<Spark> {
   const spark = (await transaction.get(getSparks(database).doc(sparkId))).data();
-  if (spark?.toId !== userId) throw new ApiError('sparkNotPending', `The caller has received no Spark ${sparkId}.`);
-  if (!spark.readerIds.includes(userId)) throw new ApiError('userUnavailable', `User ${spark.fromId} is unavailable.`);
+  if (spark !== undefined && spark.toId !== userId) {
+    throw new ApiError('sparkNotPending', `The caller has received no Spark ${sparkId}.`);
+  }
+  // A deletion removes the Spark and a block empties its readerIds. Both get one answer.
+  if (spark === undefined || !spark.readerIds.includes(userId)) {
+    throw new ApiError('userUnavailable', `The sender of Spark ${sparkId} is unavailable.`);
+  }
   return spark;
 }
 

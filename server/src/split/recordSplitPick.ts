@@ -15,6 +15,8 @@ export function recordSplitPick(
     const [deck, pickSnapshot] = await Promise.all([
       readSplitDeck(context, transaction),
       transaction.get(pickReference),
+      // Before the pair is checked: a deletion removes the user from it and a block does not.
+      requireAvailableAccount(context, transaction, userId, pickedId),
     ]);
     const previousCount = pickSnapshot.data()?.count ?? 0;
     const pair = deck.servedPairs.find(({ id }) => id === pairId);
@@ -22,7 +24,6 @@ export function recordSplitPick(
     if (pair?.pickedId !== null || !pair.userIds.includes(pickedId)) {
       throw new ApiError('splitPairExpired', `pairId=${pairId} is not an open pair that contains pickedId.`);
     }
-    await requireAvailableAccount(context, transaction, userId, pickedId);
 
     const count = Math.min(SPLIT_UNLOCK_PICK_COUNT, previousCount + 1);
     const otherReturningIds = deck.returningIds.filter((id) => id !== pickedId);

@@ -1,9 +1,10 @@
 import { formatTargetKey, type HiddenContent } from '@nearlight/common';
+import { useState } from 'react';
 import { ACTIONS, TARGET_TYPES } from '../../constants/labels';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { callApi } from '../../services/callApi';
 import { formatDate } from '../../services/format';
-import { queryHiddenContentOfUser } from '../../services/queries';
+import { DETAIL_PAGE_SIZE, queryHiddenContentOfUser } from '../../services/queries';
 import { Button } from '../shared/Button';
 import { Section } from '../shared/layout';
 import { IconTile } from '../shared/Tag';
@@ -38,7 +39,8 @@ function HiddenRow({ content }: { content: HiddenContent }) {
 }
 
 export function HiddenContentSection({ userId }: { userId: string }) {
-  const { documents = [] } = useLiveQuery(queryHiddenContentOfUser(userId));
+  const [count, setCount] = useState(DETAIL_PAGE_SIZE);
+  const { documents = [] } = useLiveQuery(queryHiddenContentOfUser(userId, count), { keepPreviousData: true });
   if (documents.length === 0) return null;
   return (
     <Section title="Hidden content">
@@ -47,6 +49,9 @@ export function HiddenContentSection({ userId }: { userId: string }) {
           <HiddenRow key={formatTargetKey(content)} content={content} />
         ))}
       </ul>
+      {documents.length === count && (
+        <Button variant="ghost" label="Show older" onClick={() => setCount(count + DETAIL_PAGE_SIZE)} />
+      )}
     </Section>
   );
 }

@@ -1,9 +1,11 @@
 import type { Report } from '@nearlight/common';
+import { useState } from 'react';
 import { IoFlag } from 'react-icons/io5';
 import { REASON_LABELS, TARGET_TYPES } from '../../constants/labels';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { formatCount } from '../../services/format';
-import { queryAuditEntriesOfUser, queryReportsOfUser } from '../../services/queries';
+import { DETAIL_PAGE_SIZE, queryAuditEntriesOfUser, queryReportsOfUser } from '../../services/queries';
+import { Button } from '../shared/Button';
 import { Section } from '../shared/layout';
 import { ErrorState, SkeletonList } from '../shared/states';
 import { AuditRow } from './AuditRow';
@@ -30,8 +32,9 @@ function ReportRow({ report: { reason, targetType, state, note, createdAt } }: {
 
 /** The open reports of `reviewedTargetId` are left out, since the review already shows them. */
 export function HistorySection({ userId, reviewedTargetId }: { userId: string; reviewedTargetId?: string }) {
-  const reports = useLiveQuery(queryReportsOfUser(userId));
-  const entries = useLiveQuery(queryAuditEntriesOfUser(userId));
+  const [count, setCount] = useState(DETAIL_PAGE_SIZE);
+  const reports = useLiveQuery(queryReportsOfUser(userId, count), { keepPreviousData: true });
+  const entries = useLiveQuery(queryAuditEntriesOfUser(userId, count), { keepPreviousData: true });
   if (reports.error ?? entries.error) return <ErrorState />;
   if (reports.documents === undefined || entries.documents === undefined) return <SkeletonList count={1} />;
 
@@ -51,6 +54,9 @@ export function HistorySection({ userId, reviewedTargetId }: { userId: string; r
             'action' in event ? <AuditRow key={event.id} entry={event} /> : <ReportRow key={event.id} report={event} />,
           )}
         </ul>
+      )}
+      {(reports.documents.length === count || entries.documents.length === count) && (
+        <Button variant="ghost" label="Show older" onClick={() => setCount(count + DETAIL_PAGE_SIZE)} />
       )}
     </Section>
   );

@@ -1,4 +1,4 @@
-import { emailAddressSchema, MAX_MODERATED_USER_COUNT, type ModeratedUser } from '@nearlight/common';
+import { emailAddressSchema, type ModeratedUser } from '@nearlight/common';
 import { useState, type FormEvent } from 'react';
 import { IoPeople, IoSearch } from 'react-icons/io5';
 import useSWR from 'swr';
@@ -28,45 +28,60 @@ function SuspendedRow({ user }: { user: ModeratedUser }) {
   );
 }
 
+function NoUsersState({ isSearch }: { isSearch: boolean }) {
+  return isSearch ? (
+    <EmptyState
+      icon={IoSearch}
+      title="No match"
+      message="No suspended account uses that address. If they deleted it, ask them to sign in once."
+    />
+  ) : (
+    <EmptyState
+      icon={IoPeople}
+      title="Nobody is suspended"
+      message="Members that you suspend appear here, and can be reinstated."
+    />
+  );
+}
+
+/** Renders the page after it too, so that a changed cursor reloads the later pages and no row repeats or drops out. */
+function SuspendedPage({ email, cursor }: { email: string | undefined; cursor: string | null }) {
+  const [isNextPageOpen, setIsNextPageOpen] = useState(false);
+  const { data, error, mutate } = useSWR(
+    ['suspended', email, cursor],
+    () => callApi('listSuspendedUsers', { email, cursor }),
+    { keepPreviousData: true },
+  );
+
+  if (data === undefined) return error ? <ErrorState onRetry={() => void mutate()} /> : <SkeletonList count={3} />;
+  if (data.users.length === 0) return cursor === null && <NoUsersState isSearch={email !== undefined} />;
+  return (
+    <>
+      <ul className="flex flex-col gap-3">
+        {data.users.map((user) => (
+          <SuspendedRow key={user.id} user={user} />
+        ))}
+      </ul>
+      {data.nextCursor !== null &&
+        (isNextPageOpen ? (
+          <SuspendedPage email={email} cursor={data.nextCursor} />
+        ) : (
+          <Button variant="secondary" label="Show more" onClick={() => setIsNextPageOpen(true)} />
+        ))}
+    </>
+  );
+}
+
 export function SuspendedScreen() {
   const [typedEmail, setTypedEmail] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
   const [email, setEmail] = useState<string>();
-  const { data, error, mutate } = useSWR(['suspended', email], () =>
-    callApi('listSuspendedUsers', email ? { email } : {}),
-  );
 
   function handleSearch(event: FormEvent): void {
     event.preventDefault();
     const result = emailAddressSchema.safeParse(typedEmail);
     setIsInvalid(!result.success && typedEmail.trim() !== '');
     setEmail(result.data);
-  }
-
-  function renderUsers() {
-    if (data === undefined) return error ? <ErrorState onRetry={() => void mutate()} /> : <SkeletonList count={3} />;
-    if (data.users.length === 0) {
-      return email === undefined ? (
-        <EmptyState
-          icon={IoPeople}
-          title="Nobody is suspended"
-          message="Members that you suspend appear here, and can be reinstated."
-        />
-      ) : (
-        <EmptyState
-          icon={IoSearch}
-          title="No match"
-          message="No suspended account uses that address. If they deleted it, ask them to sign in once."
-        />
-      );
-    }
-    return (
-      <ul className="flex flex-col gap-3">
-        {data.users.map((user) => (
-          <SuspendedRow key={user.id} user={user} />
-        ))}
-      </ul>
-    );
   }
 
   return (
@@ -83,12 +98,7 @@ export function SuspendedScreen() {
         />
         <Button type="submit" variant="secondary" icon={IoSearch} label="Find" className="mt-7 h-[52px]" />
       </form>
-      {renderUsers()}
-      {data?.users.length === MAX_MODERATED_USER_COUNT && (
-        <p className="text-center text-sm text-textMuted">
-          These are the first {MAX_MODERATED_USER_COUNT}. Find others by their address.
-        </p>
-      )}
+      <SuspendedPage key={email} email={email} cursor={null} />
     </ScrollPage>
   );
 }

@@ -20,7 +20,7 @@ function OpenSafetySheet({ target, name }: { target: SafetyTarget; name: string 
 
   const reportPage = useReportPage({
     title: content ? t(`moderation.menu.reportContent.${content.type}`) : t('moderation.menu.reportUser', { name }),
-    subject: { targetType: content?.type ?? 'user', targetId: content?.id ?? userId, chatId },
+    subject: { targetType: content?.type ?? 'user', targetId: content?.id ?? userId, chatId, authorId: userId },
     onSent: () => setStep('reportSent'),
     onClose: closeSafetySheet,
   });

@@ -4,11 +4,18 @@ import type { BlockedUser } from '../../hooks/useBlockedUsers';
 import { unblockUser } from '../../services/moderation/blocking';
 import { ConfirmSheet, showToast } from '../shared';
 
-export function UnblockSheet({ blockedUser, onClose }: { blockedUser: BlockedUser; onClose: () => void }) {
+interface UnblockSheetProps {
+  blockedUser: BlockedUser;
+  onUnblocked: (userId: string) => void;
+  onClose: () => void;
+}
+
+export function UnblockSheet({ blockedUser, onUnblocked, onClose }: UnblockSheetProps) {
   const { t } = useTranslation();
   const name = blockedUser.name ?? t('moderation.unknownName');
   const { run, isPending, errorText } = useAction(async () => {
     await unblockUser(blockedUser.userId);
+    onUnblocked(blockedUser.userId);
     onClose();
     showToast(t('moderation.blockedList.unblocked', { name }));
   });

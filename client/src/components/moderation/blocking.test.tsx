@@ -1,7 +1,12 @@
+import { getCellId, MINUTE_MS, SAFETY_LIST_PAGE_SIZE } from '@nearlight/common';
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
 import { sendText } from '@nearlight/server/test/messages';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { seedBlocks, seedEndedChats } from '@nearlight/server/test/moderation';
+import { seedMoment } from '@nearlight/server/test/moments';
+import { createRandomPosition } from '@nearlight/server/test/positions';
+import { createUser } from '@nearlight/server/test/users';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import {
   confirmBlock,
@@ -13,7 +18,7 @@ import {
   openMomentMenu,
   sendReport,
 } from '../../../test/safetySheet';
-import { pressButton, waitForRoute } from '../../../test/steps';
+import { pressButton, typeText, waitForRoute } from '../../../test/steps';
 
 /** Mira also has an unread message in a chat, and is on Pulse, Moments and Chats, in that order. */
 async function showMiraEverywhere() {
@@ -94,7 +99,87 @@ describe('a block', () => {
   });
 });
 
+describe('a Moment whose author is in no live list, and blocks the viewer', () => {
+  const OTHER_MOMENT_TEXT = 'Chess in the park';
+
+  async function showStaleMoments() {
+    const position = createRandomPosition();
+    const [user, author] = await Promise.all([createUser(), createUser({ profile: { displayName: 'Mira' } })]);
+    for (const text of [MOMENT_TEXT, OTHER_MOMENT_TEXT]) await seedMoment(author, { text, cell: getCellId(position) });
+    const app = await renderApp({ user, position });
+    await app.navigate('Tabs', { screen: 'Moments' });
+    await screen.findByText(MOMENT_TEXT);
+    await callFunction('blockUser', author, { userId: user.id });
+    return app;
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('goes within a minute while it is on screen', async () => {
+    const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+    await showStaleMoments();
+    const minuteTimers = setIntervalSpy.mock.calls.filter(([, delay]) => delay === MINUTE_MS);
+
+    act(() => minuteTimers.forEach(([runTimer]) => runTimer()));
+
+    await screen.findByText('It’s quiet around here');
+  });
+
+  it('goes when the viewer returns to the tab', async () => {
+    const app = await showStaleMoments();
+    await app.navigate('Tabs', { screen: 'Chats' });
+
+    await app.navigate('Tabs', { screen: 'Moments' });
+
+    await screen.findByText('It’s quiet around here');
+  });
+
+  it('goes with the author’s other Moments when a reply is refused', async () => {
+    await showStaleMoments();
+    fireEvent.press(screen.getAllByRole('button', { name: /^Reply/ })[0]);
+    await typeText('Your reply', 'Count me in');
+
+    await pressButton('Send reply');
+
+    await screen.findByText('It’s quiet around here', { includeHiddenElements: true });
+  });
+});
+
+describe('the blocked list', () => {
+  const OLDEST_NAME = `Blocked ${SAFETY_LIST_PAGE_SIZE + 1}`;
+
+  async function openSecondPage() {
+    const user = await createUser();
+    await seedBlocks(user, SAFETY_LIST_PAGE_SIZE + 1);
+    await (await renderApp({ user })).navigate('BlockedList');
+    await screen.findByText('Blocked 1');
+    fireEvent.scroll(screen.getByTestId('blocked-list'), {
+      nativeEvent: { contentOffset: { x: 0, y: 2400 }, layoutMeasurement: {}, contentSize: {} },
+    });
+  }
+
+  it('loads an older page, whose blocks can be lifted', async () => {
+    await openSecondPage();
+    await pressButton(`Unblock ${OLDEST_NAME}`);
+
+    fireEvent.press(screen.getByLabelText('Unblock'));
+
+    await screen.findByText(`You unblocked ${OLDEST_NAME}`);
+    expect(screen.queryByText(OLDEST_NAME)).not.toBeOnTheScreen();
+  });
+});
+
 describe('an ended conversation', () => {
+  it('is reachable past the first page', async () => {
+    const user = await createUser();
+    await seedEndedChats(user, SAFETY_LIST_PAGE_SIZE + 1);
+    await (await renderApp({ user })).navigate('EndedConversations');
+
+    await pressButton('Show older');
+
+    await waitFor(() => expect(screen.getAllByText('Report')).toHaveLength(SAFETY_LIST_PAGE_SIZE + 1));
+  });
+
   it('results from Unmatch, which blocks nobody', async () => {
     const { app, user, chatId } = await showMiraEverywhere();
     await app.navigate('Conversation', { chatId });

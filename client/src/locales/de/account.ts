@@ -71,8 +71,9 @@ export const account: typeof english = {
   },
   export: {
     title: 'Meine Daten herunterladen',
-    subtitle: 'Profil, Nachrichten, Aktivität',
+    subtitle: 'Profil, Nachrichten, Medien',
     preparing: 'Deine Datei wird erstellt …',
+    progress: 'Medien laden: {{number, number}} von {{total, number}}',
   },
   deletion: {
     title: 'Konto löschen',

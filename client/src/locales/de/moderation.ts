@@ -3,6 +3,7 @@ import type { moderation as english } from '../en/moderation';
 export const moderation: typeof english = {
   openMenu: '{{name}} melden oder blockieren',
   unknownName: 'diese Person',
+  showOlder: 'Ältere anzeigen',
   menu: {
     subtitle: 'Die Person erfährt nicht, was du hier wählst.',
     reportContent: {

@@ -69,8 +69,9 @@ export const account = {
   },
   export: {
     title: 'Download my data',
-    subtitle: 'Profile, messages and activity',
+    subtitle: 'Profile, messages and media',
     preparing: 'Preparing your file…',
+    progress: 'Adding media: {{number, number}} of {{total, number}}',
   },
   deletion: {
     title: 'Delete account',

@@ -1,6 +1,7 @@
 export const moderation = {
   openMenu: 'Report or block {{name}}',
   unknownName: 'this person',
+  showOlder: 'Show older',
   menu: {
     subtitle: 'They’re never told what you choose here.',
     reportContent: {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlockedUserRow } from '../../components/moderation/BlockedUserRow';
+import { NextPageButton } from '../../components/moderation/NextPageButton';
 import { UnblockSheet } from '../../components/moderation/UnblockSheet';
 import {
   EmptyState,
@@ -20,7 +21,7 @@ import { getErrorText } from '../../locales/errorText';
 
 export function BlockedListScreen() {
   const { t } = useTranslation();
-  const { blockedUsers, savedAt, error, retry } = useBlockedUsers();
+  const { blockedUsers, savedAt, error, retry, hasNextPage, nextPage, removeUser } = useBlockedUsers();
   const [selectedUser, setSelectedUser] = useState<BlockedUser | null>(null);
   const isOffline = useIsOffline();
   const paddingBottom = useBottomInset();
@@ -54,10 +55,13 @@ export function BlockedListScreen() {
     }
     return (
       <FlashList
+        testID="blocked-list"
         data={blockedUsers}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item }) => <BlockedUserRow blockedUser={item} onUnblock={setSelectedUser} />}
         contentContainerStyle={{ paddingBottom }}
+        onEndReached={() => !isOffline && nextPage.run()}
+        ListFooterComponent={hasNextPage && !isOffline ? <NextPageButton action={nextPage} /> : null}
         ListHeaderComponent={
           <View className="gap-3 px-5 pb-4 pt-1">
             {isOffline && <OfflineBanner savedAt={savedAt} />}
@@ -71,7 +75,9 @@ export function BlockedListScreen() {
   return (
     <Screen header={<StackHeader title={t('moderation.blockedList.title')} />}>
       {renderContent()}
-      {selectedUser !== null && <UnblockSheet blockedUser={selectedUser} onClose={() => setSelectedUser(null)} />}
+      {selectedUser !== null && (
+        <UnblockSheet blockedUser={selectedUser} onUnblocked={removeUser} onClose={() => setSelectedUser(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { EndedConversation } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NextPageButton } from '../../components/moderation/NextPageButton';
 import { ReportConversationSheet } from '../../components/moderation/ReportConversationSheet';
 import {
   Button,
@@ -24,7 +25,7 @@ const formatShortDate = (timestamp: number) => formatDate(timestamp, { day: 'num
 
 export function EndedConversationsScreen() {
   const { t } = useTranslation();
-  const { conversations, error, reload, markReported } = useEndedConversations();
+  const { conversations, error, retry, markReported, hasNextPage, nextPage } = useEndedConversations();
   const [selectedChatId, setSelectedChatId] = useState<string | null>(null);
   const isOffline = useIsOffline();
 
@@ -54,7 +55,7 @@ export function EndedConversationsScreen() {
   function renderContent() {
     if (conversations === null) {
       if (error === null) return <SkeletonList count={3} />;
-      return <ErrorState isOffline={isOffline} message={getErrorText(error)} onRetry={reload} />;
+      return <ErrorState isOffline={isOffline} message={getErrorText(error)} onRetry={retry} />;
     }
     if (conversations.length === 0) {
       return (
@@ -69,6 +70,7 @@ export function EndedConversationsScreen() {
       <>
         <Text color="textMuted">{t('moderation.endedConversations.explanation')}</Text>
         <RowGroup footnote={t('moderation.endedConversations.footnote')}>{conversations.map(renderRow)}</RowGroup>
+        {hasNextPage && <NextPageButton action={nextPage} />}
       </>
     );
   }

@@ -1,9 +1,19 @@
-import type { ApiResponse, ExportCursor, ExportSections } from '@nearlight/common';
+import { idSchema, mediaKindSchema, type ApiResponse, type ExportCursor, type ExportSections } from '@nearlight/common';
+import { toByteArray } from 'base64-js';
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import * as z from 'zod';
 import { useAuthStore } from '../../stores/authStore';
 import { callApi } from '../callApi';
-import { deleteSharedFiles, shareJsonFile } from './shareJsonFile';
+import { createSharedArchive, deleteSharedFiles } from './sharedArchive';
 
-const EXPORT_FILE_NAME = 'nearlight-data.json';
+const FILE_EXTENSIONS = { image: 'jpg', voice: 'm4a' };
+
+const mediaRecordsSchema = z.array(z.looseObject({ id: idSchema, kind: mediaKindSchema }));
+
+export interface ExportProgress {
+  completedCount: number;
+  totalCount: number;
+}
 
 async function fetchAllSections(): Promise<ExportSections> {
   const sections: ExportSections = {};
@@ -16,8 +26,44 @@ async function fetchAllSections(): Promise<ExportSections> {
   return sections;
 }
 
-export async function downloadAccountData(): Promise<void> {
+/** Stores without compression, which JPEG and AAC have already. */
+function addFile(zip: Zip, path: string, bytes: Uint8Array): void {
+  const entry = new ZipPassThrough(path);
+  zip.add(entry);
+  entry.push(bytes, true);
+}
+
+/** Returns the file's path in the archive, or null when the server does not hand the file out. */
+async function addMediaFile(
+  zip: Zip,
+  { id, kind }: z.infer<typeof mediaRecordsSchema>[number],
+): Promise<string | null> {
+  if (kind === 'verification') return null;
+  const { base64 } = await callApi('exportMediaFile', { mediaId: id });
+  if (base64 === null) return null;
+  const path = `media/${id}.${FILE_EXTENSIONS[kind]}`;
+  addFile(zip, path, toByteArray(base64));
+  return path;
+}
+
+/** Writes the archive to disk one file at a time, so that memory use does not grow with the media, and shares it. */
+export async function downloadAccountData(onProgress: (progress: ExportProgress) => void): Promise<void> {
   const sections = await fetchAllSections();
   useAuthStore.getState().sessionSignal?.addEventListener('abort', deleteSharedFiles);
-  await shareJsonFile(EXPORT_FILE_NAME, JSON.stringify({ exportedAt: new Date().toISOString(), ...sections }, null, 2));
+  const archive = createSharedArchive('nearlight-data.zip');
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    archive.append(bytes);
+  });
+
+  const mediaRecords = mediaRecordsSchema.parse(sections.media);
+  const media = [];
+  for (const record of mediaRecords) {
+    onProgress({ completedCount: media.length, totalCount: mediaRecords.length });
+    media.push({ ...record, file: await addMediaFile(zip, record) });
+  }
+  const json = JSON.stringify({ exportedAt: new Date().toISOString(), ...sections, media }, null, 2);
+  addFile(zip, 'nearlight-data.json', strToU8(json));
+  zip.end();
+  await archive.share();
 }

@@ -45,14 +45,14 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Bilder im Chat verfallen 24 Stunden nach dem ersten Ansehen, ungeöffnet nach 30 Tagen. Bilder von Pro-Mitgliedern bleiben im Chat.',
           'Die Nachrichten eines beendeten Chats bleiben 28 Tage gespeichert, für beide unsichtbar, damit er noch gemeldet werden kann.',
           'Mitteilungen werden nach 30 Tagen gelöscht.',
-          'Ein aufgelöstes Match verfällt nach 30 Tagen. Eine Blockierung gilt, bis du sie aufhebst oder eines der beiden Konten gelöscht wird.',
+          'Ein aufgelöstes Match verfällt nach 30 Tagen. Eine Blockierung gilt, bis du sie aufhebst oder dein Konto löschst.',
           'Die Kopie eines Inhalts in einer Meldung wird 30 Tage nach deren Abschluss gelöscht, und binnen 30 Tagen, wenn die Person, von der er stammt, ihr Konto löscht.',
         ],
       },
       {
         heading: 'Wenn du dein Konto löschst',
         paragraphs: [
-          'Du verschwindest sofort für alle, und deine Daten werden binnen 30 Tagen gelöscht. Bis dahin behalten wir nur deine beendeten Chats, Inhalte und Vorgänge in der Moderation und den Vermerk, dass das Konto gelöscht wird. In den Wiederherstellungskopien unserer Datenbank können gelöschte Daten bis zu 7 Tage verbleiben.',
+          'Du verschwindest sofort für alle, und deine Daten werden binnen 30 Tagen gelöscht. Bis dahin behalten wir nur deine beendeten Chats, Inhalte und Vorgänge in der Moderation und den Vermerk, dass das Konto gelöscht wird. Hat dich jemand blockiert, bleibt in der Liste dieser Person ein Eintrag mit einer Zufallsnummer und ohne deinen Namen, damit sie nicht erfährt, dass du gegangen bist. In den Wiederherstellungskopien unserer Datenbank können gelöschte Daten bis zu 7 Tage verbleiben.',
           'Der Hashwert deiner E-Mail-Adresse überdauert das Konto, damit sich niemand durch Löschen einer Meldung oder Sperre entzieht. Wir behalten ihn:',
         ],
         bullets: [

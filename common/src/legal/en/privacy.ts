@@ -42,14 +42,14 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Chat images expire 24 hours after they are first viewed, or after 30 days if never viewed. Images sent by a Pro member stay with the chat.',
           'The messages of an ended chat are kept for 28 days, hidden from both members, so that the chat can still be reported.',
           'Notifications are deleted after 30 days.',
-          'An unmatch lapses after 30 days. A block lasts until you lift it or either account is deleted.',
+          'An unmatch lapses after 30 days. A block lasts until you lift it or delete your account.',
           'The copy of content in a report is deleted 30 days after the report is resolved, and within 30 days of its author deleting their account.',
         ],
       },
       {
         heading: 'When you delete your account',
         paragraphs: [
-          'You disappear for everyone at once, and your data is erased within 30 days. Until then we hold only your ended chats, content and records in moderation, and the record that the account is being deleted. Erased data can remain in our database’s recovery copies for up to 7 days.',
+          'You disappear for everyone at once, and your data is erased within 30 days. Until then we hold only your ended chats, content and records in moderation, and the record that the account is being deleted. If someone has blocked you, their list keeps an entry with a random number and without your name, so that it does not show that you left. Erased data can remain in our database’s recovery copies for up to 7 days.',
           'The keyed hash of your e-mail address outlives the account, so that deleting it is no escape from a report or a ban. We keep it:',
         ],
         bullets: [

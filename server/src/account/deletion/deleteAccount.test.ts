@@ -16,6 +16,7 @@ import { createNearbyUser, getPulseFeed, HOME_CELL } from '../../../test/presenc
 import { findCollectionsContaining, listDeclaredCollections } from '../../../test/scanDatabase';
 import { createUser, getProfile, getUser } from '../../../test/users';
 import { getMessages } from '../../chat/collections';
+import { getBlocks } from '../../moderation/collections';
 import { getAccountDeletions } from '../collections';
 import { continueAccountDeletions, DELETION_RETRY_DELAY_MS } from './deleteAccount';
 
@@ -68,6 +69,7 @@ describe('an account with data in every collection', () => {
     expect(await findTraces(account)).toEqual([
       'accountDeletions',
       'auditLog',
+      'blocks',
       'chats',
       'emailAccounts',
       'hiddenContent',
@@ -79,12 +81,14 @@ describe('an account with data in every collection', () => {
     ]);
   });
 
-  it('leaves no trace in Firestore, the media store or Auth after the reporting period', async () => {
+  it('leaves only its id in another user’s block after the reporting period', async () => {
     await requestDeletion(account.user);
 
     await runJobAfter(FINAL_RUN_DELAY_MS);
 
-    expect(await findTraces(account)).toEqual([]);
+    expect(await findTraces(account)).toEqual(['blocks']);
+    expect(await findCollectionsContaining([OWN_TEXT])).toEqual([]);
+    expect((await getBlocks(database).get()).docs.map((block) => block.data().blockerId)).toEqual([account.blocker.id]);
     expect(await countDocuments(database.collection('mediaObjects'))).toBe(0);
     await expect(getAuth().getUser(account.user.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   });
@@ -107,7 +111,7 @@ describe('an account with data in every collection', () => {
       }
 
       expect(runCount).toBeGreaterThan(5);
-      expect(await findTraces(account)).toEqual([]);
+      expect(await findTraces(account)).toEqual(['blocks']);
     },
     LONG_TIMEOUT_MS,
   );

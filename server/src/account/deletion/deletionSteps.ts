@@ -6,17 +6,18 @@ import type { ServerContext } from '../../core/context';
 import { getRateLimits } from '../../core/rateLimit';
 import { purgeUnusedUploads } from '../../media/deleteMedia';
 import { getBlocks } from '../../moderation/collections';
+import { eraseBlockedNames } from '../../moderation/eraseBlockedNames';
+import { deleteHiddenUserEntries } from '../../moderation/hiddenUsers';
 import { eraseModerationRecords } from '../../moderation/reports/purgeEvidence';
 import { getMoments, getReplies } from '../../moments/collections';
 import { getAllNotifications, getNearbyAlerts, getPushTokens } from '../../notifications/collections';
 import { removeCardFromAllFeeds } from '../../pulse/removeCard';
 import { getPairs, getSparks } from '../../sparks/collections';
 import { getSplitPicks } from '../../split/collections';
-import { getSplitDecks } from '../../split/splitDeck';
+import { removeUserFromDecks } from '../../split/splitDeck';
 import {
   closeOpenChats,
   deleteAuthUser,
-  deleteHiddenUserEntries,
   deleteOwnDocuments,
   deleteReceivedReplies,
   deleteUserSubcollections,
@@ -50,9 +51,9 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteMatches(getNearbyAlerts, 'userIds', 'array-contains'),
   deleteMatches(getSplitPicks, 'pickerId'),
   deleteMatches(getSplitPicks, 'pickedId'),
-  deleteMatches(getSplitDecks, 'userIds', 'array-contains'),
+  removeUserFromDecks,
   deleteMatches(getBlocks, 'blockerId'),
-  deleteMatches(getBlocks, 'blockedId'),
+  eraseBlockedNames,
   deleteHiddenUserEntries,
   deleteMatches(getPurchases, 'userId'),
   deleteMatches(getPasskeys, 'userId'),

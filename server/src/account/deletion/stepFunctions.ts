@@ -1,17 +1,16 @@
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
-import { FieldValue } from 'firebase-admin/firestore';
 import { closeChat } from '../../chat/closeChat';
 import { getChats } from '../../chat/collections';
 import { purgeChats } from '../../chat/purgeChats';
 import { deleteInBatches } from '../../core/batches';
 import type { ServerContext } from '../../core/context';
 import { getModerators } from '../../moderation/collections';
-import { getHiddenUsers } from '../../moderation/hiddenUsers';
 import { getReplies } from '../../moments/collections';
 import { deleteContent } from '../../moments/deleteMoments';
 import { getProfiles } from '../../profile/collections';
 import { getPresences, getPulseFeeds } from '../../pulse/collections';
 import { getWallets } from '../../sparks/collections';
+import { getSplitDecks } from '../../split/splitDeck';
 import { getVerifications } from '../../verification/collections';
 import { getUsers } from '../collections';
 
@@ -23,6 +22,7 @@ const OWN_DOCUMENT_COLLECTIONS = [
   getProfiles,
   getPresences,
   getPulseFeeds,
+  getSplitDecks,
   getWallets,
   getVerifications,
   getModerators,
@@ -59,21 +59,6 @@ export async function purgeUserChats(context: ServerContext, userId: string): Pr
 
 export async function deleteReceivedReplies({ database }: ServerContext, userId: string): Promise<void> {
   await deleteContent(getReplies(database).where('recipientId', '==', userId), 'momentReply');
-}
-
-/** The user's own document goes last, because it is the only index of the mirrored entries. */
-export async function deleteHiddenUserEntries({ database }: ServerContext, userId: string): Promise<void> {
-  const reference = getHiddenUsers(database).doc(userId);
-  for (const entry of (await reference.get()).data()?.entries ?? []) {
-    const otherReference = getHiddenUsers(database).doc(entry.userId);
-    await database.runTransaction(async (transaction) => {
-      const mirroredEntries = (await transaction.get(otherReference)).data()?.entries ?? [];
-      const staleEntries = mirroredEntries.filter((mirroredEntry) => mirroredEntry.userId === userId);
-      if (staleEntries.length > 0)
-        transaction.update(otherReference, { entries: FieldValue.arrayRemove(...staleEntries) });
-    });
-  }
-  await reference.delete();
 }
 
 export async function deleteAuthUser(_context: ServerContext, userId: string): Promise<void> {

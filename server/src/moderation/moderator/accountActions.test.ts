@@ -1,4 +1,4 @@
-import { DAY_MS, type User } from '@nearlight/common';
+import { DAY_MS, SAFETY_LIST_PAGE_SIZE, type User } from '@nearlight/common';
 import { callFunction, createPublicContext } from '../../../test/context';
 import { database } from '../../../test/database';
 import { createUsersWithChat, getChatSummary, listMessages, sendText } from '../../../test/messages';
@@ -221,6 +221,22 @@ describe('listSuspendedUsers', () => {
   it('does not reveal an account that is not suspended', async () => {
     await signIn('max@example.com');
 
-    expect(await callAsModerator('listSuspendedUsers', moderator, { email: 'max@example.com' })).toEqual({ users: [] });
+    expect(await callAsModerator('listSuspendedUsers', moderator, { email: 'max@example.com' })).toEqual({
+      users: [],
+      nextCursor: null,
+    });
+  });
+
+  it('lists each suspended account once across pages', async () => {
+    const suspendedUsers = await Promise.all(
+      Array.from({ length: SAFETY_LIST_PAGE_SIZE + 1 }, () => createUser({ status: 'suspended' })),
+    );
+
+    const firstPage = await callAsModerator('listSuspendedUsers', moderator, {});
+    const secondPage = await callAsModerator('listSuspendedUsers', moderator, { cursor: firstPage.nextCursor });
+
+    const listedIds = [...firstPage.users, ...secondPage.users].map(({ id }) => id);
+    expect(listedIds).toEqual(suspendedUsers.map(({ id }) => id).sort());
+    expect(secondPage.nextCursor).toBeNull();
   });
 });

@@ -11,6 +11,7 @@ import { getAllNotifications } from '../../notifications/collections';
 import { getPresences, getPulseFeeds } from '../../pulse/collections';
 import { removeCardFromAllFeeds } from '../../pulse/removeCard';
 import { getPairs, getSparks, type Pair } from '../../sparks/collections';
+import { eraseBlockedNames } from '../eraseBlockedNames';
 
 const CONCURRENT_PAIR_COUNT = 10;
 
@@ -72,6 +73,7 @@ export async function applySuspension(context: ServerContext, userId: string): P
   await Promise.all([
     removeCardFromAllFeeds(context, userId),
     updatePairs(context, userId),
+    eraseBlockedNames(context, userId),
     deleteInBatches(getAllNotifications(database).where('actorId', '==', userId)),
     getPresences(database).doc(userId).delete(),
     getPulseFeeds(database).doc(userId).delete(),

@@ -1,11 +1,11 @@
 import {
-  MAX_MODERATED_USER_COUNT,
+  SAFETY_LIST_PAGE_SIZE,
   type ApiResponse,
   type ModeratedUser,
   type ParsedRequest,
   type User,
 } from '@nearlight/common';
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
 import { getAge } from '../../account/getAge';
 import { getEmailAccounts, hashEmailAddress } from '../../auth/collections';
@@ -59,16 +59,22 @@ export function getModeratedUsers(
 /** `email` finds the account behind an appeal. It finds no other account, so it does not reveal who is a user. */
 export async function listSuspendedUsers(
   context: ServerContext,
-  { email }: ParsedRequest<'listSuspendedUsers'>,
+  { email, cursor }: ParsedRequest<'listSuspendedUsers'>,
 ): Promise<ApiResponse<'listSuspendedUsers'>> {
   const { database } = context;
-  let query = getUsers(database).where('status', '==', 'suspended').limit(MAX_MODERATED_USER_COUNT);
+  let query = getUsers(database).where('status', '==', 'suspended').orderBy(FieldPath.documentId());
   if (email !== undefined) {
     const emailAccount = (await getEmailAccounts(database).doc(hashEmailAddress(context, email)).get()).data();
-    if (emailAccount === undefined) return { users: [] };
+    if (emailAccount === undefined) return { users: [], nextCursor: null };
     query = query.where('id', '==', emailAccount.userId);
   }
-  return getModeratedUsers(context, { userIds: (await query.get()).docs.map(({ id }) => id) });
+  if (cursor !== null) query = query.startAfter(cursor);
+
+  // The extra document shows whether another page exists.
+  const { docs } = await query.limit(SAFETY_LIST_PAGE_SIZE + 1).get();
+  const userIds = docs.slice(0, SAFETY_LIST_PAGE_SIZE).map(({ id }) => id);
+  const { users } = await getModeratedUsers(context, { userIds });
+  return { users, nextCursor: docs.length > userIds.length ? (userIds.at(-1) ?? null) : null };
 }
 
 /** Signs only a report's copy, or media that is flagged or hidden. No other media of a chat is open to a moderator. */

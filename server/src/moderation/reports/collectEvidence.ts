@@ -25,7 +25,7 @@ interface ReportedContent extends Pick<ModerationTarget, 'parentId' | 'authorId'
   entries: EvidenceEntry[];
 }
 
-type ContentReader = (context: RequestContext, request: ReportRequest) => Promise<ReportedContent | null>;
+type ContentReader = (context: RequestContext, request: ReportRequest) => Promise<ReportedContent | 'gone' | null>;
 
 function createTextEntry(text: string | null, createdAt: number): EvidenceEntry {
   return { kind: 'text', text, mediaKey: null, isByAuthor: true, createdAt };
@@ -57,7 +57,10 @@ async function readConversation(context: RequestContext, chatId: string): Promis
   return { authorId, parentId: chatId, entries: entries.reverse().map(truncateEntry) };
 }
 
-/** Each reader returns null when the target does not exist or was not addressed to the caller. */
+/**
+ * Each reader returns null when the caller may not report the target, and `gone` when a target that a deletion removes
+ * and a block keeps does not exist.
+ */
 const READERS: Record<ReportRequest['targetType'], ContentReader> = {
   conversation: (context, { targetId }) => readConversation(context, targetId),
 
@@ -67,25 +70,27 @@ const READERS: Record<ReportRequest['targetType'], ContentReader> = {
       return content?.authorId === targetId ? content : null;
     }
     const { exists } = await getUsers(context.database).doc(targetId).get();
-    return exists ? { authorId: targetId, parentId: null, entries: [] } : null;
+    return exists ? { authorId: targetId, parentId: null, entries: [] } : 'gone';
   },
 
   async moment({ database }, { targetId }) {
     const moment = (await getMoments(database).doc(targetId).get()).data();
-    if (moment === undefined) return null;
+    if (moment === undefined) return 'gone';
     return { authorId: moment.authorId, parentId: null, entries: [createTextEntry(moment.text, moment.createdAt)] };
   },
 
   async momentReply({ database, userId }, { targetId }) {
     const reply = (await getReplies(database).doc(targetId).get()).data();
-    if (reply?.recipientId !== userId) return null;
+    if (reply === undefined) return 'gone';
+    if (reply.recipientId !== userId) return null;
     const entries = [createTextEntry(reply.text, reply.createdAt)];
     return { authorId: reply.senderId, parentId: reply.momentId, entries };
   },
 
   async spark({ database, userId }, { targetId }) {
     const spark = (await getSparks(database).doc(targetId).get()).data();
-    if (spark?.toId !== userId) return null;
+    if (spark === undefined) return 'gone';
+    if (spark.toId !== userId) return null;
     return { authorId: spark.fromId, parentId: null, entries: [createTextEntry(spark.message, spark.createdAt)] };
   },
 
@@ -100,13 +105,20 @@ const READERS: Record<ReportRequest['targetType'], ContentReader> = {
   },
 };
 
-/** Returns the target of a report and its content. A conversation becomes a report of its other user. */
+/**
+ * Returns the target of a report and its content, or null when nobody is left to report. A conversation becomes a
+ * report of its other user. So does content that is gone, since an error would tell a deletion from a block.
+ */
 export async function collectEvidence(
   context: RequestContext,
   request: ReportRequest,
-): Promise<{ target: ModerationTarget; entries: EvidenceEntry[] }> {
+): Promise<{ target: ModerationTarget; entries: EvidenceEntry[] } | null> {
   const { targetType, targetId } = request;
   const content = await READERS[targetType](context, request);
+  if (content === 'gone') {
+    if (request.authorId === undefined) return null;
+    return collectEvidence(context, { targetType: 'user', targetId: request.authorId, reason: request.reason });
+  }
   if (content === null) {
     throw new ApiError('reportTargetUnavailable', `The caller cannot report ${targetType} ${targetId}.`);
   }

@@ -140,6 +140,21 @@ describe('access', () => {
     ]);
   });
 
+  it('reports the author of a Moment that has been deleted', async () => {
+    const author = await createUser();
+    const moment = await seedMoment(author);
+    await callFunction('deleteMoment', author, { momentId: moment.id });
+
+    await fileReport(await createUser(), {
+      targetType: 'moment',
+      targetId: moment.id,
+      authorId: author.id,
+      note: 'Rude',
+    });
+
+    expect(await listReports()).toMatchObject([{ targetType: 'user', targetId: author.id, note: 'Rude' }]);
+  });
+
   it("refuses another pair's conversation", async () => {
     const { chatId } = await createUsersWithChat();
 

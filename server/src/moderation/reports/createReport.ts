@@ -2,7 +2,7 @@ import { DAY_MS, type ParsedRequest } from '@nearlight/common';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { RequestContext } from '../../core/context';
 import { deriveDocumentId } from '../../core/identifiers';
-import { readRateLimit, type RateLimit } from '../../core/rateLimit';
+import { enforceRateLimit, readRateLimit, type RateLimit } from '../../core/rateLimit';
 import { copyMediaAsEvidence } from '../../media/copyMediaAsEvidence';
 import { getProfiles } from '../../profile/collections';
 import { getReports } from '../collections';
@@ -16,7 +16,10 @@ export async function createReport(context: RequestContext, request: ParsedReque
   const reference = getReports(database).doc(reportId);
   const getCopyId = (mediaId: string) => createNameBasedUuid(mediaId, reportId);
 
-  const { target, entries } = await collectEvidence(context, request);
+  const reportedContent = await collectEvidence(context, request);
+  // The account is erased. The call succeeds and counts like any other, so that it does not reveal that.
+  if (reportedContent === null) return enforceRateLimit(context, REPORT_RATE_LIMIT, userId);
+  const { target, entries } = reportedContent;
   const profile = (await getProfiles(database).doc(target.authorId).get()).data();
 
   const storedEvidence = await database.runTransaction(async (transaction) => {

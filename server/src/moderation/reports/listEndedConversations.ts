@@ -1,26 +1,59 @@
-import { REPORTING_PERIOD_MS, type ApiResponse } from '@nearlight/common';
+import {
+  REPORTING_PERIOD_MS,
+  SAFETY_LIST_PAGE_SIZE,
+  type ApiResponse,
+  type EndedConversation,
+  type ParsedRequest,
+} from '@nearlight/common';
+import { FieldPath } from 'firebase-admin/firestore';
 import { getChats } from '../../chat/collections';
 import type { RequestContext } from '../../core/context';
 import { getReports } from '../collections';
 
-const MAX_LISTED_COUNT = 200;
+type Request = ParsedRequest<'listEndedConversations'>;
 
-export async function listEndedConversations({
-  database,
-  userId,
-  now,
-}: RequestContext): Promise<ApiResponse<'listEndedConversations'>> {
-  const retentionStart = now - REPORTING_PERIOD_MS;
-  const endedChats = getChats(database).where('closedAt', '>', retentionStart).orderBy('closedAt', 'desc');
-  const [chatsAsSender, chatsAsRecipient, reports] = await Promise.all([
-    endedChats.where('userA', '==', userId).limit(MAX_LISTED_COUNT).get(),
-    endedChats.where('userB', '==', userId).limit(MAX_LISTED_COUNT).get(),
-    getReports(database).where('reporterId', '==', userId).where('createdAt', '>', retentionStart).get(),
-  ]);
-  const reportedChatIds = new Set(reports.docs.map((snapshot) => snapshot.data().parentId));
-  const conversations = [...chatsAsSender.docs, ...chatsAsRecipient.docs].map((snapshot) => {
-    const { id, createdAt, closedAt } = snapshot.data();
-    return { chatId: id, startedAt: createdAt, endedAt: closedAt ?? now, isReported: reportedChatIds.has(id) };
-  });
-  return { conversations: conversations.sort((first, second) => second.endedAt - first.endedAt) };
+type EndedChat = Omit<EndedConversation, 'isReported'>;
+
+/** Returns the chats after `cursor`, newest first: a page, and at least one more if another page exists. */
+async function findEndedChats({ database, userId, now }: RequestContext, { cursor }: Request): Promise<EndedChat[]> {
+  const snapshots = await Promise.all(
+    ['userA', 'userB'].map((field) => {
+      const query = getChats(database)
+        .where(field, '==', userId)
+        .where('closedAt', '>', now - REPORTING_PERIOD_MS)
+        .orderBy('closedAt', 'desc')
+        .orderBy(FieldPath.documentId(), 'desc')
+        .limit(SAFETY_LIST_PAGE_SIZE + 1);
+      return (cursor === null ? query : query.startAfter(cursor.endedAt, cursor.chatId)).get();
+    }),
+  );
+  return snapshots
+    .flatMap(({ docs }) => docs.map((snapshot) => snapshot.data()))
+    .map(({ id, createdAt, closedAt }) => ({ chatId: id, startedAt: createdAt, endedAt: closedAt ?? now }))
+    .sort((first, second) => second.endedAt - first.endedAt || (first.chatId < second.chatId ? 1 : -1));
+}
+
+async function addReportStates({ database, userId }: RequestContext, chats: EndedChat[]): Promise<EndedConversation[]> {
+  if (chats.length === 0) return [];
+  const chatIds = chats.map(({ chatId }) => chatId);
+  const { docs } = await getReports(database).where('reporterId', '==', userId).where('parentId', 'in', chatIds).get();
+  const reports = docs.map((snapshot) => snapshot.data());
+  return chats.map((chat) => ({
+    ...chat,
+    // An earlier report lacks the messages that followed it, which must stay reportable.
+    isReported: reports.some(({ parentId, createdAt }) => parentId === chat.chatId && createdAt >= chat.endedAt),
+  }));
+}
+
+export async function listEndedConversations(
+  context: RequestContext,
+  request: Request,
+): Promise<ApiResponse<'listEndedConversations'>> {
+  const chats = await findEndedChats(context, request);
+  const page = chats.slice(0, SAFETY_LIST_PAGE_SIZE);
+  const lastChat = chats.length > page.length ? page.at(-1) : undefined;
+  return {
+    conversations: await addReportStates(context, page),
+    nextCursor: lastChat === undefined ? null : { endedAt: lastChat.endedAt, chatId: lastChat.chatId },
+  };
 }

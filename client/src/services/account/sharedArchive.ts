@@ -5,12 +5,14 @@ function getSharedDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
 }
 
-/** Opens the share sheet. The file stays until deleteSharedFiles, since an Android app can read it much later. */
-export async function shareJsonFile(fileName: string, json: string): Promise<void> {
+/** Creates an empty ZIP file. It stays until deleteSharedFiles, since an Android app can read it much later. */
+export function createSharedArchive(fileName: string) {
   const file = new File(getSharedDirectory(), fileName);
   file.create({ intermediates: true, overwrite: true });
-  file.write(json);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  return {
+    append: (bytes: Uint8Array<ArrayBuffer>) => file.write(bytes, { append: true }),
+    share: () => shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
+  };
 }
 
 export function deleteSharedFiles(): void {
