@@ -1,6 +1,17 @@
 Object.assign(process.env, require('./dev/emulatorEnvironment'));
+// Tests that derive a date from the clock then agree with their users' time zone, on any machine.
+process.env.TZ = 'Europe/Berlin';
 
 const ESBUILD_TRANSFORMER = '<rootDir>/dev/jest/esbuildTransformer.js';
+
+// These libraries use no Flow and need no Babel plugin in Jest, so esbuild compiles them.
+const ESBUILD_LIBRARIES = [
+  '@?firebase',
+  '@react-navigation',
+  '@shopify',
+  'react-native-(keyboard-controller|reanimated|screens|svg|worklets)',
+  'standard-navigation',
+].join('|');
 
 function createNodeProject(workspace) {
   return {
@@ -8,6 +19,7 @@ function createNodeProject(workspace) {
     roots: [`<rootDir>/${workspace}`],
     testMatch: ['**/*.test.ts'],
     modulePathIgnorePatterns: [`<rootDir>/${workspace}/dist`],
+    testEnvironment: '<rootDir>/dev/jest/nodeEnvironment.js',
     transform: { '\\.tsx?$': ESBUILD_TRANSFORMER },
   };
 }
@@ -15,6 +27,10 @@ function createNodeProject(workspace) {
 function createPhoneProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const { '\\.[jt]sx?$': babelTransform, ...assetTransform } = preset.transform;
+  const babelOptions = {
+    caller: { ...babelTransform[1].caller, engine: 'hermes' },
+    configFile: require.resolve('./client/babel.config'),
+  };
   return {
     ...preset,
     displayName: platform,
@@ -27,16 +43,17 @@ function createPhoneProject(platform) {
       '<rootDir>/client/test/setup/mocks.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/client/test/setup/testingLibrary.ts'],
-    moduleNameMapper: { ...preset.moduleNameMapper, '\\.css$': '<rootDir>/dev/jest/emptyModule.js' },
+    // The preset's mappings change no path here, and a mapped import bypasses Jest's resolution cache.
+    moduleNameMapper: { '\\.css$': '<rootDir>/dev/jest/emptyModule.js' },
     // The first matching pattern applies.
     transform: {
       [`^${__dirname}/(dev/)?server/.*\\.ts$`]: '<rootDir>/dev/jest/outsideSandboxTransformer.js',
-      '/node_modules/@?firebase/.*\\.js$|\\.mjs$': ESBUILD_TRANSFORMER,
-      '\\.[jt]sx?$': ['babel-jest', { ...babelTransform[1], configFile: require.resolve('./client/babel.config') }],
+      [`(/node_modules/(${ESBUILD_LIBRARIES})|^${__dirname}/common)/.*\\.[jt]sx?$|\\.mjs$`]: ESBUILD_TRANSFORMER,
+      '\\.[jt]sx?$': ['babel-jest', babelOptions],
       ...assetTransform,
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@?firebase|@shopify|.*\\.mjs$)',
+      `/node_modules/(?!@?react-native|@?expo|${ESBUILD_LIBRARIES}|.*\\.mjs$)`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
   };

@@ -9,6 +9,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
+import { setImmediate } from 'node:timers/promises';
 import { createApp } from '../src/createApp';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { getServices, type Services } from '../src/services/services';
@@ -41,6 +42,12 @@ afterEach(async () => {
   await AsyncStorage.clear();
   resetDevice();
 });
+
+/** Awaiting act() itself would keep its scope open, and React warns of each listener that fires meanwhile. */
+function runAction(action: () => void): Promise<void> {
+  act(action);
+  return setImmediate();
+}
 
 function waitForNavigator(): Promise<void> {
   return waitFor(() => expect(navigationRef.isReady()).toBe(true));
@@ -87,11 +94,12 @@ export async function renderApp({
     fakes,
     network,
     signIn,
-    goOffline: () => act(() => device.setState({ isConnected: false })),
-    goOnline: () => act(() => device.setState({ isConnected: true })),
-    moveToBackground: () => act(() => device.setState({ appState: 'background' })),
-    moveToForeground: () => act(() => device.setState({ appState: 'active' })),
-    navigate: (...route: Parameters<typeof navigationRef.navigate>) => act(() => navigationRef.navigate(...route)),
+    goOffline: () => runAction(() => device.setState({ isConnected: false })),
+    goOnline: () => runAction(() => device.setState({ isConnected: true })),
+    moveToBackground: () => runAction(() => device.setState({ appState: 'background' })),
+    moveToForeground: () => runAction(() => device.setState({ appState: 'active' })),
+    navigate: (...route: Parameters<typeof navigationRef.navigate>) =>
+      runAction(() => navigationRef.navigate(...route)),
 
     /** Ends the app and launches it again. Device storage and the fakes keep their state. */
     async restart(whileStopped?: () => unknown) {

@@ -1,9 +1,11 @@
-const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { require: requireTypeScript } = require('tsx/cjs/api');
 const XMLHttpRequest = require('xhr2');
+const NodeEnvironment = require('./nodeEnvironment');
 
 /** jest-expo has no network. This environment hands the sandbox Node's, and a way to load server modules. */
-module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+module.exports = class PhoneEnvironment extends NodeEnvironment {
+  customExportConditions = ['require', 'react-native'];
+
   constructor(...constructorArguments) {
     super(...constructorArguments);
     this.global.nodeNetwork = { fetch, Headers, Request, Response, XMLHttpRequest };

@@ -29,3 +29,10 @@ Object.assign(globalThis, fetchClasses, {
     }
   },
 });
+
+// Each export of react-native is a getter that calls require(). Jest's require() is slow, and every element reads one.
+const reactNative = jest.requireActual('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}

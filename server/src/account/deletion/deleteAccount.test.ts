@@ -1,7 +1,6 @@
 import { DAY_MS, MINUTE_MS, REPORTING_PERIOD_MS } from '@nearlight/common';
 import { getAuth } from 'firebase-admin/auth';
 import { WriteBatch } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions';
 import { createTestAdapters } from '../../../test/adapters';
 import { createChat } from '../../../test/chats';
 import { callFunction, createPublicContext } from '../../../test/context';
@@ -44,7 +43,7 @@ async function countDocuments(query) {
 }
 
 function silenceErrorLog() {
-  jest.spyOn(logger, 'error').mockImplementation(() => {});
+  jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation(() => {});
 }
 
 afterEach(() => jest.restoreAllMocks());
