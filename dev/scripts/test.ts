@@ -1,90 +1,68 @@
-import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import path from 'node:path';
-import * as z from 'zod';
 import { ensureTestBackend } from './backend';
-import { ROOT_DIRECTORY, runProcess, runScript } from './processes';
+import { runScript } from './processes';
+import {
+  BROWSER_STEP,
+  createJestStep,
+  createScriptStep,
+  findTestFiles,
+  REPORT_DIRECTORY,
+  runStep,
+  type Step,
+  type StepResult,
+} from './testSteps';
 
-interface Counts {
-  passedCount: number;
-  failedCount: number;
-}
-
-interface Step {
-  name: string;
-  command: string[];
-  /** The JSON report that the command writes to REPORT_DIRECTORY. A step without one counts as one test. */
-  report?: { fileName: string; schema: z.ZodType<Counts> };
-}
-
-const REPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'test-results');
 // More workers only queue at the emulators.
-const WORKER_COUNT = Math.min(availableParallelism(), 3);
+const WORKER_OPTION = `--maxWorkers=${Math.min(availableParallelism(), 3)}`;
 
 // Both presets run the same JavaScript, so Android repeats only the acceptance checks, the entries and its own branches.
-const ANDROID_TEST_PATTERN = 'acceptance \\d+:|boots the|Android';
+const ANDROID_TEST_PATTERN = /acceptance \d+:|boots the|Android/i;
 
-const jestReportSchema = z
-  .object({ numPassedTests: z.number(), numFailedTests: z.number(), numRuntimeErrorTestSuites: z.number() })
-  .transform((report) => ({
-    passedCount: report.numPassedTests,
-    failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
-  }));
+/** Loads the app and runs no test. With an empty cache, each worker would otherwise compile all of it. */
+const COMPILE_STEP: Step = {
+  name: 'app compilation',
+  command: ['jest', 'client/src/createApp.test', '--testNamePattern=^$', '--selectProjects', 'ios'],
+};
 
-const playwrightReportSchema = z
-  .object({ stats: z.object({ expected: z.number(), unexpected: z.number() }) })
-  .transform(({ stats }) => ({ passedCount: stats.expected, failedCount: stats.unexpected }));
+const WEB_EXPORT_STEP: Step = { name: 'web export', command: ['tsx', 'e2e/support/exportWeb.ts'] };
 
-function createJestStep(name: string, projects: string[], extraOptions: string[] = []): Step {
-  const fileName = `jest-${name}.json`;
-  const options = [`--maxWorkers=${WORKER_COUNT}`, '--json', `--outputFile=${path.join(REPORT_DIRECTORY, fileName)}`];
-  return {
-    name: `${name} tests`,
-    command: ['jest', ...options, ...extraOptions, '--selectProjects', ...projects],
-    report: { fileName, schema: jestReportSchema },
-  };
+/** Names its files, since Jest loads the app for a file even if it skips each of its tests. */
+function createAndroidStep(): Step {
+  const options = ['--runInBand', `--testNamePattern=${ANDROID_TEST_PATTERN.source}`];
+  return createJestStep('android', ['android'], [...findTestFiles('ios', ANDROID_TEST_PATTERN), ...options]);
 }
 
-const STATIC_STEPS: Step[] = ['lint', 'format:check', 'typecheck', 'knip'].map((name) => ({
-  name,
-  command: ['npm', 'run', '--silent', name],
-}));
-
-const EMULATOR_STEPS: Step[] = [
-  createJestStep('node', ['common', 'server', 'dev']),
-  createJestStep('ios', ['ios']),
-  createJestStep('android', ['android'], [`--testNamePattern=${ANDROID_TEST_PATTERN}`]),
-  {
-    name: 'browser tests',
-    command: ['playwright', 'test', '--config=e2e', '--project=flows'],
-    report: { fileName: 'playwright.json', schema: playwrightReportSchema },
-  },
-];
-
-function readCounts({ report }: Step, hasPassed: boolean): Counts {
-  const reportPath = report && path.join(REPORT_DIRECTORY, report.fileName);
-  if (!reportPath || !existsSync(reportPath))
-    return { passedCount: Number(hasPassed), failedCount: Number(!hasPassed) };
-  const { passedCount, failedCount } = report.schema.parse(JSON.parse(readFileSync(reportPath, 'utf8')));
-  // A runner can also fail outside any test.
-  return { passedCount, failedCount: Math.max(failedCount, Number(!hasPassed)) };
+/** The phone and browser tests share a database and its moderation queue, so their steps run one at a time. */
+async function runAppTests(backend: Promise<void>, webExport: Promise<StepResult>): Promise<StepResult[]> {
+  const [compilation] = await Promise.all([runStep(COMPILE_STEP), backend]);
+  return [
+    compilation,
+    await runStep(createJestStep('ios', ['ios'], [WORKER_OPTION])),
+    await runStep(createAndroidStep()),
+    await webExport,
+    await runStep(BROWSER_STEP),
+  ];
 }
 
-async function runStep(step: Step): Promise<Counts & { summary: string }> {
-  const [command = '', ...commandArguments] = step.command;
-  const startTime = Date.now();
-  console.log(`Running ${step.name}`);
-  const counts = readCounts(step, (await runProcess(command, commandArguments)) === 0);
-  const seconds = Math.round((Date.now() - startTime) / 1000);
-  return { ...counts, summary: `${counts.failedCount === 0 ? 'ok    ' : 'FAILED'} ${step.name} (${seconds} s)` };
+async function runOtherSteps(backend: Promise<void>, webExport: Promise<StepResult>): Promise<StepResult[]> {
+  const results: StepResult[] = [];
+  await webExport;
+  for (const name of ['typecheck', 'lint', 'format:check', 'knip']) results.push(await runStep(createScriptStep(name)));
+  await backend;
+  return [...results, await runStep(createJestStep('node', ['common', 'server', 'dev'], [WORKER_OPTION]))];
 }
 
 runScript(async () => {
   rmSync(REPORT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(REPORT_DIRECTORY);
+  // Compilers and React allocate many short-lived objects, which a larger young generation collects less often.
+  process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
-  const [results] = await Promise.all([Promise.all(STATIC_STEPS.map(runStep)), ensureTestBackend()]);
-  for (const step of EMULATOR_STEPS) results.push(await runStep(step));
+  // Two sequences run at once, so that one uses the CPU while the other waits for an emulator.
+  const backend = ensureTestBackend();
+  const webExport = runStep(WEB_EXPORT_STEP);
+  const results = (await Promise.all([runOtherSteps(backend, webExport), runAppTests(backend, webExport)])).flat();
 
   const passedCount = results.reduce((sum, result) => sum + result.passedCount, 0);
   const failedCount = results.reduce((sum, result) => sum + result.failedCount, 0);

@@ -1,0 +1,3 @@
+import { updateWebExport } from './webExport';
+
+updateWebExport();
