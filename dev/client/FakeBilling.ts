@@ -30,7 +30,7 @@ export interface FakeBillingState {
   catalogOutcome: 'success' | 'failure' | 'open';
 }
 
-const createOpenPromise = () => new Promise<never>(() => {});
+const createPendingPromise = () => new Promise<never>(() => {});
 
 // The device's store account outlives the app and its sign-ins, as a real one does.
 async function readTransactions(): Promise<NativeTransaction[]> {
@@ -42,7 +42,7 @@ async function replaceTransaction(storeTxId: string | null, ...replacements: Nat
   await AsyncStorage.setItem(TRANSACTIONS_KEY, JSON.stringify([...others, ...replacements]));
 }
 
-/** Stands in for the native store module below the app's own Billing adapter. Its ledger is on the dev server. */
+/** A fake of the native store module, below the app's own Billing adapter. Its ledger is on the dev server. */
 export function createFakeBilling() {
   const state = createStore<FakeBillingState>(() => ({ purchaseOutcome: 'success', catalogOutcome: 'success' }));
   const listeners = new Set<(transaction: NativeTransaction) => void>();
@@ -52,7 +52,7 @@ export function createFakeBilling() {
     async getProducts(productIds) {
       const { catalogOutcome } = state.getState();
       if (catalogOutcome === 'failure') throw new Error('FakeBilling has catalogOutcome=failure.');
-      if (catalogOutcome === 'open') return createOpenPromise();
+      if (catalogOutcome === 'open') return createPendingPromise();
       return productIds.map((productId) => {
         const price = EURO_PRICES[productIdSchema.parse(productId)];
         return { productId, price, currencyCode: 'EUR', displayPrice: formatPrice(price, 'EUR') };
@@ -63,7 +63,7 @@ export function createFakeBilling() {
       const { purchaseOutcome } = state.getState();
       if (purchaseOutcome === 'cancel') return { status: 'cancelled' };
       if (purchaseOutcome === 'failure') throw new Error('FakeBilling has purchaseOutcome=failure.');
-      if (purchaseOutcome === 'open') return createOpenPromise();
+      if (purchaseOutcome === 'open') return createPendingPromise();
 
       const isPaymentPending = purchaseOutcome === 'delay';
       const request = { productId: productIdSchema.parse(productId), accountId, replacedStoreTxId, isPaymentPending };

@@ -15,7 +15,7 @@ import { createSpark } from '@nearlight/server/test/sparks';
 import { createNamedUser, createUser, type UserOptions } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';
 import type { App } from '../support/openApp';
-import { captureWhenVisible, pressButton, stretchToasts } from '../support/steps';
+import { captureWhenVisible, pressButton, extendToastDuration } from '../support/steps';
 
 async function createViewer(options?: UserOptions): Promise<User> {
   const user = await createUser(options);
@@ -99,7 +99,7 @@ test('the permission offer, refused', async ({ openApp }) => {
 test('a cold start from the dev menu', async ({ openApp }) => {
   const [user, tomas] = await Promise.all([createViewer(), createNamedUser('Tomás')]);
   const app = await openApp({ user, pushPermission: 'granted', isDevMenuVisible: true });
-  await stretchToasts(app);
+  await extendToastDuration(app);
   await expect.poll(() => listPushTokens(user)).toHaveLength(1);
   // The test backend has no demo city, whose users this endpoint needs.
   await app.page.route('**/emitNotification', (route) =>
@@ -128,7 +128,7 @@ test.describe('the Spark action', () => {
   async function runSparkAction(openApp, options: UserOptions, change?: (scenario: Scenario) => Promise<unknown>) {
     const [user, tomas] = await Promise.all([createViewer(options), createNamedUser('Tomás', { tier: 'pro' })]);
     const app: App = await openApp({ user, pushPermission: 'granted' });
-    await stretchToasts(app);
+    await extendToastDuration(app);
     await expect.poll(() => listPushTokens(user)).toHaveLength(1);
     const moment = await createReplyNotification(user, tomas);
     const data = await app.page.waitForFunction(() => nearlight.fakes.push.store.getState().presented[0]?.data);
@@ -209,7 +209,7 @@ test.describe('the Spark action', () => {
     const user = await createViewer({ wallet: { ultraBalance: 2 } });
     await createReplyNotification(user, await createNamedUser('Tomás'));
     const app = await openApp({ user, pushPermission: 'granted' });
-    await stretchToasts(app);
+    await extendToastDuration(app);
     await pressButton(app, 'Notifications, 1 new');
     await pressButton(app, 'View Tomás’s profile');
     await captureWhenVisible(app, 'About your Moment', 'reply-profile');

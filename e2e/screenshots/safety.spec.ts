@@ -8,7 +8,7 @@ import { seedEndedChats } from '@nearlight/server/test/moderation';
 import { createReplyNotification } from '@nearlight/server/test/notifications';
 import { createNamedUser, createUser } from '@nearlight/server/test/users';
 import { test } from '../support/fixtures';
-import { captureWhenVisible, pressButton, stretchToasts } from '../support/steps';
+import { captureWhenVisible, pressButton, extendToastDuration } from '../support/steps';
 
 async function createEndedChat(user: User, ageInDays: number): Promise<void> {
   const chatId = await createChat(user, await createUser());
@@ -50,7 +50,7 @@ test('unmatch and block in a conversation', async ({ openApp }) => {
   const chatId = await createChat(user, otherUser);
   await sendText(otherUser, chatId, 'Tea or coffee?');
   const app = await openApp({ user });
-  await stretchToasts(app);
+  await extendToastDuration(app);
   await app.navigate('Conversation', { chatId });
   await pressButton(app, `Report or block ${name}`);
   await app.captureScreen('menu-chat', { hasVariants: true });

@@ -10,7 +10,7 @@ import { createUser, type UserOptions } from '@nearlight/server/test/users';
 import path from 'node:path';
 import { expect, test } from '../support/fixtures';
 import { createContextOptions, openApp as openAppInContext, type App } from '../support/openApp';
-import { captureWhenVisible, pressButton, stretchToasts } from '../support/steps';
+import { captureWhenVisible, pressButton, extendToastDuration } from '../support/steps';
 
 const ULTRA_MESSAGE = 'Brave, no. Motivated by cinnamon buns, very. Which jetty?';
 
@@ -42,7 +42,7 @@ async function openMomentProfile(openApp, viewerOptions: UserOptions = {}, autho
   const [viewer, mira] = await Promise.all([createViewer(viewerOptions), createMira(authorOptions)]);
   const moment = await seedMoment(mira);
   const app: App = await openApp({ user: viewer });
-  await stretchToasts(app);
+  await extendToastDuration(app);
   await app.navigate('ProfileDetail', { userId: mira.id, band: 1, source: 'moment', momentId: moment.id });
   await expect(app.page.getByText(moment.text)).toBeVisible();
   return { app, viewer, mira, moment };

@@ -17,7 +17,7 @@ export async function captureWhenVisible(
 }
 
 /** Lengthens timers in the range of a toast's duration, so that a toast outlasts a screen's screenshots. */
-export function stretchToasts({ page }: App): Promise<void> {
+export function extendToastDuration({ page }: App): Promise<void> {
   return page.evaluate(() => {
     const { setTimeout } = window;
     window.setTimeout = (handler, delayMs) => setTimeout(handler, delayMs > 2500 && delayMs < 9000 ? 30_000 : delayMs);

@@ -19,7 +19,6 @@ interface CardProps {
   secondaryAction?: { label: string; onPress: () => void };
   accessibilityLabel?: string;
   className?: string;
-  testID?: string;
 }
 
 export function Card({
@@ -30,7 +29,6 @@ export function Card({
   secondaryAction,
   accessibilityLabel,
   className = '',
-  testID,
 }: CardProps) {
   const { containerClassName, style } = VARIANTS[variant];
   // Every variant has the border, so that a change of variant moves nothing. With it the padding is 16.
@@ -38,14 +36,13 @@ export function Card({
 
   if (onPress === undefined) {
     return (
-      <View testID={testID} className={cardClassName} style={style}>
+      <View className={cardClassName} style={style}>
         {children}
       </View>
     );
   }
   return (
     <Pressable
-      testID={testID}
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => onPress()}

@@ -29,7 +29,7 @@ describe('the catalog', () => {
     await screen.findByRole('radio', { name: '12 months, €71.90, €5.99/month, Save 50%', checked: true });
     fireEvent.press(screen.getByRole('radio', { name: /^3 months/ }));
 
-    screen.getByRole('button', { name: 'Get Pro for €26.99 a quarter' });
+    expect(screen.getByRole('button', { name: 'Get Pro for €26.99 a quarter' })).toBeOnTheScreen();
   });
 
   it('formats prices by the device’s locale, not by the app’s language', async () => {

@@ -17,7 +17,7 @@ export const blockOutbox = createOutbox({
 
   async send({ id, payload: { userId } }) {
     await callApi('blockUser', { userId }, { requestId: id });
-    // A response that was under way at the time of the block may have stored the user again.
+    // A response that was in flight at the time of the block may have stored the user again.
     removeUserFromCaches(userId);
   },
 

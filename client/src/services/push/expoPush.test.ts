@@ -78,7 +78,7 @@ it('ignores a response whose data is not a push of this app', () => {
   expect(onSpark).not.toHaveBeenCalled();
 });
 
-it.each([true, false])('shows a foreground banner when the listener returns true: %s', async (isShown) => {
+it.each([true, false])('sets shouldShowBanner to the result of the listener, %s', async (isShown) => {
   expoPush.onReceive(() => isShown);
   const [{ handleNotification }] = mocked.setNotificationHandler.mock.calls[0];
 
