@@ -11,6 +11,8 @@ interface Fiber {
 function writeTextRules(fontScale: number): void {
   const MIN_FIT_SCALE = 0.5;
   const FIT_STEP = 0.02;
+  // A font's ascent and descent exceed a tight line height by a few pixels, which is not a truncated line.
+  const MAX_GLYPH_OVERFLOW = 10;
 
   function getTextProps(element: Element): TextProps {
     const propsByDepth: TextProps[] = [];
@@ -49,7 +51,7 @@ function writeTextRules(fontScale: number): void {
 
   for (const { element, scale, setScale } of texts.filter((text) => text.adjustsFontSizeToFit)) {
     const isTruncated = () =>
-      element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight + 2;
+      element.scrollWidth > element.clientWidth || element.scrollHeight > element.clientHeight + MAX_GLYPH_OVERFLOW;
     for (let fit = 1; fit > MIN_FIT_SCALE && isTruncated(); fit -= FIT_STEP) setScale(scale * (fit - FIT_STEP));
   }
 }

@@ -37,7 +37,7 @@ export function ActionProvider({ children }: { children: ReactNode }) {
       {openRequest && (
         <ActionDialog request={openRequest} onComplete={() => setCompletedRequest(openRequest)} onClose={handleClose} />
       )}
-      <div role="status" className="pointer-events-none fixed inset-x-5 bottom-24 flex justify-center">
+      <div role="status" className="pointer-events-none fixed inset-x-5 bottom-24 flex justify-center lg:pl-60">
         {completedRequest && (
           <p className="flex items-center gap-2.5 rounded-button bg-inverseSurface px-5 py-3.5 text-sm font-semibold text-onHero shadow-floating">
             <IoCheckmarkCircle aria-hidden size={20} className="text-heroAccent" />

@@ -34,7 +34,7 @@ export function PublicLayout({ page, title, summary, operator, children }: Publi
   return (
     <div className="flex min-h-dvh flex-col">
       <title>{`${title} · Nearlight`}</title>
-      <header className="hero overflow-hidden rounded-b-[32px] [--glow-position:75%_70%]">
+      <header className="hero overflow-hidden rounded-b-[32px] border-b border-border [--glow-position:75%_70%]">
         <div className="relative mx-auto max-w-3xl px-5 pb-10 pt-5 md:pb-14">
           <Rings className="-right-60 top-8 hidden w-[380px] md:block" />
           <div className="relative flex items-center justify-between">

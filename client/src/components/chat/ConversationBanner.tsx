@@ -11,7 +11,7 @@ function BannerFrame({ children }: { children: ReactNode }) {
   return (
     <View className="z-10 px-4 pt-3">
       {children}
-      <BackgroundFade edge="bottom" height={16} />
+      <BackgroundFade edge="bottom" height={24} />
     </View>
   );
 }

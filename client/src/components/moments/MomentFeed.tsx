@@ -1,17 +1,16 @@
 import type { FeedMoment } from '@nearlight/common';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import { useAuthorAvailabilityCheck } from '../../hooks/useAuthorAvailabilityCheck';
 import { useColors } from '../../hooks/useColors';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
-import { useIsScrolled } from '../../hooks/useIsScrolled';
 import { useMomentFeed } from '../../hooks/useMomentFeed';
 import { useUser } from '../../hooks/useSession';
 import { loadOlderMoments } from '../../services/moments/momentFeed';
-import { EmptyState, HeaderDivider, useTabBarInset } from '../shared';
+import { EmptyState, ScreenList, useTabBarInset } from '../shared';
 import { ComposerBar } from './ComposerBar';
 import { ComposerSheet } from './ComposerSheet';
 import { DeleteMomentSheet } from './DeleteMomentSheet';
@@ -33,7 +32,6 @@ export function MomentFeed() {
   const tabBarInset = useTabBarInset();
   const userId = useUser().id;
   const { moments, refreshedAt, error, pull, trackScroll } = useMomentFeed();
-  const { isScrolled, handleScroll } = useIsScrolled();
   const [isComposing, setIsComposing] = useState(false);
   const [replyMoment, setReplyMoment] = useState<FeedMoment | null>(null);
   const [deletionMomentId, setDeletionMomentId] = useState<string | null>(null);
@@ -56,8 +54,7 @@ export function MomentFeed() {
 
   return (
     <>
-      <HeaderDivider isVisible={isScrolled} />
-      <FlashList
+      <ScreenList
         ref={listRef}
         testID="moment-feed"
         data={moments}
@@ -66,10 +63,7 @@ export function MomentFeed() {
         renderItem={renderMoment}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         contentContainerStyle={{ paddingBottom: tabBarInset }}
-        onScroll={(event) => {
-          trackScroll(event);
-          handleScroll(event);
-        }}
+        onScroll={trackScroll}
         onEndReached={() => void loadOlderMoments()}
         onEndReachedThreshold={1}
         refreshControl={

@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../hooks/useDevice';
-import { useIsScrolled } from '../../hooks/useIsScrolled';
 import type { NotificationListItem } from '../../hooks/useNotificationSections';
 import { loadMoreNotifications, useNotificationStore } from '../../stores/notificationStore';
-import { HeaderDivider, OfflineBanner, SectionTitle, useTabBarInset } from '../shared';
+import { OfflineBanner, ScreenList, SectionTitle, useTabBarInset } from '../shared';
 import { NotificationPrompt } from './NotificationPrompt';
 import { NotificationRow } from './NotificationRow';
 
@@ -16,7 +14,6 @@ export function NotificationList({ items }: { items: NotificationListItem[] }) {
   const { t } = useTranslation();
   const syncedAt = useNotificationStore((state) => state.syncedAt);
   const isOffline = useIsOffline();
-  const { isScrolled, handleScroll } = useIsScrolled();
   // Leaves room for the toast that follows a Spark from the last row.
   const paddingBottom = useTabBarInset();
 
@@ -36,19 +33,15 @@ export function NotificationList({ items }: { items: NotificationListItem[] }) {
   }
 
   return (
-    <>
-      <HeaderDivider isVisible={isScrolled} />
-      <FlashList
-        onScroll={handleScroll}
-        data={items}
-        keyExtractor={({ id }) => id}
-        getItemType={(item) => (item.type === 'notification' ? item.notification.kind : item.type)}
-        renderItem={renderItem}
-        onEndReached={loadMoreNotifications}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        contentContainerStyle={{ paddingBottom }}
-        ListHeaderComponent={isOffline ? <OfflineBanner savedAt={syncedAt} className="mx-5 mb-2 mt-1" /> : null}
-      />
-    </>
+    <ScreenList
+      data={items}
+      keyExtractor={({ id }) => id}
+      getItemType={(item) => (item.type === 'notification' ? item.notification.kind : item.type)}
+      renderItem={renderItem}
+      onEndReached={loadMoreNotifications}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={{ paddingBottom }}
+      ListHeaderComponent={isOffline ? <OfflineBanner savedAt={syncedAt} className="mx-5 mb-2 mt-1" /> : null}
+    />
   );
 }

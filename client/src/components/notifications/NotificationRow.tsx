@@ -11,7 +11,7 @@ import { useWaitingSpark } from '../../hooks/useSparks';
 import { openActorProfile, openNotification } from '../../navigation/openNotification';
 import type { SafetyTarget } from '../../stores/safetySheetStore';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Button, Card, SkeletonList, Text, ULTRA_BADGE } from '../shared';
+import { Avatar, Button, Card, SkeletonList, Tag, Text, ULTRA_BADGE } from '../shared';
 import { SparkAnswerButtons } from '../sparks/SparkAnswerButtons';
 import { SparkButton } from '../sparks/SparkButton';
 import { KIND_ICONS } from './kindIcons';
@@ -37,8 +37,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
   const replyKey = kind === 'momentReply' && momentId !== null ? { momentId, senderId: actorId } : null;
   const { status: replyStatus, reply } = useMomentReply(replyKey);
   const { headline, detail } = useNotificationText(notification, card, waitingSpark);
-  // Every other state of the Spark button needs the whole line.
-  const isSparkAvailable = useSparkStatus(actorId).kind === 'available';
+  const sparkStatus = useSparkStatus(actorId);
 
   if (status === 'loading') return <SkeletonList count={1} />;
   const name = card?.displayName ?? t('notifications.unknownActor');
@@ -91,7 +90,8 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
           {hasSparkAction(kind) && (
             <View className="flex-row flex-wrap items-center gap-2">
               <SparkButton target={{ userId: actorId, source: 'notification', band, momentId }} />
-              {isSparkAvailable && (
+              {sparkStatus.kind === 'refused' && <Tag tone="danger" label={t('sparks.inbox.notSent')} />}
+              {sparkStatus.kind === 'available' && (
                 <Button
                   size="small"
                   variant="secondary"

@@ -1,5 +1,6 @@
 import type { ProfileCard } from '@nearlight/common';
 import { View } from 'react-native';
+import { NO_BREAK_SPACE } from '../../locales/format';
 import { Text, VerifiedBadge } from '../shared';
 import type { TextVariant } from '../shared/Text';
 
@@ -12,11 +13,14 @@ interface NameLineProps {
 /** "Mira, 29" and the verified badge. A long name is truncated, so that the age and the badge stay. */
 export function NameLine({ card, variant, className = '' }: NameLineProps) {
   return (
-    <View className={`max-w-full flex-row items-center gap-1 ${className}`}>
+    <View className={`max-w-full flex-row items-center ${className}`}>
       <Text variant={variant} numberOfLines={1} className="shrink">
         {card.displayName},
       </Text>
-      <Text variant={variant}>{card.age}</Text>
+      <Text variant={variant} className="mr-1">
+        {NO_BREAK_SPACE}
+        {card.age}
+      </Text>
       {card.verified && <VerifiedBadge />}
     </View>
   );

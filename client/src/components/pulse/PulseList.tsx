@@ -56,7 +56,12 @@ export function PulseList({ cards }: { cards: ScoredCard[] }) {
         }
       />
       {/* Keeps the light status bar legible above the cards. */}
-      {isScrolled && <View className="absolute inset-x-0 top-0 bg-heroTop" style={{ height: statusBarHeight }} />}
+      {isScrolled && (
+        <View
+          className="absolute inset-x-0 top-0 border-b border-onHero/10 bg-heroTop"
+          style={{ height: statusBarHeight }}
+        />
+      )}
     </View>
   );
 }

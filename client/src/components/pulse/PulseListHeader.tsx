@@ -13,6 +13,10 @@ import { Radar } from './Radar';
 
 /** Below this height in scaled points, the full radar would push an empty state's button behind the tab bar. */
 const MIN_FULL_RADAR_HEIGHT = 640;
+const MIN_RADAR_SIZE = 104;
+// A reduced radar gets the height that the bars and the empty state leave. Only the latter grows with the text.
+const CHROME_HEIGHT = 170;
+const EMPTY_STATE_HEIGHT = 300;
 
 function useSubtitle(count: number): string {
   const { t } = useTranslation();
@@ -33,6 +37,7 @@ export function PulseListHeader({ cards }: { cards: ScoredCard[] }) {
   const subtitle = useSubtitle(cards.length);
   const { height, fontScale } = useWindowDimensions();
   const isRadarReduced = cards.length === 0 && height / fontScale < MIN_FULL_RADAR_HEIGHT;
+  const reducedRadarSize = Math.max(MIN_RADAR_SIZE, height - CHROME_HEIGHT - EMPTY_STATE_HEIGHT * fontScale);
   const [isExplainingBands, setIsExplainingBands] = useState(false);
 
   return (
@@ -40,7 +45,7 @@ export function PulseListHeader({ cards }: { cards: ScoredCard[] }) {
       <PulseHero subtitle={subtitle}>
         {isRadarReduced ? (
           <View className="items-center pb-3">
-            <RadarRings size={104} isSweeping={false} />
+            <RadarRings size={reducedRadarSize} isSweeping={false} />
           </View>
         ) : (
           <Radar cards={cards} isSweeping={!isOffline} onExplainBands={() => setIsExplainingBands(true)} />

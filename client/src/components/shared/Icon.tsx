@@ -22,7 +22,7 @@ export function Icon({ name, size = 20, color = 'text', isInline = false }: Icon
       size={size}
       color={colors[color]}
       allowFontScaling={isInline}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={1.5}
     />
   );
 }

@@ -55,7 +55,7 @@ export function ProfileHeading({ user, age, isVerified, isOnline = false, isGold
         {isVerified && (
           <>
             {NO_BREAK_SPACE}
-            <Icon name="shield-checkmark" size={isLongName ? 17 : 20} color="secondary" />
+            <Icon isInline name="shield-checkmark" size={isLongName ? 16 : 21} color="secondary" />
           </>
         )}
       </Text>

@@ -28,7 +28,7 @@ export function LargeHeader({ title, subtitle, actions, isOnHero = false }: Larg
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color={isOnHero ? 'onHeroMuted' : 'textMuted'}>
+          <Text variant="caption" color={isOnHero ? 'onHeroMuted' : 'textMuted'} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         )}

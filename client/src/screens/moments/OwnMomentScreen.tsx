@@ -46,7 +46,7 @@ export function OwnMomentScreen({ navigation, route }: ScreenProps<'OwnMoment'>)
           illustration="hourglass"
           title={t('moments.own.goneTitle')}
           message={t('moments.own.goneMessage')}
-          action={{ label: t('shared.back'), onPress: navigation.goBack }}
+          action={{ label: t('sparks.profile.goBack'), onPress: navigation.goBack }}
         />
       )}
       {isDeleting && (

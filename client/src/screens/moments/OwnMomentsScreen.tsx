@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeleteMomentSheet } from '../../components/moments/DeleteMomentSheet';
 import { OwnMomentCard } from '../../components/moments/OwnMomentCard';
 import { RefreshBanner } from '../../components/moments/RefreshBanner';
-import { EmptyState, Screen, StackHeader, useBottomInset } from '../../components/shared';
+import { EmptyState, Screen, ScreenList, StackHeader, useBottomInset } from '../../components/shared';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import type { ScreenProps } from '../../navigation/routes';
 import { refreshStaleOwnMoments } from '../../services/moments/ownMoments';
@@ -28,7 +27,7 @@ export function OwnMomentsScreen({ navigation }: ScreenProps<'OwnMoments'>) {
           action={{ label: t('moments.own.backToFeed'), onPress: navigation.goBack }}
         />
       ) : (
-        <FlashList
+        <ScreenList
           data={moments}
           keyExtractor={(moment) => moment.id}
           contentContainerStyle={{ paddingBottom: bottomInset }}

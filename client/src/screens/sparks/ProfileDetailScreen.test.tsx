@@ -49,6 +49,12 @@ describe('Profile detail', () => {
     return app;
   }
 
+  it('announces the verified badge as part of the heading', async () => {
+    await openProfile(...(await createUsers({}, { verified: true })));
+
+    screen.getByRole('heading', { name: /^Mira, \d+, Verified$/ });
+  });
+
   it('shows the score and its four parts', async () => {
     await openProfile(...(await createUsers({}, { profile: { interests: ['hiking', 'books', 'film'] } })));
 

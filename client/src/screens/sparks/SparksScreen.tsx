@@ -1,14 +1,13 @@
 import type { Spark } from '@nearlight/common';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   EmptyState,
   ErrorState,
-  HeaderDivider,
   OfflineBanner,
   Screen,
+  ScreenList,
   SegmentedControl,
   Skeleton,
   SkeletonList,
@@ -20,7 +19,6 @@ import { SentSparkCard } from '../../components/sparks/SentSparkCard';
 import { SparksLeftLabel } from '../../components/sparks/SparksLeftLabel';
 import { UnsentSparkCard } from '../../components/sparks/UnsentSparkCard';
 import { useIsOffline } from '../../hooks/useDevice';
-import { useIsScrolled } from '../../hooks/useIsScrolled';
 import { useSentSparks, useWaitingSparks } from '../../hooks/useSparks';
 import type { ScreenProps } from '../../navigation/routes';
 import type { OutboxEntry } from '../../services/outboxProcessor';
@@ -41,29 +39,10 @@ function renderRow(row: Row, listName: SparkListName) {
   return listName === 'received' ? <ReceivedSparkCard spark={row} /> : <SentSparkCard spark={row} />;
 }
 
-function SparkList({ listName, rows }: { listName: SparkListName; rows: Row[] }) {
-  const bottomInset = useBottomInset();
-  const { isScrolled, handleScroll } = useIsScrolled();
-  return (
-    <>
-      <HeaderDivider isVisible={isScrolled} />
-      <FlashList
-        testID="spark-list"
-        data={rows}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
-        onScroll={handleScroll}
-        onEndReached={() => loadMoreSparks(listName)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: bottomInset }}
-      />
-    </>
-  );
-}
-
 export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
   const { t } = useTranslation();
   const [listName, setListName] = useState<SparkListName>('received');
+  const bottomInset = useBottomInset();
   const isOffline = useIsOffline();
   const waitingSparks = useWaitingSparks();
   const sentSparks = useSentSparks();
@@ -117,7 +96,20 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
         />
         {isOffline && isLoaded && <OfflineBanner savedAt={savedAt} />}
       </View>
-      {rows.length === 0 ? renderEmptyList() : <SparkList key={listName} listName={listName} rows={rows} />}
+      {rows.length === 0 ? (
+        renderEmptyList()
+      ) : (
+        <ScreenList
+          key={listName}
+          testID="spark-list"
+          onEndReached={() => loadMoreSparks(listName)}
+          data={rows}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: bottomInset }}
+        />
+      )}
     </Screen>
   );
 }
