@@ -23,13 +23,29 @@ export function TermOption({ offer, isSelected, badge, isRow, onSelect }: TermOp
     onSelect();
   }
 
+  const termText = (
+    <Text variant="caption" color="onHeroMuted">
+      {term}
+    </Text>
+  );
+  const priceText = (
+    <Text variant="strong" color="onHero" numberOfLines={1} adjustsFontSizeToFit style={{ fontSize: 18 }}>
+      {offer.displayPrice}
+    </Text>
+  );
+  const monthlyPriceText = (
+    <Text variant="footnote" color="onHeroMuted" className={isRow ? '' : 'text-center'}>
+      {monthlyPrice}
+    </Text>
+  );
+
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
       aria-label={[term, offer.displayPrice, monthlyPrice, badge].filter(Boolean).join(', ')}
       onPress={handlePress}
-      className={`items-center rounded-button border-2 active:opacity-70 ${isRow ? 'flex-row flex-wrap justify-between gap-x-3 px-3 py-2.5' : 'min-w-[31%] grow pb-2.5 pt-3.5'} ${isSelected ? 'border-heroPremium bg-heroPremium/15' : 'border-transparent bg-onHero/10'}`}
+      className={`items-center rounded-button border-2 active:opacity-70 ${isRow ? 'flex-row gap-3 px-3 py-2.5' : 'min-w-[31%] grow pb-2.5 pt-3.5'} ${isSelected ? 'border-heroPremium bg-heroPremium/15' : 'border-transparent bg-onHero/10'}`}
     >
       {badge !== null && (
         <View className={`absolute -top-3 rounded-full bg-heroPremium px-2.5 py-0.5 ${isRow ? 'right-3' : ''}`}>
@@ -38,15 +54,21 @@ export function TermOption({ offer, isSelected, badge, isRow, onSelect }: TermOp
           </Text>
         </View>
       )}
-      <Text variant="caption" color="onHeroMuted">
-        {term}
-      </Text>
-      <Text variant="strong" color="onHero" numberOfLines={1} adjustsFontSizeToFit style={{ fontSize: 18 }}>
-        {offer.displayPrice}
-      </Text>
-      <Text variant="footnote" color="onHeroMuted" className={isRow ? 'w-full' : 'text-center'}>
-        {monthlyPrice}
-      </Text>
+      {isRow ? (
+        <>
+          <View className="flex-1">
+            {termText}
+            {monthlyPriceText}
+          </View>
+          {priceText}
+        </>
+      ) : (
+        <>
+          {termText}
+          {priceText}
+          {monthlyPriceText}
+        </>
+      )}
     </Pressable>
   );
 }

@@ -24,7 +24,7 @@ export function ComposerBar({ onPress }: { onPress: () => void }) {
             {t('moments.composer.draft')}
           </Text>
         )}
-        <Text color={draft === '' ? 'textMuted' : 'text'} numberOfLines={1}>
+        <Text color={draft === '' ? 'textMuted' : 'text'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {draft === '' ? t('moments.composer.prompt') : draft}
         </Text>
       </View>

@@ -3,10 +3,9 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, useWindowDimensions, View } from 'react-native';
 import { useAuthorAvailabilityCheck } from '../../hooks/useAuthorAvailabilityCheck';
 import { useColors } from '../../hooks/useColors';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useMomentFeed } from '../../hooks/useMomentFeed';
 import { useUser } from '../../hooks/useSession';
 import { loadOlderMoments } from '../../services/moments/momentFeed';
@@ -25,10 +24,14 @@ import { ReplySheet } from './ReplySheet';
 // The feed changes at its top only while the user is there, and then the new Moments must show.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
+/** The window height that the bars and the empty state fill together. */
+const FULL_EMPTY_STATE_HEIGHT = 650;
+
 export function MomentFeed() {
   const { t } = useTranslation();
   const colors = useColors();
-  const messageClassName = useIsCompactWindow() ? '-mt-6' : 'pt-12';
+  // A list does not stretch its empty state, so this moves it toward the centre. It is negative on the smallest phones.
+  const emptyStateStyle = { marginTop: (useWindowDimensions().height - FULL_EMPTY_STATE_HEIGHT) / 4 };
   const tabBarInset = useTabBarInset();
   const userId = useUser().id;
   const { moments, refreshedAt, error, pull, trackScroll } = useMomentFeed();
@@ -84,11 +87,11 @@ export function MomentFeed() {
         }
         ListEmptyComponent={
           refreshedAt === null ? (
-            <View className={error === null ? 'px-5' : messageClassName}>
+            <View className="px-5" style={error === null ? undefined : emptyStateStyle}>
               <FirstLoadState error={error} onRetry={pull.run} />
             </View>
           ) : (
-            <View className={messageClassName}>
+            <View style={emptyStateStyle}>
               <EmptyState
                 illustration="moments"
                 title={t('moments.feed.emptyTitle')}

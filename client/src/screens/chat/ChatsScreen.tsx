@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChatRow } from '../../components/chat/ChatRow';
@@ -12,6 +11,7 @@ import {
   LargeHeader,
   OfflineBanner,
   Screen,
+  ScreenList,
   ScrollScreen,
   SkeletonList,
   useTabBarInset,
@@ -107,7 +107,7 @@ export function ChatsScreen() {
   }
   return (
     <Screen header={header}>
-      <FlashList
+      <ScreenList
         testID="chat-list"
         data={availableSummaries}
         keyExtractor={({ chatId }) => chatId}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import {
   ErrorState,
   OfflineBanner,
   Screen,
+  ScreenList,
   SkeletonList,
   StackHeader,
   Text,
@@ -54,7 +54,7 @@ export function BlockedListScreen() {
       );
     }
     return (
-      <FlashList
+      <ScreenList
         testID="blocked-list"
         data={blockedUsers}
         keyExtractor={({ userId }) => userId}
