@@ -1,5 +1,5 @@
 import { onAuthStateChanged } from 'firebase/auth';
-import { z } from 'zod';
+import * as z from 'zod';
 import { deleteSavedAccounts, openAccountStores } from '../stores/accountStore';
 import { useAuthStore } from '../stores/authStore';
 import { restoreLanguage } from '../stores/languageStore';

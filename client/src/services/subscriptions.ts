@@ -1,5 +1,5 @@
 import { doc, onSnapshot, type DocumentSnapshot, type FirestoreError, type Query } from 'firebase/firestore';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { StoreApi } from 'zustand';
 import { logError } from './logError';
 import { getServices } from './services';

@@ -1,5 +1,5 @@
 import { isUnexpired, MAX_MOMENT_LOOKUP_COUNT, SECOND_MS, timestampSchema } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { SessionEndedError } from '../services/apiErrors';
 import { createRequestBatcher } from '../services/createRequestBatcher';
 import { logUnexpectedError } from '../services/logError';

@@ -1,5 +1,5 @@
 import { countSchema, waveformSchema } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 /** `fileName` is in unsentFiles. */

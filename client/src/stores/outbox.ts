@@ -1,6 +1,6 @@
 import { countSchema, errorDetailsSchema, timestampSchema } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   removeOutboxEntry,
   startOutboxProcessor,

@@ -5,7 +5,7 @@ import {
   timestampSchema,
   type ProfileCard,
 } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { SessionEndedError } from '../services/apiErrors';
 import { callApi } from '../services/callApi';
 import { createRequestBatcher } from '../services/createRequestBatcher';

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as z from 'zod';
 import { logError } from '../services/logError';
 
 /** The version of everything in AsyncStorage. State of another version is not read. */

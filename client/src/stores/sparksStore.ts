@@ -1,5 +1,5 @@
 import { sparkSchema, timestampSchema, type Spark } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerAnswer } from '../services/sparks/sparkStatus';
 import { createAccountStore } from './accountStore';
 

@@ -1,5 +1,5 @@
 import { MAX_CARDS_PER_REQUEST, profileCardSchema, type ProfileCard, type SplitPair } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccountStore } from './accountStore';
 
 interface SplitState {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptySchema, idSchema } from '../api/primitives';
 import { timeZoneSchema } from '../time';
 import { exportCursorSchema, exportSectionsSchema } from './dataExport';

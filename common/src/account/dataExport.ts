@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { countSchema } from '../api/primitives';
 
 // One or two collection/document pairs. Firestore reserves segments that start with two underscores.

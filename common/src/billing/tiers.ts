@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { timestampSchema } from '../api/primitives';
 
 export const tierSchema = z.enum(['free', 'plus', 'pro']);

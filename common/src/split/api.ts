@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 import { profileCardSchema } from '../profile/profileCard';
 import { cellIdSchema } from '../pulse/grid';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { readPasskeyConfig, type PasskeyConfig } from '../auth/passkeys/passkeyConfig';
 import { readEnvironment } from './environment';
 

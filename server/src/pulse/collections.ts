@@ -9,7 +9,7 @@ import {
   timestampSchema,
 } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import * as z from 'zod';
 import { openCollection } from '../core/collections';
 
 /** A point in the order in which a viewer's search meets other users. */

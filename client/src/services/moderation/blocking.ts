@@ -1,6 +1,6 @@
 import { idSchema } from '@nearlight/common';
 import { StackActions } from '@react-navigation/native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getRefusalText } from '../../locales/errorText';
 import { navigationRef } from '../../navigation/navigationRef';
 import { removeUserFromCaches } from '../../stores/accountStore';

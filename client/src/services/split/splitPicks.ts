@@ -1,5 +1,5 @@
 import { idSchema, SPLIT_UNLOCK_PICK_COUNT } from '@nearlight/common';
-import { z } from 'zod';
+import * as z from 'zod';
 import { playHaptic, showToast } from '../../components/shared';
 import { getRefusalText } from '../../locales/errorText';
 import { i18n } from '../../locales/i18n';

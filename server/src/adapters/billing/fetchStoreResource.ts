@@ -1,6 +1,6 @@
 import { ApiError, SECOND_MS } from '@nearlight/common';
 import * as logger from 'firebase-functions/logger';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 

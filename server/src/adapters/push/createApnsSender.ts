@@ -1,6 +1,6 @@
 import { hasSparkAction, SECOND_MS, SPARK_CATEGORY_ID, type PushMessage } from '@nearlight/common';
 import { createHash } from 'node:crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createApnsTokenProvider, type ApnsCredentials } from './createApnsTokenProvider';
 import { createHttp2Client } from './createHttp2Client';
 import { PUSH_LIFETIME_MS, type PushResult, type PushSender } from './PushSender';
