@@ -1,4 +1,4 @@
-import { getUserGradient, SPLIT_UNLOCK_PICK_COUNT, type NearbyCard } from '@nearlight/common';
+import { countCharacters, getUserGradient, SPLIT_UNLOCK_PICK_COUNT, type NearbyCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHasFeature, useProfile } from '../../hooks/useSession';
@@ -9,6 +9,10 @@ import { NameLine } from '../pulse/NameLine';
 import { TopInterests } from '../pulse/TopInterests';
 import { Avatar, Card, GradientFill, Text } from '../shared';
 import { PickCounter } from './PickCounter';
+
+const MAX_FULL_SIZE_NAME_LENGTH = 6;
+/** Keeps the variant's line height, so that the rows of both cards stay aligned. */
+const LONG_NAME_STYLE = { fontSize: 15 };
 
 export interface SplitCardSize {
   coverHeight: number;
@@ -53,8 +57,13 @@ export function SplitCard({ card, size, onPick }: SplitCardProps) {
         </View>
         <View className="grow items-center gap-1 px-2 pb-3" style={{ marginTop: -avatarSize / 2 - 6 }}>
           <Avatar user={card} size={avatarSize} ring="surface" />
-          <NameLine card={card} variant="quote" className="justify-center" />
-          <Text variant="footnote" color="textMuted" className="text-center">
+          <NameLine
+            card={card}
+            variant="quote"
+            textStyle={countCharacters(name) > MAX_FULL_SIZE_NAME_LENGTH ? LONG_NAME_STYLE : undefined}
+            className="justify-center"
+          />
+          <Text variant="footnote" color="textMuted" maxFontSizeMultiplier={1.3} className="text-center">
             {t('split.details', { band, score })}
           </Text>
           <View className="mt-1 max-w-full" style={{ minHeight: bioMinHeight }}>

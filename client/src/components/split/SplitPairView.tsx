@@ -1,6 +1,6 @@
 import type { SplitPair } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { recordPick, skipPair } from '../../services/split/splitPicks';
 import { Button, Card, Entrance, Skeleton, SkeletonGroup, Text } from '../shared';
@@ -28,7 +28,10 @@ const COMPACT_SIZE: PairSize = {
 };
 
 function useCardSize(): PairSize {
-  return useIsCompactWindow() ? COMPACT_SIZE : REGULAR_SIZE;
+  const { fontScale } = useWindowDimensions();
+  const size = useIsCompactWindow() ? COMPACT_SIZE : REGULAR_SIZE;
+  // Large text fits fewer words on a line, so the bio gets more lines.
+  return { ...size, bioLineCount: Math.round(size.bioLineCount * Math.max(1, fontScale)) };
 }
 
 export function SplitPairView({ pair }: { pair: SplitPair }) {
