@@ -2,7 +2,7 @@ import { ApiError, errorDetailsSchema, type ErrorReason } from '@nearlight/commo
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const TRANSIENT_GRPC_STATUSES = [
   GrpcStatus.ABORTED,
