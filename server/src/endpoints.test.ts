@@ -22,22 +22,22 @@ const OPEN_TO_SUSPENDED_NAMES: EndpointName[] = ['deleteAccount', 'exportAccount
 const SEED = 20_270_110;
 const INVALID_SAMPLE_COUNT = 8;
 
-const HOSTILE_VALUES = [
+const EDGE_CASE_VALUES = [
   ...[undefined, null, true, {}, [], [[]], JSON.parse('{"__proto__": {"a": 1}}')],
   ...[0, -1, 0.5, 1e308, Number.MAX_SAFE_INTEGER, -Number.MAX_SAFE_INTEGER],
   ...['', ' ', '..', 'a/b', '/', 'a.b', '__name__', 'constructor', '\u0000', '\ud800', '9999-99-99', randomUUID()],
   ...['a'.repeat(1600), 'A'.repeat(2_000_000), Array(5000).fill(randomUUID())],
 ];
 
-/** Returns `value` with each of its parts, in turn, replaced by each hostile value. */
+/** Returns `value` with each of its parts, in turn, replaced by each edge-case value. */
 function listMutations(value: unknown): unknown[] {
-  if (typeof value !== 'object' || value === null) return HOSTILE_VALUES;
+  if (typeof value !== 'object' || value === null) return EDGE_CASE_VALUES;
   const replacePart = (key: string, part: unknown) =>
     Object.assign(Array.isArray(value) ? [...value] : { ...value }, { [key]: part });
   const partMutations = Object.entries(value).flatMap(([key, part]) =>
     listMutations(part).map((mutation) => replacePart(key, mutation)),
   );
-  return [...HOSTILE_VALUES, ...partMutations];
+  return [...EDGE_CASE_VALUES, ...partMutations];
 }
 
 /** Returns the reason of the refusal, or `accepted`. An error that is not an ApiError is rethrown. */
@@ -71,7 +71,7 @@ it('every endpoint has one callable, and a well-formed sample request', async ()
   expect(ENDPOINT_NAMES.filter((name) => !endpoints[name].request.safeParse(requests[name]).success)).toEqual([]);
 });
 
-it('only sign-in and push sign-off work without a session', () => {
+it('only sign-in and unregisterPushToken work without a session', () => {
   const publicNames = callableDefinitions.filter(({ isPublic }) => isPublic).map(({ name }) => name);
 
   expect(publicNames.sort()).toEqual(PUBLIC_NAMES);
@@ -110,7 +110,7 @@ it.each(ENDPOINT_NAMES)('%s answers malformed and oversized input with a typed e
   for (const data of fc.sample(invalidData, { seed: SEED, numRuns: INVALID_SAMPLE_COUNT })) {
     expect(await sendData(name, caller, data)).toMatch(/^(invalidRequest|text\w+)$/);
   }
-  // What passes the schema reaches the handler, so none of it is left to chance.
+  // What passes the schema reaches the handler, so every such mutation is sent, not a sample.
   for (const data of mutations.filter(isValid)) {
     const outcome = await sendData(name, caller, data);
     expect(`${outcome} for ${JSON.stringify(data).slice(0, 300)}`).not.toMatch(/^internal/);

@@ -6,7 +6,6 @@ import { chatErrorReasons } from '../chat/api';
 import { mediaErrorReasons } from '../media/api';
 import { moderationErrorReasons } from '../moderation/api';
 import { momentsErrorReasons } from '../moments/api';
-import { notificationsErrorReasons } from '../notifications/api';
 import { profileErrorReasons } from '../profile/api';
 import { pulseErrorReasons } from '../pulse/api';
 import { sparksErrorReasons } from '../sparks/api';
@@ -44,7 +43,6 @@ export const errorReasonSchema = z.enum([
   ...mediaErrorReasons,
   ...moderationErrorReasons,
   ...momentsErrorReasons,
-  ...notificationsErrorReasons,
   ...profileErrorReasons,
   ...pulseErrorReasons,
   ...sparksErrorReasons,

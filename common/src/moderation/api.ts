@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { emptySchema, idSchema } from '../api/primitives';
-import { moderatorEndpoints, reportEndpoints } from './reportApi';
+import { moderatorEndpoints } from './moderatorApi';
+import { reportEndpoints } from './reportApi';
 
 export const moderationEndpoints = {
   ...reportEndpoints,

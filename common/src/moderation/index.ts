@@ -3,6 +3,7 @@ export * from './block';
 export * from './moderationCategory';
 export * from './moderationState';
 export * from './moderatorAction';
+export * from './moderatorApi';
 export * from './queue';
 export * from './report';
 export * from './reportApi';

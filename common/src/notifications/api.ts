@@ -14,5 +14,3 @@ export const notificationsEndpoints = {
     response: emptySchema,
   },
 };
-
-export const notificationsErrorReasons = [] as const;

@@ -11,7 +11,7 @@ const traitsArbitrary = fc.record({
 });
 const bandArbitrary = fc.constantFrom(...DISTANCE_BANDS, null);
 const viewer: MatchTraits = { interests: ['a', 'b', 'c'], intentions: ['dating'], languages: ['en', 'de'] };
-const stranger: MatchTraits = { interests: ['x', 'y', 'z'], intentions: ['chat'], languages: ['fr'] };
+const disjointTraits: MatchTraits = { interests: ['x', 'y', 'z'], intentions: ['chat'], languages: ['fr'] };
 
 describe('calculateMatchScore', () => {
   it.each([
@@ -21,7 +21,7 @@ describe('calculateMatchScore', () => {
     ['one shared language', { languages: ['de', 'fr'] }, 15],
     ['two shared languages', { languages: viewer.languages }, 15],
   ])('counts %s', (_, traits, expectedScore) => {
-    expect(calculateMatchScore(viewer, { ...stranger, ...traits }, null)).toBe(expectedScore);
+    expect(calculateMatchScore(viewer, { ...disjointTraits, ...traits }, null)).toBe(expectedScore);
   });
 
   it.each([
@@ -31,7 +31,7 @@ describe('calculateMatchScore', () => {
     [25, 6],
     [null, 0],
   ] as const)('gives band %p a proximity of %d points, rounded down', (band, expectedScore) => {
-    expect(calculateMatchScore(viewer, stranger, band)).toBe(expectedScore);
+    expect(calculateMatchScore(viewer, disjointTraits, band)).toBe(expectedScore);
   });
 
   it('returns exactly 90 for five of seven interests and all else in common', () => {

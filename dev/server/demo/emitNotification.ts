@@ -7,20 +7,20 @@ import { seedMoment, seedReply } from '@nearlight/server/test/moments';
 import { createNotification, listNotifications } from '@nearlight/server/test/notifications';
 import { callAsUser, type DemoCity, type DemoUser } from './demoCity';
 
-/** Returns the nearest demo user who has had nothing to do with the user yet. */
-async function findStranger({ demoUsers }: DemoCity, userId: string): Promise<DemoUser> {
+/** Returns the nearest demo user with whom userId has no pair document and no notification. */
+async function findUnrelatedUser({ demoUsers }: DemoCity, userId: string): Promise<DemoUser> {
   const actorIds = (await listNotifications({ id: userId })).map(({ actorId }) => actorId);
   for (const demoUser of demoUsers.toSorted((a, b) => a.band - b.band)) {
     const pair = await getPairReference(database, userId, demoUser.user.id).get();
     if (!pair.exists && !actorIds.includes(demoUser.user.id)) return demoUser;
   }
-  throw new Error(`User ${userId} has already met every demo user.`);
+  throw new Error(`User ${userId} has a pair document or a notification for every demo user.`);
 }
 
 /** Turns `kind` on for the user, and has a demo user cause a notification of that kind. */
 export async function emitNotification(city: DemoCity, userId: string, kind: NotificationKind): Promise<void> {
   const recipient = { id: userId };
-  const { user: actor, band } = await findStranger(city, userId);
+  const { user: actor, band } = await findUnrelatedUser(city, userId);
   await getPreferencesReference(database, userId).set({ [NOTIFICATION_PREFERENCE_KEYS[kind]]: true }, { merge: true });
 
   switch (kind) {

@@ -1,8 +1,7 @@
-import { MINIMUM_AGE } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { getUsers } from '../account/collections';
 import { createAccount } from '../account/createAccount';
-import { getAge } from '../account/getAge';
+import { isUnderage } from '../account/getAge';
 import type { ServerContext } from '../core/context';
 import { getEmailAccounts, getEmailRestrictions } from './collections';
 import { getInheritedFields } from './restrictions';
@@ -25,7 +24,7 @@ export function resolveAccount(context: ServerContext, emailHash: string, timeZo
       if (restriction.exists) transaction.delete(restriction.ref);
       return userId;
     }
-    if (user.status === 'ineligible' && (getAge(user, now) ?? 0) >= MINIMUM_AGE) {
+    if (user.status === 'ineligible' && !isUnderage(user, now)) {
       transaction.update(getUsers(database).doc(user.id), { status: 'onboarding' });
     }
     return user.id;

@@ -1,6 +1,6 @@
 import { MINIMUM_AGE, type User } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getAge } from '../account/getAge';
+import { isUnderage } from '../account/getAge';
 import { deleteInBatches } from '../core/batches';
 import type { ServerContext } from '../core/context';
 import { getEmailAccounts, getEmailRestrictions, type EmailRestriction } from './collections';
@@ -16,7 +16,7 @@ function getAdulthoodTime(birthDate: string): number {
 /** Returns what a deleted account passes on to the next account of its address, or null. */
 export function createRestriction(source: RestrictionSource, now: number): EmailRestriction | null {
   const { suspensionReason, timeZone } = source;
-  const birthDate = (getAge(source, now) ?? MINIMUM_AGE) < MINIMUM_AGE ? source.birthDate : null;
+  const birthDate = isUnderage(source, now) ? source.birthDate : null;
   if (suspensionReason !== null) return { suspensionReason, birthDate, timeZone, expiresAt: null };
   return birthDate === null ? null : { suspensionReason, birthDate, timeZone, expiresAt: getAdulthoodTime(birthDate) };
 }

@@ -16,9 +16,6 @@ import { getWallets } from '../sparks/collections';
 import { expireSubscriptions } from './expireSubscriptions';
 import { handleStoreNotification } from './storeNotifications';
 
-// Several tests provoke a logged failure.
-beforeAll(() => jest.spyOn(console, 'error').mockImplementation());
-
 const PAID_SETTINGS = {
   invisible: true,
   appearOffline: true,
@@ -61,10 +58,10 @@ describe('a store notification', () => {
   it('from the App Store selects its original transaction', async () => {
     const { userId, storeTxId } = await createBuyer('pro_1_month', 'appStore');
     await updateStorePurchase(storeTxId, { state: 'revoked' });
-    const sign = (payload: JWTPayload) =>
+    const signPayload = (payload: JWTPayload) =>
       new SignJWT(payload).setProtectedHeader({ alg: 'HS256' }).sign(Buffer.alloc(32));
-    const signedTransactionInfo = await sign({ transactionId: '2', originalTransactionId: storeTxId });
-    const signedPayload = await sign({ notificationType: 'REFUND', data: { signedTransactionInfo } });
+    const signedTransactionInfo = await signPayload({ transactionId: '2', originalTransactionId: storeTxId });
+    const signedPayload = await signPayload({ notificationType: 'REFUND', data: { signedTransactionInfo } });
 
     await handleStoreNotification(createPublicContext(), 'appStore', { signedPayload });
 

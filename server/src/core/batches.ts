@@ -28,7 +28,7 @@ export function deleteInBatches<Model>(query: Query<Model>): Promise<number> {
 }
 
 /**
- * Calls `processDocument` once for every result of `query`. A failure does not hold up the later documents: the first
+ * Calls `processDocument` once for every result of `query`. A failure does not block the later documents: the first
  * error is thrown after the last one.
  */
 export async function processEachDocument<Model>(

@@ -48,8 +48,8 @@ export function convertToApiError(functionName: string, error: unknown): ApiErro
   if (error instanceof ApiError) return error;
   const { data: transientError } = transientErrorSchema.safeParse(error);
   if (transientError !== undefined) {
-    logger.warn(`${functionName} met a transient Firestore error.`, { errorCode: transientError.code });
-    return new ApiError('serviceUnavailable', `${functionName} met a transient Firestore error; retry the request.`);
+    logger.warn(`${functionName} failed with a transient Firestore error.`, { errorCode: transientError.code });
+    return new ApiError('serviceUnavailable', `${functionName} failed with a transient Firestore error; retry the request.`);
   }
   logError(functionName, error);
   return new ApiError('internal', `${functionName} failed.`);

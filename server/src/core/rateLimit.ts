@@ -58,7 +58,7 @@ export async function readRateLimit(...parameters: Parameters<typeof readUses>):
   return (await readUses(...parameters)).recordUse;
 }
 
-/** Like readRateLimit, but throws `rateLimited` at once, before the transaction's other reads are paid for. */
+/** Like readRateLimit, but throws `rateLimited` at once, before the transaction's other reads. */
 export async function checkRateLimit(...parameters: Parameters<typeof readUses>): Promise<() => void> {
   const { checkLimit, recordUse } = await readUses(...parameters);
   checkLimit();

@@ -27,7 +27,7 @@ export function getMedia(database: Firestore) {
 }
 
 /** Media expires at expiresAt, whether or not the cleanup job has deleted it yet. */
-export function isUnexpired(media: Media | undefined, now: number): media is Media {
+export function isMediaAvailable(media: Media | undefined, now: number): media is Media {
   return media !== undefined && (media.expiresAt === null || media.expiresAt > now);
 }
 

@@ -2,7 +2,7 @@ import { onRequest } from 'firebase-functions/https';
 import { getChats } from '../chat/collections';
 import type { ServerContext } from '../core/context';
 import { logError } from '../core/errors';
-import { getMedia, isUnexpired } from './collections';
+import { getMedia, isMediaAvailable } from './collections';
 import { verifyMediaQuery } from './mediaUrl';
 
 /** A download holds several copies of up to 1 MB. The default of 80 would exceed the function's 256 MiB. */
@@ -15,7 +15,7 @@ export async function readSignedMedia(context: ServerContext, query: unknown) {
   if (grant === null) return null;
 
   const media = (await getMedia(database).doc(grant.mediaId).get()).data();
-  if (!isUnexpired(media, now) || media.kind === 'verification') return null;
+  if (!isMediaAvailable(media, now) || media.kind === 'verification') return null;
   if (grant.audience === 'user') {
     const chat = media.chatId === null ? undefined : (await getChats(database).doc(media.chatId).get()).data();
     if (chat?.state !== 'open') return null;

@@ -2,7 +2,7 @@ import { VIEWED_IMAGE_LIFETIME_MS, type ApiResponse, type ParsedRequest } from '
 import { getChats, getMessages } from '../chat/collections';
 import { isInOpenChat } from '../chat/chatAccess';
 import type { RequestContext } from '../core/context';
-import { createMediaUnavailableError, getMedia, isUnexpired } from './collections';
+import { createMediaUnavailableError, getMedia, isMediaAvailable } from './collections';
 import { parseMediaKey } from './mediaKey';
 import { createMediaPath } from './mediaUrl';
 
@@ -16,7 +16,7 @@ export function getMediaUrl(
 
   return database.runTransaction(async (transaction) => {
     const media = (await transaction.get(reference)).data();
-    if (!isUnexpired(media, now) || media.chatId === null || media.messageId === null) {
+    if (!isMediaAvailable(media, now) || media.chatId === null || media.messageId === null) {
       throw createMediaUnavailableError(mediaId);
     }
     // Read without a lock, which would delay senders. downloadMedia checks again that the chat is open.

@@ -1,6 +1,6 @@
 import type { MediaKind } from '@nearlight/common';
 import type { RequestContext } from '../core/context';
-import { createMediaUnavailableError, getMedia, isUnexpired, type Media } from './collections';
+import { createMediaUnavailableError, getMedia, isMediaAvailable, type Media } from './collections';
 import { decryptBytes } from './encryption';
 import { parseMediaKey } from './mediaKey';
 
@@ -11,7 +11,7 @@ export function requireUnusedUpload(
   media: Media | undefined,
   kind: MediaKind,
 ): Media {
-  if (!isUnexpired(media, now) || media.uploaderId !== userId || media.kind !== kind || media.messageId !== null) {
+  if (!isMediaAvailable(media, now) || media.uploaderId !== userId || media.kind !== kind || media.messageId !== null) {
     throw createMediaUnavailableError(mediaId);
   }
   return media;

@@ -20,10 +20,10 @@ describe.each(['blockUser', 'unmatchUser'] as const)('%s', (name) => {
     chatId = await createChat(sam, mira);
   });
 
-  const separate = () => (name === 'blockUser' ? block(sam, mira) : callFunction(name, sam, { chatId }));
+  const separateUsers = () => (name === 'blockUser' ? block(sam, mira) : callFunction(name, sam, { chatId }));
 
   it('hides each user’s card from the other', async () => {
-    await separate();
+    await separateUsers();
 
     expect(await getVisibility()).toEqual([false, false]);
   });
@@ -32,14 +32,14 @@ describe.each(['blockUser', 'unmatchUser'] as const)('%s', (name) => {
     for (const user of [sam, mira]) await callFunction('refreshPulse', user, { cell: HOME_CELL });
     expect((await getPulseFeed(mira.id))?.userIds).toEqual([sam.id]);
 
-    await separate();
+    await separateUsers();
 
     expect(await getPulseFeed(sam.id)).toMatchObject({ cards: [], userIds: [] });
     expect(await getPulseFeed(mira.id)).toMatchObject({ cards: [], userIds: [] });
   });
 
   it('closes the chat and removes it from both lists', async () => {
-    await separate();
+    await separateUsers();
 
     expect((await getChats(database).doc(chatId).get()).data()?.state).toBe('closed');
     expect((await getChatSummaries(database, sam.id).get()).size).toBe(0);
@@ -52,16 +52,16 @@ describe.each(['blockUser', 'unmatchUser'] as const)('%s', (name) => {
     await createNotification(sam, { kind: 'message', actorId: mira.id, chatId });
     await createNotification(sam, { kind: 'nearby', actorId: otherUser.id });
 
-    await separate();
+    await separateUsers();
 
     expect(await listNotifications(mira)).toEqual([]);
     expect(await listNotifications(sam)).toMatchObject([{ actorId: otherUser.id }]);
   });
 
   it('accepts a retry', async () => {
-    await separate();
+    await separateUsers();
 
-    await expect(separate()).resolves.toEqual({});
+    await expect(separateUsers()).resolves.toEqual({});
   });
 });
 

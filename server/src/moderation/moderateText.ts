@@ -14,7 +14,7 @@ export type { ModerationKind, ModerationResult };
 
 export type TextClassification = { result: 'ok' } | { result: 'pending' | 'blocked'; category: ModerationCategory };
 
-// Built on the first check, so that a function that checks no text does not pay for it at cold start.
+// Built on the first check, to keep it out of the cold start of a function that checks no text.
 let matcher: { rules: CompiledRules; vocabulary: Vocabulary } | undefined;
 
 function createMatcher() {

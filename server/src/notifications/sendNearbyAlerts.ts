@@ -64,7 +64,7 @@ async function prepareAlert(
   ]);
   const recipient = accounts.get(recipientId);
   const pair = pairSnapshot.data();
-  // Two users who have met already need no introduction, and an alert would let one follow the other's movements.
+  // Between two users who are in contact, an alert would let one track the other's movements.
   const isInContact = Boolean(pair?.chatId ?? pair?.pendingSparkId);
   const hasCooldown = Object.values(pair?.cooldownEndsAt ?? {}).some((endsAt) => endsAt > now);
 

@@ -79,9 +79,9 @@ describe('getSplitPairs', () => {
   });
 
   it('returns the pick count of each card', async () => {
-    const [favourite, other] = await createNearbyUsers(2);
-    await recordPicks(favourite, 2);
-    expect((await getBatch()).pickCounts).toEqual({ [favourite.id]: 2, [other.id]: 0 });
+    const [pickedUser, other] = await createNearbyUsers(2);
+    await recordPicks(pickedUser, 2);
+    expect((await getBatch()).pickCounts).toEqual({ [pickedUser.id]: 2, [other.id]: 0 });
   });
 
   it('serves every pick of a batch again in the next one, in a big city', async () => {
@@ -99,44 +99,44 @@ describe('getSplitPairs', () => {
     ['gone invisible', (user) => callFunction('updatePaidSettings', user, { invisible: true })],
     ['blocked the viewer', (user) => callFunction('blockUser', user, { userId: viewer.id })],
   ])('does not bring back a picked user who has %s', async (_, changeUser) => {
-    const [favourite] = await createNearbyUsers(2, () => ({ tier: 'pro' }));
-    await recordPicks(favourite, 1);
+    const [pickedUser] = await createNearbyUsers(2, () => ({ tier: 'pro' }));
+    await recordPicks(pickedUser, 1);
     await createNearbyUser();
-    await changeUser(favourite);
+    await changeUser(pickedUser);
 
     const userIds = getUserIds((await getBatch()).pairs);
 
     expect(userIds).toHaveLength(2 * SPLIT_BATCH_PAIR_COUNT);
-    expect(userIds).not.toContain(favourite.id);
+    expect(userIds).not.toContain(pickedUser.id);
   });
 });
 
 describe('recordSplitPick', () => {
-  let favourite, other, pairs;
+  let pickedUser, other, pairs;
 
   beforeEach(async () => {
-    [favourite, other] = await createNearbyUsers(2);
+    [pickedUser, other] = await createNearbyUsers(2);
     ({ pairs } = await getBatch());
   });
 
   it('counts one pick for each pair, up to three', async () => {
     const counts = [];
-    for (const pair of pairs) counts.push((await recordPick(pair, favourite.id)).count);
+    for (const pair of pairs) counts.push((await recordPick(pair, pickedUser.id)).count);
     expect(counts).toEqual([1, 2, 3, 3]);
   });
 
   it('counts a pair once, however often it is sent', async () => {
-    const responses = await Promise.all([1, 2, 3].map(() => recordPick(pairs[0], favourite.id)));
+    const responses = await Promise.all([1, 2, 3].map(() => recordPick(pairs[0], pickedUser.id)));
     expect(responses).toEqual(Array(3).fill({ count: 1 }));
   });
 
   it('refuses the other card of a decided pair', async () => {
-    await recordPick(pairs[0], favourite.id);
+    await recordPick(pairs[0], pickedUser.id);
     await expect(recordPick(pairs[0], other.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
   });
 
   it('refuses a pair that was never served', async () => {
-    await expect(recordPick({ id: randomUUID() }, favourite.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
+    await expect(recordPick({ id: randomUUID() }, pickedUser.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
   });
 
   it('refuses a user who is not in the pair', async () => {
@@ -145,28 +145,28 @@ describe('recordSplitPick', () => {
   });
 
   it("refuses another user's pair", async () => {
-    const request = callFunction('recordSplitPick', other, { pairId: pairs[0].id, pickedId: favourite.id });
+    const request = callFunction('recordSplitPick', other, { pairId: pairs[0].id, pickedId: pickedUser.id });
     await expect(request).rejects.toMatchObject({ reason: 'splitPairExpired' });
   });
 
   it('refuses a user who has since blocked the picker', async () => {
-    await callFunction('blockUser', favourite, { userId: viewer.id });
-    await expect(recordPick(pairs[0], favourite.id)).rejects.toMatchObject({ reason: 'userUnavailable' });
+    await callFunction('blockUser', pickedUser, { userId: viewer.id });
+    await expect(recordPick(pairs[0], pickedUser.id)).rejects.toMatchObject({ reason: 'userUnavailable' });
   });
 
   it('unlocks a Spark from Split at the third pick', async () => {
-    await recordPicks(favourite, 3);
-    const response = await callFunction('sendSpark', viewer, { toId: favourite.id, source: 'split' });
+    await recordPicks(pickedUser, 3);
+    const response = await callFunction('sendSpark', viewer, { toId: pickedUser.id, source: 'split' });
     expect(response).toMatchObject({ outcome: 'sent' });
   });
 });
 
 describe('listSplitUnlocks', () => {
-  let favourite, other;
+  let pickedUser, other;
 
   beforeEach(async () => {
-    [favourite, other] = await createNearbyUsers(2, () => ({ tier: 'pro' }));
-    await recordPicks(favourite, 3);
+    [pickedUser, other] = await createNearbyUsers(2, () => ({ tier: 'pro' }));
+    await recordPicks(pickedUser, 3);
   });
 
   async function listUnlockedIds(caller = viewer) {
@@ -175,12 +175,12 @@ describe('listSplitUnlocks', () => {
 
   it('lists only users with three picks', async () => {
     await recordPicks(other, 2);
-    expect(await listUnlockedIds()).toEqual([favourite.id]);
+    expect(await listUnlockedIds()).toEqual([pickedUser.id]);
   });
 
   it('lists the latest unlock first', async () => {
     await recordPicks(other, 3);
-    expect(await listUnlockedIds()).toEqual([other.id, favourite.id]);
+    expect(await listUnlockedIds()).toEqual([other.id, pickedUser.id]);
   });
 
   it('continues after a full page', async () => {
@@ -189,20 +189,20 @@ describe('listSplitUnlocks', () => {
 
     const secondPage = await callFunction('listSplitUnlocks', viewer, { cursor: nextCursor });
 
-    expect(secondPage).toMatchObject({ cards: [{ userId: favourite.id }], nextCursor: null });
+    expect(secondPage).toMatchObject({ cards: [{ userId: pickedUser.id }], nextCursor: null });
   });
 
   it('tells the picked user nothing', async () => {
-    expect(await listUnlockedIds(favourite)).toEqual([]);
+    expect(await listUnlockedIds(pickedUser)).toEqual([]);
   });
 
   it('leaves out an invisible user', async () => {
-    await callFunction('updatePaidSettings', favourite, { invisible: true });
+    await callFunction('updatePaidSettings', pickedUser, { invisible: true });
     expect(await listUnlockedIds()).toEqual([]);
   });
 
   it('leaves out a blocked user', async () => {
-    await callFunction('blockUser', viewer, { userId: favourite.id });
+    await callFunction('blockUser', viewer, { userId: pickedUser.id });
     expect(await listUnlockedIds()).toEqual([]);
   });
 });

@@ -13,7 +13,7 @@ const FIREBASE_ORIGINS = [
 ];
 
 async function loadWebsite({ publicUrl, operatorName, supportEmail, firebaseClient }: ServerConfig): Promise<Express> {
-  // Loaded here, so that no other function pays for it at cold start.
+  // Loaded on use, to keep the website out of the other functions' cold start.
   const { createWebsite } = await import('./createWebsite');
   return createWebsite({
     // The server's build copies admin's beside the bundle.

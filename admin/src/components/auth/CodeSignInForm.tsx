@@ -13,7 +13,7 @@ interface CodeSignInFormProps {
   submitButton: Pick<ComponentProps<typeof Button>, 'label' | 'variant'>;
   /** Further fields of the second step. */
   children?: ReactNode;
-  /** Returns false to hold the sign-in back. */
+  /** Returns false to cancel the submission. */
   validateChildren?: () => boolean;
   onSignedIn?: () => Promise<void>;
 }

@@ -1,9 +1,9 @@
-import { MINIMUM_AGE, MINUTE_MS, REPORTING_PERIOD_MS, type User } from '@nearlight/common';
+import { MINUTE_MS, REPORTING_PERIOD_MS, type User } from '@nearlight/common';
 import type { RequestContext, ServerContext } from '../../core/context';
 import { logError } from '../../core/errors';
 import { getAccountDeletions, getUsers, type AccountDeletion } from '../collections';
 import { createInitialUser } from '../createAccount';
-import { getAge } from '../getAge';
+import { isUnderage } from '../getAge';
 import { getCurrentUser } from '../getCurrentUser';
 import { DEFERRED_STEPS, IMMEDIATE_STEPS } from './deletionSteps';
 import { finishDeletion } from './finishDeletion';
@@ -13,12 +13,12 @@ export const DELETION_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
 /** Keeps only what blocks a return: a standing suspension, or the birth date of a user under 18. */
 function createTombstone(user: User, now: number): User {
-  const isUnderage = (getAge(user, now) ?? MINIMUM_AGE) < MINIMUM_AGE;
+  const hasAgeBlock = isUnderage(user, now);
   return {
-    ...createInitialUser(user.id, isUnderage ? user.timeZone : 'UTC', now),
+    ...createInitialUser(user.id, hasAgeBlock ? user.timeZone : 'UTC', now),
     status: 'deleted',
     deletedAt: now,
-    birthDate: isUnderage ? user.birthDate : null,
+    birthDate: hasAgeBlock ? user.birthDate : null,
     suspensionReason: user.status === 'suspended' ? (user.suspensionReason ?? '') : null,
   };
 }
@@ -63,7 +63,7 @@ export async function continueAccountDeletions(context: ServerContext): Promise<
   for (;;) {
     const [snapshot] = (await dueQuery.get()).docs;
     if (snapshot === undefined) return;
-    // Postponed first, so that a deletion that fails or times out does not hold up the others.
+    // Postponed first, so that a deletion that fails or times out does not block the others.
     await snapshot.ref.update({ nextRunAt: now + DELETION_RETRY_DELAY_MS });
     await tryDeletion(context, snapshot.data());
   }

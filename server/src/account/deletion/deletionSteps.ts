@@ -64,5 +64,5 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteAuthUser,
 ];
 
-/** Run after REPORTING_PERIOD_MS, so that deleting an account is no escape from a report. */
+/** Run after REPORTING_PERIOD_MS, so that deleting an account does not prevent a report. */
 export const DEFERRED_STEPS: DeletionStep[] = [purgeUserChats, eraseModerationRecords];

@@ -15,7 +15,7 @@ export function createProductionPurchaseVerifier(): PurchaseVerifier {
   const environment = readEnvironment(environmentSchema);
   let verifier: Promise<PurchaseVerifier> | undefined;
 
-  // Loaded on first use, so that only the billing functions pay for the libraries.
+  // Loaded on first use, to keep the libraries out of the other functions' cold start.
   async function loadVerifier() {
     const [{ APP_STORE_URLS, createAppStoreVerifier }, googlePlay, { GoogleAuth }] = await Promise.all([
       import('./appStoreVerifier'),

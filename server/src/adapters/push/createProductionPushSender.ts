@@ -17,7 +17,7 @@ export function createProductionPushSender(): PushSender {
   const environment = readEnvironment(environmentSchema);
   let senders: Promise<Record<'ios' | 'android', PushSender>> | undefined;
 
-  // Loaded on first use, so that only the function that sends pushes pays for the libraries.
+  // Loaded on first use, to keep the libraries out of the other functions' cold start.
   async function loadSenders() {
     const [{ createApnsSender }, { createFcmSender }] = await Promise.all([
       import('./createApnsSender'),

@@ -16,8 +16,8 @@ import { purgeEndedChats } from '../../chat/purgeChats';
 const reason = 'Repeated harassment';
 let moderator: User;
 
-const suspend = (user: User) => callAsModerator('suspendUser', moderator, { userId: user.id, reason });
-const reinstate = (user: User) => callAsModerator('reinstateUser', moderator, { userId: user.id, reason: 'Appeal' });
+const suspendUser = (user: User) => callAsModerator('suspendUser', moderator, { userId: user.id, reason });
+const reinstateUser = (user: User) => callAsModerator('reinstateUser', moderator, { userId: user.id, reason: 'Appeal' });
 
 async function signIn(email: string): Promise<User> {
   const context = createPublicContext();
@@ -32,7 +32,7 @@ describe('suspendUser', () => {
   it('stores the reason that the user sees', async () => {
     const user = await createUser();
 
-    await suspend(user);
+    await suspendUser(user);
 
     expect(await getUser(user.id)).toMatchObject({ status: 'suspended', suspensionReason: reason });
   });
@@ -40,7 +40,7 @@ describe('suspendUser', () => {
   it("refuses the user's next call", async () => {
     const { sender, chatId } = await createUsersWithChat();
 
-    await suspend(sender);
+    await suspendUser(sender);
 
     await expect(sendText(sender, chatId)).rejects.toMatchObject({ reason: 'accountSuspended' });
   });
@@ -49,7 +49,7 @@ describe('suspendUser', () => {
     const [user, viewer] = await Promise.all([createNearbyUser(), createUser()]);
     await callFunction('refreshPulse', viewer, { cell: HOME_CELL });
 
-    await suspend(user);
+    await suspendUser(user);
 
     expect((await getPulseFeeds(database).doc(viewer.id).get()).data().cards).toEqual([]);
   });
@@ -58,7 +58,7 @@ describe('suspendUser', () => {
     const [user, viewer] = await Promise.all([createUser(), createUser()]);
     await seedMoment(user);
 
-    await suspend(user);
+    await suspendUser(user);
 
     expect((await callFunction('listMoments', viewer, { cell: MOMENT_CELL, cursor: null })).moments).toEqual([]);
   });
@@ -67,7 +67,7 @@ describe('suspendUser', () => {
     const { sender, recipient, chatId } = await createUsersWithChat();
     await sendText(sender, chatId);
 
-    await suspend(sender);
+    await suspendUser(sender);
 
     expect(await getChatSummary(recipient, chatId)).toBeUndefined();
     expect(await listNotifications(recipient)).toEqual([]);
@@ -77,7 +77,7 @@ describe('suspendUser', () => {
     const sender = await createUser();
     const sparkId = await createSpark(sender, await createUser());
 
-    await suspend(sender);
+    await suspendUser(sender);
 
     expect(await getSpark(sparkId)).toMatchObject({ state: 'cancelled', readerIds: [] });
   });
@@ -104,9 +104,9 @@ describe('suspendUser', () => {
 
   it('refuses a second suspension', async () => {
     const user = await createUser();
-    await suspend(user);
+    await suspendUser(user);
 
-    await expect(suspend(user)).rejects.toMatchObject({ reason: 'alreadyResolved' });
+    await expect(suspendUser(user)).rejects.toMatchObject({ reason: 'alreadyResolved' });
   });
 
   it('reaches the new account of a user who deleted theirs and signed up again', async () => {
@@ -114,7 +114,7 @@ describe('suspendUser', () => {
     await callFunction('deleteAccount', formerUser, { confirmation: 'DELETE' });
     const newUser = await signIn('max@example.com');
 
-    await suspend(formerUser);
+    await suspendUser(formerUser);
 
     expect(await getUser(newUser.id)).toMatchObject({ status: 'suspended', suspensionReason: reason });
   });
@@ -122,7 +122,7 @@ describe('suspendUser', () => {
   it('records the reason on a deleted account, which stays deleted', async () => {
     const user = await createUser({ status: 'deleted', deletedAt: Date.now(), profile: null });
 
-    await suspend(user);
+    await suspendUser(user);
 
     expect(await getUser(user.id)).toMatchObject({ status: 'deleted', suspensionReason: reason });
   });
@@ -131,9 +131,9 @@ describe('suspendUser', () => {
 describe('reinstateUser', () => {
   it('makes the account active again', async () => {
     const user = await createUser();
-    await suspend(user);
+    await suspendUser(user);
 
-    await reinstate(user);
+    await reinstateUser(user);
 
     expect(await getUser(user.id)).toMatchObject({ status: 'active', suspensionReason: null });
   });
@@ -141,9 +141,9 @@ describe('reinstateUser', () => {
   it('leaves an under-18 account ineligible', async () => {
     const birthDate = `${new Date().getFullYear() - 15}-01-01`;
     const user = await createUser({ status: 'ineligible', birthDate, termsAcceptedAt: null, profile: null });
-    await suspend(user);
+    await suspendUser(user);
 
-    await reinstate(user);
+    await reinstateUser(user);
 
     expect((await getUser(user.id)).status).toBe('ineligible');
   });
@@ -151,9 +151,9 @@ describe('reinstateUser', () => {
   it('reopens a chat that the suspension closed', async () => {
     const { sender, recipient, chatId } = await createUsersWithChat();
     await sendText(sender, chatId, 'Before');
-    await suspend(sender);
+    await suspendUser(sender);
 
-    await reinstate(sender);
+    await reinstateUser(sender);
 
     expect(await getChatSummary(recipient, chatId)).toMatchObject({ lastMessage: { preview: 'Before' } });
     expect(await sendText(sender, chatId)).toMatchObject({ sequence: 2 });
@@ -161,36 +161,36 @@ describe('reinstateUser', () => {
 
   it('keeps a chat closed that the other user has blocked since', async () => {
     const { sender, recipient, chatId } = await createUsersWithChat();
-    await suspend(sender);
+    await suspendUser(sender);
     await callFunction('blockUser', recipient, { userId: sender.id });
 
-    await reinstate(sender);
+    await reinstateUser(sender);
 
     expect(await getChatSummary(recipient, chatId)).toBeUndefined();
   });
 
   it('keeps a chat closed while the other user is suspended', async () => {
     const { sender, recipient, chatId } = await createUsersWithChat();
-    await suspend(sender);
-    await suspend(recipient);
+    await suspendUser(sender);
+    await suspendUser(recipient);
 
-    await reinstate(sender);
+    await reinstateUser(sender);
 
     expect(await getChatSummary(sender, chatId)).toBeUndefined();
   });
 
   it('lets the pair start again after their closed chat was purged', async () => {
     const { sender, recipient } = await createUsersWithChat();
-    await suspend(sender);
+    await suspendUser(sender);
     await purgeEndedChats(createPublicContext({ now: Date.now() + 28 * DAY_MS }));
 
-    await reinstate(sender);
+    await reinstateUser(sender);
 
     expect(await getSpark(await createSpark(sender, recipient))).toMatchObject({ state: 'pending' });
   });
 
   it('refuses an account that is not suspended', async () => {
-    await expect(reinstate(await createUser())).rejects.toMatchObject({ reason: 'alreadyResolved' });
+    await expect(reinstateUser(await createUser())).rejects.toMatchObject({ reason: 'alreadyResolved' });
   });
 });
 
@@ -211,7 +211,7 @@ it('getModeratedUsers gives the age and no birth date', async () => {
 describe('listSuspendedUsers', () => {
   it('finds a suspended account by its address', async () => {
     const user = await signIn('max@example.com');
-    await Promise.all([suspend(user), suspend(await createUser())]);
+    await Promise.all([suspendUser(user), suspendUser(await createUser())]);
 
     const { users } = await callAsModerator('listSuspendedUsers', moderator, { email: ' Max@Example.com' });
 

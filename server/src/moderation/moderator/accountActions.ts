@@ -1,6 +1,5 @@
 import {
   ApiError,
-  MINIMUM_AGE,
   type AccountStatus,
   type ModerationTarget,
   type ParsedRequest,
@@ -8,7 +7,7 @@ import {
 } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
-import { getAge } from '../../account/getAge';
+import { isUnderage } from '../../account/getAge';
 import { getSuccessorUserId } from '../../auth/restrictions';
 import { applyReinstatement, applySuspension } from './applySuspension';
 import type { ModeratorContext } from './defineModeratorCallable';
@@ -20,7 +19,7 @@ function createUserTarget(userId: string): ModerationTarget {
   return { targetType: 'user', targetId: userId, parentId: null, authorId: userId };
 }
 
-/** Follows a deleted account to the one that its e-mail address has started since, so that deleting is no escape. */
+/** Follows a deleted account to the one that its e-mail address has started since, so that a suspension applies. */
 async function readCurrentAccount(context: ModeratorContext, transaction: Transaction, userId: string): Promise<User> {
   const currentUserId = await getSuccessorUserId(context, transaction, userId);
   const user = (await transaction.get(getUsers(context.database).doc(currentUserId))).data();
@@ -40,7 +39,7 @@ function writeSuspension({ database }: ModeratorContext, transaction: Transactio
 
 function getReinstatedStatus(user: User, now: number): AccountStatus {
   if (user.status === 'deleted') return 'deleted';
-  if ((getAge(user, now) ?? MINIMUM_AGE) < MINIMUM_AGE) return 'ineligible';
+  if (isUnderage(user, now)) return 'ineligible';
   return user.termsAcceptedAt === null ? 'onboarding' : 'active';
 }
 
@@ -62,7 +61,7 @@ export async function suspendUser(
     if (target.authorId !== userId) {
       throw new ApiError('invalidRequest', 'userId must be the author of the reviewed target.', { field: 'userId' });
     }
-    // The suspension itself takes the profile out of sight, and reinstating should bring it back.
+    // The suspension itself already hides the profile, and a reinstatement must show it again.
     const content = target.targetType === 'user' ? null : await readContent(context, transaction, target);
     writeHiddenState(context, transaction, target, content);
     if (!isSuspended) writeSuspension(context, transaction, user, reason);

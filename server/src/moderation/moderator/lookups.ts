@@ -13,7 +13,7 @@ import { getSuccessorUserId } from '../../auth/restrictions';
 import { getDocumentsById } from '../../core/collections';
 import type { ServerContext } from '../../core/context';
 import { runReadOnlyTransaction } from '../../core/transactions';
-import { createMediaUnavailableError, getMedia, isUnexpired } from '../../media/collections';
+import { createMediaUnavailableError, getMedia, isMediaAvailable } from '../../media/collections';
 import { createMediaPath } from '../../media/mediaUrl';
 import { getProfiles } from '../../profile/collections';
 import { getHiddenContent } from '../collections';
@@ -30,7 +30,7 @@ async function readModeratedUsers(
     getDocumentsById(transaction, getProfiles(database), userIds),
   ]);
 
-  /** The suspension of a deleted account lives on in the account that its address has started since. */
+  /** The suspension of a deleted account is stored on the account that its address has started since. */
   async function readSuspensionReason(user: User): Promise<string | null> {
     if (user.status !== 'deleted') return user.suspensionReason;
     const currentUserId = await getSuccessorUserId(context, transaction, user.id);
@@ -90,6 +90,6 @@ export async function getEvidenceUrl(
   ]);
   const media = mediaSnapshot.data();
   const isEvidence = media?.uploaderId === null || !flags.empty || !hiddenContent.empty;
-  if (!isUnexpired(media, now) || !isEvidence) throw createMediaUnavailableError(mediaKey);
+  if (!isMediaAvailable(media, now) || !isEvidence) throw createMediaUnavailableError(mediaKey);
   return { path: createMediaPath(context, mediaKey, 'moderator') };
 }

@@ -14,7 +14,7 @@ type ContentBody = Pick<HiddenContent, 'text' | 'mediaKey'>;
 /** One shape for a profile, a Moment, a reply, a Spark and a message. */
 interface Content extends ContentBody, Pick<HiddenContent, 'kind'> {
   moderationState: ModerationState;
-  /** When the content is deleted anyway. */
+  /** The expiry of a Moment or reply. */
   expiresAt?: number;
   /** `body` matters only where users read the document itself. The server filters the other kinds by state. */
   update: (moderationState: ModerationState, body: ContentBody) => void;

@@ -42,7 +42,7 @@ function truncateEntry(entry: EvidenceEntry): EvidenceEntry {
   };
 }
 
-/** An ended chat counts too: a block or a deletion is no escape from a report. */
+/** Includes an ended chat, so that a block or a deletion does not prevent a report. */
 async function findOwnChat({ database, userId }: RequestContext, chatId: string): Promise<Chat | null> {
   const chat = (await getChats(database).doc(chatId).get()).data();
   return isInChat(chat, userId) ? chat : null;
