@@ -1,7 +1,7 @@
 import type { ApiResponse, ParsedRequest } from '@nearlight/common';
 import { getMessages } from '../chat/collections';
 import type { RequestContext } from '../core/context';
-import { getMedia, isUnexpired, type Media } from '../media/collections';
+import { getMedia, isMediaAvailable, type Media } from '../media/collections';
 
 /** Hiding a message removes its mediaKey. */
 async function isHidden({ database }: RequestContext, { id, chatId, messageId }: Media): Promise<boolean> {
@@ -16,7 +16,8 @@ export async function exportMediaFile(
 ): Promise<ApiResponse<'exportMediaFile'>> {
   const { database, adapters, userId, now } = context;
   const media = (await getMedia(database).doc(mediaId).get()).data();
-  if (!isUnexpired(media, now) || media.uploaderId !== userId || media.kind === 'verification') return { base64: null };
+  if (!isMediaAvailable(media, now) || media.uploaderId !== userId || media.kind === 'verification')
+    return { base64: null };
   if (await isHidden(context, media)) return { base64: null };
   return { base64: (await adapters.mediaStore.get(mediaId))?.toString('base64') ?? null };
 }

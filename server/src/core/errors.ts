@@ -49,7 +49,10 @@ export function convertToApiError(functionName: string, error: unknown): ApiErro
   const { data: transientError } = transientErrorSchema.safeParse(error);
   if (transientError !== undefined) {
     logger.warn(`${functionName} failed with a transient Firestore error.`, { errorCode: transientError.code });
-    return new ApiError('serviceUnavailable', `${functionName} failed with a transient Firestore error; retry the request.`);
+    return new ApiError(
+      'serviceUnavailable',
+      `${functionName} failed with a transient Firestore error; retry the request.`,
+    );
   }
   logError(functionName, error);
   return new ApiError('internal', `${functionName} failed.`);

@@ -17,7 +17,7 @@ interface Separation extends Omit<HiddenUserEntry, 'userId'> {
   targetId: string;
 }
 
-function isInForce({ expiresAt }: HiddenUserEntry, now: number): boolean {
+function isActiveEntry({ expiresAt }: HiddenUserEntry, now: number): boolean {
   return expiresAt === null || expiresAt > now;
 }
 
@@ -28,7 +28,7 @@ export async function getHiddenUserIds(
   userId: string,
 ): Promise<Set<string>> {
   const entries = [...(await readPages(database, transaction, userId)).values()].flatMap((page) => page.entries);
-  return new Set(entries.filter((entry) => isInForce(entry, now)).map((entry) => entry.userId));
+  return new Set(entries.filter((entry) => isActiveEntry(entry, now)).map((entry) => entry.userId));
 }
 
 /** Reads both users' entries, and returns the function that hides the users from each other. */
@@ -66,7 +66,7 @@ export function purgeLapsedUnmatches({ database, now }: ServerContext): Promise<
     database.runTransaction(async (transaction) => {
       const page = (await transaction.get(ref)).data();
       if (page === undefined) return;
-      const entries = page.entries.filter((entry) => isInForce(entry, now));
+      const entries = page.entries.filter((entry) => isActiveEntry(entry, now));
       writePage(database, transaction, ref.id, { ...page, entries });
     }),
   );

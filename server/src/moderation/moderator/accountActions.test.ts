@@ -17,7 +17,8 @@ const reason = 'Repeated harassment';
 let moderator: User;
 
 const suspendUser = (user: User) => callAsModerator('suspendUser', moderator, { userId: user.id, reason });
-const reinstateUser = (user: User) => callAsModerator('reinstateUser', moderator, { userId: user.id, reason: 'Appeal' });
+const reinstateUser = (user: User) =>
+  callAsModerator('reinstateUser', moderator, { userId: user.id, reason: 'Appeal' });
 
 async function signIn(email: string): Promise<User> {
   const context = createPublicContext();

@@ -1,10 +1,4 @@
-import {
-  ApiError,
-  type AccountStatus,
-  type ModerationTarget,
-  type ParsedRequest,
-  type User,
-} from '@nearlight/common';
+import { ApiError, type AccountStatus, type ModerationTarget, type ParsedRequest, type User } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
 import { isUnderage } from '../../account/getAge';
