@@ -177,7 +177,7 @@ describe('an ended conversation', () => {
 
     await pressButton('Show older');
 
-    await waitFor(() => expect(screen.getAllByText('Report')).toHaveLength(SAFETY_LIST_PAGE_SIZE + 1));
+    await waitFor(() => expect(screen.getAllByText('Report').length).toBe(SAFETY_LIST_PAGE_SIZE + 1));
   });
 
   it('results from Unmatch, which blocks nobody', async () => {
