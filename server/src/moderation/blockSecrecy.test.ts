@@ -1,4 +1,5 @@
 import { REPORTING_PERIOD_MS, type User } from '@nearlight/common';
+import { createChat } from '../../test/chats';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { requestDeletion } from '../../test/filledAccount';
@@ -55,6 +56,16 @@ describe.each(Object.entries(CAUSES))('after %s', (_cause, makeUnavailable) => {
     await makeUnavailable();
 
     expect(await listBlocks()).toEqual([createNamelessBlock()]);
+  });
+
+  it('a new block leaves the ended conversation as it was', async () => {
+    await createChat(sam, mira);
+    await makeUnavailable();
+    const listBefore = await callFunction('listEndedConversations', sam, {});
+
+    await callFunction('blockUser', sam, { userId: mira.id });
+
+    expect(await callFunction('listEndedConversations', sam, {})).toEqual(listBefore);
   });
 
   it('a block can be lifted', async () => {

@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { closeChat } from '../chat/closeChat';
+import { getChats } from '../chat/collections';
 import type { ServerContext } from '../core/context';
 import { getNotifications } from '../notifications/collections';
 import { getPulseFeeds } from '../pulse/collections';
@@ -48,11 +49,13 @@ export async function separateUsers(
   const pendingSpark = pair?.pendingSparkId
     ? (await transaction.get(getSparks(context.database).doc(pair.pendingSparkId))).data()
     : undefined;
+  const chat = pair?.chatId ? (await transaction.get(getChats(context.database).doc(pair.chatId))).data() : undefined;
   removeFromInitiator();
   removeFromTarget();
 
   if (pair === undefined) return;
-  if (pair.chatId !== null) closeChat(context, transaction, pair.chatId, pair.userIds);
+  // A chat that a suspension has closed keeps its closedAt, since a new one would reveal the suspension.
+  if (chat?.state === 'open') closeChat(context, transaction, chat.id, pair.userIds);
   // Blocking and unblocking must not let a sender repeat a Spark, and its push, before the recipient can decline it.
   const cooldown = pendingSpark?.fromId === initiatorId ? { [initiatorId]: pendingSpark.expiresAt } : {};
   const cooldownEndsAt = { ...pair.cooldownEndsAt, ...cooldown };
