@@ -35,7 +35,7 @@ export function useBlockedUsers() {
 
   const nextPage = useAction(async () => {
     const lastBlock = blocks.at(-1);
-    if (!hasNextPage || lastBlock === undefined) return;
+    if (lastBlock === undefined) return;
     const page = await fetchBlocksAfter(lastBlock);
     setLoadedBlocks([...blocks, ...page]);
     setIsComplete(page.length < SAFETY_LIST_PAGE_SIZE);

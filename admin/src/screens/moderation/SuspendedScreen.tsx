@@ -49,7 +49,8 @@ function SuspendedPage({ email, cursor }: { email: string | undefined; cursor: s
   const [isNextPageOpen, setIsNextPageOpen] = useState(false);
   const { data, error, mutate } = useSWR(
     ['suspended', email, cursor],
-    () => callApi('listSuspendedUsers', { email, cursor }),
+    // The Firebase SDK would send an undefined email as null.
+    () => callApi('listSuspendedUsers', email === undefined ? { cursor } : { email }),
     { keepPreviousData: true },
   );
 

@@ -4,12 +4,13 @@ import { Button, FieldError } from '../shared';
 
 interface NextPageButtonProps {
   action: { run: () => void; isPending: boolean; errorText: string | null };
+  className?: string;
 }
 
-export function NextPageButton({ action: { run, isPending, errorText } }: NextPageButtonProps) {
+export function NextPageButton({ action: { run, isPending, errorText }, className }: NextPageButtonProps) {
   const { t } = useTranslation();
   return (
-    <View className="px-5">
+    <View className={className}>
       {errorText !== null && <FieldError message={errorText} />}
       <Button variant="ghost" label={t('moderation.showOlder')} isLoading={isPending} onPress={() => run()} />
     </View>

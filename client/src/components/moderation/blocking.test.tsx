@@ -153,9 +153,9 @@ describe('the blocked list', () => {
     await seedBlocks(user, SAFETY_LIST_PAGE_SIZE + 1);
     await (await renderApp({ user })).navigate('BlockedList');
     await screen.findByText('Blocked 1');
-    fireEvent.scroll(screen.getByTestId('blocked-list'), {
-      nativeEvent: { contentOffset: { x: 0, y: 2400 }, layoutMeasurement: {}, contentSize: {} },
-    });
+    await pressButton('Show older');
+    const nativeEvent = { contentOffset: { x: 0, y: 2400 }, layoutMeasurement: {}, contentSize: {} };
+    fireEvent.scroll(screen.getByText('Blocked 1'), { nativeEvent });
   }
 
   it('loads an older page, whose blocks can be lifted', async () => {

@@ -55,13 +55,11 @@ export function BlockedListScreen() {
     }
     return (
       <ScreenList
-        testID="blocked-list"
         data={blockedUsers}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item }) => <BlockedUserRow blockedUser={item} onUnblock={setSelectedUser} />}
         contentContainerStyle={{ paddingBottom }}
-        onEndReached={() => !isOffline && nextPage.run()}
-        ListFooterComponent={hasNextPage && !isOffline ? <NextPageButton action={nextPage} /> : null}
+        ListFooterComponent={hasNextPage && !isOffline ? <NextPageButton action={nextPage} className="px-5" /> : null}
         ListHeaderComponent={
           <View className="gap-3 px-5 pb-4 pt-1">
             {isOffline && <OfflineBanner savedAt={savedAt} />}
