@@ -19,7 +19,7 @@ describe('a Spark from a Moment author’s profile', () => {
       await app.navigate('Tabs', { screen: 'Moments' });
       await pressButton('Open Mira’s profile');
       await screen.findByText('From the Moment you opened');
-      screen.getByText(moment.text);
+      expect(screen.getByText(moment.text)).toBeOnTheScreen();
       const button = await screen.findByRole('button', { name: 'Send Spark' });
       return () => fireEvent.press(button);
     },
@@ -52,13 +52,13 @@ describe('Profile detail', () => {
   it('announces the verified badge as part of the heading', async () => {
     await openProfile(...(await createUsers({}, { verified: true })));
 
-    screen.getByRole('heading', { name: /^Mira, \d+, Verified$/ });
+    expect(screen.getByRole('heading', { name: /^Mira, \d+, Verified$/ })).toBeOnTheScreen();
   });
 
   it('shows the score and its four parts', async () => {
     await openProfile(...(await createUsers({}, { profile: { interests: ['hiking', 'books', 'film'] } })));
 
-    screen.getByLabelText('76% match');
+    expect(screen.getByLabelText('76% match')).toBeOnTheScreen();
     const parts = ['Interests', 'Intentions', 'Language', 'Distance'].map(
       (name) => screen.getByRole('progressbar', { name }).props['aria-valuenow'],
     );
@@ -79,7 +79,7 @@ describe('Profile detail', () => {
   it('shows no distance, and scores proximity 0, without a band', async () => {
     await openProfile(...(await createUsers()), null);
 
-    screen.getByLabelText('75% match');
+    expect(screen.getByLabelText('75% match')).toBeOnTheScreen();
     expect(screen.queryByText(/under \d+ km/)).toBeNull();
   });
 
@@ -87,7 +87,7 @@ describe('Profile detail', () => {
     await openProfile(...(await createUsers({}, { tier: 'pro', profile: { verifiedOnlySparks: true } })));
 
     expect(screen.getByRole('button', { name: 'Send Spark' })).toBeDisabled();
-    screen.getByText('This member takes Sparks only from verified profiles.');
+    expect(screen.getByText('This member takes Sparks only from verified profiles.')).toBeOnTheScreen();
   });
 
   it('offers the open chat instead of a Spark', async () => {
