@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { loadOlderReplies } from '../../services/moments/ownMoments';
-import { Button, EmptyState, Entrance, FieldError, SectionTitle, Text } from '../shared';
+import { EmptyState, Entrance, NextPageButton, SectionTitle, Text } from '../shared';
 import { formatReplyCount } from './RepliesSummary';
 import { ReplyCard } from './ReplyCard';
 
@@ -34,15 +34,7 @@ export function ReplyList({ moment }: { moment: OwnMoment }) {
           <ReplyCard reply={reply} moment={moment} />
         </Entrance>
       ))}
-      {olderPage.errorText !== null && <FieldError message={olderPage.errorText} />}
-      {moment.nextCursor !== null && (
-        <Button
-          variant="ghost"
-          label={t('moments.own.moreReplies')}
-          isLoading={olderPage.isPending}
-          onPress={olderPage.run}
-        />
-      )}
+      {moment.nextCursor !== null && <NextPageButton label={t('moments.own.moreReplies')} action={olderPage} />}
     </>
   );
 }

@@ -22,6 +22,7 @@ export { IconTile } from './IconTile';
 export { Illustration } from './illustrations/Illustration';
 export { useBottomInset, useTabBarInset, useTopInset } from './insets';
 export { LightStatusBar } from './LightStatusBar';
+export { NextPageButton } from './NextPageButton';
 export { Note } from './Note';
 export { OfflineBanner } from './OfflineBanner';
 export { ProfileCover } from './ProfileCover';

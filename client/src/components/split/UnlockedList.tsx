@@ -6,7 +6,7 @@ import { loadEarlierSplitUnlocks } from '../../services/split/splitUnlocks';
 import { getSavedBand } from '../../stores/pulseStore';
 import { useSplitStore } from '../../stores/splitStore';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Button, Card, Entrance, FieldError, Text } from '../shared';
+import { Avatar, Card, Entrance, NextPageButton, Text } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
 
 function UnlockedRow({ card }: { card: ProfileCard }) {
@@ -39,7 +39,7 @@ export function UnlockedList() {
   const { t } = useTranslation();
   const cards = useSplitStore((state) => state.unlockedCards);
   const cursor = useSplitStore((state) => state.unlocksCursor);
-  const earlierPage = useAction(loadEarlierSplitUnlocks);
+  const earlierPage = useAction(async () => cursor !== null && loadEarlierSplitUnlocks(cursor));
 
   return (
     <>
@@ -48,15 +48,7 @@ export function UnlockedList() {
           <UnlockedRow card={card} />
         </Entrance>
       ))}
-      {earlierPage.errorText !== null && <FieldError message={earlierPage.errorText} />}
-      {cursor !== null && (
-        <Button
-          variant="ghost"
-          label={t('split.showEarlier')}
-          isLoading={earlierPage.isPending}
-          onPress={() => earlierPage.run(cursor)}
-        />
-      )}
+      {cursor !== null && <NextPageButton label={t('split.showEarlier')} action={earlierPage} />}
     </>
   );
 }

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlockedUserRow } from '../../components/moderation/BlockedUserRow';
-import { NextPageButton } from '../../components/moderation/NextPageButton';
 import { UnblockSheet } from '../../components/moderation/UnblockSheet';
 import {
   EmptyState,
   ErrorState,
+  NextPageButton,
   OfflineBanner,
   Screen,
   ScreenList,
@@ -59,7 +59,11 @@ export function BlockedListScreen() {
         keyExtractor={({ userId }) => userId}
         renderItem={({ item }) => <BlockedUserRow blockedUser={item} onUnblock={setSelectedUser} />}
         contentContainerStyle={{ paddingBottom }}
-        ListFooterComponent={hasNextPage && !isOffline ? <NextPageButton action={nextPage} className="px-5" /> : null}
+        ListFooterComponent={
+          hasNextPage && !isOffline ? (
+            <NextPageButton label={t('moderation.showOlder')} action={nextPage} className="px-5" />
+          ) : null
+        }
         ListHeaderComponent={
           <View className="gap-3 px-5 pb-4 pt-1">
             {isOffline && <OfflineBanner savedAt={savedAt} />}

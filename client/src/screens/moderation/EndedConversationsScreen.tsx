@@ -1,13 +1,13 @@
 import type { EndedConversation } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NextPageButton } from '../../components/moderation/NextPageButton';
 import { ReportConversationSheet } from '../../components/moderation/ReportConversationSheet';
 import {
   Button,
   EmptyState,
   ErrorState,
   ListRow,
+  NextPageButton,
   RowGroup,
   ScrollScreen,
   showToast,
@@ -70,7 +70,7 @@ export function EndedConversationsScreen() {
       <>
         <Text color="textMuted">{t('moderation.endedConversations.explanation')}</Text>
         <RowGroup footnote={t('moderation.endedConversations.footnote')}>{conversations.map(renderRow)}</RowGroup>
-        {hasNextPage && <NextPageButton action={nextPage} />}
+        {hasNextPage && <NextPageButton label={t('moderation.showOlder')} action={nextPage} />}
       </>
     );
   }

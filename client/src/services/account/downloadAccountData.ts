@@ -4,9 +4,8 @@ import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import * as z from 'zod';
 import { useAuthStore } from '../../stores/authStore';
 import { callApi } from '../callApi';
+import { createFileName } from '../media/mediaFiles';
 import { createSharedArchive, deleteSharedFiles } from './sharedArchive';
-
-const FILE_EXTENSIONS = { image: 'jpg', voice: 'm4a' };
 
 const mediaRecordsSchema = z.array(z.looseObject({ id: idSchema, kind: mediaKindSchema }));
 
@@ -41,7 +40,7 @@ async function addMediaFile(
   if (kind === 'verification') return null;
   const { base64 } = await callApi('exportMediaFile', { mediaId: id });
   if (base64 === null) return null;
-  const path = `media/${id}.${FILE_EXTENSIONS[kind]}`;
+  const path = `media/${createFileName(id, kind)}`;
   addFile(zip, path, toByteArray(base64));
   return path;
 }
