@@ -20,7 +20,7 @@ export function SuspendedScreen() {
           variant="error"
           title={t('account.suspended.reason')}
           message={suspensionReason}
-          className="-mx-5 mt-3 self-stretch"
+          className="mt-3 self-stretch"
         />
       )}
     </RestrictedAccount>
