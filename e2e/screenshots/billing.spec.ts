@@ -24,6 +24,14 @@ test('the catalog', async ({ openApp }) => {
   }
 });
 
+// The small-de variant changes only the app's language, and prices follow the device.
+test('prices on a German device', async ({ openApp }) => {
+  const app = await openApp({ user: await createUser(), locale: 'de' });
+  await app.navigate('Store', {});
+  await expect(app.page.getByText('11,99 €', { exact: true })).toBeVisible();
+  await app.captureScreen('pro-german-device');
+});
+
 test('loading and unavailable', async ({ openApp }) => {
   const app = await openApp({ user: await createUser() });
   await setBillingState(app, { catalogOutcome: 'failure' });

@@ -1,4 +1,6 @@
+import { MAX_CARDS_PER_REQUEST } from '@nearlight/common';
 import { createRandomPosition } from '@nearlight/server/test/positions';
+import { seedSplitUnlocks } from '@nearlight/server/test/split';
 import { createUser } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';
 import { createNeighbourhood, NEIGHBOURS, VIEWER_PROFILE } from '../support/neighbourhood';
@@ -37,6 +39,16 @@ test('a gold frame and a long name', async ({ openApp }) => {
   await navigate('Tabs', { screen: 'Split' });
   await expect(page.getByRole('button', { name: /^Pick Mira/ })).toBeVisible();
   await captureScreen('gold-long-name', { hasVariants: true });
+});
+
+test('more unlocks than one page', async ({ openApp }) => {
+  const scene = await createScene([]);
+  await seedSplitUnlocks(scene.user, MAX_CARDS_PER_REQUEST + 1);
+  const { page, navigate, captureScreen } = await openApp(scene);
+  await navigate('Tabs', { screen: 'Split' });
+  await page.getByRole('button', { name: 'Show earlier picks' }).waitFor();
+  await page.getByText('Your picks are private').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen('unlocks-paging');
 });
 
 test('error, loading and empty', async ({ openApp }) => {

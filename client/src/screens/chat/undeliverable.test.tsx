@@ -1,6 +1,7 @@
 import { callFunction } from '@nearlight/server/test/context';
 import { createUsersWithChat } from '@nearlight/server/test/messages';
 import { callAsModerator, createModerator, reportAndReview } from '@nearlight/server/test/moderation';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openConversation, sendTypedText } from '../../../test/chat';
 import { confirmBlock, MENU_LABEL } from '../../../test/safetySheet';
@@ -81,4 +82,14 @@ it('deletes the draft and the queued messages at the user’s own block', async 
   await confirmBlock();
 
   await waitUntilStorageOmits(app, /Still queued|Half a thought/);
+});
+
+it('opens a draft of release 1.0.0, which has no isUndeliverable', async () => {
+  const { app, user, mira, chatId } = await openChatWithDraft();
+  const savedState = { formatVersion: 1, state: { drafts: { [mira.id]: { text: 'Saved earlier', recording: null } } } };
+
+  await app.restart(() => AsyncStorage.setItem(`nearlight/accounts/${user.id}/chatDrafts`, JSON.stringify(savedState)));
+  await app.navigate('Conversation', { chatId });
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Saved earlier');
 });
