@@ -7,7 +7,8 @@ import {
   type Profile,
   type User,
 } from '@nearlight/common';
-import { FieldValue, type PartialWithFieldValue } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus, type PartialWithFieldValue } from 'firebase-admin/firestore';
+import * as z from 'zod';
 import { getAge } from '../account/getAge';
 import type { RequestContext } from '../core/context';
 import { enforceRateLimit } from '../core/rateLimit';
@@ -17,6 +18,8 @@ import { getPresences, type Presence } from './collections';
 import { CELL_CHANGE_RATE_LIMIT } from './rateLimits';
 
 export const PRESENCE_LIFETIME_MS = 2 * HOUR_MS;
+
+const notFoundErrorSchema = z.object({ code: z.literal(GrpcStatus.NOT_FOUND) });
 
 export function isPresenceFresh({ updatedAt }: Presence, now: number): boolean {
   return updatedAt >= now - PRESENCE_LIFETIME_MS;
@@ -77,4 +80,13 @@ export async function recordPresence(context: RequestContext, cell: string | nul
   const { presence, fields } = await preparePresence(context, cell);
   await getPresences(context.database).doc(context.userId).set(fields, { merge: true });
   return presence;
+}
+
+/** Does nothing if a suspension or a deletion has removed the presence. */
+export async function markPresenceAnnounced({ database, userId }: RequestContext): Promise<void> {
+  try {
+    await getPresences(database).doc(userId).update({ isAnnounced: true });
+  } catch (error) {
+    if (!notFoundErrorSchema.safeParse(error).success) throw error;
+  }
 }

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, PULSE_PAGE_SIZE } from '@nearlight/common';
-import { callFunction, createPublicContext } from '../../test/context';
+import { callFunction, createContext, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import {
   createNearbyUser,
@@ -11,6 +11,7 @@ import {
 } from '../../test/presence';
 import { createUser } from '../../test/users';
 import { MAX_FEEDS_UPDATED } from './addCardToFeeds';
+import { markPresenceAnnounced } from './presence';
 import { purgePulseData } from './purgePulseData';
 
 async function createViewer(filters = {}, now = Date.now()) {
@@ -145,5 +146,13 @@ describe('purgePulseData', () => {
     await purgePulseData(createPublicContext({ now: Date.now() + minuteCount * MINUTE_MS }));
     expect((await getPulseFeed(viewer.id)) !== undefined).toBe(hasFeed);
     expect((await getPresence(viewer.id)) !== undefined).toBe(hasPresence);
+  });
+});
+
+describe('markPresenceAnnounced', () => {
+  it('leaves a removed presence absent', async () => {
+    const user = await createUser();
+    await markPresenceAnnounced(createContext(user));
+    expect(await getPresence(user.id)).toBeUndefined();
   });
 });

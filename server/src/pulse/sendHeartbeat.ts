@@ -1,8 +1,7 @@
 import type { ParsedRequest } from '@nearlight/common';
 import type { RequestContext } from '../core/context';
 import { announceArrival } from './announceArrival';
-import { getPresences } from './collections';
-import { recordPresence } from './presence';
+import { markPresenceAnnounced, recordPresence } from './presence';
 
 /** Only the first visible heartbeat of a stay in a cell reaches other users. A search never pays for that fan-out. */
 export async function sendHeartbeat(context: RequestContext, { cell }: ParsedRequest<'sendHeartbeat'>): Promise<void> {
@@ -10,5 +9,5 @@ export async function sendHeartbeat(context: RequestContext, { cell }: ParsedReq
   if (cell === null || isAnnounced || invisibleUntil > context.now) return;
 
   await announceArrival(context, cell);
-  await getPresences(context.database).doc(context.userId).update({ isAnnounced: true });
+  await markPresenceAnnounced(context);
 }
