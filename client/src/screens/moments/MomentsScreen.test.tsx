@@ -1,4 +1,4 @@
-import { DAY_MS, getCellId, HOUR_MS, MOMENTS_PAGE_SIZE, SECOND_MS } from '@nearlight/common';
+import { DAY_MS, getCellId, HOUR_MS, MINUTE_MS, MOMENTS_PAGE_SIZE, SECOND_MS } from '@nearlight/common';
 import { callFunction } from '@nearlight/server/test/context';
 import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
 import { buildMoment, seedMoment, storeMoments } from '@nearlight/server/test/moments';
@@ -9,6 +9,8 @@ import { author, cell, MOMENT_TEXT, openMoments, position, viewer, waitUntilAbse
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
 import { useLocationStore } from '../../stores/locationStore';
+
+afterEach(() => jest.restoreAllMocks());
 
 async function postMoment(text) {
   await pressButton('New Moment');
@@ -88,11 +90,14 @@ describe('the feed', () => {
 
   it('removes a Moment from the screen and the saved copy when it expires offline', async () => {
     const app = await renderApp({ user: viewer, position });
-    await seedMoment(author, { cell, text: MOMENT_TEXT, expiresAt: Date.now() + 8 * SECOND_MS });
+    const expiresAt = Date.now() + 5 * MINUTE_MS;
+    await seedMoment(author, { cell, text: MOMENT_TEXT, expiresAt });
+    const deviceClock = jest.spyOn(Date, 'now').mockReturnValue(expiresAt - SECOND_MS);
     app.navigate('Tabs', { screen: 'Moments' });
     await screen.findByText(MOMENT_TEXT);
 
     app.goOffline();
+    deviceClock.mockReturnValue(expiresAt);
 
     await waitUntilAbsent(MOMENT_TEXT);
     await waitFor(async () => expect(await readSavedText(app)).not.toContain(MOMENT_TEXT));
