@@ -1,5 +1,6 @@
 import type { ServerAdapters } from '@nearlight/server/src/adapters/serverAdapters';
 import { createFunctions } from '@nearlight/server/src/createFunctions';
+import { alignEmulatorTransactionErrors } from '@nearlight/server/test/emulatorTransactions';
 import { subscribe } from 'node:diagnostics_channel';
 import { ServerResponse } from 'node:http';
 import * as z from 'zod';
@@ -12,5 +13,6 @@ export function createEmulatedFunctions(createAdapters: () => ServerAdapters): R
   subscribe('http.server.request.start', (message) => {
     requestStartSchema.parse(message).response.setHeader('Connection', 'close');
   });
+  alignEmulatorTransactionErrors();
   return createFunctions(createAdapters);
 }
