@@ -14,7 +14,9 @@ import {
 } from './testSteps';
 
 // More workers only queue at the emulators.
-const WORKER_OPTION = `--maxWorkers=${Math.min(availableParallelism(), 3)}`;
+const WORKER_COUNT = Math.min(availableParallelism(), 3);
+// A worker keeps about 100 MB of each file that it has run, so it restarts at the limit.
+const WORKER_OPTIONS = [`--maxWorkers=${WORKER_COUNT}`, '--workerIdleMemoryLimit=1200MB'];
 
 // Both presets run the same JavaScript, so Android repeats only the acceptance checks, the entries and its own branches.
 const ANDROID_TEST_PATTERN = /acceptance \d+:|boots the|Android/i;
@@ -38,7 +40,7 @@ async function runAppTests(backend: Promise<void>, webExport: Promise<StepResult
   const [compilation] = await Promise.all([runStep(COMPILE_STEP), backend]);
   return [
     compilation,
-    await runStep(createJestStep('ios', ['ios'], [WORKER_OPTION])),
+    await runStep(createJestStep('ios', ['ios'], WORKER_OPTIONS)),
     await runStep(createAndroidStep()),
     await webExport,
     await runStep(BROWSER_STEP),
@@ -50,7 +52,7 @@ async function runOtherSteps(backend: Promise<void>, webExport: Promise<StepResu
   await webExport;
   for (const name of ['typecheck', 'lint', 'format:check', 'knip']) results.push(await runStep(createScriptStep(name)));
   await backend;
-  return [...results, await runStep(createJestStep('node', ['common', 'server', 'dev'], [WORKER_OPTION]))];
+  return [...results, await runStep(createJestStep('node', ['common', 'server', 'dev'], WORKER_OPTIONS))];
 }
 
 runScript(async () => {
@@ -58,6 +60,8 @@ runScript(async () => {
   mkdirSync(REPORT_DIRECTORY);
   // Compilers and React allocate many short-lived objects, which a larger young generation collects less often.
   process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+  // The Firestore emulator's default collector keeps background threads busy.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:+UseSerialGC';
 
   // Two sequences run at once, so that one uses the CPU while the other waits for an emulator.
   const backend = ensureTestBackend();

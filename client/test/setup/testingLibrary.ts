@@ -1,7 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
-// After the emulator resets a connection, the Firestore SDK waits up to 15 seconds before it listens again.
-configure({ asyncUtilTimeout: 30_000 });
+// The app's own timeout for a face check, during which the Functions emulator serves no other call.
+configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(() => {
   // Listeners update the app whenever the emulators answer, which no test can wrap in act().
