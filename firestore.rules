@@ -32,6 +32,11 @@ service cloud.firestore {
         && exists(/databases/$(database)/documents/moderators/$(request.auth.uid));
     }
 
+    // A record names the reporter, or the chat that the report came from, so a moderator reads none about themselves.
+    function isModeratorOf(record) {
+      return isModerator() && record.authorId != request.auth.uid;
+    }
+
     function isInOpenChat(chat) {
       return isActive() && chat.state == 'open' && request.auth.uid in [chat.userA, chat.userB];
     }
@@ -100,19 +105,19 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
-      allow read: if isModerator();
+      allow read: if isModeratorOf(resource.data);
     }
 
     match /pendingContent/{targetKey} {
-      allow read: if isModerator();
+      allow read: if isModeratorOf(resource.data);
     }
 
     match /hiddenContent/{targetKey} {
-      allow read: if isModerator();
+      allow read: if isModeratorOf(resource.data);
     }
 
     match /auditLog/{entryId} {
-      allow read: if isModerator();
+      allow read: if isModeratorOf(resource.data);
     }
 
     match /sparks/{sparkId} {

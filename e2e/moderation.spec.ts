@@ -75,6 +75,28 @@ test('the second of two moderators is told that the item is resolved', async ({ 
   await expect(page.getByRole('alert')).toContainText('Another moderator has already dealt with this');
 });
 
+test('a report about a moderator stays out of their queue and their own page', async ({ page }) => {
+  const [reporter, author] = await Promise.all([createUser(), createUser({ profile: { displayName: 'Viktor' } })]);
+  const moderatorId = await signInAsModerator(page);
+
+  await fileReport(reporter, { targetType: 'user', targetId: moderatorId });
+  await fileReport(reporter, { targetType: 'user', targetId: author.id });
+
+  await expect(page.getByRole('list', { name: 'Queue' }).getByRole('listitem')).toHaveText([/Viktor/]);
+  await page.goto(`${WEBSITE_URL}/admin#/members/${moderatorId}`);
+  await expect(page.getByRole('heading', { name: 'This is your own account' })).toBeVisible();
+});
+
+test('the audit log lists a decision', async ({ page }) => {
+  const review = await reportAndReview(await createUser(), { targetType: 'user', targetId: (await createUser()).id });
+  await callAsModerator('dismissReview', await createModerator('Kim'), { review, reason: 'Within the rules' });
+  await signInAsModerator(page);
+
+  await page.getByRole('link', { name: 'Audit log' }).click();
+
+  await expect(page.getByText('Within the rules')).toBeVisible();
+});
+
 test('markup in a name, a bio and a note stays text', async ({ page }) => {
   const [displayName, bio, note] = ['<b>Eve</b>', '<img src=x onerror=alert(1)> {{name}}', '<script>$t(key)</script>'];
   const author = await createUser({ profile: { displayName, bio } });

@@ -1,7 +1,7 @@
-import { auditEntrySchema, hiddenContentSchema, pendingContentSchema, reportSchema } from '@nearlight/common';
+import { auditEntrySchema, hiddenContentSchema, pendingContentSchema, reportSchema, type ModerationTarget } from '@nearlight/common';
 import { collection, limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 import type * as z from 'zod';
-import { getServices } from './services';
+import { getModeratorId, getServices } from './services';
 
 export interface LiveQuery<Model> {
   /** Equal keys share one listener. */
@@ -16,9 +16,18 @@ const QUEUE_ORDER = [orderBy('isUnderage', 'desc'), orderBy('createdAt')];
 const NEWEST_FIRST = orderBy('createdAt', 'desc');
 const IS_OPEN = where('state', '==', 'open');
 
+/** The rules refuse a query that could match a record about the moderator. Comes after the other orderBy constraints. */
+function excludeOwnRecords(): QueryConstraint[] {
+  return [where('authorId', '!=', getModeratorId()), orderBy('authorId')];
+}
+
+function matchTarget({ targetId, authorId }: ModerationTarget): QueryConstraint[] {
+  return [where('targetId', '==', targetId), where('authorId', '==', authorId)];
+}
+
 function createQueryFactory<Model>(path: string, schema: z.ZodType<Model>) {
   return (name: string, ...constraints: QueryConstraint[]): LiveQuery<Model> => ({
-    key: `${path}/${name}`,
+    key: `${getModeratorId()}/${path}/${name}`,
     query: query(collection(getServices().firestore, path), ...constraints),
     schema,
   });
@@ -30,20 +39,20 @@ const queryHiddenContent = createQueryFactory('hiddenContent', hiddenContentSche
 const queryAuditLog = createQueryFactory('auditLog', auditEntrySchema);
 
 export function queryQueuedReports(count: number) {
-  return queryReports(`queue/${count}`, IS_OPEN, ...QUEUE_ORDER, limit(count));
+  return queryReports(`queue/${count}`, IS_OPEN, ...QUEUE_ORDER, ...excludeOwnRecords(), limit(count));
 }
 
 export function queryQueuedFlags(count: number) {
-  return queryFlags(`queue/${count}`, ...QUEUE_ORDER, limit(count));
+  return queryFlags(`queue/${count}`, ...QUEUE_ORDER, ...excludeOwnRecords(), limit(count));
 }
 
-export function queryOpenReportsOfTarget(targetId: string) {
-  const isOfTarget = where('targetId', '==', targetId);
-  return queryReports(`target/${targetId}`, isOfTarget, IS_OPEN, orderBy('createdAt'), limit(DETAIL_PAGE_SIZE));
+export function queryOpenReportsOfTarget(target: ModerationTarget) {
+  const constraints = [...matchTarget(target), IS_OPEN, orderBy('createdAt'), limit(DETAIL_PAGE_SIZE)];
+  return queryReports(`target/${target.targetId}`, ...constraints);
 }
 
-export function queryFlagsOfTarget(targetId: string) {
-  return queryFlags(`target/${targetId}`, where('targetId', '==', targetId));
+export function queryFlagsOfTarget(target: ModerationTarget) {
+  return queryFlags(`target/${target.targetId}`, ...matchTarget(target));
 }
 
 export function queryReportsOfUser(userId: string, count: number) {
@@ -59,5 +68,5 @@ export function queryAuditEntriesOfUser(userId: string, count: number) {
 }
 
 export function queryAuditEntries(count: number) {
-  return queryAuditLog(`all/${count}`, NEWEST_FIRST, limit(count));
+  return queryAuditLog(`all/${count}`, NEWEST_FIRST, ...excludeOwnRecords(), limit(count));
 }

@@ -20,3 +20,8 @@ export function getServices(): Services {
   if (currentServices === undefined) throw new Error('getServices was called before setServices.');
   return currentServices;
 }
+
+/** Returns null while signed out. */
+export function getModeratorId(): string | null {
+  return getServices().auth.currentUser?.uid ?? null;
+}

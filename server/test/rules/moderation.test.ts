@@ -9,12 +9,28 @@ const { connectAs, connectSignedOut } = setUpRules();
 const CLAIMS = { moderator: true };
 
 describe.each(['reports', 'pendingContent', 'hiddenContent', 'auditLog'])('%s', (collection) => {
-  it('is readable by a moderator', async () => {
-    await assertSucceeds(
-      connectAs(await createModerator(), CLAIMS)
-        .collection(collection)
-        .get(),
-    );
+  const queryOthersRecords = (user, claims = {}) =>
+    connectAs(user, claims).collection(collection).where('authorId', '!=', user.id);
+
+  it('is readable by a moderator, without the records about them', async () => {
+    await assertSucceeds(queryOthersRecords(await createModerator(), CLAIMS).get());
+  });
+
+  it('is readable by a moderator for one other author', async () => {
+    const [moderator, author] = await Promise.all([createModerator(), createUser()]);
+
+    await assertSucceeds(connectAs(moderator, CLAIMS).collection(collection).where('authorId', '==', author.id).get());
+  });
+
+  it('is not readable by the moderator whom it is about', async () => {
+    const moderator = await createModerator();
+    await database.doc(`${collection}/item`).set({ authorId: moderator.id });
+
+    await assertFails(connectAs(moderator, CLAIMS).doc(`${collection}/item`).get());
+  });
+
+  it('cannot be listed by a moderator without a filter on authorId', async () => {
+    await assertFails(connectAs(await createModerator(), CLAIMS).collection(collection).get());
   });
 
   it('is not writable by a moderator', async () => {
@@ -33,26 +49,18 @@ describe.each(['reports', 'pendingContent', 'hiddenContent', 'auditLog'])('%s', 
   });
 
   it('is not readable without the claim', async () => {
-    await assertFails(
-      connectAs(await createModerator())
-        .collection(collection)
-        .get(),
-    );
+    await assertFails(queryOthersRecords(await createModerator()).get());
   });
 
   it('is not readable with the claim of a revoked role', async () => {
-    await assertFails(
-      connectAs(await createUser(), CLAIMS)
-        .collection(collection)
-        .get(),
-    );
+    await assertFails(queryOthersRecords(await createUser(), CLAIMS).get());
   });
 
   it('is not readable by a suspended moderator', async () => {
     const moderator = await createModerator();
     await database.doc(`users/${moderator.id}`).update({ status: 'suspended' });
 
-    await assertFails(connectAs(moderator, CLAIMS).collection(collection).get());
+    await assertFails(queryOthersRecords(moderator, CLAIMS).get());
   });
 
   it('is not readable when signed out', async () => {

@@ -61,8 +61,8 @@ function ActionBar({ group, userName }: { group: QueueGroup; userName: string })
 export function ReviewPanel({ target, onBack }: { target: ModerationTarget; onBack: () => void }) {
   const { authorId, targetId } = target;
   // The list holds only a page of the queue, which may lack some of this target's items.
-  const reports = useLiveQuery(queryOpenReportsOfTarget(targetId));
-  const flags = useLiveQuery(queryFlagsOfTarget(targetId));
+  const reports = useLiveQuery(queryOpenReportsOfTarget(target));
+  const flags = useLiveQuery(queryFlagsOfTarget(target));
   const [group] = reports.documents && flags.documents ? groupQueueItems(reports.documents, flags.documents) : [];
   const { user } = useModeratedUser(authorId);
 

@@ -1,5 +1,5 @@
 import { idSchema } from '@nearlight/common';
-import { IoPerson } from 'react-icons/io5';
+import { IoLockClosed, IoPerson } from 'react-icons/io5';
 import { AccountButton } from '../../components/moderation/AccountButton';
 import { HiddenContentSection } from '../../components/moderation/HiddenContentSection';
 import { HistorySection } from '../../components/moderation/HistorySection';
@@ -7,11 +7,21 @@ import { UserHeader } from '../../components/moderation/UserHeader';
 import { PageTitle, ScrollPage, Section } from '../../components/shared/layout';
 import { EmptyState, ErrorState, SkeletonList } from '../../components/shared/states';
 import { useModeratedUser } from '../../hooks/useModeratedUsers';
+import { getModeratorId } from '../../services/services';
 
 export function UserScreen({ userId }: { userId: string }) {
   const { user, error, retry } = useModeratedUser(userId);
 
   function renderUser() {
+    if (userId === getModeratorId()) {
+      return (
+        <EmptyState
+          icon={IoLockClosed}
+          title="This is your own account"
+          message="Only other moderators see its reports and history."
+        />
+      );
+    }
     if (user === null || !idSchema.safeParse(userId).success) {
       return (
         <EmptyState

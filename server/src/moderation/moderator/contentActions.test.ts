@@ -208,12 +208,12 @@ describe('every action', () => {
     expect(await listAuditEntries()).toHaveLength(1);
   });
 
-  it('is refused on a report about the moderator', async () => {
+  it('treats a report about the moderator as absent', async () => {
     const review = await reportAndReview(await createUser(), { targetType: 'user', targetId: moderator.id });
 
     const action = callAsModerator('dismissReview', moderator, { review, reason });
 
-    await expect(action).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(action).rejects.toMatchObject({ reason: 'alreadyResolved' });
     expect(await listReports()).toMatchObject([{ state: 'open' }]);
   });
 });

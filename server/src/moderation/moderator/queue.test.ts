@@ -1,6 +1,6 @@
 import { groupQueueItems } from '@nearlight/common';
 import { seedModerationQueue } from '../../../test/moderationQueue';
-import { countHistory, readQueuePage } from '../../../test/queueQueries';
+import { countHistory, countOpenReports, readAuditLogPage, readQueuePage } from '../../../test/queueQueries';
 
 async function readSeededQueue() {
   await seedModerationQueue();
@@ -23,4 +23,19 @@ it("finds an author's earlier reports, decisions and hidden content", async () =
   const [, { target }] = await readSeededQueue();
 
   expect(await countHistory(target.authorId)).toEqual([2, 1, 1]);
+});
+
+it("finds a target's open reports", async () => {
+  const [, { target, reports }] = await readSeededQueue();
+
+  expect(await countOpenReports(target)).toBe(reports.length);
+});
+
+it('lists the audit log newest first', async () => {
+  await seedModerationQueue();
+
+  const times = (await readAuditLogPage()).map(({ createdAt }) => createdAt);
+
+  expect(times).not.toEqual([]);
+  expect(times).toEqual([...times].sort((first, second) => second - first));
 });

@@ -1,9 +1,9 @@
 import { formatTargetKey, type ModerationTarget, type Review } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { ServerContext } from '../../core/context';
 import { getReports } from '../collections';
 import { getPendingContent } from '../pendingContent';
 import { EVIDENCE_RETENTION_MS } from '../retention';
+import type { ModeratorContext } from './defineModeratorCallable';
 import { createAlreadyResolvedError } from './runAction';
 
 interface OpenItems {
@@ -16,7 +16,7 @@ interface OpenItems {
 
 /** Reads the open items that `review` covers. Of two moderators with the same review, the second finds none. */
 export async function readReview(
-  { database, now }: ServerContext,
+  { database, userId: moderatorId, now }: ModeratorContext,
   transaction: Transaction,
   review: Review,
 ): Promise<OpenItems> {
@@ -25,7 +25,11 @@ export async function readReview(
     transaction.get(openReports.where('createdAt', '<=', review.reviewedUntil)),
     transaction.get(getPendingContent(database).doc(formatTargetKey(review))),
   ]);
-  const reports = reportSnapshots.docs.filter((snapshot) => snapshot.data().targetType === review.targetType);
+  // A report about the moderator counts as absent, or the error would reveal which of their messages is reported.
+  const reports = reportSnapshots.docs.filter((snapshot) => {
+    const { targetType, authorId } = snapshot.data();
+    return targetType === review.targetType && authorId !== moderatorId;
+  });
   const flag = flagSnapshot.data();
   const includesFlag = flag !== undefined && flag.createdAt <= review.reviewedUntil;
 
