@@ -2,7 +2,8 @@ import type { moderation as english } from '../en/moderation';
 
 export const moderation: typeof english = {
   openMenu: '{{name}} melden oder blockieren',
-  unknownName: 'diese Person',
+  // Replaces {{name}}, so it must be the same in every grammatical case.
+  unknownName: 'Unbekannt',
   showOlder: 'Ältere anzeigen',
   menu: {
     subtitle: 'Die Person erfährt nicht, was du hier wählst.',

@@ -2,7 +2,8 @@ import type { sparks as english } from '../en/sparks';
 
 export const sparks: typeof english = {
   title: 'Sparks',
-  unknownName: 'diese Person',
+  // Replaces {{name}}, so it must be the same in every grammatical case.
+  unknownName: 'Unbekannt',
   action: {
     send: 'Spark senden',
     sendShort: 'Spark',
