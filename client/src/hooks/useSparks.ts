@@ -1,6 +1,9 @@
 import { getSparkBalance, type Spark, type SparkBalance } from '@nearlight/common';
 import { useShallow } from 'zustand/shallow';
+import type { OutboxEntry } from '../services/outboxProcessor';
+import { sparkOutbox } from '../services/sparks/sparkOutbox';
 import { isPendingSpark } from '../services/sparks/sparkStatus';
+import type { OutgoingSpark } from '../services/sparks/sparkTarget';
 import { useProfileCardStore } from '../stores/profileCardStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSparksStore } from '../stores/sparksStore';
@@ -22,6 +25,18 @@ function useAvailableSparks(sparks: Spark[] | null, otherUserField: 'fromId' | '
 export function useSentSparks(): Spark[] {
   const sent = useSparksStore((state) => state.sent);
   return useAvailableSparks(sent, 'toId');
+}
+
+/** Omits an entry whose Spark the listener has delivered. After a lost response it stays queued until the retry. */
+export function useUnsentSparks(): OutboxEntry<OutgoingSpark>[] {
+  const now = useNow();
+  const sent = useSparksStore((state) => state.sent) ?? [];
+  const entries = sparkOutbox.useStore((state) => state.entries);
+  const isStored = ({ payload, createdAt }: OutboxEntry<OutgoingSpark>) =>
+    sent
+      .filter(({ toId }) => toId === payload.target.userId)
+      .some((spark) => spark.createdAt >= createdAt || isPendingSpark(spark, now));
+  return entries.filter((entry) => entry.refusal !== null || !isStored(entry));
 }
 
 /** The received Sparks that wait for an answer, Ultra first. */

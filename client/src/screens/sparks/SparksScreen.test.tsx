@@ -101,6 +101,20 @@ describe('the inbox', () => {
     await waitFor(() => expect(useSparksStore.getState().sent).toHaveLength(SPARK_PAGE_SIZE + 1));
   });
 
+  it('lists a Spark once while its response is lost', async () => {
+    const [user, recipient] = await Promise.all([createUser(), createSender('Theo')]);
+    const app = await renderApp({ user });
+    app.network.failRequests('sendSpark', 'dropResponse');
+    await app.navigate('ProfileDetail', { userId: recipient.id, source: 'pulse', band: 1 });
+    await pressButton('Send Spark');
+    await app.navigate('Sparks');
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Sent' }));
+
+    await screen.findByText('Waiting');
+    expect(screen.getAllByRole('button', { name: 'View Theo’s profile' })).toHaveLength(1);
+  });
+
   it('shows the status of each sent Spark, and an expiry before the job has run', async () => {
     const user = await createUser();
     const [accepting, declining, ...silent] = await Promise.all(['Ada', 'Ben', 'Cy', 'Di'].map(createSender));

@@ -19,11 +19,10 @@ import { SentSparkCard } from '../../components/sparks/SentSparkCard';
 import { SparksLeftLabel } from '../../components/sparks/SparksLeftLabel';
 import { UnsentSparkCard } from '../../components/sparks/UnsentSparkCard';
 import { useIsOffline } from '../../hooks/useDevice';
-import { useSentSparks, useWaitingSparks } from '../../hooks/useSparks';
+import { useSentSparks, useUnsentSparks, useWaitingSparks } from '../../hooks/useSparks';
 import type { ScreenProps } from '../../navigation/routes';
 import type { OutboxEntry } from '../../services/outboxProcessor';
 import { retrySparkListeners } from '../../services/sparks/sparkListeners';
-import { sparkOutbox } from '../../services/sparks/sparkOutbox';
 import type { OutgoingSpark } from '../../services/sparks/sparkTarget';
 import { loadMoreSparks, useSparksStore, type SparkListName } from '../../stores/sparksStore';
 
@@ -46,7 +45,7 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
   const isOffline = useIsOffline();
   const waitingSparks = useWaitingSparks();
   const sentSparks = useSentSparks();
-  const unsentSparks = sparkOutbox.useStore((state) => state.entries);
+  const unsentSparks = useUnsentSparks();
   const isLoaded = useSparksStore((state) => state[listName] !== null);
   const hasLoadError = useSparksStore((state) => state.hasLoadError);
   const savedAt = useSparksStore((state) => state.savedAt);
