@@ -11,7 +11,8 @@ interface SplitState {
   pickCounts: Record<string, number>;
   /** Where and when the last batch of pairs was loaded. */
   lastBatch: { cell: string; loadedAt: number } | null;
-  isLoading: boolean;
+  /** The cell of the batch that is loading. A response for any other cell is discarded. */
+  loadingCell: string | null;
   loadError: unknown;
   /** Confirmed by the server. */
   unlockedCards: ProfileCard[];
@@ -26,7 +27,7 @@ export const useSplitStore = createAccountStore<SplitState>({
     pickedId: null,
     pickCounts: {},
     lastBatch: null,
-    isLoading: false,
+    loadingCell: null,
     loadError: null,
     unlockedCards: [],
     unlocksCursor: null,

@@ -7,9 +7,10 @@ import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createNearbyUsers } from '@nearlight/server/test/presence';
 import { seedSplitUnlocks } from '@nearlight/server/test/split';
 import { createUser, getWallet } from '@nearlight/server/test/users';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
+import { useLocationStore } from '../../stores/locationStore';
 import { useSplitStore } from '../../stores/splitStore';
 
 async function openSplit(names = ['Jonas', 'Amara']) {
@@ -84,6 +85,21 @@ it('skips through more than one batch without recording a pick', async () => {
   for (let index = 0; index < 6; index++) fireEvent.press(await screen.findByText('Skip this pair'));
   expect(await findCard('Jonas')).toHaveTextContent(/0\/3/);
   expect(network.getRequests('recordSplitPick')).toEqual([]);
+});
+
+it('shows the pairs of the new cell when the cell changes while a batch is loading', async () => {
+  const { network } = await openSplit();
+  await findCard('Jonas');
+  const cell = getCellId(createRandomPosition());
+  await createNearbyUsers(2, (index) => ({ cell, profile: { displayName: ['Lena', 'Theo'][index] } }));
+  const releaseRequests = network.holdRequests('getSplitPairs');
+  for (let index = 0; index < 2; index++) fireEvent.press(await screen.findByText('Skip this pair'));
+  await waitFor(() => expect(network.getRequests('getSplitPairs')).toHaveLength(2));
+
+  act(() => useLocationStore.setState({ cell }));
+  releaseRequests();
+
+  expect(await findCard('Lena')).toBeOnTheScreen();
 });
 
 it('sends a pick made offline after a restart', async () => {

@@ -30,7 +30,7 @@ function CurrentPair() {
   useAvailabilityCheck(getCurrentPairUserIds);
   const isOffline = useIsOffline();
   const pair = useSplitStore((state) => state.pairs[0]);
-  const isWaiting = useSplitStore((state) => state.isLoading || state.lastBatch === null);
+  const isWaiting = useSplitStore((state) => state.loadingCell !== null || state.lastBatch === null);
   const loadError = useSplitStore((state) => state.loadError);
   const isCompact = useSplitStore((state) => state.unlockedCards.length > 0);
 

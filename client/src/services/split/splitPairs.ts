@@ -26,12 +26,16 @@ function hasCurrentBatch(cell: string): boolean {
 /** Appends a batch when few pairs remain, and replaces them when they are old or from another cell. */
 export async function loadSplitPairs(cell: string): Promise<void> {
   const isCurrent = hasCurrentBatch(cell);
-  const { isLoading, pairs: remainingPairs } = useSplitStore.getState();
-  if (isLoading || (isCurrent && remainingPairs.length > PREFETCH_PAIR_COUNT)) return;
-  useSplitStore.setState({ isLoading: true, loadError: null });
+  const { loadingCell, pairs: remainingPairs } = useSplitStore.getState();
+  if (loadingCell === cell) return;
+  const hasEnoughPairs = isCurrent && remainingPairs.length > PREFETCH_PAIR_COUNT;
+  useSplitStore.setState({ loadingCell: hasEnoughPairs ? null : cell, loadError: null });
+  if (hasEnoughPairs) return;
+  const isSuperseded = () => useSplitStore.getState().loadingCell !== cell;
 
   try {
     const batch = await enqueuePresenceRequest(() => callApi('getSplitPairs', { cell }));
+    if (isSuperseded()) return;
     useSplitStore.setState(({ pairs, pickCounts }) => ({
       pairs: omitRemovedUsers(isCurrent && batch.pairs.length > 0 ? [...pairs, ...batch.pairs] : batch.pairs),
       // The device's count is the higher one while a pick is still in the outbox.
@@ -40,10 +44,11 @@ export async function loadSplitPairs(cell: string): Promise<void> {
         pickCounts,
       ),
       lastBatch: { cell, loadedAt: Date.now() },
-      isLoading: false,
+      loadingCell: null,
     }));
   } catch (error) {
-    if (!(error instanceof SessionEndedError)) useSplitStore.setState({ isLoading: false, loadError: error });
+    if (error instanceof SessionEndedError || isSuperseded()) return;
+    useSplitStore.setState({ loadingCell: null, loadError: error });
   }
 }
 
