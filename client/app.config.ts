@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   name: 'Nearlight',
   slug: 'nearlight',
   scheme: 'nearlight',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -49,6 +49,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // Google Play refuses an upload whose versionCode it has seen, so each release raises it.
+    versionCode: 2,
     // FCM issues no push token without it.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Saved chats and profiles stay out of cloud backups.

@@ -16,7 +16,9 @@ async function readOthersRecords<Model>(query: Query<Model>): Promise<Model[]> {
 
 export async function readQueuePage() {
   const [reports, flags] = await Promise.all([
-    readOthersRecords(getReports(database).where('state', '==', 'open').orderBy('isUnderage', 'desc').orderBy('createdAt')),
+    readOthersRecords(
+      getReports(database).where('state', '==', 'open').orderBy('isUnderage', 'desc').orderBy('createdAt'),
+    ),
     readOthersRecords(getPendingContent(database).orderBy('isUnderage', 'desc').orderBy('createdAt')),
   ]);
   return { reports, flags };

@@ -1,4 +1,10 @@
-import { auditEntrySchema, hiddenContentSchema, pendingContentSchema, reportSchema, type ModerationTarget } from '@nearlight/common';
+import {
+  auditEntrySchema,
+  hiddenContentSchema,
+  pendingContentSchema,
+  reportSchema,
+  type ModerationTarget,
+} from '@nearlight/common';
 import { collection, limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 import type * as z from 'zod';
 import { getModeratorId, getServices } from './services';

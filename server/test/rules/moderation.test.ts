@@ -30,7 +30,11 @@ describe.each(['reports', 'pendingContent', 'hiddenContent', 'auditLog'])('%s', 
   });
 
   it('cannot be listed by a moderator without a filter on authorId', async () => {
-    await assertFails(connectAs(await createModerator(), CLAIMS).collection(collection).get());
+    await assertFails(
+      connectAs(await createModerator(), CLAIMS)
+        .collection(collection)
+        .get(),
+    );
   });
 
   it('is not writable by a moderator', async () => {
