@@ -1,4 +1,5 @@
 import { getCellId, MOMENTS_PAGE_SIZE, PULSE_PAGE_SIZE } from '@nearlight/common';
+import { createUsersWithChat } from '@nearlight/server/test/messages';
 import { seedMoment } from '@nearlight/server/test/moments';
 import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createNamedUser, createUser } from '@nearlight/server/test/users';
@@ -64,4 +65,16 @@ test('Moments loading its next page', async ({ openApp }) => {
 
   await scrollToNextPageSkeleton(app, 'moment-feed');
   await app.captureScreen('moments-next-page');
+});
+
+test('saved chats whose listener fails', async ({ openApp }) => {
+  const { sender } = await createUsersWithChat();
+  const app = await openApp({ user: sender });
+  await app.navigate('Tabs', { screen: 'Chats' });
+  await app.page.getByText('Say hello!').waitFor();
+  await denyQueries(app, 'chatSummaries');
+
+  await app.page.reload();
+  await app.page.getByRole('tab', { name: /^Chats/ }).click();
+  await captureWhenVisible(app, 'Try again', 'chats-refresh-failed', { hasVariants: true });
 });

@@ -1,6 +1,6 @@
 import { DAY_MS, getSharedIds, HOUR_MS, type AppNotification, type ProfileCard, type Spark } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { formatDay, formatDetails, formatDuration, formatRelativeTime } from '../locales/format';
+import { formatDay, formatDuration, formatRelativeTime } from '../locales/format';
 import { formatInterests } from '../locales/formatInterests';
 import { useNow } from './useNow';
 import { useProfile } from './useSession';
@@ -9,12 +9,12 @@ import { useProfile } from './useSession';
 const NEARBY_PRESENT_TENSE_MS = 2 * HOUR_MS;
 const MAX_NAMED_INTEREST_COUNT = 2;
 
-/** Returns the words after the actor's name, and the line below them. */
+/** Returns the words after the actor's name, and the phrases of the line below them. */
 export function useNotificationText(
   { kind, band, createdAt }: AppNotification,
   actor: ProfileCard | null,
   waitingSpark: Spark | undefined,
-): { headline: string; detail: string } {
+): { headline: string; details: (string | null)[] } {
   const { t } = useTranslation();
   const now = useNow();
   const { interests } = useProfile();
@@ -33,5 +33,5 @@ export function useNotificationText(
     return now - createdAt < DAY_MS ? formatRelativeTime(createdAt, now) : formatDay(createdAt, now);
   }
 
-  return { headline: getHeadline(), detail: formatDetails([band && t('pulse.band', { band }), getTimeText()]) };
+  return { headline: getHeadline(), details: [band && t('pulse.band', { band }), getTimeText()] };
 }

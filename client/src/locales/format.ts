@@ -5,8 +5,6 @@ import { getLocales } from 'expo-localization';
 import { getLocale, i18n } from './i18n';
 
 const DAYS_PER_WEEK = 7;
-/** With large text, a longer phrase can be wider than its line. */
-const MAX_UNBROKEN_LENGTH = 12;
 export const NO_BREAK_SPACE = '\u00A0';
 
 // Constructing a formatter is slow on Hermes, and lists format a date for every row.
@@ -65,14 +63,6 @@ export function formatRelativeTime(timestamp: number, now: number): string {
 export function formatList(items: string[]): string {
   if (items.length < 2) return items.join('');
   return i18n.t('core.list', { head: items.slice(0, -1).join(', '), last: items.at(-1) });
-}
-
-/** "under 5 km · 3 days left", without the absent phrases. A line does not break inside a short phrase. */
-export function formatDetails(phrases: (string | null | undefined)[]): string {
-  return phrases
-    .flatMap((phrase) => phrase ?? [])
-    .map((phrase) => (phrase.length > MAX_UNBROKEN_LENGTH ? phrase : phrase.replaceAll(' ', NO_BREAK_SPACE)))
-    .join(`${NO_BREAK_SPACE}· `);
 }
 
 /** "0:07" or "1:00". */

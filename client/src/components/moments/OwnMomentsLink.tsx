@@ -24,7 +24,7 @@ export function OwnMomentsLink() {
     >
       <Icon name="sparkles" size={15} color="primary" />
       <Text variant="label" color="primary" className="flex-1">
-        {t('moments.own.listTitle')} · {moments.length}
+        {t('moments.own.listTitle')} ({moments.length})
       </Text>
       {replies.length > 0 && (
         <Text variant="caption" color="textMuted">

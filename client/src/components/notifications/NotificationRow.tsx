@@ -11,7 +11,7 @@ import { useWaitingSpark } from '../../hooks/useSparks';
 import { openActorProfile, openNotification } from '../../navigation/openNotification';
 import type { SafetyTarget } from '../../stores/safetySheetStore';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Button, Card, SkeletonList, Tag, Text, ULTRA_BADGE } from '../shared';
+import { Avatar, Button, Card, DetailLine, SkeletonList, Tag, Text, ULTRA_BADGE } from '../shared';
 import { SparkAnswerButtons } from '../sparks/SparkAnswerButtons';
 import { SparkButton } from '../sparks/SparkButton';
 import { KIND_ICONS } from './kindIcons';
@@ -36,7 +36,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
   const waitingSpark = useWaitingSpark(kind === 'sparkReceived' ? sparkId : null);
   const replyKey = kind === 'momentReply' && momentId !== null ? { momentId, senderId: actorId } : null;
   const { status: replyStatus, reply } = useMomentReply(replyKey);
-  const { headline, detail } = useNotificationText(notification, card, waitingSpark);
+  const { headline, details } = useNotificationText(notification, card, waitingSpark);
   const sparkStatus = useSparkStatus(actorId);
 
   if (status === 'loading') return <SkeletonList count={1} />;
@@ -48,7 +48,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
       <View className="flex-row">
         <Pressable
           role="button"
-          aria-label={`${name} ${headline}, ${detail}`}
+          aria-label={[`${name} ${headline}`, ...details].filter(Boolean).join(', ')}
           onPress={() => openNotification(notification)}
           className="min-h-11 flex-1 flex-row gap-3 active:opacity-60"
         >
@@ -66,9 +66,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
               </Text>{' '}
               {headline}
             </Text>
-            <Text variant="caption" color="textMuted">
-              {detail}
-            </Text>
+            <DetailLine phrases={details} />
           </View>
         </Pressable>
         <SafetyButton

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { ScoredCard } from '../../hooks/usePulse';
 import { useProfile } from '../../hooks/useSession';
-import { formatDetails } from '../../locales/format';
 import { openSafetySheet } from '../../stores/safetySheetStore';
-import { Avatar, Card, GradientFill, ScoreDisc, Text } from '../shared';
+import { Avatar, Card, DetailLine, GradientFill, ScoreDisc } from '../shared';
 import { NameLine } from './NameLine';
 import { openProfile } from './openProfile';
 import { TopInterests } from './TopInterests';
@@ -59,9 +58,7 @@ export const PulseCard = memo(function PulseCard({ card, score, isGold, isOnline
           <View className="flex-row items-start gap-2">
             <View className="flex-1">
               <NameLine card={card} variant="strong" />
-              <Text variant="caption" color="textMuted">
-                {formatDetails(details)}
-              </Text>
+              <DetailLine phrases={details} />
             </View>
             <ScoreDisc score={score} size={44} isGold={isGold} />
           </View>

@@ -8,6 +8,7 @@ export { Card } from './Card';
 export { Chip } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';
+export { DetailLine } from './DetailLine';
 export { DiscardChangesGuard } from './DiscardChangesGuard';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Entrance } from './Entrance';

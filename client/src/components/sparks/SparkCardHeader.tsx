@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { formatDetails } from '../../locales/format';
 import type { SparkTarget } from '../../services/sparks/sparkTarget';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Skeleton, Tag, Text, ULTRA_BADGE, VerifiedBadge, type Tone } from '../shared';
+import { Avatar, DetailLine, Skeleton, Tag, Text, ULTRA_BADGE, VerifiedBadge, type Tone } from '../shared';
 
 interface SparkCardHeaderProps {
   target: SparkTarget;
@@ -24,14 +23,13 @@ interface SparkCardHeaderProps {
 export function SparkCardHeader({ target, card, details, isUltra, tag, reportContext }: SparkCardHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const detailText = formatDetails(details);
 
   return (
     <View className="flex-row items-center gap-2">
       <Pressable
         role="button"
         aria-label={t('sparks.inbox.openProfile', { name: card?.displayName ?? t('sparks.unknownName') })}
-        accessibilityHint={[tag?.label, detailText].filter(Boolean).join(', ')}
+        accessibilityHint={[tag?.label, ...details].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('ProfileDetail', target)}
         className="flex-1 flex-row items-center gap-3 active:opacity-70"
       >
@@ -53,9 +51,7 @@ export function SparkCardHeader({ target, card, details, isUltra, tag, reportCon
           )}
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             {tag && <Tag {...tag} />}
-            <Text variant="caption" color="textMuted" className="shrink">
-              {detailText}
-            </Text>
+            <DetailLine phrases={details} />
           </View>
         </View>
       </Pressable>

@@ -22,7 +22,7 @@ function UnlockedRow({ card }: { card: ProfileCard }) {
             <Text weight="bold" numberOfLines={1}>
               {displayName}
             </Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
               {t('split.unlocked', { total: SPLIT_UNLOCK_PICK_COUNT })}
             </Text>
           </View>

@@ -44,7 +44,7 @@ export const auth: typeof english = {
     unsupported: 'Dieses Handy kann keine Passkeys erstellen. Du kannst dich mit einem Code per E-Mail anmelden.',
     unnamed: 'Passkey',
     addedOn: 'Erstellt am {{date}}',
-    lastUsed: 'Zuletzt genutzt: {{time}}',
+    lastUsed: 'Genutzt {{time}}',
     neverUsed: 'Noch nicht genutzt',
     removeLabel: '{{name}} entfernen',
     removeTitle: 'Diesen Passkey entfernen?',

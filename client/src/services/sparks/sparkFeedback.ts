@@ -3,6 +3,7 @@ import { playHaptic } from '../../components/shared/haptics';
 import { getRefusalText } from '../../locales/errorText';
 import { formatDuration } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
+import { navigationRef } from '../../navigation/navigationRef';
 import { openConversation } from '../../navigation/openConversation';
 import { openStoreForSpark } from '../../navigation/openStore';
 import { removeUserFromCaches } from '../../stores/accountStore';
@@ -94,6 +95,11 @@ export function getSparkRefusalText(refusal: ErrorDetails): string {
     : getRefusalText(refusal);
 }
 
+function isProfileOpen(userId: string): boolean {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  return route?.name === 'ProfileDetail' && route.params.userId === userId;
+}
+
 export function reportSparkRefusal(
   { target: { userId }, ultraMessage }: OutgoingSpark,
   refusal: ErrorDetails,
@@ -113,5 +119,9 @@ export function reportSparkRefusal(
     storeStatus(userId, { kind: 'cooldown', endsAt: Date.now() + refusal.retryAfterMs }, refusal.retryAfterMs);
   }
   playHaptic('error');
+  if (refusal.reason === 'userUnavailable' && isProfileOpen(userId)) {
+    // The profile's empty state shows the reason.
+    return showToast(i18n.t('sparks.status.refusedTitle'), { tone: 'error' });
+  }
   showToast(isImmediate ? reason : i18n.t('sparks.toast.refusedLater', { name, reason }), { tone: 'error' });
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 import { getErrorText } from '../../../locales/errorText';
 import { requestLocationAccess } from '../../../services/location/locationTracking';
 import { logError } from '../../../services/logError';
@@ -24,6 +25,7 @@ async function continueIfGranted(): Promise<void> {
 
 export function LocationStep() {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
   const [isDenied, setIsDenied] = useState(false);
   const request = useAction(async () => {
     if ((await requestLocationAccess()) === 'granted') moveSetupStep(1);
@@ -68,13 +70,14 @@ export function LocationStep() {
         </>
       }
     >
-      {isDenied ? (
+      {isDenied && (
         <Banner
           icon="lock-closed-outline"
           title={t('pulse.location.permissionDenied.title')}
           message={t('profile.setup.location.denied')}
         />
-      ) : (
+      )}
+      {!isDenied && !isCompact && (
         <View className="items-center">
           <Illustration name="location" width={190} />
         </View>
