@@ -7,7 +7,13 @@ import { openSupportMail } from '../../services/account/openSupportMail';
 import { getServices } from '../../services/services';
 import { ListRow, type Tone } from '../shared';
 
-export function LegalRow({ name, tone = 'neutral' }: { name: LegalDocumentName; tone?: Tone }) {
+interface LegalRowProps {
+  name: LegalDocumentName;
+  subtitle?: string;
+  tone?: Tone;
+}
+
+export function LegalRow({ name, subtitle, tone = 'neutral' }: LegalRowProps) {
   const navigation = useNavigation();
   const { title } = getLegalDocument(name, useLocale(), getServices().config);
   return (
@@ -15,6 +21,7 @@ export function LegalRow({ name, tone = 'neutral' }: { name: LegalDocumentName; 
       icon={LEGAL_ICONS[name]}
       tone={tone}
       title={title}
+      subtitle={subtitle}
       onPress={() => navigation.navigate('Legal', { name })}
     />
   );

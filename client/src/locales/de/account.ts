@@ -64,6 +64,7 @@ export const account: typeof english = {
   },
   help: {
     title: 'Hilfe und Sicherheit',
+    supportSubtitle: 'Häufige Fragen',
     emergencyTitle: 'Akut in Gefahr?',
     emergencyMessage: 'Wähle zuerst den örtlichen Notruf. Eine Meldung an uns ersetzt ihn nicht.',
     heading: 'Wir sind für dich da',

@@ -62,6 +62,7 @@ export const account = {
   },
   help: {
     title: 'Help and safety',
+    supportSubtitle: 'Answers to common questions',
     emergencyTitle: 'In danger right now?',
     emergencyMessage: 'Call your local emergency number first. Reports to us are not an emergency service.',
     heading: 'We’re on your side',

@@ -22,7 +22,7 @@ export function HelpScreen() {
       </RowGroup>
       <RowGroup>
         <EndedConversationsRow />
-        <LegalRow name="support" tone="primary" />
+        <LegalRow name="support" subtitle={t('account.help.supportSubtitle')} tone="primary" />
         <ContactSupportRow />
       </RowGroup>
       <Banner
