@@ -3,26 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { recordPick, skipPair } from '../../services/split/splitPicks';
-import { Button, Card, Entrance, Skeleton, SkeletonGroup, Text } from '../shared';
+import { Button, Card, Entrance, Skeleton, SkeletonGroup, Text, TEXT_STYLES } from '../shared';
 import { SplitCard, type SplitCardSize } from './SplitCard';
 
 const DIVIDER_SIZE = 50;
+/** `Text` stops scaling the bio here. */
+const MAX_BIO_SCALE = 2;
 
 type PairSize = SplitCardSize & { minHeight: number };
 
-const REGULAR_SIZE: PairSize = {
+const REGULAR_SIZE = {
   coverHeight: 86,
   avatarSize: 72,
   bioLineCount: 5,
-  bioMinHeight: 100,
   interestCount: 3,
   minHeight: 440,
 };
-const COMPACT_SIZE: PairSize = {
+const COMPACT_SIZE = {
   coverHeight: 62,
   avatarSize: 48,
   bioLineCount: 3,
-  bioMinHeight: 60,
   interestCount: 2,
   minHeight: 280,
 };
@@ -30,8 +30,10 @@ const COMPACT_SIZE: PairSize = {
 function useCardSize(): PairSize {
   const { fontScale } = useWindowDimensions();
   const size = useIsCompactWindow() ? COMPACT_SIZE : REGULAR_SIZE;
+  const bioScale = Math.min(fontScale, MAX_BIO_SCALE);
   // Large text fits fewer words on a line, so the bio gets more lines.
-  return { ...size, bioLineCount: Math.round(size.bioLineCount * Math.max(1, fontScale)) };
+  const bioLineCount = Math.round(size.bioLineCount * Math.max(1, bioScale));
+  return { ...size, bioLineCount, bioMinHeight: bioLineCount * TEXT_STYLES.label.lineHeight * bioScale };
 }
 
 export function SplitPairView({ pair }: { pair: SplitPair }) {
