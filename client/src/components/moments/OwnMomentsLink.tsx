@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOwnMomentsStore } from '../../stores/momentsStore';
 import { Icon, Text } from '../shared';
 import { formatReplyCount } from './RepliesSummary';
@@ -9,6 +10,7 @@ import { formatReplyCount } from './RepliesSummary';
 export function OwnMomentsLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const moments = useOwnMomentsStore((state) => state.moments);
   if (moments.length === 0) return null;
 
@@ -24,7 +26,8 @@ export function OwnMomentsLink() {
     >
       <Icon name="sparkles" size={15} color="primary" />
       <Text variant="label" color="primary" className="flex-1">
-        {t('moments.own.listTitle')} ({moments.length})
+        {t('moments.own.listTitle')}
+        {!isNarrow && ` · ${moments.length}`}
       </Text>
       {replies.length > 0 && (
         <Text variant="caption" color="textMuted">

@@ -1,6 +1,6 @@
 import { SPLIT_UNLOCK_PICK_COUNT, type ProfileCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { loadEarlierSplitUnlocks } from '../../services/split/splitUnlocks';
 import { getSavedBand } from '../../stores/pulseStore';
@@ -9,20 +9,27 @@ import { SafetyButton } from '../moderation/SafetyButton';
 import { Avatar, Card, Entrance, NextPageButton, Text } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
 
+/** With less room for the avatar and the name, the Spark button wraps below them. */
+const MIN_IDENTITY_WIDTH = 144;
+
 function UnlockedRow({ card }: { card: ProfileCard }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { userId, displayName } = card;
 
   return (
     <Card hasPadding={false} className="flex-row items-center py-2 pl-2.5">
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
-        <View className="shrink grow basis-36 flex-row items-center gap-2.5">
+        <View
+          className="shrink grow flex-row items-center gap-2.5"
+          style={{ flexBasis: MIN_IDENTITY_WIDTH * fontScale }}
+        >
           <Avatar user={card} size={42} />
           <View className="flex-1">
             <Text weight="bold" numberOfLines={1}>
               {displayName}
             </Text>
-            <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="caption" color="textMuted">
               {t('split.unlocked', { total: SPLIT_UNLOCK_PICK_COUNT })}
             </Text>
           </View>
