@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { emptySchema, idSchema, timestampSchema } from '../api/primitives';
 import { emailAddressSchema } from '../auth/credentials';
 import { createTextSchema } from '../text/textFields';
