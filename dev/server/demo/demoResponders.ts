@@ -1,12 +1,11 @@
 import { SECOND_MS, type Spark } from '@nearlight/common';
-import { getChats, getChatSummaries, getMessages } from '@nearlight/server/src/chat/collections';
+import { getChats, getMessages } from '@nearlight/server/src/chat/collections';
 import { getSparks } from '@nearlight/server/src/sparks/collections';
 import { database } from '@nearlight/server/test/database';
-import type { Query } from 'firebase-admin/firestore';
 import { setTimeout as delay } from 'node:timers/promises';
 import { callAsUser, type DemoCity, type DemoUser } from './demoCity';
 
-const RESPONSE_DELAY_MS = 2 * SECOND_MS;
+const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 const REPLIES = [
   'Hello! Your profile made me smile. How is your day going?',
@@ -16,17 +15,6 @@ const REPLIES = [
   'Ha! Save the rest of that story for when we meet.',
   'I have to run, but I’m really glad you wrote.',
 ];
-
-/** Calls `respond`, after a delay, with each document that enters `query`. */
-function respondToDocuments<Model>(query: Query<Model>, respond: (model: Model) => Promise<unknown>): () => void {
-  return query.onSnapshot((snapshot) => {
-    for (const change of snapshot.docChanges().filter(({ type }) => type === 'added')) {
-      delay(RESPONSE_DELAY_MS)
-        .then(() => respond(change.doc.data()))
-        .catch((error: unknown) => console.warn(`A demo user could not respond: ${error}`));
-    }
-  });
-}
 
 async function sendNextReply({ user }: DemoUser, chatId: string): Promise<void> {
   const chat = (await getChats(database).doc(chatId).get()).data();
@@ -47,17 +35,42 @@ async function answerUnreadChat(demoUser: DemoUser, chatId: string): Promise<voi
   await sendNextReply(demoUser, chatId);
 }
 
-/** Makes the demo users answer Sparks and messages through the real handlers. The result stops them. */
-export function startDemoResponders({ demoUsers }: DemoCity): () => void {
-  const unsubscribes = demoUsers
-    .filter(({ behaviour }) => behaviour !== 'ignores')
-    .flatMap((demoUser) => {
-      const pendingSparks = getSparks(database).where('toId', '==', demoUser.user.id).where('state', '==', 'pending');
-      const unreadChats = getChatSummaries(database, demoUser.user.id).where('unreadCount', '>', 0);
-      return [
-        respondToDocuments(pendingSparks, (spark) => answerSpark(demoUser, spark)),
-        respondToDocuments(unreadChats, ({ chatId }) => answerUnreadChat(demoUser, chatId)),
-      ];
-    });
-  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+function logFailure(error: unknown): void {
+  console.warn(`A demo user could not respond: ${error}`);
+}
+
+async function answerWaitingItems({ demoUsers }: DemoCity): Promise<void> {
+  const [pendingSparks, unreadSummaries] = await Promise.all([
+    getSparks(database).where('state', '==', 'pending').get(),
+    database.collectionGroup('chatSummaries').where('unreadCount', '>', 0).get(),
+  ]);
+  for (const demoUser of demoUsers.filter(({ behaviour }) => behaviour !== 'ignores')) {
+    const sparks = pendingSparks.docs
+      .map((snapshot) => snapshot.data())
+      .filter(({ toId }) => toId === demoUser.user.id);
+    const summaries = unreadSummaries.docs.filter(({ ref }) => ref.parent.parent?.id === demoUser.user.id);
+    for (const spark of sparks) await answerSpark(demoUser, spark).catch(logFailure);
+    for (const { id: chatId } of summaries) await answerUnreadChat(demoUser, chatId).catch(logFailure);
+  }
+}
+
+/**
+ * Makes the demo users answer Sparks and messages through the real handlers. The result stops them. Polling retries
+ * an answer that has failed, and spares the emulator two listeners per user.
+ */
+export function startDemoResponders(city: DemoCity): () => void {
+  let isRunning = true;
+
+  async function pollUntilStopped(): Promise<void> {
+    for (;;) {
+      await delay(POLL_INTERVAL_MS);
+      if (!isRunning) return;
+      await answerWaitingItems(city).catch(logFailure);
+    }
+  }
+
+  void pollUntilStopped();
+  return () => {
+    isRunning = false;
+  };
 }
