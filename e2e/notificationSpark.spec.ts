@@ -29,6 +29,8 @@ test('a reply leads through its push and the Spark action to a chat', async ({ o
   await expect(mira.page.getByText('“I have a spare racket.”')).toBeVisible();
 
   await getBanner(sam).getByText('Sent you a Spark').click();
+  // On the Notifications screen the acceptance would count as seen, which withholds its push.
+  await pressButton(mira, 'Back');
   await pressButton(sam, /^Accept/);
 
   await getBanner(mira).getByText('Accepted your Spark').click();
