@@ -1,7 +1,7 @@
 import { ApiError, HOUR_MS, SIGN_IN_CODE_LIFETIME_MS, type ParsedRequest } from '@nearlight/common';
 import type { PublicRequestContext } from '../core/context';
 import { logError } from '../core/errors';
-import { readRateLimit, type RateLimit } from '../core/rateLimit';
+import { readRateLimitUsage, recordRateLimitUse, type RateLimit } from '../core/rateLimit';
 import { getSignInCodes, hashEmailAddress } from './collections';
 import { generateSignInCode, hashSignInCode } from './signInCode';
 import { createSignInMail } from './signInMail';
@@ -19,12 +19,12 @@ export async function requestSignInCode(
   const code = generateSignInCode();
 
   const isRetry = await database.runTransaction(async (transaction) => {
-    const [storedCode, recordUse] = await Promise.all([
+    const [storedCode, rateLimitUsage] = await Promise.all([
       transaction.get(codeReference),
-      readRateLimit(context, transaction, ADDRESS_RATE_LIMIT, emailHash),
+      readRateLimitUsage(context, transaction, ADDRESS_RATE_LIMIT, emailHash),
     ]);
     if (storedCode.data()?.issueRequestId === requestId) return true;
-    recordUse();
+    recordRateLimitUse(context, transaction, rateLimitUsage);
     transaction.set(codeReference, {
       codeHash: hashSignInCode(context, email, code),
       issueRequestId: requestId,

@@ -9,7 +9,7 @@ import {
 import { getUsers } from '../account/collections';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';
-import { readRateLimit, type RateLimit } from '../core/rateLimit';
+import { readRateLimitUsage, recordRateLimitUse, type RateLimit } from '../core/rateLimit';
 import { getMedia } from '../media/collections';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { writeNotification } from '../notifications/writeNotification';
@@ -34,11 +34,11 @@ export function sendMessage(
     if (!isInOpenChat(chat, userId)) throw createChatUnavailableError(chatId);
 
     const recipientId = getOtherUserId(chat, userId);
-    const [messageSnapshot, recipientSnapshot, profileSnapshot, recordUse] = await Promise.all([
+    const [messageSnapshot, recipientSnapshot, profileSnapshot, rateLimitUsage] = await Promise.all([
       transaction.get(getMessages(database, chatId).doc(messageId)),
       transaction.get(getUsers(database).doc(recipientId)),
       transaction.get(getProfiles(database).doc(userId)),
-      readRateLimit(context, transaction, MESSAGE_RATE_LIMIT, userId),
+      readRateLimitUsage(context, transaction, MESSAGE_RATE_LIMIT, userId),
     ]);
     const storedMessage = messageSnapshot.data();
     if (storedMessage) return { message: storedMessage }; // Retried request.
@@ -60,7 +60,7 @@ export function sendMessage(
       createdAt: now,
     };
 
-    recordUse();
+    recordRateLimitUse(context, transaction, rateLimitUsage);
     writeMessage(context, transaction, message, recipientId);
     writeNotification(context, transaction, recipientId, { kind: 'message', actorId: userId, chatId });
     if (message.mediaKey !== null) {

@@ -22,7 +22,7 @@ export type HandlerResult<Name extends EndpointName> =
 
 interface HandlerOptions<Name extends EndpointName, Context> {
   handle: (context: Context, request: ParsedRequest<Name>) => Promise<HandlerResult<Name>>;
-  /** Counts every call, by user, or by IP address for a public callable. To count only successes, use readRateLimit. */
+  /** Counts every call, by user, or by IP address for a public callable. recordRateLimitUse counts only successes. */
   rateLimit?: RateLimit;
   runtimeOptions?: Pick<CallableOptions, 'memory' | 'timeoutSeconds' | 'concurrency'>;
 }

@@ -23,53 +23,62 @@ export function getRateLimits(database: Firestore) {
   return openCollection(database, 'rateLimits', rateLimitSchema);
 }
 
-async function readUses(
+/** The uses of `rateLimit` by `subject` in the window that ends now. */
+export interface RateLimitUsage {
+  rateLimit: RateLimit;
+  subject: string;
+  usedAt: number[];
+}
+
+function getUsageReference(database: Firestore, { name }: RateLimit, subject: string) {
+  return getRateLimits(database).doc(`${name}_${subject}`);
+}
+
+/** The read half of a rate limit, for a handler's own transaction. */
+export async function readRateLimitUsage(
   { database, now }: ServerContext,
   transaction: Transaction,
-  { name, limit, windowMs }: RateLimit,
+  rateLimit: RateLimit,
   subject: string,
-) {
-  const reference = getRateLimits(database).doc(`${name}_${subject}`);
-  const storedUses = (await transaction.get(reference)).data()?.usedAt ?? [];
-  const usedAt = storedUses.filter((timestamp) => timestamp > now - windowMs);
+): Promise<RateLimitUsage> {
+  const snapshot = await transaction.get(getUsageReference(database, rateLimit, subject));
+  const usedAt = (snapshot.data()?.usedAt ?? []).filter((timestamp) => timestamp > now - rateLimit.windowMs);
+  return { rateLimit, subject, usedAt };
+}
 
-  function checkLimit(): void {
-    if (usedAt.length < limit) return;
-    const retryAfterMs = Math.min(...usedAt) + windowMs - now;
-    throw new ApiError('rateLimited', `Rate limit ${name} allows ${limit} uses in ${windowMs} ms.`, {
-      limit,
-      retryAfterMs,
-    });
-  }
+export function isRateLimitReached({ rateLimit, usedAt }: RateLimitUsage): boolean {
+  return usedAt.length >= rateLimit.limit;
+}
 
-  function recordUse(): void {
-    checkLimit();
-    transaction.set(reference, { subject, usedAt: [...usedAt, now], expiresAt: now + windowMs });
-  }
-
-  return { checkLimit, recordUse };
+/** Throws `rateLimited` if `usage` allows no further use. */
+export function requireWithinRateLimit({ now }: ServerContext, usage: RateLimitUsage): void {
+  if (!isRateLimitReached(usage)) return;
+  const { name, limit, windowMs } = usage.rateLimit;
+  throw new ApiError('rateLimited', `Rate limit ${name} allows ${limit} uses in ${windowMs} ms.`, {
+    limit,
+    retryAfterMs: Math.min(...usage.usedAt) + windowMs - now,
+  });
 }
 
 /**
- * The read half of a rate limit, for a handler's own transaction. Returns `recordUse`, which throws `rateLimited`
- * or writes the use. Call it after the check for a retried request, so that a retry is not counted.
+ * The write half: adds one use to `usage`, or throws `rateLimited`.
+ * Call it after the check for a retried request, so that a retry is not counted.
  */
-export async function readRateLimit(...parameters: Parameters<typeof readUses>): Promise<() => void> {
-  return (await readUses(...parameters)).recordUse;
-}
-
-/** Like readRateLimit, but throws `rateLimited` at once, before the transaction's other reads. */
-export async function checkRateLimit(...parameters: Parameters<typeof readUses>): Promise<() => void> {
-  const { checkLimit, recordUse } = await readUses(...parameters);
-  checkLimit();
-  return recordUse;
+export function recordRateLimitUse(context: ServerContext, transaction: Transaction, usage: RateLimitUsage): void {
+  requireWithinRateLimit(context, usage);
+  const { database, now } = context;
+  const { rateLimit, subject, usedAt } = usage;
+  transaction.set(getUsageReference(database, rateLimit, subject), {
+    subject,
+    usedAt: [...usedAt, now],
+    expiresAt: now + rateLimit.windowMs,
+  });
 }
 
 /** Counts one use in a transaction of its own, or throws `rateLimited`. */
 export async function enforceRateLimit(context: ServerContext, rateLimit: RateLimit, subject: string): Promise<void> {
   await context.database.runTransaction(async (transaction) => {
-    const recordUse = await readRateLimit(context, transaction, rateLimit, subject);
-    recordUse();
+    recordRateLimitUse(context, transaction, await readRateLimitUsage(context, transaction, rateLimit, subject));
   });
 }
 

@@ -9,7 +9,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';
-import { readRateLimit } from '../core/rateLimit';
+import { readRateLimitUsage, recordRateLimitUse } from '../core/rateLimit';
 import { checkText } from '../moderation/checkText';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { getMoments, type Moment } from './collections';
@@ -46,14 +46,14 @@ export async function createMoment(
   await enforceCellChangeLimit(context, cell);
 
   return database.runTransaction(async (transaction) => {
-    const [snapshot, author, recordUse] = await Promise.all([
+    const [snapshot, author, rateLimitUsage] = await Promise.all([
       transaction.get(getMoments(database).doc(newMoment.id)),
       requireAuthorAccount(context, transaction),
-      readRateLimit(context, transaction, MOMENT_RATE_LIMIT, userId),
+      readRateLimitUsage(context, transaction, MOMENT_RATE_LIMIT, userId),
     ]);
     // A retried request finds the Moment stored.
     if (!snapshot.exists) {
-      recordUse();
+      recordRateLimitUse(context, transaction, rateLimitUsage);
       storeMoment(context, transaction, newMoment);
     }
     const preview = createMomentPreview(snapshot.data() ?? newMoment);

@@ -8,7 +8,7 @@ import {
 } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../core/context';
-import { readRateLimit } from '../core/rateLimit';
+import { readRateLimitUsage, recordRateLimitUse } from '../core/rateLimit';
 import { checkText } from '../moderation/checkText';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { writeNotification } from '../notifications/writeNotification';
@@ -60,18 +60,18 @@ export async function replyToMoment(
 
   await database.runTransaction(async (transaction) => {
     const { moment, author } = await requireAvailableMoment(context, transaction, momentId);
-    const [existingReply, pair, presence, recordUse, sender] = await Promise.all([
+    const [existingReply, pair, presence, rateLimitUsage, sender] = await Promise.all([
       transaction.get(getReplies(database).doc(id)),
       transaction.get(getPairReference(database, senderId, moment.authorId)),
       transaction.get(getPresences(database).doc(senderId)),
-      readRateLimit(context, transaction, REPLY_RATE_LIMIT, senderId),
+      readRateLimitUsage(context, transaction, REPLY_RATE_LIMIT, senderId),
       requireAuthorAccount(context, transaction),
     ]);
     if (existingReply.data()?.text === text) return; // Retried request.
     if (existingReply.exists) throw new ApiError('replyAlreadySent', `Reply ${id} exists with another text.`);
     if (author.user.id === senderId) throw new ApiError('replyToOwnMoment', `User ${senderId} is the Moment's author.`);
     requireContactAllowed(context, author, pair.data());
-    recordUse();
+    recordRateLimitUse(context, transaction, rateLimitUsage);
 
     // The band would tell the author that an invisible sender is nearby.
     const senderCell = sender.settings.invisible ? null : presence.data()?.cell;

@@ -1,5 +1,4 @@
 import {
-  ApiError,
   DAY_MS,
   getCellIdsByBand,
   NEARBY_ALERTS_PER_DAY,
@@ -10,7 +9,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { getPreferencesReference } from '../account/collections';
 import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
-import { readRateLimit, type RateLimit } from '../core/rateLimit';
+import {
+  isRateLimitReached,
+  readRateLimitUsage,
+  recordRateLimitUse,
+  type RateLimit,
+  type RateLimitUsage,
+} from '../core/rateLimit';
 import { getActiveAccounts, type Account } from '../profile/availableAccounts';
 import { getPresences, type Presence } from '../pulse/collections';
 import { PRESENCE_LIFETIME_MS } from '../pulse/presence';
@@ -48,19 +53,25 @@ async function excludeAlertedPairs(context: RequestContext, transaction: Transac
   return candidates.filter(({ userId }) => (alerts.get(getAlertId(context, userId))?.expiresAt ?? 0) <= context.now);
 }
 
-/** Reads the recipient's state, and returns the function that writes the alert if it is due. */
-async function prepareAlert(
+interface Alert {
+  recipientId: string;
+  band: DistanceBand;
+  rateLimitUsage: RateLimitUsage;
+}
+
+/** Reads the recipient's state, and returns the alert if it is due. */
+async function readDueAlert(
   context: RequestContext,
   transaction: Transaction,
   actor: Account,
-  { recipientId, band }: { recipientId: string; band: DistanceBand },
-): Promise<() => void> {
+  { recipientId, band }: Pick<Alert, 'recipientId' | 'band'>,
+): Promise<Alert | null> {
   const { database, userId, now } = context;
-  const [accounts, preferences, pairSnapshot, recordUse] = await Promise.all([
+  const [accounts, preferences, pairSnapshot, rateLimitUsage] = await Promise.all([
     getActiveAccounts(context, transaction, [recipientId]),
     transaction.get(getPreferencesReference(database, recipientId)),
     transaction.get(getPairReference(database, userId, recipientId)),
-    readRateLimit(context, transaction, DAILY_ALERT_LIMIT, recipientId),
+    readRateLimitUsage(context, transaction, DAILY_ALERT_LIMIT, recipientId),
   ]);
   const recipient = accounts.get(recipientId);
   const pair = pairSnapshot.data();
@@ -68,21 +79,20 @@ async function prepareAlert(
   const isInContact = Boolean(pair?.chatId ?? pair?.pendingSparkId);
   const hasCooldown = Object.values(pair?.cooldownEndsAt ?? {}).some((endsAt) => endsAt > now);
 
-  return () => {
-    if (recipient === undefined || preferences.data()?.notifyNearby !== true || isInContact || hasCooldown) return;
-    if (!qualifiesForNearbyAlert(actor.profile, recipient.profile)) return;
-    try {
-      recordUse();
-    } catch (error) {
-      if (error instanceof ApiError && error.reason === 'rateLimited') return;
-      throw error;
-    }
-    transaction.set(getNearbyAlerts(database).doc(getAlertId(context, recipientId)), {
-      userIds: [userId, recipientId],
-      expiresAt: now + PAIR_ALERT_INTERVAL_MS,
-    });
-    writeNotification(context, transaction, recipientId, { kind: 'nearby', actorId: userId, band });
-  };
+  if (recipient === undefined || preferences.data()?.notifyNearby !== true || isInContact || hasCooldown) return null;
+  if (!qualifiesForNearbyAlert(actor.profile, recipient.profile) || isRateLimitReached(rateLimitUsage)) return null;
+  return { recipientId, band, rateLimitUsage };
+}
+
+function writeAlert(context: RequestContext, transaction: Transaction, alert: Alert): void {
+  const { database, userId, now } = context;
+  const { recipientId, band, rateLimitUsage } = alert;
+  recordRateLimitUse(context, transaction, rateLimitUsage);
+  transaction.set(getNearbyAlerts(database).doc(getAlertId(context, recipientId)), {
+    userIds: [userId, recipientId],
+    expiresAt: now + PAIR_ALERT_INTERVAL_MS,
+  });
+  writeNotification(context, transaction, recipientId, { kind: 'nearby', actorId: userId, band });
 }
 
 /** Alerts a bounded number of users that the caller has arrived in `cell`. */
@@ -99,14 +109,14 @@ export async function sendNearbyAlerts(context: RequestContext, cell: string): P
       (presence) => !hiddenUserIds.has(presence.userId) && qualifiesForNearbyAlert(account.profile, presence),
     );
     const recipients = (await excludeAlertedPairs(context, transaction, matches)).slice(0, MAX_ALERTS_PER_ARRIVAL);
-    const writeAlerts = await Promise.all(
+    const alerts = await Promise.all(
       recipients.map((presence) =>
-        prepareAlert(context, transaction, account, {
+        readDueAlert(context, transaction, account, {
           recipientId: presence.userId,
           band: presence.cell === cell ? 1 : 5,
         }),
       ),
     );
-    for (const writeAlert of writeAlerts) writeAlert();
+    for (const alert of alerts) if (alert !== null) writeAlert(context, transaction, alert);
   });
 }

@@ -7,7 +7,7 @@ import {
 } from '@nearlight/common';
 import { requireFeature } from '../billing/requireFeature';
 import type { RequestContext } from '../core/context';
-import { checkRateLimit } from '../core/rateLimit';
+import { readRateLimitUsage, recordRateLimitUse, requireWithinRateLimit } from '../core/rateLimit';
 import { runReadOnlyTransaction } from '../core/transactions';
 import { getPresences, getPulseFeeds } from './collections';
 import { preparePresence, recordPresence } from './presence';
@@ -28,10 +28,11 @@ export async function refreshPulse(
 
   return database.runTransaction(async (transaction) => {
     // The rate limit and the presence share the feed's commit, which saves a round trip and a write.
-    const [recordUse, { fields }] = await Promise.all([
-      checkRateLimit(context, transaction, PULSE_REFRESH_RATE_LIMIT, userId),
+    const [rateLimitUsage, { fields }] = await Promise.all([
+      readRateLimitUsage(context, transaction, PULSE_REFRESH_RATE_LIMIT, userId),
       preparePresence(context, cell),
     ]);
+    requireWithinRateLimit(context, rateLimitUsage);
     const { cards, lastPosition } = await searchNearby(context, transaction, { cell, filters, position: null });
 
     const search = { cell, filters, position: lastPosition };
@@ -41,7 +42,7 @@ export async function refreshPulse(
       nextCursor: await encodeCursor(context, search),
       refreshedAt: now,
     };
-    recordUse();
+    recordRateLimitUse(context, transaction, rateLimitUsage);
     transaction.set(getPulseFeeds(database).doc(userId), feed);
     const feedSearch = { ...search, refreshedAt: now };
     transaction.set(getPresences(database).doc(userId), { ...fields, feedSearch }, { merge: true });

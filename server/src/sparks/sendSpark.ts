@@ -15,7 +15,7 @@ import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';
-import { readRateLimit, type RateLimit } from '../core/rateLimit';
+import { readRateLimitUsage, recordRateLimitUse, type RateLimit } from '../core/rateLimit';
 import { checkText } from '../moderation/checkText';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { getMoments, isPublished } from '../moments/collections';
@@ -80,10 +80,10 @@ async function getPairSparks(context: RequestContext, transaction: Transaction, 
 async function readState(context: RequestContext, transaction: Transaction, request: Request) {
   const { database, userId, user, now } = context;
   const { toId } = request;
-  const [accounts, senderProfile, recordRateLimitUse, momentId, isLocked, wallet, pair] = await Promise.all([
+  const [accounts, senderProfile, rateLimitUsage, momentId, isLocked, wallet, pair] = await Promise.all([
     getAvailableAccounts(context, transaction, userId, [toId]),
     getDocument(transaction, getProfiles(database).doc(userId)),
-    readRateLimit(context, transaction, SPARK_RATE_LIMIT, userId),
+    readRateLimitUsage(context, transaction, SPARK_RATE_LIMIT, userId),
     getPublishedMomentId(context, transaction, request),
     isSplitLocked(context, transaction, request),
     getDocument(transaction, getWallets(database).doc(userId)),
@@ -97,7 +97,7 @@ async function readState(context: RequestContext, transaction: Transaction, requ
   if (recipient === undefined) throw new ApiError('userUnavailable', `User ${toId} is unavailable.`);
   const sparks = await getPairSparks(context, transaction, pair);
   const isSenderInvisible = getEffectiveSettings(senderProfile, user, now).invisible;
-  return { isSenderInvisible, recipient, recordRateLimitUse, momentId, isLocked, wallet, pair, ...sparks };
+  return { isSenderInvisible, recipient, rateLimitUsage, momentId, isLocked, wallet, pair, ...sparks };
 }
 
 function writeSpark(context: RequestContext, transaction: Transaction, spark: Spark, pair: Pair | undefined): void {
@@ -150,7 +150,7 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
     }
     const chargedWallet = chargeWallet(wallet, user, ultraMessage !== null, now);
     const band = await getShownBand(context, transaction, request);
-    state.recordRateLimitUse();
+    recordRateLimitUse(context, transaction, state.rateLimitUsage);
 
     const spark: Spark = {
       id: deriveDocumentId(context),

@@ -9,7 +9,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import { randomInt, randomUUID } from 'node:crypto';
 import type { RequestContext } from '../core/context';
-import { checkRateLimit, type RateLimit } from '../core/rateLimit';
+import { readRateLimitUsage, recordRateLimitUse, requireWithinRateLimit, type RateLimit } from '../core/rateLimit';
 import { getHiddenUserIds } from '../moderation/hiddenUsers';
 import { getPresences } from '../pulse/collections';
 import { loadNearbyCards, type Candidate } from '../pulse/loadNearbyCards';
@@ -52,12 +52,13 @@ export async function getSplitPairs(
   const { database, userId } = context;
   return database.runTransaction(async (transaction) => {
     // The rate limit and the presence share the deck's reads and commit, which saves four round trips.
-    const [recordUse, { fields }, deck, hiddenUserIds] = await Promise.all([
-      checkRateLimit(context, transaction, SPLIT_BATCH_RATE_LIMIT, userId),
+    const [rateLimitUsage, { fields }, deck, hiddenUserIds] = await Promise.all([
+      readRateLimitUsage(context, transaction, SPLIT_BATCH_RATE_LIMIT, userId),
       preparePresence(context, cell),
       readSplitDeck(context, transaction),
       getHiddenUserIds(context, transaction, userId),
     ]);
+    requireWithinRateLimit(context, rateLimitUsage);
     const returningIds = deck.returningIds.filter((id) => !hiddenUserIds.has(id));
     const dueIds = returningIds.slice(0, SPLIT_BATCH_PAIR_COUNT);
     const candidates = await findSplitCandidates(context, cell, dueIds, hiddenUserIds);
@@ -66,7 +67,7 @@ export async function getSplitPairs(
       readPickCounts(context, transaction, candidates),
     ]);
 
-    recordUse();
+    recordRateLimitUse(context, transaction, rateLimitUsage);
     transaction.set(getPresences(database).doc(userId), fields, { merge: true });
     const pairs = createPairs(cards);
     if (pairs.length === 0) return { pairs, pickCounts: {} };

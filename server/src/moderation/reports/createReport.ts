@@ -2,7 +2,7 @@ import { DAY_MS, type ParsedRequest } from '@nearlight/common';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { RequestContext } from '../../core/context';
 import { deriveDocumentId } from '../../core/identifiers';
-import { enforceRateLimit, readRateLimit, type RateLimit } from '../../core/rateLimit';
+import { enforceRateLimit, readRateLimitUsage, recordRateLimitUse, type RateLimit } from '../../core/rateLimit';
 import { copyMediaAsEvidence } from '../../media/copyMediaAsEvidence';
 import { getProfiles } from '../../profile/collections';
 import { getReports } from '../collections';
@@ -23,13 +23,13 @@ export async function createReport(context: RequestContext, request: ParsedReque
   const profile = (await getProfiles(database).doc(target.authorId).get()).data();
 
   const storedEvidence = await database.runTransaction(async (transaction) => {
-    const [reportSnapshot, recordUse] = await Promise.all([
+    const [reportSnapshot, rateLimitUsage] = await Promise.all([
       transaction.get(reference),
-      readRateLimit(context, transaction, REPORT_RATE_LIMIT, userId),
+      readRateLimitUsage(context, transaction, REPORT_RATE_LIMIT, userId),
     ]);
     if (reportSnapshot.exists) return reportSnapshot.data()?.evidence; // Retried request.
 
-    recordUse();
+    recordRateLimitUse(context, transaction, rateLimitUsage);
     const evidence = {
       profile: profile === undefined ? null : { displayName: profile.displayName, bio: profile.bio },
       entries: entries.map((entry) => ({ ...entry, mediaKey: entry.mediaKey && getCopyId(entry.mediaKey) })),
