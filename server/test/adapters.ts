@@ -18,6 +18,8 @@ export function createTestAdapters(overrides: Partial<ServerAdapters> = {}): Ser
       publicUrl: 'https://nearlight.example',
       operatorName: 'Nearlight Test Ltd',
       supportEmail: 'support@nearlight.example',
+      operatorAlertEmail: 'alerts@nearlight.example',
+      signInMailsPerHour: 100_000,
       firebaseClient: {
         apiKey: 'demo-api-key',
         projectId: 'demo-nearlight',

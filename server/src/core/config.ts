@@ -9,6 +9,9 @@ export interface ServerConfig {
   publicUrl: string;
   operatorName: string;
   supportEmail: string;
+  operatorAlertEmail: string;
+  /** The limit on sign-in mails to all addresses together. */
+  signInMailsPerHour: number;
   /** How the moderator screen and the deletion page reach this project. */
   firebaseClient: { apiKey: string; projectId: string; functionsUrl: string };
   passkeys: PasskeyConfig;
@@ -22,6 +25,8 @@ const environmentSchema = z.object({
   PUBLIC_URL: baseUrlSchema,
   OPERATOR_NAME: z.string().min(1),
   SUPPORT_EMAIL: z.email(),
+  OPERATOR_ALERT_EMAIL: z.email().optional(),
+  SIGN_IN_MAILS_PER_HOUR: z.coerce.number().int().positive().default(2000),
   WEB_API_KEY: z.string().min(1),
   FUNCTIONS_URL: baseUrlSchema,
   // Set by Cloud Functions.
@@ -35,6 +40,8 @@ export function readServerConfig(): ServerConfig {
     publicUrl: environment.PUBLIC_URL,
     operatorName: environment.OPERATOR_NAME,
     supportEmail: environment.SUPPORT_EMAIL,
+    operatorAlertEmail: environment.OPERATOR_ALERT_EMAIL ?? environment.SUPPORT_EMAIL,
+    signInMailsPerHour: environment.SIGN_IN_MAILS_PER_HOUR,
     firebaseClient: {
       apiKey: environment.WEB_API_KEY,
       projectId: environment.GCLOUD_PROJECT,
