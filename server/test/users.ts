@@ -1,4 +1,11 @@
-import { DAY_MS, DEFAULT_PAID_SETTINGS, type Profile, type User, type Wallet } from '@nearlight/common';
+import {
+  DAY_MS,
+  DEFAULT_DATING_ANSWERS,
+  DEFAULT_PAID_SETTINGS,
+  type Profile,
+  type User,
+  type Wallet,
+} from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { getUsers } from '../src/account/collections';
 import { createInitialUser, createInitialWallet } from '../src/account/createAccount';
@@ -38,6 +45,8 @@ export async function createUser({ profile = {}, wallet, ...overrides }: UserOpt
   if (profile !== null) {
     batch.set(getProfiles(database).doc(userId), {
       ...DEFAULT_PAID_SETTINGS,
+      ...DEFAULT_DATING_ANSWERS,
+      wasAskedDatingQuestions: true,
       userId,
       displayName: 'Sam',
       bio: 'Early swimmer, late reader.',

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { emptySchema, idSchema } from '../api/primitives';
 import { createTextSchema } from '../text';
 import { intentionSchema, interestSchema, languageSchema } from './catalog';
+import { genderSchema } from './dating';
 import { paidSettingsSchema } from './profile';
 import { profileCardSchema } from './profileCard';
 
@@ -22,17 +23,19 @@ export const profileInputSchema = z.object({
     .refine(hasNoDuplicates),
   intentions: z.array(intentionSchema).min(1).refine(hasNoDuplicates),
   languages: z.array(languageSchema).min(1).refine(hasNoDuplicates),
+  gender: genderSchema.nullable().optional(),
+  datingGenders: z.array(genderSchema).refine(hasNoDuplicates).optional(),
 });
 
 export const profileEndpoints = {
-  /** Lets profile setup refuse a name or bio on its own step. Stores nothing. */
+  /** Lets profile setup reject a name or bio on its own step. Stores nothing. */
   checkProfileText: {
     request: profileInputSchema.pick({ displayName: true, bio: true }).partial(),
     response: emptySchema,
   },
-  /** The first save needs acceptsTerms, and activates the account. */
+  /** Changes only the fields that it names. The first save needs a whole profile and acceptsTerms, and activates the account. */
   saveProfile: {
-    request: profileInputSchema.extend({ acceptsTerms: z.boolean().optional() }),
+    request: profileInputSchema.partial().extend({ acceptsTerms: z.boolean().optional() }),
     response: emptySchema,
   },
   /** Changes only the settings that it names. */

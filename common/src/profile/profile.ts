@@ -3,6 +3,7 @@ import { idSchema } from '../api/primitives';
 import { hasFeature, type PaidFeature, type Subscription } from '../billing/tiers';
 import { moderationStateSchema } from '../moderation/moderationState';
 import { intentionSchema, interestSchema, languageSchema, profileColourSchema } from './catalog';
+import { datingAnswersSchema } from './dating';
 
 export const paidSettingsSchema = z.object({
   colour: profileColourSchema.nullable(),
@@ -35,6 +36,7 @@ export const profileSchema = paidSettingsSchema.extend({
   interests: z.array(interestSchema),
   intentions: z.array(intentionSchema),
   languages: z.array(languageSchema),
+  ...datingAnswersSchema.shape,
   moderationState: moderationStateSchema,
 });
 

@@ -1,9 +1,10 @@
-import { ApiError, DEFAULT_PAID_SETTINGS, type ModerationState, type ParsedRequest } from '@nearlight/common';
+import { ApiError, type ModerationState, type ParsedRequest } from '@nearlight/common';
 import { getUsers } from '../account/collections';
 import { getCurrentUser } from '../account/getCurrentUser';
 import type { RequestContext } from '../core/context';
 import { checkText } from '../moderation/checkText';
 import { queuePendingContent } from '../moderation/pendingContent';
+import { applyProfileChanges } from './applyProfileChanges';
 import { getProfiles } from './collections';
 
 function moderateProfileText(
@@ -23,7 +24,7 @@ export async function checkProfileText(
 
 export async function saveProfile(
   context: RequestContext,
-  { acceptsTerms, ...fields }: ParsedRequest<'saveProfile'>,
+  { acceptsTerms, ...changes }: ParsedRequest<'saveProfile'>,
 ): Promise<void> {
   const { database, userId, now } = context;
   const profileReference = getProfiles(database).doc(userId);
@@ -38,20 +39,15 @@ export async function saveProfile(
       throw new ApiError('termsNotAccepted', 'The first save requires acceptsTerms=true.');
     }
 
-    // Unchanged text keeps its state, so that saving again neither undoes a moderator's decision nor queues it twice.
     const storedProfile = profileSnapshot.data();
+    const fields = applyProfileChanges(storedProfile, changes);
+    // Unchanged text keeps its state, so that saving again neither undoes a moderator's decision nor queues it twice.
     const isTextUnchanged = storedProfile?.displayName === fields.displayName && storedProfile.bio === fields.bio;
     let moderationState = isTextUnchanged ? storedProfile.moderationState : moderateProfileText(context, fields);
     // A hidden profile returns to the queue, since changing one letter would otherwise undo the decision unseen.
     if (!isTextUnchanged && storedProfile?.moderationState === 'hidden') moderationState = 'pending';
 
-    transaction.set(profileReference, {
-      ...DEFAULT_PAID_SETTINGS,
-      ...storedProfile,
-      ...fields,
-      userId,
-      moderationState,
-    });
+    transaction.set(profileReference, { ...fields, userId, moderationState });
     if (moderationState === 'pending' && !isTextUnchanged) {
       const text = `${fields.displayName}\n${fields.bio}`;
       queuePendingContent(context, transaction, { targetType: 'user', targetId: userId, authorId: userId, text });
