@@ -1,6 +1,6 @@
 import type { User } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
-import { openChat } from '../src/chat/openChat';
+import { openChat, type OpeningReply } from '../src/chat/openChat';
 import { getPairReference } from '../src/sparks/collections';
 import { createPublicContext } from './context';
 import { database } from './database';
@@ -10,10 +10,11 @@ export function createChat(
   userA: Pick<User, 'id'>,
   userB: Pick<User, 'id'>,
   momentId: string | null = null,
+  reply: OpeningReply | null = null,
 ): Promise<string> {
   return database.runTransaction(async (transaction) => {
     const spark = { id: randomUUID(), fromId: userA.id, toId: userB.id, momentId };
-    const chatId = openChat(createPublicContext(), transaction, spark);
+    const chatId = openChat(createPublicContext(), transaction, spark, reply);
     const pair = { userIds: [userA.id, userB.id], pendingSparkId: null, chatId, cooldownEndsAt: {} };
     transaction.set(getPairReference(database, userA.id, userB.id), pair);
     return chatId;

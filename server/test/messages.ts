@@ -37,6 +37,7 @@ export function seedMessages(chatId: string, seeds: MessageSeed[]): Promise<void
         mediaKey: null,
         mediaDetails: null,
         mediaExpiresAt: null,
+        momentId: null,
         readAt: null,
         moderationState: 'ok',
         createdAt: context.now,

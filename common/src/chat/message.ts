@@ -28,6 +28,8 @@ export const messageSchema = z.object({
   mediaKey: z.string().nullable(),
   mediaDetails: mediaDetailsSchema.nullable(),
   mediaExpiresAt: timestampSchema.nullable(),
+  /** Set on a reply to a Moment that became the chat's first message. The Moment may no longer exist. */
+  momentId: idSchema.nullable().default(null),
   readAt: timestampSchema.nullable(),
   moderationState: moderationStateSchema,
   createdAt: timestampSchema,

@@ -56,6 +56,7 @@ export function sendMessage(
       senderId: userId,
       sequence: chat.lastSequence + 1,
       requestId,
+      momentId: null,
       readAt: null,
       createdAt: now,
     };
