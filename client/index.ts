@@ -1,13 +1,14 @@
 import { registerRootComponent } from 'expo';
 import * as passkeys from 'react-native-passkeys';
+import { readConfig } from './src/core/config';
+import { createFirebase } from './src/core/firebase';
 import { createApp } from './src/createApp';
 import { createDevicePasskeyClient } from './src/services/auth/createDevicePasskeyClient';
 import { deviceBilling } from './src/services/billing/deviceBilling';
-import { readConfig } from './src/services/config';
-import { createFirebase } from './src/services/firebase';
-import { deviceLocationSource } from './src/services/location/deviceLocationSource';
+import { deviceFileSystem } from './src/services/media/deviceFileSystem';
 import { functionsMediaStore } from './src/services/media/functionsMediaStore';
-import { expoPush } from './src/services/push/expoPush';
+import { expoPush } from './src/services/notifications/expoPush';
+import { deviceLocationSource } from './src/services/pulse/deviceLocationSource';
 import { deviceDepthScanner } from './src/services/verification/deviceDepthScanner';
 import { deviceSelfieCamera } from './src/services/verification/deviceSelfieCamera';
 
@@ -18,6 +19,7 @@ registerRootComponent(
     config,
     ...createFirebase(config.firebase),
     billing: deviceBilling,
+    fileSystem: deviceFileSystem,
     locationSource: deviceLocationSource,
     mediaStore: functionsMediaStore,
     push: expoPush,

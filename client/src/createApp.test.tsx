@@ -1,8 +1,8 @@
 import { createUser } from '@nearlight/server/test/users';
 import { waitFor } from '@testing-library/react-native';
 import { renderApp } from '../test/renderApp';
-import { callApi } from './services/callApi';
-import { useSessionStore } from './stores/sessionStore';
+import { callApi } from './core/callApi';
+import { useSessionStore } from './stores/account/sessionStore';
 
 it('restores the session after a restart without a network', async () => {
   const user = await createUser();

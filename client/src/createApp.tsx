@@ -7,12 +7,12 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/shared';
-import { useAppFonts } from './hooks/useAppFonts';
-import { RootNavigator } from './navigation/RootNavigator';
+import { useAppFonts } from './hooks/shared/useAppFonts';
+import { RootNavigator } from './root/RootNavigator';
 import { RecoveryScreen } from './screens/core/RecoveryScreen';
 import { setServices, type Services } from './services/services';
-import { startApp } from './services/startApp';
-import { useAuthStore } from './stores/authStore';
+import { startApp } from './root/startApp';
+import { useAuthStore } from './core/authStore';
 
 function App() {
   const isRestored = useAuthStore((state) => state.isRestored);

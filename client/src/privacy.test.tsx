@@ -17,7 +17,7 @@ import { CELL_PATTERN, decodeTokens, findCoordinates, getReceivedText, getSentTe
 import { renderApp } from '../test/renderApp';
 import { createEmailAddress, signInWithEmail } from '../test/signInSteps';
 import { pressButton, typeText } from '../test/steps';
-import { getUserId } from './stores/authStore';
+import { getUserId } from './core/authStore';
 
 const FUNCTIONS_LOG_PATH = path.resolve(__dirname, '../../emulators.log');
 const FLOW_TIMEOUT_MS = 120_000;

@@ -3,8 +3,8 @@ import { createRandomPosition, offsetPosition } from '@nearlight/server/test/pos
 import { createNearbyUser, type NearbyUserOptions } from '@nearlight/server/test/presence';
 import { createUser } from '@nearlight/server/test/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { usePulseStore } from '../src/stores/pulse/pulseStore';
 import { renderApp } from './renderApp';
-import { usePulseStore } from '../src/stores/pulseStore';
 
 /** The viewer's position, new for each test. */
 export let position;

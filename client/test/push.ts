@@ -2,7 +2,7 @@ import type { NotificationKind, PushMessage, User } from '@nearlight/common';
 import { listPushTokens } from '@nearlight/server/test/notifications';
 import { act, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../src/navigation/navigationRef';
-import { updatePushRegistration } from '../src/services/push/pushRegistration';
+import { updatePushRegistration } from '../src/services/notifications/pushRegistration';
 import { renderApp, type RenderedApp } from './renderApp';
 
 export function waitForPushToken({ fakes }: RenderedApp, user: User): Promise<void> {

@@ -10,10 +10,10 @@ import { deleteApp, getApps } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { setImmediate } from 'node:timers/promises';
+import { useAuthStore } from '../src/core/authStore';
 import { createApp } from '../src/createApp';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { getServices, type Services } from '../src/services/services';
-import { useAuthStore } from '../src/stores/authStore';
 import { device, resetDevice, secureStoreItems } from './device';
 import { startNetwork } from './network';
 

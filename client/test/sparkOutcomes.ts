@@ -9,9 +9,9 @@ import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
 import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser, getWallet } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { signOut } from '../src/services/signOut';
-import { useAuthStore } from '../src/stores/authStore';
-import { useSparkOverlayStore } from '../src/stores/sparkOverlayStore';
+import { useAuthStore } from '../src/core/authStore';
+import { signOut } from '../src/services/account/signOut';
+import { useSparkOverlayStore } from '../src/stores/sparks/sparkOverlayStore';
 import { createSparkSteps, type SparkPath, type SparkScenario } from './sparkScenario';
 import { pressButton, waitForRoute } from './steps';
 
@@ -80,7 +80,7 @@ export function describeSparkOutcomes(path: SparkPath): void {
     ]);
   });
 
-  it('Ultra Spark: a blocked message is refused and stays in the sheet', async () => {
+  it('Ultra Spark: a blocked message is rejected and stays in the sheet', async () => {
     const { sender } = await writeUltraSpark(`You ${BLOCKED_WORD}`);
 
     await screen.findAllByText("This content can't be posted");
@@ -120,7 +120,7 @@ export function describeSparkOutcomes(path: SparkPath): void {
     expect(await listSentSparks(sender)).toMatchObject([{ state: 'declined' }]);
   });
 
-  it('verified-only: explains the refusal', async () => {
+  it('verified-only: explains the rejection', async () => {
     const { sender } = await sendDuring(({ recipient }) =>
       getProfiles(database).doc(recipient.id).update({ verifiedOnlySparks: true }),
     );
@@ -160,7 +160,7 @@ export function describeSparkOutcomes(path: SparkPath): void {
     expect(await listSentSparks(sender)).toHaveLength(1);
   });
 
-  it('offline: reports a later refusal', async () => {
+  it('offline: reports a later rejection', async () => {
     const { app, sender, recipient, activateControl } = await startScenario();
     await app.goOffline();
     activateControl();

@@ -1,5 +1,5 @@
-import type { LocationSource } from '@nearlight/client/src/services/location/LocationSource';
-import type { Permission } from '@nearlight/client/src/services/permission';
+import type { Permission } from '@nearlight/client/src/core/permission';
+import type { LocationSource } from '@nearlight/client/src/services/pulse/LocationSource';
 import type { Position } from '@nearlight/common';
 import { createStore } from 'zustand';
 

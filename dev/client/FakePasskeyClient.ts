@@ -1,9 +1,9 @@
+import { readSavedState, writeSavedState } from '@nearlight/client/src/core/savedState';
 import {
   PasskeyError,
   type PasskeyClient,
   type PasskeyFailure,
 } from '@nearlight/client/src/services/auth/PasskeyClient';
-import { readSavedState, writeSavedState } from '@nearlight/client/src/stores/savedState';
 import { callDevServer, softwareCredentialSchema } from '../devApi';
 import { DEV_HOST } from './devHost';
 

@@ -1,5 +1,6 @@
-import type { Permission } from '@nearlight/client/src/services/permission';
-import type { Push, PushAction, PushLabels } from '@nearlight/client/src/services/push/Push';
+import type { Permission } from '@nearlight/client/src/core/permission';
+import type { Push, PushLabels } from '@nearlight/client/src/services/notifications/Push';
+import type { PushAction } from '@nearlight/client/src/stores/notifications/pushStore';
 import type { PushData, PushMessage } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';

@@ -4,7 +4,7 @@ import type {
   SelfieCamera,
   SelfiePreviewProps,
 } from '@nearlight/client/src/services/verification/SelfieCamera';
-import { selectCurrentPose, useVerificationStore } from '@nearlight/client/src/stores/verificationStore';
+import { selectCurrentPose, useVerificationStore } from '@nearlight/client/src/stores/verification/verificationStore';
 import { toByteArray } from 'base64-js';
 import { useEffect, useImperativeHandle } from 'react';
 import { create } from 'zustand';

@@ -7,7 +7,7 @@ import {
   Text,
   useTopInset,
 } from '@nearlight/client/src/components/shared';
-import type { PushAction } from '@nearlight/client/src/services/push/Push';
+import type { PushAction } from '@nearlight/client/src/stores/notifications/pushStore';
 import { hasSparkAction, SECOND_MS, SHADOWS, type PushMessage } from '@nearlight/common';
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';

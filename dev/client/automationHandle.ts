@@ -1,8 +1,8 @@
 import { navigationRef } from '@nearlight/client/src/navigation/navigationRef';
 import { getServices, setServices } from '@nearlight/client/src/services/services';
-import { selectLanguage } from '@nearlight/client/src/stores/languageStore';
-import { setPurchaseProgress } from '@nearlight/client/src/stores/purchaseStore';
-import { useSparksStore } from '@nearlight/client/src/stores/sparksStore';
+import { selectLanguage } from '@nearlight/client/src/stores/account/languageStore';
+import { setPurchaseProgress } from '@nearlight/client/src/stores/billing/purchaseStore';
+import { useSparksStore } from '@nearlight/client/src/stores/sparks/sparksStore';
 import { signInWithCustomToken } from 'firebase/auth';
 import { setFontScale } from './browserFontScale';
 import type { Fakes } from './createDevServices';

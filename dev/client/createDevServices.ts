@@ -1,21 +1,24 @@
-import { createFirebase } from '@nearlight/client/src/services/firebase';
+import { createFirebase } from '@nearlight/client/src/core/firebase';
+import { deviceFileSystem } from '@nearlight/client/src/services/media/deviceFileSystem';
 import { functionsMediaStore } from '@nearlight/client/src/services/media/functionsMediaStore';
 import type { Services } from '@nearlight/client/src/services/services';
 import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator, type FirestoreSettings } from 'firebase/firestore';
 import { Platform } from 'react-native';
 import { DEMO_CITY_CENTRE, getFunctionsUrl, PORTS, PROJECT_ID } from '../devApi';
+import { browserFileSystem } from './browserFileSystem';
 import { createFakeBilling } from './FakeBilling';
 import { createFakeDepthScanner } from './FakeDepthScanner';
 import { createFakeLocationSource } from './FakeLocationSource';
+import { createFakePasskeyClient } from './FakePasskeyClient';
 import { createFakePush } from './FakePush';
 import { createFakeSelfieCamera } from './FakeSelfieCamera';
-import { createFakePasskeyClient } from './FakePasskeyClient';
 
 /** The fakes of device and store services, shared by the dev entry and the phone tests. */
 export function createFakes() {
   return {
     billing: createFakeBilling(),
+    fileSystem: Platform.OS === 'web' ? browserFileSystem : deviceFileSystem,
     locationSource: createFakeLocationSource(DEMO_CITY_CENTRE),
     push: createFakePush(),
     selfieCamera: createFakeSelfieCamera(),

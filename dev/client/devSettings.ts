@@ -1,4 +1,4 @@
-import type { Permission } from '@nearlight/client/src/services/permission';
+import type { Permission } from '@nearlight/client/src/core/permission';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';

@@ -1,4 +1,4 @@
-import { updatePushRegistration } from '@nearlight/client/src/services/push/pushRegistration';
+import { updatePushRegistration } from '@nearlight/client/src/services/notifications/pushRegistration';
 import { devSettingsLoaded, useDevSettings } from './devSettings';
 import type { FakePush } from './FakePush';
 

@@ -1,6 +1,6 @@
-import { deviceLocationSource } from '@nearlight/client/src/services/location/deviceLocationSource';
-import type { LocationSource } from '@nearlight/client/src/services/location/LocationSource';
-import { logError } from '@nearlight/client/src/services/logError';
+import { logError } from '@nearlight/client/src/core/logError';
+import { deviceLocationSource } from '@nearlight/client/src/services/pulse/deviceLocationSource';
+import type { LocationSource } from '@nearlight/client/src/services/pulse/LocationSource';
 import { getCellId } from '@nearlight/common';
 import { callDevServer } from '../devApi';
 import { DEV_HOST } from './devHost';

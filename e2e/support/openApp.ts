@@ -1,4 +1,4 @@
-import type { Permission } from '@nearlight/client/src/services/permission';
+import type { Permission } from '@nearlight/client/src/core/permission';
 import type { EndpointName, Locale, Position, User } from '@nearlight/common';
 import type { DevSettings } from '@nearlight/dev/client/devSettings';
 import type { FakeLocationState } from '@nearlight/dev/client/FakeLocationSource';

@@ -1,4 +1,3 @@
-import type { LegalDocumentName } from '@nearlight/common';
 import { Stack } from '../navigation/navigators';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { HelpScreen } from '../screens/account/HelpScreen';
@@ -6,17 +5,8 @@ import { LegalScreen } from '../screens/account/LegalScreen';
 import { NotEligibleScreen } from '../screens/account/NotEligibleScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { SuspendedScreen } from '../screens/account/SuspendedScreen';
-import { deleteSharedFiles } from '../services/account/sharedArchive';
+import { getServices } from '../services/services';
 import type { Area } from './area';
-
-export type AccountRoutes = {
-  NotEligible: undefined;
-  Suspended: undefined;
-  Settings: undefined;
-  Help: undefined;
-  DeleteAccount: undefined;
-  Legal: { name: LegalDocumentName };
-};
 
 export const accountArea: Area = {
   screens: {
@@ -36,5 +26,5 @@ export const accountArea: Area = {
     ),
   },
   // Covers a file that was shared before the last launch.
-  startListeners: () => deleteSharedFiles,
+  startListeners: () => getServices().fileSystem.deleteSharedFiles,
 };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { StackName } from '../navigation/stackName';
-import type { Unsubscribe } from '../services/subscriptions';
+import type { Unsubscribe } from '../core/subscriptions';
+import type { StackName } from '../root/stackName';
 
 /** What one area of the product adds to the app. */
 export interface Area {

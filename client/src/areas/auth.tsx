@@ -6,13 +6,6 @@ import { SignInEmailScreen } from '../screens/auth/SignInEmailScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import type { Area } from './area';
 
-export type AuthRoutes = {
-  Welcome: undefined;
-  SignInEmail: undefined;
-  SignInCode: { email: string };
-  Passkeys: undefined;
-};
-
 export const authArea: Area = {
   screens: {
     signedOut: (

@@ -1,13 +1,11 @@
+import { combineSubscriptions } from '../core/subscriptions';
 import { Stack, Tab } from '../navigation/navigators';
 import { ChatsScreen } from '../screens/chat/ChatsScreen';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
 import { startChatListListeners } from '../services/chat/chatListListeners';
 import { messageOutbox } from '../services/chat/messageOutbox';
 import { readOutbox } from '../services/chat/readOutbox';
-import { combineSubscriptions } from '../services/subscriptions';
 import type { Area } from './area';
-
-export type ChatRoutes = { Conversation: { chatId: string } };
 
 export const chatArea: Area = {
   tab: <Tab.Screen name="Chats" component={ChatsScreen} />,

@@ -1,11 +1,9 @@
+import { combineSubscriptions } from '../core/subscriptions';
 import { Stack } from '../navigation/navigators';
 import { ImageViewerScreen } from '../screens/media/ImageViewerScreen';
 import { startMediaCleanup } from '../services/media/mediaCleanup';
 import { startPlaybackLifecycle } from '../services/media/playbackLifecycle';
-import { combineSubscriptions } from '../services/subscriptions';
 import type { Area } from './area';
-
-export type MediaRoutes = { ImageViewer: { chatId: string; messageId: string; uri: string; aspectRatio: number } };
 
 export const mediaArea: Area = {
   screens: {

@@ -1,13 +1,11 @@
+import { combineSubscriptions } from '../core/subscriptions';
 import { Stack, Tab } from '../navigation/navigators';
 import { MomentsScreen } from '../screens/moments/MomentsScreen';
 import { OwnMomentScreen } from '../screens/moments/OwnMomentScreen';
 import { OwnMomentsScreen } from '../screens/moments/OwnMomentsScreen';
 import { startMomentRemoval } from '../services/moments/momentRemoval';
 import { refreshOwnMomentsOnReply } from '../services/moments/ownMoments';
-import { combineSubscriptions } from '../services/subscriptions';
 import type { Area } from './area';
-
-export type MomentsRoutes = { OwnMoments: undefined; OwnMoment: { momentId: string } };
 
 export const momentsArea: Area = {
   tab: <Tab.Screen name="Moments" component={MomentsScreen} />,

@@ -4,10 +4,8 @@ import { Stack } from '../navigation/navigators';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { startNotificationListener } from '../services/notifications/notificationListener';
-import { updatePushRegistration } from '../services/push/pushRegistration';
+import { updatePushRegistration } from '../services/notifications/pushRegistration';
 import type { Area } from './area';
-
-export type NotificationsRoutes = { Notifications: undefined; NotificationSettings: undefined };
 
 export const notificationsArea: Area = {
   screens: {

@@ -4,8 +4,6 @@ import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
 import type { Area } from './area';
 
-export type ProfileRoutes = { ProfileSetup: undefined; EditProfile: undefined };
-
 export const profileArea: Area = {
   screens: {
     onboarding: <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />,

@@ -1,9 +1,9 @@
+import { combineSubscriptions } from '../core/subscriptions';
 import { Tab } from '../navigation/navigators';
 import { PulseScreen } from '../screens/pulse/PulseScreen';
-import { startLocationTracking } from '../services/location/locationTracking';
 import { startHeartbeat } from '../services/pulse/heartbeat';
+import { startLocationTracking } from '../services/pulse/locationTracking';
 import { startPulseFeedListener } from '../services/pulse/pulseFeed';
-import { combineSubscriptions } from '../services/subscriptions';
 import type { Area } from './area';
 
 export const pulseArea: Area = {

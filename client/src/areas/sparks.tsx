@@ -1,15 +1,12 @@
 import { SparkBurst } from '../components/sparks/SparkBurst';
 import { UltraSparkSheet } from '../components/sparks/UltraSparkSheet';
+import { combineSubscriptions } from '../core/subscriptions';
 import { Stack } from '../navigation/navigators';
 import { ProfileDetailScreen } from '../screens/sparks/ProfileDetailScreen';
 import { SparksScreen } from '../screens/sparks/SparksScreen';
 import { startSparkListeners } from '../services/sparks/sparkListeners';
 import { sparkOutbox } from '../services/sparks/sparkOutbox';
-import type { SparkTarget } from '../services/sparks/sparkTarget';
-import { combineSubscriptions } from '../services/subscriptions';
 import type { Area } from './area';
-
-export type SparksRoutes = { Sparks: undefined; ProfileDetail: SparkTarget };
 
 export const sparksArea: Area = {
   screens: {

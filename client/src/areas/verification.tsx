@@ -4,8 +4,6 @@ import { VerificationScreen } from '../screens/verification/VerificationScreen';
 import { subscribeToVerification } from '../services/verification/verificationFlow';
 import type { Area } from './area';
 
-export type VerificationRoutes = { Verification: undefined; VerificationCapture: undefined };
-
 export const verificationArea: Area = {
   screens: {
     active: (

@@ -1,5 +1,5 @@
 import type { LegalDocumentName } from '@nearlight/common';
-import type { IconName } from '../components/shared';
+import type { IconName } from './icons';
 
 export const LEGAL_ICONS: Record<LegalDocumentName, IconName> = {
   terms: 'document-text-outline',

@@ -1,5 +1,5 @@
 import type { Intention, Interest } from '@nearlight/common';
-import type { IconName } from '../components/shared/Icon';
+import type { IconName } from './icons';
 
 // Each icon also exists with the suffix "-outline".
 

@@ -1,7 +1,7 @@
 import { ApiError, DAY_MS, errorReasonSchema, HOUR_MS, MINUTE_MS } from '@nearlight/common';
+import { getErrorText } from '../core/errorText';
 import { de } from './de';
 import { en } from './en';
-import { getErrorText } from './errorText';
 import { formatDuration, formatList, formatRelativeTime } from './format';
 import { i18n } from './i18n';
 

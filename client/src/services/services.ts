@@ -1,21 +1,18 @@
-import type { Auth } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
+import { setBackend, type Backend } from '../core/backend';
 import type { PasskeyClient } from './auth/PasskeyClient';
 import type { Billing } from './billing/Billing';
-import type { Config } from './config';
-import type { LocationSource } from './location/LocationSource';
+import type { FileSystem } from './media/FileSystem';
 import type { MediaStore } from './media/MediaStore';
-import type { Push } from './push/Push';
+import type { Push } from './notifications/Push';
+import type { LocationSource } from './pulse/LocationSource';
 import type { DepthScanner } from './verification/DepthScanner';
 import type { SelfieCamera } from './verification/SelfieCamera';
 
 /** Everything that an entry point hands to createApp. */
-export interface Services {
-  config: Config;
-  auth: Auth;
-  firestore: Firestore;
+export interface Services extends Backend {
   /** Null in a build that cannot reach an app store. */
   billing: Billing | null;
+  fileSystem: FileSystem;
   locationSource: LocationSource;
   mediaStore: MediaStore;
   push: Push;
@@ -28,6 +25,7 @@ let currentServices: Services | null = null;
 
 export function setServices(services: Services): void {
   currentServices = services;
+  setBackend(services);
 }
 
 export function getServices(): Services {

@@ -1,4 +1,5 @@
-import { ChoiceRow, ListRow, RowGroup, showToast, SwitchRow } from '@nearlight/client/src/components/shared';
+import { ChoiceRow, ListRow, RowGroup, SwitchRow } from '@nearlight/client/src/components/shared';
+import { showToast } from '@nearlight/client/src/core/toastStore';
 import { useStore } from 'zustand';
 import type { DevMenuSectionProps } from './sectionProps';
 

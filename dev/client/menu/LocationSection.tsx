@@ -1,5 +1,5 @@
 import { ChoiceRow, RowGroup } from '@nearlight/client/src/components/shared';
-import { updateLocation } from '@nearlight/client/src/services/location/locationTracking';
+import { updateLocation } from '@nearlight/client/src/services/pulse/locationTracking';
 import { getCellId } from '@nearlight/common';
 import { callDevServer, DEMO_CITY_CENTRE } from '../../devApi';
 import { DEV_HOST } from '../devHost';

@@ -1,4 +1,5 @@
-import { ListRow, RowGroup, showToast } from '@nearlight/client/src/components/shared';
+import { ListRow, RowGroup } from '@nearlight/client/src/components/shared';
+import { showToast } from '@nearlight/client/src/core/toastStore';
 import { callDevServer, type MediaStoreMode } from '../../devApi';
 import { DEV_HOST } from '../devHost';
 import type { DevMenuSectionProps } from './sectionProps';

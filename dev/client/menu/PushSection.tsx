@@ -1,9 +1,9 @@
 import { KIND_ICONS } from '@nearlight/client/src/components/notifications/kindIcons';
 import { ListRow, RowGroup, SegmentedControl, SwitchRow } from '@nearlight/client/src/components/shared';
-import { useAction } from '@nearlight/client/src/hooks/useAction';
-import type { Permission } from '@nearlight/client/src/services/permission';
-import { updatePushRegistration } from '@nearlight/client/src/services/push/pushRegistration';
-import { useAuthStore } from '@nearlight/client/src/stores/authStore';
+import { useAuthStore } from '@nearlight/client/src/core/authStore';
+import type { Permission } from '@nearlight/client/src/core/permission';
+import { useAction } from '@nearlight/client/src/hooks/shared/useAction';
+import { updatePushRegistration } from '@nearlight/client/src/services/notifications/pushRegistration';
 import { notificationKindSchema, type NotificationKind } from '@nearlight/common';
 import { useState } from 'react';
 import { View } from 'react-native';

@@ -1,7 +1,7 @@
 import { ListRow, RowGroup } from '@nearlight/client/src/components/shared';
-import { useAction } from '@nearlight/client/src/hooks/useAction';
+import { useAction } from '@nearlight/client/src/hooks/shared/useAction';
+import { signOut } from '@nearlight/client/src/services/account/signOut';
 import { getServices } from '@nearlight/client/src/services/services';
-import { signOut } from '@nearlight/client/src/services/signOut';
 import { signInWithCustomToken } from 'firebase/auth';
 import { callDevServer, testLoginSchema, type TestLogin } from '../../devApi';
 import { DEV_HOST } from '../devHost';

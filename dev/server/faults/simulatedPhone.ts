@@ -1,5 +1,5 @@
-import { sendApiRequest } from '@nearlight/client/src/services/apiClient';
-import { startOutboxProcessor, type OutboxState } from '@nearlight/client/src/services/outboxProcessor';
+import { sendApiRequest } from '@nearlight/client/src/core/apiClient';
+import { startOutboxProcessor, type OutboxState } from '@nearlight/client/src/core/outboxProcessor';
 import type { ApiRequest } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand';
@@ -35,7 +35,7 @@ export function createSimulatedPhone(functionsUrl: string, userId: string) {
     stop: stopApp,
 
     enqueue(payload: Operation): void {
-      const entry = { id: randomUUID(), payload, createdAt: Date.now(), failedAttemptCount: 0, refusal: null };
+      const entry = { id: randomUUID(), payload, createdAt: Date.now(), failedAttemptCount: 0, rejection: null };
       app.store.setState(({ entries }) => ({ entries: [...entries, entry] }));
       savedJson = JSON.stringify(app.store.getState());
     },
@@ -51,7 +51,7 @@ export function createSimulatedPhone(functionsUrl: string, userId: string) {
       return new Promise((resolve) => {
         const unsubscribe = app.store.subscribe(checkLength);
         function checkLength() {
-          if (app.store.getState().entries.filter(({ refusal }) => refusal === null).length > maxCount) return;
+          if (app.store.getState().entries.filter(({ rejection }) => rejection === null).length > maxCount) return;
           unsubscribe();
           resolve();
         }

@@ -1,7 +1,7 @@
 import { localeSchema } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectLanguage, useLanguageStore } from '../../stores/languageStore';
+import { selectLanguage, useLanguageStore } from '../../stores/account/languageStore';
 import { ChoiceRow, ListRow, RowGroup, Sheet } from '../shared';
 
 /** Null follows the device. */

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { signOut } from '../../services/signOut';
+import { useAction } from '../../hooks/shared/useAction';
+import { signOut } from '../../services/account/signOut';
 import { Button, EmptyState, RowGroup, ScrollScreen } from '../shared';
 import { DeleteAccountRow } from './accountRows';
 import { ContactSupportRow } from './linkRows';

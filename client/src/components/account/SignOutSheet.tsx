@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { signOut } from '../../services/signOut';
+import { useAction } from '../../hooks/shared/useAction';
+import { signOut } from '../../services/account/signOut';
 import { ConfirmSheet } from '../shared';
 
 interface SignOutSheetProps {

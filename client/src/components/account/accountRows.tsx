@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/shared/useAction';
 import { downloadAccountData, type ExportProgress } from '../../services/account/downloadAccountData';
 import { FieldError, ListRow } from '../shared';
 

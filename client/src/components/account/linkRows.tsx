@@ -2,7 +2,7 @@ import { getLegalDocument, type LegalDocumentName } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LEGAL_ICONS } from '../../constants/legalIcons';
-import { useLocale } from '../../hooks/useLocale';
+import { useLocale } from '../../hooks/shared/useLocale';
 import { openSupportMail } from '../../services/account/openSupportMail';
 import { getServices } from '../../services/services';
 import { ListRow, type Tone } from '../shared';

@@ -1,11 +1,12 @@
 import type { Passkey } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { useNow } from '../../hooks/useNow';
+import { showToast } from '../../core/toastStore';
+import { useAction } from '../../hooks/shared/useAction';
+import { useNow } from '../../hooks/shared/useNow';
 import { formatDate, formatRelativeTime } from '../../locales/format';
 import { deletePasskey } from '../../services/auth/passkeys';
-import { ConfirmSheet, IconButton, ListRow, RowGroup, showToast } from '../shared';
+import { ConfirmSheet, IconButton, ListRow, RowGroup } from '../shared';
 
 function RemovePasskeySheet({ passkey, onClose }: { passkey: Passkey; onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePasskeyRegistration } from '../../hooks/usePasskeyAction';
-import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { logUnexpectedError } from '../../core/logError';
+import { selectIsSheetOpen, useToastStore } from '../../core/toastStore';
+import { usePasskeyRegistration } from '../../hooks/auth/usePasskeyAction';
+import { useRefreshOnFocus } from '../../hooks/shared/useRefreshOnFocus';
 import { arePasskeysSupported, loadPasskeys } from '../../services/auth/passkeys';
-import { logUnexpectedError } from '../../services/logError';
-import { closePasskeyOffer, usePasskeyStore } from '../../stores/passkeyStore';
-import { selectIsSheetOpen, useToastStore } from '../../stores/toastStore';
+import { closePasskeyOffer, usePasskeyStore } from '../../stores/auth/passkeyStore';
 import { Button, FieldError, Illustration, Note, Sheet, Text } from '../shared';
 
 function OpenOffer() {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePasskeyAction } from '../../hooks/usePasskeyAction';
+import { usePasskeyAction } from '../../hooks/auth/usePasskeyAction';
 import { arePasskeysSupported, signInWithPasskey } from '../../services/auth/passkeys';
 import { Banner, Button } from '../shared';
 

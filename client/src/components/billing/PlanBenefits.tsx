@@ -1,8 +1,9 @@
 import { DAILY_SPARK_ALLOWANCES, GOLD_FRAME_MINIMUM_SCORE, type PaidTier } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { StoreFeature } from '../../navigation/openStore';
-import { Icon, Text, type IconName } from '../shared';
+import type { IconName } from '../../constants/icons';
+import type { StoreFeature } from '../../navigation/routes';
+import { Icon, Text } from '../shared';
 
 const BENEFITS = {
   plus: [

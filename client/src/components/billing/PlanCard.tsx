@@ -2,9 +2,9 @@ import type { PaidTier, ProductId, Purchase, StoreName } from '@nearlight/common
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { usePlan } from '../../hooks/useSession';
-import type { StoreFeature } from '../../navigation/openStore';
+import { usePlan } from '../../hooks/account/useSession';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
+import type { StoreFeature } from '../../navigation/routes';
 import type { StoreProduct } from '../../services/billing/Billing';
 import { openSubscriptionSettings } from '../../services/billing/openSubscriptionSettings';
 import { Button, HeroBackground, Icon, Text, type ButtonProps } from '../shared';
@@ -35,7 +35,7 @@ export function PlanCard({
   onPurchase,
 }: PlanCardProps) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowSize();
   const { tierWillRenew } = usePlan();
   const [selectedMonthCount, setMonthCount] = useState<number>();
   const offers = getPlanOffers(products, tier);

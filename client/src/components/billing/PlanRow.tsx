@@ -1,7 +1,7 @@
 import { DAILY_SPARK_ALLOWANCES } from '@nearlight/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlan } from '../../hooks/useSession';
+import { usePlan } from '../../hooks/account/useSession';
 import { formatDate } from '../../locales/format';
 import { ListRow } from '../shared';
 import { PLAN_ICONS } from './PlanCard';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getProductName } from '../../locales/productName';
 import { purchaseOutbox } from '../../services/billing/purchaseSync';
-import { usePurchaseStore } from '../../stores/purchaseStore';
+import { usePurchaseStore } from '../../stores/billing/purchaseStore';
 import { Banner } from '../shared';
 
 /** Reports a purchase that has not been granted: unsynced, delayed, cancelled or failed. */

@@ -1,7 +1,7 @@
 import { PREMIUM_GRADIENT, PRODUCTS, SHADOWS, type ProductId } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { getProductName } from '../../locales/productName';
 import { getRecipientName } from '../../services/sparks/sparkFeedback';
 import { findOutgoingSpark, sparkOutbox } from '../../services/sparks/sparkOutbox';
@@ -19,10 +19,10 @@ interface PurchaseSuccessProps {
   onClose: () => void;
 }
 
-/** Confirms a purchase, and offers to resubmit the refused Spark to `sparkRecipientId`. */
+/** Confirms a purchase, and offers to resubmit the rejected Spark to `sparkRecipientId`. */
 export function PurchaseSuccess({ productId, isScheduled, sparkRecipientId, onClose }: PurchaseSuccessProps) {
   const { t } = useTranslation();
-  const isCompact = useIsCompactWindow();
+  const isCompact = useWindowSize().isShort;
   const ringClassName = isCompact ? 'p-2.5' : 'p-6';
   const product = PRODUCTS[productId];
   const waitingSpark = sparkOutbox.useStore(({ entries }) => findOutgoingSpark(entries, sparkRecipientId)?.payload);

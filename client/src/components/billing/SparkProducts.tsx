@@ -1,8 +1,8 @@
 import { PRODUCTS, type ProductId } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
-import { useSparkBalance } from '../../hooks/useSparks';
+import { useColors } from '../../hooks/shared/useColors';
+import { useSparkBalance } from '../../hooks/sparks/useSparks';
 import { getProductName } from '../../locales/productName';
 import type { StoreProduct } from '../../services/billing/Billing';
 import { Card, Icon, SectionTitle, Text } from '../shared';

@@ -2,13 +2,14 @@ import { ApiError, type StoreName } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { useTier } from '../../hooks/useSession';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { showToast } from '../../core/toastStore';
+import { useTier } from '../../hooks/account/useSession';
+import { useAction } from '../../hooks/shared/useAction';
 import type { Billing } from '../../services/billing/Billing';
 import { openSubscriptionSettings } from '../../services/billing/openSubscriptionSettings';
 import { restorePurchases } from '../../services/billing/purchaseFlow';
-import { Button, FieldError, Icon, ListRow, RowGroup, showToast, Text } from '../shared';
+import { Button, FieldError, Icon, ListRow, RowGroup, Text } from '../shared';
 import { PlanRow } from './PlanRow';
 
 /** The current plan, Restore purchases, and the renewal terms that both stores require. */

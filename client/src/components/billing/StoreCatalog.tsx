@@ -1,13 +1,13 @@
 import { FEATURE_TIERS, type PaidTier, type ProductId, type Tier } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentSubscription } from '../../hooks/useCurrentSubscription';
-import { useTier } from '../../hooks/useSession';
-import { useStoreProducts } from '../../hooks/useStoreProducts';
-import type { StoreFeature } from '../../navigation/openStore';
+import { useTier } from '../../hooks/account/useSession';
+import { useCurrentSubscription } from '../../hooks/billing/useCurrentSubscription';
+import { useStoreProducts } from '../../hooks/billing/useStoreProducts';
+import type { StoreFeature } from '../../navigation/routes';
 import type { Billing } from '../../services/billing/Billing';
 import { purchaseProduct } from '../../services/billing/purchaseFlow';
-import { usePurchaseStore } from '../../stores/purchaseStore';
+import { usePurchaseStore } from '../../stores/billing/purchaseStore';
 import { ErrorState, SegmentedControl } from '../shared';
 import { PlanCard } from './PlanCard';
 import { SparkProducts } from './SparkProducts';

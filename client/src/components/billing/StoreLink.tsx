@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useTier } from '../../hooks/useSession';
+import { useTier } from '../../hooks/account/useSession';
 import { openStore } from '../../navigation/openStore';
 import { RowGroup, Tag } from '../shared';
 import { PlanRow } from './PlanRow';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { playHaptic } from '../../core/haptics';
 import { formatPrice } from '../../locales/format';
-import { playHaptic, Text } from '../shared';
+import { Text } from '../shared';
 import type { PlanOffer } from './planOffers';
 
 interface TermOptionProps {

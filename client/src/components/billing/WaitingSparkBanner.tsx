@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useProfileCard } from '../../hooks/useProfileCards';
-import { useSessionStore } from '../../stores/sessionStore';
-import { useNow } from '../../hooks/useNow';
+import { useProfileCard } from '../../hooks/profile/useProfileCards';
+import { useNow } from '../../hooks/shared/useNow';
 import { formatDuration } from '../../locales/format';
+import { useSessionStore } from '../../stores/account/sessionStore';
 import { Banner } from '../shared';
 
-/** Tells a user whose Spark was refused why the Store has opened. */
+/** Tells a user whose Spark was rejected why the Store has opened. */
 export function WaitingSparkBanner({ recipientId, isUltra }: { recipientId: string; isUltra: boolean }) {
   const { t } = useTranslation();
   const name = useProfileCard(recipientId).card?.displayName ?? t('sparks.unknownName');

@@ -2,7 +2,8 @@ import { SHADOWS } from '@nearlight/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon, Text, type IconName } from '../shared';
+import type { IconName } from '../../constants/icons';
+import { Icon, Text } from '../shared';
 
 export interface BubbleOwner {
   isOwn: boolean;

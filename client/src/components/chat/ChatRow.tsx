@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useChatPreview } from '../../hooks/useChatPreview';
-import { useNowSelector } from '../../hooks/useNow';
+import { useChatPreview } from '../../hooks/chat/useChatPreview';
+import { useNowSelector } from '../../hooks/shared/useNow';
 import { formatTimeOrDay } from '../../locales/format';
-import { selectUnreadCount, useChatListStore } from '../../stores/chatListStore';
-import { openSafetySheet } from '../../stores/safetySheetStore';
+import { selectUnreadCount, useChatListStore } from '../../stores/chat/chatListStore';
+import { openSafetySheet } from '../../stores/moderation/safetySheetStore';
 import { Avatar, Card, CountBadge, Icon, Skeleton, Text, VerifiedBadge } from '../shared';
 
 interface ChatRowProps {

@@ -2,9 +2,9 @@ import { areImagesUnlocked, validateText, type Chat, type ProfileCard } from '@n
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getRefusalText } from '../../locales/errorText';
+import { getRejectionText } from '../../core/errorText';
 import { sendDraftRecording, sendDraftText } from '../../services/chat/composerActions';
-import { selectDraft, updateDraft, useDraftStore, type Recording } from '../../stores/draftStore';
+import { selectDraft, updateDraft, useDraftStore, type Recording } from '../../stores/chat/draftStore';
 import { AttachImageButton } from '../media/AttachImageButton';
 import { RecordButton } from '../media/RecordButton';
 import { VoicePreview } from '../media/VoicePreview';
@@ -61,7 +61,7 @@ export function Composer({ chat, card }: { chat: Chat; card: ProfileCard }) {
       className="gap-2 border-t border-border bg-surface pl-1.5 pr-4 pt-3"
       style={{ paddingBottom: bottomInset }}
     >
-      {textError !== null && !isEmpty && <FieldError message={getRefusalText(textError)} className="ml-3" />}
+      {textError !== null && !isEmpty && <FieldError message={getRejectionText(textError)} className="ml-3" />}
       <View className="flex-row items-end">{renderControls()}</View>
     </View>
   );

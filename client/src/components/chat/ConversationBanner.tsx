@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useUser } from '../../hooks/useSession';
+import { useUser } from '../../hooks/account/useSession';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 import { BackgroundFade, Banner, OfflineBanner } from '../shared';
 
 function BannerFrame({ children }: { children: ReactNode }) {

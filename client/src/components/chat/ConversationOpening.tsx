@@ -2,9 +2,9 @@ import { getSharedIds, sparkSchema, type Chat, type ProfileCard, type Spark } fr
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useProfile } from '../../hooks/useSession';
+import { subscribeToDocument } from '../../core/subscriptions';
+import { useProfile } from '../../hooks/account/useSession';
 import { formatInterests } from '../../locales/formatInterests';
-import { subscribeToDocument } from '../../services/subscriptions';
 import { MomentQuote } from '../moments/MomentQuote';
 import { Avatar, Text } from '../shared';
 import { UltraMessageCard } from '../sparks/UltraMessage';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
-import { useInputColors } from '../../hooks/useInputColors';
+import { useColors } from '../../hooks/shared/useColors';
+import { useInputColors } from '../../hooks/shared/useInputColors';
 import { Text, TEXT_STYLES } from '../shared';
 
 const INPUT_STYLE = { ...TEXT_STYLES.body, fontSize: 16 };

@@ -2,14 +2,15 @@ import type { Message } from '@nearlight/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTimeLeftText } from '../../hooks/useTimeLeftText';
+import { playHaptic } from '../../core/haptics';
+import { useTimeLeftText } from '../../hooks/media/useTimeLeftText';
 import { formatClockTime } from '../../locales/format';
 import type { Row } from '../../services/chat/buildRows';
 import { loadMessageMedia } from '../../services/media/messageMedia';
-import { openSafetySheet } from '../../stores/safetySheetStore';
+import { openSafetySheet } from '../../stores/moderation/safetySheetStore';
 import { ImageBubble } from '../media/ImageBubble';
 import { VoiceBubble } from '../media/VoiceBubble';
-import { Icon, playHaptic } from '../shared';
+import { Icon } from '../shared';
 import { EmptyBubble, TextBubble } from './Bubble';
 import { RowFrame, StatusLine } from './RowFrame';
 

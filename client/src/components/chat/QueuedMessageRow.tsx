@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useFileUri } from '../../hooks/useFileUri';
-import { getRefusalText } from '../../locales/errorText';
+import { getRejectionText } from '../../core/errorText';
+import { useFileUri } from '../../hooks/media/useFileUri';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 import type { Row } from '../../services/chat/buildRows';
-import { editRefusedMessage } from '../../services/chat/composerActions';
+import { editRejectedMessage } from '../../services/chat/composerActions';
 import { messageOutbox } from '../../services/chat/messageOutbox';
 import type { MessageEntry, QueuedMessage } from '../../services/chat/queuedMessage';
 import { unsentFiles } from '../../services/media/mediaFiles';
-import { useUploadProgressStore } from '../../stores/uploadProgressStore';
+import { useUploadProgressStore } from '../../stores/media/uploadProgressStore';
 import { Thumbnail } from '../media/Thumbnail';
 import { VoiceBubble } from '../media/VoiceBubble';
 import { Button, ProgressBar } from '../shared';
@@ -38,8 +38,8 @@ function QueuedBubble({ payload }: { payload: QueuedMessage }) {
 
 function EntryActions({ entry }: { entry: MessageEntry }) {
   const { t } = useTranslation();
-  // Sending blocked content again would be refused again.
-  const isBlocked = entry.refusal?.reason === 'contentBlocked';
+  // Sending blocked content again would be rejected again.
+  const isBlocked = entry.rejection?.reason === 'contentBlocked';
   const buttonProps = { size: 'small', variant: 'secondary' } as const;
 
   return (
@@ -51,7 +51,7 @@ function EntryActions({ entry }: { entry: MessageEntry }) {
         onPress={() => messageOutbox.remove(entry.id)}
       />
       {isBlocked && entry.payload.kind === 'text' && (
-        <Button {...buttonProps} label={t('chat.message.edit')} onPress={() => editRefusedMessage(entry)} />
+        <Button {...buttonProps} label={t('chat.message.edit')} onPress={() => editRejectedMessage(entry)} />
       )}
       {!isBlocked && (
         <Button {...buttonProps} label={t('chat.message.retry')} onPress={() => messageOutbox.retry(entry.id)} />
@@ -65,10 +65,10 @@ function EntryStatus({ entry, endsGroup }: { entry: MessageEntry; endsGroup: boo
   const isOffline = useIsOffline();
   const uploadProgress = useUploadProgressStore((progressById) => progressById[entry.id]);
 
-  if (entry.refusal !== null) {
+  if (entry.rejection !== null) {
     return (
       <>
-        <StatusLine icon="alert-circle" color="danger" text={getRefusalText(entry.refusal)} />
+        <StatusLine icon="alert-circle" color="danger" text={getRejectionText(entry.rejection)} />
         <EntryActions entry={entry} />
       </>
     );

@@ -1,9 +1,10 @@
 import type { ColorToken } from '@nearlight/common';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useNowSelector } from '../../hooks/useNow';
+import type { IconName } from '../../constants/icons';
+import { useNowSelector } from '../../hooks/shared/useNow';
 import { formatDay } from '../../locales/format';
-import { Icon, Text, type IconName } from '../shared';
+import { Icon, Text } from '../shared';
 
 function DaySeparator({ timestamp }: { timestamp: number }) {
   const day = useNowSelector((now) => formatDay(timestamp, now));

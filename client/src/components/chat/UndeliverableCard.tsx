@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUndeliverableItems, type UndeliverableItem } from '../../hooks/useUndeliverableItems';
+import { useUndeliverableItems, type UndeliverableItem } from '../../hooks/chat/useUndeliverableItems';
 import { Card, IconButton, IconTile, Text } from '../shared';
 
 function ItemRow({ item: { text, mediaKind, discard } }: { item: UndeliverableItem }) {

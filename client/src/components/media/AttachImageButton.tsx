@@ -3,14 +3,15 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { useHasFeature } from '../../hooks/useSession';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { showToast } from '../../core/toastStore';
+import { useHasFeature } from '../../hooks/account/useSession';
+import { useAction } from '../../hooks/shared/useAction';
 import { sendImage } from '../../services/chat/composerActions';
 import type { ChatAddress } from '../../services/chat/queuedMessage';
 import type { EncodedImage } from '../../services/media/encodeImage';
 import { pickImage } from '../../services/media/pickImage';
-import { Button, FieldError, IconButton, Note, Sheet, showToast } from '../shared';
+import { Button, FieldError, IconButton, Note, Sheet } from '../shared';
 
 const PREVIEW_HEIGHT_RATIO = 0.36;
 

@@ -1,13 +1,13 @@
 import type { Message } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { useFileUri } from '../../hooks/useFileUri';
-import { useNowSelector } from '../../hooks/useNow';
-import { hasErrorReason } from '../../services/apiErrors';
+import { hasErrorReason } from '../../core/apiErrors';
+import { useFileUri } from '../../hooks/media/useFileUri';
+import { useAction } from '../../hooks/shared/useAction';
+import { useNowSelector } from '../../hooks/shared/useNow';
 import { cachedFiles } from '../../services/media/mediaFiles';
 import { hasMediaExpired, loadMessageMedia } from '../../services/media/messageMedia';
-import { useMediaCacheStore } from '../../stores/mediaCacheStore';
+import { useMediaCacheStore } from '../../stores/media/mediaCacheStore';
 import { Bubble, EmptyBubble, type BubbleOwner } from '../chat/Bubble';
 import { ImageCover } from './ImageCover';
 import { Thumbnail } from './Thumbnail';

@@ -1,6 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
-import { HeroBackground, Icon, Text, type IconName } from '../shared';
+import type { IconName } from '../../constants/icons';
+import { useColors } from '../../hooks/shared/useColors';
+import { HeroBackground, Icon, Text } from '../shared';
 
 interface ImageCoverProps {
   icon: IconName;

@@ -2,10 +2,11 @@ import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { useHasFeature } from '../../hooks/useSession';
+import { playHaptic } from '../../core/haptics';
+import { useHasFeature } from '../../hooks/account/useSession';
+import { useAction } from '../../hooks/shared/useAction';
 import { openStore } from '../../navigation/openStore';
-import { ConfirmSheet, IconButton, playHaptic } from '../shared';
+import { ConfirmSheet, IconButton } from '../shared';
 
 /** Calls `onStart` once the user has Pro and has allowed the microphone. */
 export function RecordButton({ onStart }: { onStart: () => void }) {

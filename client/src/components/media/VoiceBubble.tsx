@@ -1,4 +1,4 @@
-import { useVoicePlayback, type VoiceSource } from '../../hooks/useVoicePlayback';
+import { useVoicePlayback, type VoiceSource } from '../../hooks/media/useVoicePlayback';
 import { Bubble, type BubbleOwner } from '../chat/Bubble';
 import { VoiceTrack } from './VoiceTrack';
 

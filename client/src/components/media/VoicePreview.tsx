@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { useVoicePlayback } from '../../hooks/useVoicePlayback';
+import { useVoicePlayback } from '../../hooks/media/useVoicePlayback';
 import { unsentFiles } from '../../services/media/mediaFiles';
 import { stopPlayback } from '../../services/media/voicePlayer';
-import type { Recording } from '../../stores/draftStore';
+import type { Recording } from '../../stores/chat/draftStore';
 import { IconButton } from '../shared';
 import { VoiceTrack } from './VoiceTrack';
 

@@ -1,11 +1,12 @@
 import { MAX_VOICE_DURATION_MS, SECOND_MS, WAVEFORM_BAR_COUNT } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useVoiceRecorder } from '../../hooks/useVoiceRecorder';
+import { logError } from '../../core/logError';
+import { showToast } from '../../core/toastStore';
+import { useVoiceRecorder } from '../../hooks/media/useVoiceRecorder';
 import { formatTimer } from '../../locales/format';
-import { logError } from '../../services/logError';
-import type { Recording } from '../../stores/draftStore';
-import { IconButton, showToast, Text } from '../shared';
+import type { Recording } from '../../stores/chat/draftStore';
+import { IconButton, Text } from '../shared';
 import { Waveform } from './Waveform';
 
 const WARNING_DURATION_MS = MAX_VOICE_DURATION_MS - 10 * SECOND_MS;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
-import type { useVoicePlayback, VoiceSource } from '../../hooks/useVoicePlayback';
+import type { useVoicePlayback, VoiceSource } from '../../hooks/media/useVoicePlayback';
+import { useColors } from '../../hooks/shared/useColors';
 import { formatTimer } from '../../locales/format';
 import { Icon, Text } from '../shared';
 import { Waveform } from './Waveform';

@@ -1,6 +1,6 @@
 import { WAVEFORM_BAR_COUNT, type ColorToken } from '@nearlight/common';
 import { View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/shared/useColors';
 
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 26;

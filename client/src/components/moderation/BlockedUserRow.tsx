@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { BlockedUser } from '../../hooks/useBlockedUsers';
+import type { BlockedUser } from '../../hooks/moderation/useBlockedUsers';
 import { formatDate } from '../../locales/format';
 import { Avatar, Button, Card, Text } from '../shared';
 

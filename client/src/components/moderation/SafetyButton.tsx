@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openSafetySheet, type SafetyTarget } from '../../stores/safetySheetStore';
+import { openSafetySheet, type SafetyTarget } from '../../stores/moderation/safetySheetStore';
 import { IconButton, type IconButtonProps } from '../shared/IconButton';
 
 interface SafetyButtonProps extends Pick<IconButtonProps, 'variant' | 'className'> {

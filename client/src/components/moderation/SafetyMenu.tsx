@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { SafetyTarget } from '../../stores/safetySheetStore';
+import type { SafetyTarget } from '../../stores/moderation/safetySheetStore';
 import { ListRow, RowGroup } from '../shared';
 
 export type SafetyChoice = 'reportContent' | 'reportUser' | 'unmatch' | 'block';

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
+import { playHaptic } from '../../core/haptics';
+import { showToast } from '../../core/toastStore';
+import { useAction } from '../../hooks/shared/useAction';
 import { blockUser, unmatchUser } from '../../services/moderation/blocking';
-import { closeSafetySheet, useSafetySheetStore, type SafetyTarget } from '../../stores/safetySheetStore';
-import { Button, FieldError, Illustration, playHaptic, Sheet, showToast, Text } from '../shared';
+import { closeSafetySheet, useSafetySheetStore, type SafetyTarget } from '../../stores/moderation/safetySheetStore';
+import { Button, FieldError, Illustration, Sheet, Text } from '../shared';
 import { ConsequenceList } from './ConsequenceList';
 import { SafetyMenu, type SafetyChoice } from './SafetyMenu';
 import type { SheetPage } from './sheetPage';

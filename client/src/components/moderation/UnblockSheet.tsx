@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import type { BlockedUser } from '../../hooks/useBlockedUsers';
+import { showToast } from '../../core/toastStore';
+import type { BlockedUser } from '../../hooks/moderation/useBlockedUsers';
+import { useAction } from '../../hooks/shared/useAction';
 import { unblockUser } from '../../services/moderation/blocking';
-import { ConfirmSheet, showToast } from '../shared';
+import { ConfirmSheet } from '../shared';
 
 interface UnblockSheetProps {
   blockedUser: BlockedUser;

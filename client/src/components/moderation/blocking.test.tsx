@@ -134,7 +134,7 @@ describe('a Moment whose author is in no live list, and blocks the viewer', () =
     await screen.findByText('It’s quiet around here');
   });
 
-  it('goes with the author’s other Moments when a reply is refused', async () => {
+  it('goes with the author’s other Moments when a reply is rejected', async () => {
     await showStaleMoments();
     fireEvent.press(screen.getAllByRole('button', { name: /^Reply/ })[0]);
     await typeText('Your reply', 'Count me in');

@@ -1,8 +1,9 @@
 import { REPORT_REASONS, TEXT_LIMITS, type ReportReason } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReportForm, type ReportSubject } from '../../hooks/useReportForm';
-import { Button, FieldError, ListRow, Note, RowGroup, Text, TextField, type IconName } from '../shared';
+import type { IconName } from '../../constants/icons';
+import { useReportForm, type ReportSubject } from '../../hooks/moderation/useReportForm';
+import { Button, FieldError, ListRow, Note, RowGroup, Text, TextField } from '../shared';
 import type { SheetPage } from './sheetPage';
 
 const REASON_ICONS: Record<ReportReason, IconName> = {

@@ -2,7 +2,7 @@ import type { DistanceBand } from '@nearlight/common';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useNowSelector } from '../../hooks/useNow';
+import { useNowSelector } from '../../hooks/shared/useNow';
 import { formatRelativeTime } from '../../locales/format';
 import { BandSheet } from '../pulse/BandSheet';
 import { Avatar, Text, VerifiedBadge, type AvatarUser } from '../shared';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useProfile } from '../../hooks/useSession';
-import { useMomentDraftStore } from '../../stores/momentsStore';
+import { useProfile } from '../../hooks/account/useSession';
+import { useMomentDraftStore } from '../../stores/moments/momentsStore';
 import { Avatar, Icon, Text } from '../shared';
 
 /** Opens the composer, and shows the start of a saved draft. */

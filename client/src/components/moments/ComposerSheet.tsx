@@ -1,11 +1,13 @@
 import { TEXT_LIMITS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
-import { usePaidSetting } from '../../hooks/usePaidSetting';
+import { playHaptic } from '../../core/haptics';
+import { showToast } from '../../core/toastStore';
+import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
+import { useAction } from '../../hooks/shared/useAction';
 import { postMomentDraft } from '../../services/moments/momentActions';
-import { useLocationStore } from '../../stores/locationStore';
-import { setMomentDraft, useMomentDraftStore } from '../../stores/momentsStore';
-import { Banner, Button, playHaptic, Sheet, showToast, TextField } from '../shared';
+import { setMomentDraft, useMomentDraftStore } from '../../stores/moments/momentsStore';
+import { useLocationStore } from '../../stores/pulse/locationStore';
+import { Banner, Button, Sheet, TextField } from '../shared';
 
 export function ComposerSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/useAction';
+import { showToast } from '../../core/toastStore';
+import { useAction } from '../../hooks/shared/useAction';
 import { deleteMoment } from '../../services/moments/momentActions';
-import { ConfirmSheet, showToast } from '../shared';
+import { ConfirmSheet } from '../shared';
 
 interface DeleteMomentSheetProps {
   momentId: string;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
 import { loadOlderMoments } from '../../services/moments/momentFeed';
-import { useMomentFeedStore } from '../../stores/momentsStore';
+import { useMomentFeedStore } from '../../stores/moments/momentsStore';
 import { Banner, Button, Icon, Text } from '../shared';
 import { MomentSkeletons } from './MomentSkeletons';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMomentPreview } from '../../hooks/useMomentPreview';
+import { useMomentPreview } from '../../hooks/moments/useMomentPreview';
 import { Card, QuoteLabel, Skeleton, SkeletonGroup, Text } from '../shared';
 
 interface MomentQuoteProps {

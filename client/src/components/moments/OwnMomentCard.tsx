@@ -2,7 +2,7 @@ import type { MomentPreview } from '@nearlight/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useProfile, useUser } from '../../hooks/useSession';
+import { useProfile, useUser } from '../../hooks/account/useSession';
 import { Card, IconButton, Text } from '../shared';
 import { Byline } from './Byline';
 import { RepliesSummary } from './RepliesSummary';

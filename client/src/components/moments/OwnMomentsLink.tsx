@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useOwnMomentsStore } from '../../stores/momentsStore';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
+import { useOwnMomentsStore } from '../../stores/moments/momentsStore';
 import { Icon, Text } from '../shared';
 import { formatReplyCount } from './RepliesSummary';
 
@@ -10,7 +10,7 @@ import { formatReplyCount } from './RepliesSummary';
 export function OwnMomentsLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowSize();
   const moments = useOwnMomentsStore((state) => state.moments);
   if (moments.length === 0) return null;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../hooks/useDevice';
-import { getErrorText } from '../../locales/errorText';
-import { NetworkError } from '../../services/apiErrors';
+import { NetworkError } from '../../core/apiErrors';
+import { getErrorText } from '../../core/errorText';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 import { Banner, OfflineBanner } from '../shared';
 
 interface RefreshBannerProps {

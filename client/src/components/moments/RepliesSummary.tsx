@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useOwnMomentsStore } from '../../stores/momentsStore';
+import { useOwnMomentsStore } from '../../stores/moments/momentsStore';
 import { Avatar, Icon, Text } from '../shared';
 
 const MAX_AVATAR_COUNT = 3;

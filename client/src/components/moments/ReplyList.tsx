@@ -1,7 +1,7 @@
 import type { OwnMoment } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/shared/useAction';
 import { loadOlderReplies } from '../../services/moments/ownMoments';
 import { EmptyState, Entrance, NextPageButton, SectionTitle, Text } from '../shared';
 import { formatReplyCount } from './RepliesSummary';

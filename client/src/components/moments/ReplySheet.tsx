@@ -2,14 +2,16 @@ import { TEXT_LIMITS, type FeedMoment } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
-import { useAction } from '../../hooks/useAction';
-import { useUser } from '../../hooks/useSession';
-import { getErrorText } from '../../locales/errorText';
-import { hasErrorReason } from '../../services/apiErrors';
+import { hasErrorReason } from '../../core/apiErrors';
+import { getErrorText } from '../../core/errorText';
+import { playHaptic } from '../../core/haptics';
+import { showToast } from '../../core/toastStore';
+import { useUser } from '../../hooks/account/useSession';
+import { useAction } from '../../hooks/shared/useAction';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { sendReplyDraft } from '../../services/moments/momentActions';
-import { setReplyDraft, useMomentDraftStore } from '../../stores/momentsStore';
-import { Avatar, Banner, Button, playHaptic, Sheet, showToast, Text, TextField } from '../shared';
+import { setReplyDraft, useMomentDraftStore } from '../../stores/moments/momentsStore';
+import { Avatar, Banner, Button, Sheet, Text, TextField } from '../shared';
 
 interface ReplySheetProps {
   moment: FeedMoment;
@@ -22,7 +24,7 @@ export function ReplySheet({ moment, onClose }: ReplySheetProps) {
   const name = moment.author.displayName;
   const text = useMomentDraftStore((state) => state.replyTexts[moment.id] ?? '');
   // On a short phone, a longer quote would push the field behind the keyboard.
-  const quoteLineCount = useIsCompactWindow() ? 1 : 3;
+  const quoteLineCount = useWindowSize().isShort ? 1 : 3;
   const { verified } = useUser();
   const send = useAction(async () => {
     await sendReplyDraft(moment.id);

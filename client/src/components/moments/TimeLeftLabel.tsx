@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@nearlight/common';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNowSelector } from '../../hooks/useNow';
+import { useNowSelector } from '../../hooks/shared/useNow';
 import { Icon, Text } from '../shared';
 
 function formatTimeLeft(t: TFunction, remainingMs: number): string {

@@ -1,8 +1,9 @@
 import { NEARBY_ALERTS_PER_DAY } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { showToast } from '../../core/toastStore';
 import { setNotificationKindEnabled } from '../../services/notifications/setNotificationKindEnabled';
-import { Button, Card, IconTile, showToast, Text } from '../shared';
+import { Button, Card, IconTile, Text } from '../shared';
 
 /** Either answer is stored, so the offer is made once. */
 export function NearbyAlertOffer({ className = '' }: { className?: string }) {

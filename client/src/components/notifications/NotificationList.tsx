@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsOffline } from '../../hooks/useDevice';
-import type { NotificationListItem } from '../../hooks/useNotificationSections';
-import { loadMoreNotifications, useNotificationStore } from '../../stores/notificationStore';
+import type { NotificationListItem } from '../../hooks/notifications/useNotificationSections';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { loadMoreNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
 import { OfflineBanner, ScreenList, SectionTitle, useTabBarInset } from '../shared';
 import { NotificationPrompt } from './NotificationPrompt';
 import { NotificationRow } from './NotificationRow';

@@ -1,4 +1,4 @@
-import { useSessionStore } from '../../stores/sessionStore';
+import { useSessionStore } from '../../stores/account/sessionStore';
 import { NearbyAlertOffer } from './NearbyAlertOffer';
 import { PushOffBanner } from './PushOffBanner';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { LookupStatus } from '../../hooks/useMomentPreview';
+import type { LookupStatus } from '../../hooks/moments/useMomentPreview';
 import { Skeleton, SkeletonGroup, Text } from '../shared';
 
 /** The text of a reply or an Ultra Spark. */

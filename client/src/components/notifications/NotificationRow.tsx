@@ -2,14 +2,14 @@ import { hasSparkAction, type AppNotification } from '@nearlight/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useMomentReply } from '../../hooks/useMomentPreview';
-import { useNotificationText } from '../../hooks/useNotificationText';
-import { useProfileCard } from '../../hooks/useProfileCards';
-import { useSparkStatus } from '../../hooks/useSparkFlow';
-import { useWaitingSpark } from '../../hooks/useSparks';
-import { openActorProfile, openNotification } from '../../navigation/openNotification';
-import type { SafetyTarget } from '../../stores/safetySheetStore';
+import { useMomentReply } from '../../hooks/moments/useMomentPreview';
+import { useNotificationText } from '../../hooks/notifications/useNotificationText';
+import { useProfileCard } from '../../hooks/profile/useProfileCards';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
+import { useSparkStatus } from '../../hooks/sparks/useSparkFlow';
+import { useWaitingSpark } from '../../hooks/sparks/useSparks';
+import { openActorProfile, openNotification } from '../../services/notifications/openNotification';
+import type { SafetyTarget } from '../../stores/moderation/safetySheetStore';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { Avatar, Button, Card, DetailLine, SkeletonList, Tag, Text, ULTRA_BADGE } from '../shared';
 import { SparkAnswerButtons } from '../sparks/SparkAnswerButtons';
@@ -30,7 +30,7 @@ function getReportedContent({ kind, sparkId }: AppNotification, replyId?: string
 export const NotificationRow = memo(function NotificationRow({ notification, isNew }: NotificationRowProps) {
   const { t } = useTranslation();
   // When narrow, the quote and the buttons also use the room under the avatar.
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowSize();
   const { kind, actorId, band, sparkId, chatId, momentId } = notification;
   const { status, card } = useProfileCard(actorId);
   const waitingSpark = useWaitingSpark(kind === 'sparkReceived' ? sparkId : null);
@@ -88,7 +88,7 @@ export const NotificationRow = memo(function NotificationRow({ notification, isN
           {hasSparkAction(kind) && (
             <View className="flex-row flex-wrap items-center gap-2">
               <SparkButton target={{ userId: actorId, source: 'notification', band, momentId }} />
-              {sparkStatus.kind === 'refused' && <Tag tone="danger" label={t('sparks.inbox.notSent')} />}
+              {sparkStatus.kind === 'rejected' && <Tag tone="danger" label={t('sparks.inbox.notSent')} />}
               {sparkStatus.kind === 'available' && (
                 <Button
                   size="small"

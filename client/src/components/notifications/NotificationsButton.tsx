@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { selectUnseenNotifications, useNotificationStore } from '../../stores/notificationStore';
+import { selectUnseenNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
 import { IconButton } from '../shared';
 
 export function NotificationsButton({ variant }: { variant?: 'muted' | 'onHero' }) {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { startSeenTracking } from '../../services/push/pushPresentation';
-import { handlePendingResponse } from '../../services/push/pushResponses';
-import { usePushStore } from '../../stores/pushStore';
+import { startSeenTracking } from '../../services/notifications/pushPresentation';
+import { handlePendingResponse } from '../../services/notifications/pushResponses';
+import { usePushStore } from '../../stores/notifications/pushStore';
 
 /** Runs the push logic that needs the navigator of an active account. */
 export function PushEffects() {

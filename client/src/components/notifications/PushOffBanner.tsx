@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { requestPushPermission } from '../../services/push/pushRegistration';
-import { usePushStore } from '../../stores/pushStore';
+import { requestPushPermission } from '../../services/notifications/pushRegistration';
+import { usePushStore } from '../../stores/notifications/pushStore';
 import { Banner } from '../shared';
 
 /** Renders nothing while pushes are permitted. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsPushOfferDue } from '../../hooks/useIsPushOfferDue';
-import { requestPushPermission } from '../../services/push/pushRegistration';
-import { usePushHistoryStore } from '../../stores/pushStore';
+import { useIsPushOfferDue } from '../../hooks/notifications/useIsPushOfferDue';
+import { requestPushPermission } from '../../services/notifications/pushRegistration';
+import { usePushHistoryStore } from '../../stores/notifications/pushStore';
 import { Button, Illustration, Sheet, Text } from '../shared';
 
 function closeOffer(): void {

@@ -1,5 +1,5 @@
 import type { NotificationKind } from '@nearlight/common';
-import type { IconName } from '../shared';
+import type { IconName } from '../../constants/icons';
 
 export const KIND_ICONS: Record<NotificationKind, IconName> = {
   sparkReceived: 'flash',

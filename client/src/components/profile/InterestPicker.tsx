@@ -2,7 +2,8 @@ import { INTEREST_COUNT_LIMITS, INTEREST_GROUP_NAMES, INTEREST_GROUPS, type Inte
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { INTEREST_ICONS } from '../../constants/profileIcons';
-import { Chip, SectionTitle, showToast } from '../shared';
+import { showToast } from '../../core/toastStore';
+import { Chip, SectionTitle } from '../shared';
 import { toggleItem } from './toggleItem';
 
 interface InterestPickerProps {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ProfileDraft } from '../../stores/profileSetupStore';
+import type { ProfileDraft } from '../../stores/profile/profileSetupStore';
 import { Card, SectionTitle, Text } from '../shared';
 import { IntentionTags, InterestTags, LanguageTags } from './traitTags';
 

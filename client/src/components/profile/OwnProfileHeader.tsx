@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAge } from '../../hooks/useAge';
-import { useHasFeature, useProfile, useUser } from '../../hooks/useSession';
+import { useAge } from '../../hooks/account/useAge';
+import { useHasFeature, useProfile, useUser } from '../../hooks/account/useSession';
 import { Button, IconButton, ProfileCover, ProfileHeading, useProfileHeaderSize, useTopInset } from '../shared';
 
 export function OwnProfileHeader() {

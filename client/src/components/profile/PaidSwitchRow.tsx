@@ -1,6 +1,6 @@
 import { FEATURE_TIERS, type PaidFeature } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { usePaidSetting } from '../../hooks/usePaidSetting';
+import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
 import { ListRow, SwitchRow, Tag } from '../shared';
 
 const ICONS = {

@@ -2,9 +2,10 @@ import { getUserGradient, profileColourSchema, type ProfileColour } from '@nearl
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { usePaidSetting } from '../../hooks/usePaidSetting';
-import { useProfile } from '../../hooks/useSession';
-import { Button, GradientFill, Icon, ListRow, playHaptic, ProfilePreview, Sheet, Text } from '../shared';
+import { playHaptic } from '../../core/haptics';
+import { useProfile } from '../../hooks/account/useSession';
+import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
+import { Button, GradientFill, Icon, ListRow, ProfilePreview, Sheet, Text } from '../shared';
 import { TierTag } from './PaidSwitchRow';
 
 /** Null is the colour that derives from the user id. */

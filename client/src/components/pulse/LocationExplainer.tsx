@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, View } from 'react-native';
-import { requestLocationAccess, updateLocation } from '../../services/location/locationTracking';
-import { useLocationStore, type LocationProblem } from '../../stores/locationStore';
+import { requestLocationAccess, updateLocation } from '../../services/pulse/locationTracking';
+import { useLocationStore, type LocationProblem } from '../../stores/pulse/locationStore';
 import { EmptyState, Icon, Text, useTabBarInset, type ButtonProps } from '../shared';
 
 /** Fills a tab that needs a location, with the cause and the way to resolve it. */

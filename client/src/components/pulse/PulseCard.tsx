@@ -2,10 +2,10 @@ import { getSharedIds, PROFILE_COLOUR_GRADIENTS, type Gradient, type ProfileColo
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import type { ScoredCard } from '../../hooks/usePulse';
-import { useProfile } from '../../hooks/useSession';
-import { openSafetySheet } from '../../stores/safetySheetStore';
+import { useProfile } from '../../hooks/account/useSession';
+import type { ScoredCard } from '../../hooks/pulse/usePulse';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
+import { openSafetySheet } from '../../stores/moderation/safetySheetStore';
 import { Avatar, Card, DetailLine, GradientFill, ScoreDisc } from '../shared';
 import { NameLine } from './NameLine';
 import { openProfile } from './openProfile';
@@ -23,7 +23,7 @@ interface PulseCardProps extends ScoredCard {
 
 export const PulseCard = memo(function PulseCard({ card, score, isGold, isOnline }: PulseCardProps) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowSize();
   const [intention] = [...getSharedIds(card.intentions, useProfile().intentions), ...card.intentions];
   const name = t('pulse.nameAndAge', { name: card.displayName, age: card.age });
   const details = [t('pulse.band', { band: card.band }), intention && t(`profile.intentions.${intention}`)];

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePaidSetting } from '../../hooks/usePaidSetting';
+import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { IconButton, LargeHeader } from '../shared';
 import { SparksButton } from '../sparks/SparksButton';

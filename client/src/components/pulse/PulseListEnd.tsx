@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsOffline } from '../../hooks/useDevice';
-import { usePulseSettings } from '../../hooks/usePulse';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { usePulseSettings } from '../../hooks/pulse/usePulse';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 import { invalidatePulse, loadNextPage } from '../../services/pulse/pulseFeed';
-import { DEFAULT_PULSE_SETTINGS, selectNextCursor, updatePulseSettings, usePulseStore } from '../../stores/pulseStore';
+import {
+  DEFAULT_PULSE_SETTINGS,
+  selectNextCursor,
+  updatePulseSettings,
+  usePulseStore,
+} from '../../stores/pulse/pulseStore';
 import { Button, Skeleton, SkeletonList, Text, type ButtonProps } from '../shared';
 import { countActiveFilters } from './countActiveFilters';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useIsPulseStale, type ScoredCard } from '../../hooks/usePulse';
-import { selectNextCursor, usePulseStore } from '../../stores/pulseStore';
+import { useIsPulseStale, type ScoredCard } from '../../hooks/pulse/usePulse';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { selectNextCursor, usePulseStore } from '../../stores/pulse/pulseStore';
 import { RadarRings } from '../shared';
 import { BandSheet } from './BandSheet';
 import { PulseHero } from './PulseHero';

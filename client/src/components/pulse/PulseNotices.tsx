@@ -1,14 +1,14 @@
 import { DAY_MS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useNowSelector } from '../../hooks/useNow';
-import { usePaidSetting } from '../../hooks/usePaidSetting';
-import { useUser } from '../../hooks/useSession';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { useUser } from '../../hooks/account/useSession';
+import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { useNowSelector } from '../../hooks/shared/useNow';
 import { formatDate } from '../../locales/format';
 import { openStore } from '../../navigation/openStore';
 import { invalidatePulse } from '../../services/pulse/pulseFeed';
-import { usePulseStore } from '../../stores/pulseStore';
+import { usePulseStore } from '../../stores/pulse/pulseStore';
 import { Banner, OfflineBanner } from '../shared';
 
 const NOTICE_CLASS_NAME = 'mx-5 mb-3';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { usePulseSettings } from '../../hooks/usePulse';
+import { usePulseSettings } from '../../hooks/pulse/usePulse';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Chip } from '../shared';
 import { SparksLeftLabel } from '../sparks/SparksLeftLabel';
 import { countActiveFilters } from './countActiveFilters';
@@ -11,7 +11,7 @@ import { FilterSheet } from './FilterSheet';
 export function PulseToolbar() {
   const { t } = useTranslation();
   const settings = usePulseSettings();
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowSize();
   const [isEditing, setIsEditing] = useState(false);
   const count = countActiveFilters(settings);
   const chipProps = { role: 'button', size: 'small', onPress: () => setIsEditing(true) } as const;

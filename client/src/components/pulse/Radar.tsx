@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import type { ScoredCard } from '../../hooks/usePulse';
+import type { ScoredCard } from '../../hooks/pulse/usePulse';
 import { Avatar, Entrance, RadarRings } from '../shared';
 import { openProfile } from './openProfile';
 import { RadarLabels } from './RadarLabels';

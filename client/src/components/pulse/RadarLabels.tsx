@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { Text } from 'react-native-svg';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/shared/useColors';
 import { TEXT_STYLES } from '../shared';
 import { RING_LABEL_SIZE, type RadarRing } from './radarLayout';
 

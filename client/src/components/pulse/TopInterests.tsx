@@ -1,7 +1,7 @@
 import { getSharedIds, type Interest } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useProfile } from '../../hooks/useSession';
+import { useProfile } from '../../hooks/account/useSession';
 import { Tag } from '../shared';
 
 interface TopInterestsProps {

@@ -8,8 +8,9 @@ import {
   type ProfileColour,
 } from '@nearlight/common';
 import { View } from 'react-native';
+import type { IconName } from '../../constants/icons';
 import { GradientFill } from './GradientFill';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 export interface AvatarUser {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/shared/useColors';
 import { GradientFill } from './GradientFill';
 
 interface BackgroundFadeProps {

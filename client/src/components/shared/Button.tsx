@@ -1,7 +1,8 @@
 import { SHADOWS, type ColorToken } from '@nearlight/common';
 import { ActivityIndicator, Pressable } from 'react-native';
-import { useColors } from '../../hooks/useColors';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '../../constants/icons';
+import { useColors } from '../../hooks/shared/useColors';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES } from './tones';
 

@@ -1,6 +1,7 @@
 import { Pressable } from 'react-native';
-import { playHaptic } from './haptics';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '../../constants/icons';
+import { playHaptic } from '../../core/haptics';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface ChipProps {

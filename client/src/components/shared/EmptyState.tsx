@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Button, type ButtonProps } from './Button';
 import { Entrance } from './Entrance';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
@@ -27,7 +27,7 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps) {
-  const isCompactWindow = useIsCompactWindow();
+  const isCompactWindow = useWindowSize().isShort;
 
   return (
     <View className="grow items-center justify-center gap-2 px-5 py-4">

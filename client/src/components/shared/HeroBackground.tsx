@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/shared/useColors';
 import { GradientFill } from './GradientFill';
 
 /** Fills its parent with the dark hero gradient. `glowPosition` is the glow's centre, as a fraction of the height. */

@@ -1,8 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ColorToken } from '@nearlight/common';
-import { useColors } from '../../hooks/useColors';
-
-export type IconName = keyof typeof Ionicons.glyphMap;
+import type { IconName } from '../../constants/icons';
+import { useColors } from '../../hooks/shared/useColors';
 
 interface IconProps {
   name: IconName;

@@ -1,8 +1,9 @@
 import type { ColorToken } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import type { IconName } from '../../constants/icons';
 import { CountBadge } from './CountBadge';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 const VARIANTS = {
   muted: { containerClassName: 'bg-surfaceMuted', color: 'text' },

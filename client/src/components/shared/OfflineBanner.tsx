@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/shared/useNow';
 import { formatRelativeTime } from '../../locales/format';
 import { Banner, type BannerProps } from './Banner';
 

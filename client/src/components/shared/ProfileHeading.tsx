@@ -1,7 +1,7 @@
 import { countCharacters } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { NO_BREAK_SPACE } from '../../locales/format';
 import { Avatar, type AvatarUser } from './Avatar';
 import { Icon } from './Icon';
@@ -14,7 +14,7 @@ const MAX_DISPLAY_SIZE_LENGTH = 12;
 /** Both sizes are smaller in a compact window, so that the bio is visible without scrolling. */
 export function useProfileHeaderSize(): { coverHeight: number; avatarSize: number } {
   const topInset = useTopInset();
-  return useIsCompactWindow()
+  return useWindowSize().isShort
     ? { coverHeight: topInset + 64, avatarSize: 76 }
     : { coverHeight: topInset + 112, avatarSize: 104 };
 }

@@ -1,6 +1,6 @@
 import { AVATAR_GRADIENTS } from '@nearlight/common';
 import { View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/shared/useColors';
 import { GradientFill } from './GradientFill';
 
 interface ProgressBarProps {

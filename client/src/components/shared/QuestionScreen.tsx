@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Entrance } from './Entrance';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { ScrollScreen } from './Screen';
@@ -19,8 +18,8 @@ interface QuestionScreenProps {
 
 /** A screen that asks one thing, for sign-in and profile setup. */
 export function QuestionScreen({ header, title, subtitle, children, footer, illustration }: QuestionScreenProps) {
-  const isNarrow = useIsNarrowWindow();
-  const isCompact = useIsCompactWindow();
+  const isNarrow = useWindowSize().isSmallPhone;
+  const isCompact = useWindowSize().isShort;
 
   return (
     <ScrollScreen

@@ -1,6 +1,7 @@
 import type { ColorToken } from '@nearlight/common';
 import { View } from 'react-native';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '../../constants/icons';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** The caption above a quoted Moment, reply or Ultra Spark. */

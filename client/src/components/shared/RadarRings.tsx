@@ -2,8 +2,8 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
-import { useColors } from '../../hooks/useColors';
-import { useLoopProgress } from '../../hooks/useLoopProgress';
+import { useColors } from '../../hooks/shared/useColors';
+import { useLoopProgress } from '../../hooks/shared/useLoopProgress';
 
 const SWEEP_DURATION_MS = 9000;
 const SWEEP_ANGLE = Math.PI / 4;

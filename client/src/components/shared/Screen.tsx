@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useIsScrolled } from '../../hooks/useIsScrolled';
+import { useIsScrolled } from '../../hooks/shared/useIsScrolled';
 import { BackgroundFade } from './BackgroundFade';
 import { useBottomBarLayout } from './bottomBars';
 import { HeaderDivider } from './HeaderDivider';

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { useIsScrolled } from '../../hooks/useIsScrolled';
+import { useIsScrolled } from '../../hooks/shared/useIsScrolled';
 import { HeaderDivider } from './HeaderDivider';
 
 type ScreenListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
+import { playHaptic } from '../../core/haptics';
 import { CountBadge } from './CountBadge';
-import { playHaptic } from './haptics';
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value extends string> {

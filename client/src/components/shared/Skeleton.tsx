@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { useLoopProgress } from '../../hooks/useLoopProgress';
+import { useLoopProgress } from '../../hooks/shared/useLoopProgress';
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 1600;

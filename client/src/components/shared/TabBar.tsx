@@ -2,15 +2,16 @@ import { SHADOWS } from '@nearlight/common';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import type { IconName } from '../../constants/icons';
+import { playHaptic } from '../../core/haptics';
+import { useColors } from '../../hooks/shared/useColors';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { BackgroundFade } from './BackgroundFade';
 import { useBottomBar } from './bottomBars';
 import { CountBadge } from './CountBadge';
 import { Entrance } from './Entrance';
 import { GradientFill } from './GradientFill';
-import { playHaptic } from './haptics';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { TAB_BAR_HEIGHT, useBottomInset } from './insets';
 import { Text } from './Text';
 
@@ -75,7 +76,7 @@ function Tab({ routeName, label, badgeCount, isActive, isNarrow, onPress }: TabP
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const colors = useColors();
   const bottom = useBottomInset();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useWindowSize().isSmallPhone;
   useBottomBar(bottom + TAB_BAR_HEIGHT);
 
   return (

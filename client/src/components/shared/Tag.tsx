@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '../../constants/icons';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 

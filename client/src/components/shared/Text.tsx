@@ -1,6 +1,6 @@
 import type { ColorToken } from '@nearlight/common';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/shared/useColors';
 
 const FONT_FAMILIES = {
   serif: 'YoungSerif_400Regular',

@@ -1,10 +1,11 @@
 import { countCharacters } from '@nearlight/common';
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
-import { useColors } from '../../hooks/useColors';
-import { useInputColors } from '../../hooks/useInputColors';
+import type { IconName } from '../../constants/icons';
+import { useColors } from '../../hooks/shared/useColors';
+import { useInputColors } from '../../hooks/shared/useInputColors';
 import { FieldError } from './FieldError';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text, TEXT_STYLES } from './Text';
 
 // Android opens no keyboard for a field that is focused before its window is, as in a sheet that is still opening.

@@ -2,7 +2,7 @@ import { SHADOWS } from '@nearlight/common';
 import { useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { hideToast, registerToastHost, useToastStore, type Toast } from '../../stores/toastStore';
+import { hideToast, registerToastHost, useToastStore, type Toast } from '../../core/toastStore';
 import { useBottomBarHeight } from './bottomBars';
 import { Entrance } from './Entrance';
 import { Icon } from './Icon';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Text } from './Text';
 
@@ -53,7 +53,7 @@ interface StackHeaderProps {
 
 /** The header of a pushed screen. */
 export function StackHeader({ title, actions }: StackHeaderProps) {
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useWindowSize().isSmallPhone;
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3">
       <BackButton />

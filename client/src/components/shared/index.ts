@@ -1,4 +1,3 @@
-export { showToast } from '../../stores/toastStore';
 export { Avatar, ULTRA_BADGE, type AvatarUser } from './Avatar';
 export { BackgroundFade } from './BackgroundFade';
 export { Banner } from './Banner';
@@ -14,10 +13,9 @@ export { EmptyState, ErrorState } from './EmptyState';
 export { Entrance } from './Entrance';
 export { FieldError } from './FieldError';
 export { GradientFill } from './GradientFill';
-export { playHaptic } from './haptics';
 export { BackButton, LargeHeader, SectionTitle, StackHeader } from './headers';
 export { HeroBackground } from './HeroBackground';
-export { Icon, type IconName } from './Icon';
+export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Illustration } from './illustrations/Illustration';

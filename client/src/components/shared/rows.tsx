@@ -1,10 +1,11 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import type { IconName } from '../../constants/icons';
+import { playHaptic } from '../../core/haptics';
+import { useColors } from '../../hooks/shared/useColors';
 import { Card } from './Card';
-import { playHaptic } from './haptics';
 import { SectionTitle } from './headers';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { SwitchTrack } from './SwitchTrack';
 import { Text } from './Text';

@@ -8,7 +8,7 @@ import {
 } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useProfile } from '../../hooks/useSession';
+import { useProfile } from '../../hooks/account/useSession';
 import { Card, ProgressBar, ScoreDisc, Text } from '../shared';
 
 const PART_NAMES = ['interests', 'intentions', 'language', 'proximity'] as const;

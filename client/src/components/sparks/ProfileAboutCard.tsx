@@ -1,6 +1,6 @@
 import { getSharedIds, type ProfileCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../hooks/useSession';
+import { useProfile } from '../../hooks/account/useSession';
 import { InterestTags, LanguageTags } from '../profile/traitTags';
 import { Card, SectionTitle, Text } from '../shared';
 

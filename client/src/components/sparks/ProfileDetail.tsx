@@ -2,12 +2,12 @@ import type { ProfileCard } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useHasFeature, useProfile } from '../../hooks/useSession';
-import { useSparkStatus } from '../../hooks/useSparkFlow';
-import { scoreMatch } from '../../services/scoreMatch';
-import type { SparkTarget } from '../../services/sparks/sparkTarget';
-import { useProfileCardStore } from '../../stores/profileCardStore';
+import { useHasFeature, useProfile } from '../../hooks/account/useSession';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { useSparkStatus } from '../../hooks/sparks/useSparkFlow';
+import { scoreMatch } from '../../services/pulse/scoreMatch';
+import { useProfileCardStore } from '../../stores/profile/profileCardStore';
+import type { SparkTarget } from '../../stores/sparks/sparkTarget';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { MomentQuote } from '../moments/MomentQuote';
 import {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useMomentPreview, useMomentReply } from '../../hooks/useMomentPreview';
-import { useUser } from '../../hooks/useSession';
+import { useUser } from '../../hooks/account/useSession';
+import { useMomentPreview, useMomentReply } from '../../hooks/moments/useMomentPreview';
 import { Card, QuoteLabel, Text } from '../shared';
 
 /** What `senderId` replied to the viewer's Moment. Renders nothing without a reply. */

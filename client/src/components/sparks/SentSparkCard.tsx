@@ -1,8 +1,8 @@
 import { getEffectiveSparkState, type Spark } from '@nearlight/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
-import { useProfileCard } from '../../hooks/useProfileCards';
+import { useProfileCard } from '../../hooks/profile/useProfileCards';
+import { useNow } from '../../hooks/shared/useNow';
 import { formatDuration, formatRelativeTime } from '../../locales/format';
 import { openConversation } from '../../navigation/openConversation';
 import { Button, Card, type Tone } from '../shared';

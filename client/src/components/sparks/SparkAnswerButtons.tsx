@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWaitingSpark } from '../../hooks/useSparks';
+import { useWaitingSpark } from '../../hooks/sparks/useSparks';
 import { answerSpark, type SparkAnswer } from '../../services/sparks/answerSpark';
 import { Button } from '../shared';
 

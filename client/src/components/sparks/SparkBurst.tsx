@@ -10,9 +10,10 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useColors } from '../../hooks/useColors';
-import { useSparkOverlayStore, type BurstKind } from '../../stores/sparkOverlayStore';
-import { GradientFill, Icon, type IconName } from '../shared';
+import type { IconName } from '../../constants/icons';
+import { useColors } from '../../hooks/shared/useColors';
+import { useSparkOverlayStore, type BurstKind } from '../../stores/sparks/sparkOverlayStore';
+import { GradientFill, Icon } from '../shared';
 
 const DURATION_MS = 1100;
 const RAY_COUNT = 16;

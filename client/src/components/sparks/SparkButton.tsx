@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
-import { useSparkFlow } from '../../hooks/useSparkFlow';
+import { useNow } from '../../hooks/shared/useNow';
+import { useSparkFlow } from '../../hooks/sparks/useSparkFlow';
 import { formatDuration } from '../../locales/format';
-import type { SparkTarget } from '../../services/sparks/sparkTarget';
+import type { SparkTarget } from '../../stores/sparks/sparkTarget';
 import { Button, Tag } from '../shared';
 
 /** The pill for a list row. It shows a tag with the reason when no Spark can be sent. */

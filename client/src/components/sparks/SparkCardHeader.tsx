@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import type { SparkTarget } from '../../services/sparks/sparkTarget';
+import type { SparkTarget } from '../../stores/sparks/sparkTarget';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { Avatar, DetailLine, Skeleton, Tag, Text, ULTRA_BADGE, VerifiedBadge, type Tone } from '../shared';
 

@@ -2,14 +2,14 @@ import { selectSparkPayment } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { useNow } from '../../hooks/useNow';
-import { useSparkFlow } from '../../hooks/useSparkFlow';
-import { useSparkBalance } from '../../hooks/useSparks';
+import { useNow } from '../../hooks/shared/useNow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
+import { useSparkFlow } from '../../hooks/sparks/useSparkFlow';
+import { useSparkBalance } from '../../hooks/sparks/useSparks';
 import { formatDuration } from '../../locales/format';
-import type { SparkTarget } from '../../services/sparks/sparkTarget';
 import { discardSpark } from '../../services/sparks/submitSpark';
-import { openUltraSheet } from '../../stores/sparkOverlayStore';
+import { openUltraSheet } from '../../stores/sparks/sparkOverlayStore';
+import type { SparkTarget } from '../../stores/sparks/sparkTarget';
 import { Button, Text, type ButtonProps } from '../shared';
 import { SparkAnswerButtons } from './SparkAnswerButtons';
 import { SparkStatusBanner } from './SparkStatusBanner';
@@ -21,7 +21,7 @@ export function SparkFooter({ target }: { target: SparkTarget }) {
   const { status, action } = useSparkFlow(target);
   const balance = useSparkBalance();
   const now = useNow();
-  const isNarrow = useIsNarrow();
+  const { isNarrow } = useWindowSize();
 
   function getCaption(): string | null {
     if (status.kind === 'pending') {
@@ -46,7 +46,7 @@ export function SparkFooter({ target }: { target: SparkTarget }) {
           isDisabled: status.kind === 'sending',
           onPress: () => openUltraSheet(target),
         };
-      case 'refused':
+      case 'rejected':
         return { label: t('sparks.action.discard'), variant: 'secondary', onPress: () => discardSpark(target.userId) };
       case 'verificationRequired':
         return {
@@ -79,7 +79,7 @@ export function SparkFooter({ target }: { target: SparkTarget }) {
             {...action}
             label={hasShortLabel ? t('sparks.action.sendShort') : action.label}
             accessibilityLabel={action.label}
-            icon={isNarrow && status.kind === 'refused' ? undefined : action.icon}
+            icon={isNarrow && status.kind === 'rejected' ? undefined : action.icon}
             className="grow-[6]"
           />
         </View>

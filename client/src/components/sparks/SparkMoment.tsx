@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useMomentPreview } from '../../hooks/useMomentPreview';
+import { useMomentPreview } from '../../hooks/moments/useMomentPreview';
 import { MomentQuote } from '../moments/MomentQuote';
 
 interface SparkMomentProps {

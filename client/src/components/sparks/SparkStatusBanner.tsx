@@ -1,10 +1,10 @@
 import { selectSparkPayment } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/useNow';
-import { useSparkBalance } from '../../hooks/useSparks';
+import { useNow } from '../../hooks/shared/useNow';
+import { useSparkBalance } from '../../hooks/sparks/useSparks';
 import { formatDuration } from '../../locales/format';
-import { getRecipientName, getSparkRefusalText } from '../../services/sparks/sparkFeedback';
-import { isBalanceRefusal, type SparkStatus } from '../../services/sparks/sparkStatus';
+import { getRecipientName, getSparkRejectionText } from '../../services/sparks/sparkFeedback';
+import { isBalanceRejection, type SparkStatus } from '../../services/sparks/sparkStatus';
 import { Banner } from '../shared';
 import type { BannerProps } from '../shared/Banner';
 
@@ -15,10 +15,10 @@ export function SparkStatusBanner({ userId, status }: { userId: string; status: 
   const balance = useSparkBalance();
   const name = getRecipientName(userId);
 
-  function getRefusalProps({ refusal, isUltra }: Extract<SparkStatus, { kind: 'refused' }>): BannerProps {
-    const message = getSparkRefusalText(refusal);
-    const title = t('sparks.status.refusedTitle');
-    if (!isBalanceRefusal(refusal)) return { variant: 'error', title, message };
+  function getRejectionProps({ rejection, isUltra }: Extract<SparkStatus, { kind: 'rejected' }>): BannerProps {
+    const message = getSparkRejectionText(rejection);
+    const title = t('sparks.status.rejectedTitle');
+    if (!isBalanceRejection(rejection)) return { variant: 'error', title, message };
     return balance !== null && selectSparkPayment(balance, isUltra) !== null
       ? { icon: 'flash-outline', title: t('sparks.status.readyTitle') }
       : { variant: 'locked', icon: 'flash-off-outline', title, message };
@@ -47,8 +47,8 @@ export function SparkStatusBanner({ userId, status }: { userId: string; status: 
           title: t('sparks.status.verificationTitle'),
           message: t('sparks.status.verificationMessage'),
         };
-      case 'refused':
-        return getRefusalProps(status);
+      case 'rejected':
+        return getRejectionProps(status);
       default:
         return null;
     }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWaitingSparks } from '../../hooks/useSparks';
+import { useWaitingSparks } from '../../hooks/sparks/useSparks';
 import { IconButton } from '../shared';
 
 /** The header button that opens the inbox. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { useSparkBalance } from '../../hooks/useSparks';
+import { useSparkBalance } from '../../hooks/sparks/useSparks';
 import { openStore } from '../../navigation/openStore';
 import { Icon, Text } from '../shared';
 

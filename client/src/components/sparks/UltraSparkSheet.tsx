@@ -2,15 +2,15 @@ import { TEXT_LIMITS, validateText } from '@nearlight/common';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useSparkStatus } from '../../hooks/useSparkFlow';
-import { useSparkBalance } from '../../hooks/useSparks';
-import { getRefusalText } from '../../locales/errorText';
+import { getRejectionText } from '../../core/errorText';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { useSparkStatus } from '../../hooks/sparks/useSparkFlow';
+import { useSparkBalance } from '../../hooks/sparks/useSparks';
 import { getRecipientName } from '../../services/sparks/sparkFeedback';
-import type { SparkTarget } from '../../services/sparks/sparkTarget';
 import { discardSpark, submitSpark } from '../../services/sparks/submitSpark';
-import { closeUltraSheet, useSparkOverlayStore } from '../../stores/sparkOverlayStore';
-import { setUltraDraft, useSparksStore } from '../../stores/sparksStore';
+import { closeUltraSheet, useSparkOverlayStore } from '../../stores/sparks/sparkOverlayStore';
+import { setUltraDraft, useSparksStore } from '../../stores/sparks/sparksStore';
+import type { SparkTarget } from '../../stores/sparks/sparkTarget';
 import { Button, IconTile, OfflineBanner, Sheet, Text, TextField } from '../shared';
 
 function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
@@ -24,8 +24,8 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
   const isStoreUnreachable = useIsOffline() && ultraBalance === 0;
   const name = getRecipientName(userId);
   const textError = validateText(message, 'ultraMessage');
-  const refusal = status.kind === 'refused' && status.refusal.field === 'ultraMessage' ? status.refusal : null;
-  const error = refusal ?? (hasSubmitted || textError?.reason === 'textTooLong' ? textError : null);
+  const rejection = status.kind === 'rejected' && status.rejection.field === 'ultraMessage' ? status.rejection : null;
+  const error = rejection ?? (hasSubmitted || textError?.reason === 'textTooLong' ? textError : null);
 
   useEffect(() => {
     if (status.kind === 'queued') closeUltraSheet(userId);
@@ -75,7 +75,7 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
         editable={status.kind !== 'sending'}
         characterLimit={TEXT_LIMITS.ultraMessage.maximum}
         hint={t('sparks.balance.ultraLeft', { count: ultraBalance })}
-        error={error && getRefusalText(error)}
+        error={error && getRejectionText(error)}
         onChangeText={changeMessage}
       />
     </Sheet>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useProfileCards } from '../../hooks/useProfileCards';
-import { useWaitingSparks } from '../../hooks/useSparks';
+import { useProfileCards } from '../../hooks/profile/useProfileCards';
+import { useWaitingSparks } from '../../hooks/sparks/useSparks';
 import { Avatar, Card, Icon, IconTile, Text } from '../shared';
 
 const MAX_AVATAR_COUNT = 3;

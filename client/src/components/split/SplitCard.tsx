@@ -1,9 +1,9 @@
 import { countCharacters, getUserGradient, SPLIT_UNLOCK_PICK_COUNT, type NearbyCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useHasFeature, useProfile } from '../../hooks/useSession';
-import { scoreMatch } from '../../services/scoreMatch';
-import { useSplitStore } from '../../stores/splitStore';
+import { useHasFeature, useProfile } from '../../hooks/account/useSession';
+import { scoreMatch } from '../../services/pulse/scoreMatch';
+import { useSplitStore } from '../../stores/split/splitStore';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { NameLine } from '../pulse/NameLine';
 import { TopInterests } from '../pulse/TopInterests';

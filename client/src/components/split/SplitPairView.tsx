@@ -1,7 +1,7 @@
 import type { SplitPair } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { recordPick, skipPair } from '../../services/split/splitPicks';
 import { Button, Card, Entrance, Skeleton, SkeletonGroup, Text, TEXT_STYLES } from '../shared';
 import { SplitCard, type SplitCardSize } from './SplitCard';
@@ -29,7 +29,7 @@ const COMPACT_SIZE = {
 
 function useCardSize(): PairSize {
   const { fontScale } = useWindowDimensions();
-  const size = useIsCompactWindow() ? COMPACT_SIZE : REGULAR_SIZE;
+  const size = useWindowSize().isShort ? COMPACT_SIZE : REGULAR_SIZE;
   const bioScale = Math.min(fontScale, MAX_BIO_SCALE);
   // Large text fits fewer words on a line, so the bio gets more lines.
   const bioLineCount = Math.round(size.bioLineCount * Math.max(1, bioScale));

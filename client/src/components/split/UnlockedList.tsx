@@ -1,10 +1,10 @@
 import { SPLIT_UNLOCK_PICK_COUNT, type ProfileCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/shared/useAction';
 import { loadEarlierSplitUnlocks } from '../../services/split/splitUnlocks';
-import { getSavedBand } from '../../stores/pulseStore';
-import { useSplitStore } from '../../stores/splitStore';
+import { getSavedBand } from '../../stores/pulse/pulseStore';
+import { useSplitStore } from '../../stores/split/splitStore';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { Avatar, Card, Entrance, NextPageButton, Text } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';

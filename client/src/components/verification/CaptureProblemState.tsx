@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import type { CaptureProblem } from '../../hooks/useSelfieCapture';
-import { getErrorText } from '../../locales/errorText';
-import { NetworkError } from '../../services/apiErrors';
+import { NetworkError } from '../../core/apiErrors';
+import { getErrorText } from '../../core/errorText';
+import type { CaptureProblem } from '../../hooks/verification/useSelfieCapture';
 import { EmptyState, ErrorState } from '../shared';
 
 export function CaptureProblemState({ problem, onRetry }: { problem: CaptureProblem; onRetry: () => void }) {

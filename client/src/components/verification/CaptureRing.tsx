@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/shared/useColors';
 
 const TICK_COUNT = 60;
 const CONTENT_RATIO = 0.84;

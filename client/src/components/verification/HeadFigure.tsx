@@ -1,7 +1,7 @@
 import type { ColorToken, HeadPose } from '@nearlight/common';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
-import { useColors } from '../../hooks/useColors';
+import { useColors } from '../../hooks/shared/useColors';
 
 // Drawn as in a mirror, like the camera preview.
 const DIRECTIONS: Record<HeadPose, number> = { left: -1, front: 0, right: 1 };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useVerification } from '../../hooks/useVerification';
+import { useVerification } from '../../hooks/verification/useVerification';
 import { formatDuration } from '../../locales/format';
 import { Button, Text } from '../shared';
 

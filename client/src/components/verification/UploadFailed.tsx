@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorText } from '../../locales/errorText';
-import { hasErrorReason, NetworkError } from '../../services/apiErrors';
+import { hasErrorReason, NetworkError } from '../../core/apiErrors';
+import { getErrorText } from '../../core/errorText';
 import { discardSubmission, sendSubmission } from '../../services/verification/verificationFlow';
-import { useVerificationStore } from '../../stores/verificationStore';
+import { useVerificationStore } from '../../stores/verification/verificationStore';
 import { EmptyState } from '../shared';
 
 export function UploadFailed({ onStartAgain }: { onStartAgain: () => void }) {

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useVerification } from '../../hooks/useVerification';
-import type { VerificationStatus } from '../../stores/verificationStore';
-import { Card, ListRow, type IconName, type Tone } from '../shared';
+import type { IconName } from '../../constants/icons';
+import { useVerification } from '../../hooks/verification/useVerification';
+import type { VerificationStatus } from '../../stores/verification/verificationStore';
+import { Card, ListRow, type Tone } from '../shared';
 import { RetryControls } from './RetryControls';
 
 const APPEARANCES: Record<VerificationStatus, { icon: IconName; tone: Tone }> = {

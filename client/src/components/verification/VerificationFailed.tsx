@@ -1,6 +1,7 @@
 import type { VerificationFailure } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { Icon, ListRow, RowGroup, type IconName } from '../shared';
+import type { IconName } from '../../constants/icons';
+import { Icon, ListRow, RowGroup } from '../shared';
 import { VerificationHero } from './VerificationHero';
 
 const FAILURE_ICONS: Record<VerificationFailure, IconName> = {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { HeroBackground, Text } from '../shared';
 import { CaptureRing } from './CaptureRing';
 
@@ -14,7 +14,7 @@ interface VerificationHeroProps {
 
 /** The dark card at the top of each state of the verification screen. */
 export function VerificationHero({ title, message, progress, renderContent }: VerificationHeroProps) {
-  const size = useIsCompactWindow() ? 116 : 156;
+  const size = useWindowSize().isShort ? 116 : 156;
   return (
     <View aria-live="polite" className="items-center gap-2 overflow-hidden rounded-card border border-border px-5 py-6">
       <HeroBackground glowPosition={0.3} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useProfile } from '../../hooks/useSession';
+import { useProfile } from '../../hooks/account/useSession';
 import { Avatar, Card, Entrance, Icon, ListRow, RowGroup, Text, VerifiedBadge } from '../shared';
 import { VerificationHero } from './VerificationHero';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useColors } from '../../hooks/useColors';
-import { useVerificationStore } from '../../stores/verificationStore';
+import { useColors } from '../../hooks/shared/useColors';
+import { useVerificationStore } from '../../stores/verification/verificationStore';
 import { Icon, ListRow, RowGroup } from '../shared';
 import { VerificationHero } from './VerificationHero';
 

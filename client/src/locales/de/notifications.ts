@@ -60,7 +60,7 @@ export const notifications: typeof english = {
     nearby: 'Hinweise aus der Nähe',
   },
   sparkAction: 'Spark',
-  openRefused: {
+  openRejected: {
     signedOut: 'Melde dich an, um die Mitteilung zu sehen.',
     wrongAccount: 'Diese Mitteilung war für ein anderes Konto.',
   },

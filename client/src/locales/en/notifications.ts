@@ -58,7 +58,7 @@ export const notifications = {
     nearby: 'Nearby alerts',
   },
   sparkAction: 'Spark',
-  openRefused: {
+  openRejected: {
     signedOut: 'Sign in to see that notification.',
     wrongAccount: 'That notification was for another account.',
   },

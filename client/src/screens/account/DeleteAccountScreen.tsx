@@ -15,7 +15,7 @@ import {
   Text,
   TextField,
 } from '../../components/shared';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/shared/useAction';
 import { deleteAccount } from '../../services/account/deleteAccount';
 
 const CONSEQUENCES = [

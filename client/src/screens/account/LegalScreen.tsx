@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, HeroBackground, Icon, ScrollScreen, StackHeader, Text } from '../../components/shared';
 import { LEGAL_ICONS } from '../../constants/legalIcons';
-import { useLocale } from '../../hooks/useLocale';
+import { useLocale } from '../../hooks/shared/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 import { openSupportMail } from '../../services/account/openSupportMail';
 import { getServices } from '../../services/services';

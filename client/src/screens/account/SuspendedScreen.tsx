@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RestrictedAccount } from '../../components/account/RestrictedAccount';
 import { Banner } from '../../components/shared';
-import { useUser } from '../../hooks/useSession';
+import { useUser } from '../../hooks/account/useSession';
 import { getServices } from '../../services/services';
 
 export function SuspendedScreen() {

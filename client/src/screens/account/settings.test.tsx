@@ -9,7 +9,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { renderApp } from '../../../test/renderApp';
 import { createEmailAddress, signInWithEmail } from '../../../test/signInSteps';
 import { pressButton, typeText } from '../../../test/steps';
-import { getUserId } from '../../stores/authStore';
+import { getUserId } from '../../core/authStore';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

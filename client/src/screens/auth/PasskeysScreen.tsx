@@ -14,12 +14,12 @@ import {
   StackHeader,
   Text,
 } from '../../components/shared';
-import { useIsOffline } from '../../hooks/useDevice';
-import { usePasskeyRegistration } from '../../hooks/usePasskeyAction';
-import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { usePasskeyRegistration } from '../../hooks/auth/usePasskeyAction';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { useRefreshOnFocus } from '../../hooks/shared/useRefreshOnFocus';
 import { arePasskeysSupported, loadPasskeys } from '../../services/auth/passkeys';
-import { usePasskeyStore } from '../../stores/passkeyStore';
+import { usePasskeyStore } from '../../stores/auth/passkeyStore';
 
 function AddPasskeyFooter() {
   const { t } = useTranslation();

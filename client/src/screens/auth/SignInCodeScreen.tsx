@@ -3,12 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeInput } from '../../components/auth/CodeInput';
-import { Button, FieldError, Note, QuestionScreen, showToast, StackHeader } from '../../components/shared';
-import { useAction } from '../../hooks/useAction';
-import { useCountdown } from '../../hooks/useCountdown';
-import { getErrorText } from '../../locales/errorText';
+import { Button, FieldError, Note, QuestionScreen, StackHeader } from '../../components/shared';
+import { hasErrorReason } from '../../core/apiErrors';
+import { getErrorText } from '../../core/errorText';
+import { showToast } from '../../core/toastStore';
+import { useAction } from '../../hooks/shared/useAction';
+import { useCountdown } from '../../hooks/shared/useCountdown';
 import type { ScreenProps } from '../../navigation/routes';
-import { hasErrorReason } from '../../services/apiErrors';
 import { requestSignInCode, signInWithCode } from '../../services/auth/emailSignIn';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;

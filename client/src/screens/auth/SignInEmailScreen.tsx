@@ -2,7 +2,7 @@ import { emailAddressSchema } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Note, QuestionScreen, StackHeader, TextField } from '../../components/shared';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/shared/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestSignInCode } from '../../services/auth/emailSignIn';
 

@@ -13,7 +13,7 @@ import {
   useBottomInset,
   useTopInset,
 } from '../../components/shared';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
@@ -21,7 +21,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const paddingTop = useTopInset();
   const paddingBottom = useBottomInset();
   const handleLayout = useBottomBarLayout();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useWindowSize().isSmallPhone;
 
   return (
     <View className="flex-1 bg-hero">

@@ -2,9 +2,9 @@ import { createUser } from '@nearlight/server/test/users';
 import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
+import { signOut } from '../../services/account/signOut';
 import { getServices } from '../../services/services';
-import { signOut } from '../../services/signOut';
-import { closePasskeyOffer, usePasskeyStore } from '../../stores/passkeyStore';
+import { closePasskeyOffer, usePasskeyStore } from '../../stores/auth/passkeyStore';
 
 const OFFER_TITLE = 'Skip the code next time';
 

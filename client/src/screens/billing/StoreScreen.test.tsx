@@ -7,7 +7,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
-import { signOut } from '../../services/signOut';
+import { signOut } from '../../services/account/signOut';
 
 async function openStore(params = {}, options = {}) {
   const user = options.user ?? (await createUser());
@@ -209,7 +209,7 @@ describe('Restore purchases', () => {
     await screen.findByText('This store account has nothing to restore');
   });
 
-  it('refuses the subscription of an account that exists', async () => {
+  it('rejects the subscription of an account that exists', async () => {
     const user = await restoreAsAnotherUser(async () => {});
 
     await screen.findByText('This purchase belongs to another Nearlight account.');

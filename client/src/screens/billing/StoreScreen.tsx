@@ -7,7 +7,7 @@ import { WaitingSparkBanner } from '../../components/billing/WaitingSparkBanner'
 import { EmptyState, IconButton, LargeHeader, ScrollScreen } from '../../components/shared';
 import type { ScreenProps } from '../../navigation/routes';
 import { getServices } from '../../services/services';
-import { markStoreOpen, usePurchaseStore } from '../../stores/purchaseStore';
+import { markStoreOpen, usePurchaseStore } from '../../stores/billing/purchaseStore';
 
 export function StoreScreen({ navigation, route }: ScreenProps<'Store'>) {
   const { t } = useTranslation();

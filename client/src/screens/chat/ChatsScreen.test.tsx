@@ -5,8 +5,8 @@ import { createUser } from '@nearlight/server/test/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, runAccessibilityAction } from '../../../test/steps';
-import * as chatPreviewModule from '../../hooks/useChatPreview';
-import { useChatListStore } from '../../stores/chatListStore';
+import * as chatPreviewModule from '../../hooks/chat/useChatPreview';
+import { useChatListStore } from '../../stores/chat/chatListStore';
 
 const MIRA = { profile: { displayName: 'Mira' } };
 

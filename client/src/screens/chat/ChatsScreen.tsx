@@ -18,11 +18,11 @@ import {
 } from '../../components/shared';
 import { SparksButton } from '../../components/sparks/SparksButton';
 import { WaitingSparksStrip } from '../../components/sparks/WaitingSparksStrip';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useProfileCards } from '../../hooks/useProfileCards';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { useProfileCards } from '../../hooks/profile/useProfileCards';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 import { loadMoreChats, retryChatList } from '../../services/chat/chatListListeners';
-import { useChatListStore } from '../../stores/chatListStore';
+import { useChatListStore } from '../../stores/chat/chatListStore';
 
 function EmptyChatList() {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
 import { pressButton } from '../../../test/steps';
 import * as rowFrameModule from '../../components/chat/RowFrame';
-import { signOut } from '../../services/signOut';
+import { signOut } from '../../services/account/signOut';
 
 const MIRA = { profile: { displayName: 'Mira' } };
 
@@ -56,7 +56,7 @@ describe('sending', () => {
     await waitForMessages(chatId, [{ body: 'One' }, { body: 'Two' }, { body: 'Three' }]);
   });
 
-  it('keeps a refused message, and returns it to the composer for editing', async () => {
+  it('keeps a rejected message, and returns it to the composer for editing', async () => {
     const { sender, chatId } = await createUsersWithChat();
     await openConversation(sender, chatId);
     await sendTypedText(`You ${BLOCKED_WORD}`);

@@ -10,13 +10,13 @@ import { ConversationSkeleton } from '../../components/chat/ConversationSkeleton
 import { MessageList } from '../../components/chat/MessageList';
 import { UndeliverableCard } from '../../components/chat/UndeliverableCard';
 import { EmptyState, ErrorState, useBottomInset } from '../../components/shared';
-import { useConversation, useMarkRead } from '../../hooks/useConversation';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useProfileCard } from '../../hooks/useProfileCards';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { useConversation, useMarkRead } from '../../hooks/chat/useConversation';
+import { useProfileCard } from '../../hooks/profile/useProfileCards';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { stopPlayback } from '../../services/media/voicePlayer';
-import { requestProfileCards } from '../../stores/profileCardStore';
+import { requestProfileCards } from '../../stores/profile/profileCardStore';
 
 /** The composer's distance from the keyboard, which replaces the bottom inset while that is open. */
 const KEYBOARD_GAP = 10;

@@ -6,7 +6,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openConversation, sendTypedText } from '../../../test/chat';
 import { confirmBlock, MENU_LABEL } from '../../../test/safetySheet';
 import { pressButton, typeText } from '../../../test/steps';
-import { requestProfileCards } from '../../stores/profileCardStore';
+import { requestProfileCards } from '../../stores/profile/profileCardStore';
 
 const DRAFT_TEXT = 'Half a thought';
 

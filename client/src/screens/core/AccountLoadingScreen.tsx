@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { EmptyState, ScrollScreen } from '../../components/shared';
-import { useAction } from '../../hooks/useAction';
-import { useColors } from '../../hooks/useColors';
-import { useIsOffline } from '../../hooks/useDevice';
-import { signOut } from '../../services/signOut';
+import { useAction } from '../../hooks/shared/useAction';
+import { useColors } from '../../hooks/shared/useColors';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { signOut } from '../../services/account/signOut';
 
 const LOADING_TIMEOUT_MS = 20 * SECOND_MS;
 

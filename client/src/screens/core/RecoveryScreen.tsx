@@ -1,9 +1,9 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ScrollScreen } from '../../components/shared';
-import { useAction } from '../../hooks/useAction';
-import { signOut } from '../../services/signOut';
-import { useAuthStore } from '../../stores/authStore';
+import { useAuthStore } from '../../core/authStore';
+import { useAction } from '../../hooks/shared/useAction';
+import { signOut } from '../../services/account/signOut';
 
 /** Replaces the whole navigator after a render error. Signing out also clears saved data that keeps causing one. */
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { ZoomableImage } from '../../components/media/ZoomableImage';
 import { SafetyButton } from '../../components/moderation/SafetyButton';
 import { IconButton, LightStatusBar, Text, useTopInset } from '../../components/shared';
-import { useNowSelector } from '../../hooks/useNow';
-import { useProfileCard } from '../../hooks/useProfileCards';
-import { useUser } from '../../hooks/useSession';
-import { useTimeLeftText } from '../../hooks/useTimeLeftText';
+import { useUser } from '../../hooks/account/useSession';
+import { useTimeLeftText } from '../../hooks/media/useTimeLeftText';
+import { useProfileCard } from '../../hooks/profile/useProfileCards';
+import { useNowSelector } from '../../hooks/shared/useNow';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasMediaExpired } from '../../services/media/messageMedia';
-import { useConversationStore } from '../../stores/conversationStore';
+import { useConversationStore } from '../../stores/chat/conversationStore';
 
 export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewer'>) {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
 import { mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
 import { pressButton } from '../../../test/steps';
+import { signOut } from '../../services/account/signOut';
 import { cachedFiles, unsentFiles } from '../../services/media/mediaFiles';
-import { signOut } from '../../services/signOut';
 
 /** The text messages of createUsersWithUnlockedChat. */
 const TEXT_COUNT = 6;

@@ -7,8 +7,8 @@ import { openConversation, waitForMessages } from '../../../test/chat';
 import { audioRecorder, mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
 import { pressButton } from '../../../test/steps';
 import { navigationRef } from '../../navigation/navigationRef';
+import { signOut } from '../../services/account/signOut';
 import { unsentFiles } from '../../services/media/mediaFiles';
-import { signOut } from '../../services/signOut';
 
 const PRO = { tier: 'pro' };
 

@@ -15,9 +15,9 @@ import {
   Text,
   useBottomInset,
 } from '../../components/shared';
-import { useBlockedUsers, type BlockedUser } from '../../hooks/useBlockedUsers';
-import { useIsOffline } from '../../hooks/useDevice';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { useBlockedUsers, type BlockedUser } from '../../hooks/moderation/useBlockedUsers';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 
 export function BlockedListScreen() {
   const { t } = useTranslation();

@@ -10,15 +10,15 @@ import {
   NextPageButton,
   RowGroup,
   ScrollScreen,
-  showToast,
   SkeletonList,
   StackHeader,
   Tag,
   Text,
 } from '../../components/shared';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useEndedConversations } from '../../hooks/useEndedConversations';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { showToast } from '../../core/toastStore';
+import { useEndedConversations } from '../../hooks/moderation/useEndedConversations';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 import { formatDate } from '../../locales/format';
 
 const formatShortDate = (timestamp: number) => formatDate(timestamp, { day: 'numeric', month: 'short' });

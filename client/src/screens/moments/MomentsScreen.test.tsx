@@ -8,7 +8,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { author, cell, MOMENT_TEXT, openMoments, position, viewer, waitUntilAbsent } from '../../../test/moments';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
-import { useLocationStore } from '../../stores/locationStore';
+import { useLocationStore } from '../../stores/pulse/locationStore';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -125,7 +125,7 @@ describe('the composer', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
-  it('keeps the text when moderation refuses it', async () => {
+  it('keeps the text when moderation rejects it', async () => {
     await openMoments();
 
     await postMoment(BLOCKED_WORD);

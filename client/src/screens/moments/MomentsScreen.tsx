@@ -6,10 +6,10 @@ import { NotificationsButton } from '../../components/notifications/Notification
 import { LocationExplainer } from '../../components/pulse/LocationExplainer';
 import { LargeHeader, Screen } from '../../components/shared';
 import { SparksButton } from '../../components/sparks/SparksButton';
-import { useLocationProblem } from '../../hooks/useLocationProblem';
-import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useLocationProblem } from '../../hooks/pulse/useLocationProblem';
+import { useRefreshOnFocus } from '../../hooks/shared/useRefreshOnFocus';
 import { refreshStaleOwnMoments } from '../../services/moments/ownMoments';
-import { useMomentFeedStore } from '../../stores/momentsStore';
+import { useMomentFeedStore } from '../../stores/moments/momentsStore';
 
 export function MomentsScreen() {
   const { t } = useTranslation();

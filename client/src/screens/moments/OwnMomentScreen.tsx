@@ -6,10 +6,10 @@ import { OwnMomentCard } from '../../components/moments/OwnMomentCard';
 import { RefreshBanner } from '../../components/moments/RefreshBanner';
 import { ReplyList } from '../../components/moments/ReplyList';
 import { EmptyState, ScrollScreen, StackHeader } from '../../components/shared';
+import { subscribeToResume } from '../../core/deviceStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { refreshOwnMoments, refreshStaleOwnMoments } from '../../services/moments/ownMoments';
-import { subscribeToResume } from '../../stores/deviceStore';
-import { useOwnMomentsStore } from '../../stores/momentsStore';
+import { useOwnMomentsStore } from '../../stores/moments/momentsStore';
 
 function refreshReplies(): void {
   void refreshOwnMoments();

@@ -5,10 +5,10 @@ import { DeleteMomentSheet } from '../../components/moments/DeleteMomentSheet';
 import { OwnMomentCard } from '../../components/moments/OwnMomentCard';
 import { RefreshBanner } from '../../components/moments/RefreshBanner';
 import { EmptyState, Screen, ScreenList, StackHeader, useBottomInset } from '../../components/shared';
-import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { useRefreshOnFocus } from '../../hooks/shared/useRefreshOnFocus';
 import type { ScreenProps } from '../../navigation/routes';
 import { refreshStaleOwnMoments } from '../../services/moments/ownMoments';
-import { useOwnMomentsStore } from '../../stores/momentsStore';
+import { useOwnMomentsStore } from '../../stores/moments/momentsStore';
 
 export function OwnMomentsScreen({ navigation }: ScreenProps<'OwnMoments'>) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { author, cell, MOMENT_TEXT, openMoments, position, viewer } from '../../../test/moments';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
-import { useOwnMomentsStore } from '../../stores/momentsStore';
+import { useOwnMomentsStore } from '../../stores/moments/momentsStore';
 
 async function sendReply(text) {
   await pressButton('Reply to Mira');

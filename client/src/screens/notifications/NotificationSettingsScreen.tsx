@@ -4,7 +4,7 @@ import { KIND_ICONS } from '../../components/notifications/kindIcons';
 import { PushOffBanner } from '../../components/notifications/PushOffBanner';
 import { RowGroup, ScrollScreen, StackHeader, SwitchRow } from '../../components/shared';
 import { setNotificationKindEnabled } from '../../services/notifications/setNotificationKindEnabled';
-import { useSessionStore } from '../../stores/sessionStore';
+import { useSessionStore } from '../../stores/account/sessionStore';
 
 const PUSH_KINDS: NotificationKind[] = ['sparkReceived', 'sparkAccepted', 'message', 'momentReply'];
 

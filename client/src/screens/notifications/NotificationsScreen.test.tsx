@@ -7,7 +7,7 @@ import { createUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
-import { useChatListStore } from '../../stores/chatListStore';
+import { useChatListStore } from '../../stores/chat/chatListStore';
 
 const REPLY_QUOTE = '“I have a spare racket. Saturday?”';
 

@@ -11,11 +11,11 @@ import {
   SkeletonList,
   StackHeader,
 } from '../../components/shared';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useNotificationSections } from '../../hooks/useNotificationSections';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { useNotificationSections } from '../../hooks/notifications/useNotificationSections';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
-import { retryNotifications, useNotificationStore } from '../../stores/notificationStore';
+import { retryNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { t } = useTranslation();

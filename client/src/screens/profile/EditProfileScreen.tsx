@@ -7,8 +7,9 @@ import { LanguagePicker } from '../../components/profile/LanguagePicker';
 import { BioField, NameField } from '../../components/profile/profileTextFields';
 import { TraitEditor } from '../../components/profile/TraitEditor';
 import { IntentionTags, InterestTags, LanguageTags } from '../../components/profile/traitTags';
-import { Button, DiscardChangesGuard, FieldError, ScrollScreen, showToast, StackHeader } from '../../components/shared';
-import { useProfileEditor } from '../../hooks/useProfileEditor';
+import { Button, DiscardChangesGuard, FieldError, ScrollScreen, StackHeader } from '../../components/shared';
+import { showToast } from '../../core/toastStore';
+import { useProfileEditor } from '../../hooks/profile/useProfileEditor';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {

@@ -8,8 +8,8 @@ import { OwnProfileCard } from '../../components/profile/OwnProfileCard';
 import { OwnProfileHeader } from '../../components/profile/OwnProfileHeader';
 import { Banner, ListRow, OfflineBanner, RowGroup, ScrollScreen } from '../../components/shared';
 import { VerificationCard } from '../../components/verification/VerificationCard';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useProfile } from '../../hooks/useSession';
+import { useProfile } from '../../hooks/account/useSession';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { ReviewStep } from '../../components/profile/setup/ReviewStep';
 import { IntentionsStep, InterestsStep, LanguagesStep } from '../../components/profile/setup/selectionSteps';
 import { SetupHeader } from '../../components/profile/setup/SetupHeader';
 import { BioStep, NameStep } from '../../components/profile/setup/textSteps';
-import { useUser } from '../../hooks/useSession';
-import { useProfileSetupStore, type SetupStep } from '../../stores/profileSetupStore';
+import { useUser } from '../../hooks/account/useSession';
+import { useProfileSetupStore, type SetupStep } from '../../stores/profile/profileSetupStore';
 
 const STEP_COMPONENTS: Record<SetupStep, ComponentType> = {
   name: NameStep,

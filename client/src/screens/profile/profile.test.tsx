@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, typeText } from '../../../test/steps';
-import { useProfileSetupStore } from '../../stores/profileSetupStore';
+import { useProfileSetupStore } from '../../stores/profile/profileSetupStore';
 
 const MODERATION_MESSAGE = "This content can't be posted";
 
@@ -86,7 +86,7 @@ describe('setup', () => {
     });
   });
 
-  it('acceptance 9: a name with a blocked word is refused in setup', async () => {
+  it('acceptance 9: a name with a blocked word is rejected in setup', async () => {
     await renderSetup();
 
     await typeText('Name', `Sam ${BLOCKED_WORD}`);
@@ -96,7 +96,7 @@ describe('setup', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue(`Sam ${BLOCKED_WORD}`);
   });
 
-  it('refuses a name of spaces and zero-width characters as empty', async () => {
+  it('rejects a name of spaces and zero-width characters as empty', async () => {
     await renderSetup();
 
     await typeText('Name', ' \u200B\u200B ');

@@ -20,8 +20,8 @@ import { pressButton, runAccessibilityAction } from '../../../test/steps';
 import * as topInterestsModule from '../../components/pulse/TopInterests';
 import { navigationRef } from '../../navigation/navigationRef';
 import { storeFeed } from '../../services/pulse/pulseFeed';
-import { useLocationStore } from '../../stores/locationStore';
-import { usePulseStore } from '../../stores/pulseStore';
+import { useLocationStore } from '../../stores/pulse/locationStore';
+import { usePulseStore } from '../../stores/pulse/pulseStore';
 
 afterEach(() => jest.restoreAllMocks());
 

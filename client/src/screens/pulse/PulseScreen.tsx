@@ -3,8 +3,8 @@ import { LocationExplainer } from '../../components/pulse/LocationExplainer';
 import { PulseHero } from '../../components/pulse/PulseHero';
 import { PulseList } from '../../components/pulse/PulseList';
 import { LightStatusBar, Screen } from '../../components/shared';
-import { useLocationProblem } from '../../hooks/useLocationProblem';
-import { usePulseCards, usePulseRefreshSchedule } from '../../hooks/usePulse';
+import { useLocationProblem } from '../../hooks/pulse/useLocationProblem';
+import { usePulseCards, usePulseRefreshSchedule } from '../../hooks/pulse/usePulse';
 
 export function PulseScreen() {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import {
 } from '../../../test/pulse';
 import { pressButton } from '../../../test/steps';
 import { navigationRef } from '../../navigation/navigationRef';
-import { usePulseStore } from '../../stores/pulseStore';
+import { usePulseStore } from '../../stores/pulse/pulseStore';
 
 describe('filters', () => {
   it('lets a Free user filter by intention', async () => {

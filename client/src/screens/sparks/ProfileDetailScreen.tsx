@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, Screen, StackHeader } from '../../components/shared';
 import { ProfileDetail } from '../../components/sparks/ProfileDetail';
 import { ProfileSkeleton } from '../../components/sparks/ProfileSkeleton';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useProfileCard } from '../../hooks/useProfileCards';
-import { getErrorText } from '../../locales/errorText';
+import { getErrorText } from '../../core/errorText';
+import { useProfileCard } from '../../hooks/profile/useProfileCards';
+import { useIsOffline } from '../../hooks/shared/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
-import { getSavedBand } from '../../stores/pulseStore';
+import { getSavedBand } from '../../stores/pulse/pulseStore';
 
 export function ProfileDetailScreen({ navigation, route: { params } }: ScreenProps<'ProfileDetail'>) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
-import { SPARK_PAGE_SIZE, useSparksStore } from '../../stores/sparksStore';
+import { SPARK_PAGE_SIZE, useSparksStore } from '../../stores/sparks/sparksStore';
 
 describe('the inbox', () => {
   const createSender = (displayName: string) => createUser({ profile: { displayName }, wallet: { ultraBalance: 1 } });

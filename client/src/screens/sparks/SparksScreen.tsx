@@ -18,13 +18,13 @@ import { ReceivedSparkCard } from '../../components/sparks/ReceivedSparkCard';
 import { SentSparkCard } from '../../components/sparks/SentSparkCard';
 import { SparksLeftLabel } from '../../components/sparks/SparksLeftLabel';
 import { UnsentSparkCard } from '../../components/sparks/UnsentSparkCard';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useSentSparks, useUnsentSparks, useWaitingSparks } from '../../hooks/useSparks';
+import type { OutboxEntry } from '../../core/outboxProcessor';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { useSentSparks, useUnsentSparks, useWaitingSparks } from '../../hooks/sparks/useSparks';
 import type { ScreenProps } from '../../navigation/routes';
-import type { OutboxEntry } from '../../services/outboxProcessor';
 import { retrySparkListeners } from '../../services/sparks/sparkListeners';
-import type { OutgoingSpark } from '../../services/sparks/sparkTarget';
-import { loadMoreSparks, useSparksStore, type SparkListName } from '../../stores/sparksStore';
+import { loadMoreSparks, useSparksStore, type SparkListName } from '../../stores/sparks/sparksStore';
+import type { OutgoingSpark } from '../../stores/sparks/sparkTarget';
 
 type Row = Spark | OutboxEntry<OutgoingSpark>;
 
@@ -89,7 +89,7 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
             {
               value: 'sent',
               label: t('sparks.inbox.sent'),
-              badgeCount: unsentSparks.filter(({ refusal }) => refusal !== null).length,
+              badgeCount: unsentSparks.filter(({ rejection }) => rejection !== null).length,
             },
           ]}
         />

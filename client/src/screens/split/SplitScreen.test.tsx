@@ -10,8 +10,8 @@ import { createUser, getWallet } from '@nearlight/server/test/users';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
-import { useLocationStore } from '../../stores/locationStore';
-import { useSplitStore } from '../../stores/splitStore';
+import { useLocationStore } from '../../stores/pulse/locationStore';
+import { useSplitStore } from '../../stores/split/splitStore';
 
 async function openSplit(names = ['Jonas', 'Amara']) {
   const position = createRandomPosition();

@@ -13,12 +13,12 @@ import {
 } from '../../components/shared';
 import { SplitPairSkeleton, SplitPairView } from '../../components/split/SplitPairView';
 import { UnlockedList } from '../../components/split/UnlockedList';
-import { useAvailabilityCheck } from '../../hooks/useAvailabilityCheck';
-import { useIsOffline } from '../../hooks/useDevice';
-import { useSplitRefresh } from '../../hooks/useSplitRefresh';
-import { getErrorText } from '../../locales/errorText';
-import { useLocationStore } from '../../stores/locationStore';
-import { useSplitStore } from '../../stores/splitStore';
+import { getErrorText } from '../../core/errorText';
+import { useAvailabilityCheck } from '../../hooks/moderation/useAvailabilityCheck';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { useSplitRefresh } from '../../hooks/split/useSplitRefresh';
+import { useLocationStore } from '../../stores/pulse/locationStore';
+import { useSplitStore } from '../../stores/split/splitStore';
 
 function getCurrentPairUserIds(): string[] {
   return useSplitStore.getState().pairs[0]?.cards.map(({ userId }) => userId) ?? [];

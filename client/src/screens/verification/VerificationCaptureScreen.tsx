@@ -15,7 +15,7 @@ import { CaptureProblemState } from '../../components/verification/CaptureProble
 import { CaptureRing } from '../../components/verification/CaptureRing';
 import { HeadFigure } from '../../components/verification/HeadFigure';
 import { ShutterButton } from '../../components/verification/ShutterButton';
-import { useSelfieCapture } from '../../hooks/useSelfieCapture';
+import { useSelfieCapture } from '../../hooks/verification/useSelfieCapture';
 import type { ScreenProps } from '../../navigation/routes';
 import { getServices } from '../../services/services';
 

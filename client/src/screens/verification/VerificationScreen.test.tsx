@@ -4,7 +4,7 @@ import { seedFailedVerification } from '@nearlight/server/test/verification';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
-import { useSessionStore } from '../../stores/sessionStore';
+import { useSessionStore } from '../../stores/account/sessionStore';
 
 let user;
 

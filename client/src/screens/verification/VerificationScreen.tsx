@@ -6,7 +6,7 @@ import { VerificationFailed } from '../../components/verification/VerificationFa
 import { VerificationIntro } from '../../components/verification/VerificationIntro';
 import { VerificationPassed } from '../../components/verification/VerificationPassed';
 import { VerificationProgress } from '../../components/verification/VerificationProgress';
-import { useVerification } from '../../hooks/useVerification';
+import { useVerification } from '../../hooks/verification/useVerification';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function VerificationScreen({ navigation }: ScreenProps<'Verification'>) {

@@ -1,8 +1,8 @@
+import { hasErrorReason, SessionEndedError } from '../../core/apiErrors';
+import { callApi } from '../../core/callApi';
+import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
-import { showToast } from '../../stores/toastStore';
-import { hasErrorReason, SessionEndedError } from '../apiErrors';
-import { callApi } from '../callApi';
-import { signOut } from '../signOut';
+import { signOut } from './signOut';
 
 export async function deleteAccount(confirmation: string): Promise<void> {
   try {

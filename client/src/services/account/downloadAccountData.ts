@@ -2,10 +2,10 @@ import { idSchema, mediaKindSchema, type ApiResponse, type ExportCursor, type Ex
 import { toByteArray } from 'base64-js';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import * as z from 'zod';
-import { useAuthStore } from '../../stores/authStore';
-import { callApi } from '../callApi';
-import { createFileName } from '../media/mediaFiles';
-import { createSharedArchive, deleteSharedFiles } from './sharedArchive';
+import { useAuthStore } from '../../core/authStore';
+import { callApi } from '../../core/callApi';
+import { createFileName } from '../../stores/media/mediaCacheStore';
+import { getServices } from '../services';
 
 const mediaRecordsSchema = z.array(z.looseObject({ id: idSchema, kind: mediaKindSchema }));
 
@@ -48,8 +48,8 @@ async function addMediaFile(
 /** Writes the archive to disk one file at a time, so that memory use does not grow with the media, and shares it. */
 export async function downloadAccountData(onProgress: (progress: ExportProgress) => void): Promise<void> {
   const sections = await fetchAllSections();
-  useAuthStore.getState().sessionSignal?.addEventListener('abort', deleteSharedFiles);
-  const archive = createSharedArchive('nearlight-data.zip');
+  useAuthStore.getState().sessionSignal?.addEventListener('abort', getServices().fileSystem.deleteSharedFiles);
+  const archive = getServices().fileSystem.createSharedArchive('nearlight-data.zip');
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
     archive.append(bytes);

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
+import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
-import { showToast } from '../../stores/toastStore';
 import { getServices } from '../services';
 
 /** Opens the mail app. Shows the address instead on a phone that has none. */

@@ -1,8 +1,8 @@
 import { signInWithCustomToken } from 'firebase/auth';
+import { callApi } from '../../core/callApi';
+import { getTimeZone } from '../../core/timeZone';
 import { getLocale } from '../../locales/i18n';
-import { callApi } from '../callApi';
 import { getServices } from '../services';
-import { getTimeZone } from '../timeZone';
 
 export async function requestSignInCode(email: string): Promise<void> {
   await callApi('requestSignInCode', { email, locale: getLocale() });

@@ -1,6 +1,6 @@
 import { signInWithCustomToken } from 'firebase/auth';
-import { updatePasskeys } from '../../stores/passkeyStore';
-import { callApi } from '../callApi';
+import { callApi } from '../../core/callApi';
+import { updatePasskeys } from '../../stores/auth/passkeyStore';
 import { getServices } from '../services';
 
 export function arePasskeysSupported(): boolean {

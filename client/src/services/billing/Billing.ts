@@ -1,5 +1,5 @@
 import type { ProductId, StoreName, StoreTransaction } from '@nearlight/common';
-import type { Unsubscribe } from '../subscriptions';
+import type { Unsubscribe } from '../../core/subscriptions';
 
 export interface StoreProduct {
   productId: ProductId;

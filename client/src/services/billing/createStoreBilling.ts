@@ -1,8 +1,8 @@
 import { isSubscriptionProduct, productIdSchema, type StoreName, type StoreTransaction } from '@nearlight/common';
 import type { NativeTransaction, StoreBillingModule } from '../../../modules/store-billing';
-import { subscribeToResume } from '../../stores/deviceStore';
-import { logError } from '../logError';
-import { combineSubscriptions } from '../subscriptions';
+import { subscribeToResume } from '../../core/deviceStore';
+import { logError } from '../../core/logError';
+import { combineSubscriptions } from '../../core/subscriptions';
 import type { Billing } from './Billing';
 
 const SUBSCRIPTION_IDS = productIdSchema.options.filter(isSubscriptionProduct);

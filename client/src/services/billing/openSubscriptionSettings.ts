@@ -1,7 +1,7 @@
 import type { StoreName } from '@nearlight/common';
 import { Linking } from 'react-native';
+import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
-import { showToast } from '../../stores/toastStore';
 
 const MANAGEMENT_URLS: Record<StoreName, string> = {
   appStore: 'https://apps.apple.com/account/subscriptions',

@@ -1,8 +1,8 @@
 import type { ProductId } from '@nearlight/common';
+import { getUserId, useAuthStore } from '../../core/authStore';
+import { logError } from '../../core/logError';
 import { i18n } from '../../locales/i18n';
-import { getUserId, useAuthStore } from '../../stores/authStore';
-import { setPurchaseProgress, usePurchaseStore } from '../../stores/purchaseStore';
-import { logError } from '../logError';
+import { setPurchaseProgress, usePurchaseStore } from '../../stores/billing/purchaseStore';
 import type { Billing } from './Billing';
 import { queuePurchaseSync, syncTransaction } from './purchaseSync';
 

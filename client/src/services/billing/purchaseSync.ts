@@ -1,16 +1,16 @@
 import { isSubscriptionProduct, storeTransactionSchema, type StoreTransaction } from '@nearlight/common';
 import * as z from 'zod';
-import { playHaptic } from '../../components/shared/haptics';
-import { getRefusalText } from '../../locales/errorText';
+import { callApi } from '../../core/callApi';
+import { getRejectionText } from '../../core/errorText';
+import { playHaptic } from '../../core/haptics';
+import { logError } from '../../core/logError';
+import { createOutbox } from '../../core/outbox';
+import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
+import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
 import { getProductName } from '../../locales/productName';
-import { createOutbox } from '../../stores/outbox';
-import { setPurchaseProgress, usePurchaseStore } from '../../stores/purchaseStore';
-import { showToast } from '../../stores/toastStore';
-import { callApi } from '../callApi';
-import { logError } from '../logError';
+import { setPurchaseProgress, usePurchaseStore } from '../../stores/billing/purchaseStore';
 import { getServices } from '../services';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
 
 const unsyncedPurchaseSchema = z.object({
   transaction: storeTransactionSchema,
@@ -80,9 +80,9 @@ export const purchaseOutbox = createOutbox<UnsyncedPurchase>({
   },
 
   // The transaction stays unfinished, so the store offers it again, to the account that bought it too.
-  onRefused({ id, payload }, refusal) {
+  onRejected({ id, payload }, rejection) {
     purchaseOutbox.remove(id);
-    reportFailure(payload, getRefusalText(refusal));
+    reportFailure(payload, getRejectionText(rejection));
   },
 });
 

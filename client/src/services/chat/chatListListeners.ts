@@ -1,11 +1,6 @@
 import { CHAT_PAGE_SIZE, chatSummarySchema, type ChatSummary } from '@nearlight/common';
 import { collection, limit, orderBy, query, where, type FirestoreError } from 'firebase/firestore';
-import { useChatListStore } from '../../stores/chatListStore';
-import { removeConversation } from '../../stores/conversationStore';
-import { subscribeToResume } from '../../stores/deviceStore';
-import { markDraftUndeliverable } from '../../stores/draftStore';
-import { isAnyUserAvailableAgain, useProfileCardStore } from '../../stores/profileCardStore';
-import { getServices } from '../services';
+import { subscribeToResume } from '../../core/deviceStore';
 import {
   combineSubscriptions,
   isErrorCleared,
@@ -13,7 +8,12 @@ import {
   subscribeToQuery,
   subscribeWithRestart,
   type Unsubscribe,
-} from '../subscriptions';
+} from '../../core/subscriptions';
+import { useChatListStore } from '../../stores/chat/chatListStore';
+import { removeConversation } from '../../stores/chat/conversationStore';
+import { markDraftUndeliverable } from '../../stores/chat/draftStore';
+import { isAnyUserAvailableAgain, useProfileCardStore } from '../../stores/profile/profileCardStore';
+import { getServices } from '../services';
 
 /** The badge shows "99+" from here on. */
 const MAX_UNREAD_CHAT_COUNT = 100;

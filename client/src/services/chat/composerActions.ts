@@ -1,8 +1,9 @@
 import { normalizeText, validateText } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
-import { selectDraft, updateDraft, useDraftStore } from '../../stores/draftStore';
+import { selectDraft, updateDraft, useDraftStore } from '../../stores/chat/draftStore';
+import { createFileName } from '../../stores/media/mediaCacheStore';
 import type { EncodedImage } from '../media/encodeImage';
-import { createFileName, unsentFiles } from '../media/mediaFiles';
+import { unsentFiles } from '../media/mediaFiles';
 import { messageOutbox } from './messageOutbox';
 import type { ChatAddress, MessageEntry } from './queuedMessage';
 
@@ -31,8 +32,8 @@ export async function sendImage(address: ChatAddress, { bytes, width, height }: 
   messageOutbox.enqueue({ ...address, kind: 'image', fileName, width, height, mediaKey: null });
 }
 
-/** Moves the text of a refused message back into the composer, before anything typed since. */
-export function editRefusedMessage({ id, payload }: MessageEntry): void {
+/** Moves the text of a rejected message back into the composer, before anything typed since. */
+export function editRejectedMessage({ id, payload }: MessageEntry): void {
   if (payload.kind !== 'text') return;
   const text = [payload.body, getDraft(payload.recipientId).text].filter(Boolean).join('\n');
   updateDraft(payload.recipientId, { text });

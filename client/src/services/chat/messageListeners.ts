@@ -8,9 +8,9 @@ import {
   startAfter,
   type FirestoreError,
 } from 'firebase/firestore';
-import { getConversation, storeMessages } from '../../stores/conversationStore';
+import { parseDocument, subscribeToQuery, type Unsubscribe } from '../../core/subscriptions';
+import { getConversation, storeMessages } from '../../stores/chat/conversationStore';
 import { getServices } from '../services';
-import { parseDocument, subscribeToQuery, type Unsubscribe } from '../subscriptions';
 
 function queryNewestPage(chatId: string) {
   const messages = collection(getServices().firestore, 'chats', chatId, 'messages');

@@ -1,13 +1,13 @@
 import { ApiError, type Message } from '@nearlight/common';
-import { removeUserFromCaches } from '../../stores/accountStore';
-import { getConversation, storeMessages } from '../../stores/conversationStore';
-import { createOutbox } from '../../stores/outbox';
-import { useUploadProgressStore } from '../../stores/uploadProgressStore';
-import { hasErrorReason } from '../apiErrors';
-import { callApi } from '../callApi';
-import { logError } from '../logError';
-import { cacheMedia } from '../media/messageMedia';
+import { removeUserFromCaches } from '../../core/accountStore';
+import { hasErrorReason } from '../../core/apiErrors';
+import { callApi } from '../../core/callApi';
+import { logError } from '../../core/logError';
+import { createOutbox } from '../../core/outbox';
+import { getConversation, storeMessages } from '../../stores/chat/conversationStore';
+import { useUploadProgressStore } from '../../stores/media/uploadProgressStore';
 import { unsentFiles } from '../media/mediaFiles';
+import { cacheMedia } from '../media/messageMedia';
 import { getServices } from '../services';
 import { queuedMessageSchema, type MessageEntry, type QueuedMessage } from './queuedMessage';
 
@@ -74,7 +74,7 @@ export const messageOutbox = createOutbox({
   payloadSchema: queuedMessageSchema,
   send: sendEntry,
   getOrderKey: ({ chatId }) => chatId,
-  onRefused: ({ payload }, { reason }) => {
+  onRejected: ({ payload }, { reason }) => {
     if (reason === 'userUnavailable') removeUserFromCaches(payload.recipientId);
   },
 });

@@ -1,7 +1,7 @@
 import { countSchema, idSchema } from '@nearlight/common';
 import * as z from 'zod';
-import { recordingSchema } from '../../stores/draftStore';
-import type { OutboxEntry } from '../outboxProcessor';
+import type { OutboxEntry } from '../../core/outboxProcessor';
+import { recordingSchema } from '../../stores/chat/draftStore';
 
 const addressSchema = z.object({ chatId: idSchema, recipientId: idSchema });
 

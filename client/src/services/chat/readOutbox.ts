@@ -1,7 +1,7 @@
 import { endpoints } from '@nearlight/common';
-import { useChatListStore } from '../../stores/chatListStore';
-import { createOutbox } from '../../stores/outbox';
-import { callApi } from '../callApi';
+import { callApi } from '../../core/callApi';
+import { createOutbox } from '../../core/outbox';
+import { useChatListStore } from '../../stores/chat/chatListStore';
 
 export const readOutbox = createOutbox({
   name: 'readOutbox',
@@ -9,7 +9,7 @@ export const readOutbox = createOutbox({
   send: ({ id, payload }) => callApi('markChatRead', payload, { requestId: id }),
   getOrderKey: ({ chatId }) => chatId,
   // The chat has closed, which leaves nothing to mark.
-  onRefused: ({ id }) => readOutbox.remove(id),
+  onRejected: ({ id }) => readOutbox.remove(id),
 });
 
 /** Records that the messages up to `sequence` have been on screen. */

@@ -1,6 +1,6 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { Platform } from 'react-native';
-import { logError } from '../logError';
+import { logError } from '../../core/logError';
 
 /** The session becomes active, and pauses other apps' audio, when a player or recorder starts. */
 export function configureAudioSession(purpose: 'playback' | 'recording'): Promise<void> {

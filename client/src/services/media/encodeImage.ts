@@ -1,6 +1,6 @@
 import { ApiError, MAX_IMAGE_SIDE, MAX_MEDIA_BYTE_COUNT } from '@nearlight/common';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { deleteTemporaryFile, readTemporaryFile } from './fileSystem';
+import { getServices } from '../services';
 
 const JPEG_QUALITY = 0.75;
 
@@ -26,8 +26,8 @@ async function renderJpeg(uri: string, maxSide: number): Promise<EncodedImage> {
   image.release();
   context.release();
 
-  const bytes = await readTemporaryFile(jpegUri);
-  deleteTemporaryFile(jpegUri);
+  const bytes = await getServices().fileSystem.readTemporaryFile(jpegUri);
+  getServices().fileSystem.deleteTemporaryFile(jpegUri);
   return { bytes, width, height };
 }
 

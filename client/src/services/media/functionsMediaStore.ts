@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@nearlight/common';
 import { fromByteArray } from 'base64-js';
-import { callApi } from '../callApi';
+import { callApi } from '../../core/callApi';
 import { getServices } from '../services';
 import type { MediaStore } from './MediaStore';
 

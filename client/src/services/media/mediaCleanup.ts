@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@nearlight/common';
-import { subscribeToResume } from '../../stores/deviceStore';
-import { useDraftStore } from '../../stores/draftStore';
-import { removeExpiredCacheEntries, useMediaCacheStore } from '../../stores/mediaCacheStore';
+import { subscribeToResume } from '../../core/deviceStore';
+import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
+import { useDraftStore } from '../../stores/chat/draftStore';
+import { removeExpiredCacheEntries, useMediaCacheStore } from '../../stores/media/mediaCacheStore';
 import { messageOutbox } from '../chat/messageOutbox';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
-import type { FileDirectory } from './FileDirectory';
+import type { FileDirectory } from './FileSystem';
 import { cachedFiles, deleteFiles, unsentFiles } from './mediaFiles';
 
 function listUnsentFileNames(): string[] {

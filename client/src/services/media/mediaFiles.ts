@@ -1,17 +1,24 @@
-import { logError } from '../logError';
-import type { FileDirectory } from './FileDirectory';
-import { openFileDirectory } from './fileSystem';
+import { logError } from '../../core/logError';
+import { getServices } from '../services';
+import type { FileDirectory } from './FileSystem';
+
+/** Opens the directory at each use, since createApp receives the file system after this module has loaded. */
+function openFileDirectory(location: 'document' | 'cache', directoryName: string): FileDirectory {
+  const getDirectory = () => getServices().fileSystem.openDirectory(location, directoryName);
+  return {
+    write: (name, bytes) => getDirectory().write(name, bytes),
+    read: (name) => getDirectory().read(name),
+    getUri: (name) => getDirectory().getUri(name),
+    list: () => getDirectory().list(),
+    delete: (name) => getDirectory().delete(name),
+  };
+}
 
 /** Images and recordings that have not been sent yet. They must survive until then. */
 export const unsentFiles = openFileDirectory('document', 'unsent-media');
 
 /** Copies of messages' media, which can be downloaded again. */
 export const cachedFiles = openFileDirectory('cache', 'message-media');
-
-/** iOS chooses an audio decoder by the extension. */
-export function createFileName(id: string, kind: string): string {
-  return `${id}.${kind === 'voice' ? 'm4a' : 'jpg'}`;
-}
 
 /** A failure is logged: the next launch deletes what is left. */
 export async function deleteFiles(directory: FileDirectory, shouldDelete: (name: string) => boolean): Promise<void> {

@@ -1,11 +1,11 @@
 import { ApiError, MINUTE_MS, type Message } from '@nearlight/common';
 import axios, { isAxiosError, isCancel } from 'axios';
-import { useAuthStore } from '../../stores/authStore';
-import { storeMessages } from '../../stores/conversationStore';
-import { addCacheEntry } from '../../stores/mediaCacheStore';
-import { NetworkError, SessionEndedError } from '../apiErrors';
+import { NetworkError, SessionEndedError } from '../../core/apiErrors';
+import { useAuthStore } from '../../core/authStore';
+import { storeMessages } from '../../stores/chat/conversationStore';
+import { addCacheEntry, createFileName } from '../../stores/media/mediaCacheStore';
 import { getServices } from '../services';
-import { cachedFiles, createFileName } from './mediaFiles';
+import { cachedFiles } from './mediaFiles';
 
 const DOWNLOAD_TIMEOUT_MS = MINUTE_MS;
 

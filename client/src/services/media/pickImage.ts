@@ -1,9 +1,9 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { getServices } from '../services';
 import { encodeImage, type EncodedImage } from './encodeImage';
-import { deleteTemporaryFile } from './fileSystem';
 
-// iOS returns the image while its picker is still animating out, and can refuse to present a sheet during that.
+// iOS returns the image while its picker is still animating out, and can reject to present a sheet during that.
 const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 500 : 0;
 
 /** Opens the system's picker, which needs no permission. Returns null when the user cancels. */
@@ -16,6 +16,6 @@ export async function pickImage(): Promise<EncodedImage | null> {
     return image;
   } finally {
     // The picker's copy still holds the photo's location.
-    deleteTemporaryFile(uri);
+    getServices().fileSystem.deleteTemporaryFile(uri);
   }
 }

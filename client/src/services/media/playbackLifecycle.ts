@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
-import { logError } from '../logError';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { logError } from '../../core/logError';
+import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
 import { stopPlayback, usePlaybackStore } from './voicePlayer';
 
 const KEEP_AWAKE_TAG = 'voicePlayback';

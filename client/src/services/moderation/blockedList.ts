@@ -10,9 +10,9 @@ import {
   where,
   type FirestoreError,
 } from 'firebase/firestore';
-import { useBlockStore } from '../../stores/blockStore';
+import { parseDocument, subscribeToQuery, type Unsubscribe } from '../../core/subscriptions';
+import { useBlockStore } from '../../stores/moderation/blockStore';
 import { getServices } from '../services';
-import { parseDocument, subscribeToQuery, type Unsubscribe } from '../subscriptions';
 
 function createPageQuery(blockerId: string) {
   return query(

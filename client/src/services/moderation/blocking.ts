@@ -1,15 +1,15 @@
 import { idSchema } from '@nearlight/common';
 import { StackActions } from '@react-navigation/native';
 import * as z from 'zod';
-import { getRefusalText } from '../../locales/errorText';
+import { removeUserFromCaches } from '../../core/accountStore';
+import { callApi } from '../../core/callApi';
+import { getRejectionText } from '../../core/errorText';
+import { createOutbox } from '../../core/outbox';
+import { showToast } from '../../core/toastStore';
 import { navigationRef } from '../../navigation/navigationRef';
-import { removeUserFromCaches } from '../../stores/accountStore';
-import { createOutbox } from '../../stores/outbox';
-import { requestProfileCards } from '../../stores/profileCardStore';
-import type { SafetyTarget } from '../../stores/safetySheetStore';
-import { showToast } from '../../stores/toastStore';
-import { callApi } from '../callApi';
-import { discardUnsentItems } from '../discardUnsentItems';
+import type { SafetyTarget } from '../../stores/moderation/safetySheetStore';
+import { requestProfileCards } from '../../stores/profile/profileCardStore';
+import { discardUnsentItems } from './discardUnsentItems';
 
 export const blockOutbox = createOutbox({
   name: 'blockOutbox',
@@ -21,10 +21,10 @@ export const blockOutbox = createOutbox({
     removeUserFromCaches(userId);
   },
 
-  onRefused({ id, payload }, refusal) {
+  onRejected({ id, payload }, rejection) {
     blockOutbox.remove(id);
     requestProfileCards([payload.userId], 0);
-    showToast(getRefusalText(refusal), { tone: 'error' });
+    showToast(getRejectionText(rejection), { tone: 'error' });
   },
 });
 

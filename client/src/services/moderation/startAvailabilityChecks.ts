@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand';
-import { useChatListStore } from '../../stores/chatListStore';
-import { useNotificationStore } from '../../stores/notificationStore';
-import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
-import { usePulseStore } from '../../stores/pulseStore';
-import { useSparksStore } from '../../stores/sparksStore';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
+import { useChatListStore } from '../../stores/chat/chatListStore';
+import { useNotificationStore } from '../../stores/notifications/notificationStore';
+import { requestProfileCards, useProfileCardStore } from '../../stores/profile/profileCardStore';
+import { usePulseStore } from '../../stores/pulse/pulseStore';
+import { useSparksStore } from '../../stores/sparks/sparksStore';
 
 function watchUserIds<State>(
   store: StoreApi<State>,

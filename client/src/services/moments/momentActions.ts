@@ -1,15 +1,15 @@
 import { randomUUID } from 'expo-crypto';
+import { hasErrorReason } from '../../core/apiErrors';
+import { assertValidText } from '../../core/assertValidText';
+import { callApi } from '../../core/callApi';
 import {
   setMomentDraft,
   setReplyDraft,
   useMomentDraftStore,
   useMomentFeedStore,
   useOwnMomentsStore,
-} from '../../stores/momentsStore';
-import { requestProfileCards } from '../../stores/profileCardStore';
-import { hasErrorReason } from '../apiErrors';
-import { assertValidText } from '../assertValidText';
-import { callApi } from '../callApi';
+} from '../../stores/moments/momentsStore';
+import { requestProfileCards } from '../../stores/profile/profileCardStore';
 import { removeMomentFromCaches } from './momentRemoval';
 
 function prependOnce<Moment extends { id: string }>(moments: Moment[], newMoment: Moment): Moment[] {

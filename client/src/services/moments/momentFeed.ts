@@ -1,6 +1,6 @@
 import { MINUTE_MS, type FeedMoment, type MomentsCursor } from '@nearlight/common';
-import { IDLE_REQUEST, omitExpired, useMomentFeedStore } from '../../stores/momentsStore';
-import { callApi } from '../callApi';
+import { callApi } from '../../core/callApi';
+import { IDLE_REQUEST, omitExpired, useMomentFeedStore } from '../../stores/moments/momentsStore';
 import { fetchForRevision } from './fetchForRevision';
 
 const FEED_MAX_AGE_MS = MINUTE_MS;

@@ -1,8 +1,8 @@
 import { DAY_MS, isUnexpired } from '@nearlight/common';
-import { previewLookup, replyLookup } from '../../stores/momentLookups';
-import { useMomentFeedStore, useOwnMomentsStore } from '../../stores/momentsStore';
-import { subscribeToResume } from '../../stores/deviceStore';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { subscribeToResume } from '../../core/deviceStore';
+import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
+import { previewLookup, replyLookup } from '../../stores/moments/momentLookups';
+import { useMomentFeedStore, useOwnMomentsStore } from '../../stores/moments/momentsStore';
 
 /** Removes a Moment, with its replies, from every store and its saved copy. */
 export function removeMomentFromCaches(momentId: string): void {

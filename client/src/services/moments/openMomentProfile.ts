@@ -1,7 +1,7 @@
 import type { DistanceBand, MomentPreview, ProfileCard } from '@nearlight/common';
 import { navigationRef } from '../../navigation/navigationRef';
-import { previewLookup } from '../../stores/momentLookups';
-import { requestProfileCards, storeProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
+import { previewLookup } from '../../stores/moments/momentLookups';
+import { requestProfileCards, storeProfileCards, useProfileCardStore } from '../../stores/profile/profileCardStore';
 
 /** Opens the profile of a Moment's author or of a reply's sender. It renders from what the list already holds. */
 export function openMomentProfile(card: ProfileCard, band: DistanceBand | null, moment: MomentPreview): void {

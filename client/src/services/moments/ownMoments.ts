@@ -1,8 +1,8 @@
 import { MINUTE_MS, type AppNotification } from '@nearlight/common';
-import { IDLE_REQUEST, omitExpired, useOwnMomentsStore } from '../../stores/momentsStore';
-import { useNotificationStore } from '../../stores/notificationStore';
-import { callApi } from '../callApi';
-import type { Unsubscribe } from '../subscriptions';
+import { callApi } from '../../core/callApi';
+import type { Unsubscribe } from '../../core/subscriptions';
+import { IDLE_REQUEST, omitExpired, useOwnMomentsStore } from '../../stores/moments/momentsStore';
+import { useNotificationStore } from '../../stores/notifications/notificationStore';
 import { fetchForRevision } from './fetchForRevision';
 
 /** A failure is stored, and the Moments stay as they were. */

@@ -1,11 +1,8 @@
 import { notificationSchema, type AppNotification } from '@nearlight/common';
 import { collection, doc, limit, orderBy, query, updateDoc, type FirestoreError } from 'firebase/firestore';
-import { getUserId } from '../../stores/authStore';
-import { selectIsOffline, subscribeToResume, useDeviceStore } from '../../stores/deviceStore';
-import { retryNotifications, useNotificationStore } from '../../stores/notificationStore';
-import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
-import { logError } from '../logError';
-import { getServices } from '../services';
+import { getUserId } from '../../core/authStore';
+import { selectIsOffline, subscribeToResume, useDeviceStore } from '../../core/deviceStore';
+import { logError } from '../../core/logError';
 import {
   combineSubscriptions,
   isErrorCleared,
@@ -13,7 +10,10 @@ import {
   subscribeToQuery,
   subscribeWithRestart,
   type Unsubscribe,
-} from '../subscriptions';
+} from '../../core/subscriptions';
+import { retryNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
+import { requestProfileCards, useProfileCardStore } from '../../stores/profile/profileCardStore';
+import { getServices } from '../services';
 
 function getNotificationCollection(userId: string) {
   return collection(getServices().firestore, 'users', userId, 'notifications');

@@ -1,7 +1,7 @@
 import { NOTIFICATION_PREFERENCE_KEYS, type NotificationKind } from '@nearlight/common';
-import { updatePreferences } from '../../stores/preferencesOutbox';
-import { usePushStore } from '../../stores/pushStore';
-import { requestPushPermission } from '../push/pushRegistration';
+import { updatePreferences } from '../../stores/account/preferencesOutbox';
+import { usePushStore } from '../../stores/notifications/pushStore';
+import { requestPushPermission } from './pushRegistration';
 
 /** Turning a kind on also shows the system's permission prompt, if that is still possible. */
 export function setNotificationKindEnabled(kind: NotificationKind, isEnabled: boolean): void {

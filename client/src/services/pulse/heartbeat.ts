@@ -1,9 +1,9 @@
 import { HEARTBEAT_INTERVAL_MS, SECOND_MS } from '@nearlight/common';
-import { subscribeToResume, useDeviceStore } from '../../stores/deviceStore';
-import { useLocationStore } from '../../stores/locationStore';
-import { callApi } from '../callApi';
-import { logUnexpectedError } from '../logError';
-import { combineSubscriptions, type Unsubscribe } from '../subscriptions';
+import { callApi } from '../../core/callApi';
+import { subscribeToResume, useDeviceStore } from '../../core/deviceStore';
+import { logUnexpectedError } from '../../core/logError';
+import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
+import { useLocationStore } from '../../stores/pulse/locationStore';
 import { enqueuePresenceRequest } from './presenceQueue';
 
 /** Queues the heartbeat behind the visible screen's search, whose latency the user notices. */

@@ -1,5 +1,5 @@
-import { useAuthStore } from '../../stores/authStore';
-import { SessionEndedError } from '../apiErrors';
+import { SessionEndedError } from '../../core/apiErrors';
+import { useAuthStore } from '../../core/authStore';
 
 let lastRequest: Promise<unknown> = Promise.resolve();
 

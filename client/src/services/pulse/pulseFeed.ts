@@ -7,12 +7,12 @@ import {
   type PulseFilters,
   type PulsePage,
 } from '@nearlight/common';
-import { subscribeToResume } from '../../stores/deviceStore';
-import { storeProfileCards } from '../../stores/profileCardStore';
-import { findPulseCard, selectNextCursor, usePulseStore } from '../../stores/pulseStore';
-import { hasErrorReason, SessionEndedError } from '../apiErrors';
-import { callApi } from '../callApi';
-import { combineSubscriptions, subscribeToDocument, type Unsubscribe } from '../subscriptions';
+import { hasErrorReason, SessionEndedError } from '../../core/apiErrors';
+import { callApi } from '../../core/callApi';
+import { subscribeToResume } from '../../core/deviceStore';
+import { combineSubscriptions, subscribeToDocument, type Unsubscribe } from '../../core/subscriptions';
+import { storeProfileCards } from '../../stores/profile/profileCardStore';
+import { findPulseCard, selectNextCursor, usePulseStore } from '../../stores/pulse/pulseStore';
 import { enqueuePresenceRequest } from './presenceQueue';
 
 const RETRY_DELAY_MS = 30 * SECOND_MS;

@@ -1,12 +1,12 @@
 import type { Spark } from '@nearlight/common';
-import { getErrorText } from '../../locales/errorText';
+import { removeUserFromCaches } from '../../core/accountStore';
+import { hasErrorReason, SessionEndedError } from '../../core/apiErrors';
+import { callApi } from '../../core/callApi';
+import { getErrorText } from '../../core/errorText';
+import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
 import { openConversation } from '../../navigation/openConversation';
-import { removeUserFromCaches } from '../../stores/accountStore';
-import { removeReceivedSpark } from '../../stores/sparksStore';
-import { showToast } from '../../stores/toastStore';
-import { hasErrorReason, SessionEndedError } from '../apiErrors';
-import { callApi } from '../callApi';
+import { removeReceivedSpark } from '../../stores/sparks/sparksStore';
 import { playBurst } from './sparkFeedback';
 
 export type SparkAnswer = 'accept' | 'decline';

@@ -1,20 +1,20 @@
 import { MINUTE_MS, type ApiResponse, type ErrorDetails, type SparkBalance } from '@nearlight/common';
-import { playHaptic } from '../../components/shared/haptics';
-import { getRefusalText } from '../../locales/errorText';
+import { removeUserFromCaches } from '../../core/accountStore';
+import { getRejectionText } from '../../core/errorText';
+import { playHaptic } from '../../core/haptics';
+import { showToast } from '../../core/toastStore';
 import { formatDuration } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 import { navigationRef } from '../../navigation/navigationRef';
 import { openConversation } from '../../navigation/openConversation';
 import { openStoreForSpark } from '../../navigation/openStore';
-import { removeUserFromCaches } from '../../stores/accountStore';
-import { selectDraft, updateDraft, useDraftStore } from '../../stores/draftStore';
-import { previewLookup } from '../../stores/momentLookups';
-import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
-import { closeUltraSheet, useSparkOverlayStore, type BurstKind } from '../../stores/sparkOverlayStore';
-import { setUltraDraft, storeServerAnswer } from '../../stores/sparksStore';
-import { showToast } from '../../stores/toastStore';
-import { isBalanceRefusal, type SparkStatus } from './sparkStatus';
-import type { OutgoingSpark } from './sparkTarget';
+import { selectDraft, updateDraft, useDraftStore } from '../../stores/chat/draftStore';
+import { previewLookup } from '../../stores/moments/momentLookups';
+import { requestProfileCards, useProfileCardStore } from '../../stores/profile/profileCardStore';
+import { closeUltraSheet, useSparkOverlayStore, type BurstKind } from '../../stores/sparks/sparkOverlayStore';
+import { setUltraDraft, storeServerResponse } from '../../stores/sparks/sparksStore';
+import type { OutgoingSpark } from '../../stores/sparks/sparkTarget';
+import { isBalanceRejection, type SparkStatus } from './sparkStatus';
 
 /** `isImmediate` is false for a Spark that waited in the outbox. Its outcome must not navigate. */
 interface FeedbackOptions {
@@ -39,7 +39,7 @@ function getRemainingText({ dailyRemaining, packBalance, ultraBalance }: SparkBa
 }
 
 function storeStatus(userId: string, status: SparkStatus, durationMs = MINUTE_MS): void {
-  storeServerAnswer(userId, { status, expiresAt: Date.now() + durationMs });
+  storeServerResponse(userId, { status, expiresAt: Date.now() + durationMs });
 }
 
 /** An Ultra Spark that ends in a chat is not sent or charged, so its message becomes the chat's draft. */
@@ -89,10 +89,10 @@ export function reportSparkOutcome(
   }
 }
 
-export function getSparkRefusalText(refusal: ErrorDetails): string {
-  return refusal.reason === 'sparkCooldown' && refusal.retryAfterMs !== undefined
-    ? i18n.t('sparks.status.cooldownMessage', { duration: formatDuration(refusal.retryAfterMs) })
-    : getRefusalText(refusal);
+export function getSparkRejectionText(rejection: ErrorDetails): string {
+  return rejection.reason === 'sparkCooldown' && rejection.retryAfterMs !== undefined
+    ? i18n.t('sparks.status.cooldownMessage', { duration: formatDuration(rejection.retryAfterMs) })
+    : getRejectionText(rejection);
 }
 
 function isProfileOpen(userId: string): boolean {
@@ -100,28 +100,28 @@ function isProfileOpen(userId: string): boolean {
   return route?.name === 'ProfileDetail' && route.params.userId === userId;
 }
 
-export function reportSparkRefusal(
+export function reportSparkRejection(
   { target: { userId }, ultraMessage }: OutgoingSpark,
-  refusal: ErrorDetails,
+  rejection: ErrorDetails,
   { isImmediate }: FeedbackOptions,
 ): void {
   const name = getRecipientName(userId);
-  const reason = getSparkRefusalText(refusal);
+  const reason = getSparkRejectionText(rejection);
   const isSheetOpen = useSparkOverlayStore.getState().ultraTarget?.userId === userId;
-  // The sheet shows this refusal beside the message.
-  if (isSheetOpen && refusal.field === 'ultraMessage') return playHaptic('error');
+  // The sheet shows this rejection beside the message.
+  if (isSheetOpen && rejection.field === 'ultraMessage') return playHaptic('error');
   closeUltraSheet(userId);
 
-  if (isImmediate && isBalanceRefusal(refusal)) return openStoreForSpark(userId, ultraMessage !== null);
-  if (refusal.reason === 'userUnavailable') removeUserFromCaches(userId);
-  if (refusal.reason === 'verificationRequired') requestProfileCards([userId], 0);
-  if (refusal.reason === 'sparkCooldown' && refusal.retryAfterMs !== undefined) {
-    storeStatus(userId, { kind: 'cooldown', endsAt: Date.now() + refusal.retryAfterMs }, refusal.retryAfterMs);
+  if (isImmediate && isBalanceRejection(rejection)) return openStoreForSpark(userId, ultraMessage !== null);
+  if (rejection.reason === 'userUnavailable') removeUserFromCaches(userId);
+  if (rejection.reason === 'verificationRequired') requestProfileCards([userId], 0);
+  if (rejection.reason === 'sparkCooldown' && rejection.retryAfterMs !== undefined) {
+    storeStatus(userId, { kind: 'cooldown', endsAt: Date.now() + rejection.retryAfterMs }, rejection.retryAfterMs);
   }
   playHaptic('error');
-  if (refusal.reason === 'userUnavailable' && isProfileOpen(userId)) {
+  if (rejection.reason === 'userUnavailable' && isProfileOpen(userId)) {
     // The profile's empty state shows the reason.
-    return showToast(i18n.t('sparks.status.refusedTitle'), { tone: 'error' });
+    return showToast(i18n.t('sparks.status.rejectedTitle'), { tone: 'error' });
   }
-  showToast(isImmediate ? reason : i18n.t('sparks.toast.refusedLater', { name, reason }), { tone: 'error' });
+  showToast(isImmediate ? reason : i18n.t('sparks.toast.rejectedLater', { name, reason }), { tone: 'error' });
 }

@@ -1,16 +1,16 @@
 import { sparkSchema, type Spark } from '@nearlight/common';
 import { collection, limit, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
-import { subscribeToResume } from '../../stores/deviceStore';
-import { requestProfileCards, useProfileCardStore } from '../../stores/profileCardStore';
-import { useSparksStore, type SparkListName } from '../../stores/sparksStore';
-import { getServices } from '../services';
+import { subscribeToResume } from '../../core/deviceStore';
 import {
   combineSubscriptions,
   logListenerError,
   subscribeToQuery,
   subscribeWithRestart,
   type Unsubscribe,
-} from '../subscriptions';
+} from '../../core/subscriptions';
+import { requestProfileCards, useProfileCardStore } from '../../stores/profile/profileCardStore';
+import { useSparksStore, type SparkListName } from '../../stores/sparks/sparksStore';
+import { getServices } from '../services';
 
 function storeSparks(listName: SparkListName, sparks: Spark[]): void {
   useSparksStore.setState(({ hasMore, queryLimits }) => ({

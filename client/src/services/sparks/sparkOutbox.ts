@@ -1,21 +1,21 @@
 import { SECOND_MS, type ErrorReason } from '@nearlight/common';
-import { createOutbox } from '../../stores/outbox';
-import { NetworkError } from '../apiErrors';
-import { callApi } from '../callApi';
-import type { OutboxEntry } from '../outboxProcessor';
-import { reportSparkOutcome, reportSparkQueued, reportSparkRefusal } from './sparkFeedback';
-import { outgoingSparkSchema, type OutgoingSpark } from './sparkTarget';
+import { NetworkError } from '../../core/apiErrors';
+import { callApi } from '../../core/callApi';
+import { createOutbox } from '../../core/outbox';
+import type { OutboxEntry } from '../../core/outboxProcessor';
+import { outgoingSparkSchema, type OutgoingSpark } from '../../stores/sparks/sparkTarget';
+import { reportSparkOutcome, reportSparkQueued, reportSparkRejection } from './sparkFeedback';
 
 const IMMEDIATE_WINDOW_MS = 15 * SECOND_MS;
 
-// The user can do nothing about these, so once they have seen the refusal the entry has no further use.
+// The user can do nothing about these, so once they have seen the rejection the entry has no further use.
 const FINAL_REASONS: ErrorReason[] = ['sparkToSelf', 'sparkCooldown', 'verificationRequired', 'sparkSplitLocked'];
 
 function isImmediateEntry({ payload, failedAttemptCount, createdAt }: OutboxEntry<OutgoingSpark>): boolean {
   return !payload.isQueuedOffline && failedAttemptCount === 0 && Date.now() - createdAt < IMMEDIATE_WINDOW_MS;
 }
 
-/** Holds at most one entry for each recipient. A refused entry waits in the inbox until it is resent or removed. */
+/** Holds at most one entry for each recipient. A rejected entry waits in the inbox until it is resent or removed. */
 export const sparkOutbox = createOutbox<OutgoingSpark>({
   name: 'sparkOutbox',
   payloadSchema: outgoingSparkSchema,
@@ -32,11 +32,11 @@ export const sparkOutbox = createOutbox<OutgoingSpark>({
     }
   },
 
-  onRefused(entry, refusal) {
+  onRejected(entry, rejection) {
     const isImmediate = isImmediateEntry(entry);
-    reportSparkRefusal(entry.payload, refusal, { isImmediate });
+    reportSparkRejection(entry.payload, rejection, { isImmediate });
     // The inbox can show no entry for an unavailable user. An Ultra message remains as its draft.
-    const isFinal = refusal.reason === 'userUnavailable' || (isImmediate && FINAL_REASONS.includes(refusal.reason));
+    const isFinal = rejection.reason === 'userUnavailable' || (isImmediate && FINAL_REASONS.includes(rejection.reason));
     if (isFinal) sparkOutbox.remove(entry.id);
   },
 });

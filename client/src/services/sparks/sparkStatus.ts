@@ -5,8 +5,8 @@ import {
   type ProfileCard,
   type Spark,
 } from '@nearlight/common';
-import type { OutboxEntry } from '../outboxProcessor';
-import type { OutgoingSpark } from './sparkTarget';
+import type { OutboxEntry } from '../../core/outboxProcessor';
+import type { OutgoingSpark } from '../../stores/sparks/sparkTarget';
 
 /** The state of the Spark flow between the signed-in user and another user. */
 export type SparkStatus =
@@ -15,10 +15,10 @@ export type SparkStatus =
   | { kind: 'pending'; isUltra: boolean; expiresAt: number | null }
   | { kind: 'chatOpen'; chatId: string }
   | { kind: 'cooldown'; endsAt: number }
-  | { kind: 'refused'; refusal: ErrorDetails; isUltra: boolean };
+  | { kind: 'rejected'; rejection: ErrorDetails; isUltra: boolean };
 
 /** The status that a sendSpark response implies. It applies until the Firestore listeners report the same. */
-export interface ServerAnswer {
+export interface ServerResponse {
   status: SparkStatus;
   expiresAt: number;
 }
@@ -31,13 +31,13 @@ export interface SparkStatusInput {
   chatId: string | null;
   lastSentSpark: Spark | undefined;
   receivedSpark: Spark | undefined;
-  serverAnswer: ServerAnswer | undefined;
+  serverResponse: ServerResponse | undefined;
   outboxEntry: OutboxEntry<OutgoingSpark> | undefined;
   isOffline: boolean;
   now: number;
 }
 
-export function isBalanceRefusal({ reason }: ErrorDetails): boolean {
+export function isBalanceRejection({ reason }: ErrorDetails): boolean {
   return reason === 'sparkBalanceEmpty' || reason === 'ultraBalanceEmpty';
 }
 
@@ -51,7 +51,7 @@ function getCooldownEnd(spark: Spark | undefined): number {
 
 /** The checks are in order of precedence. */
 export function getSparkStatus(input: SparkStatusInput): SparkStatus {
-  const { card, chatId, lastSentSpark, receivedSpark, serverAnswer, outboxEntry, now } = input;
+  const { card, chatId, lastSentSpark, receivedSpark, serverResponse, outboxEntry, now } = input;
   const cooldownEndsAt = getCooldownEnd(lastSentSpark);
 
   if (input.isSelf) return { kind: 'self' };
@@ -60,15 +60,15 @@ export function getSparkStatus(input: SparkStatusInput): SparkStatus {
   if (isPendingSpark(lastSentSpark, now)) {
     return { kind: 'pending', isUltra: lastSentSpark.ultra, expiresAt: lastSentSpark.expiresAt };
   }
-  if (outboxEntry?.refusal === null) {
+  if (outboxEntry?.rejection === null) {
     return { kind: input.isOffline || outboxEntry.failedAttemptCount > 0 ? 'queued' : 'sending' };
   }
   if (isPendingSpark(receivedSpark, now)) return { kind: 'received', spark: receivedSpark };
   if (cooldownEndsAt > now) return { kind: 'cooldown', endsAt: cooldownEndsAt };
-  if (serverAnswer !== undefined && serverAnswer.expiresAt > now) return serverAnswer.status;
+  if (serverResponse !== undefined && serverResponse.expiresAt > now) return serverResponse.status;
   if (card?.requiresVerification && !input.isViewerVerified) return { kind: 'verificationRequired' };
-  if (outboxEntry?.refusal) {
-    return { kind: 'refused', refusal: outboxEntry.refusal, isUltra: outboxEntry.payload.ultraMessage !== null };
+  if (outboxEntry?.rejection) {
+    return { kind: 'rejected', rejection: outboxEntry.rejection, isUltra: outboxEntry.payload.ultraMessage !== null };
   }
   return { kind: 'available' };
 }

@@ -1,13 +1,13 @@
-import { playHaptic } from '../../components/shared/haptics';
+import { useAuthStore } from '../../core/authStore';
+import { useDeviceStore } from '../../core/deviceStore';
+import { playHaptic } from '../../core/haptics';
+import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
-import { useAuthStore } from '../../stores/authStore';
-import { useDeviceStore } from '../../stores/deviceStore';
-import { requestProfileCards } from '../../stores/profileCardStore';
-import { useSessionStore } from '../../stores/sessionStore';
-import { showToast } from '../../stores/toastStore';
+import { useSessionStore } from '../../stores/account/sessionStore';
+import { requestProfileCards } from '../../stores/profile/profileCardStore';
+import type { SparkTarget } from '../../stores/sparks/sparkTarget';
 import { reportSparkQueued } from './sparkFeedback';
 import { findOutgoingSpark, sparkOutbox } from './sparkOutbox';
-import type { SparkTarget } from './sparkTarget';
 
 interface SubmitOptions {
   /** Makes it an Ultra Spark. */
@@ -34,7 +34,7 @@ export function submitSpark(
   }
 
   const earlierEntry = findOutgoingSpark(sparkOutbox.useStore.getState().entries, target.userId);
-  if (earlierEntry?.refusal === null) return;
+  if (earlierEntry?.rejection === null) return;
   if (earlierEntry !== undefined) sparkOutbox.remove(earlierEntry.id);
 
   // Not isServerReachable: Firestore is still reconnecting when a push's action resumes the app.
@@ -45,14 +45,14 @@ export function submitSpark(
   if (isQueuedOffline) reportSparkQueued(target.userId);
 }
 
-/** Sends the refused Spark for `userId` again, with its Moment and message. */
+/** Sends the rejected Spark for `userId` again, with its Moment and message. */
 export function resubmitSpark(userId: string): void {
   const entry = findOutgoingSpark(sparkOutbox.useStore.getState().entries, userId);
   if (entry !== undefined) submitSpark(entry.payload.target, { ultraMessage: entry.payload.ultraMessage });
 }
 
-/** Removes the refused Spark for `userId`. One that is still being sent may have reached the server, and stays. */
+/** Removes the rejected Spark for `userId`. One that is still being sent may have reached the server, and stays. */
 export function discardSpark(userId: string): void {
   const entry = findOutgoingSpark(sparkOutbox.useStore.getState().entries, userId);
-  if (entry?.refusal) sparkOutbox.remove(entry.id);
+  if (entry?.rejection) sparkOutbox.remove(entry.id);
 }

@@ -1,8 +1,8 @@
 import { HEARTBEAT_INTERVAL_MS, MINUTE_MS, type SplitPair } from '@nearlight/common';
-import { useProfileCardStore } from '../../stores/profileCardStore';
-import { useSplitStore } from '../../stores/splitStore';
-import { SessionEndedError } from '../apiErrors';
-import { callApi } from '../callApi';
+import { SessionEndedError } from '../../core/apiErrors';
+import { callApi } from '../../core/callApi';
+import { useProfileCardStore } from '../../stores/profile/profileCardStore';
+import { useSplitStore } from '../../stores/split/splitStore';
 import { enqueuePresenceRequest } from '../pulse/presenceQueue';
 
 /** The next batch is requested while this many pairs remain, so that a tap never waits for the network. */

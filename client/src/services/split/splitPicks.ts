@@ -1,14 +1,15 @@
 import { idSchema, SPLIT_UNLOCK_PICK_COUNT } from '@nearlight/common';
 import * as z from 'zod';
-import { playHaptic, showToast } from '../../components/shared';
-import { getRefusalText } from '../../locales/errorText';
+import { removeUserFromCaches } from '../../core/accountStore';
+import { isTransientError } from '../../core/apiErrors';
+import { callApi } from '../../core/callApi';
+import { getRejectionText } from '../../core/errorText';
+import { playHaptic } from '../../core/haptics';
+import { logUnexpectedError } from '../../core/logError';
+import { createOutbox } from '../../core/outbox';
+import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
-import { removeUserFromCaches } from '../../stores/accountStore';
-import { createOutbox } from '../../stores/outbox';
-import { useSplitStore } from '../../stores/splitStore';
-import { isTransientError } from '../apiErrors';
-import { callApi } from '../callApi';
-import { logUnexpectedError } from '../logError';
+import { useSplitStore } from '../../stores/split/splitStore';
 import { removeSplitPair } from './splitPairs';
 import { loadSplitUnlocks } from './splitUnlocks';
 
@@ -47,11 +48,11 @@ export const splitPickOutbox = createOutbox({
     });
   },
 
-  onRefused({ id, payload }, refusal) {
+  onRejected({ id, payload }, rejection) {
     splitPickOutbox.remove(id);
     changePickCount(payload.pickedId, -1);
-    if (refusal.reason === 'userUnavailable') removeUserFromCaches(payload.pickedId);
-    showToast(i18n.t('split.pickFailed', { reason: getRefusalText(refusal) }), { tone: 'error' });
+    if (rejection.reason === 'userUnavailable') removeUserFromCaches(payload.pickedId);
+    showToast(i18n.t('split.pickFailed', { reason: getRejectionText(rejection) }), { tone: 'error' });
   },
 });
 

@@ -1,6 +1,6 @@
-import { storeProfileCards } from '../../stores/profileCardStore';
-import { useSplitStore } from '../../stores/splitStore';
-import { callApi } from '../callApi';
+import { callApi } from '../../core/callApi';
+import { storeProfileCards } from '../../stores/profile/profileCardStore';
+import { useSplitStore } from '../../stores/split/splitStore';
 
 /** Replaces the unlocked users with the first page. */
 export async function loadSplitUnlocks(): Promise<void> {

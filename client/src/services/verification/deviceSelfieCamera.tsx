@@ -2,7 +2,7 @@ import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { encodeImage } from '../media/encodeImage';
-import { deleteTemporaryFile } from '../media/fileSystem';
+import { getServices } from '../services';
 import type { SelfieCamera, SelfiePreviewProps } from './SelfieCamera';
 
 const MAX_FRAME_SIDE = 800;
@@ -17,7 +17,7 @@ function Preview({ ref, onReady, onError }: SelfiePreviewProps) {
       try {
         return (await encodeImage(uri, MAX_FRAME_SIDE)).bytes;
       } finally {
-        deleteTemporaryFile(uri);
+        getServices().fileSystem.deleteTemporaryFile(uri);
       }
     },
   }));

@@ -1,9 +1,9 @@
 import { SECOND_MS, verificationSchema, type DepthGrid, type VerificationMethod } from '@nearlight/common';
-import { useVerificationStore, type Submission } from '../../stores/verificationStore';
-import { callApi } from '../callApi';
-import { logError } from '../logError';
+import { callApi } from '../../core/callApi';
+import { logError } from '../../core/logError';
+import { subscribeToDocument, type Unsubscribe } from '../../core/subscriptions';
+import { useVerificationStore, type Submission } from '../../stores/verification/verificationStore';
 import { getServices } from '../services';
-import { subscribeToDocument, type Unsubscribe } from '../subscriptions';
 
 /** Includes the cold start of a function that loads the face model. */
 const CHECK_TIMEOUT_MS = 60 * SECOND_MS;

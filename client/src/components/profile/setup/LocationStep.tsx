@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import { useAction } from '../../../hooks/useAction';
-import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
-import { getErrorText } from '../../../locales/errorText';
-import { requestLocationAccess } from '../../../services/location/locationTracking';
-import { logError } from '../../../services/logError';
+import { subscribeToResume } from '../../../core/deviceStore';
+import { getErrorText } from '../../../core/errorText';
+import { logError } from '../../../core/logError';
+import { useAction } from '../../../hooks/shared/useAction';
+import { useWindowSize } from '../../../hooks/shared/useWindowSize';
+import { requestLocationAccess } from '../../../services/pulse/locationTracking';
 import { getServices } from '../../../services/services';
-import { subscribeToResume } from '../../../stores/deviceStore';
-import { moveSetupStep, useProfileSetupStore } from '../../../stores/profileSetupStore';
+import { moveSetupStep, useProfileSetupStore } from '../../../stores/profile/profileSetupStore';
 import { Banner, Button, FieldError, Illustration, ListRow, RowGroup } from '../../shared';
 import { SetupStepScreen } from './SetupStepScreen';
 
@@ -25,7 +25,7 @@ async function continueIfGranted(): Promise<void> {
 
 export function LocationStep() {
   const { t } = useTranslation();
-  const isCompact = useIsCompactWindow();
+  const isCompact = useWindowSize().isShort;
   const [isDenied, setIsDenied] = useState(false);
   const request = useAction(async () => {
     if ((await requestLocationAccess()) === 'granted') moveSetupStep(1);

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../../hooks/useAction';
-import { useAge } from '../../../hooks/useAge';
-import { useUser } from '../../../hooks/useSession';
-import { callApi } from '../../../services/callApi';
-import { useProfileSetupStore } from '../../../stores/profileSetupStore';
+import { callApi } from '../../../core/callApi';
+import { playHaptic } from '../../../core/haptics';
+import { useAge } from '../../../hooks/account/useAge';
+import { useUser } from '../../../hooks/account/useSession';
+import { useAction } from '../../../hooks/shared/useAction';
+import { useProfileSetupStore } from '../../../stores/profile/profileSetupStore';
 import { LegalLink } from '../../account/LegalLink';
-import { Avatar, Button, Card, ChoiceRow, FieldError, Note, playHaptic, Text } from '../../shared';
+import { Avatar, Button, Card, ChoiceRow, FieldError, Note, Text } from '../../shared';
 import { InterestTags } from '../traitTags';
 import { SetupStepScreen } from './SetupStepScreen';
 

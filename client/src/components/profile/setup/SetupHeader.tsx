@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
-import { moveSetupStep, SETUP_STEPS, type SetupStep } from '../../../stores/profileSetupStore';
+import { moveSetupStep, SETUP_STEPS, type SetupStep } from '../../../stores/profile/profileSetupStore';
 import { SignOutSheet } from '../../account/SignOutSheet';
 import { BackButton, Button, IconButton } from '../../shared';
 

@@ -1,7 +1,7 @@
 import { INTEREST_COUNT_LIMITS } from '@nearlight/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SetupStep } from '../../../stores/profileSetupStore';
+import type { SetupStep } from '../../../stores/profile/profileSetupStore';
 import { QuestionScreen } from '../../shared';
 import { SetupHeader } from './SetupHeader';
 

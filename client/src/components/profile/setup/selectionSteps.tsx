@@ -1,6 +1,6 @@
 import { INTEREST_COUNT_LIMITS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profileSetupStore';
+import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profile/profileSetupStore';
 import { Button } from '../../shared';
 import { IntentionPicker } from '../IntentionPicker';
 import { InterestPicker } from '../InterestPicker';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../../hooks/useAction';
-import { useUser } from '../../../hooks/useSession';
-import { assertValidText } from '../../../services/assertValidText';
-import { callApi } from '../../../services/callApi';
-import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profileSetupStore';
+import { assertValidText } from '../../../core/assertValidText';
+import { callApi } from '../../../core/callApi';
+import { useUser } from '../../../hooks/account/useSession';
+import { useAction } from '../../../hooks/shared/useAction';
+import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profile/profileSetupStore';
 import { Button, Card, Note, ProfilePreview, Text } from '../../shared';
 import { BioField, NameField } from '../profileTextFields';
 import { SetupStepScreen } from './SetupStepScreen';

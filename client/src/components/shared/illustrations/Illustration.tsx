@@ -2,7 +2,7 @@ import { AVATAR_GRADIENTS } from '@nearlight/common';
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
-import { useColors } from '../../../hooks/useColors';
+import { useColors } from '../../../hooks/shared/useColors';
 import { ChatsScene, MomentsScene, NotificationsScene, PulseScene, SparksScene, SplitScene } from './featureScenes';
 import { GradientIdContext, Sparkle } from './shapes';
 import {

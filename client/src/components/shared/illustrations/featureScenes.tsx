@@ -1,5 +1,5 @@
 import { Circle, G, Path } from 'react-native-svg';
-import { useColors } from '../../../hooks/useColors';
+import { useColors } from '../../../hooks/shared/useColors';
 import { Bolt, Orb, Panel, Sparkle, TextLine, useGradientFill } from './shapes';
 
 export function PulseScene() {

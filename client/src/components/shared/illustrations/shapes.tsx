@@ -1,7 +1,7 @@
 import { AVATAR_GRADIENTS } from '@nearlight/common';
 import { createContext, use } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { useColors } from '../../../hooks/useColors';
+import { useColors } from '../../../hooks/shared/useColors';
 
 export type Hue = keyof typeof AVATAR_GRADIENTS;
 

@@ -1,5 +1,5 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { useColors } from '../../../hooks/useColors';
+import { useColors } from '../../../hooks/shared/useColors';
 import { Glyph, Orb, Panel, Sparkle, TextLine, useGradientFill } from './shapes';
 
 export function LocationScene() {

@@ -1,0 +1,49 @@
+import type { AppNotification } from '@nearlight/common';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/shallow';
+import { markAllNotificationsSeen } from '../../services/notifications/notificationListener';
+import { selectUnseenNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
+import { useIsForeground } from '../shared/useDevice';
+
+type SectionName = 'new' | 'earlier';
+
+export type NotificationListItem =
+  | { type: 'section'; id: SectionName }
+  | { type: 'prompt'; id: 'prompt' }
+  | { type: 'notification'; id: string; notification: AppNotification; isNew: boolean };
+
+const PROMPT_ITEM: NotificationListItem = { type: 'prompt', id: 'prompt' };
+
+function createSection(name: SectionName, notifications: AppNotification[]): NotificationListItem[] {
+  if (notifications.length === 0) return [];
+  const isNew = name === 'new';
+  return [
+    { type: 'section', id: name },
+    ...notifications.map(
+      (notification) => ({ type: 'notification', id: notification.id, notification, isNew }) as const,
+    ),
+  ];
+}
+
+/** Marks what is on screen as seen. Those notifications stay under "New" until the screen closes. */
+export function useNotificationSections(): NotificationListItem[] {
+  const notifications = useNotificationStore((state) => state.notifications);
+  const unseenIds = useNotificationStore(useShallow((state) => selectUnseenNotifications(state).map(({ id }) => id)));
+  const [newIds, setNewIds] = useState(new Set(unseenIds));
+  if (unseenIds.some((id) => !newIds.has(id))) setNewIds(new Set([...newIds, ...unseenIds]));
+
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  useEffect(() => {
+    if (isFocused && isForeground && unseenIds.length > 0) markAllNotificationsSeen();
+  }, [isFocused, isForeground, unseenIds]);
+
+  return useMemo(() => {
+    if (notifications.length === 0) return [];
+    const newNotifications = notifications.filter(({ id }) => newIds.has(id));
+    const earlierNotifications = notifications.filter(({ id }) => !newIds.has(id));
+    // The prompt follows what is new, so that it never pushes that off the screen.
+    return [...createSection('new', newNotifications), PROMPT_ITEM, ...createSection('earlier', earlierNotifications)];
+  }, [notifications, newIds]);
+}

@@ -1,0 +1,35 @@
+import { ApiError } from '@nearlight/common';
+import { useRef, useState } from 'react';
+import { SessionEndedError } from '../../core/apiErrors';
+import { getErrorText } from '../../core/errorText';
+import { logUnexpectedError } from '../../core/logError';
+
+/** Tracks an asynchronous action that a control starts. A call while the action is pending is ignored. */
+export function useAction<Arguments extends unknown[]>(action: (...args: Arguments) => Promise<unknown>) {
+  const [state, setState] = useState<{ isPending: boolean; error: unknown }>({ isPending: false, error: null });
+  // `state.isPending` is still false for a second tap in the same frame.
+  const isPendingRef = useRef(false);
+
+  async function executeAction(args: Arguments) {
+    isPendingRef.current = true;
+    setState({ isPending: true, error: null });
+    try {
+      await action(...args);
+      setState({ isPending: false, error: null });
+    } catch (error) {
+      // errorText names the cause of a rejection only.
+      if (!(error instanceof ApiError)) logUnexpectedError('An action failed.', error);
+      setState({ isPending: false, error: error instanceof SessionEndedError ? null : error });
+    }
+    isPendingRef.current = false;
+  }
+
+  return {
+    ...state,
+    errorText: state.error === null ? null : getErrorText(state.error),
+    run: (...args: Arguments): void => {
+      if (!isPendingRef.current) void executeAction(args);
+    },
+    clearError: () => setState((currentState) => ({ ...currentState, error: null })),
+  };
+}

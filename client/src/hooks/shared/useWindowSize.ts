@@ -1,0 +1,17 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_PHONE_WIDTH = 360;
+const MIN_REGULAR_SCALED_WIDTH = 370;
+const MIN_REGULAR_SCALED_HEIGHT = 700;
+
+export function useWindowSize() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    /** Ignores the font scale. For text whose scaling is capped. */
+    isSmallPhone: width < MIN_REGULAR_PHONE_WIDTH,
+    /** A small phone or large text: controls in one row need a compact layout. */
+    isNarrow: width / fontScale < MIN_REGULAR_SCALED_WIDTH,
+    /** A short phone or large text: illustrations and cards use their smaller size. */
+    isShort: height / fontScale < MIN_REGULAR_SCALED_HEIGHT,
+  };
+}

@@ -1,9 +1,0 @@
-import { selectIsOffline, useDeviceStore } from '../stores/deviceStore';
-
-export function useIsOffline(): boolean {
-  return useDeviceStore(selectIsOffline);
-}
-
-export function useIsForeground(): boolean {
-  return useDeviceStore((state) => state.isForeground);
-}

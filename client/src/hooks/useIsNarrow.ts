@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_REGULAR_WIDTH = 370;
-
-/** True on a small phone or with large text, where controls in one row need a compact layout. */
-export function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
-}
