@@ -137,7 +137,7 @@ describe("a caller who names another user's resource", () => {
     ['getMediaUrl', { reason: 'mediaUnavailable' }],
     ['exportMediaFile', { response: { base64: null } }],
     ['deleteMedia', { response: {} }],
-    ['deleteMoment', { reason: 'forbidden' }],
+    ['deleteMoment', { response: {} }],
     ['listMomentReplies', { response: { replies: [], nextCursor: null } }],
     ['getMomentReplies', { response: { replies: [] } }],
     ['submitVerification', { reason: 'challengeExpired' }],

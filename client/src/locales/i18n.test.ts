@@ -70,3 +70,7 @@ it('uses no variable in German that the English text lacks', () => {
 it('has no German text with a period directly after a duration or a relative time', () => {
   expect(JSON.stringify(de).match(/[^"]*\{\{(duration|time)\}\}\./g)).toBeNull();
 });
+
+it.each(['דנה', 'ليلى'])('isolates the right-to-left name %s in a sentence', (name) => {
+  expect(i18n.t('moderation.menu.block', { name, lng: 'en' })).toBe(`Block \u200e\u2068${name}\u2069`);
+});

@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs for plural keys.
 import 'intl-pluralrules';
-import { localeSchema, type Locale } from '@nearlight/common';
+import { isolateText, localeSchema, type Locale } from '@nearlight/common';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { de } from './de';
@@ -31,7 +31,9 @@ void i18n
     lng: 'en',
     fallbackLng: 'en',
     initAsync: false,
-    interpolation: { escape: (value) => value.replaceAll('{', ESCAPED_BRACE).replaceAll('$', ESCAPED_DOLLAR) },
+    interpolation: {
+      escape: (value) => isolateText(value).replaceAll('{', ESCAPED_BRACE).replaceAll('$', ESCAPED_DOLLAR),
+    },
     postProcess: 'unescapeValues',
   });
 

@@ -24,6 +24,8 @@ export const generalErrorReasons = [
   'textTooShort',
   'textTooLong',
   'textTooLarge',
+  'textWithoutLetter',
+  'textHasBadgeSymbol',
   'contentBlocked',
   'rateLimited',
   'tierRequired',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { countSchema, idSchema, timestampSchema } from '../api/primitives';
+import { storedTextSchema } from '../text';
 
 /** chats/{chatId}. Read by userA and userB while it is open. */
 export const chatSchema = z.object({
@@ -8,6 +9,8 @@ export const chatSchema = z.object({
   userA: idSchema,
   userB: idSchema,
   state: z.enum(['open', 'closed']),
+  /** True while a moderator hides the profile of either user. Nothing can be written to a paused chat. */
+  isPaused: z.boolean().default(false),
   /** The number of text messages, by sender id. */
   textCounts: z.record(z.string(), countSchema),
   /** The sequence number of the newest message; 0 in an empty chat. */
@@ -41,8 +44,16 @@ export const chatSummarySchema = z.object({
   chatId: idSchema,
   otherUserId: idSchema,
   lastMessage: z
-    .object({ id: idSchema, senderId: idSchema, sequence: countSchema, kind: messageKindSchema, preview: z.string() })
+    .object({
+      id: idSchema,
+      senderId: idSchema,
+      sequence: countSchema,
+      kind: messageKindSchema,
+      preview: storedTextSchema,
+    })
     .nullable(),
+  /** A copy of the chat's field. */
+  isPaused: z.boolean().default(false),
   unreadCount: countSchema,
   /** The sequence number of the newest message that the owner has had on screen. */
   readSequence: countSchema,

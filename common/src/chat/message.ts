@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 import { moderationStateSchema } from '../moderation/moderationState';
+import { storedTextSchema } from '../text';
 import { messageKindSchema } from './chat';
 
 export const WAVEFORM_BAR_COUNT = 28;
@@ -24,7 +25,7 @@ export const messageSchema = z.object({
   /** Lets the sender's device match the message with its outbox entry. */
   requestId: idSchema,
   kind: messageKindSchema,
-  body: z.string().nullable(),
+  body: storedTextSchema.nullable(),
   mediaKey: z.string().nullable(),
   mediaDetails: mediaDetailsSchema.nullable(),
   mediaExpiresAt: timestampSchema.nullable(),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
+import { storedNameSchema } from '../text';
 import { DAY_MS } from '../time';
 
 export const MAX_BLOCK_COUNT = 2000;
@@ -10,7 +11,7 @@ export const blockSchema = z.object({
   blockerId: idSchema,
   blockedId: idSchema,
   /** The name at the time of the block. Null once the user is suspended or deleted, or has hidden from the blocker. */
-  blockedName: z.string().nullable(),
+  blockedName: storedNameSchema.nullable(),
   createdAt: timestampSchema,
 });
 

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
 import { profileCardSchema } from '../profile/profileCard';
 import { distanceBandSchema } from '../pulse/grid';
+import { storedTextSchema } from '../text';
 import { DAY_MS } from '../time';
 
 export const MOMENT_LIFETIME_MS = 7 * DAY_MS;
@@ -12,7 +13,7 @@ export const REPLIES_PER_DAY = 30;
 export const momentPreviewSchema = z.object({
   id: idSchema,
   authorId: idSchema,
-  text: z.string(),
+  text: storedTextSchema,
   createdAt: timestampSchema,
   expiresAt: timestampSchema,
 });
@@ -24,7 +25,7 @@ export const feedMomentSchema = momentPreviewSchema.extend({
   author: profileCardSchema,
   band: distanceBandSchema,
   /** The text that the viewer replied with. */
-  viewerReply: z.string().nullable(),
+  viewerReply: storedTextSchema.nullable(),
 });
 
 export type FeedMoment = z.infer<typeof feedMomentSchema>;
@@ -34,7 +35,7 @@ export const receivedReplySchema = z.object({
   id: idSchema,
   momentId: idSchema,
   sender: profileCardSchema,
-  text: z.string(),
+  text: storedTextSchema,
   /** Fixed at creation. */
   band: distanceBandSchema.nullable(),
   createdAt: timestampSchema,

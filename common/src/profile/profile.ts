@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { idSchema } from '../api/primitives';
 import { hasFeature, type PaidFeature, type Subscription } from '../billing/tiers';
 import { moderationStateSchema } from '../moderation/moderationState';
+import { storedNameSchema, storedTextSchema } from '../text';
 import { intentionSchema, interestSchema, languageSchema, profileColourSchema } from './catalog';
 import { datingAnswersSchema } from './dating';
 
@@ -31,13 +32,15 @@ export const PAID_SETTING_FEATURES = {
 /** profiles/{userId}. Read by its owner; written only by the server. */
 export const profileSchema = paidSettingsSchema.extend({
   userId: idSchema,
-  displayName: z.string(),
-  bio: z.string(),
+  displayName: storedNameSchema,
+  bio: storedTextSchema,
   interests: z.array(interestSchema),
   intentions: z.array(intentionSchema),
   languages: z.array(languageSchema),
   ...datingAnswersSchema.shape,
   moderationState: moderationStateSchema,
+  /** True while the rewritten text of a hidden profile waits for a moderator. */
+  isRewritePending: z.boolean().optional(),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

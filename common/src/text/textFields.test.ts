@@ -13,11 +13,11 @@ describe('validateText', () => {
     ['message', 2000],
     ['reportNote', 500],
   ] as const)('%s', (field, limit) => {
-    it(`accepts ${limit} family emoji`, () => {
-      expect(validateText(FAMILY.repeat(limit), field)).toBeNull();
+    it(`accepts a letter and ${limit - 1} family emoji`, () => {
+      expect(validateText(`a${FAMILY.repeat(limit - 1)}`, field)).toBeNull();
     });
 
-    it(`refuses ${limit + 1} and names the limit`, () => {
+    it(`rejects ${limit + 1} and names the limit`, () => {
       expect(validateText(FAMILY.repeat(limit + 1), field)).toEqual({ reason: 'textTooLong', limit });
     });
   });
@@ -26,7 +26,7 @@ describe('validateText', () => {
     expect(validateText(name, 'name')).toBeNull();
   });
 
-  it.each(['   ', '\u200b\u200d\u2060', '\u3164\u3164', '\u2800 \u00a0'])('refuses the name %j as empty', (name) => {
+  it.each(['   ', '\u200b\u200d\u2060', '\u3164\u3164', '\u2800 \u00a0'])('rejects the name %j as empty', (name) => {
     expect(validateText(name, 'name')).toMatchObject({ reason: 'textEmpty' });
   });
 
@@ -42,8 +42,24 @@ describe('validateText', () => {
     expect(validateText('', 'bio')).toBeNull();
   });
 
-  it('refuses few characters that exceed 40 bytes per allowed character', () => {
-    expect(validateText(`ab${'\u0353'.repeat(700)}`, 'name')).toEqual({ reason: 'textTooLarge', limit: 30 });
+  it('rejects few characters that exceed 40 bytes per allowed character', () => {
+    // A run of leading Hangul jamo is one grapheme cluster.
+    expect(validateText(`ab${'\u1100'.repeat(700)}`, 'name')).toEqual({ reason: 'textTooLarge', limit: 30 });
+  });
+
+  it.each(['Sam ✓', 'Sam ✔️', '✅ Sam', 'Sam ☑', 'Sam 🛡️', 'Sam ⛨', 'Sam \u{1001FB}'])(
+    'rejects the badge symbol in the name %s',
+    (name) => {
+      expect(validateText(name, 'name')).toMatchObject({ reason: 'textHasBadgeSymbol' });
+    },
+  );
+
+  it.each(['123', '...', '🌻🌻', '12\u3164'])('rejects the name %j, which has no letter', (name) => {
+    expect(validateText(name, 'name')).toMatchObject({ reason: 'textWithoutLetter' });
+  });
+
+  it('accepts a tick in a message', () => {
+    expect(validateText('✅', 'message')).toBeNull();
   });
 });
 
@@ -59,6 +75,53 @@ describe('normalizeText', () => {
   it('keeps the line breaks of a message', () => {
     expect(normalizeText('one\r\ntwo', 'message')).toBe('one\ntwo');
   });
+
+  it.each([
+    ['line feeds', '\n'],
+    ['Windows line breaks', '\r\n'],
+    ['Unicode line separators', '\u2028'],
+    ['vertical tabs', '\v'],
+    ['lines of spaces', '\n \t\u00a0'],
+    ['lines of invisible letters', '\n\u3164\u2800\u200b'],
+  ])('turns 270 %s into one blank line', (_description, separator) => {
+    expect(normalizeText(`a${separator.repeat(270)}\nb`, 'moment')).toBe('a\n\nb');
+  });
+
+  it('removes invisible lines at both ends', () => {
+    expect(normalizeText('\u3164\n\u2800\na\n\u200b', 'bio')).toBe('a');
+  });
+
+  it.each([
+    ['accents', '\u0301'.repeat(500)],
+    ['marks that decompose into two', '\u0f73'.repeat(500)],
+    ['accents between control characters', '\u0301\u0000'.repeat(250)],
+  ])('keeps 8 of hundreds of %s on a letter', (_description, marks) => {
+    expect(
+      normalizeText(`ệ${marks}`, 'message')
+        .normalize('NFD')
+        .match(/\p{Mark}/gu),
+    ).toHaveLength(8);
+  });
+
+  it('counts joiners toward the 8 marks', () => {
+    expect(normalizeText(`x${'\u0353\u200d'.repeat(250)}`, 'message')).toBe(`x${'\u0353\u200d'.repeat(4)}`);
+  });
+
+  it('never passes a long run of marks to normalize()', () => {
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+    normalizeText(`a${'\u0f73'.repeat(79_000)}`, 'message');
+    const lengths = normalize.mock.contexts.map((text) => text.length);
+    normalize.mockRestore();
+
+    expect(Math.max(...lengths)).toBe(9);
+  });
+
+  it.each(['น้ำผึ้ง', 'བསྒྲུབས་སྐྱིད', 'ཧྐྵྨླྺྼྻྂ', 'लक्ष्मी', 'Nguyễn Thị Hồng', 'علی\u200cرضا', 'Mo 🏴󠁧󠁢󠁳󠁣󠁴󠁿 👩🏽‍❤️‍💋‍👨🏿'])(
+    'leaves the name %s unchanged',
+    (name) => {
+      expect(normalizeText(name, 'name')).toBe(name);
+    },
+  );
 
   it('removes control characters, unpaired surrogates and bidirectional overrides', () => {
     expect(normalizeText('a\u0000b\ud800c\u202ed', 'message')).toBe('abcd');

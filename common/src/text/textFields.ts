@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { countCharacters, removeInvisibleCharacters } from './characters';
+import { collapseBlankLines, limitCombiningMarks, removeBadgeSymbols } from './displayText';
 
 export const TEXT_LIMITS = {
   name: { minimum: 2, maximum: 30, isMultiline: false },
@@ -15,47 +16,60 @@ export const TEXT_LIMITS = {
 export type TextField = keyof typeof TEXT_LIMITS;
 
 export interface TextError {
-  reason: 'textEmpty' | 'textTooShort' | 'textTooLong' | 'textTooLarge';
+  reason: 'textEmpty' | 'textTooShort' | 'textTooLong' | 'textTooLarge' | 'textWithoutLetter' | 'textHasBadgeSymbol';
   /** The character limit of the field that the text violates. */
   limit: number;
 }
 
 const MAX_BYTES_PER_CHARACTER = 40;
 
-// Control characters, unpaired surrogates, and the bidirectional overrides that reorder surrounding text.
-const UNSAFE_CHARACTERS = /(?![\n\t])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
+// Control characters that are not white space, unpaired surrogates, and the overrides that reorder surrounding text.
+const UNSAFE_CHARACTERS = /(?![\t-\r\u0085])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
 
 /** Returns `text` as it is stored. Text without a visible character becomes the empty string. */
 export function normalizeText(text: string, field: TextField): string {
-  const safeText = text.replace(/\r\n?/g, '\n').replace(UNSAFE_CHARACTERS, '').normalize('NFC').trim();
-  if (removeInvisibleCharacters(safeText) === '') return '';
-  return TEXT_LIMITS[field].isMultiline ? safeText : safeText.replace(/\s+/g, ' ');
+  // normalize() takes quadratic time in a run of marks, so runs are limited before it. They are limited again after
+  // the decomposition, in which one mark or letter can become several marks.
+  const decomposedText = limitCombiningMarks(text.replace(UNSAFE_CHARACTERS, '')).normalize('NFD');
+  const normalizedText = collapseBlankLines(limitCombiningMarks(decomposedText).normalize('NFC'));
+  return TEXT_LIMITS[field].isMultiline ? normalizedText : normalizedText.replace(/\s+/g, ' ');
+}
+
+function findErrorReason(normalizedText: string, field: TextField): TextError['reason'] | null {
+  const { minimum, maximum } = TEXT_LIMITS[field];
+  if (normalizedText === '') return minimum > 0 ? 'textEmpty' : null;
+  if (countCharacters(normalizedText) > maximum) return 'textTooLong';
+  if (new TextEncoder().encode(normalizedText).length > maximum * MAX_BYTES_PER_CHARACTER) return 'textTooLarge';
+  if (field !== 'name') return null;
+
+  const visibleText = removeInvisibleCharacters(normalizedText);
+  if (removeBadgeSymbols(visibleText) !== visibleText) return 'textHasBadgeSymbol';
+  if (countCharacters(visibleText) < minimum) return 'textTooShort';
+  return /\p{Letter}/u.test(visibleText) ? null : 'textWithoutLetter';
+}
+
+function parseText(text: string, field: TextField): { normalizedText: string; error: TextError | null } {
+  const { minimum, maximum } = TEXT_LIMITS[field];
+  // Rejects oversized input before the cost of normalization and segmentation.
+  if (text.length > maximum * MAX_BYTES_PER_CHARACTER) {
+    return { normalizedText: '', error: { reason: 'textTooLong', limit: maximum } };
+  }
+  const normalizedText = normalizeText(text, field);
+  const reason = findErrorReason(normalizedText, field);
+  const limit = reason === 'textEmpty' || reason === 'textTooShort' ? minimum : maximum;
+  return { normalizedText, error: reason === null ? null : { reason, limit } };
 }
 
 /** Checks `text`, as typed, against the limits of `field`. Returns null when it is valid. */
 export function validateText(text: string, field: TextField): TextError | null {
-  const { minimum, maximum } = TEXT_LIMITS[field];
-  const maximumByteCount = maximum * MAX_BYTES_PER_CHARACTER;
-  // Rejects oversized input before the cost of normalization and segmentation.
-  if (text.length > maximumByteCount) return { reason: 'textTooLong', limit: maximum };
-
-  const normalizedText = normalizeText(text, field);
-  if (normalizedText === '' && minimum > 0) return { reason: 'textEmpty', limit: minimum };
-  if (countCharacters(removeInvisibleCharacters(normalizedText)) < minimum) {
-    return { reason: 'textTooShort', limit: minimum };
-  }
-  if (countCharacters(normalizedText) > maximum) return { reason: 'textTooLong', limit: maximum };
-  if (new TextEncoder().encode(normalizedText).length > maximumByteCount) {
-    return { reason: 'textTooLarge', limit: maximum };
-  }
-  return null;
+  return parseText(text, field).error;
 }
 
 /** Validates and normalizes a request field. The issue's `params` carry the TextError. */
 export function createTextSchema(field: TextField) {
   return z.string().transform((text, context) => {
-    const error = validateText(text, field);
-    if (error === null) return normalizeText(text, field);
+    const { normalizedText, error } = parseText(text, field);
+    if (error === null) return normalizedText;
     context.addIssue({
       code: 'custom',
       message: `${error.reason}: field=${field}, limit=${error.limit}`,

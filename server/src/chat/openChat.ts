@@ -48,6 +48,7 @@ export function openChat(
     userA: fromId,
     userB: toId,
     state: 'open',
+    isPaused: false,
     textCounts: { [fromId]: 0, [toId]: 0 },
     lastSequence,
     sparkId,
@@ -57,7 +58,7 @@ export function openChat(
   });
 
   const lastMessage = message && createLastMessage(message);
-  const summary = { chatId, lastMessage, unreadCount: 0, readSequence: lastSequence, updatedAt: now };
+  const summary = { chatId, lastMessage, isPaused: false, unreadCount: 0, readSequence: lastSequence, updatedAt: now };
   transaction.create(getChatSummaries(database, fromId).doc(chatId), { ...summary, otherUserId: toId });
   transaction.create(getChatSummaries(database, toId).doc(chatId), { ...summary, otherUserId: fromId });
 

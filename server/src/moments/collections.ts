@@ -4,6 +4,7 @@ import {
   isUnexpired,
   moderationStateSchema,
   momentPreviewSchema,
+  storedTextSchema,
   timestampSchema,
   type ReplyKey,
 } from '@nearlight/common';
@@ -30,7 +31,7 @@ const momentReplySchema = z.object({
   senderId: idSchema,
   /** The Moment's author. */
   recipientId: idSchema,
-  text: z.string(),
+  text: storedTextSchema,
   band: distanceBandSchema.nullable(),
   tieBreaker: tieBreakerSchema,
   moderationState: moderationStateSchema,

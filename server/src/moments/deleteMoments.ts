@@ -1,4 +1,4 @@
-import { ApiError, formatTargetKey, type ParsedRequest } from '@nearlight/common';
+import { formatTargetKey, type ParsedRequest } from '@nearlight/common';
 import type { Query } from 'firebase-admin/firestore';
 import { writeInBatches } from '../core/batches';
 import type { RequestContext, ServerContext } from '../core/context';
@@ -17,16 +17,13 @@ export function deleteContent<Content extends Moment | MomentReply>(
   });
 }
 
+/** Another user's Moment counts as one that does not exist. */
 export async function deleteMoment(
   { database, userId }: RequestContext,
   { momentId }: ParsedRequest<'deleteMoment'>,
 ): Promise<void> {
-  const moment = (await getMoments(database).doc(momentId).get()).data();
-  if (moment !== undefined && moment.authorId !== userId) {
-    throw new ApiError('forbidden', `User ${userId} is not the author of Moment ${momentId}.`);
-  }
   // The Moment goes first, so that no reply can follow. A retried request deletes the replies that remain.
-  await deleteContent(getMoments(database).where('id', '==', momentId), 'moment');
+  await deleteContent(getMoments(database).where('id', '==', momentId).where('authorId', '==', userId), 'moment');
   await deleteContent(
     getReplies(database).where('momentId', '==', momentId).where('recipientId', '==', userId),
     'momentReply',

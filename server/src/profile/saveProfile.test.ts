@@ -58,12 +58,12 @@ it('keeps a hidden profile hidden when its text is saved unchanged', async () =>
   expect(await getProfile(user.id)).toMatchObject({ moderationState: 'hidden' });
 });
 
-it('queues a hidden profile again when its text is rewritten', async () => {
+it('keeps a hidden profile hidden when its text is rewritten', async () => {
   const user = await createUser({ profile: { ...PROFILE_FIELDS, moderationState: 'hidden' } });
 
   await saveProfile(user, { bio: 'Something new' });
 
-  expect(await getProfile(user.id)).toMatchObject({ moderationState: 'pending' });
+  expect(await getProfile(user.id)).toMatchObject({ moderationState: 'hidden', isRewritePending: true });
 });
 
 it('stores a name without surrounding spaces or line breaks', async () => {

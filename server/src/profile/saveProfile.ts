@@ -1,19 +1,10 @@
-import { ApiError, type ModerationState, type ParsedRequest } from '@nearlight/common';
+import { ApiError, type ParsedRequest } from '@nearlight/common';
 import { getUsers } from '../account/collections';
 import { getCurrentUser } from '../account/getCurrentUser';
 import type { RequestContext } from '../core/context';
-import { checkText } from '../moderation/checkText';
-import { queuePendingContent } from '../moderation/pendingContent';
+import { moderateProfileChange, moderateProfileText } from '../moderation/moderateProfile';
 import { applyProfileChanges } from './applyProfileChanges';
 import { getProfiles } from './collections';
-
-function moderateProfileText(
-  context: RequestContext,
-  { displayName = '', bio = '' }: ParsedRequest<'checkProfileText'>,
-): ModerationState {
-  const states = [checkText(context, displayName, 'name', 'displayName'), checkText(context, bio, 'bio', 'bio')];
-  return states.includes('pending') ? 'pending' : 'ok';
-}
 
 export async function checkProfileText(
   context: RequestContext,
@@ -41,17 +32,11 @@ export async function saveProfile(
 
     const storedProfile = profileSnapshot.data();
     const fields = applyProfileChanges(storedProfile, changes);
-    // Unchanged text keeps its state, so that saving again neither undoes a moderator's decision nor queues it twice.
-    const isTextUnchanged = storedProfile?.displayName === fields.displayName && storedProfile.bio === fields.bio;
-    let moderationState = isTextUnchanged ? storedProfile.moderationState : moderateProfileText(context, fields);
-    // A hidden profile returns to the queue, since changing one letter would otherwise undo the decision unseen.
-    if (!isTextUnchanged && storedProfile?.moderationState === 'hidden') moderationState = 'pending';
-
-    transaction.set(profileReference, { ...fields, userId, moderationState });
-    if (moderationState === 'pending' && !isTextUnchanged) {
-      const text = `${fields.displayName}\n${fields.bio}`;
-      queuePendingContent(context, transaction, { targetType: 'user', targetId: userId, authorId: userId, text });
-    }
+    transaction.set(profileReference, {
+      ...fields,
+      ...moderateProfileChange(context, transaction, storedProfile, fields),
+      userId,
+    });
     if (user.status === 'onboarding') {
       transaction.update(getUsers(database).doc(userId), { status: 'active', termsAcceptedAt: now });
     }

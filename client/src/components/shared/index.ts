@@ -11,6 +11,7 @@ export { DetailLine } from './DetailLine';
 export { DiscardChangesGuard } from './DiscardChangesGuard';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Entrance } from './Entrance';
+export { ExpandableText } from './ExpandableText';
 export { FieldError } from './FieldError';
 export { GradientFill } from './GradientFill';
 export { BackButton, LargeHeader, SectionTitle, StackHeader } from './headers';

@@ -26,6 +26,8 @@ export const core: typeof english = {
     daysAgo_other: 'vor {{count}} Tagen',
   },
   list: '{{head}} und {{last}}',
+  showMore: 'Mehr',
+  showLess: 'Weniger',
   networkError: 'Keine Verbindung. Prüfe dein Netz und versuch es noch einmal.',
   rateLimitedWithDelay:
     'Du hast das Limit von {{limit, number}} vorerst erreicht. Warte noch {{duration}} und versuch es dann erneut.',
@@ -41,6 +43,8 @@ export const core: typeof english = {
     textTooShort: 'Verwende mindestens {{limit, number}} Zeichen.',
     textTooLong: 'Verwende höchstens {{limit, number}} Zeichen.',
     textTooLarge: 'Der Text enthält zu viele gestapelte Zeichen. Bitte vereinfache ihn.',
+    textWithoutLetter: 'Ein Name braucht mindestens einen Buchstaben.',
+    textHasBadgeSymbol: 'Lass Häkchen und Schilde weg. Sie sehen aus wie das Abzeichen für verifizierte Profile.',
     contentBlocked: 'Dieser Inhalt kann nicht veröffentlicht werden',
     rateLimited: 'Das war viel auf einmal. Versuch es etwas später noch einmal.',
     tierRequired: 'Das ist in deinem Tarif nicht enthalten.',

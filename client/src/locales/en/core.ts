@@ -24,6 +24,8 @@ export const core = {
     daysAgo_other: '{{count}} days ago',
   },
   list: '{{head}} and {{last}}',
+  showMore: 'More',
+  showLess: 'Less',
   networkError: 'No connection. Check your network and try again.',
   rateLimitedWithDelay: 'You’ve reached the limit of {{limit, number}} for now. Try again in {{duration}}.',
   errors: {
@@ -38,6 +40,8 @@ export const core = {
     textTooShort: 'Use at least {{limit, number}} characters.',
     textTooLong: 'Use at most {{limit, number}} characters.',
     textTooLarge: 'That text has too many stacked symbols. Please simplify it.',
+    textWithoutLetter: 'A name needs at least one letter.',
+    textHasBadgeSymbol: 'Leave out ticks and shields. They look like the verified badge.',
     contentBlocked: "This content can't be posted",
     rateLimited: 'That’s a lot at once. Try again in a little while.',
     tierRequired: 'Your plan doesn’t include this.',

@@ -13,7 +13,9 @@ export function dismissReview(
   return runAction(context, { action: 'dismiss', reason }, async (transaction) => {
     const { target, includesFlag, resolveItems } = await readReview(context, transaction, review);
     const content = await readContent(context, transaction, target);
-    if (includesFlag && content?.moderationState === 'pending') content.update('ok', content);
+    // The flag of a hidden profile is its rewrite, which this approves.
+    const isApproved = content?.moderationState === 'pending' || target.targetType === 'user';
+    if (includesFlag && isApproved) content?.update('ok', content);
     return { target, resolvedItemCount: resolveItems('dismissed') };
   });
 }

@@ -45,7 +45,7 @@ async function readProfile({ database }: ServerContext, transaction: Transaction
     text: `${profile.displayName}\n${profile.bio}`,
     mediaKey: null,
     moderationState: profile.moderationState,
-    update: (moderationState) => transaction.update(snapshot.ref, { moderationState }),
+    update: (moderationState) => transaction.update(snapshot.ref, { moderationState, isRewritePending: false }),
   };
 }
 
