@@ -128,8 +128,8 @@ describe("a caller who names another user's resource", () => {
   }
 
   it.each([
-    ['acceptSpark', { reason: 'sparkNotPending' }],
-    ['declineSpark', { reason: 'sparkNotPending' }],
+    ['acceptSpark', { reason: 'userUnavailable' }],
+    ['declineSpark', { reason: 'userUnavailable' }],
     ['syncPurchase', { reason: 'purchaseOtherAccount' }],
     ['sendMessage', { reason: 'userUnavailable' }],
     ['markChatRead', { reason: 'userUnavailable' }],

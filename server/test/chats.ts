@@ -1,7 +1,7 @@
 import type { User } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { openChat, type OpeningReply } from '../src/chat/openChat';
-import { getPairReference } from '../src/sparks/collections';
+import { createEmptyPair, getPairReference } from '../src/sparks/collections';
 import { createPublicContext } from './context';
 import { database } from './database';
 
@@ -15,7 +15,7 @@ export function createChat(
   return database.runTransaction(async (transaction) => {
     const spark = { id: randomUUID(), fromId: userA.id, toId: userB.id, momentId };
     const chatId = openChat(createPublicContext(), transaction, spark, reply);
-    const pair = { userIds: [userA.id, userB.id], pendingSparkId: null, chatId, cooldownEndsAt: {} };
+    const pair = { ...createEmptyPair(userA.id, userB.id), chatId };
     transaction.set(getPairReference(database, userA.id, userB.id), pair);
     return chatId;
   });

@@ -5,6 +5,7 @@ import { createJpeg, sendImage, uploadBytes } from './media';
 import { createUsersWithUnlockedChat } from './messages';
 import { createModerator, reportAndReview } from './moderation';
 import { MOMENT_CELL, seedMoment, seedReply } from './moments';
+import { createPresence } from './presence';
 import { createSpark } from './sparks';
 import { addStorePurchase } from './storeLedger';
 import { createUser } from './users';
@@ -29,6 +30,7 @@ export async function createSampleRequests(): Promise<{ owner: User; moderator: 
     seedMoment(neighbour),
     addStorePurchase(owner.id, 'plus_1_month'),
     callFunction('startVerification', owner, { method: 'selfie' }),
+    createPresence(owner, cell),
   ]);
   await seedReply(moment, neighbour);
   const review = await reportAndReview(owner, { targetType: 'moment', targetId: neighbourMoment.id });

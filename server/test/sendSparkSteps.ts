@@ -7,7 +7,7 @@ export const createPair = (sender: UserOptions = {}, recipient: UserOptions = {}
 
 export const createUsers = (count: number) => Promise.all(Array.from({ length: count }, () => createUser()));
 
-export async function expectRefusalWithoutCharge(sender: User, reason: string, sendRequest: () => Promise<unknown>) {
+export async function expectRejectionWithoutCharge(sender: User, reason: string, sendRequest: () => Promise<unknown>) {
   const [wallet, sparks] = [await getWallet(sender.id), await listSentSparks(sender)];
 
   await expect(sendRequest()).rejects.toMatchObject({ reason });

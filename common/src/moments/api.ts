@@ -57,7 +57,7 @@ export const momentsEndpoints = {
 };
 
 export const momentsErrorReasons = [
-  // One reason for an expired, deleted, hidden or unknown Moment, and for one whose author is unavailable.
+  // One reason for an expired, deleted, hidden, out-of-range or unknown Moment, and for one whose author is unavailable.
   'momentUnavailable',
   'authorProfileHidden',
   'replyToOwnMoment',

@@ -41,7 +41,7 @@ export const sparksErrorReasons = [
   'sparkToSelf',
   'sparkBalanceEmpty',
   'ultraBalanceEmpty',
-  // The recipient declined a Spark from this sender less than SPARK_COOLDOWN_MS ago.
+  // The sender's last Spark was declined or expired. details.retryAfterMs is absent when the cooldown is indefinite.
   'sparkCooldown',
   'verificationRequired',
   'sparkSplitLocked',

@@ -6,8 +6,11 @@ import { DAY_MS, HOUR_MS } from '../time/durations';
 
 export const SPARK_LIFETIME_MS = 72 * HOUR_MS;
 
-/** After a decline, the sender can neither spark that user nor reply to their Moments for this long. */
+/** After a decline or an expiry, the sender cannot spark that user for this long. A decline also stops replies. */
 export const SPARK_COOLDOWN_MS = 7 * DAY_MS;
+
+/** After this many declines, the sender's cooldown lasts until the recipient sends a Spark. */
+export const MAX_DECLINE_COUNT = 2;
 
 /** The number of Split picks that unlocks a Spark with source=split. */
 export const SPLIT_UNLOCK_PICK_COUNT = 3;
@@ -31,6 +34,8 @@ export const sparkSchema = z.object({
   expiresAt: timestampSchema,
   /** The time of the accept or decline. */
   answeredAt: timestampSchema.nullable(),
+  /** The sender's cooldown if this Spark is declined or expires. A Spark from the recipient lifts an indefinite one. */
+  cooldown: z.enum(['timed', 'indefinite', 'lifted']).default('timed'),
 });
 
 export type Spark = z.infer<typeof sparkSchema>;

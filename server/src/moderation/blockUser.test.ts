@@ -1,4 +1,4 @@
-import { MAX_BLOCK_COUNT, SPARK_LIFETIME_MS } from '@nearlight/common';
+import { MAX_BLOCK_COUNT, SPARK_COOLDOWN_MS, SPARK_LIFETIME_MS } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { block, getVisibility, listBlocks, mira, sam, unblock } from '../../test/blockSteps';
 import { createChat } from '../../test/chats';
@@ -128,13 +128,14 @@ describe('unblockUser', () => {
     expect(await listBlocks(sam)).toEqual([]);
   });
 
-  it('does not let the blocker repeat their own cancelled Spark before it would have expired', async () => {
+  it('does not let the blocker repeat their own cancelled Spark sooner than an expired one', async () => {
     await createSpark(sam, mira);
     await block(sam, mira);
     await unblock(sam, mira);
 
     await expect(createSpark(sam, mira)).rejects.toMatchObject({ reason: 'sparkCooldown' });
-    await expect(createSpark(sam, mira, {}, { now: Date.now() + SPARK_LIFETIME_MS })).resolves.toBeDefined();
+    const now = Date.now() + SPARK_LIFETIME_MS + SPARK_COOLDOWN_MS;
+    await expect(createSpark(sam, mira, {}, { now })).resolves.toBeDefined();
   });
 
   it('gives the blocked user no cooldown, which would reveal the block', async () => {

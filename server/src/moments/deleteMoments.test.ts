@@ -3,8 +3,9 @@ import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { PENDING_WORD } from '../../test/fixedModeration';
 import { buildMoment, MOMENT_CELL, seedMoment, seedReply, storeMoments } from '../../test/moments';
-import { createUser } from '../../test/users';
+import { createNearbyUser } from '../../test/presence';
 import { getPendingContent } from '../moderation/pendingContent';
+import { getNotifications } from '../notifications/collections';
 import { getMoments, getReplies } from './collections';
 import { purgeMoments } from './deleteMoments';
 
@@ -16,7 +17,7 @@ let author;
 let sender;
 
 beforeEach(async () => {
-  [author, sender] = await Promise.all([createUser(), createUser()]);
+  [author, sender] = await Promise.all([createNearbyUser(), createNearbyUser()]);
 });
 
 describe('deleteMoment', () => {
@@ -36,6 +37,15 @@ describe('deleteMoment', () => {
     await callFunction('deleteMoment', author, { momentId: moment.id });
 
     expect(await listIds(getPendingContent(database))).toEqual([]);
+  });
+
+  it("deletes the notifications of the Moment's replies", async () => {
+    const moment = await seedMoment(author);
+    await callFunction('replyToMoment', sender, { momentId: moment.id, text: 'Count me in.' });
+
+    await callFunction('deleteMoment', author, { momentId: moment.id });
+
+    expect(await listIds(getNotifications(database, author.id))).toEqual([]);
   });
 
   it('deletes the replies that an interrupted request left', async () => {

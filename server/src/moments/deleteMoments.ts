@@ -4,14 +4,23 @@ import { writeInBatches } from '../core/batches';
 import type { RequestContext, ServerContext } from '../core/context';
 import { getPendingContent } from '../moderation/pendingContent';
 import { getMoments, getReplies, type Moment, type MomentReply } from './collections';
+import { deleteReplyNotification } from './replyNotification';
 
-/** Deletes the results of `query`, each with its copy in the moderators' queue. A report keeps its own evidence. */
+/** Deletes the results of `query`, each with its notification and its copy in the moderators' queue. */
 export function deleteContent<Content extends Moment | MomentReply>(
   query: Query<Content>,
   targetType: 'moment' | 'momentReply',
 ): Promise<number> {
   return writeInBatches(query, (batch, snapshot) => {
     batch.delete(snapshot.ref);
+    // get() skips validation, so that an invalid document is deleted too.
+    if (targetType === 'momentReply') {
+      deleteReplyNotification(query.firestore, batch, {
+        momentId: snapshot.get('momentId'),
+        senderId: snapshot.get('senderId'),
+        recipientId: snapshot.get('recipientId'),
+      });
+    }
     if (snapshot.get('moderationState') !== 'pending') return;
     batch.delete(getPendingContent(query.firestore).doc(formatTargetKey({ targetType, targetId: snapshot.id })));
   });

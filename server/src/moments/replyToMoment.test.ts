@@ -1,13 +1,12 @@
-import { DAY_MS, REPLIES_PER_DAY } from '@nearlight/common';
+import { getCellId, HOUR_MS, REPLIES_PER_DAY } from '@nearlight/common';
 import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
 import { BLOCKED_WORD, PENDING_WORD } from '../../test/fixedModeration';
 import { seedMoment } from '../../test/moments';
-import { createNearbyUser } from '../../test/presence';
+import { createNearbyUser, createPresence, type NearbyUserOptions } from '../../test/presence';
 import { createUser } from '../../test/users';
 import { getPendingContent } from '../moderation/pendingContent';
 import { getNotifications } from '../notifications/collections';
-import { getPairReference } from '../sparks/collections';
 import { getReplies } from './collections';
 
 let sender;
@@ -23,7 +22,7 @@ async function readAll(collection) {
 }
 
 beforeEach(async () => {
-  [sender, author] = await Promise.all([createUser(), createUser()]);
+  [sender, author] = await Promise.all([createNearbyUser(), createUser()]);
   moment = await seedMoment(author);
 });
 
@@ -53,21 +52,21 @@ describe('replyToMoment', () => {
     expect(await readAll(getNotifications(database, author.id))).toMatchObject([{ createdAt: now }]);
   });
 
-  it('refuses a second reply to the same Moment', async () => {
+  it('rejects a second reply to the same Moment', async () => {
     await sendReply();
 
     await expect(sendReply('And my dog.')).rejects.toMatchObject({ reason: 'replyAlreadySent' });
   });
 
-  it('refuses 141 characters', async () => {
+  it('rejects 141 characters', async () => {
     await expect(sendReply('a'.repeat(141))).rejects.toMatchObject({ reason: 'textTooLong', details: { limit: 140 } });
   });
 
-  it('refuses blocked text', async () => {
+  it('rejects blocked text', async () => {
     await expect(sendReply(BLOCKED_WORD)).rejects.toMatchObject({ reason: 'contentBlocked' });
   });
 
-  it('queues doubtful text for a moderator', async () => {
+  it('queues flagged text for a moderator', async () => {
     await sendReply(PENDING_WORD);
 
     expect(await readAll(getPendingContent(database))).toMatchObject([
@@ -75,23 +74,23 @@ describe('replyToMoment', () => {
     ]);
   });
 
-  it("refuses a reply to the sender's own Moment", async () => {
+  it("rejects a reply to the sender's own Moment", async () => {
     moment = await seedMoment(sender);
 
     await expect(sendReply()).rejects.toMatchObject({ reason: 'replyToOwnMoment' });
   });
 
-  it('refuses a sender whose profile is hidden', async () => {
+  it('rejects a sender whose profile is hidden', async () => {
     sender = await createUser({ profile: { moderationState: 'hidden' } });
 
     await expect(sendReply()).rejects.toMatchObject({ reason: 'authorProfileHidden' });
   });
 
-  it('refuses a reply to an expired Moment', async () => {
+  it('rejects a reply to an expired Moment', async () => {
     await expect(sendReply('Late.', { now: moment.expiresAt })).rejects.toMatchObject({ reason: 'momentUnavailable' });
   });
 
-  it('answers a blocked sender as if the Moment were gone', async () => {
+  it('responds to a blocked sender as for an unknown Moment', async () => {
     await callFunction('blockUser', author, { userId: sender.id });
 
     await expect(sendReply()).rejects.toMatchObject({ reason: 'momentUnavailable' });
@@ -102,39 +101,35 @@ describe('replyToMoment', () => {
       moment = await seedMoment(await createUser({ tier: 'pro', profile: { verifiedOnlySparks: true } }));
     });
 
-    it('refuses an unverified sender', async () => {
+    it('rejects an unverified sender', async () => {
       await expect(sendReply()).rejects.toMatchObject({ reason: 'verificationRequired' });
     });
 
     it('accepts a verified sender', async () => {
-      sender = await createUser({ verified: true });
+      sender = await createNearbyUser({ verified: true });
 
       await expect(sendReply()).resolves.toEqual({ text: 'Count me in.' });
     });
   });
 
-  describe('after a declined Spark', () => {
-    const cooldownEndsAt = Date.now() + DAY_MS;
+  it.each<[string, NearbyUserOptions]>([
+    ['is over 25 km away', { cell: getCellId({ latitude: 48.14, longitude: 11.58 }) }],
+    ['has no cell', { presence: { cell: null } }],
+    ['was last in range over 2 hours ago', { presence: { updatedAt: Date.now() - 3 * HOUR_MS } }],
+  ])('responds to a sender who %s as it does for an unknown Moment', async (_, options) => {
+    sender = await createNearbyUser(options);
 
-    beforeEach(() =>
-      getPairReference(database, sender.id, author.id).set({
-        userIds: [sender.id, author.id],
-        pendingSparkId: null,
-        chatId: null,
-        cooldownEndsAt: { [sender.id]: cooldownEndsAt },
-      }),
-    );
-
-    it('refuses a reply during the cooldown', async () => {
-      await expect(sendReply()).rejects.toMatchObject({ reason: 'sparkCooldown' });
-    });
-
-    it('accepts a reply when the cooldown ends', async () => {
-      await expect(sendReply('Hello.', { now: cooldownEndsAt })).resolves.toEqual({ text: 'Hello.' });
-    });
+    await expect(sendReply()).rejects.toMatchObject({ reason: 'momentUnavailable' });
   });
 
-  it('refuses the 31st reply of a day', async () => {
+  it('completes a retried request after the sender has left the range', async () => {
+    await sendReply();
+    await createPresence(sender, getCellId({ latitude: 48.14, longitude: 11.58 }));
+
+    await expect(sendReply()).resolves.toEqual({ text: 'Count me in.' });
+  });
+
+  it('rejects the 31st reply of a day', async () => {
     for (let index = 0; index < REPLIES_PER_DAY; index++) {
       await sendReply();
       moment = await seedMoment(author);

@@ -4,6 +4,7 @@ import {
   getDistanceBand,
   REPLIES_PER_DAY,
   type ApiResponse,
+  type DistanceBand,
   type ParsedRequest,
 } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -13,13 +14,19 @@ import { checkText } from '../moderation/checkText';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { writeNotification } from '../notifications/writeNotification';
 import { getAvailableAccounts, type Account } from '../profile/availableAccounts';
-import { getPresences } from '../pulse/collections';
+import { getPresences, type Presence } from '../pulse/collections';
+import { isPresenceFresh } from '../pulse/presence';
 import { getPairReference } from '../sparks/collections';
+import { getReplyCooldownEnd } from '../sparks/cooldowns';
 import { requireContactAllowed } from '../sparks/requireContactAllowed';
 import { getMoments, getReplies, getReplyId, isPublished, type Moment, type MomentReply } from './collections';
 import { requireAuthorAccount } from './requireAuthorAccount';
 
 const REPLY_RATE_LIMIT = { name: 'replyToMoment', limit: REPLIES_PER_DAY, windowMs: DAY_MS };
+
+function createUnavailableError(momentId: string): ApiError {
+  return new ApiError('momentUnavailable', `Moment ${momentId} is unavailable.`);
+}
 
 async function requireAvailableMoment(
   context: RequestContext,
@@ -32,7 +39,14 @@ async function requireAvailableMoment(
     const author = authors.get(moment.authorId);
     if (author !== undefined) return { moment, author };
   }
-  throw new ApiError('momentUnavailable', `Moment ${momentId} is unavailable.`);
+  throw createUnavailableError(momentId);
+}
+
+/** Uses the caller's presence and no cell from the request, so the limit on cell changes bounds range probing. */
+function requireMomentInRange({ now }: RequestContext, moment: Moment, presence: Presence | undefined): DistanceBand {
+  const band = presence?.cell && isPresenceFresh(presence, now) ? getDistanceBand(presence.cell, moment.cell) : null;
+  if (band === null) throw createUnavailableError(moment.id);
+  return band;
 }
 
 function storeReply(context: RequestContext, transaction: Transaction, reply: MomentReply): void {
@@ -70,18 +84,18 @@ export async function replyToMoment(
     if (existingReply.data()?.text === text) return; // Retried request.
     if (existingReply.exists) throw new ApiError('replyAlreadySent', `Reply ${id} exists with another text.`);
     if (author.user.id === senderId) throw new ApiError('replyToOwnMoment', `User ${senderId} is the Moment's author.`);
-    requireContactAllowed(context, author, pair.data());
+    const band = requireMomentInRange(context, moment, presence.data());
+    requireContactAllowed(context, author, getReplyCooldownEnd(pair.data(), senderId));
     recordRateLimitUse(context, transaction, rateLimitUsage);
 
-    // The band would tell the author that an invisible sender is nearby.
-    const senderCell = sender.settings.invisible ? null : presence.data()?.cell;
     storeReply(context, transaction, {
       id,
       momentId,
       senderId,
       recipientId: moment.authorId,
       text,
-      band: senderCell ? getDistanceBand(senderCell, moment.cell) : null,
+      // The band would tell the author that an invisible sender is nearby.
+      band: sender.settings.invisible ? null : band,
       tieBreaker: Math.random(),
       moderationState,
       createdAt: now,

@@ -63,7 +63,7 @@ it('keeps the token of the next account when the previous one unregisters late',
   expect(await listPushTokens(secondUser)).toEqual([token]);
 });
 
-it('refuses a token with a path separator', async () => {
+it('rejects a token with a path separator', async () => {
   const request = { platform: 'ios', token: '0123456789abcdef/other', registrationId: randomUUID() } as const;
 
   await expect(callFunction('registerPushToken', await createUser(), request)).rejects.toMatchObject({

@@ -1,4 +1,6 @@
 import { ApiError, SPARK_LIFETIME_MS } from '@nearlight/common';
+import { Query } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 import { callFunction, createContext, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { seedMoment } from '../../test/moments';
@@ -17,7 +19,7 @@ async function createPendingSpark(now = Date.now()) {
 }
 
 describe('acceptSpark', () => {
-  it('refuses a caller whose profile a moderator has hidden', async () => {
+  it('rejects a caller whose profile a moderator has hidden', async () => {
     const { recipient, sparkId } = await createPendingSpark();
     await getProfiles(database).doc(recipient.id).update({ moderationState: 'hidden' });
 
@@ -63,7 +65,7 @@ describe('acceptSpark', () => {
     expect(await callFunction('acceptSpark', recipient, { sparkId })).toEqual(firstResponse);
   });
 
-  it('refuses a declined Spark', async () => {
+  it('rejects a declined Spark', async () => {
     const { recipient, sparkId } = await createPendingSpark();
     await callFunction('declineSpark', recipient, { sparkId });
 
@@ -72,7 +74,7 @@ describe('acceptSpark', () => {
     });
   });
 
-  it('refuses a Spark whose sender has been suspended', async () => {
+  it('rejects a Spark whose sender has been suspended', async () => {
     const { sender, recipient, sparkId } = await createPendingSpark();
     await getUsers(database).doc(sender.id).update({ status: 'suspended' });
 
@@ -94,15 +96,15 @@ describe('declineSpark', () => {
 });
 
 describe.each(['acceptSpark', 'declineSpark'] as const)('%s', (name) => {
-  it('refuses the sender and a third user', async () => {
+  it.each(['sender', 'third user'])('responds to the %s as it does for an unknown id', async (role) => {
     const { sender, sparkId } = await createPendingSpark();
+    const caller = role === 'sender' ? sender : await createUser();
+    const getReason = (id: string) => callFunction(name, caller, { sparkId: id }).catch(({ reason }) => reason);
 
-    for (const caller of [sender, await createUser()]) {
-      await expect(callFunction(name, caller, { sparkId })).rejects.toMatchObject({ reason: 'sparkNotPending' });
-    }
+    expect([await getReason(sparkId), await getReason(randomUUID())]).toEqual(['userUnavailable', 'userUnavailable']);
   });
 
-  it('refuses a Spark after 72 hours, before the job has run', async () => {
+  it('rejects a Spark after 72 hours, before the job has run', async () => {
     const { recipient, sparkId } = await createPendingSpark(Date.now() - SPARK_LIFETIME_MS);
 
     await expect(callFunction(name, recipient, { sparkId })).rejects.toMatchObject({ reason: 'sparkNotPending' });
@@ -127,6 +129,23 @@ describe('expireSparks', () => {
     expect([await getSpark(older.sparkId), await getSpark(newer.sparkId)]).toMatchObject([
       { state: 'expired' },
       { state: 'pending' },
+    ]);
+  });
+
+  it('expires the other Sparks when one is answered after its query', async () => {
+    const [answered, ignored] = [await createPendingSpark(), await createPendingSpark()];
+    const runQuery = Query.prototype.get;
+    jest.spyOn(Query.prototype, 'get').mockImplementationOnce(async function (this: Query) {
+      const snapshot = await runQuery.call(this);
+      await callFunction('acceptSpark', answered.recipient, { sparkId: answered.sparkId });
+      return snapshot;
+    });
+
+    await expireSparks(createPublicContext({ now: Date.now() + SPARK_LIFETIME_MS }));
+
+    expect([await getSpark(answered.sparkId), await getSpark(ignored.sparkId)]).toMatchObject([
+      { state: 'accepted' },
+      { state: 'expired' },
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { idSchema, sparkSchema, timestampSchema, walletSchema } from '@nearlight/common';
+import { countSchema, idSchema, sparkSchema, timestampSchema, walletSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { openCollection } from '../core/collections';
@@ -9,11 +9,19 @@ const pairSchema = z.object({
   pendingSparkId: idSchema.nullable(),
   /** The open chat. */
   chatId: idSchema.nullable(),
-  /** By the id of a sender whose Spark was declined: when they may spark or reply again. */
+  /** By sender id: the end of the cooldown after a decline, which applies to Sparks and replies. */
   cooldownEndsAt: z.record(z.string(), timestampSchema),
+  /** By sender id: the number of declined Sparks. From MAX_DECLINE_COUNT on, the cooldown has no end. */
+  declineCounts: z.record(z.string(), countSchema).default({}),
+  /** By sender id: expiresAt of their last Spark, unless it was answered. A cooldown for Sparks starts then. */
+  unansweredSparkExpiresAt: z.record(z.string(), timestampSchema).default({}),
 });
 
 export type Pair = z.infer<typeof pairSchema>;
+
+export function createEmptyPair(userIdA: string, userIdB: string): Pair {
+  return pairSchema.parse({ userIds: [userIdA, userIdB], pendingSparkId: null, chatId: null, cooldownEndsAt: {} });
+}
 
 export function getPairs(database: Firestore) {
   return openCollection(database, 'pairs', pairSchema);

@@ -1,15 +1,15 @@
 import { ApiError } from '@nearlight/common';
 import type { RequestContext } from '../core/context';
 import type { Account } from '../profile/availableAccounts';
-import type { Pair } from './collections';
 
-/** Throws when the recipient's decline or verified-only setting refuses a Spark or Moment reply from the caller. */
-export function requireContactAllowed({ user, now }: RequestContext, recipient: Account, pair: Pair | undefined): void {
-  const cooldownEndsAt = pair?.cooldownEndsAt[user.id] ?? 0;
+/** Throws when a cooldown or the recipient's verified-only setting rejects a Spark or Moment reply from the caller. */
+export function requireContactAllowed({ user, now }: RequestContext, recipient: Account, cooldownEndsAt: number): void {
   if (cooldownEndsAt > now) {
-    throw new ApiError('sparkCooldown', `User ${recipient.user.id} declined a Spark from the caller.`, {
-      retryAfterMs: cooldownEndsAt - now,
-    });
+    throw new ApiError(
+      'sparkCooldown',
+      `The caller has cooldownEndsAt=${cooldownEndsAt} for user ${recipient.user.id}.`,
+      cooldownEndsAt === Infinity ? {} : { retryAfterMs: cooldownEndsAt - now },
+    );
   }
   if (recipient.settings.verifiedOnlySparks && !user.verified) {
     throw new ApiError('verificationRequired', `User ${recipient.user.id} accepts only verified senders.`);

@@ -4,7 +4,7 @@ import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
 import { BLOCKED_WORD, PENDING_WORD } from '../../test/fixedModeration';
 import { seedMoment } from '../../test/moments';
-import { createPair, createUsers, expectRefusalWithoutCharge } from '../../test/sendSparkSteps';
+import { createPair, createUsers, expectRejectionWithoutCharge } from '../../test/sendSparkSteps';
 import { callSendSpark, createSpark, getSpark, listSentSparks } from '../../test/sparks';
 import { createUser, getWallet } from '../../test/users';
 import { getPendingContent } from '../moderation/pendingContent';
@@ -87,10 +87,10 @@ describe('the allowance', () => {
     ['Free', { wallet: { dailyUsed: 5 } }],
     ['Plus', { tier: 'plus', wallet: { dailyUsed: 20 } }],
     ['expired Pro', { tier: 'pro', tierExpiresAt: 1, wallet: { dailyUsed: 5 } }],
-  ] as const)('refuses a %s user who has used it', async (_, options) => {
+  ] as const)('rejects a %s user who has used it', async (_, options) => {
     const [sender, recipient] = await createPair(options);
 
-    await expectRefusalWithoutCharge(sender, 'sparkBalanceEmpty', () => callSendSpark(sender, recipient));
+    await expectRejectionWithoutCharge(sender, 'sparkBalanceEmpty', () => callSendSpark(sender, recipient));
   });
 
   it('does not limit Pro, whose pack is kept', async () => {
@@ -146,13 +146,13 @@ describe('an Ultra Spark', () => {
     ['textTooLong', withUltra, 'a'.repeat(141)],
     ['textEmpty', withUltra, ' '],
     ['ultraBalanceEmpty', { tier: 'pro' }, 'Hello'],
-  ] as const)('is refused with %s', async (reason, options, ultraMessage) => {
+  ] as const)('is rejected with %s', async (reason, options, ultraMessage) => {
     const [sender, recipient] = await createPair(options);
 
-    await expectRefusalWithoutCharge(sender, reason, () => callSendSpark(sender, recipient, { ultraMessage }));
+    await expectRejectionWithoutCharge(sender, reason, () => callSendSpark(sender, recipient, { ultraMessage }));
   });
 
-  it('queues a doubtful message for a moderator', async () => {
+  it('queues a flagged message for a moderator', async () => {
     const [sender, recipient] = await createPair(withUltra);
 
     const sparkId = await createSpark(sender, recipient, { ultraMessage: PENDING_WORD });
@@ -174,10 +174,10 @@ describe('source=split', () => {
     return [sender, recipient] as const;
   }
 
-  it('is refused after two picks', async () => {
+  it('is rejected after two picks', async () => {
     const [sender, recipient] = await createPickedPair(2);
 
-    await expectRefusalWithoutCharge(sender, 'sparkSplitLocked', () =>
+    await expectRejectionWithoutCharge(sender, 'sparkSplitLocked', () =>
       callSendSpark(sender, recipient, { source: 'split' }),
     );
   });

@@ -26,7 +26,8 @@ import { getProfiles } from '../profile/collections';
 import { getSplitPickReference } from '../split/collections';
 import { writeAcceptance } from './answerSpark';
 import { chargeWallet } from './chargeWallet';
-import { getPairReference, getSparks, getWallets, type Pair } from './collections';
+import { createEmptyPair, getPairReference, getSparks, getWallets, type Pair } from './collections';
+import { applyExpiry, applySpark, getSparkCooldownEnd, hasIndefiniteCooldown } from './cooldowns';
 import { requireContactAllowed } from './requireContactAllowed';
 
 type Request = ParsedRequest<'sendSpark'>;
@@ -65,29 +66,45 @@ async function getShownBand(context: RequestContext, transaction: Transaction, r
   return band === null && source === 'notification' ? getNotifiedBand(context, transaction, toId, momentId) : band;
 }
 
-/** Returns the Spark that an earlier attempt of this request created, and the pair's pending Spark. */
-async function getPairSparks(context: RequestContext, transaction: Transaction, pair: Pair | undefined) {
-  const sparkId = deriveDocumentId(context);
-  const pendingId = pair?.pendingSparkId ?? sparkId;
+/** Returns the pair as of now, its pending Spark, and the Spark that an earlier attempt of this request created. */
+async function readPair(context: RequestContext, transaction: Transaction, toId: string) {
+  const { database, userId, now } = context;
+  const pair = await getDocument(transaction, getPairReference(database, userId, toId));
   // Two users without a pair document have no Sparks.
-  const ids = pair === undefined ? [] : [...new Set([sparkId, pendingId])];
-  const sparks = await getDocumentsById(transaction, getSparks(context.database), ids);
-  const lastSpark = sparks.get(pendingId);
-  const isPending = lastSpark !== undefined && getEffectiveSparkState(lastSpark, context.now) === 'pending';
-  return { sentSpark: sparks.get(sparkId), pendingSpark: isPending ? lastSpark : null };
+  if (pair === undefined) return { pair: createEmptyPair(userId, toId) };
+
+  const sparkId = deriveDocumentId(context);
+  const lastSparkId = pair.pendingSparkId ?? sparkId;
+  const sparks = await getDocumentsById(transaction, getSparks(database), [...new Set([sparkId, lastSparkId])]);
+  const sentSpark = sparks.get(sparkId);
+  const lastSpark = sparks.get(lastSparkId);
+  if (lastSpark === undefined) return { pair, sentSpark };
+  return getEffectiveSparkState(lastSpark, now) === 'pending'
+    ? { pair, sentSpark, pendingSpark: lastSpark }
+    : { pair: applyExpiry(pair, lastSpark), sentSpark };
+}
+
+/** Returns the Sparks of `toId` whose indefinite cooldown the caller's Spark lifts. */
+async function readLiftedSparks(context: RequestContext, transaction: Transaction, pair: Pair, toId: string) {
+  if (!hasIndefiniteCooldown(pair, toId)) return [];
+  const query = getSparks(context.database)
+    .where('toId', '==', context.userId)
+    .where('fromId', '==', toId)
+    .where('cooldown', '==', 'indefinite');
+  return (await transaction.get(query)).docs;
 }
 
 async function readState(context: RequestContext, transaction: Transaction, request: Request) {
   const { database, userId, user, now } = context;
   const { toId } = request;
-  const [accounts, senderProfile, rateLimitUsage, momentId, isLocked, wallet, pair] = await Promise.all([
+  const [accounts, senderProfile, rateLimitUsage, momentId, isLocked, wallet, pairState] = await Promise.all([
     getAvailableAccounts(context, transaction, userId, [toId]),
     getDocument(transaction, getProfiles(database).doc(userId)),
     readRateLimitUsage(context, transaction, SPARK_RATE_LIMIT, userId),
     getPublishedMomentId(context, transaction, request),
     isSplitLocked(context, transaction, request),
     getDocument(transaction, getWallets(database).doc(userId)),
-    getDocument(transaction, getPairReference(database, userId, toId)),
+    readPair(context, transaction, toId),
   ]);
   const recipient = accounts.get(toId);
   if (wallet === undefined) throw new ApiError('accountDeleted', `User ${userId} has no wallet.`);
@@ -95,21 +112,15 @@ async function readState(context: RequestContext, transaction: Transaction, requ
     throw new ApiError('senderProfileHidden', `User ${userId} has no published profile.`);
   }
   if (recipient === undefined) throw new ApiError('userUnavailable', `User ${toId} is unavailable.`);
-  const sparks = await getPairSparks(context, transaction, pair);
   const isSenderInvisible = getEffectiveSettings(senderProfile, user, now).invisible;
-  return { isSenderInvisible, recipient, rateLimitUsage, momentId, isLocked, wallet, pair, ...sparks };
+  return { isSenderInvisible, recipient, rateLimitUsage, momentId, isLocked, wallet, ...pairState };
 }
 
-function writeSpark(context: RequestContext, transaction: Transaction, spark: Spark, pair: Pair | undefined): void {
+function writeSpark(context: RequestContext, transaction: Transaction, spark: Spark, pair: Pair): void {
   const { database } = context;
   const { id: sparkId, fromId, toId, band, momentId, message } = spark;
   transaction.create(getSparks(database).doc(sparkId), spark);
-  transaction.set(getPairReference(database, fromId, toId), {
-    userIds: [fromId, toId],
-    pendingSparkId: sparkId,
-    chatId: null,
-    cooldownEndsAt: pair?.cooldownEndsAt ?? {},
-  });
+  transaction.set(getPairReference(database, fromId, toId), applySpark(pair, spark));
   writeNotification(context, transaction, toId, { kind: 'sparkReceived', actorId: fromId, sparkId, band, momentId });
   if (message !== null && spark.moderationState === 'pending') {
     queuePendingContent(context, transaction, {
@@ -139,17 +150,18 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
   return database.runTransaction(async (transaction): Promise<Response> => {
     const { sentSpark, pendingSpark, pair, wallet, ...state } = await readState(context, transaction, request);
     if (sentSpark !== undefined) return createSentResponse(context, request, sentSpark, wallet); // Retried request.
-    if (pair?.chatId) return { outcome: 'chatOpen', chatId: pair.chatId };
+    if (pair.chatId !== null) return { outcome: 'chatOpen', chatId: pair.chatId };
     if (pendingSpark?.fromId === user.id) return { outcome: 'alreadyPending' };
-    if (pendingSpark !== null)
+    if (pendingSpark !== undefined)
       return { outcome: 'accepted', chatId: writeAcceptance(context, transaction, pendingSpark) };
 
-    requireContactAllowed(context, state.recipient, pair);
+    requireContactAllowed(context, state.recipient, getSparkCooldownEnd(pair, user.id, now));
     if (state.isLocked) {
       throw new ApiError('sparkSplitLocked', `source=split needs ${SPLIT_UNLOCK_PICK_COUNT} picks of user ${toId}.`);
     }
     const chargedWallet = chargeWallet(wallet, user, ultraMessage !== null, now);
     const band = await getShownBand(context, transaction, request);
+    const liftedSparks = await readLiftedSparks(context, transaction, pair, toId);
     recordRateLimitUse(context, transaction, state.rateLimitUsage);
 
     const spark: Spark = {
@@ -168,7 +180,9 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
       createdAt: now,
       expiresAt: now + SPARK_LIFETIME_MS,
       answeredAt: null,
+      cooldown: 'timed',
     };
+    for (const { ref } of liftedSparks) transaction.update(ref, { cooldown: 'lifted' });
     transaction.set(getWallets(database).doc(user.id), chargedWallet);
     writeSpark(context, transaction, spark, pair);
     return createSentResponse(context, request, spark, chargedWallet);

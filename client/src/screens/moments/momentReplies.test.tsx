@@ -2,6 +2,7 @@ import { getCellId } from '@nearlight/common';
 import { callFunction } from '@nearlight/server/test/context';
 import { seedMoment, seedReply } from '@nearlight/server/test/moments';
 import { offsetPosition } from '@nearlight/server/test/positions';
+import { createPresence } from '@nearlight/server/test/presence';
 import { listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -57,6 +58,7 @@ describe("the member's own Moment", () => {
     await openMoments();
     await screen.findByText('No replies yet');
 
+    await createPresence(author, cell);
     await callFunction('replyToMoment', author, { momentId: moment.id, text: 'Count me in.' });
     await pressButton('Show 1 reply');
 
