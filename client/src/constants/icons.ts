@@ -1,3 +1,5 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+export const MOMENT_ICON = 'reader' satisfies IconName;

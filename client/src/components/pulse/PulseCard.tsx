@@ -6,10 +6,9 @@ import { useProfile } from '../../hooks/account/useSession';
 import type { ScoredCard } from '../../hooks/pulse/usePulse';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { openSafetySheet } from '../../stores/moderation/safetySheetStore';
-import { Avatar, Card, DetailLine, GradientFill, ScoreDisc } from '../shared';
+import { Avatar, Card, DetailLine, GradientFill, ScoreDisc, TopInterests } from '../shared';
 import { NameLine } from './NameLine';
 import { openProfile } from './openProfile';
-import { TopInterests } from './TopInterests';
 
 /** Fades out toward the text and tags, which keeps their contrast. */
 function createTintGradient(colour: ProfileColour): Gradient {

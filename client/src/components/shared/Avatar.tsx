@@ -1,5 +1,4 @@
 import {
-  getAvatarSeed,
   getFirstCharacter,
   getUserGradient,
   SHADOWS,
@@ -41,21 +40,8 @@ interface AvatarProps {
   gradient?: Gradient;
 }
 
-function getDiscStyle(size: number, diameterRatio: number, angle: number) {
-  const diameter = size * diameterRatio;
-  const offset = (size - diameter) / 2;
-  const distance = size * 0.46;
-  return {
-    width: diameter,
-    height: diameter,
-    left: offset + Math.cos(angle) * distance,
-    top: offset + Math.sin(angle) * distance,
-  };
-}
-
 /** Decorative: the name, and the online state, belong in the text or label beside it. */
 export function Avatar({ user, size = 48, ring = 'none', isOnline = false, badge, gradient }: AvatarProps) {
-  const discAngle = 0.3 + (getAvatarSeed(user.userId) % 11) / 10;
   const dotSize = Math.min(22, Math.max(13, size * 0.28));
 
   return (
@@ -66,8 +52,6 @@ export function Avatar({ user, size = 48, ring = 'none', isOnline = false, badge
     >
       <View className="items-center justify-center overflow-hidden rounded-full" style={{ width: size, height: size }}>
         <GradientFill gradient={gradient ?? getUserGradient(user.userId, user.colour)} />
-        <View className="absolute rounded-full bg-onHero/20" style={getDiscStyle(size, 0.72, discAngle)} />
-        <View className="absolute rounded-full bg-onHero/15" style={getDiscStyle(size, 0.6, discAngle + Math.PI)} />
         <Text
           weight="serif"
           color="onHero"

@@ -37,6 +37,8 @@ export interface ButtonProps {
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** Adds a lock, for a button that opens the Store. */
+  isLocked?: boolean;
   accessibilityLabel?: string;
   className?: string;
 }
@@ -49,6 +51,7 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
+  isLocked = false,
   accessibilityLabel = label,
   className = '',
 }: ButtonProps) {
@@ -76,6 +79,7 @@ export function Button({
       <Text variant={isLarge ? 'strong' : 'label'} weight="bold" color={color} className="shrink text-center">
         {label}
       </Text>
+      {isLocked && <Icon name="lock-closed" size={13} color={color} />}
     </Pressable>
   );
 }

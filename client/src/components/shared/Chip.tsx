@@ -10,10 +10,22 @@ interface ChipProps {
   icon?: IconName;
   isSelected?: boolean;
   role?: 'checkbox' | 'radio' | 'button';
+  /** Adds a lock, for a chip that opens the Store. */
+  isLocked?: boolean;
+  accessibilityLabel?: string;
   size?: 'large' | 'small';
 }
 
-export function Chip({ label, onPress, icon, isSelected = false, role = 'checkbox', size = 'large' }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected = false,
+  role = 'checkbox',
+  isLocked = false,
+  accessibilityLabel = label,
+  size = 'large',
+}: ChipProps) {
   const color = isSelected ? 'onPrimaryContainer' : 'text';
   const stateClassName = isSelected ? 'border-primary bg-primaryContainer' : 'border-border bg-surface';
 
@@ -25,7 +37,7 @@ export function Chip({ label, onPress, icon, isSelected = false, role = 'checkbo
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={size === 'small' ? 4 : 0}
       onPress={handlePress}
@@ -35,6 +47,7 @@ export function Chip({ label, onPress, icon, isSelected = false, role = 'checkbo
       <Text variant="label" color={color} className="shrink">
         {label}
       </Text>
+      {isLocked && <Icon isInline name="lock-closed" size={13} color="onPremiumContainer" />}
     </Pressable>
   );
 }

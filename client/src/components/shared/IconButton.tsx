@@ -1,6 +1,6 @@
 import type { ColorToken } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
@@ -23,6 +23,8 @@ export interface IconButtonProps {
   variant?: keyof typeof VARIANTS;
   badgeCount?: number;
   isDisabled?: boolean;
+  /** Adds a lock, for a button that opens the Store. */
+  isLocked?: boolean;
   className?: string;
 }
 
@@ -33,6 +35,7 @@ export function IconButton({
   variant = 'muted',
   badgeCount = 0,
   isDisabled = false,
+  isLocked = false,
   className = '',
 }: IconButtonProps) {
   const { t } = useTranslation();
@@ -48,6 +51,11 @@ export function IconButton({
     >
       <Icon name={icon} size={21} color={color} />
       <CountBadge count={badgeCount} className="absolute -right-1 -top-1" />
+      {isLocked && (
+        <View className="absolute -bottom-0.5 -right-0.5 h-[18px] w-[18px] items-center justify-center rounded-full border border-surface bg-premiumContainer">
+          <Icon name="lock-closed" size={10} color="onPremiumContainer" />
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -1,22 +1,55 @@
-import { getUserGradient } from '@nearlight/common';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { getUserGradient, type Interest } from '@nearlight/common';
+import { memo, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { INTEREST_ICONS } from '../../constants/profileIcons';
 import type { AvatarUser } from './Avatar';
+import { calculateCoverPattern } from './coverPattern';
 import { GradientFill } from './GradientFill';
+import { Icon } from './Icon';
+
+export interface CoverUser extends AvatarUser {
+  interests?: readonly Interest[];
+}
+
+interface InterestPatternProps {
+  userId: string;
+  interests: readonly Interest[];
+  width: number;
+  height: number;
+}
+
+const InterestPattern = memo(function InterestPattern({ userId, interests, width, height }: InterestPatternProps) {
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0 opacity-25">
+      {calculateCoverPattern(userId, interests, width, height).map(({ interest, left, top, size, rotation }, index) => (
+        <View key={index} className="absolute" style={{ left, top, transform: [{ rotate: `${rotation}deg` }] }}>
+          <Icon name={INTEREST_ICONS[interest]} size={size} color="onHero" />
+        </View>
+      ))}
+    </View>
+  );
+});
 
 interface ProfileCoverProps {
-  user: AvatarUser;
+  user: CoverUser;
   height: number;
+  /** The share of the window's width that the cover takes at most. It limits the number of icons. */
+  widthRatio?: number;
+  className?: string;
   children?: ReactNode;
 }
 
-/** The gradient header of a profile, in the user's colour. */
-export function ProfileCover({ user, height, children }: ProfileCoverProps) {
+/** The user's gradient, with the icons of their interests scattered over it. */
+export function ProfileCover({ user, height, widthRatio = 1, className = '', children }: ProfileCoverProps) {
+  const { userId, colour, interests } = user;
+  const width = useWindowDimensions().width * widthRatio;
+
   return (
-    <View className="overflow-hidden" style={{ height }}>
-      <GradientFill gradient={getUserGradient(user.userId, user.colour)} />
-      <View className="absolute -right-14 -top-20 h-[200px] w-[200px] rounded-full bg-onHero/15" />
-      <View className="absolute -bottom-24 -left-20 h-[188px] w-[188px] rounded-full bg-onHero/15" />
+    <View className={`overflow-hidden ${className}`} style={{ height }}>
+      <GradientFill gradient={getUserGradient(userId, colour)} />
+      {interests !== undefined && (
+        <InterestPattern userId={userId} interests={interests} width={width} height={height} />
+      )}
       {children}
     </View>
   );

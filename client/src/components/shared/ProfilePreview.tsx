@@ -1,20 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, type AvatarUser } from './Avatar';
+import { Avatar } from './Avatar';
 import { Card } from './Card';
-import { ProfileCover } from './ProfileCover';
+import { ProfileCover, type CoverUser } from './ProfileCover';
 import { Text } from './Text';
 
 /** The top of a profile, as a card. `children` follow the name. */
-export function ProfilePreview({ user, children }: { user: AvatarUser; children?: ReactNode }) {
+export function ProfilePreview({ user, children }: { user: CoverUser; children?: ReactNode }) {
   return (
-    <Card hasPadding={false}>
-      <View className="-mx-0.5 -mt-0.5 overflow-hidden rounded-t-card">
-        <ProfileCover user={user} height={76} />
-      </View>
+    <Card hasPadding={false} tint={user.colour}>
+      <ProfileCover user={user} height={76} className="-mx-0.5 -mt-0.5 rounded-t-card" />
       <View className="-mt-10 items-center px-4 pb-3">
         <Avatar user={user} size={68} ring="surface" />
-        <Text variant="heading" numberOfLines={1}>
+        <Text variant="heading" className="text-center">
           {user.displayName}
         </Text>
         {children}

@@ -1,4 +1,4 @@
-import { AVATAR_GRADIENTS } from '@nearlight/common';
+import { ACCENT_GRADIENTS } from '@nearlight/common';
 import { View } from 'react-native';
 import { useColors } from '../../hooks/shared/useColors';
 import { GradientFill } from './GradientFill';
@@ -24,7 +24,7 @@ export function ProgressBar({ progress, label }: ProgressBarProps) {
       className="h-1.5 rounded-full bg-primaryContainer"
     >
       <View className="h-full overflow-hidden rounded-full" style={{ width: `${percentage}%` }}>
-        <GradientFill gradient={[colors.primary, AVATAR_GRADIENTS.teal[0]]} direction="horizontal" />
+        <GradientFill gradient={[colors.primary, ACCENT_GRADIENTS.teal[0]]} direction="horizontal" />
       </View>
     </View>
   );

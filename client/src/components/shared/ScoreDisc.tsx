@@ -12,7 +12,7 @@ interface ScoreDiscProps {
   isGold?: boolean;
 }
 
-export function ScoreDisc({ score, size = 46, isGold = false }: ScoreDiscProps) {
+export function ScoreDisc({ score, size = 44, isGold = false }: ScoreDiscProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const center = size / 2;
@@ -38,7 +38,7 @@ export function ScoreDisc({ score, size = 46, isGold = false }: ScoreDiscProps) 
           transform={`rotate(-90 ${center} ${center})`}
         />
       </Svg>
-      <Text weight="bold" allowFontScaling={false} style={{ fontSize: size * (score === 100 ? 0.25 : 0.29) }}>
+      <Text weight="bold" allowFontScaling={false} style={{ fontSize: size * (score === 100 ? 0.26 : 0.31) }}>
         {score}
         <Text weight="bold" allowFontScaling={false} style={{ fontSize: size * 0.19 }}>
           %

@@ -15,6 +15,7 @@ export const TEXT_STYLES = {
   title: { fontFamily: FONT_FAMILIES.serif, fontSize: 24, lineHeight: 31 },
   heading: { fontFamily: FONT_FAMILIES.serif, fontSize: 21, lineHeight: 28 },
   quote: { fontFamily: FONT_FAMILIES.serif, fontSize: 18, lineHeight: 26 },
+  excerpt: { fontFamily: FONT_FAMILIES.serif, fontSize: 16, lineHeight: 22 },
   strong: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 20 },

@@ -2,9 +2,10 @@ import { useCallback, useEffect, useMemo, useReducer } from 'react';
 import { PanResponder, useWindowDimensions } from 'react-native';
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { SHEET_EXIT_DURATION_MS, useIsSheetClosing } from './SheetPresence';
 
 const OPEN_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
-const CLOSE_TIMING = { duration: 180 };
+const CLOSE_TIMING = { duration: SHEET_EXIT_DURATION_MS };
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 0.8;
 
@@ -15,7 +16,12 @@ export function useSheetMotion(onClose: () => void) {
   // A sheet that is still mounted after onClose, to ask about a draft for example, slides back in.
   const [closeCount, incrementCloseCount] = useReducer((count: number) => count + 1, 0);
 
-  useEffect(() => offset.set(withTiming(0, OPEN_TIMING)), [closeCount, offset]);
+  const isClosing = useIsSheetClosing();
+
+  useEffect(
+    () => offset.set(isClosing ? withTiming(height, CLOSE_TIMING) : withTiming(0, OPEN_TIMING)),
+    [closeCount, height, isClosing, offset],
+  );
 
   const dismissSheet = useCallback(() => {
     function finishDismissal() {

@@ -1,4 +1,4 @@
-import { AVATAR_GRADIENTS, SHADOWS, type Gradient } from '@nearlight/common';
+import { ACCENT_GRADIENTS, SHADOWS, type Gradient } from '@nearlight/common';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -18,12 +18,12 @@ import { GradientFill, Icon } from '../shared';
 const DURATION_MS = 1100;
 const RAY_COUNT = 16;
 const DISC_SIZE = 96;
-const RAY_COLORS = Object.values(AVATAR_GRADIENTS).map(([lightColor]) => lightColor);
+const RAY_COLORS = Object.values(ACCENT_GRADIENTS).map(([lightColor]) => lightColor);
 
 const APPEARANCES: Record<BurstKind, { icon: IconName; gradient: Gradient }> = {
-  sent: { icon: 'flash', gradient: AVATAR_GRADIENTS.plum },
-  ultra: { icon: 'star', gradient: AVATAR_GRADIENTS.amber },
-  accepted: { icon: 'chatbubbles', gradient: AVATAR_GRADIENTS.teal },
+  sent: { icon: 'flash', gradient: ACCENT_GRADIENTS.plum },
+  ultra: { icon: 'star', gradient: ACCENT_GRADIENTS.amber },
+  accepted: { icon: 'chatbubbles', gradient: ACCENT_GRADIENTS.teal },
 };
 
 function Ray({ index, progress }: { index: number; progress: SharedValue<number> }) {

@@ -6,8 +6,7 @@ import { scoreMatch } from '../../services/pulse/scoreMatch';
 import { useSplitStore } from '../../stores/split/splitStore';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { NameLine } from '../pulse/NameLine';
-import { TopInterests } from '../pulse/TopInterests';
-import { Avatar, Card, GradientFill, Text } from '../shared';
+import { Avatar, Card, GradientFill, Text, TopInterests } from '../shared';
 import { PickCounter } from './PickCounter';
 
 const MAX_FULL_SIZE_NAME_LENGTH = 6;

@@ -7,6 +7,7 @@ export const shared: typeof english = {
   retry: 'Erneut versuchen',
   loading: 'Wird geladen',
   verified: 'Verifiziert',
+  openProfile: 'Profil von {{name}} ansehen',
   matchScore: '{{score}} % Übereinstimmung',
   labelWithCount: '{{label}}, {{count}} neu',
   errorTitle: 'Das hat nicht geklappt',

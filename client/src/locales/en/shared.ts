@@ -5,6 +5,7 @@ export const shared = {
   retry: 'Try again',
   loading: 'Loading',
   verified: 'Verified',
+  openProfile: 'View {{name}}’s profile',
   matchScore: '{{score}}% match',
   labelWithCount: '{{label}}, {{count}} new',
   errorTitle: 'That didn’t load',

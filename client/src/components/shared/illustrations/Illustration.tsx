@@ -1,4 +1,4 @@
-import { AVATAR_GRADIENTS } from '@nearlight/common';
+import { ACCENT_GRADIENTS } from '@nearlight/common';
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
@@ -47,7 +47,7 @@ export function Illustration({ name, width = 240 }: { name: IllustrationName; wi
     <View aria-hidden>
       <Svg width={width} height={width * 0.75} viewBox="0 0 240 180">
         <Defs>
-          {Object.entries(AVATAR_GRADIENTS).map(([hue, [startColor, endColor]]) => (
+          {Object.entries(ACCENT_GRADIENTS).map(([hue, [startColor, endColor]]) => (
             <LinearGradient key={hue} id={`${idPrefix}${hue}`} x1="0" y1="0" x2="1" y2="1">
               <Stop offset={0} stopColor={startColor} />
               <Stop offset={1} stopColor={endColor} />
@@ -56,10 +56,10 @@ export function Illustration({ name, width = 240 }: { name: IllustrationName; wi
         </Defs>
         <Circle cx={120} cy={90} r={88} fill="none" stroke={colors.primary} strokeOpacity={0.16} />
         <Circle cx={120} cy={90} r={70} fill={colors.surfaceMuted} />
-        <Sparkle x={34} y={36} size={15} fill={AVATAR_GRADIENTS.plum[0]} />
-        <Sparkle x={214} y={92} size={11} fill={AVATAR_GRADIENTS.teal[0]} />
-        <Circle cx={174} cy={21} r={3} fill={AVATAR_GRADIENTS.rose[0]} />
-        <Circle cx={59} cy={153} r={2.5} fill={AVATAR_GRADIENTS.sky[0]} />
+        <Sparkle x={34} y={36} size={15} fill={ACCENT_GRADIENTS.plum[0]} />
+        <Sparkle x={214} y={92} size={11} fill={ACCENT_GRADIENTS.teal[0]} />
+        <Circle cx={174} cy={21} r={3} fill={ACCENT_GRADIENTS.rose[0]} />
+        <Circle cx={59} cy={153} r={2.5} fill={ACCENT_GRADIENTS.sky[0]} />
         <GradientIdContext value={idPrefix}>
           <Scene />
         </GradientIdContext>

@@ -1,9 +1,9 @@
-import { AVATAR_GRADIENTS } from '@nearlight/common';
+import { ACCENT_GRADIENTS } from '@nearlight/common';
 import { createContext, use } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../../../hooks/shared/useColors';
 
-export type Hue = keyof typeof AVATAR_GRADIENTS;
+export type Hue = keyof typeof ACCENT_GRADIENTS;
 
 /** Prefixes the gradient ids, which must be unique among all mounted illustrations. */
 export const GradientIdContext = createContext('');
@@ -68,7 +68,7 @@ export function Panel({ x, y, width, height }: PanelProps) {
   const colors = useColors();
   return (
     <>
-      <Rect x={x} y={y + 5} width={width} height={height} rx={16} fill={AVATAR_GRADIENTS.plum[1]} opacity={0.14} />
+      <Rect x={x} y={y + 5} width={width} height={height} rx={16} fill={ACCENT_GRADIENTS.plum[1]} opacity={0.14} />
       <Rect x={x} y={y} width={width} height={height} rx={16} fill={colors.surfaceRaised} />
     </>
   );

@@ -2,7 +2,7 @@ import { getSharedIds, type Interest } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '../../hooks/account/useSession';
-import { Tag } from '../shared';
+import { Tag } from './Tag';
 
 interface TopInterestsProps {
   interests: Interest[];

@@ -1,0 +1,93 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Avatar, type AvatarUser } from './Avatar';
+import { DetailLine } from './DetailLine';
+import { ScoreDisc } from './ScoreDisc';
+import { Tag, type TagProps } from './Tag';
+import { UserName, type NamedUser } from './UserName';
+
+/** Below this window width in scaled points, the details and the score move to a second row. */
+const MIN_SINGLE_ROW_WIDTH = 300;
+
+interface UserHeaderProps {
+  user: AvatarUser & NamedUser;
+  /** The phrases of the detail line. Absent ones are omitted. */
+  details: (string | null | undefined)[];
+  /** Follows the name. */
+  tag?: Omit<TagProps, 'size'>;
+  /** The result of useMatchScore. */
+  match?: { score: number; isGold: boolean };
+  isOnline?: boolean;
+  avatarBadge?: ComponentProps<typeof Avatar>['badge'];
+  /** Makes all but `action` one button. Omit it inside a pressable Card. */
+  onPress?: () => void;
+  /** Replaces the button's default label, "Open Mira’s profile". */
+  accessibilityLabel?: string;
+  /** A control at the end of the row, such as SafetyButton. */
+  action?: ReactNode;
+}
+
+/** The top row of a card about a user: avatar, name, age, badge, tag, detail line and score. */
+export function UserHeader(props: UserHeaderProps) {
+  const { user, details, tag, match, isOnline, avatarBadge, onPress, accessibilityLabel, action } = props;
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoRows = width / fontScale < MIN_SINGLE_ROW_WIDTH + (action ? 44 : 0);
+  const scoreDisc = match && <ScoreDisc {...match} />;
+  const tagPill = tag && <Tag {...tag} size="tiny" />;
+  const avatar = <Avatar user={user} size={46} isOnline={isOnline} badge={avatarBadge} />;
+
+  const content = hasTwoRows ? (
+    <>
+      <View className={`flex-row items-center gap-3 ${action ? 'pr-9' : ''}`}>
+        {avatar}
+        <UserName user={user} className="flex-1" />
+      </View>
+      <View className="mt-1.5 flex-row items-center gap-3">
+        <View className="flex-1 items-start gap-1">
+          {tagPill}
+          <DetailLine phrases={details} />
+        </View>
+        {scoreDisc}
+      </View>
+    </>
+  ) : (
+    <View className={`flex-row items-center gap-3 ${action ? 'pr-9' : ''}`}>
+      {avatar}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <UserName user={user} className="shrink" />
+          {tagPill}
+        </View>
+        <DetailLine phrases={details} />
+      </View>
+      {scoreDisc}
+    </View>
+  );
+  const hintParts = [
+    user.verified && t('shared.verified'),
+    tag?.label,
+    ...details,
+    match && t('shared.matchScore', { score: match.score }),
+  ];
+
+  return (
+    <View>
+      {onPress === undefined ? (
+        content
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={accessibilityLabel ?? t('shared.openProfile', { name: user.displayName })}
+          accessibilityHint={hintParts.filter(Boolean).join(', ')}
+          onPress={() => onPress()}
+          className="active:opacity-70"
+        >
+          {content}
+        </Pressable>
+      )}
+      {action ? <View className="absolute -right-2.5 top-px">{action}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { NO_BREAK_SPACE } from '../../locales/format';
+import { Icon } from './Icon';
+import { Text, TEXT_STYLES, type TextProps, type TextVariant } from './Text';
+
+export interface NamedUser {
+  displayName: string;
+  age?: number | null;
+  verified?: boolean;
+}
+
+interface UserNameProps extends Pick<TextProps, 'role' | 'className' | 'numberOfLines'> {
+  user: NamedUser;
+  variant?: TextVariant;
+}
+
+const MAX_FONT_SCALE = 1.3;
+
+/** "Mira, 29" and the verified badge. A long name wraps, and is never truncated unless numberOfLines is set. */
+export function UserName({ user, variant = 'strong', ...textProps }: UserNameProps) {
+  const { t } = useTranslation();
+  const { displayName: name, age = null, verified = false } = user;
+  const label = age === null ? name : t('pulse.nameAndAge', { name, age });
+
+  // A wrapped Text takes the full width, so the badge is a glyph inside it instead of a sibling.
+  return (
+    <Text
+      {...textProps}
+      aria-label={textProps.role && verified ? `${label}, ${t('shared.verified')}` : undefined}
+      variant={variant}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      <Text variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </Text>
+      {verified && (
+        <>
+          {NO_BREAK_SPACE}
+          <Icon isInline name="shield-checkmark" size={8 + TEXT_STYLES[variant].fontSize * 0.42} color="secondary" />
+        </>
+      )}
+    </Text>
+  );
+}
