@@ -17,7 +17,7 @@ import {
   waitUntilLoaded,
 } from '../../../test/pulse';
 import { pressButton, runAccessibilityAction } from '../../../test/steps';
-import * as topInterestsModule from '../../components/pulse/TopInterests';
+import * as topInterestsModule from '../../components/shared/TopInterests';
 import { navigationRef } from '../../navigation/navigationRef';
 import { storeFeed } from '../../services/pulse/pulseFeed';
 import { useLocationStore } from '../../stores/pulse/locationStore';
