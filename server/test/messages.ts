@@ -1,6 +1,14 @@
-import { IMAGE_UNLOCK_TEXT_COUNT, type ChatSummary, type Message, type User } from '@nearlight/common';
+import {
+  DAY_MS,
+  IMAGE_UNLOCK_TEXT_COUNT,
+  type ChatSummary,
+  type Message,
+  type PlanResponse,
+  type User,
+} from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { getChats, getChatSummaries, getMessages } from '../src/chat/collections';
+import { createMessage } from '../src/chat/createMessage';
 import { writeMessage } from '../src/chat/writeMessage';
 import type { PublicRequestContext } from '../src/core/context';
 import { createChat } from './chats';
@@ -17,6 +25,24 @@ export async function sendText(
   return (await callFunction('sendMessage', sender, { chatId, kind: 'text', body }, overrides)).message;
 }
 
+export async function sendPlan(
+  sender: Pick<User, 'id'>,
+  chatId: string,
+  { place = 'Lighthouse steps', startsAt = Date.now() + DAY_MS } = {},
+): Promise<Message> {
+  return (await callFunction('sendMessage', sender, { chatId, kind: 'plan', place, startsAt })).message;
+}
+
+export async function sendPlanResponse(
+  sender: Pick<User, 'id'>,
+  { id: planMessageId, chatId }: Message,
+  response: PlanResponse,
+  overrides?: Partial<PublicRequestContext>,
+): Promise<Message> {
+  const request = { chatId, kind: 'planResponse', planMessageId, response } as const;
+  return (await callFunction('sendMessage', sender, request, overrides)).message;
+}
+
 export type MessageSeed = Pick<Message, 'senderId'> & Partial<Message>;
 
 /** Appends messages in one transaction, without moderation or the rate limit. */
@@ -27,22 +53,17 @@ export function seedMessages(chatId: string, seeds: MessageSeed[]): Promise<void
     const context = createPublicContext();
     seeds.forEach((seed, index) => {
       const sequence = chat.lastSequence + index + 1;
-      const message: Message = {
+      const message = createMessage({
         id: randomUUID(),
         chatId,
         sequence,
         requestId: randomUUID(),
         kind: 'text',
         body: `Message ${sequence}`,
-        mediaKey: null,
-        mediaDetails: null,
-        mediaExpiresAt: null,
-        momentId: null,
-        readAt: null,
         moderationState: 'ok',
         createdAt: context.now,
         ...seed,
-      };
+      });
       writeMessage(context, transaction, message, seed.senderId === chat.userA ? chat.userB : chat.userA);
     });
   });

@@ -77,9 +77,11 @@ export async function createSampleRequests(): Promise<{ owner: User; moderator: 
     syncPurchase: purchase,
 
     sendMessage: { chatId, kind: 'text', body: 'Hello' },
+    setMessageLiked: { chatId, messageId: image.id, isLiked: true },
     markChatRead: { chatId, sequence: 1 },
     uploadMedia: { kind: 'image', base64: 'AAAA' },
     getMediaUrl: { key: mediaKey },
+    markImageViewed: { key: mediaKey },
     deleteMedia: { key: uploadKey },
 
     createMoment: { cell, text: 'Hello' },

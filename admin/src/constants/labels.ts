@@ -91,3 +91,12 @@ export const ACTIONS: Record<ModeratorAction, ActionDetails> = {
     commonReasons: ['Appeal upheld', 'Suspended by mistake', 'Age confirmed'],
   },
 };
+
+export const MESSAGE_KIND_LABELS = {
+  text: '',
+  image: 'Image',
+  voice: 'Voice message',
+  plan: 'Plan to meet',
+  planResponse: 'Answer to a plan',
+  unknown: 'Message',
+};

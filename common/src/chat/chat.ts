@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 import { storedTextSchema } from '../text';
+import { planStateSchema } from './meetingPlan';
 
 /** chats/{chatId}. Read by userA and userB while it is open. */
 export const chatSchema = z.object({
@@ -37,23 +38,29 @@ export function areImagesUnlocked({ userA, userB, textCounts }: Chat): boolean {
   return [userA, userB].every((userId) => (textCounts[userId] ?? 0) >= IMAGE_UNLOCK_TEXT_COUNT);
 }
 
-export const messageKindSchema = z.enum(['text', 'image', 'voice']);
+/** `unknown` is never stored. It replaces a kind that a later version has added, so that the document still parses. */
+export const messageKindSchema = z.enum(['text', 'image', 'voice', 'plan', 'planResponse', 'unknown']).catch('unknown');
+
+const lastMessageSchema = z.object({
+  id: idSchema,
+  senderId: idSchema,
+  sequence: countSchema,
+  kind: messageKindSchema,
+  preview: storedTextSchema,
+  planState: planStateSchema.nullable().catch(null),
+  isHidden: z.boolean().default(false),
+});
+
+export type LastMessage = z.infer<typeof lastMessageSchema>;
 
 /** users/{userId}/chatSummaries/{chatId}. Read by its owner, and deleted when the chat closes. */
 export const chatSummarySchema = z.object({
   chatId: idSchema,
   otherUserId: idSchema,
-  lastMessage: z
-    .object({
-      id: idSchema,
-      senderId: idSchema,
-      sequence: countSchema,
-      kind: messageKindSchema,
-      preview: storedTextSchema,
-    })
-    .nullable(),
+  lastMessage: lastMessageSchema.nullable(),
   /** A copy of the chat's field. */
   isPaused: z.boolean().default(false),
+  /** The number of the other user's messages after readSequence. */
   unreadCount: countSchema,
   /** The sequence number of the newest message that the owner has had on screen. */
   readSequence: countSchema,

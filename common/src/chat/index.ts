@@ -1,3 +1,4 @@
 export * from './api';
 export * from './chat';
 export * from './message';
+export * from './meetingPlan';

@@ -3,6 +3,7 @@ import { countSchema, idSchema, timestampSchema } from '../api/primitives';
 import { moderationStateSchema } from '../moderation/moderationState';
 import { storedTextSchema } from '../text';
 import { messageKindSchema } from './chat';
+import { meetingPlanSchema } from './meetingPlan';
 
 export const WAVEFORM_BAR_COUNT = 28;
 
@@ -25,10 +26,17 @@ export const messageSchema = z.object({
   /** Lets the sender's device match the message with its outbox entry. */
   requestId: idSchema,
   kind: messageKindSchema,
+  /** The text, or the place of a plan. */
   body: storedTextSchema.nullable(),
   mediaKey: z.string().nullable(),
-  mediaDetails: mediaDetailsSchema.nullable(),
+  mediaDetails: mediaDetailsSchema.nullable().catch(null),
   mediaExpiresAt: timestampSchema.nullable(),
+  /** The current state on a plan. On a plan response, the state that it set. */
+  plan: meetingPlanSchema.nullable().catch(null),
+  /** An id and not a copy, so that a quote follows a later hiding or expiry. On a plan response, its plan. */
+  quotedMessageId: idSchema.nullable().default(null),
+  /** Only the recipient can like a message. */
+  likedById: idSchema.nullable().default(null),
   /** Set on a reply to a Moment that became the chat's first message. The Moment may no longer exist. */
   momentId: idSchema.nullable().default(null),
   readAt: timestampSchema.nullable(),

@@ -8,14 +8,12 @@ export const mediaEndpoints = {
     request: z.object({ kind: mediaKindSchema, base64: z.base64() }),
     response: z.object({ key: mediaKeySchema }),
   },
-  /** The recipient's first call for an image counts as viewing it. */
-  getMediaUrl: {
+  /** `path` is signed, short-lived, and relative to the functions URL. */
+  getMediaUrl: { request: z.object({ key: mediaKeySchema }), response: z.object({ path: z.string() }) },
+  /** Called after the download has succeeded. */
+  markImageViewed: {
     request: z.object({ key: mediaKeySchema }),
-    response: z.object({
-      /** Signed, short-lived, and relative to the functions URL. */
-      path: z.string(),
-      mediaExpiresAt: timestampSchema.nullable(),
-    }),
+    response: z.object({ mediaExpiresAt: timestampSchema.nullable() }),
   },
   /** Deletes an upload of the caller that no message uses. */
   deleteMedia: { request: z.object({ key: mediaKeySchema }), response: emptySchema },

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
 import { messageKindSchema } from '../chat/chat';
+import { meetingPlanSchema } from '../chat/meetingPlan';
 import { moderationCategorySchema } from './moderationCategory';
 
 export const REPORT_REASONS = ['spam', 'harassment', 'explicit', 'underage', 'fake', 'other'] as const;
@@ -38,6 +39,10 @@ export const evidenceEntrySchema = z.object({
   text: z.string().nullable(),
   /** The id of the report's own copy of the media. */
   mediaKey: z.string().nullable(),
+  plan: meetingPlanSchema.nullable().default(null),
+  /** The start of the message that this one quoted, at the time of the report. */
+  quote: z.object({ kind: messageKindSchema, preview: z.string() }).nullable().default(null),
+  isLiked: z.boolean().default(false),
   /** False for the reporter's side of a conversation. */
   isByAuthor: z.boolean(),
   createdAt: timestampSchema,

@@ -9,6 +9,7 @@ export const TEXT_LIMITS = {
   reply: { minimum: 1, maximum: 140, isMultiline: true },
   ultraMessage: { minimum: 1, maximum: 140, isMultiline: true },
   message: { minimum: 1, maximum: 2000, isMultiline: true },
+  place: { minimum: 1, maximum: 80, isMultiline: false },
   reportNote: { minimum: 0, maximum: 500, isMultiline: true },
   moderatorReason: { minimum: 1, maximum: 500, isMultiline: true },
 } as const;

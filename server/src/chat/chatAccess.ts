@@ -12,3 +12,11 @@ export function isInOpenChat(chat: Chat | undefined, userId: string): chat is Ch
 export function createChatUnavailableError(chatId: string): ApiError {
   return new ApiError('userUnavailable', `The caller has no open chat with chatId=${chatId}.`);
 }
+
+export function createMessageUnavailableError(messageId: string): ApiError {
+  return new ApiError('messageUnavailable', `The chat has no message ${messageId} that this request can refer to.`);
+}
+
+export function requireUnpausedChat({ id, isPaused }: Chat): void {
+  if (isPaused) throw new ApiError('chatPaused', `Chat ${id} is paused while a profile is hidden.`);
+}

@@ -26,6 +26,16 @@ it('leaves a later message unread', async () => {
   expect(await getChatSummary(recipient, chatId)).toMatchObject({ unreadCount: 1 });
 });
 
+it("does not count the reader's own later message", async () => {
+  const { sender, recipient, chatId } = await createUsersWithChat();
+  await seedTexts(chatId, sender, 1);
+  await seedTexts(chatId, recipient, 1);
+
+  await callFunction('markChatRead', recipient, { chatId, sequence: 1 });
+
+  expect(await getChatSummary(recipient, chatId)).toMatchObject({ unreadCount: 0 });
+});
+
 it('does not mark messages that do not exist yet', async () => {
   const { sender, recipient, chatId } = await createUsersWithChat();
   await seedTexts(chatId, sender, 1);
@@ -35,7 +45,7 @@ it('does not mark messages that do not exist yet', async () => {
   expect(await getChatSummary(recipient, chatId)).toMatchObject({ readSequence: 1 });
 });
 
-it('refuses a third user', async () => {
+it('rejects a third user', async () => {
   const { chatId } = await createUsersWithChat();
 
   const result = callFunction('markChatRead', await createUser(), { chatId, sequence: 1 });

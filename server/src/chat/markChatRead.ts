@@ -31,6 +31,15 @@ async function writeReadReceipts(
   await batch.commit();
 }
 
+async function countReceivedAfter(
+  { database }: RequestContext,
+  { chatId, otherUserId }: ChatSummary,
+  sequence: number,
+): Promise<number> {
+  const query = getMessages(database, chatId).where('senderId', '==', otherUserId).where('sequence', '>', sequence);
+  return (await query.count().get()).data().count;
+}
+
 // A summary exists only while its chat is open, so this never reads, and never locks, the chat that senders write.
 export async function markChatRead(context: RequestContext, request: ParsedRequest<'markChatRead'>): Promise<void> {
   const { database, userId } = context;
@@ -48,8 +57,9 @@ export async function markChatRead(context: RequestContext, request: ParsedReque
     const summary = (await transaction.get(summaryReference)).data();
     if (!summary?.lastMessage || sequence <= summary.readSequence) return;
 
-    // Messages that arrived after `sequence` stay unread.
-    const unreadCount = Math.min(summary.unreadCount, summary.lastMessage.sequence - sequence);
+    // Every sender writes this summary, so its lock keeps the count valid until the commit.
+    const unreadCount =
+      sequence < summary.lastMessage.sequence ? await countReceivedAfter(context, summary, sequence) : 0;
     transaction.update(summaryReference, { readSequence: sequence, unreadCount });
   });
 }

@@ -5,13 +5,14 @@ import type { ServerContext } from '../core/context';
 import { queuePendingContent } from '../moderation/pendingContent';
 import type { MomentReply } from '../moments/collections';
 import { getChats, getChatSummaries, getMessages } from './collections';
+import { createMessage } from './createMessage';
 import { createLastMessage } from './writeMessage';
 
 export type OpeningReply = Pick<MomentReply, 'id' | 'momentId' | 'senderId' | 'text' | 'moderationState' | 'createdAt'>;
 
 /** The message has the reply's id, so that a moderator's action on the reply can find it. */
 function createReplyMessage(chatId: string, reply: OpeningReply): Message {
-  return {
+  return createMessage({
     id: reply.id,
     chatId,
     senderId: reply.senderId,
@@ -19,14 +20,10 @@ function createReplyMessage(chatId: string, reply: OpeningReply): Message {
     requestId: reply.id,
     kind: 'text',
     body: reply.text,
-    mediaKey: null,
-    mediaDetails: null,
-    mediaExpiresAt: null,
     momentId: reply.momentId,
-    readAt: null,
     moderationState: reply.moderationState,
     createdAt: reply.createdAt,
-  };
+  });
 }
 
 /**

@@ -64,6 +64,30 @@ it('stores a retried message once, and counts it once toward the image threshold
   });
 });
 
+it('stores only the id of a quoted message', async () => {
+  const { sender, recipient, chatId } = await createUsersWithChat();
+  const { id: quotedMessageId } = await sendText(sender, chatId, 'Flat route or the cliffs?');
+
+  const { message } = await callFunction('sendMessage', recipient, {
+    chatId,
+    kind: 'text',
+    body: 'Cliffs',
+    quotedMessageId,
+  });
+
+  expect(message.quotedMessageId).toBe(quotedMessageId);
+  expect(JSON.stringify(message)).not.toContain('Flat route');
+});
+
+it("rejects a quote of another chat's message", async () => {
+  const [{ sender, chatId }, otherChat] = await Promise.all([createUsersWithChat(), createUsersWithChat()]);
+  const { id: quotedMessageId } = await sendText(otherChat.sender, otherChat.chatId);
+
+  const result = callFunction('sendMessage', sender, { chatId, kind: 'text', body: 'Hello', quotedMessageId });
+
+  await expect(result).rejects.toMatchObject({ reason: 'messageUnavailable' });
+});
+
 it('gives concurrent messages distinct sequence numbers', async () => {
   const { sender, recipient, chatId } = await createUsersWithChat();
 
@@ -72,7 +96,7 @@ it('gives concurrent messages distinct sequence numbers', async () => {
   expect((await listMessages(chatId)).map(({ sequence }) => sequence)).toEqual([1, 2]);
 });
 
-it('refuses text that moderation blocks', async () => {
+it('rejects text that moderation blocks', async () => {
   const { sender, chatId } = await createUsersWithChat();
 
   await expect(sendText(sender, chatId, BLOCKED_WORD)).rejects.toMatchObject({ reason: 'contentBlocked' });
@@ -80,7 +104,7 @@ it('refuses text that moderation blocks', async () => {
   expect(await listMessages(chatId)).toEqual([]);
 });
 
-it('publishes doubtful text and queues it for a moderator', async () => {
+it('publishes flagged text and queues it for a moderator', async () => {
   const { sender, chatId } = await createUsersWithChat();
 
   const message = await sendText(sender, chatId, PENDING_WORD);
@@ -93,32 +117,32 @@ it('publishes doubtful text and queues it for a moderator', async () => {
 it.each([
   ['only spaces', ' \u200b ', { reason: 'textEmpty' }],
   ['2,001 characters', 'a'.repeat(2001), { reason: 'textTooLong', details: { limit: 2000 } }],
-])('refuses %s', async (_, body, expectedError) => {
+])('rejects %s', async (_, body, expectedError) => {
   const { sender, chatId } = await createUsersWithChat();
 
   await expect(sendText(sender, chatId, body)).rejects.toMatchObject(expectedError);
 });
 
-it('refuses a third user', async () => {
+it('rejects a third user', async () => {
   const { chatId } = await createUsersWithChat();
 
   await expect(sendText(await createUser(), chatId)).rejects.toMatchObject({ reason: 'userUnavailable' });
 });
 
-it('refuses a blocked sender', async () => {
+it('rejects a blocked sender', async () => {
   const { sender, recipient, chatId } = await createUsersWithChat();
   await callFunction('blockUser', recipient, { userId: sender.id });
 
   await expect(sendText(sender, chatId)).rejects.toMatchObject({ reason: 'userUnavailable' });
 });
 
-it.each(['suspended', 'deleted'])('refuses a message to a %s recipient', async (status) => {
+it.each(['suspended', 'deleted'])('rejects a message to a %s recipient', async (status) => {
   const { sender, chatId } = await createUsersWithChat({}, { status });
 
   await expect(sendText(sender, chatId)).rejects.toMatchObject({ reason: 'userUnavailable' });
 });
 
-it('refuses the 121st message of a minute, and names the delay', async () => {
+it('rejects the 121st message of a minute, and names the delay', async () => {
   const { sender, chatId } = await createUsersWithChat();
   const now = Date.now();
   await getRateLimits(database)
@@ -131,8 +155,15 @@ it('refuses the 121st message of a minute, and names the delay', async () => {
   });
 });
 
-it('refuses a sender whose profile a moderator has hidden, since the recipient cannot open the chat', async () => {
+it('rejects a sender whose profile a moderator has hidden', async () => {
   const { sender, chatId } = await createUsersWithChat({ profile: { moderationState: 'hidden' } });
 
   await expect(sendText(sender, chatId)).rejects.toMatchObject({ reason: 'senderProfileHidden' });
+});
+
+it('rejects a message in a paused chat', async () => {
+  const { sender, chatId } = await createUsersWithChat();
+  await getChats(database).doc(chatId).update({ isPaused: true });
+
+  await expect(sendText(sender, chatId)).rejects.toMatchObject({ reason: 'chatPaused' });
 });

@@ -1,11 +1,4 @@
-import {
-  ApiError,
-  getOtherUserId,
-  MINUTE_MS,
-  type ApiResponse,
-  type Message,
-  type ParsedRequest,
-} from '@nearlight/common';
+import { ApiError, getOtherUserId, MINUTE_MS, type ApiResponse, type ParsedRequest } from '@nearlight/common';
 import { getUsers } from '../account/collections';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';
@@ -14,8 +7,9 @@ import { getMedia } from '../media/collections';
 import { queuePendingContent } from '../moderation/pendingContent';
 import { writeNotification } from '../notifications/writeNotification';
 import { getProfiles } from '../profile/collections';
-import { createChatUnavailableError, isInOpenChat } from './chatAccess';
+import { createChatUnavailableError, isInOpenChat, requireUnpausedChat } from './chatAccess';
 import { getChats, getMessages } from './collections';
+import { createMessage } from './createMessage';
 import { prepareContent } from './prepareContent';
 import { writeMessage } from './writeMessage';
 
@@ -44,22 +38,21 @@ export function sendMessage(
     if (storedMessage) return { message: storedMessage }; // Retried request.
     // A block or an unmatch closes the chat in its own transaction, so only the recipient's status remains to check.
     if (recipientSnapshot.data()?.status !== 'active') throw createChatUnavailableError(chatId);
-    // The recipient gets no card of a hidden profile, and therefore cannot open this chat.
+    requireUnpausedChat(chat);
+    // A profile that version 1.1.0 hid has no isPaused on its chats.
     if (profileSnapshot.data()?.moderationState === 'hidden') {
       throw new ApiError('senderProfileHidden', `User ${userId} has a hidden profile.`);
     }
 
-    const message: Message = {
+    const message = createMessage({
       ...(await prepareContent(context, transaction, chat, request)),
       id: messageId,
       chatId,
       senderId: userId,
       sequence: chat.lastSequence + 1,
       requestId,
-      momentId: null,
-      readAt: null,
       createdAt: now,
-    };
+    });
 
     recordRateLimitUse(context, transaction, rateLimitUsage);
     writeMessage(context, transaction, message, recipientId);
@@ -67,6 +60,9 @@ export function sendMessage(
     if (message.mediaKey !== null) {
       const reference = getMedia(database).doc(message.mediaKey);
       transaction.update(reference, { chatId, messageId, expiresAt: message.mediaExpiresAt });
+    }
+    if (request.kind === 'planResponse') {
+      transaction.update(getMessages(database, chatId).doc(request.planMessageId), { plan: message.plan });
     }
     if (message.moderationState === 'pending') {
       queuePendingContent(context, transaction, {

@@ -1,16 +1,14 @@
-import { truncateCharacters, type ChatSummary, type Message } from '@nearlight/common';
+import { truncateCharacters, type LastMessage, type Message } from '@nearlight/common';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getChats, getChatSummaries, getMessages } from './collections';
 
 const PREVIEW_CHARACTER_COUNT = 100;
 
-export function createPreview(body: string | null): string {
-  return truncateCharacters((body ?? '').replace(/\s+/g, ' '), PREVIEW_CHARACTER_COUNT);
-}
-
-export function createLastMessage({ id, senderId, sequence, kind, body }: Message): ChatSummary['lastMessage'] {
-  return { id, senderId, sequence, kind, preview: createPreview(body) };
+export function createLastMessage({ id, senderId, sequence, kind, body, plan, moderationState }: Message): LastMessage {
+  const preview = truncateCharacters((body ?? '').replace(/\s+/g, ' '), PREVIEW_CHARACTER_COUNT);
+  const isHidden = moderationState === 'hidden';
+  return { id, senderId, sequence, kind, preview, planState: plan?.state ?? null, isHidden };
 }
 
 /** Stores `message`, and updates the chat's counters and both summaries. Four writes, and no read. */

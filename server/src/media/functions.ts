@@ -4,6 +4,7 @@ import { defineFunction, defineJob, type FunctionDefinition } from '../core/func
 import { deleteMedia, purgeExpiredMedia } from './deleteMedia';
 import { createDownloadFunction } from './downloadMedia';
 import { getMediaUrl } from './getMediaUrl';
+import { markImageViewed } from './markImageViewed';
 import { uploadMedia } from './uploadMedia';
 
 export const mediaFunctions: FunctionDefinition[] = [
@@ -13,6 +14,7 @@ export const mediaFunctions: FunctionDefinition[] = [
     runtimeOptions: { memory: '1GiB', concurrency: 8 },
   }),
   defineCallable('getMediaUrl', { handle: getMediaUrl }),
+  defineCallable('markImageViewed', { handle: markImageViewed }),
   defineCallable('deleteMedia', { handle: deleteMedia }),
   defineFunction('downloadMedia', createDownloadFunction),
   defineJob('purgeExpiredMedia', { intervalMinutes: 3, run: purgeExpiredMedia }),

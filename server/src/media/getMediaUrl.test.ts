@@ -15,17 +15,19 @@ async function createChatWithImage(senderOptions?) {
   const message = await sendImage(users.sender, users.chatId);
   const getUrl = (caller, now = Date.now()) => callFunction('getMediaUrl', caller, { key: message.mediaKey }, { now });
   const getExpiry = async () => (await listMessages(users.chatId)).at(-1).mediaExpiresAt;
-  return { ...users, message, getUrl, getExpiry };
+  const markViewed = (caller, now = Date.now()) =>
+    callFunction('markImageViewed', caller, { key: message.mediaKey }, { now });
+  return { ...users, message, getUrl, markViewed, getExpiry };
 }
 
 describe('access', () => {
-  it('is refused to a third user', async () => {
+  it('is rejected to a third user', async () => {
     const { getUrl } = await createChatWithImage();
 
     await expect(getUrl(await createUser())).rejects.toMatchObject(UNAVAILABLE);
   });
 
-  it('is refused to a blocked user', async () => {
+  it('is rejected to a blocked user', async () => {
     const { sender, recipient, getUrl } = await createChatWithImage();
 
     await callFunction('blockUser', sender, { userId: recipient.id });
@@ -55,7 +57,7 @@ describe('access', () => {
     ['audience', (path) => path.replace('audience=user', 'audience=moderator')],
     ['expiry', (path) => path.replace('expiresAt=', 'expiresAt=9')],
     ['signature', (path) => path.slice(0, -1)],
-  ])('is refused for a URL with an altered %s', async (_, alterPath) => {
+  ])('is rejected for a URL with an altered %s', async (_, alterPath) => {
     const { recipient, getUrl } = await createChatWithImage();
 
     expect(await downloadPath(alterPath((await getUrl(recipient)).path))).toBeNull();
@@ -75,34 +77,42 @@ describe('access', () => {
 
 describe('expiry', () => {
   it("is 24 h after the recipient's first view", async () => {
-    const { recipient, getUrl, getExpiry } = await createChatWithImage();
+    const { recipient, markViewed, getExpiry } = await createChatWithImage();
     const now = Date.now();
 
-    await getUrl(recipient, now);
-    await getUrl(recipient, now + HOUR_MS);
+    await markViewed(recipient, now);
+    await markViewed(recipient, now + HOUR_MS);
 
     expect(await getExpiry()).toBe(now + DAY_MS);
   });
 
-  it("is not started by the sender's view", async () => {
-    const { sender, message, getUrl, getExpiry } = await createChatWithImage();
+  it('is not started by getMediaUrl, whose download can fail', async () => {
+    const { recipient, message, getUrl, getExpiry } = await createChatWithImage();
 
-    await getUrl(sender);
+    await getUrl(recipient);
+
+    expect(await getExpiry()).toBe(message.mediaExpiresAt);
+  });
+
+  it("is not started by the sender's view", async () => {
+    const { sender, message, markViewed, getExpiry } = await createChatWithImage();
+
+    await markViewed(sender);
 
     expect(await getExpiry()).toBe(message.mediaExpiresAt);
   });
 
   it('ends access before the cleanup job has run', async () => {
-    const { recipient, getUrl } = await createChatWithImage();
-    const { mediaExpiresAt } = await getUrl(recipient);
+    const { recipient, getUrl, markViewed } = await createChatWithImage();
+    const { mediaExpiresAt } = await markViewed(recipient);
 
     await expect(getUrl(recipient, mediaExpiresAt)).rejects.toMatchObject(UNAVAILABLE);
   });
 
   it('never starts for an image sent during Pro, also after Pro has ended', async () => {
-    const { sender, recipient, getUrl, getExpiry } = await createChatWithImage({ tier: 'pro' });
+    const { sender, recipient, markViewed, getExpiry } = await createChatWithImage({ tier: 'pro' });
 
-    await getUrl(recipient, sender.tierExpiresAt + DAY_MS);
+    await markViewed(recipient, sender.tierExpiresAt + DAY_MS);
 
     expect(await getExpiry()).toBeNull();
   });

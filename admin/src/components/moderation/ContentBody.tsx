@@ -1,9 +1,11 @@
 import { ApiError, type EvidenceEntry } from '@nearlight/common';
 import { useEffect, useState } from 'react';
 import { IoImage, IoMic } from 'react-icons/io5';
+import { MESSAGE_KIND_LABELS } from '../../constants/labels';
 import { useSubmit } from '../../hooks/useSubmit';
 import { callApi } from '../../services/callApi';
 import { getErrorText } from '../../services/errorText';
+import { formatDateTime } from '../../services/format';
 import { getServices } from '../../services/services';
 import { Button } from '../shared/Button';
 import { FieldError } from '../shared/TextField';
@@ -43,13 +45,34 @@ function MediaViewer({ isImage, mediaKey }: { isImage: boolean; mediaKey: string
 }
 
 interface ContentBodyProps {
-  content: Pick<EvidenceEntry, 'kind' | 'text' | 'mediaKey'>;
+  content: Pick<EvidenceEntry, 'kind' | 'text' | 'mediaKey'> &
+    Partial<Pick<EvidenceEntry, 'plan' | 'quote' | 'isLiked'>>;
   textClassName?: string;
 }
 
-export function ContentBody({ content: { kind, text, mediaKey }, textClassName = '' }: ContentBodyProps) {
+function TextOrMedia({ content: { kind, text, mediaKey }, textClassName = '' }: ContentBodyProps) {
   if (mediaKey !== null) return <MediaViewer isImage={kind === 'image'} mediaKey={mediaKey} />;
   if (text === null)
     return <p className="text-textMuted">Nothing to show: it had no message, or was already hidden.</p>;
   return <p className={`user-text ${textClassName}`}>{text}</p>;
+}
+
+export function ContentBody({ content, textClassName }: ContentBodyProps) {
+  const { kind, plan, quote, isLiked } = content;
+  return (
+    <>
+      {quote && (
+        <p className="user-text mb-1 border-l-2 border-primary pl-2 text-[13px]">
+          Quoting: {quote.preview || MESSAGE_KIND_LABELS[quote.kind] || 'a hidden message'}
+        </p>
+      )}
+      {plan && (
+        <p className="text-[13px] font-bold">
+          {MESSAGE_KIND_LABELS[kind]} for {formatDateTime(plan.startsAt)}: {plan.state}
+        </p>
+      )}
+      {kind !== 'planResponse' && <TextOrMedia content={content} textClassName={textClassName} />}
+      {isLiked && <p className="mt-1 text-[13px] font-bold">Liked by its recipient</p>}
+    </>
+  );
 }

@@ -1,6 +1,6 @@
 import type { ModeratedUser, QueueGroup } from '@nearlight/common';
 import { useEffect, useRef, type KeyboardEvent } from 'react';
-import { REASON_LABELS, TARGET_TYPES } from '../../constants/labels';
+import { MESSAGE_KIND_LABELS, REASON_LABELS, TARGET_TYPES } from '../../constants/labels';
 import { formatCount } from '../../services/format';
 import { Avatar } from '../shared/Avatar';
 import { RelativeTime } from '../shared/RelativeTime';
@@ -8,7 +8,6 @@ import { Tag } from '../shared/Tag';
 import { getUserName } from './UserHeader';
 
 const OFFSETS_BY_KEY: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
-const MEDIA_LABELS = { text: '', image: 'Image', voice: 'Voice message' };
 
 interface QueueCardProps {
   group: QueueGroup;
@@ -19,10 +18,11 @@ interface QueueCardProps {
 }
 
 function getExcerpt({ reports, flag }: QueueGroup): string {
-  if (flag !== undefined) return flag.mediaKey === null ? flag.text.trim().replace(/\n+/g, ' · ') : MEDIA_LABELS.image;
+  if (flag !== undefined)
+    return flag.mediaKey === null ? flag.text.trim().replace(/\n+/g, ' · ') : MESSAGE_KIND_LABELS.image;
   const evidence = reports[0]?.evidence;
   const entry = evidence?.entries.findLast(({ isByAuthor }) => isByAuthor);
-  return (entry && (entry.text ?? MEDIA_LABELS[entry.kind])) ?? evidence?.profile?.bio ?? '';
+  return (entry && (entry.text ?? MESSAGE_KIND_LABELS[entry.kind])) ?? evidence?.profile?.bio ?? '';
 }
 
 export function QueueCard({ group, user, isSelected, onOpen, onMove }: QueueCardProps) {

@@ -32,7 +32,8 @@ export function useChatPreview({ chatId, otherUserId, lastMessage }: ChatSummary
   }
   if (lastMessage === null) return { text: t('chat.list.sayHello'), icon: 'flash', color: 'primary' };
 
-  const { kind, senderId } = lastMessage;
+  const { senderId } = lastMessage;
+  const kind = lastMessage.kind === 'image' || lastMessage.kind === 'voice' ? lastMessage.kind : 'text';
   // A moderator empties the preview of a hidden text.
   const preview = kind === 'text' ? lastMessage.preview || t('chat.message.removed') : t(`media.${kind}.name`);
   return { text: senderId === otherUserId ? preview : t('chat.list.ownPreview', { preview }), icon: KIND_ICONS[kind] };

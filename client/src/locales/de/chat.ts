@@ -64,6 +64,10 @@ export const chat: typeof english = {
     'Diese Person ist nicht verfügbar. Wenn etwas nicht in Ordnung war, kannst du es unter „Hilfe und Sicherheit“ melden.',
   endedAction: 'Zurück zu den Chats',
   errors: {
+    chatPaused: 'Nicht gesendet, weil dieser Chat pausiert ist.',
+    messageUnavailable: 'Diese Nachricht ist nicht mehr verfügbar.',
+    planTimeInvalid: 'Wähle eine Zeit zwischen jetzt und in einem Jahr.',
+    planChanged: 'Das Treffen hat sich geändert oder ist vorbei. Deine Antwort wurde nicht gesendet.',
     imagesLocked: 'Bilder gibt es, sobald ihr beide 3 Nachrichten geschrieben habt.',
   },
 };

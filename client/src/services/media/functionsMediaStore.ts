@@ -16,8 +16,8 @@ export const functionsMediaStore: MediaStore = {
   },
 
   async getUrl(key) {
-    const { path, mediaExpiresAt } = await callApi('getMediaUrl', { key });
-    return { url: `${getServices().config.functionsUrl}/${path}`, mediaExpiresAt };
+    const { path } = await callApi('getMediaUrl', { key });
+    return `${getServices().config.functionsUrl}/${path}`;
   },
 
   async delete(key) {

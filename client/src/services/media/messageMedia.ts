@@ -1,6 +1,7 @@
 import { ApiError, MINUTE_MS, type Message } from '@nearlight/common';
 import axios, { isAxiosError, isCancel } from 'axios';
 import { NetworkError, SessionEndedError } from '../../core/apiErrors';
+import { callApi } from '../../core/callApi';
 import { useAuthStore } from '../../core/authStore';
 import { storeMessages } from '../../stores/chat/conversationStore';
 import { addCacheEntry, createFileName } from '../../stores/media/mediaCacheStore';
@@ -27,16 +28,22 @@ async function downloadBytes(url: string): Promise<Uint8Array<ArrayBuffer>> {
   }
 }
 
+/** Returns `message` with the expiry that the recipient's first view starts. */
+async function markImageViewed(message: Message, key: string): Promise<Message> {
+  if (message.mediaExpiresAt === null) return message;
+  const { mediaExpiresAt } = await callApi('markImageViewed', { key });
+  const viewedMessage = { ...message, mediaExpiresAt };
+  storeMessages(message.chatId, [viewedMessage]);
+  return viewedMessage;
+}
+
 /** Returns the URI of the device's copy, and downloads one if needed. A recipient's first download starts the expiry. */
 export async function loadMessageMedia(message: Message, otherUserId: string): Promise<string> {
   const fileName = createFileName(message.id, message.kind);
   let uri = await cachedFiles.getUri(fileName);
   if (uri === null && message.mediaKey !== null) {
-    const { url, mediaExpiresAt } = await getServices().mediaStore.getUrl(message.mediaKey);
-    const viewedMessage = { ...message, mediaExpiresAt };
-    // The listener covers only the newest page.
-    if (mediaExpiresAt !== message.mediaExpiresAt) storeMessages(message.chatId, [viewedMessage]);
-    await cacheMedia(viewedMessage, otherUserId, await downloadBytes(url));
+    const bytes = await downloadBytes(await getServices().mediaStore.getUrl(message.mediaKey));
+    await cacheMedia(await markImageViewed(message, message.mediaKey), otherUserId, bytes);
     uri = await cachedFiles.getUri(fileName);
   }
   if (uri === null) throw new ApiError('mediaUnavailable', `Message ${message.id} has no media.`);

@@ -1,7 +1,7 @@
 import { formatTargetKey, type HiddenContent, type ModerationState, type ModerationTarget } from '@nearlight/common';
 import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 import { getChats, getChatSummaries, getMessages } from '../../chat/collections';
-import { createPreview } from '../../chat/writeMessage';
+import { createLastMessage } from '../../chat/writeMessage';
 import type { ServerContext } from '../../core/context';
 import { getMoments, getReplies, type Moment, type MomentReply } from '../../moments/collections';
 import { getProfiles } from '../../profile/collections';
@@ -81,9 +81,10 @@ async function readMessage(
     update(moderationState, { text, mediaKey }) {
       transaction.update(snapshot.ref, { moderationState, body: text, mediaKey });
       if (chat.state !== 'open' || chat.lastSequence !== message.sequence) return;
+      const lastMessage = createLastMessage({ ...message, moderationState, body: text });
       for (const userId of [chat.userA, chat.userB]) {
         const summaryReference = getChatSummaries(database, userId).doc(chatId);
-        transaction.update(summaryReference, { 'lastMessage.preview': createPreview(text) });
+        transaction.update(summaryReference, { lastMessage });
       }
     },
   };

@@ -3,7 +3,6 @@ import {
   getOtherUserId,
   type Chat,
   type EvidenceEntry,
-  type Message,
   type ModerationTarget,
   type ParsedRequest,
 } from '@nearlight/common';
@@ -13,6 +12,7 @@ import { getChats, getMessages } from '../../chat/collections';
 import type { RequestContext } from '../../core/context';
 import { getMoments, getReplies } from '../../moments/collections';
 import { getSparks } from '../../sparks/collections';
+import { createMessageEntries } from './messageEvidence';
 
 const EVIDENCE_MESSAGE_COUNT = 20;
 /** Keeps a report below Firestore's 1 MiB per document. It cuts only text of over 20 bytes a character. */
@@ -28,11 +28,7 @@ interface ReportedContent extends Pick<ModerationTarget, 'parentId' | 'authorId'
 type ContentReader = (context: RequestContext, request: ReportRequest) => Promise<ReportedContent | 'gone' | null>;
 
 function createTextEntry(text: string | null, createdAt: number): EvidenceEntry {
-  return { kind: 'text', text, mediaKey: null, isByAuthor: true, createdAt };
-}
-
-function createMessageEntry({ kind, body, mediaKey, senderId, createdAt }: Message, authorId: string): EvidenceEntry {
-  return { kind, text: body, mediaKey, isByAuthor: senderId === authorId, createdAt };
+  return { kind: 'text', text, mediaKey: null, plan: null, quote: null, isLiked: false, isByAuthor: true, createdAt };
 }
 
 function truncateEntry(entry: EvidenceEntry): EvidenceEntry {
@@ -53,7 +49,8 @@ async function readConversation(context: RequestContext, chatId: string): Promis
   if (chat === null) return null;
   const authorId = getOtherUserId(chat, context.userId);
   const query = getMessages(context.database, chatId).orderBy('sequence', 'desc').limit(EVIDENCE_MESSAGE_COUNT);
-  const entries = (await query.get()).docs.map((snapshot) => createMessageEntry(snapshot.data(), authorId));
+  const messages = (await query.get()).docs.map((snapshot) => snapshot.data());
+  const entries = await createMessageEntries(context, messages, authorId);
   return { authorId, parentId: chatId, entries: entries.reverse().map(truncateEntry) };
 }
 
@@ -101,7 +98,8 @@ const READERS: Record<ReportRequest['targetType'], ContentReader> = {
     if ((await findOwnChat(context, chatId)) === null) return null;
     const message = (await getMessages(context.database, chatId).doc(targetId).get()).data();
     if (message === undefined) return null;
-    return { authorId: message.senderId, parentId: chatId, entries: [createMessageEntry(message, message.senderId)] };
+    const entries = await createMessageEntries(context, [message], message.senderId);
+    return { authorId: message.senderId, parentId: chatId, entries };
   },
 };
 
