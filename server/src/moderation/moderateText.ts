@@ -33,13 +33,13 @@ export function classifyText(text: string, kind: ModerationKind): TextClassifica
   const blocking = findings.find(({ results }) => results[kind] === 'blocked');
   if (blocking !== undefined) return { result: 'blocked', category: blocking.category };
 
-  const doubtful = findings.filter(({ results }) => results[kind] === 'pending');
+  const pendingFindings = findings.filter(({ results }) => results[kind] === 'pending');
   // The queue shows underage items first, so that category must not be lost to another.
-  const finding = doubtful.find(({ category }) => category === 'underage') ?? doubtful[0];
+  const finding = pendingFindings.find(({ category }) => category === 'underage') ?? pendingFindings[0];
   return finding === undefined ? { result: 'ok' } : { result: 'pending', category: finding.category };
 }
 
-/** Checks `text` before it is published. `blocked` text is refused; `pending` text is published and queued. */
+/** Checks `text` before it is published. `blocked` text is rejected; `pending` text is published and queued. */
 export function moderateText(text: string, kind: ModerationKind): ModerationResult {
   return classifyText(text, kind).result;
 }

@@ -9,7 +9,7 @@ export type PatternElement =
   | { type: 'gap'; maximumWordCount: number; negations: PhraseIndex }
   | { type: 'clauseStart' | 'clauseEnd' };
 
-interface Pattern {
+export interface Pattern {
   rule: TextRule;
   elements: PatternElement[];
 }
@@ -23,7 +23,7 @@ export interface CompiledRules {
 
 const ELEMENT_SOURCE = /!?\[[^\]]*\]|\S+/g;
 
-function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
+export function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
   const values = map.get(key);
   if (values === undefined) map.set(key, [value]);
   else values.push(value);

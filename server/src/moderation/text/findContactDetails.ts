@@ -11,7 +11,7 @@ const DIGIT_GROUP = /\d(?:[ ()./-]{0,3}\d){1,20}/g;
 const EMAIL_ADDRESS =
   /\w(?:@| ?[([]at[)\]] ?)[a-z\d-]{1,40}(?:\.| ?[([]?(?:dot|punkt)[)\]]? ?)[a-z]{2}|\w ?(?:@| at ) ?(?:gmail|gmx|hotmail|outlook|yahoo|icloud|proton)\b/;
 
-const DOUBTFUL_DETAILS = [
+const FLAGGED_DETAILS = [
   // Links.
   /https?:\/\/|\bwww\.|\w\.(?:com|net|org|de|io|ly|gg|app|link|co\.uk)\b|\b(?:t|wa)\.me\//,
   // Handles on other networks.
@@ -32,6 +32,6 @@ export function findContactDetails(foldedText: string): Finding[] {
   if (containsPhoneNumber(foldedText) || EMAIL_ADDRESS.test(foldedText)) {
     return [{ category: 'contactDetails', results: BLOCK_PUBLIC }];
   }
-  const isDoubtful = DOUBTFUL_DETAILS.some((expression) => expression.test(foldedText));
-  return isDoubtful ? [{ category: 'contactDetails', results: QUEUE_PUBLIC }] : [];
+  const isFlagged = FLAGGED_DETAILS.some((expression) => expression.test(foldedText));
+  return isFlagged ? [{ category: 'contactDetails', results: QUEUE_PUBLIC }] : [];
 }

@@ -1,4 +1,4 @@
-import type { CompiledRules, PatternElement, PhraseIndex } from './compileRules';
+import { appendValue, type CompiledRules, type Pattern, type PatternElement, type PhraseIndex } from './compileRules';
 import type { Finding, Token } from './types';
 
 /** Returns the index after each phrase that starts at `index`. A phrase contains no punctuation. */
@@ -37,10 +37,31 @@ function findElementEnds(element: PatternElement, tokens: Token[], index: number
   }
 }
 
-function matchesAt(elements: PatternElement[], elementIndex: number, tokens: Token[], index: number): boolean {
-  const element = elements[elementIndex];
-  if (element === undefined) return true;
-  return findElementEnds(element, tokens, index).some((end) => matchesAt(elements, elementIndex + 1, tokens, end));
+/** Advances all start indexes together, so that each element is tried at most once at an index. */
+function matchesPattern({ elements }: Pattern, tokens: Token[], startIndexes: number[]): boolean {
+  let indexes = new Set(startIndexes);
+  for (const element of elements) {
+    const endIndexes = new Set<number>();
+    for (const index of indexes) {
+      for (const endIndex of findElementEnds(element, tokens, index)) endIndexes.add(endIndex);
+    }
+    if (endIndexes.size === 0) return false;
+    indexes = endIndexes;
+  }
+  return true;
+}
+
+/** Returns the rules that match `tokens`, out of those with the given `spansSentences`. */
+function findMatchingRules(tokens: Token[], { patternsByFirstWord }: CompiledRules, spansSentences: boolean): Finding[] {
+  const startIndexesByPattern = new Map<Pattern, number[]>();
+  tokens.forEach(({ word }, index) => {
+    for (const pattern of patternsByFirstWord.get(word) ?? []) {
+      if ((pattern.rule.spansSentences ?? false) === spansSentences) appendValue(startIndexesByPattern, pattern, index);
+    }
+  });
+  return [...startIndexesByPattern]
+    .filter(([pattern, startIndexes]) => matchesPattern(pattern, tokens, startIndexes))
+    .map(([{ rule }]) => rule);
 }
 
 function splitSentences(tokens: Token[]): Token[][] {
@@ -55,20 +76,9 @@ function splitSentences(tokens: Token[]): Token[][] {
 }
 
 /** Returns every rule that matches. Gaps are bounded, so the time is linear in the token count. */
-export function matchRules(tokens: Token[], { patternsByFirstWord }: CompiledRules): Finding[] {
-  const matchingRules = new Set<Finding>();
-  let sentenceOffset = 0;
-  for (const sentence of splitSentences(tokens)) {
-    sentence.forEach(({ word }, index) => {
-      for (const { rule, elements } of patternsByFirstWord.get(word) ?? []) {
-        if (matchingRules.has(rule)) continue;
-        const isMatch = rule.spansSentences
-          ? matchesAt(elements, 0, tokens, sentenceOffset + index)
-          : matchesAt(elements, 0, sentence, index);
-        if (isMatch) matchingRules.add(rule);
-      }
-    });
-    sentenceOffset += sentence.length;
-  }
-  return [...matchingRules];
+export function matchRules(tokens: Token[], rules: CompiledRules): Finding[] {
+  return [
+    ...splitSentences(tokens).flatMap((sentence) => findMatchingRules(sentence, rules, false)),
+    ...findMatchingRules(tokens, rules, true),
+  ];
 }
