@@ -30,7 +30,9 @@ function writeTemporaryFile(bytes: Uint8Array): string {
 
 export async function launchImageLibraryAsync() {
   const { pickedImage } = mediaDevices;
-  return pickedImage ? { canceled: false, assets: [{ uri: writeTemporaryFile(pickedImage) }] } : { canceled: true };
+  if (pickedImage === null) return { canceled: true };
+  const mimeType = pickedImage[0] === 0xff ? 'image/jpeg' : 'image/png';
+  return { canceled: false, assets: [{ uri: writeTemporaryFile(pickedImage), mimeType }] };
 }
 
 export function manipulateImage(uri: string, size?: object) {
@@ -38,12 +40,15 @@ export function manipulateImage(uri: string, size?: object) {
     resize: (newSize) => manipulateImage(uri, newSize),
     release() {},
     async renderAsync() {
-      const { bytes, width, height } = await renderImage(await new File(uri).bytes(), size);
+      const source = await new File(uri).bytes();
+      const { width, height } = await renderImage(source, size);
       return {
         width,
         height,
         release() {},
-        saveAsync: async () => ({ uri: writeTemporaryFile(bytes), width, height }),
+        async saveAsync({ format }: { format: 'jpeg' | 'png' }) {
+          return { uri: writeTemporaryFile((await renderImage(source, size, format)).bytes), width, height };
+        },
       };
     },
   };

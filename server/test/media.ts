@@ -65,8 +65,12 @@ export async function createGeotaggedJpeg(width: number, height: number): Promis
 }
 
 /** Makes the image upright, resizes it and drops its metadata, as the phones' image manipulator does. */
-export async function renderImage(image: Uint8Array, size?: { width?: number; height?: number }) {
-  const pipeline = sharp(Buffer.from(image)).autoOrient().resize(size).jpeg();
+export async function renderImage(
+  image: Uint8Array,
+  size?: { width?: number; height?: number },
+  format: 'jpeg' | 'png' = 'jpeg',
+) {
+  const pipeline = sharp(Buffer.from(image)).autoOrient().resize(size).toFormat(format);
   const { data, info } = await pipeline.toBuffer({ resolveWithObject: true });
   return { bytes: data, width: info.width, height: info.height };
 }
@@ -74,4 +78,17 @@ export async function renderImage(image: Uint8Array, size?: { width?: number; he
 export async function inspectImage(image: Uint8Array) {
   const { width, height, exif } = await sharp(Buffer.from(image)).metadata();
   return { width, height, hasExif: exif !== undefined };
+}
+
+/** Transparent, with a black square in the middle. */
+export function createTransparentPng(): Promise<Buffer> {
+  return sharp({ create: { width: 64, height: 64, channels: 4, background: 'black' } })
+    .extend({ top: 64, bottom: 64, left: 64, right: 64, background: 'transparent' })
+    .png()
+    .toBuffer();
+}
+
+/** Returns the grey level at a position, from 0 for black to 255 for white. */
+export async function readGreyLevel(image: Buffer, left: number, top: number): Promise<number> {
+  return (await sharp(image).extract({ left, top, width: 1, height: 1 }).greyscale().raw().toBuffer()).readUInt8();
 }

@@ -5,12 +5,12 @@ const BLOCKED_EXPLICIT_SCORE = 0.9;
 const PENDING_EXPLICIT_SCORE = 0.4;
 const PENDING_SUGGESTIVE_SCORE = 0.8;
 
-/** Blocks only near-certain explicit content. A doubtful image is sent behind a warning, and a moderator sees it. */
+/** Blocks only near-certain explicit content. A flagged image is sent behind a warning, and a moderator sees it. */
 export function evaluateImageScores({ hentai, porn, sexy }: ImageScores): ModerationResult {
   const explicitScore = hentai + porn;
   if (explicitScore >= BLOCKED_EXPLICIT_SCORE) return 'blocked';
-  const isDoubtful = explicitScore >= PENDING_EXPLICIT_SCORE || explicitScore + sexy >= PENDING_SUGGESTIVE_SCORE;
-  return isDoubtful ? 'pending' : 'ok';
+  const isFlagged = explicitScore >= PENDING_EXPLICIT_SCORE || explicitScore + sexy >= PENDING_SUGGESTIVE_SCORE;
+  return isFlagged ? 'pending' : 'ok';
 }
 
 export async function moderateImage(image: Buffer): Promise<ModerationResult> {

@@ -2,6 +2,7 @@ import { MAX_IMAGE_SIDE, MAX_MEDIA_BYTE_COUNT } from '@nearlight/common';
 import sharp from 'sharp';
 import { createTestAdapters } from '../../test/adapters';
 import { createContext } from '../../test/context';
+import { createJpegWithScans, createVoiceWithEmptyBoxes } from '../../test/costlyMedia';
 import { database } from '../../test/database';
 import { BLOCKED_IMAGE_WIDTH, PENDING_IMAGE_WIDTH } from '../../test/fixedImageModeration';
 import { createGeotaggedJpeg, createJpeg, inspectImage, readVoiceFixture, uploadBytes } from '../../test/media';
@@ -12,7 +13,7 @@ import { readVerificationFrame } from './unusedUpload';
 
 const { mediaStore } = createTestAdapters();
 
-async function expectRefusal(kind, bytes, reason, userOptions = { tier: 'pro' }) {
+async function expectRejection(kind, bytes, reason, userOptions = { tier: 'pro' }) {
   await expect(uploadBytes(await createUser(userOptions), kind, bytes)).rejects.toMatchObject({ reason });
   expect((await getMedia(database).get()).size).toBe(0);
 }
@@ -24,30 +25,34 @@ describe('an image', () => {
     expect(await inspectImage(await mediaStore.get(key))).toEqual({ width: 240, height: 320, hasExif: false });
   });
 
-  it('is marked as pending when it is doubtful', async () => {
+  it('is marked as pending when the check flags it', async () => {
     const key = await uploadBytes(await createUser(), 'image', await createJpeg(PENDING_IMAGE_WIDTH));
 
     expect((await getMedia(database).doc(key).get()).data().moderationState).toBe('pending');
   });
 
-  it('is refused when it is explicit', async () => {
-    await expectRefusal('image', await createJpeg(BLOCKED_IMAGE_WIDTH), 'contentBlocked');
+  it('is rejected when it is explicit', async () => {
+    await expectRejection('image', await createJpeg(BLOCKED_IMAGE_WIDTH), 'contentBlocked');
   });
 
-  it('is refused when it has another real type', async () => {
-    await expectRefusal('image', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 'mediaInvalid');
+  it('is rejected when it has another real type', async () => {
+    await expectRejection('image', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 'mediaInvalid');
   });
 
-  it('is refused when it is truncated', async () => {
-    await expectRefusal('image', (await createJpeg(800, 800)).subarray(0, 1000), 'mediaInvalid');
+  it('is rejected when it is truncated', async () => {
+    await expectRejection('image', (await createJpeg(800, 800)).subarray(0, 1000), 'mediaInvalid');
   });
 
-  it('is refused when it has too many pixels', async () => {
-    await expectRefusal('image', await createJpeg(MAX_IMAGE_SIDE + 1, 10), 'mediaTooLarge');
+  it('is rejected when it has too many pixels', async () => {
+    await expectRejection('image', await createJpeg(MAX_IMAGE_SIDE + 1, 10), 'mediaTooLarge');
   });
 
-  it('is refused when it has too many bytes', async () => {
-    await expectRefusal('image', Buffer.alloc(MAX_MEDIA_BYTE_COUNT + 1), 'mediaTooLarge');
+  it('is rejected when it has thousands of scans', async () => {
+    await expectRejection('image', await createJpegWithScans(2000), 'mediaInvalid');
+  });
+
+  it('is rejected when it has too many bytes', async () => {
+    await expectRejection('image', Buffer.alloc(MAX_MEDIA_BYTE_COUNT + 1), 'mediaTooLarge');
   });
 });
 
@@ -58,29 +63,33 @@ describe('a voice recording', () => {
     expect((await getMedia(database).doc(key).get()).data().measurements).toEqual({ durationMs: 60_000 });
   });
 
-  it('is refused at 62 s', async () => {
-    await expectRefusal('voice', readVoiceFixture('silence62s'), 'voiceTooLong');
+  it('is rejected at 62 s', async () => {
+    await expectRejection('voice', readVoiceFixture('silence62s'), 'voiceTooLong');
   });
 
-  it('is refused from a Plus user', async () => {
-    await expectRefusal('voice', readVoiceFixture(), 'tierRequired', { tier: 'plus' });
+  it('is rejected from a Plus user', async () => {
+    await expectRejection('voice', readVoiceFixture(), 'tierRequired', { tier: 'plus' });
   });
 
-  it('is refused when it has another real type', async () => {
-    await expectRefusal('voice', await createJpeg(), 'mediaInvalid');
+  it('is rejected when it has another real type', async () => {
+    await expectRejection('voice', await createJpeg(), 'mediaInvalid');
   });
 
-  it('is refused when it declares more samples than it can hold', async () => {
+  it('is rejected when it declares more samples than it can hold', async () => {
     const recording = readVoiceFixture();
     const sampleSizeOffset = recording.lastIndexOf('stsz') + 8;
     recording.writeUInt32BE(1, sampleSizeOffset);
     recording.writeUInt32BE(1_000_000, sampleSizeOffset + 4);
 
-    await expectRefusal('voice', recording, 'mediaInvalid');
+    await expectRejection('voice', recording, 'mediaInvalid');
   });
 
-  it('is refused when the recording was not finished', async () => {
-    await expectRefusal('voice', readVoiceFixture().subarray(0, 2000), 'mediaInvalid');
+  it('is rejected when it has thousands of boxes', async () => {
+    await expectRejection('voice', createVoiceWithEmptyBoxes(), 'mediaInvalid');
+  });
+
+  it('is rejected when the recording was not finished', async () => {
+    await expectRejection('voice', readVoiceFixture().subarray(0, 2000), 'mediaInvalid');
   });
 });
 

@@ -1,6 +1,14 @@
 import { DAY_MS, MAX_IMAGE_SIDE } from '@nearlight/common';
+import { sanitizeImage } from '@nearlight/server/src/media/sanitizeImage';
 import { BLOCKED_IMAGE_WIDTH, PENDING_IMAGE_WIDTH } from '@nearlight/server/test/fixedImageModeration';
-import { createGeotaggedJpeg, createJpeg, inspectImage, sendImage } from '@nearlight/server/test/media';
+import {
+  createGeotaggedJpeg,
+  createJpeg,
+  createTransparentPng,
+  inspectImage,
+  readGreyLevel,
+  sendImage,
+} from '@nearlight/server/test/media';
 import { createUsersWithChat, createUsersWithUnlockedChat, seedTexts, sendText } from '@nearlight/server/test/messages';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -69,6 +77,18 @@ describe('images', () => {
     const [{ base64 }] = app.network.getRequests('uploadMedia');
     const expectedImage = { width: 1200, height: MAX_IMAGE_SIDE, hasExif: false };
     expect(await inspectImage(Buffer.from(base64, 'base64'))).toEqual(expectedImage);
+  });
+
+  it('uploads a transparent PNG that the server stores as black on white', async () => {
+    const { sender, chatId } = await createUsersWithUnlockedChat();
+    const app = await openConversation(sender, chatId);
+
+    await sendPickedImage(await createTransparentPng());
+
+    await waitForMessages(chatId, [{ kind: 'image' }], TEXT_COUNT);
+    const [{ base64 }] = app.network.getRequests('uploadMedia');
+    const { bytes } = await sanitizeImage(Buffer.from(base64, 'base64'), 75);
+    expect([await readGreyLevel(bytes, 8, 8), await readGreyLevel(bytes, 96, 96)]).toEqual([255, 0]);
   });
 
   it('shows the progress of a slow upload', async () => {

@@ -15,7 +15,7 @@ function Preview({ ref, onReady, onError }: SelfiePreviewProps) {
       if (cameraRef.current === null) throw new Error('captureFrame was called without a mounted CameraView.');
       const { uri } = await cameraRef.current.takePictureAsync({ shutterSound: false });
       try {
-        return (await encodeImage(uri, MAX_FRAME_SIDE)).bytes;
+        return (await encodeImage(uri, { maxSide: MAX_FRAME_SIDE })).bytes;
       } finally {
         getServices().fileSystem.deleteTemporaryFile(uri);
       }

@@ -23,7 +23,7 @@ export interface CompiledRules {
 
 const ELEMENT_SOURCE = /!?\[[^\]]*\]|\S+/g;
 
-export function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
+export function appendValue<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
   const values = map.get(key);
   if (values === undefined) map.set(key, [value]);
   else values.push(value);

@@ -52,7 +52,11 @@ function matchesPattern({ elements }: Pattern, tokens: Token[], startIndexes: nu
 }
 
 /** Returns the rules that match `tokens`, out of those with the given `spansSentences`. */
-function findMatchingRules(tokens: Token[], { patternsByFirstWord }: CompiledRules, spansSentences: boolean): Finding[] {
+function findMatchingRules(
+  tokens: Token[],
+  { patternsByFirstWord }: CompiledRules,
+  spansSentences: boolean,
+): Finding[] {
   const startIndexesByPattern = new Map<Pattern, number[]>();
   tokens.forEach(({ word }, index) => {
     for (const pattern of patternsByFirstWord.get(word) ?? []) {
