@@ -1,3 +1,4 @@
+import { RecipientRejectedError } from '@nearlight/server/src/adapters/mailSender';
 import { createSmtpMailSender } from '@nearlight/server/src/adapters/smtpMailSender';
 import { createTestAdapters } from '@nearlight/server/test/adapters';
 import { callFunction } from '@nearlight/server/test/context';
@@ -23,6 +24,16 @@ afterEach(() => mailServer.stop());
 
 describe('the SMTP sender', () => {
   const mail = { to: 'sam@example.com', subject: 'Hello', text: 'Hello', html: '<p>Hello</p>' };
+
+  it('throws RecipientRejectedError for an address that the server rejects', async () => {
+    await expect(mailSender.send({ ...mail, to: 'sam@example.invalid' })).rejects.toThrow(RecipientRejectedError);
+  });
+
+  it('throws another error when the server is down', async () => {
+    await mailServer.stop();
+
+    await expect(mailSender.send(mail)).rejects.toMatchObject({ code: 'ESOCKET' });
+  });
 
   it('keeps markup and a line break inside the subject', async () => {
     await mailSender.send({ ...mail, subject: MARKUP + EXTRA_HEADER });

@@ -11,7 +11,10 @@ export interface MailServer {
   stop(): Promise<void>;
 }
 
-/** Starts an SMTP server that accepts any credentials, and keeps each mail in memory instead of relaying it. */
+/**
+ * Starts an SMTP server that accepts any credentials, and keeps each mail in memory instead of relaying it.
+ * It rejects an address under the reserved domain .invalid.
+ */
 export async function startMailServer(port = PORTS.smtp): Promise<MailServer> {
   let mails: Mail[] = [];
   const smtpServer = new SMTPServer({
@@ -21,6 +24,9 @@ export async function startMailServer(port = PORTS.smtp): Promise<MailServer> {
     disableReverseLookup: true,
     closeTimeout: 100,
     onAuth: ({ username }, _session, callback) => callback(null, { user: username }),
+    onRcptTo({ address }, _session, callback) {
+      callback(address.endsWith('.invalid') ? new Error('No such mailbox') : null);
+    },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const newMails = envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, receivedAt: Date.now() }));

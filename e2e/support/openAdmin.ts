@@ -1,4 +1,4 @@
-import { hashEmailAddress } from '@nearlight/server/src/auth/collections';
+import { createEmailIdentity } from '@nearlight/server/src/auth/emailIdentity';
 import { resolveAccount } from '@nearlight/server/src/auth/resolveAccount';
 import { readSignInCode } from '@nearlight/dev/server/signIn';
 import { grantModeratorRole } from '@nearlight/server/src/moderation/moderator/moderatorRole';
@@ -14,7 +14,9 @@ export const createEmailAddress = () => `${randomUUID().slice(0, 8)}@example.com
 /** Returns the id of the account of `email`, and creates the account if it has none. */
 export function getAccountId(email: string): Promise<string> {
   const context = createPublicContext();
-  return resolveAccount(context, hashEmailAddress(context, email), 'UTC');
+  return database.runTransaction((transaction) =>
+    resolveAccount(context, transaction, createEmailIdentity(context, email), { timeZone: 'UTC' }),
+  );
 }
 
 /** Asks for a code and types it, without submitting it. */

@@ -2,7 +2,7 @@ import { DAY_MS, DELETION_CONFIRMATION, preferencesSchema, type Message, type Us
 import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
 import { getPreferencesReference } from '../src/account/collections';
-import { getEmailAccounts, hashEmailAddress } from '../src/auth/collections';
+import { hashEmailAddress } from '../src/auth/emailIdentity';
 import { getMessages } from '../src/chat/collections';
 import type { PublicRequestContext } from '../src/core/context';
 import { getModerators } from '../src/moderation/collections';
@@ -35,10 +35,10 @@ export function requestDeletion(user: Pick<User, 'id'>, overrides?: Partial<Publ
   return callFunction('deleteAccount', user, { confirmation: DELETION_CONFIRMATION }, overrides);
 }
 
-/** Makes `email` sign in to the account, and returns the address hash. */
+/** Makes `email` sign in to the account, with a document as 1.1.0 stored it, and returns the address hash. */
 export async function linkEmailAddress(user: Pick<User, 'id'>, email: string): Promise<string> {
   const emailHash = hashEmailAddress(createPublicContext(), email);
-  await getEmailAccounts(database).doc(emailHash).set({ userId: user.id });
+  await database.collection('emailAccounts').doc(emailHash).set({ userId: user.id });
   return emailHash;
 }
 

@@ -9,6 +9,8 @@ const ERROR_TEXTS: Record<Locale, ErrorTexts> = {
     codeExpired: 'That code has expired. Ask for a new one.',
     codeAttemptsExceeded: 'Too many tries. Ask for a new code.',
     mailRejected: 'We couldn’t send e-mail to that address. Check its spelling.',
+    mailUnavailable: 'We can’t send e-mail right now. Try again in a few minutes.',
+    accountNotFound: 'This address has no Nearlight account, so nothing was deleted. Did you sign up with another one?',
     rateLimited: 'Too many requests. Try again later.',
     alreadyResolved: 'Another moderator has already dealt with this. Nothing was changed.',
     forbidden: 'You can’t do this. Reports about your own account need another moderator.',
@@ -24,6 +26,9 @@ const ERROR_TEXTS: Record<Locale, ErrorTexts> = {
     codeExpired: 'Der Code ist abgelaufen. Fordere einen neuen an.',
     codeAttemptsExceeded: 'Zu viele Versuche. Fordere einen neuen Code an.',
     mailRejected: 'An diese Adresse konnten wir nichts senden. Prüfe die Schreibweise.',
+    mailUnavailable: 'Wir können gerade keine E-Mails senden. Versuch es in ein paar Minuten noch einmal.',
+    accountNotFound:
+      'Zu dieser Adresse gibt es kein Nearlight-Konto, also wurde nichts gelöscht. Hast du dich mit einer anderen registriert?',
     rateLimited: 'Zu viele Anfragen. Versuch es später noch einmal.',
     fallback: 'Nearlight ist nicht erreichbar. Prüfe deine Verbindung und versuch es noch einmal.',
   },

@@ -1,15 +1,20 @@
 import * as z from 'zod';
-import { emptySchema, idSchema } from '../api/primitives';
+import { countSchema, emptySchema, idSchema } from '../api/primitives';
 import { timeZoneSchema } from '../time';
 import { exportCursorSchema, exportSectionsSchema } from './dataExport';
 import { deletionConfirmationSchema } from './deletion';
 
 export const accountEndpoints = {
   submitBirthDate: {
-    request: z.object({ birthDate: z.string().max(10), timeZone: timeZoneSchema }),
+    request: z.object({
+      birthDate: z.string().max(10),
+      timeZone: timeZoneSchema,
+      /** The upper bound of the age range that the app store reports, if it reports one. */
+      storeMaximumAge: countSchema.optional(),
+    }),
     response: z.object({ isEligible: z.boolean() }),
   },
-  /** A retry is refused with accountDeleted, which a client treats as success. */
+  /** A retry is rejected with accountDeleted, which a client treats as success. */
   deleteAccount: {
     request: z.object({ confirmation: deletionConfirmationSchema }),
     response: emptySchema,

@@ -13,6 +13,8 @@ export const userSchema = z.object({
   authSubject: z.string(),
   status: accountStatusSchema,
   birthDate: calendarDateSchema.nullable(),
+  /** True for an age block whose date was not typed for this address. The age gate returns when the block ends. */
+  isBirthDateProvisional: z.boolean().default(false),
   timeZone: z.string(),
   ...subscriptionSchema.shape,
   verified: z.boolean(),

@@ -2,7 +2,7 @@ import { FREE_PLAN, type User, type Wallet } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getWallets } from '../sparks/collections';
-import { getUsers } from './collections';
+import { getUsers, type SparkUsage } from './collections';
 
 export function createInitialUser(userId: string, timeZone: string, now: number): User {
   return {
@@ -10,6 +10,7 @@ export function createInitialUser(userId: string, timeZone: string, now: number)
     authSubject: userId,
     status: 'onboarding',
     birthDate: null,
+    isBirthDateProvisional: false,
     timeZone,
     ...FREE_PLAN,
     fallbackPlan: null,
@@ -30,12 +31,9 @@ export function createAccount(
   { database, now }: ServerContext,
   transaction: Transaction,
   userId: string,
-  timeZone: string,
-  inheritedFields: Partial<User> = {},
+  fields: Partial<User> & Pick<User, 'timeZone'>,
+  sparkUsage?: SparkUsage,
 ): void {
-  transaction.create(getUsers(database).doc(userId), {
-    ...createInitialUser(userId, timeZone, now),
-    ...inheritedFields,
-  });
-  transaction.create(getWallets(database).doc(userId), createInitialWallet(userId));
+  transaction.create(getUsers(database).doc(userId), { ...createInitialUser(userId, fields.timeZone, now), ...fields });
+  transaction.create(getWallets(database).doc(userId), { ...createInitialWallet(userId), ...sparkUsage });
 }

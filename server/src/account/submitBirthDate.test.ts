@@ -1,8 +1,17 @@
 import { callFunction } from '../../test/context';
 import { createOnboardingUser, getUser } from '../../test/users';
 
-function submitBirthDate(user, birthDate, { timeZone = 'UTC', currentTime = '2027-01-10T12:00Z' } = {}) {
-  return callFunction('submitBirthDate', user, { birthDate, timeZone }, { now: Date.parse(currentTime) });
+function submitBirthDate(
+  user,
+  birthDate,
+  { timeZone = 'UTC', currentTime = '2027-01-10T12:00Z', storeMaximumAge = undefined } = {},
+) {
+  return callFunction(
+    'submitBirthDate',
+    user,
+    { birthDate, timeZone, storeMaximumAge },
+    { now: Date.parse(currentTime) },
+  );
 }
 
 it.each([
@@ -29,14 +38,14 @@ it.each([
   ['2000-02-31', 'birthDateInvalid'],
   ['2030-01-01', 'birthDateInFuture'],
   ['1850-01-01', 'birthDateTooEarly'],
-])('refuses %j with %s and leaves the account open', async (birthDate, reason) => {
+])('rejects %j with %s and leaves the account open', async (birthDate, reason) => {
   const user = await createOnboardingUser();
 
   await expect(submitBirthDate(user, birthDate)).rejects.toMatchObject({ reason });
   expect(await getUser(user.id)).toMatchObject({ status: 'onboarding', birthDate: null });
 });
 
-it('refuses a second birth date', async () => {
+it('rejects a second birth date', async () => {
   const user = await createOnboardingUser();
   await submitBirthDate(user, '2010-01-10');
 
@@ -48,4 +57,37 @@ it('gives a retried request the same answer', async () => {
   await submitBirthDate(user, '2010-01-10');
 
   expect(await submitBirthDate(user, '2010-01-10')).toEqual({ isEligible: false });
+});
+
+describe("the store's age signal", () => {
+  it.each([
+    [17, false],
+    [18, true],
+    [undefined, true],
+  ])('with storeMaximumAge=%s gives an adult birth date isEligible=%s', async (storeMaximumAge, isEligible) => {
+    const user = await createOnboardingUser();
+
+    expect(await submitBirthDate(user, '1990-01-01', { storeMaximumAge })).toEqual({ isEligible });
+  });
+
+  it('does not admit a typed date under 18', async () => {
+    const user = await createOnboardingUser();
+
+    expect(await submitBirthDate(user, '2010-01-10', { storeMaximumAge: 25 })).toEqual({ isEligible: false });
+  });
+
+  it('still blocks a second submission that has no signal', async () => {
+    const user = await createOnboardingUser();
+    await submitBirthDate(user, '1990-01-01', { storeMaximumAge: 15 });
+
+    expect(await submitBirthDate(user, '1990-01-01')).toEqual({ isEligible: false });
+  });
+
+  it('stores a valid provisional date on 29 February', async () => {
+    const user = await createOnboardingUser();
+
+    await submitBirthDate(user, '1990-01-01', { storeMaximumAge: 15, currentTime: '2028-02-29T12:00Z' });
+
+    expect(await getUser(user.id)).toMatchObject({ birthDate: '2013-02-28', isBirthDateProvisional: true });
+  });
 });

@@ -7,13 +7,27 @@ import {
   type ApiResponse,
   type ParsedRequest,
 } from '@nearlight/common';
+import { readMailboxOfUser } from '../auth/mailbox';
+import { findAgeBlock, type AgeBlock } from '../auth/restrictions';
 import type { RequestContext } from '../core/context';
 import { getUsers } from './collections';
 import { getCurrentUser } from './getCurrentUser';
 
+/** Treats today as the birthday on which the user reached storeMaximumAge, so the block lasts at least a year. */
+function createStoreAgeBlock(
+  storeMaximumAge: number | undefined,
+  currentDate: string,
+  timeZone: string,
+): AgeBlock | null {
+  if (storeMaximumAge === undefined || storeMaximumAge >= MINIMUM_AGE) return null;
+  const birthYear = Number(currentDate.slice(0, 4)) - storeMaximumAge;
+  const birthDate = `${birthYear}${currentDate.slice(4).replace('-02-29', '-02-28')}`;
+  return { birthDate, isBirthDateProvisional: true, timeZone };
+}
+
 export async function submitBirthDate(
   context: RequestContext,
-  { birthDate, timeZone }: ParsedRequest<'submitBirthDate'>,
+  { birthDate, timeZone, storeMaximumAge }: ParsedRequest<'submitBirthDate'>,
 ): Promise<ApiResponse<'submitBirthDate'>> {
   const { database, userId, now } = context;
   const currentDate = getCalendarDate(now, timeZone);
@@ -22,12 +36,18 @@ export async function submitBirthDate(
 
   return database.runTransaction(async (transaction) => {
     const user = await getCurrentUser(context, transaction);
-    if (user.birthDate === birthDate) return { isEligible: user.status !== 'ineligible' }; // Retried request.
+    if (user.birthDate === birthDate || user.isBirthDateProvisional) {
+      return { isEligible: user.status !== 'ineligible' }; // Retried request.
+    }
     if (user.birthDate !== null) throw new ApiError('birthDateAlreadySet', `User ${userId} has a birthDate.`);
 
-    const isEligible = calculateAge(birthDate, currentDate) >= MINIMUM_AGE;
-    const status = isEligible ? user.status : 'ineligible';
-    transaction.update(getUsers(database).doc(userId), { birthDate, timeZone, status });
-    return { isEligible };
+    const mailbox = await readMailboxOfUser(context, transaction, user);
+    const ageBlock =
+      calculateAge(birthDate, currentDate) < MINIMUM_AGE
+        ? { birthDate, timeZone }
+        : (findAgeBlock(mailbox, now) ?? createStoreAgeBlock(storeMaximumAge, currentDate, timeZone));
+    const changes = ageBlock === null ? { birthDate, timeZone } : { ...ageBlock, status: 'ineligible' as const };
+    transaction.update(getUsers(database).doc(userId), changes);
+    return { isEligible: ageBlock === null };
   });
 }

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@nearlight/common';
-import type { MailSender } from './mailSender';
+import * as z from 'zod';
+import { RecipientRejectedError, type MailSender } from './mailSender';
 
 export interface SmtpOptions {
   /** A nodemailer connection URL, such as smtps://user:password@host:465. */
@@ -8,6 +9,12 @@ export interface SmtpOptions {
 }
 
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+
+// RFC 5321 and RFC 7504: bad syntax, no such mailbox, not local, name not allowed, domain accepts no mail.
+const recipientErrorSchema = z.object({
+  command: z.literal('RCPT TO'),
+  responseCode: z.literal([501, 550, 551, 553, 556]),
+});
 
 export function createSmtpMailSender({ url, fromAddress }: SmtpOptions): MailSender {
   return {
@@ -20,11 +27,17 @@ export function createSmtpMailSender({ url, fromAddress }: SmtpOptions): MailSen
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
       });
-      await transport.sendMail({
-        from: { name: 'Nearlight', address: fromAddress },
-        to: { name: '', address: to },
-        ...content,
-      });
+      try {
+        await transport.sendMail({
+          from: { name: 'Nearlight', address: fromAddress },
+          to: { name: '', address: to },
+          ...content,
+        });
+      } catch (error) {
+        const responseCode = recipientErrorSchema.safeParse(error).data?.responseCode;
+        if (responseCode === undefined) throw error;
+        throw new RecipientRejectedError(`The SMTP server rejected the recipient with responseCode=${responseCode}.`);
+      }
     },
   };
 }

@@ -1,41 +1,18 @@
 import { HOUR_MS, MINUTE_MS } from '@nearlight/common';
-import { decodeJwt } from 'jose';
 import { randomUUID } from 'node:crypto';
-import { createTestAdapters, sentMails } from '../../test/adapters';
+import { sentMails } from '../../test/adapters';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
-import { getUser } from '../../test/users';
-import { getRateLimits } from '../core/rateLimit';
+import { linkEmailAddress, requestDeletion } from '../../test/filledAccount';
+import { createWrongCode, requestCode, signInWithEmail, verifyCode } from '../../test/signIn';
+import { createUser, getUser } from '../../test/users';
 import { getSignInCodes } from './collections';
 import { purgeSignInCodes } from './signInCode';
 
 const EMAIL = 'sam@example.com';
 
-async function requestCode(email = EMAIL, options = {}) {
-  await callFunction('requestSignInCode', null, { email, locale: 'en' }, options);
-  return sentMails.at(-1).text.match(/\d{6}/)[0];
-}
-
-async function verifyCode(code, email = EMAIL, options = {}) {
-  const { customToken } = await callFunction(
-    'verifySignInCode',
-    null,
-    { email, code, timeZone: 'Europe/Berlin' },
-    options,
-  );
-  return decodeJwt(customToken).uid;
-}
-
-async function signInWithEmail(email = EMAIL, options = {}) {
-  return verifyCode(await requestCode(email, options), email, options);
-}
-
-function createWrongCode(code) {
-  return code === '000000' ? '000001' : '000000';
-}
-
 it('creates an onboarding account at the first sign-in', async () => {
-  const userId = await signInWithEmail();
+  const userId = await signInWithEmail(EMAIL);
 
   expect(await getUser(userId)).toMatchObject({ status: 'onboarding', tier: 'free', authSubject: userId });
 });
@@ -43,28 +20,28 @@ it('creates an onboarding account at the first sign-in', async () => {
 it.each([' Sam@Example.COM ', 'ｓａｍ＠example.com', 'sam@example.com\u200B'])(
   'signs %j in to the same account',
   async (email) => {
-    const userId = await signInWithEmail();
+    const userId = await signInWithEmail(EMAIL);
 
     expect(await signInWithEmail(email)).toBe(userId);
   },
 );
 
 it('accepts a code pasted with a space', async () => {
-  const code = await requestCode();
+  const code = await requestCode(EMAIL);
 
-  await expect(verifyCode(`${code.slice(0, 3)} ${code.slice(3)}`)).resolves.toEqual(expect.any(String));
+  await expect(verifyCode(EMAIL, `${code.slice(0, 3)} ${code.slice(3)}`)).resolves.toEqual(expect.any(String));
 });
 
-it.each(['sam', 'sam@example.com\nBcc: eve@example.com', 'sam@example.com,eve@example.com'])(
-  'refuses the address %j',
+it.each(['sam', 'sam@xn--a.example', 'sam@example.com\nBcc: eve@example.com', 'sam@example.com,eve@example.com'])(
+  'rejects the address %j',
   async (email) => {
     await expect(requestCode(email)).rejects.toMatchObject({ reason: 'invalidRequest', details: { field: 'email' } });
   },
 );
 
 it('stores neither the address nor the code', async () => {
-  const code = await requestCode();
-  await verifyCode(code);
+  const code = await requestCode(EMAIL);
+  await verifyCode(EMAIL, code);
 
   const snapshots = await Promise.all((await database.listCollections()).map((collection) => collection.get()));
   const storedText = JSON.stringify(
@@ -75,7 +52,7 @@ it('stores neither the address nor the code', async () => {
 });
 
 it('sends the same mail and response whether or not the address has an account', async () => {
-  await signInWithEmail();
+  await signInWithEmail(EMAIL);
 
   const knownResponse = await callFunction('requestSignInCode', null, { email: EMAIL, locale: 'en' });
   const unknownResponse = await callFunction('requestSignInCode', null, { email: 'new@example.com', locale: 'en' });
@@ -91,25 +68,25 @@ it('writes the mail in the requested language', async () => {
 });
 
 it('creates no account for a wrong code', async () => {
-  const code = await requestCode();
+  const code = await requestCode(EMAIL);
 
-  await expect(verifyCode(createWrongCode(code))).rejects.toMatchObject({ reason: 'codeInvalid' });
+  await expect(verifyCode(EMAIL, createWrongCode(code))).rejects.toMatchObject({ reason: 'codeInvalid' });
   expect((await database.collection('users').get()).size).toBe(0);
 });
 
-it('refuses a code a second time', async () => {
-  const code = await requestCode();
-  await verifyCode(code);
+it('rejects a code a second time', async () => {
+  const code = await requestCode(EMAIL);
+  await verifyCode(EMAIL, code);
 
-  await expect(verifyCode(code)).rejects.toMatchObject({ reason: 'codeExpired' });
+  await expect(verifyCode(EMAIL, code)).rejects.toMatchObject({ reason: 'codeExpired' });
 });
 
-it('answers a retried verification with the same account', async () => {
-  const code = await requestCode();
+it('returns the same account for a retried verification', async () => {
+  const code = await requestCode(EMAIL);
   const requestId = randomUUID();
-  const userId = await verifyCode(code, EMAIL, { requestId });
+  const userId = await verifyCode(EMAIL, code, { requestId });
 
-  expect(await verifyCode(code, EMAIL, { requestId })).toBe(userId);
+  expect(await verifyCode(EMAIL, code, { requestId })).toBe(userId);
 });
 
 it('sends one mail for a retried request', async () => {
@@ -120,58 +97,92 @@ it('sends one mail for a retried request', async () => {
   expect(sentMails).toHaveLength(1);
 });
 
-it('refuses a code after 10 minutes', async () => {
+it('rejects a code after 10 minutes', async () => {
   const now = Date.now();
   const code = await requestCode(EMAIL, { now });
 
-  await expect(verifyCode(code, EMAIL, { now: now + 10 * MINUTE_MS })).rejects.toMatchObject({ reason: 'codeExpired' });
+  await expect(verifyCode(EMAIL, code, { now: now + 10 * MINUTE_MS })).rejects.toMatchObject({ reason: 'codeExpired' });
 });
 
-it('refuses the right code after 5 wrong ones', async () => {
-  const code = await requestCode();
-  for (let index = 0; index < 5; index++) await expect(verifyCode(createWrongCode(code))).rejects.toThrow();
+it('opens no new account for a verification that is repeated after the deletion', async () => {
+  const code = await requestCode(EMAIL);
+  const requestId = randomUUID();
+  await requestDeletion({ id: await verifyCode(EMAIL, code, { requestId }) });
 
-  await expect(verifyCode(code)).rejects.toMatchObject({ reason: 'codeAttemptsExceeded' });
+  await expect(verifyCode(EMAIL, code, { requestId })).rejects.toMatchObject({ reason: 'accountDeleted' });
+  expect((await database.collection('users').get()).size).toBe(1);
 });
 
-it('refuses the sixth code in an hour for one address', async () => {
-  const now = Date.now();
-  for (let index = 0; index < 5; index++) await requestCode(EMAIL, { now });
+describe('requiresAccount', () => {
+  it('creates no account for an unknown address', async () => {
+    await expect(signInWithEmail(EMAIL, { requiresAccount: true })).rejects.toMatchObject({
+      reason: 'accountNotFound',
+    });
+    expect((await database.collection('users').get()).size).toBe(0);
+  });
 
-  await expect(requestCode(EMAIL, { now })).rejects.toMatchObject({
-    reason: 'rateLimited',
-    details: { limit: 5, retryAfterMs: HOUR_MS },
+  it('opens an existing account', async () => {
+    const userId = await signInWithEmail(EMAIL);
+
+    expect(await signInWithEmail(EMAIL, { requiresAccount: true })).toBe(userId);
+  });
+
+  it('reveals nothing to a wrong code', async () => {
+    const wrongCode = createWrongCode(await requestCode(EMAIL));
+
+    await expect(verifyCode(EMAIL, wrongCode, { requiresAccount: true })).rejects.toMatchObject({
+      reason: 'codeInvalid',
+    });
   });
 });
 
-it('refuses the 101st code in an hour from one IP address', async () => {
-  for (let index = 0; index < 100; index++) await requestCode(`user${index}@example.com`);
+describe('an internationalized domain', () => {
+  const UNICODE_EMAIL = 'sam@köln.example';
+  const ASCII_EMAIL = 'sam@xn--kln-sna.example';
 
-  await expect(requestCode()).rejects.toMatchObject({ reason: 'rateLimited', details: { limit: 100 } });
+  it('has one account for both spellings', async () => {
+    const userId = await signInWithEmail(UNICODE_EMAIL);
+
+    expect(await signInWithEmail(ASCII_EMAIL)).toBe(userId);
+  });
+
+  it.each([UNICODE_EMAIL, ASCII_EMAIL])('opens with %s an account that 1.1.0 stored in Unicode', async (email) => {
+    const user = await createUser();
+    await linkEmailAddress(user, UNICODE_EMAIL);
+
+    expect(await signInWithEmail(email)).toBe(user.id);
+  });
+
+  it('keeps apart two accounts that 1.1.0 stored for the two spellings', async () => {
+    const [unicodeUser, asciiUser] = await Promise.all([createUser(), createUser()]);
+    await linkEmailAddress(unicodeUser, UNICODE_EMAIL);
+    await linkEmailAddress(asciiUser, ASCII_EMAIL);
+
+    expect([await signInWithEmail(UNICODE_EMAIL), await signInWithEmail(ASCII_EMAIL)]).toEqual([
+      unicodeUser.id,
+      asciiUser.id,
+    ]);
+  });
 });
 
-it.each([
-  ['two addresses of one IPv6 /64 network', '2001:db8:0:1::1', '2001:db8::1:abcd:0:0:2', 1],
-  ['an IPv4 address and its IPv6-mapped form', '192.0.2.1', '::ffff:192.0.2.1', 1],
-  ['two IPv6 /64 networks', '2001:db8:0:1::1', '2001:db8:0:2::1', 2],
-  ['two IPv6-mapped IPv4 addresses', '::ffff:192.0.2.1', '::ffff:192.0.2.2', 2],
-])('counts the codes of %s (%s, %s) in %d counters', async (_, firstAddress, secondAddress, counterCount) => {
-  await requestCode(EMAIL, { ipAddress: firstAddress });
-  await requestCode(EMAIL, { ipAddress: secondAddress });
+it.each(['First.Last@gmail.com', 'sam+app@example.com'])(
+  'opens the account that 1.1.0 stored for %s',
+  async (email) => {
+    const user = await createUser();
+    await linkEmailAddress(user, email.toLowerCase());
 
-  const { docs } = await getRateLimits(database).get();
-  expect(docs.filter(({ id }) => id.startsWith('codesPerIpAddress'))).toHaveLength(counterCount);
-});
+    expect(await signInWithEmail(email)).toBe(user.id);
+  },
+);
 
-it('reports an SMTP failure and stores no code', async () => {
-  const adapters = createTestAdapters({ mailSender: { send: () => Promise.reject(new Error('Connection refused.')) } });
+it('gives an alias an account of its own', async () => {
+  const userId = await signInWithEmail(EMAIL);
 
-  await expect(requestCode(EMAIL, { adapters })).rejects.toMatchObject({ reason: 'mailRejected' });
-  expect((await getSignInCodes(database).get()).size).toBe(0);
+  expect(await signInWithEmail('sam+partner@example.com')).not.toBe(userId);
 });
 
 it('purges expired codes', async () => {
-  await requestCode();
+  await requestCode(EMAIL);
 
   await purgeSignInCodes(createPublicContext({ now: Date.now() + HOUR_MS }));
 
@@ -183,7 +194,7 @@ describe('an account blocked for age', () => {
 
   beforeEach(async () => {
     const now = Date.parse('2027-01-10T12:00Z');
-    userId = await verifyCode(await requestCode(EMAIL, { now }), EMAIL, { now });
+    userId = await verifyCode(EMAIL, await requestCode(EMAIL, { now }), { now });
     await callFunction('submitBirthDate', { id: userId }, { birthDate: '2010-01-01', timeZone: 'UTC' }, { now });
   });
 

@@ -75,6 +75,20 @@ export function recordRateLimitUse(context: ServerContext, transaction: Transact
   });
 }
 
+/** Removes the use that this invocation recorded, for work that has failed through no fault of the caller. */
+export function refundRateLimitUse(
+  { database, now }: ServerContext,
+  transaction: Transaction,
+  usage: RateLimitUsage,
+): void {
+  const { rateLimit, subject, usedAt } = usage;
+  const useIndex = usedAt.lastIndexOf(now);
+  if (useIndex === -1) return;
+  transaction.update(getUsageReference(database, rateLimit, subject), {
+    usedAt: usedAt.filter((_, index) => index !== useIndex),
+  });
+}
+
 /** Counts one use in a transaction of its own, or throws `rateLimited`. */
 export async function enforceRateLimit(context: ServerContext, rateLimit: RateLimit, subject: string): Promise<void> {
   await context.database.runTransaction(async (transaction) => {

@@ -23,6 +23,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'pushTokens',
   'rateLimits',
   'signInCodes',
+  'signInMailCounts',
   'splitDecks',
   'splitPicks',
 ];

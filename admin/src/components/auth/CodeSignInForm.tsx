@@ -2,9 +2,8 @@ import { emailAddressSchema, signInCodeSchema, type Locale } from '@nearlight/co
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { PUBLIC_TEXT } from '../../constants/publicText';
 import { useSubmit } from '../../hooks/useSubmit';
-import { callApi } from '../../services/callApi';
 import { getErrorText } from '../../services/errorText';
-import { signInWithCode } from '../../services/signIn';
+import { requestSignInCode, signInWithCode } from '../../services/signIn';
 import { Button } from '../shared/Button';
 import { FieldError, TextField } from '../shared/TextField';
 
@@ -15,7 +14,8 @@ interface CodeSignInFormProps {
   children?: ReactNode;
   /** Returns false to cancel the submission. */
   validateChildren?: () => boolean;
-  onSignedIn?: () => Promise<void>;
+  /** Replaces the plain sign-in. */
+  onSubmit?: typeof signInWithCode;
 }
 
 function EmailStep({
@@ -34,7 +34,7 @@ function EmailStep({
     const { data: email } = emailAddressSchema.safeParse(typedEmail);
     setIsInvalid(email === undefined);
     if (email === undefined) return;
-    await callApi('requestSignInCode', { email, locale });
+    await requestSignInCode(email, locale);
     onSent(email);
   });
   const requestErrorText = error === undefined ? undefined : getErrorText(error, locale);
@@ -60,7 +60,7 @@ function CodeStep({
   submitButton,
   children,
   validateChildren = () => true,
-  onSignedIn,
+  onSubmit = signInWithCode,
   onStartOver,
 }: CodeSignInFormProps & { email: string; onStartOver: () => void }) {
   const text = PUBLIC_TEXT[locale].signIn;
@@ -71,8 +71,7 @@ function CodeStep({
     const isCodeValid = signInCodeSchema.safeParse(code).success;
     setIsInvalid(!isCodeValid);
     if (!validateChildren() || !isCodeValid) return;
-    await signInWithCode(email, code, requestId);
-    await onSignedIn?.();
+    await onSubmit({ email, code }, requestId);
   });
 
   return (

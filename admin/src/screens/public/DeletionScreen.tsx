@@ -10,9 +10,11 @@ import { PUBLIC_TEXT } from '../../constants/publicText';
 import { callApi } from '../../services/callApi';
 import { getPageLocale } from '../../services/locale';
 import { getServices } from '../../services/services';
+import { signInWithCode, type CodeCredentials } from '../../services/signIn';
 
-async function deleteAccount(confirmation: string): Promise<void> {
+async function deleteAccount(credentials: CodeCredentials, requestId: string, confirmation: string): Promise<void> {
   try {
+    await signInWithCode({ ...credentials, requiresAccount: true }, requestId);
     await callApi('deleteAccount', { confirmation });
   } catch (error) {
     // An earlier attempt succeeded, and its response was lost.
@@ -55,12 +57,13 @@ export function DeletionScreen({ operator }: { operator: Operator }) {
           </div>
           <section className="card flex flex-col gap-4 p-5 md:p-6">
             <h2 className="font-serif text-[21px] font-normal">{text.formHeading}</h2>
-            {/* Signing in creates an account for an unknown address, so the deletion follows in the same step. */}
             <CodeSignInForm
               locale={locale}
               submitButton={{ label: text.action, variant: 'danger' }}
               validateChildren={validateConfirmation}
-              onSignedIn={() => deleteAccount(confirmation).then(() => setIsDeleted(true))}
+              onSubmit={(credentials, requestId) =>
+                deleteAccount(credentials, requestId, confirmation).then(() => setIsDeleted(true))
+              }
             >
               <TextField
                 label={text.confirmLabel}

@@ -16,6 +16,9 @@ export const auth: typeof english = {
     label: 'E-Mail-Adresse',
     placeholder: 'du@example.com',
     invalid: 'Das sieht nicht nach einer E-Mail-Adresse aus. Prüfe sie auf Tippfehler.',
+    mailUnavailable:
+      'Wir können gerade keine E-Mails senden. Das liegt an uns. Versuch es in ein paar Minuten noch einmal.',
+    accountNotFound: 'Zu dieser Adresse gibt es kein Konto.',
     note: 'Wir nutzen sie nur für deinen Code. Kein Mitglied sieht sie.',
     send: 'Code senden',
   },

@@ -28,6 +28,7 @@ const COLLECTIONS_WITHOUT_USER_DATA = {
   mediaObjects: 'Bytes only. A test below counts them.',
   pushReceipts: 'An expiry time only.',
   signInCodes: 'Expires after 10 minutes.',
+  signInMailCounts: 'A total for each hour.',
 };
 
 function runJobAfter(delayMs, overrides = {}) {
@@ -74,6 +75,7 @@ describe('an account with data in every collection', () => {
       'hiddenContent',
       'media',
       'messages',
+      'pairs',
       'pendingContent',
       'reports',
       'users',
@@ -125,13 +127,13 @@ describe('deleteAccount', () => {
     expect(await getUser(user.id)).toMatchObject({ status: 'deleted' });
   });
 
-  it('refuses any other confirmation', async () => {
+  it('rejects any other confirmation', async () => {
     const response = callFunction('deleteAccount', await createUser(), { confirmation: 'DELET' });
 
     await expect(response).rejects.toMatchObject({ reason: 'invalidRequest' });
   });
 
-  it('answers a retry with accountDeleted', async () => {
+  it('rejects a retry with accountDeleted', async () => {
     const user = await createUser();
     await requestDeletion(user);
 

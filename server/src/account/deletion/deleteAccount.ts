@@ -5,11 +5,14 @@ import { getAccountDeletions, getUsers, type AccountDeletion } from '../collecti
 import { createInitialUser } from '../createAccount';
 import { isUnderage } from '../getAge';
 import { getCurrentUser } from '../getCurrentUser';
+import { readInheritedState } from '../inheritance';
 import { DEFERRED_STEPS, IMMEDIATE_STEPS } from './deletionSteps';
 import { finishDeletion } from './finishDeletion';
 
 /** Longer than a run can last, so that two runs of one deletion do not overlap. */
 export const DELETION_RETRY_DELAY_MS = 10 * MINUTE_MS;
+
+type DeletionRequest = Pick<AccountDeletion, 'userId' | 'requestedAt'>;
 
 /** Keeps only what blocks a return: a standing suspension, or the birth date of a user under 18. */
 function createTombstone(user: User, now: number): User {
@@ -19,11 +22,12 @@ function createTombstone(user: User, now: number): User {
     status: 'deleted',
     deletedAt: now,
     birthDate: hasAgeBlock ? user.birthDate : null,
+    isBirthDateProvisional: hasAgeBlock && user.isBirthDateProvisional,
     suspensionReason: user.status === 'suspended' ? (user.suspensionReason ?? '') : null,
   };
 }
 
-async function runDeletion(context: ServerContext, { userId, requestedAt }: AccountDeletion): Promise<void> {
+async function runDeletion(context: ServerContext, { userId, requestedAt }: DeletionRequest): Promise<void> {
   for (const runStep of IMMEDIATE_STEPS) await runStep(context, userId);
 
   // The first run leaves the record due once more, which removes what a request in flight writes after these steps.
@@ -39,21 +43,24 @@ async function runDeletion(context: ServerContext, { userId, requestedAt }: Acco
 }
 
 /** A failed run leaves its record due, and continueAccountDeletions repeats it. */
-function tryDeletion(context: ServerContext, deletion: AccountDeletion): Promise<void> {
+function tryDeletion(context: ServerContext, deletion: DeletionRequest): Promise<void> {
   return runDeletion(context, deletion).catch((error: unknown) => logError('runDeletion', error));
 }
 
-/** The transaction ends the account: every rule and function refuses it, and no other user receives its card. */
+/** The transaction ends the account: every rule and function rejects it, and no other user receives its card. */
 export async function deleteAccount(context: RequestContext): Promise<void> {
   const { database, userId, now } = context;
-  const deletion = { userId, requestedAt: now, nextRunAt: now + DELETION_RETRY_DELAY_MS };
+  const schedule = { userId, requestedAt: now, nextRunAt: now + DELETION_RETRY_DELAY_MS };
 
   await database.runTransaction(async (transaction) => {
-    const user = await getCurrentUser(context, transaction);
+    const [user, inheritedState] = await Promise.all([
+      getCurrentUser(context, transaction),
+      readInheritedState(context, transaction, userId),
+    ]);
     transaction.set(getUsers(database).doc(userId), createTombstone(user, now));
-    transaction.set(getAccountDeletions(database).doc(userId), deletion);
+    transaction.set(getAccountDeletions(database).doc(userId), { ...schedule, ...inheritedState });
   });
-  await tryDeletion(context, deletion);
+  await tryDeletion(context, schedule);
 }
 
 export async function continueAccountDeletions(context: ServerContext): Promise<void> {

@@ -15,6 +15,7 @@ import { removeCardFromAllFeeds } from '../../pulse/removeCard';
 import { getPairs, getSparks } from '../../sparks/collections';
 import { getSplitPicks } from '../../split/collections';
 import { removeUserFromDecks } from '../../split/splitDeck';
+import { reducePairsToCooldowns } from '../inheritance';
 import {
   closeOpenChats,
   deleteAuthUser,
@@ -47,7 +48,7 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteMatches(getMoments, 'authorId'),
   deleteMatches(getReplies, 'senderId'),
   deleteReceivedReplies,
-  deleteMatches(getPairs, 'userIds', 'array-contains'),
+  reducePairsToCooldowns,
   deleteMatches(getNearbyAlerts, 'userIds', 'array-contains'),
   deleteMatches(getSplitPicks, 'pickerId'),
   deleteMatches(getSplitPicks, 'pickedId'),
@@ -64,5 +65,9 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteAuthUser,
 ];
 
-/** Run after REPORTING_PERIOD_MS, so that deleting an account does not prevent a report. */
-export const DEFERRED_STEPS: DeletionStep[] = [purgeUserChats, eraseModerationRecords];
+/** Run after REPORTING_PERIOD_MS, so that deleting an account neither prevents a report nor ends a cooldown. */
+export const DEFERRED_STEPS: DeletionStep[] = [
+  deleteMatches(getPairs, 'userIds', 'array-contains'),
+  purgeUserChats,
+  eraseModerationRecords,
+];

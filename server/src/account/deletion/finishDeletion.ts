@@ -17,9 +17,11 @@ export function finishDeletion({ database, now }: ServerContext, userId: string)
     const tombstone = userSnapshot.data();
     const restriction = tombstone ? createRestriction(tombstone, now) : null;
 
-    for (const { id: emailHash, ref } of currentAccounts.docs) {
-      transaction.delete(ref);
-      if (restriction !== null) transaction.set(getEmailRestrictions(database).doc(emailHash), restriction);
+    for (const emailAccount of currentAccounts.docs) {
+      transaction.delete(emailAccount.ref);
+      if (restriction === null) continue;
+      const { mailboxHash } = emailAccount.data();
+      transaction.set(getEmailRestrictions(database).doc(emailAccount.id), { ...restriction, mailboxHash });
     }
     for (const { ref } of successorAccounts.docs) {
       transaction.update(ref, { formerUserIds: FieldValue.arrayRemove(userId) });

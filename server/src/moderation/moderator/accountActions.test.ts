@@ -6,10 +6,9 @@ import { callAsModerator, createModerator, listReports, reportAndReview } from '
 import { MOMENT_CELL, seedMoment } from '../../../test/moments';
 import { listNotifications } from '../../../test/notifications';
 import { createNearbyUser, HOME_CELL } from '../../../test/presence';
+import { signInWithEmail } from '../../../test/signIn';
 import { createSpark, getSpark } from '../../../test/sparks';
 import { createUser, getUser } from '../../../test/users';
-import { hashEmailAddress } from '../../auth/collections';
-import { resolveAccount } from '../../auth/resolveAccount';
 import { getPulseFeeds } from '../../pulse/collections';
 import { purgeEndedChats } from '../../chat/purgeChats';
 
@@ -21,8 +20,7 @@ const reinstateUser = (user: User) =>
   callAsModerator('reinstateUser', moderator, { userId: user.id, reason: 'Appeal' });
 
 async function signIn(email: string): Promise<User> {
-  const context = createPublicContext();
-  return getUser(await resolveAccount(context, hashEmailAddress(context, email), 'UTC'));
+  return getUser(await signInWithEmail(email));
 }
 
 beforeEach(async () => {

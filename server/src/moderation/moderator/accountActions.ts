@@ -2,7 +2,9 @@ import { ApiError, type AccountStatus, type ModerationTarget, type ParsedRequest
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
 import { isUnderage } from '../../account/getAge';
-import { getSuccessorUserId } from '../../auth/restrictions';
+import { readMailboxOfUser } from '../../auth/mailbox';
+import { getSuccessorUserId, liftStoredSuspensions } from '../../auth/restrictions';
+import { runReadOnlyTransaction } from '../../core/transactions';
 import { applyReinstatement, applySuspension } from './applySuspension';
 import type { ModeratorContext } from './defineModeratorCallable';
 import { readContent, writeHiddenState } from './readContent';
@@ -21,14 +23,24 @@ async function readCurrentAccount(context: ModeratorContext, transaction: Transa
   return user;
 }
 
-function getCurrentUserId(context: ModeratorContext, userId: string): Promise<string> {
-  return context.database.runTransaction((transaction) => getSuccessorUserId(context, transaction, userId));
+function listMailboxUsers(context: ModeratorContext, userId: string): Promise<User[]> {
+  return runReadOnlyTransaction(context.database, async (transaction) => {
+    const user = await readCurrentAccount(context, transaction, userId);
+    return (await readMailboxOfUser(context, transaction, user)).users;
+  });
 }
 
 /** A deleted account stays deleted. Its suspensionReason keeps the e-mail address from starting a new one. */
-function writeSuspension({ database }: ModeratorContext, transaction: Transaction, user: User, reason: string): void {
-  const status = user.status === 'deleted' ? 'deleted' : 'suspended';
-  transaction.update(getUsers(database).doc(user.id), { status, suspensionReason: reason });
+function writeSuspension(
+  { database }: ModeratorContext,
+  transaction: Transaction,
+  users: User[],
+  reason: string,
+): void {
+  for (const user of users.filter(({ suspensionReason }) => suspensionReason === null)) {
+    const status = user.status === 'deleted' ? 'deleted' : 'suspended';
+    transaction.update(getUsers(database).doc(user.id), { status, suspensionReason: reason });
+  }
 }
 
 function getReinstatedStatus(user: User, now: number): AccountStatus {
@@ -37,17 +49,17 @@ function getReinstatedStatus(user: User, now: number): AccountStatus {
   return user.termsAcceptedAt === null ? 'onboarding' : 'active';
 }
 
-/** With a `review`, it also resolves those items and hides the reported content. */
+/** Suspends every account of the user's mailbox. With a `review`, it also resolves those items and hides the reported content. */
 export async function suspendUser(
   context: ModeratorContext,
   { userId, review, reason }: ParsedRequest<'suspendUser'>,
 ): Promise<void> {
   await runAction(context, { action: 'suspend', reason }, async (transaction) => {
     const user = await readCurrentAccount(context, transaction, userId);
-    const isSuspended = user.suspensionReason !== null;
+    const { users } = await readMailboxOfUser(context, transaction, user);
     if (review === undefined) {
-      if (isSuspended) throw createAlreadyResolvedError(`User ${userId} is already suspended`);
-      writeSuspension(context, transaction, user, reason);
+      if (user.suspensionReason !== null) throw createAlreadyResolvedError(`User ${userId} is already suspended`);
+      writeSuspension(context, transaction, users, reason);
       return { target: createUserTarget(userId), resolvedItemCount: 0 };
     }
 
@@ -58,10 +70,10 @@ export async function suspendUser(
     // The suspension itself already hides the profile, and a reinstatement must show it again.
     const content = target.targetType === 'user' ? null : await readContent(context, transaction, target);
     writeHiddenState(context, transaction, target, content);
-    if (!isSuspended) writeSuspension(context, transaction, user, reason);
+    writeSuspension(context, transaction, users, reason);
     return { target, resolvedItemCount: resolveItems('actioned') };
   });
-  await applySuspension(context, await getCurrentUserId(context, userId));
+  for (const { id } of await listMailboxUsers(context, userId)) await applySuspension(context, id);
 }
 
 export async function reinstateUser(
@@ -71,9 +83,13 @@ export async function reinstateUser(
   await runAction(context, { action: 'reinstate', reason }, async (transaction) => {
     const user = await readCurrentAccount(context, transaction, userId);
     if (user.suspensionReason === null) throw createAlreadyResolvedError(`User ${userId} is not suspended`);
-    const status = getReinstatedStatus(user, context.now);
-    transaction.update(getUsers(context.database).doc(user.id), { status, suspensionReason: null });
+    const mailbox = await readMailboxOfUser(context, transaction, user);
+    for (const suspendedUser of mailbox.users.filter(({ suspensionReason }) => suspensionReason !== null)) {
+      const status = getReinstatedStatus(suspendedUser, context.now);
+      transaction.update(getUsers(context.database).doc(suspendedUser.id), { status, suspensionReason: null });
+    }
+    liftStoredSuspensions(context, transaction, mailbox);
     return { target: createUserTarget(userId), resolvedItemCount: 0 };
   });
-  await applyReinstatement(context, await getCurrentUserId(context, userId));
+  for (const { id } of await listMailboxUsers(context, userId)) await applyReinstatement(context, id);
 }

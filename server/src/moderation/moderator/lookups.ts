@@ -8,7 +8,8 @@ import {
 import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
 import { getAge } from '../../account/getAge';
-import { getEmailAccounts, hashEmailAddress } from '../../auth/collections';
+import { createEmailIdentity } from '../../auth/emailIdentity';
+import { readMailbox } from '../../auth/mailbox';
 import { getSuccessorUserId } from '../../auth/restrictions';
 import { getDocumentsById } from '../../core/collections';
 import type { ServerContext } from '../../core/context';
@@ -56,18 +57,20 @@ export function getModeratedUsers(
   }));
 }
 
-/** `email` finds the account behind an appeal. It finds no other account, so it does not reveal who is a user. */
+/** `email` finds the suspended accounts of a mailbox, for an appeal. It finds no other account, so it does not reveal who is a user. */
 export async function listSuspendedUsers(
   context: ServerContext,
   { email, cursor }: ParsedRequest<'listSuspendedUsers'>,
 ): Promise<ApiResponse<'listSuspendedUsers'>> {
   const { database } = context;
-  let query = getUsers(database).where('status', '==', 'suspended').orderBy(FieldPath.documentId());
   if (email !== undefined) {
-    const emailAccount = (await getEmailAccounts(database).doc(hashEmailAddress(context, email)).get()).data();
-    if (emailAccount === undefined) return { users: [], nextCursor: null };
-    query = query.where('id', '==', emailAccount.userId);
+    return runReadOnlyTransaction(database, async (transaction) => {
+      const { users } = await readMailbox(context, transaction, createEmailIdentity(context, email));
+      const userIds = users.filter(({ status }) => status === 'suspended').map(({ id }) => id);
+      return { users: await readModeratedUsers(context, transaction, userIds), nextCursor: null };
+    });
   }
+  let query = getUsers(database).where('status', '==', 'suspended').orderBy(FieldPath.documentId());
   if (cursor !== null) query = query.startAfter(cursor);
 
   // The extra document shows whether another page exists.

@@ -1,0 +1,115 @@
+import type { Block } from '@nearlight/common';
+import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
+import { getEmailAccounts } from '../auth/collections';
+import { processEachDocument } from '../core/batches';
+import type { ServerContext } from '../core/context';
+import { getBlockReference, getBlocks } from '../moderation/collections';
+import { readPages } from '../moderation/hiddenUserPages';
+import { prepareMutualHiding } from '../moderation/hiddenUsers';
+import { getPairReference, getPairs, getWallets } from '../sparks/collections';
+import { createPairWithCooldown, getSenderCooldown } from '../sparks/cooldowns';
+import { getAccountDeletions, getUsers, type AccountDeletion, type SparkUsage } from './collections';
+
+/** Returns what the next account of the address inherits from documents that the deletion erases at once. */
+export async function readInheritedState(
+  { database, now }: ServerContext,
+  transaction: Transaction,
+  userId: string,
+): Promise<Pick<AccountDeletion, 'sparkUsage' | 'unmatches'>> {
+  const [wallet, pages] = await Promise.all([
+    transaction.get(getWallets(database).doc(userId)),
+    readPages(database, transaction, userId),
+  ]);
+  const { dailyUsed = 0, dailyResetAt = 0 } = wallet.data() ?? {};
+  const unmatches = [...pages.values()]
+    .flatMap(({ entries }) => entries)
+    .flatMap(({ initiatorId, expiresAt }) =>
+      initiatorId !== userId && expiresAt !== null && expiresAt > now ? [{ initiatorId, expiresAt }] : [],
+    );
+  return { sparkUsage: { dailyUsed, dailyResetAt }, unmatches };
+}
+
+export async function readInheritedSparkUsage(
+  { database }: ServerContext,
+  transaction: Transaction,
+  formerUserId: string,
+): Promise<SparkUsage | undefined> {
+  return (await transaction.get(getAccountDeletions(database).doc(formerUserId))).data()?.sparkUsage;
+}
+
+/** Replaces each pair of `fromId` with a pair of `toId` that holds only the cooldown of `fromId`, or deletes it. */
+function moveCooldowns({ database, now }: ServerContext, fromId: string, toId: string): Promise<void> {
+  return processEachDocument(getPairs(database).where('userIds', 'array-contains', fromId), ({ ref }) =>
+    database.runTransaction(async (transaction) => {
+      const pair = (await transaction.get(ref)).data();
+      const otherId = pair?.userIds.find((userId) => userId !== fromId);
+      if (pair === undefined || otherId === undefined) return;
+      const cooldown = getSenderCooldown(pair, fromId, now);
+      transaction.delete(ref);
+      if (cooldown === null) return;
+      transaction.set(getPairReference(database, toId, otherId), createPairWithCooldown(toId, otherId, cooldown));
+    }),
+  );
+}
+
+/** A deletion step: of the user's pairs, only the cooldowns remain. */
+export function reducePairsToCooldowns(context: ServerContext, userId: string): Promise<void> {
+  return moveCooldowns(context, userId, userId);
+}
+
+/** The block keeps its date and gets no name, so the blocker's list looks the same afterwards. */
+function moveBlock(context: ServerContext, reference: DocumentReference<Block>, userId: string): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const block = (await transaction.get(reference)).data();
+    if (block === undefined) return;
+    const { blockerId } = block;
+    const hideUsers = await prepareMutualHiding(context, transaction, {
+      initiatorId: blockerId,
+      targetId: userId,
+      expiresAt: null,
+    });
+    hideUsers();
+    transaction.delete(reference);
+    transaction.set(getBlockReference(context.database, blockerId, userId), {
+      ...block,
+      blockedId: userId,
+      blockedName: null,
+    });
+  });
+}
+
+async function moveBlocks(context: ServerContext, formerUserId: string, userId: string): Promise<void> {
+  const { docs } = await getBlocks(context.database).where('blockedId', '==', formerUserId).get();
+  // One at a time, because each transaction writes the hiddenUsers page of userId.
+  for (const { ref } of docs) await moveBlock(context, ref, userId);
+}
+
+async function moveUnmatches(context: ServerContext, formerUserId: string, userId: string): Promise<void> {
+  const { database } = context;
+  const deletionReference = getAccountDeletions(database).doc(formerUserId);
+  for (const unmatch of (await deletionReference.get()).data()?.unmatches ?? []) {
+    await database.runTransaction(async (transaction) => {
+      const [initiator, hideUsers] = await Promise.all([
+        transaction.get(getUsers(database).doc(unmatch.initiatorId)),
+        prepareMutualHiding(context, transaction, { ...unmatch, targetId: userId }),
+      ]);
+      if (initiator.exists && initiator.data()?.status !== 'deleted') hideUsers();
+      transaction.update(deletionReference, { unmatches: FieldValue.arrayRemove(unmatch) });
+    });
+  }
+}
+
+/**
+ * Moves other users' blocks, unmatches and Spark cooldowns from the deleted accounts of the address to `userId`, as long
+ * as that account has never been active. Safe to repeat, and to interrupt at any point.
+ */
+export async function inheritFromFormerAccounts(context: ServerContext, userId: string): Promise<void> {
+  const { database } = context;
+  if ((await getUsers(database).doc(userId).get()).data()?.termsAcceptedAt !== null) return;
+  const { docs } = await getEmailAccounts(database).where('userId', '==', userId).get();
+  for (const formerUserId of docs.flatMap((snapshot) => snapshot.data().formerUserIds)) {
+    await moveBlocks(context, formerUserId, userId);
+    await moveUnmatches(context, formerUserId, userId);
+    await moveCooldowns(context, formerUserId, userId);
+  }
+}
