@@ -11,6 +11,7 @@ export const profileCardSchema = profileSchema
     interests: true,
     intentions: true,
     languages: true,
+    gender: true,
     colour: true,
   })
   .extend({

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { timestampSchema } from '../api/primitives';
+import { countSchema, timestampSchema } from '../api/primitives';
 import { profileCardSchema } from '../profile/profileCard';
 import { MINUTE_MS } from '../time/durations';
 import { distanceBandSchema } from './grid';
@@ -25,6 +25,8 @@ export type PulsePage = z.infer<typeof pulsePageSchema>;
 export const pulseFeedSchema = pulsePageSchema.extend({
   /** The ids in `cards`, for array-contains queries. */
   userIds: z.array(z.string()),
+  /** The number of users found, rounded down ("200+"). Null when `cards` holds them all. */
+  roundedCount: countSchema.nullable().default(null),
   refreshedAt: timestampSchema,
 });
 

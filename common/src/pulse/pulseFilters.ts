@@ -8,7 +8,7 @@ export const AGE_FILTER_LIMITS = { minimum: 18, maximum: 80 };
 
 const ageLimitSchema = z.number().int().min(AGE_FILTER_LIMITS.minimum).max(AGE_FILTER_LIMITS.maximum).nullable();
 
-/** An empty list or a null limit matches everyone. The minimum score is absent: it is applied on the device. */
+/** An empty list or a null limit matches everyone. */
 export const pulseFiltersSchema = z
   .object({
     maxBand: distanceBandSchema.default(MAX_DISTANCE_BAND),
@@ -17,6 +17,8 @@ export const pulseFiltersSchema = z
     maxAge: ageLimitSchema.default(null),
     languages: z.array(languageSchema).max(languageSchema.options.length).default([]),
     verifiedOnly: z.boolean().default(false),
+    /** The lowest match to show, in percent. */
+    minMatch: z.number().int().min(0).max(100).default(0),
   })
   .refine(({ minAge, maxAge }) => minAge === null || maxAge === null || minAge <= maxAge, 'minAge exceeds maxAge.');
 
@@ -27,8 +29,8 @@ export type FilterTraits = Pick<NearbyCard, 'band' | 'intentions' | 'age' | 'lan
 export const DEFAULT_PULSE_FILTERS: PulseFilters = pulseFiltersSchema.parse({});
 
 /** The filters that need the advancedFilters feature. */
-export function countAdvancedFilters({ minAge, maxAge, languages, verifiedOnly }: PulseFilters): number {
-  return [minAge !== null || maxAge !== null, languages.length > 0, verifiedOnly].filter(Boolean).length;
+export function countAdvancedFilters({ minAge, maxAge, languages, verifiedOnly, minMatch }: PulseFilters): number {
+  return [minAge !== null || maxAge !== null, languages.length > 0, verifiedOnly, minMatch > 0].filter(Boolean).length;
 }
 
 export function removeAdvancedFilters({ maxBand, intentions }: PulseFilters): PulseFilters {

@@ -25,6 +25,7 @@ export function createProfileCard(
     interests: profile.interests,
     intentions: profile.intentions,
     languages: profile.languages,
+    gender: profile.gender,
     colour: settings.colour,
     age,
     verified: user.verified,

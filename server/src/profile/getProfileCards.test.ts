@@ -16,6 +16,7 @@ it('returns the public fields and nothing else', async () => {
     interests: ['hiking', 'books', 'coffee'],
     intentions: ['friendship'],
     languages: ['en'],
+    gender: null,
     colour: null,
     age: 29,
     verified: true,

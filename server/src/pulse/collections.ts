@@ -43,6 +43,8 @@ const presenceSchema = profileSchema.pick({ userId: true, interests: true, inten
   isAnnounced: z.boolean(),
   /** A copy of the notifyNearby preference, made at the first heartbeat and kept current by a trigger. */
   acceptsNearbyAlerts: z.boolean().optional(),
+  /** The users that the latest search has returned. */
+  servedIds: z.array(idSchema).optional(),
   /** The search behind the user's feed. It is here so that no client receives a cell. */
   feedSearch: pulseSearchSchema.extend({ refreshedAt: timestampSchema }).optional(),
 });

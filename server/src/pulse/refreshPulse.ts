@@ -1,10 +1,12 @@
 import {
   countAdvancedFilters,
+  PULSE_PAGE_SIZE,
   type ParsedRequest,
   type PulseFeed,
   type PulseFilters,
   type PulsePage,
 } from '@nearlight/common';
+import { FieldValue } from 'firebase-admin/firestore';
 import { requireFeature } from '../billing/requireFeature';
 import type { RequestContext } from '../core/context';
 import { readRateLimitUsage, recordRateLimitUse, requireWithinRateLimit } from '../core/rateLimit';
@@ -40,12 +42,17 @@ export async function refreshPulse(
       cards,
       userIds: cards.map((card) => card.userId),
       nextCursor: await encodeCursor(context, search),
+      roundedCount: lastPosition === null ? null : PULSE_PAGE_SIZE,
       refreshedAt: now,
     };
     recordRateLimitUse(context, transaction, rateLimitUsage);
     transaction.set(getPulseFeeds(database).doc(userId), feed);
     const feedSearch = { ...search, refreshedAt: now };
-    transaction.set(getPresences(database).doc(userId), { ...fields, feedSearch }, { merge: true });
+    transaction.set(
+      getPresences(database).doc(userId),
+      { ...fields, feedSearch, servedIds: feed.userIds },
+      { merge: true },
+    );
     return feed;
   });
 }
@@ -61,5 +68,9 @@ export async function getPulsePage(
     runReadOnlyTransaction(context.database, (transaction) => searchNearby(context, transaction, search)),
     recordPresence(context, search.cell),
   ]);
+  if (cards.length > 0) {
+    const servedIds = FieldValue.arrayUnion(...cards.map((card) => card.userId));
+    await getPresences(context.database).doc(context.userId).update({ servedIds });
+  }
   return { cards, nextCursor: await encodeCursor(context, { ...search, position: lastPosition }) };
 }

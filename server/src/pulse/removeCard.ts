@@ -25,6 +25,17 @@ export function removeCardFromFeed(
   writeFeedCards(transaction, feedSnapshot.ref, cards);
 }
 
+/** Reads the viewer's feed, and returns the function that removes the card of `userId` from it. */
+export async function prepareCardRemoval(
+  { database }: ServerContext,
+  transaction: Transaction,
+  viewerId: string,
+  userId: string,
+): Promise<() => void> {
+  const feedSnapshot = await transaction.get(getPulseFeeds(database).doc(viewerId));
+  return () => removeCardFromFeed(transaction, feedSnapshot, userId);
+}
+
 /**
  * Call it after the commit that hides the user: a refresh that read the account before that commit has written its
  * feed by then, and a later one leaves the user out.

@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../core/context';
 import { getHiddenUserIds } from '../moderation/hiddenUsers';
 import type { Presence, PulseSearch, SearchPosition } from './collections';
+import { readDismissedIds } from './dismissals';
 import { loadNearbyCards, type Candidate } from './loadNearbyCards';
 import { readSparseRegion, selectPresences } from './readSparseRegion';
 import { scanPresences } from './scanPresences';
@@ -61,7 +62,10 @@ export async function searchNearby(
   search: PulseSearch,
 ): Promise<{ cards: NearbyCard[]; lastPosition: SearchPosition | null }> {
   // The first query does not wait for the blocks, which only filter its results.
-  const hiddenUserIds = getHiddenUserIds(context, transaction, context.userId);
+  const hiddenUserIds = Promise.all([
+    getHiddenUserIds(context, transaction, context.userId),
+    readDismissedIds(context, transaction, context.userId),
+  ]).then(([hiddenIds, dismissedIds]) => new Set([...hiddenIds, ...dismissedIds]));
   const [{ candidates, lastPosition }] = await Promise.all([
     findCandidates(context, search, hiddenUserIds),
     hiddenUserIds,

@@ -25,7 +25,9 @@ export function listSplitUnlocks(
     const picks = docs.map((snapshot) => snapshot.data());
     const pickedIds = picks.map(({ pickedId }) => pickedId);
     return {
-      cards: await readProfileCards(context, transaction, pickedIds, ({ settings }) => !settings.invisible),
+      cards: (await readProfileCards(context, transaction, pickedIds, ({ settings }) => !settings.invisible)).map(
+        (card) => ({ ...card, band: null }),
+      ),
       nextCursor: picks[MAX_CARDS_PER_REQUEST - 1]?.pickedAt ?? null,
     };
   });

@@ -12,18 +12,25 @@ export function recordSplitPick(
   const pickReference = getSplitPickReference(database, userId, pickedId);
 
   return database.runTransaction(async (transaction) => {
-    const [deck, pickSnapshot] = await Promise.all([
+    const [deck, pickSnapshot, { settings }] = await Promise.all([
       readSplitDeck(context, transaction),
       transaction.get(pickReference),
       // Before the pair is checked: a deletion removes the user from it and a block does not.
       requireAvailableAccount(context, transaction, userId, pickedId),
     ]);
+    const isSparkAllowed = !settings.verifiedOnlySparks || context.user.verified;
+    const createResponse = (count: number) => ({
+      count,
+      isUnlocked: isSparkAllowed && count >= SPLIT_UNLOCK_PICK_COUNT,
+    });
     const previousCount = pickSnapshot.data()?.count ?? 0;
     const pair = deck.servedPairs.find(({ id }) => id === pairId);
-    if (pair?.pickedId === pickedId) return { count: previousCount }; // Retried request.
+    if (pair?.pickedId === pickedId) return createResponse(previousCount); // Retried request.
     if (pair?.pickedId !== null || !pair.userIds.includes(pickedId)) {
       throw new ApiError('splitPairExpired', `pairId=${pairId} is not an open pair that contains pickedId.`);
     }
+    // After the pair is checked, so that the setting cannot be probed by id.
+    if (settings.invisible) throw new ApiError('userUnavailable', `User ${pickedId} is unavailable.`);
 
     const count = Math.min(SPLIT_UNLOCK_PICK_COUNT, previousCount + 1);
     const otherReturningIds = deck.returningIds.filter((id) => id !== pickedId);
@@ -32,6 +39,6 @@ export function recordSplitPick(
       servedPairs: deck.servedPairs.map((servedPair) => (servedPair === pair ? { ...pair, pickedId } : servedPair)),
       returningIds: count < SPLIT_UNLOCK_PICK_COUNT ? [pickedId, ...otherReturningIds] : otherReturningIds,
     });
-    return { count };
+    return createResponse(count);
   });
 }

@@ -127,7 +127,7 @@ describe('recordSplitPick', () => {
 
   it('counts a pair once, however often it is sent', async () => {
     const responses = await Promise.all([1, 2, 3].map(() => recordPick(pairs[0], pickedUser.id)));
-    expect(responses).toEqual(Array(3).fill({ count: 1 }));
+    expect(responses).toEqual(Array(3).fill({ count: 1, isUnlocked: false }));
   });
 
   it('refuses the other card of a decided pair', async () => {

@@ -7,6 +7,7 @@ const { connectAs, connectSignedOut } = setUpRules();
 
 const SERVER_ONLY_COLLECTIONS = [
   'accountDeletions',
+  'dismissals',
   'emailAccounts',
   'emailRestrictions',
   'hiddenUsers',

@@ -11,6 +11,7 @@ import { deleteHiddenUserEntries } from '../../moderation/hiddenUsers';
 import { eraseModerationRecords } from '../../moderation/reports/purgeEvidence';
 import { getMoments, getReplies } from '../../moments/collections';
 import { getAllNotifications, getNearbyAlerts, getPushTokens } from '../../notifications/collections';
+import { eraseDismissals } from '../../pulse/dismissals';
 import { removeCardFromAllFeeds } from '../../pulse/removeCard';
 import { getPairs, getSparks } from '../../sparks/collections';
 import { getSplitPicks } from '../../split/collections';
@@ -53,6 +54,7 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteMatches(getSplitPicks, 'pickerId'),
   deleteMatches(getSplitPicks, 'pickedId'),
   removeUserFromDecks,
+  eraseDismissals,
   deleteMatches(getBlocks, 'blockerId'),
   eraseBlockedNames,
   deleteHiddenUserEntries,
