@@ -72,6 +72,8 @@ const schemas = {
       accountId: z.string(),
       productId: productIdSchema,
       replacedStoreTxId: z.string().nullable(),
+      /** Keeps the replaced subscription's product until its period ends. */
+      isDeferred: z.boolean().default(false),
       isPaymentPending: z.boolean(),
     }),
     response: z.string(),

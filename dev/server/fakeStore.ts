@@ -3,9 +3,10 @@ import type { StorePurchase } from '@nearlight/server/src/adapters/billing/purch
 import '@nearlight/server/test/database';
 import {
   addStorePurchase,
-  createPlayNotification,
+  createPlayChangeNotification,
   getPeriodMs,
   getStorePurchase,
+  LEDGER_AUTHORIZATION,
   updateStorePurchase,
 } from '@nearlight/server/test/storeLedger';
 import { getFunctionsUrl, LOOPBACK_HOST, type StorePurchaseChange } from '../devApi';
@@ -13,30 +14,44 @@ import type { DevServer } from './devServer';
 
 const CHANGES: Record<StorePurchaseChange, (purchase: StorePurchase) => Partial<StorePurchase>> = {
   pay: () => ({ state: 'purchased' }),
-  renew: ({ productId, expiresAt }) => ({
-    expiresAt: (expiresAt ?? 0) + (getPeriodMs(productIdSchema.parse(productId)) ?? 0),
-    willRenew: true,
-  }),
+  renew(purchase) {
+    const productId = productIdSchema.parse(purchase.nextProductId ?? purchase.productId);
+    const expiresAt = (purchase.expiresAt ?? 0) + (getPeriodMs(productId) ?? 0);
+    return { productId, nextProductId: null, expiresAt, willRenew: true };
+  },
   cancel: () => ({ willRenew: false }),
   expire: () => ({ expiresAt: Date.now(), willRenew: false }),
   refund: () => ({ state: 'revoked', willRenew: false }),
 };
 
+async function requireStorePurchase(storeTxId: string): Promise<StorePurchase> {
+  const purchase = await getStorePurchase(storeTxId);
+  if (purchase === null) throw new Error(`The fake store has no storeTxId=${storeTxId}.`);
+  return purchase;
+}
+
 /** The server side of FakeBilling. A change reaches the functions as a store notification, as in production. */
 export function addFakeStoreEndpoints(devServer: DevServer): void {
-  devServer.addEndpoint('addStorePurchase', async ({ accountId, productId, replacedStoreTxId, isPaymentPending }) => {
+  devServer.addEndpoint('addStorePurchase', async (request) => {
+    const { accountId, productId, replacedStoreTxId, isDeferred, isPaymentPending } = request;
     const state = isPaymentPending ? 'paymentPending' : 'purchased';
-    return (await addStorePurchase(accountId, productId, { state, replacedStoreTxId })).storeTxId;
+    const current = isDeferred && replacedStoreTxId !== null ? await requireStorePurchase(replacedStoreTxId) : null;
+    const deferredFields = current && {
+      productId: current.productId,
+      expiresAt: current.expiresAt,
+      nextProductId: productId,
+    };
+    return (await addStorePurchase(accountId, productId, { state, replacedStoreTxId, ...deferredFields })).storeTxId;
   });
 
   devServer.addEndpoint('changeStorePurchase', async ({ storeTxId, change }) => {
-    const purchase = await getStorePurchase(storeTxId);
-    if (purchase === null) throw new Error(`The fake store has no storeTxId=${storeTxId}.`);
+    const purchase = await requireStorePurchase(storeTxId);
     await updateStorePurchase(storeTxId, CHANGES[change](purchase));
+    const { body } = createPlayChangeNotification({ storeTxId, productId: productIdSchema.parse(purchase.productId) });
     const response = await fetch(`${getFunctionsUrl(LOOPBACK_HOST)}/receiveGooglePlayNotification`, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify(createPlayNotification(storeTxId)),
+      headers: { 'Content-Type': 'application/json', Authorization: LEDGER_AUTHORIZATION },
+      body: JSON.stringify(body),
     });
     if (!response.ok) throw new Error(`receiveGooglePlayNotification returned status=${response.status}.`);
     return null;

@@ -19,7 +19,7 @@ export interface UserOptions extends Partial<User> {
   wallet?: Partial<Wallet>;
 }
 
-/** Stores an active user with a profile and a wallet. A paid `tier` lasts 30 days unless tierExpiresAt is given. */
+/** Stores an active user with a profile and a wallet. A paid `tier` renews in 30 days, or ends at a given tierExpiresAt. */
 export async function createUser({ profile = {}, wallet, ...overrides }: UserOptions = {}): Promise<User> {
   const now = Date.now();
   const userId = overrides.id ?? randomUUID();
@@ -30,7 +30,7 @@ export async function createUser({ profile = {}, wallet, ...overrides }: UserOpt
     birthDate: '1996-05-17',
     termsAcceptedAt: now,
     tierExpiresAt: isPaid ? now + 30 * DAY_MS : null,
-    tierWillRenew: isPaid,
+    tierWillRenew: isPaid && overrides.tierExpiresAt === undefined,
     verificationState: overrides.verified ? 'verified' : 'none',
     ...overrides,
   };

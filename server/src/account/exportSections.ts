@@ -61,7 +61,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('verification', getVerifications, 'userId', ['failure', 'retryTimes']),
   defineSection('location', getPresences, 'userId', ['cell', 'updatedAt']),
   defineSection('wallet', getWallets, 'userId', ['dailyUsed', 'dailyResetAt', 'packBalance', 'ultraBalance']),
-  defineSection('purchases', getPurchases, 'userId', ['productId', 'store', 'storeTxId', 'grantedAt', 'expiresAt', 'isRevoked']),
+  defineSection('purchases', getPurchases, 'userId', ['productId', 'store', 'storeTxId', 'grantedAt', 'expiresAt', 'isRevoked', 'isTest']),
   // Without `state`: a cancelled Spark would reveal a block.
   defineSection('sentSparks', getSparks, 'fromId', ['toId', 'ultra', 'message', 'createdAt'], 'toId'),
   defineSection('receivedSparks', getSparks, 'toId', ['fromId', 'ultra', 'createdAt'], 'fromId'),

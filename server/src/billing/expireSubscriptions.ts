@@ -1,41 +1,30 @@
-import { DAY_MS } from '@nearlight/common';
 import { getUsers } from '../account/collections';
 import { processEachDocument } from '../core/batches';
 import type { ServerContext } from '../core/context';
 import { logError } from '../core/errors';
 import { querySubscriptions } from './collections';
-import { prepareTierUpdate } from './entitlements';
-import { refreshPurchase } from './refreshPurchase';
+import { refreshPurchase } from './reconcilePurchase';
+import { prepareTierUpdate } from './tierUpdate';
 
-/** How long the job waits for a store that does not answer before it stores the expiry anyway. */
-const STORE_OUTAGE_TOLERANCE_MS = DAY_MS;
-
-/** Returns false when the store did not answer. */
-async function checkForRenewal(context: ServerContext, userId: string): Promise<boolean> {
+async function checkForRenewal(context: ServerContext, userId: string): Promise<void> {
   const { docs } = await querySubscriptions(context.database, userId).get();
-  const purchases = docs
-    .map((snapshot) => snapshot.data())
-    .filter(({ willRenew, isReplaced }) => willRenew && !isReplaced);
-  try {
-    for (const purchase of purchases) await refreshPurchase(context, purchase);
-    return true;
-  } catch (error) {
-    logError('checkForRenewal', error);
-    return false;
+  for (const purchase of docs.map((snapshot) => snapshot.data())) {
+    if (purchase.willRenew && !purchase.isReplaced) await refreshPurchase(context, purchase);
   }
 }
 
 /**
- * Stores the end of expired subscriptions, which getEffectiveTier already applies. It asks the store first, so that
- * a lost renewal notification does not switch a paying user's settings off.
+ * Stores the end of expired subscriptions, which getEffectiveTier already applies. During a renewing plan's leeway,
+ * each run asks the store for a renewal whose notification was lost.
  */
 export async function expireSubscriptions(context: ServerContext): Promise<void> {
   const { database, now } = context;
   await processEachDocument(getUsers(database).where('tierExpiresAt', '<=', now), async (snapshot) => {
-    const isOverdue = (snapshot.data().tierExpiresAt ?? 0) <= now - STORE_OUTAGE_TOLERANCE_MS;
-    if (!(await checkForRenewal(context, snapshot.id)) && !isOverdue) return;
+    const userId = snapshot.data().id;
+    // A store outage does not extend a plan beyond its leeway.
+    await checkForRenewal(context, userId).catch((error: unknown) => logError('checkForRenewal', error));
     await database.runTransaction(async (transaction) => {
-      const updateTier = await prepareTierUpdate(context, transaction, snapshot.id, []);
+      const updateTier = await prepareTierUpdate(context, transaction, userId, []);
       updateTier();
     });
   });

@@ -4,12 +4,14 @@ import { defineCallable } from '../core/callable';
 import { defineFunction, defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { expireSubscriptions } from './expireSubscriptions';
 import { reconcilePurchase } from './reconcilePurchase';
+import { revokeVoidedPurchases } from './sparkPurchases';
 import { handleStoreNotification } from './storeNotifications';
 
 function defineStoreWebhook(name: string, store: StoreName): FunctionDefinition {
   return defineFunction(name, (createContext) =>
     onRequest(async (request, response) => {
-      response.sendStatus(await handleStoreNotification(createContext(), store, request.body));
+      const notification = { store, authorization: request.get('Authorization'), body: request.body };
+      response.sendStatus(await handleStoreNotification(createContext(), notification));
     }),
   );
 }
@@ -23,4 +25,5 @@ export const billingFunctions: FunctionDefinition[] = [
   defineStoreWebhook('receiveAppStoreNotification', 'appStore'),
   defineStoreWebhook('receiveGooglePlayNotification', 'googlePlay'),
   defineJob('expireSubscriptions', { intervalMinutes: 15, run: expireSubscriptions }),
+  defineJob('revokeVoidedPurchases', { intervalMinutes: 60, run: revokeVoidedPurchases }),
 ];

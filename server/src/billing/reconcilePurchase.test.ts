@@ -2,7 +2,7 @@ import { ApiError, DAY_MS, type ProductId, type User } from '@nearlight/common';
 import { createTestAdapters } from '../../test/adapters';
 import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
-import { addStorePurchase, getStorePurchase, updateStorePurchase } from '../../test/storeLedger';
+import { addStorePurchase, getStorePurchase, ledgerVerifier, updateStorePurchase } from '../../test/storeLedger';
 import { createUser, getUser, getWallet } from '../../test/users';
 import { getUsers } from '../account/collections';
 import type { StorePurchase } from '../adapters/billing/purchaseVerifier';
@@ -122,16 +122,18 @@ describe('nothing is granted for', () => {
     await expectNoGrant(caller);
   });
 
-  it('a transaction without an account', async () => {
-    await expect(buyProduct(await createUser(), 'pro_1_month', { accountId: null })).rejects.toMatchObject({
+  it('an App Store transaction without an account', async () => {
+    const request = { ...(await addStorePurchase(null, 'pro_1_month')), store: 'appStore' } as const;
+
+    await expect(callFunction('syncPurchase', await createUser(), request)).rejects.toMatchObject({
       reason: 'purchaseOtherAccount',
     });
   });
 
-  it('a store that does not answer', async () => {
+  it('a store that does not respond', async () => {
     const user = await createUser();
     const getPurchase = () => Promise.reject(new ApiError('serviceUnavailable', 'status=503'));
-    const adapters = createTestAdapters({ purchaseVerifier: { getPurchase } });
+    const adapters = createTestAdapters({ purchaseVerifier: { ...ledgerVerifier, getPurchase } });
 
     await expect(
       callFunction('syncPurchase', user, await addStorePurchase(user.id, 'sparks_5'), { adapters }),
@@ -171,8 +173,10 @@ describe('a subscription', () => {
   it('keeps a refund when an older look-up is applied after it', async () => {
     const user = await createUser();
     const transaction = await addStorePurchase(user.id, 'pro_1_month');
-    const staleAnswer = await getStorePurchase(transaction.storeTxId);
-    const adapters = createTestAdapters({ purchaseVerifier: { getPurchase: async () => staleAnswer } });
+    const stalePurchase = await getStorePurchase(transaction.storeTxId);
+    const adapters = createTestAdapters({
+      purchaseVerifier: { ...ledgerVerifier, getPurchase: async () => stalePurchase },
+    });
     await updateStorePurchase(transaction.storeTxId, { state: 'revoked' });
     const now = Date.now();
     await callFunction('syncPurchase', user, transaction, { now });

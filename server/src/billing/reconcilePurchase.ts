@@ -4,121 +4,126 @@ import {
   productIdSchema,
   PRODUCTS,
   type ApiResponse,
+  type ProductId,
   type Purchase,
-  type StoreTransaction,
+  type StoreName,
 } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getUsers } from '../account/collections';
-import type { StorePurchase } from '../adapters/billing/purchaseVerifier';
+import type { PurchaseLookup, StorePurchase } from '../adapters/billing/purchaseVerifier';
 import type { ServerContext } from '../core/context';
 import { getPurchaseReference, getPurchases } from './collections';
-import { prepareTierUpdate, prepareWalletUpdate } from './entitlements';
+import { resolveOwnerId } from './ownership';
+import { writeSparkPurchase } from './sparkPurchases';
+import { prepareTierUpdate } from './tierUpdate';
 
 type SyncStatus = ApiResponse<'syncPurchase'>['status'];
 
-async function isAccountDeleted({ database }: ServerContext, transaction: Transaction, userId: string) {
-  const user = (await transaction.get(getUsers(database).doc(userId))).data();
-  return user === undefined || user.status === 'deleted';
+interface PurchaseUpdate {
+  store: StoreName;
+  productId: ProductId;
+  storePurchase: StorePurchase;
+  callerId: string | null;
 }
 
-/** The store's account id decides when it is new, as when a lapsed subscription is bought again by another account. */
-function getRecordedOwnerId({ accountId }: StorePurchase, storedPurchase: Purchase | undefined): string | null {
-  if (storedPurchase === undefined) return accountId;
-  return accountId === null || accountId === storedPurchase.storeAccountId ? storedPurchase.userId : accountId;
-}
-
-/** Only a subscription moves to the caller, and only from a deleted account. */
-async function requireClaim(
+/** Writes `changedPurchases`, and the tier of their owners and of `previousOwnerId`. */
+async function writeSubscriptions(
   context: ServerContext,
   transaction: Transaction,
-  { callerId, ownerId, kind }: { callerId: string; ownerId: string | null; kind: Purchase['kind'] },
+  changedPurchases: Purchase[],
+  previousOwnerId: string,
 ): Promise<void> {
-  if (ownerId === callerId) return;
-  if (kind === 'subscription' && ownerId !== null && (await isAccountDeleted(context, transaction, ownerId))) return;
-  throw new ApiError('purchaseOtherAccount', `The purchase was not made by user ${callerId}.`);
-}
-
-/** Returns the subscription that a plan change replaced, marked as such. */
-async function getReplacedPurchases(
-  { database }: ServerContext,
-  transaction: Transaction,
-  { store }: Purchase,
-  { replacedStoreTxId, state }: StorePurchase,
-): Promise<Purchase[]> {
-  if (replacedStoreTxId === null || state !== 'purchased') return [];
-  const replacedPurchase = (await transaction.get(getPurchaseReference(database, store, replacedStoreTxId))).data();
-  return replacedPurchase === undefined ? [] : [{ ...replacedPurchase, isReplaced: true }];
-}
-
-async function writePurchase(
-  context: ServerContext,
-  transaction: Transaction,
-  {
-    purchase,
-    storedPurchase,
-    storePurchase,
-  }: { purchase: Purchase; storedPurchase?: Purchase; storePurchase: StorePurchase },
-): Promise<void> {
-  const changedPurchases = [purchase, ...(await getReplacedPurchases(context, transaction, purchase, storePurchase))];
-  const affectedUserIds = new Set([...changedPurchases, storedPurchase ?? purchase].map(({ userId }) => userId));
-  const updates = await Promise.all(
-    purchase.kind === 'subscription'
-      ? [...affectedUserIds].map((userId) => prepareTierUpdate(context, transaction, userId, changedPurchases))
-      : [prepareWalletUpdate(context, transaction, storedPurchase, purchase)],
+  const userIds = new Set([previousOwnerId, ...changedPurchases.map(({ userId }) => userId)]);
+  const tierUpdates = await Promise.all(
+    [...userIds].map((userId) => prepareTierUpdate(context, transaction, userId, changedPurchases)),
   );
-  for (const applyUpdate of updates) applyUpdate();
-  for (const changed of changedPurchases) transaction.set(getPurchases(context.database).doc(changed.id), changed);
+  for (const updateTier of tierUpdates) updateTier();
+  for (const purchase of changedPurchases) transaction.set(getPurchases(context.database).doc(purchase.id), purchase);
+}
+
+/** Returns the purchase as it is stored afterwards, or null when it has no owner. */
+async function applyStorePurchase(
+  context: ServerContext,
+  transaction: Transaction,
+  { store, productId, storePurchase, callerId }: PurchaseUpdate,
+): Promise<Purchase | null> {
+  const { database, now } = context;
+  const { storeTxId, replacedStoreTxId, state } = storePurchase;
+  const { kind } = PRODUCTS[productId];
+  const readPurchase = async (id: string) => (await transaction.get(getPurchaseReference(database, store, id))).data();
+  const storedPurchase = await readPurchase(storeTxId);
+  const replacedPurchase = replacedStoreTxId === null ? undefined : await readPurchase(replacedStoreTxId);
+  const previousPurchase = storedPurchase ?? replacedPurchase;
+
+  const userId = await resolveOwnerId(context, transaction, { store, kind, storePurchase, previousPurchase, callerId });
+  if (userId === null) return null;
+  if (storedPurchase !== undefined) {
+    const isLookupStale = storedPurchase.checkedAt > now;
+    if (isLookupStale || storedPurchase.isReplaced || storedPurchase.isVoided) return storedPurchase;
+  }
+
+  const purchase: Purchase = {
+    id: getPurchaseReference(database, store, storeTxId).id,
+    userId,
+    store,
+    storeTxId,
+    storeAccountId: storePurchase.accountId ?? previousPurchase?.storeAccountId ?? null,
+    productId,
+    nextProductId: productIdSchema.safeParse(storePurchase.nextProductId).data ?? null,
+    kind,
+    quantity: storePurchase.quantity,
+    isTest: storePurchase.isTest,
+    isRevoked: state === 'revoked',
+    isVoided: false,
+    isReplaced: false,
+    reclaimedSparkCount: storedPurchase?.reclaimedSparkCount ?? null,
+    expiresAt: storePurchase.expiresAt,
+    willRenew: storePurchase.willRenew,
+    grantedAt: storedPurchase?.grantedAt ?? now,
+    checkedAt: now,
+  };
+  if (kind === 'subscription') {
+    const endedPurchases = replacedPurchase && state === 'purchased' ? [{ ...replacedPurchase, isReplaced: true }] : [];
+    await writeSubscriptions(context, transaction, [purchase, ...endedPurchases], storedPurchase?.userId ?? userId);
+  } else {
+    await writeSparkPurchase(context, transaction, purchase, storedPurchase);
+  }
+  return purchase;
 }
 
 /**
- * Looks a purchase up at its store, and makes the tier and balances match the answer. `callerId` is the user who
- * claims the purchase, or null when a store notification or a job asks.
+ * Looks a purchase up at its store, and makes the tier and balances match the response. `callerId` is the user who
+ * claims the purchase, or null for a store notification or a job.
  */
 export async function reconcilePurchase(
   context: ServerContext,
-  storeTransaction: StoreTransaction,
+  lookup: PurchaseLookup,
   callerId: string | null,
 ): Promise<SyncStatus> {
   const { database, adapters, now } = context;
-  const { store } = storeTransaction;
-  const storePurchase = await adapters.purchaseVerifier.getPurchase(storeTransaction);
+  const { store } = lookup;
+  const storePurchase = await adapters.purchaseVerifier.getPurchase(lookup);
   const productId = productIdSchema.safeParse(storePurchase?.productId).data;
   if (storePurchase === null || productId === undefined) {
     throw new ApiError('purchaseNotFound', `store=${store} has no such purchase of a Nearlight product.`);
   }
   if (storePurchase.state === 'paymentPending') return 'paymentPending';
 
-  const { kind } = PRODUCTS[productId];
-  const reference = getPurchaseReference(database, store, storePurchase.storeTxId);
-  const getStatus = (purchase: Purchase) => (isActivePurchase(purchase, now) ? 'granted' : 'inactive');
+  const purchase = await database.runTransaction((transaction) =>
+    applyStorePurchase(context, transaction, { store, productId, storePurchase, callerId }),
+  );
+  if (purchase === null || !isActivePurchase(purchase, now)) return 'inactive';
+  // After the grant, so that the store refunds a purchase that was never delivered. A failure makes the caller retry.
+  if (storePurchase.needsAcknowledgement) {
+    await adapters.purchaseVerifier.acknowledgePurchase(purchase.storeTxId, productId);
+  }
+  return 'granted';
+}
 
-  return database.runTransaction(async (transaction) => {
-    const storedPurchase = (await transaction.get(reference)).data();
-    const ownerId = getRecordedOwnerId(storePurchase, storedPurchase);
-    if (callerId !== null) await requireClaim(context, transaction, { callerId, ownerId, kind });
-    const userId = callerId ?? ownerId;
-    if (userId === null || (await isAccountDeleted(context, transaction, userId))) return 'inactive';
-    // A look-up that started later has already been applied, or a plan change has ended this subscription.
-    if (storedPurchase && (storedPurchase.checkedAt > now || storedPurchase.isReplaced))
-      return getStatus(storedPurchase);
-
-    const purchase: Purchase = {
-      id: reference.id,
-      userId,
-      store,
-      storeTxId: storePurchase.storeTxId,
-      storeAccountId: storePurchase.accountId ?? storedPurchase?.storeAccountId ?? null,
-      productId,
-      kind,
-      quantity: storePurchase.quantity,
-      isRevoked: storePurchase.state === 'revoked',
-      isReplaced: false,
-      expiresAt: storePurchase.expiresAt,
-      willRenew: storePurchase.willRenew,
-      grantedAt: storedPurchase?.grantedAt ?? now,
-      checkedAt: now,
-    };
-    await writePurchase(context, transaction, { purchase, storedPurchase, storePurchase });
-    return getStatus(purchase);
-  });
+/** Applies the store's current state for the purchase's own account. A purchase that the store does not know is ignored. */
+export async function refreshPurchase(context: ServerContext, lookup: PurchaseLookup): Promise<void> {
+  try {
+    await reconcilePurchase(context, lookup, null);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.reason === 'purchaseNotFound')) throw error;
+  }
 }

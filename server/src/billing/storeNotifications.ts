@@ -1,62 +1,87 @@
-import type { StoreName } from '@nearlight/common';
+import { productIdSchema, storeTransactionSchema, type ProductId } from '@nearlight/common';
+import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 import { jwsPayloadSchema } from '../adapters/billing/jwsPayload';
+import type { StoreNotification } from '../adapters/billing/purchaseVerifier';
 import type { ServerContext } from '../core/context';
 import { logError } from '../core/errors';
-import { refreshKnownPurchase } from './refreshPurchase';
+import { refreshPurchase } from './reconcilePurchase';
+import { voidSparkPurchase } from './sparkPurchases';
+
+type StoreEvent =
+  { kind: 'changed'; storeTxId: string; productId: ProductId | null } | { kind: 'sparksVoided'; storeTxId: string };
+
+const storeTxIdSchema = storeTransactionSchema.shape.storeTxId;
+
+function createChangeEvent(storeTxId: string, productId: ProductId | null = null): StoreEvent {
+  return { kind: 'changed', storeTxId, productId };
+}
 
 /** App Store Server Notifications, version 2. */
-const appStoreSchema = z
+const appStoreEventSchema = z
   .object({
     signedPayload: jwsPayloadSchema.pipe(
       z.object({
         data: z.object({
-          signedTransactionInfo: jwsPayloadSchema.pipe(z.object({ originalTransactionId: z.string() })),
+          signedTransactionInfo: jwsPayloadSchema.pipe(z.object({ originalTransactionId: storeTxIdSchema })),
         }),
       }),
     ),
   })
-  .transform(({ signedPayload }) => signedPayload.data.signedTransactionInfo.originalTransactionId);
+  .transform(({ signedPayload }) => createChangeEvent(signedPayload.data.signedTransactionInfo.originalTransactionId));
 
-const playEventSchema = z.object({ purchaseToken: z.string() }).optional();
+const PLAY_ONE_TIME_PRODUCT_TYPE = 2;
+const playEventSchema = z.object({ purchaseToken: storeTxIdSchema });
 
 /** A real-time developer notification, as a Pub/Sub push subscription delivers it. */
-const googlePlaySchema = z
+const googlePlayEventSchema = z
   .object({ message: z.object({ data: z.base64() }) })
   .transform(({ message }): unknown => JSON.parse(Buffer.from(message.data, 'base64').toString()))
   .pipe(
-    z.object({
-      subscriptionNotification: playEventSchema,
-      oneTimeProductNotification: playEventSchema,
-      voidedPurchaseNotification: playEventSchema,
-    }),
-  )
-  .transform((events) => Object.values(events).find(Boolean)?.purchaseToken);
+    z.union([
+      z
+        .object({ subscriptionNotification: playEventSchema })
+        .transform(({ subscriptionNotification: event }) => createChangeEvent(event.purchaseToken)),
+      z
+        .object({ oneTimeProductNotification: playEventSchema.extend({ sku: productIdSchema }) })
+        .transform(({ oneTimeProductNotification: event }) => createChangeEvent(event.purchaseToken, event.sku)),
+      z
+        .object({ voidedPurchaseNotification: playEventSchema.extend({ productType: z.number() }) })
+        .transform(({ voidedPurchaseNotification: { purchaseToken, productType } }): StoreEvent =>
+          // A refund of one subscription period need not end the subscription, so its look-up decides.
+          productType === PLAY_ONE_TIME_PRODUCT_TYPE
+            ? { kind: 'sparksVoided', storeTxId: purchaseToken }
+            : createChangeEvent(purchaseToken),
+        ),
+    ]),
+  );
 
-const STORE_TX_ID_SCHEMAS = { appStore: appStoreSchema, googlePlay: googlePlaySchema };
+const EVENT_SCHEMAS = { appStore: appStoreEventSchema, googlePlay: googlePlayEventSchema };
 
 /** Returns undefined for a body that names no purchase, such as a store's test notification. */
-function parseStoreTxId(store: StoreName, body: unknown): string | undefined {
+function parseStoreEvent({ store, body }: StoreNotification): StoreEvent | undefined {
   try {
-    return STORE_TX_ID_SCHEMAS[store].parse(body);
+    return EVENT_SCHEMAS[store].parse(body);
   } catch {
-    // JSON.parse throws through safeParse.
+    // safeParse would not catch an error of JSON.parse.
     return undefined;
   }
 }
 
-/**
- * Returns the HTTP status; both stores retry after a 503. The body needs no authentication, because it only selects
- * which purchase to look up.
- */
+/** Returns the HTTP status. Both stores send the notification again after an error status. */
 export async function handleStoreNotification(
   context: ServerContext,
-  store: StoreName,
-  body: unknown,
+  notification: StoreNotification,
 ): Promise<number> {
-  const storeTxId = parseStoreTxId(store, body);
+  const { store } = notification;
   try {
-    if (storeTxId !== undefined) await refreshKnownPurchase(context, store, storeTxId);
+    if (!(await context.adapters.purchaseVerifier.isAuthenticNotification(notification))) {
+      logger.warn(`A notification for store=${store} failed authentication.`);
+      return 401;
+    }
+    const event = parseStoreEvent(notification);
+    if (event?.kind === 'changed') await refreshPurchase(context, { ...event, store });
+    if (event?.kind === 'sparksVoided') await voidSparkPurchase(context, event.storeTxId);
     return 200;
   } catch (error) {
     logError('handleStoreNotification', error);

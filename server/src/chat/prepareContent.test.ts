@@ -1,4 +1,4 @@
-import { DAY_MS } from '@nearlight/common';
+import { DAY_MS, getPlanEndTime } from '@nearlight/common';
 import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
 import { PENDING_IMAGE_WIDTH } from '../../test/fixedImageModeration';
@@ -75,7 +75,7 @@ describe('voice messages', () => {
     const mediaKey = await uploadBytes(sender, 'voice', readVoiceFixture());
 
     const request = { chatId, kind: 'voice', mediaKey, waveform: [] };
-    const result = callFunction('sendMessage', sender, request, { now: sender.tierExpiresAt });
+    const result = callFunction('sendMessage', sender, request, { now: getPlanEndTime(sender) });
 
     await expect(result).rejects.toMatchObject({ reason: 'tierRequired' });
   });

@@ -1,6 +1,7 @@
 import {
   getAreaId,
   getEffectiveSettings,
+  getPlanEndTime,
   HOUR_MS,
   PULSE_FEED_LIFETIME_MS,
   type PaidSettings,
@@ -26,7 +27,7 @@ export function isPresenceFresh({ updatedAt }: Presence, now: number): boolean {
 }
 
 export function getInvisibleUntil(user: User, settings: PaidSettings, now: number): number {
-  return getEffectiveSettings(settings, user, now).invisible ? (user.tierExpiresAt ?? 0) : 0;
+  return getEffectiveSettings(settings, user, now).invisible ? getPlanEndTime(user) : 0;
 }
 
 export function buildPresence(user: User, profile: Profile, cell: string | null, now: number): Presence {

@@ -1,4 +1,5 @@
-import { exportPKCS8, generateKeyPair, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { exportPKCS8, generateKeyPair, jwtVerify, type JWTPayload } from 'jose';
+import { createAppStoreSigner } from '../../../test/appStoreSigner';
 import { startJsonServer, type JsonResponse } from '../../../test/startJsonServer';
 import { createAppStoreVerifier, type AppStoreConfig } from './appStoreVerifier';
 
@@ -18,15 +19,13 @@ const firstPeriod = { ...packTransaction, productId: 'plus_1_month', expiresDate
 
 const responsesByPath = new Map<string, JsonResponse>();
 let keys: Awaited<ReturnType<typeof generateKeyPair>>;
+let signer: Awaited<ReturnType<typeof createAppStoreSigner>>;
 let server: Awaited<ReturnType<typeof startJsonServer>>;
 let config: AppStoreConfig;
 let lastBearerToken: string;
 
-const signPayload = (payload: JWTPayload) =>
-  new SignJWT(payload).setProtectedHeader({ alg: 'ES256' }).sign(keys.privateKey);
-
 async function addTransaction(transaction: JWTPayload, environment = 'production') {
-  const body = { signedTransactionInfo: await signPayload(transaction) };
+  const body = { signedTransactionInfo: await signer.signPayload(transaction) };
   responsesByPath.set(`/${environment}/inApps/v1/transactions/2000`, { status: 200, body });
 }
 
@@ -35,8 +34,8 @@ async function addSubscription(status: number, latestTransaction: JWTPayload, re
   const lastTransaction = {
     status,
     originalTransactionId: '2000',
-    signedTransactionInfo: await signPayload({ ...firstPeriod, ...latestTransaction }),
-    signedRenewalInfo: await signPayload(renewal),
+    signedTransactionInfo: await signer.signPayload({ ...firstPeriod, ...latestTransaction }),
+    signedRenewalInfo: await signer.signPayload(renewal),
   };
   const body = { data: [{ subscriptionGroupIdentifier: '1', lastTransactions: [lastTransaction] }] };
   responsesByPath.set('/production/inApps/v1/subscriptions/2000', { status: 200, body });
@@ -51,6 +50,7 @@ const getPurchase = (overrides: Partial<AppStoreConfig> = {}) =>
 
 beforeAll(async () => {
   keys = await generateKeyPair('ES256');
+  signer = await createAppStoreSigner();
   server = await startJsonServer(({ url = '', headers }) => {
     lastBearerToken = headers.authorization?.replace('Bearer ', '') ?? '';
     return responsesByPath.get(url) ?? { status: 404, body: { errorCode: 4040010 } };
@@ -62,6 +62,7 @@ beforeAll(async () => {
     privateKey: await exportPKCS8(keys.privateKey),
     productionUrl: `${server.url}/production`,
     sandboxUrl: `${server.url}/sandbox`,
+    rootFingerprint: signer.rootFingerprint,
   };
 });
 beforeEach(() => responsesByPath.clear());
@@ -96,7 +97,7 @@ it('marks a sandbox transaction as a test', async () => {
   expect(await getPurchase()).toMatchObject({ isTest: true });
 });
 
-it('finds a sandbox transaction while production answers status=401', async () => {
+it('finds a sandbox transaction while production returns status=401', async () => {
   responsesByPath.set('/production/inApps/v1/transactions/2000', { status: 401 });
   await addTransaction({ ...packTransaction, environment: 'Sandbox' }, 'sandbox');
 
@@ -124,6 +125,12 @@ it('returns the latest period of a subscription for the id of its first', async 
   });
 });
 
+it('names the product that starts at the next renewal', async () => {
+  await addSubscription(1, { productId: 'pro_1_month' }, { autoRenewStatus: 1, autoRenewProductId: 'plus_1_month' });
+
+  expect(await getPurchase()).toMatchObject({ productId: 'pro_1_month', nextProductId: 'plus_1_month' });
+});
+
 it('extends a subscription through its billing grace period', async () => {
   await addSubscription(4, {}, { autoRenewStatus: 1, gracePeriodExpiresDate: 1500 });
 
@@ -142,5 +149,18 @@ it('rejects as retryable when the store is unreachable', async () => {
 
   await expect(getPurchase({ productionUrl: closedServer.url })).rejects.toMatchObject({
     reason: 'serviceUnavailable',
+  });
+});
+
+describe('a notification', () => {
+  const isAuthentic = (body: unknown) =>
+    createAppStoreVerifier(config).isAuthenticNotification({ store: 'appStore', authorization: undefined, body });
+
+  it('is authentic with the App Store’s signature', async () => {
+    expect(await isAuthentic({ signedPayload: await signer.signPayload({ notificationType: 'TEST' }) })).toBe(true);
+  });
+
+  it.each([undefined, { signedPayload: 'a.b.c' }])('is not authentic with body=%j', async (body) => {
+    expect(await isAuthentic(body)).toBe(false);
   });
 });
