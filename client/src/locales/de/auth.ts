@@ -16,9 +16,6 @@ export const auth: typeof english = {
     label: 'E-Mail-Adresse',
     placeholder: 'du@example.com',
     invalid: 'Das sieht nicht nach einer E-Mail-Adresse aus. Prüfe sie auf Tippfehler.',
-    mailUnavailable:
-      'Wir können gerade keine E-Mails senden. Das liegt an uns. Versuch es in ein paar Minuten noch einmal.',
-    accountNotFound: 'Zu dieser Adresse gibt es kein Konto.',
     note: 'Wir nutzen sie nur für deinen Code. Kein Mitglied sieht sie.',
     send: 'Code senden',
   },
@@ -70,5 +67,8 @@ export const auth: typeof english = {
     codeExpired: 'Der Code ist abgelaufen. Fordere einen neuen an.',
     codeAttemptsExceeded: 'Zu viele Fehlversuche. Fordere einen neuen Code an.',
     mailRejected: 'An diese Adresse konnten wir nichts zustellen. Prüfe sie auf Tippfehler.',
+    mailUnavailable:
+      'Wir können gerade keine E-Mails senden. Das liegt an uns. Versuch es in ein paar Minuten noch einmal.',
+    accountNotFound: 'Zu dieser Adresse gibt es kein Konto.',
   },
 };

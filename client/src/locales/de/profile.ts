@@ -3,6 +3,7 @@ import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
   ...profileCatalog,
+  genders: { woman: 'Frau', man: 'Mann', nonBinary: 'Nichtbinär' },
   intentionDescriptions: {
     friendship: 'Menschen für den ganz normalen Alltag',
     dating: 'Offen für etwas Romantisches',

@@ -14,8 +14,6 @@ export const auth = {
     label: 'E-mail address',
     placeholder: 'you@example.com',
     invalid: 'That doesn’t look like an e-mail address. Check it for typos.',
-    mailUnavailable: 'We can’t send e-mail right now. The problem is on our side, so try again in a few minutes.',
-    accountNotFound: 'This address has no account.',
     note: 'We use it only to send your code. No member ever sees it.',
     send: 'Send code',
   },
@@ -66,5 +64,7 @@ export const auth = {
     codeExpired: 'That code has expired. Ask for a new one.',
     codeAttemptsExceeded: 'Too many wrong attempts. Ask for a new code.',
     mailRejected: 'We couldn’t deliver to that address. Check it for typos.',
+    mailUnavailable: 'We can’t send e-mail right now. The problem is on our side, so try again in a few minutes.',
+    accountNotFound: 'This address has no account.',
   },
 };

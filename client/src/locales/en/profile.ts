@@ -2,6 +2,7 @@ import { profileCatalog } from './profileCatalog';
 
 export const profile = {
   ...profileCatalog,
+  genders: { woman: 'Woman', man: 'Man', nonBinary: 'Non-binary' },
   intentionDescriptions: {
     friendship: 'People to share life with',
     dating: 'Open to something romantic',
