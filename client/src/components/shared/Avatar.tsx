@@ -23,7 +23,6 @@ const RING_CLASS_NAMES = {
   surface: 'bg-surface p-1',
   background: 'bg-background p-1',
   hero: 'bg-onHero/30 p-0.5',
-  gold: 'border-[3px] border-premium bg-background p-1',
   goldGlow: 'bg-heroPremium p-0.5',
 };
 

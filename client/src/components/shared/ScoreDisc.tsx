@@ -4,8 +4,6 @@ import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '../../hooks/shared/useColors';
 import { Text } from './Text';
 
-const STROKE_WIDTH = 4;
-
 interface ScoreDiscProps {
   score: number;
   size?: number;
@@ -15,10 +13,11 @@ interface ScoreDiscProps {
 export function ScoreDisc({ score, size = 44, isGold = false }: ScoreDiscProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const strokeWidth = size < 40 ? 3 : 4;
   const center = size / 2;
-  const radius = center - STROKE_WIDTH / 2;
+  const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
+  const circleProps = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth };
 
   return (
     <View

@@ -1,3 +1,4 @@
+import { countCharacters } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { NO_BREAK_SPACE } from '../../locales/format';
 import { Icon } from './Icon';
@@ -15,6 +16,12 @@ interface UserNameProps extends Pick<TextProps, 'role' | 'className' | 'numberOf
 }
 
 const MAX_FONT_SCALE = 1.3;
+const MAX_DISPLAY_NAME_LENGTH = 12;
+
+/** The variant for a name that is a screen's title. A long name is set in smaller type. */
+export function getNameVariant(displayName: string): TextVariant {
+  return countCharacters(displayName) > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display';
+}
 
 /** "Mira, 29" and the verified badge. A long name wraps, and is never truncated unless numberOfLines is set. */
 export function UserName({ user, variant = 'strong', ...textProps }: UserNameProps) {

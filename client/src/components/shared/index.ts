@@ -48,5 +48,5 @@ export { ToastHost } from './ToastHost';
 export type { Tone } from './tones';
 export { TopInterests } from './TopInterests';
 export { UserHeader } from './UserHeader';
-export { UserName } from './UserName';
+export { getNameVariant, UserName } from './UserName';
 export { VerifiedBadge } from './VerifiedBadge';

@@ -1,5 +1,6 @@
 import { selectSparkPayment } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/shared/useNow';
@@ -14,8 +15,8 @@ import { Button, Text, type ButtonProps } from '../shared';
 import { SparkAnswerButtons } from './SparkAnswerButtons';
 import { SparkStatusBanner } from './SparkStatusBanner';
 
-/** The actions at the foot of a profile. */
-export function SparkFooter({ target }: { target: SparkTarget }) {
+/** The actions at the foot of a profile. `leading` precedes the buttons, in their row. */
+export function SparkFooter({ target, leading }: { target: SparkTarget; leading?: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, action } = useSparkFlow(target);
@@ -39,7 +40,7 @@ export function SparkFooter({ target }: { target: SparkTarget }) {
       case 'available':
       case 'sending':
         return {
-          label: t(isNarrow ? 'sparks.action.ultraShort' : 'sparks.action.ultra'),
+          label: t('sparks.action.ultraShort'),
           accessibilityLabel: t('sparks.action.ultra'),
           icon: 'star',
           variant: 'premiumSoft',
@@ -74,6 +75,7 @@ export function SparkFooter({ target }: { target: SparkTarget }) {
       {status.kind === 'received' && <SparkAnswerButtons sparkId={status.spark.id} size="large" />}
       {status.kind !== 'received' && status.kind !== 'self' && (
         <View className="flex-row flex-wrap gap-2.5">
+          {leading}
           {secondaryAction && <Button {...secondaryAction} className="grow" />}
           <Button
             {...action}

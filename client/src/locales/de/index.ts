@@ -9,6 +9,7 @@ import { moderation } from './moderation';
 import { moments } from './moments';
 import { notifications } from './notifications';
 import { profile } from './profile';
+import { profileDetail } from './profileDetail';
 import { pulse } from './pulse';
 import { shared } from './shared';
 import { sparks } from './sparks';
@@ -26,6 +27,7 @@ export const de: typeof en = {
   moments,
   notifications,
   profile,
+  profileDetail,
   pulse,
   shared,
   sparks,

@@ -2,6 +2,7 @@ import type { shared as english } from '../en/shared';
 
 export const shared: typeof english = {
   back: 'Zurück',
+  goBack: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',
   retry: 'Erneut versuchen',

@@ -1,5 +1,6 @@
 export const shared = {
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   close: 'Close',
   retry: 'Try again',

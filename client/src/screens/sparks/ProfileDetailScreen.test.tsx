@@ -55,11 +55,13 @@ describe('Profile detail', () => {
     expect(screen.getByRole('heading', { name: /^Mira, \d+, Verified$/ })).toBeOnTheScreen();
   });
 
-  it('shows the score and its four parts', async () => {
+  it('shows the score, and its four parts on a tap', async () => {
     await openProfile(...(await createUsers({}, { profile: { interests: ['hiking', 'books', 'film'] } })));
 
-    expect(screen.getByLabelText('76% match')).toBeOnTheScreen();
-    const parts = ['Interests', 'Intentions', 'Language', 'Distance'].map(
+    await pressButton('76% match. A strong match');
+
+    expect(screen.getByText('2 in common')).toBeOnTheScreen();
+    const parts = ['Interests', 'Here for', 'Language', 'Distance'].map(
       (name) => screen.getByRole('progressbar', { name }).props['aria-valuenow'],
     );
     expect(parts).toEqual([50, 100, 100, 75]);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, Screen, StackHeader } from '../../components/shared';
-import { ProfileDetail } from '../../components/sparks/ProfileDetail';
-import { ProfileSkeleton } from '../../components/sparks/ProfileSkeleton';
+import { ProfileDetail } from '../../components/profile/detail/ProfileDetail';
+import { ProfileSkeleton } from '../../components/profile/detail/ProfileSkeleton';
 import { getErrorText } from '../../core/errorText';
 import { useProfileCard } from '../../hooks/profile/useProfileCards';
 import { useIsOffline } from '../../hooks/shared/useDevice';
@@ -24,8 +24,8 @@ export function ProfileDetailScreen({ navigation, route: { params } }: ScreenPro
         <EmptyState
           illustration="pulse"
           title={t('errors.userUnavailable')}
-          message={t('sparks.profile.unavailableMessage')}
-          action={{ label: t('sparks.profile.goBack'), onPress: navigation.goBack }}
+          message={t('profileDetail.unavailableMessage')}
+          action={{ label: t('shared.goBack'), onPress: navigation.goBack }}
         />
       )}
     </Screen>

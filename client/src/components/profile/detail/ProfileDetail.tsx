@@ -2,16 +2,15 @@ import type { ProfileCard } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useHasFeature, useProfile } from '../../hooks/account/useSession';
-import { useIsOffline } from '../../hooks/shared/useDevice';
-import { useSparkStatus } from '../../hooks/sparks/useSparkFlow';
-import { scoreMatch } from '../../services/pulse/scoreMatch';
-import { useProfileCardStore } from '../../stores/profile/profileCardStore';
-import type { SparkTarget } from '../../stores/sparks/sparkTarget';
-import { SafetyButton } from '../moderation/SafetyButton';
-import { MomentQuote } from '../moments/MomentQuote';
+import { useIsOffline } from '../../../hooks/shared/useDevice';
+import { useSparkStatus } from '../../../hooks/sparks/useSparkFlow';
+import { useProfileCardStore } from '../../../stores/profile/profileCardStore';
+import type { SparkTarget } from '../../../stores/sparks/sparkTarget';
+import { SafetyButton } from '../../moderation/SafetyButton';
+import { MomentQuote } from '../../moments/MomentQuote';
 import {
   BackButton,
+  ExpandableText,
   LightStatusBar,
   OfflineBanner,
   ProfileCover,
@@ -19,21 +18,22 @@ import {
   Text,
   useProfileHeaderSize,
   useTopInset,
-} from '../shared';
-import { MatchCard } from './MatchCard';
-import { ProfileAboutCard } from './ProfileAboutCard';
+} from '../../shared';
+import { SparkFooter } from '../../sparks/SparkFooter';
+import { SparkMoment } from '../../sparks/SparkMoment';
+import { UltraMessageCard } from '../../sparks/UltraMessage';
+import { MatchPill, MatchRow } from './matchButtons';
 import { ProfileIdentity } from './ProfileIdentity';
 import { ProfileReply } from './ProfileReply';
-import { SparkFooter } from './SparkFooter';
-import { SparkMoment } from './SparkMoment';
-import { UltraMessageCard } from './UltraMessage';
+import { ProfileTraits } from './ProfileTraits';
 
 const HEADER_BUTTON_HEIGHT = 44;
+/** A longer bio is set in smaller type. */
+const MAX_LARGE_BIO_LENGTH = 120;
 
 export function ProfileDetail({ card, target }: { card: ProfileCard; target: SparkTarget }) {
   const { t } = useTranslation();
   const { userId, band, source, momentId } = target;
-  const profile = useProfile();
   const topInset = useTopInset();
   const { coverHeight } = useProfileHeaderSize();
   const isOffline = useIsOffline();
@@ -42,7 +42,6 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const isSelf = status.kind === 'self';
-  const { score, isGold } = scoreMatch(profile, { ...card, band }, useHasFeature('goldFrame') && !isSelf);
   const chatId = status.kind === 'chatOpen' ? status.chatId : undefined;
   // At this scroll offset the cover has left the space behind the header's buttons.
   const collapseOffset = coverHeight - topInset - HEADER_BUTTON_HEIGHT;
@@ -68,17 +67,24 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
         onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
       >
         <ProfileCover user={card} height={coverHeight} />
-        <View className="gap-3 px-5 pb-6">
-          <ProfileIdentity card={card} band={band} isGold={isGold} />
+        <View className="gap-3.5 px-5 pb-6">
+          <ProfileIdentity card={card} band={band} accessory={!isSelf && <MatchPill card={card} band={band} />} />
           {isOffline && <OfflineBanner savedAt={savedAt} />}
+          {card.bio !== '' && (
+            <ExpandableText
+              text={card.bio}
+              variant={card.bio.length > MAX_LARGE_BIO_LENGTH ? 'quote' : 'heading'}
+              lineCount={10}
+            />
+          )}
           {receivedMessage !== null && <UltraMessageCard label={t('sparks.action.ultra')} message={receivedMessage} />}
           {momentId && source === 'moment' && (
-            <MomentQuote momentId={momentId} label={t('sparks.profile.openedMoment')} />
+            <MomentQuote momentId={momentId} label={t('profileDetail.openedMoment')} />
           )}
           {momentId && source !== 'moment' && <SparkMoment momentId={momentId} otherUserId={userId} variant="card" />}
           {momentId && !isSelf && <ProfileReply momentId={momentId} senderId={userId} />}
-          {!isSelf && <MatchCard card={card} band={band} score={score} isGold={isGold} />}
-          <ProfileAboutCard card={card} />
+          <ProfileTraits card={card} />
+          {!isSelf && <MatchRow card={card} band={band} />}
         </View>
       </ScrollView>
     </Screen>

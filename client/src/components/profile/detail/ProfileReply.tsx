@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../hooks/account/useSession';
-import { useMomentPreview, useMomentReply } from '../../hooks/moments/useMomentPreview';
-import { Card, QuoteLabel, Text } from '../shared';
+import { useUser } from '../../../hooks/account/useSession';
+import { useMomentPreview, useMomentReply } from '../../../hooks/moments/useMomentPreview';
+import { Card, QuoteLabel, Text } from '../../shared';
 
 /** What `senderId` replied to the viewer's Moment. Renders nothing without a reply. */
 export function ProfileReply({ momentId, senderId }: { momentId: string; senderId: string }) {

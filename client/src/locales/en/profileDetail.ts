@@ -1,0 +1,23 @@
+export const profileDetail = {
+  sharedInterests: 'You both love',
+  otherInterests: 'Also into',
+  interests: 'Into',
+  languages: 'Speaks',
+  openedMoment: 'From the Moment you opened',
+  unavailableMessage: 'Their profile can’t be shown right now.',
+  match: {
+    levels: { rare: 'A rare match', strong: 'A strong match', good: 'Common ground', low: 'Different worlds' },
+    parts: { interests: 'Interests', intentions: 'Here for', language: 'Language', proximity: 'Distance' },
+    shortLabel: 'Match',
+    rowTitle: 'How you two match',
+    subtitle: 'What you and {{name}} share',
+    inCommon_zero: 'none in common',
+    inCommon_one: '{{count}} in common',
+    inCommon_other: '{{count}} in common',
+    interestsInCommon_zero: 'No interests in common',
+    interestsInCommon_one: '{{count}} interest in common',
+    interestsInCommon_other: '{{count}} interests in common',
+    unknownDistance: 'not known, so not counted',
+    privacy: 'Worked out live, never stored',
+  },
+};
