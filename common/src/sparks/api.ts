@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { emptySchema, idSchema } from '../api/primitives';
+import { MAX_MOMENT_LOOKUP_COUNT } from '../moments/api';
 import { distanceBandSchema } from '../pulse/grid';
 import { createTextSchema } from '../text/textFields';
 import { sparkBalanceSchema } from './allowance';
+import { openingKeySchema, sparkOpeningSchema } from './opening';
 
 export const sparkSourceSchema = z.enum(['pulse', 'moment', 'notification', 'split']);
 
@@ -35,6 +37,11 @@ export const sparksEndpoints = {
   },
   acceptSpark: { request: z.object({ sparkId: idSchema }), response: z.object({ chatId: idSchema }) },
   declineSpark: { request: z.object({ sparkId: idSchema }), response: emptySchema },
+  /** Omits a key that has no opening, or whose user is unavailable. */
+  getSparkOpenings: {
+    request: z.object({ keys: z.array(openingKeySchema).min(1).max(MAX_MOMENT_LOOKUP_COUNT) }),
+    response: z.object({ openings: z.array(sparkOpeningSchema) }),
+  },
 };
 
 export const sparksErrorReasons = [

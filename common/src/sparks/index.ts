@@ -1,4 +1,5 @@
 export * from './allowance';
 export * from './api';
+export * from './opening';
 export * from './spark';
 export * from './wallet';

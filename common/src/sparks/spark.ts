@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
 import { moderationStateSchema } from '../moderation/moderationState';
 import { distanceBandSchema } from '../pulse/grid';
+import { storedTextSchema } from '../text';
 import { DAY_MS, HOUR_MS } from '../time/durations';
 
 export const SPARK_LIFETIME_MS = 72 * HOUR_MS;
@@ -23,7 +24,7 @@ export const sparkSchema = z.object({
   /** Both users; empty after a block or an unmatch. */
   readerIds: z.array(idSchema),
   ultra: z.boolean(),
-  message: z.string().nullable(),
+  message: storedTextSchema.nullable(),
   moderationState: moderationStateSchema,
   state: z.enum(['pending', 'accepted', 'declined', 'expired', 'cancelled']),
   momentId: idSchema.nullable(),

@@ -1,11 +1,12 @@
 import { ApiError, getEffectiveSparkState, type ApiResponse, type ParsedRequest, type Spark } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { openChat } from '../chat/openChat';
-import type { RequestContext, ServerContext } from '../core/context';
+import type { RequestContext } from '../core/context';
 import { writeNotification } from '../notifications/writeNotification';
 import { getAvailableAccounts } from '../profile/availableAccounts';
 import { createEmptyPair, getPairReference, getSparks } from './collections';
 import { applyDecline, hasIndefiniteCooldown } from './cooldowns';
+import { readOpening } from './readOpening';
 
 async function getReceivedSpark(
   { database, userId }: RequestContext,
@@ -27,10 +28,19 @@ function requirePending(spark: Spark, now: number): void {
   }
 }
 
-/** Marks a pending Spark as accepted, opens its chat and returns the chat id. Writes only. */
-export function writeAcceptance(context: ServerContext, transaction: Transaction, spark: Spark): string {
+/**
+ * Accepts a Spark that the caller has received, and returns the id of its chat, which opens with the two users' reply.
+ * It reads and then writes, so it ends `transaction`.
+ */
+export async function acceptPendingSpark(
+  context: RequestContext,
+  transaction: Transaction,
+  spark: Spark,
+  momentId: string | null,
+): Promise<string> {
   const { database, now } = context;
-  const chatId = openChat(context, transaction, spark);
+  const opening = await readOpening(context, transaction, spark.fromId, momentId);
+  const chatId = openChat(context, transaction, { ...spark, momentId: opening?.moment.id ?? null }, opening?.reply);
   transaction.update(getSparks(database).doc(spark.id), { state: 'accepted', chatId, answeredAt: now });
   transaction.set(getPairReference(database, spark.fromId, spark.toId), {
     ...createEmptyPair(spark.fromId, spark.toId),
@@ -58,7 +68,7 @@ export function acceptSpark(
     if (!accounts.has(spark.fromId)) throw new ApiError('userUnavailable', `User ${spark.fromId} is unavailable.`);
     if (spark.chatId !== null) return { chatId: spark.chatId }; // Retried request.
     requirePending(spark, context.now);
-    return { chatId: writeAcceptance(context, transaction, spark) };
+    return { chatId: await acceptPendingSpark(context, transaction, spark, spark.momentId) };
   });
 }
 

@@ -1,5 +1,14 @@
 import { ApiError, getDailyUsed, getSparkBalance, selectSparkPayment, type User, type Wallet } from '@nearlight/common';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { RequestContext } from '../core/context';
+import { getWallets } from './collections';
 import { getNextDailyReset } from './dailyReset';
+
+export async function readWallet({ database, userId }: RequestContext, transaction: Transaction): Promise<Wallet> {
+  const wallet = (await transaction.get(getWallets(database).doc(userId))).data();
+  if (wallet === undefined) throw new ApiError('accountDeleted', `User ${userId} has no wallet.`);
+  return wallet;
+}
 
 /** Returns `wallet` after it has paid for one Spark, or throws when it cannot. */
 export function chargeWallet(wallet: Wallet, user: User, isUltra: boolean, now: number): Wallet {

@@ -2,11 +2,13 @@ import { defineCallable } from '../core/callable';
 import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { acceptSpark, declineSpark } from './answerSpark';
 import { expireSparks } from './expireSparks';
+import { getSparkOpenings } from './getSparkOpenings';
 import { sendSpark } from './sendSpark';
 
 export const sparksFunctions: FunctionDefinition[] = [
   defineCallable('sendSpark', { handle: sendSpark }),
   defineCallable('acceptSpark', { handle: acceptSpark }),
   defineCallable('declineSpark', { handle: declineSpark }),
+  defineCallable('getSparkOpenings', { handle: getSparkOpenings }),
   defineJob('expireSparks', { intervalMinutes: 60, run: expireSparks }),
 ];
