@@ -79,6 +79,7 @@ export async function createSampleRequests(): Promise<{ owner: User; moderator: 
     sendSpark: { toId: neighbour.id, source: 'moment', band: 5, momentId: neighbourMoment.id, ultraMessage: null },
     acceptSpark: { sparkId },
     declineSpark: { sparkId },
+    getSparkOpenings: { keys: [{ userId: neighbour.id, momentId }] },
     syncPurchase: purchase,
 
     sendMessage: { chatId, kind: 'text', body: 'Hello' },

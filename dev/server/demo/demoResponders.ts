@@ -4,6 +4,7 @@ import { getSparks } from '@nearlight/server/src/sparks/collections';
 import { database } from '@nearlight/server/test/database';
 import { setTimeout as delay } from 'node:timers/promises';
 import { callAsUser, type DemoCity, type DemoUser } from './demoCity';
+import { createMomentResponder } from './demoMomentResponder';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -55,10 +56,11 @@ async function answerWaitingItems({ demoUsers }: DemoCity): Promise<void> {
 }
 
 /**
- * Makes the demo users answer Sparks and messages through the real handlers. The result stops them. Polling retries
+ * Makes the demo users answer Sparks, Moments and messages through the real handlers. The result stops them. Polling retries
  * an answer that has failed, and spares the emulator two listeners per user.
  */
 export function startDemoResponders(city: DemoCity): () => void {
+  const respondToMoments = createMomentResponder(city);
   let isRunning = true;
 
   async function pollUntilStopped(): Promise<void> {
@@ -66,6 +68,7 @@ export function startDemoResponders(city: DemoCity): () => void {
       await delay(POLL_INTERVAL_MS);
       if (!isRunning) return;
       await answerWaitingItems(city).catch(logFailure);
+      await respondToMoments().catch(logFailure);
     }
   }
 

@@ -31,7 +31,10 @@ async function crossSparks(first: User, second: User, secondMomentId: string | n
 }
 
 async function readChatOpening(chatId: string) {
-  const [chat, messages] = await Promise.all([getChats(database).doc(chatId).get(), getMessages(database, chatId).get()]);
+  const [chat, messages] = await Promise.all([
+    getChats(database).doc(chatId).get(),
+    getMessages(database, chatId).get(),
+  ]);
   return { momentId: chat.data()?.momentId, messageIds: messages.docs.map(({ id }) => id) };
 }
 
@@ -42,7 +45,10 @@ describe('a chat', () => {
     ["the author's Spark without a Moment", () => acceptNewSpark(author, replier, null)],
     ["the replier's Spark without a Moment", () => acceptNewSpark(replier, author, null)],
     ['crossed Sparks without a Moment', () => crossSparks(replier, author, null)],
-    ['a Spark for a Moment without a reply', async () => acceptNewSpark(replier, author, (await seedMoment(author)).id)],
+    [
+      'a Spark for a Moment without a reply',
+      async () => acceptNewSpark(replier, author, (await seedMoment(author)).id),
+    ],
   ])('opens with the reply after %s', async (_, openChat) => {
     expect(await readChatOpening(await openChat())).toEqual({ momentId: moment.id, messageIds: [reply.id] });
   });

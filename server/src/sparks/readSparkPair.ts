@@ -14,7 +14,11 @@ interface SparkPair {
   pendingSpark?: Spark;
 }
 
-export async function readSparkPair(context: RequestContext, transaction: Transaction, toId: string): Promise<SparkPair> {
+export async function readSparkPair(
+  context: RequestContext,
+  transaction: Transaction,
+  toId: string,
+): Promise<SparkPair> {
   const { database, userId, now } = context;
   const pair = (await transaction.get(getPairReference(database, userId, toId))).data();
   // Two users without a pair document have no Sparks.
