@@ -42,7 +42,7 @@ function createPhoneProject(platform) {
       '<rootDir>/client/test/setup/runtime.ts',
       '<rootDir>/client/test/setup/mocks.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/client/test/setup/testingLibrary.ts'],
+    setupFilesAfterEnv: ['<rootDir>/client/test/setup/testingLibrary.ts', '<rootDir>/client/test/setup/positions.ts'],
     // The preset's mappings change no path here, and a mapped import bypasses Jest's resolution cache.
     moduleNameMapper: { '\\.css$': '<rootDir>/dev/jest/emptyModule.js' },
     // The first matching pattern applies.
@@ -79,4 +79,6 @@ module.exports = {
   testTimeout: 120_000,
   // The Firestore SDKs keep idle connections open for 45 seconds.
   forceExit: true,
+  // --seed repeats the positions of the phone tests.
+  showSeed: true,
 };
