@@ -25,7 +25,6 @@ export const PORTS = {
   auth: auth.port,
   firestore: firestore.port,
   functions: functions.port,
-  functionsInspector: 9239,
   smtp: 2525,
   devServer: 4010,
   metro: 8081,

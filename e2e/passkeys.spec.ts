@@ -41,7 +41,7 @@ test('a replayed passkey sign-in is refused', async ({ openApp, request }) => {
   expect((await signInResponse).ok()).toBe(true);
 
   const signInRequest = (await signInResponse).request();
-  const replayResponse = await request.post(`${getFunctionsUrl(LOOPBACK_HOST)}/finishPasskeySignIn`, {
+  const replayResponse = await request.post(signInRequest.url(), {
     data: signInRequest.postDataJSON(),
   });
 

@@ -4,10 +4,12 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import firebaseConfig from '../../firebase.dev.json';
-import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../devApi';
+import { LOOPBACK_HOST, PROJECT_ID } from '../devApi';
 import { ROOT_DIRECTORY, SetupError, startProcess } from './processes';
 
 const LOG_FILE = 'emulators.log';
+// The emulator starts a process of about 150 MB for each concurrent call of a function. Its default is 50.
+const MAX_CONCURRENT_CALL_COUNT = 4;
 const ERROR_LINE_PATTERN = /"severity":"ERROR"|Error:|Failed to/;
 
 const { auth, firestore, functions, eventarc, tasks, hub, logging } = firebaseConfig.emulators;
@@ -59,8 +61,6 @@ export async function startFirebaseEmulators(host: string): Promise<ChildProcess
       `--config=${await prepareConfigFile(host)}`,
       `--project=${PROJECT_ID}`,
       '--only=auth,firestore,functions',
-      // Runs every function in one process. The default is a process per function and per concurrent call.
-      `--inspect-functions=${PORTS.functionsInspector}`,
     ],
     {
       // In its own process group the CLI gets one SIGINT, not two; a second one would skip its clean shutdown.
@@ -71,6 +71,7 @@ export async function startFirebaseEmulators(host: string): Promise<ChildProcess
         METADATA_SERVER_DETECTION: 'none',
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+        FUNCTIONS_EMULATOR_PARALLEL: String(MAX_CONCURRENT_CALL_COUNT),
       },
     },
   );

@@ -8,8 +8,8 @@ import * as z from 'zod';
 const requestStartSchema = z.object({ response: z.instanceof(ServerResponse) });
 
 export function createEmulatedFunctions(createAdapters: () => ServerAdapters): Record<string, unknown> {
-  // With --inspect-functions, the emulator names the next function over IPC and then sends the HTTP request. On a
-  // reused connection the request can arrive first and run the previous function, so no connection is kept alive.
+  // The emulator kills a function's process when a connection to it is reset, as happens when the process closes an
+  // idle connection at the moment of its reuse. No connection is therefore kept alive.
   subscribe('http.server.request.start', (message) => {
     requestStartSchema.parse(message).response.setHeader('Connection', 'close');
   });

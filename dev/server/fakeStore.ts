@@ -1,4 +1,4 @@
-import { productIdSchema } from '@nearlight/common';
+import { getEndpointPath, productIdSchema } from '@nearlight/common';
 import type { StorePurchase } from '@nearlight/server/src/adapters/billing/purchaseVerifier';
 import '@nearlight/server/test/database';
 import {
@@ -48,7 +48,8 @@ export function addFakeStoreEndpoints(devServer: DevServer): void {
     const purchase = await requireStorePurchase(storeTxId);
     await updateStorePurchase(storeTxId, CHANGES[change](purchase));
     const { body } = createPlayChangeNotification({ storeTxId, productId: productIdSchema.parse(purchase.productId) });
-    const response = await fetch(`${getFunctionsUrl(LOOPBACK_HOST)}/receiveGooglePlayNotification`, {
+    const url = `${getFunctionsUrl(LOOPBACK_HOST)}/${getEndpointPath('receiveGooglePlayNotification')}`;
+    const response = await fetch(url, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', Authorization: LEDGER_AUTHORIZATION },
       body: JSON.stringify(body),

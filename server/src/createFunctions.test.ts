@@ -15,9 +15,9 @@ function loadWithout(missingName: string, environment = {}) {
 afterEach(() => jest.restoreAllMocks());
 
 it.each([...SECRET_NAMES, 'PUBLIC_URL'])('stops an instance at start, and names the missing %s', (name) => {
-  expect(() => loadWithout(name, { K_SERVICE: 'sendspark' })).toThrow(name);
+  expect(() => loadWithout(name, { K_SERVICE: 'api' })).toThrow(name);
 });
 
 it('lists its functions without a secret, as for the Firebase CLI', () => {
-  expect(loadWithout('HASH_SECRET')).toHaveProperty('sendSpark');
+  expect(loadWithout('HASH_SECRET')).toHaveProperty('api');
 });

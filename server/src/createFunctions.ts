@@ -1,6 +1,8 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
 import type { ServerAdapters } from './adapters/serverAdapters';
 import { createServerContext } from './core/context';
+import { createHttpFunction } from './core/httpFunctions';
+import { createJobFunctions } from './core/jobFunctions';
 import { functionDefinitions } from './functionDefinitions';
 
 /**
@@ -12,7 +14,17 @@ export function createFunctions(createAdapters: () => ServerAdapters): Record<st
   // Cloud Run sets K_SERVICE in every instance.
   let adapters = process.env.K_SERVICE === undefined ? undefined : createAdapters();
   const createContext = () => createServerContext((adapters ??= createAdapters()), Date.now());
-  return Object.fromEntries(
-    functionDefinitions.map(({ name, createFunction }) => [name, createFunction(createContext)]),
+
+  const routes = functionDefinitions.filter(
+    (definition) => definition.kind === 'callable' || definition.kind === 'route',
   );
+  const jobs = functionDefinitions.filter((definition) => definition.kind === 'job');
+  const standaloneFunctions = functionDefinitions.filter((definition) => definition.kind === 'standalone');
+  return {
+    api: createHttpFunction('api', routes, createContext),
+    media: createHttpFunction('media', routes, createContext),
+    verification: createHttpFunction('verification', routes, createContext),
+    ...createJobFunctions(jobs, createContext),
+    ...Object.fromEntries(standaloneFunctions.map(({ name, createFunction }) => [name, createFunction(createContext)])),
+  };
 }

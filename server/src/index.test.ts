@@ -3,6 +3,14 @@ import { SECRET_NAMES } from './adapters/productionAdapters';
 // `__endpoint` is what the Firebase CLI reads to deploy a function.
 const endpoints = Object.values(jest.requireActual('./index')).map(({ __endpoint }) => __endpoint);
 
+it('deploys at most 8 functions', () => {
+  expect(endpoints.length).toBeLessThanOrEqual(8);
+});
+
+it("keeps the sum of maxInstances within a new project's quota of 20 vCPUs", () => {
+  expect(endpoints.reduce((sum, { maxInstances }) => sum + maxInstances, 0)).toBeLessThanOrEqual(20);
+});
+
 it('binds every secret to every function', () => {
   const secretLists = endpoints.map(({ secretEnvironmentVariables }) => secretEnvironmentVariables);
 

@@ -20,6 +20,7 @@ export function createTestAdapters(overrides: Partial<ServerAdapters> = {}): Ser
       supportEmail: 'support@nearlight.example',
       operatorAlertEmail: 'alerts@nearlight.example',
       signInMailsPerHour: 100_000,
+      minimumAppVersion: '1.0.0',
       firebaseClient: {
         apiKey: 'demo-api-key',
         projectId: 'demo-nearlight',

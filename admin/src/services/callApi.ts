@@ -1,6 +1,7 @@
 import {
   ApiError,
   errorDetailsSchema,
+  getEndpointPath,
   SECOND_MS,
   type ApiRequest,
   type ApiResponse,
@@ -18,7 +19,7 @@ export async function callApi<Name extends EndpointName>(
   requestId: string = crypto.randomUUID(),
 ): Promise<ApiResponse<Name>> {
   const { functions, functionsUrl } = getServices();
-  const url = `${functionsUrl}/${name}`;
+  const url = `${functionsUrl}/${getEndpointPath(name)}`;
   const callFunction = httpsCallableFromURL<object, ApiResponse<Name>>(functions, url, { timeout: TIMEOUT_MS });
   try {
     return (await callFunction({ ...request, requestId })).data;

@@ -2,6 +2,7 @@ import {
   ApiError,
   endpoints,
   errorDetailsSchema,
+  getEndpointPath,
   SECOND_MS,
   type ApiRequest,
   type ApiResponse,
@@ -76,7 +77,7 @@ export async function sendApiRequest<Name extends EndpointName>(
 ): Promise<ApiResponse<Name>> {
   try {
     const response = await httpClient.post<{ result: unknown }>(
-      name,
+      getEndpointPath(name),
       { data: { ...request, requestId } },
       {
         baseURL: functionsUrl,

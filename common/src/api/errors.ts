@@ -19,6 +19,7 @@ export const generalErrorReasons = [
   'accountIneligible',
   'accountSuspended',
   'accountDeleted',
+  'appUpdateRequired',
   'invalidRequest',
   'textEmpty',
   'textTooShort',
@@ -57,7 +58,7 @@ export type ErrorReason = z.infer<typeof errorReasonSchema>;
 /** The `details` of a callable error. */
 export const errorDetailsSchema = z.object({
   reason: errorReasonSchema,
-  /** The request field that was refused. */
+  /** The request field that was rejected. */
   field: z.string().optional(),
   /** The limit that was exceeded. */
   limit: z.number().optional(),
@@ -67,7 +68,7 @@ export const errorDetailsSchema = z.object({
 
 export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 
-/** A refusal. `message` is for developers; the client translates `reason`. */
+/** A rejected request. `message` is for developers; the client translates `reason`. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
 

@@ -15,7 +15,7 @@ async function executeRequest(
   request: IncomingMessage,
   callables: Callable[],
 ): Promise<{ status: number; body: object }> {
-  const name = request.url?.slice(1) ?? '';
+  const name = request.url?.split('/').at(-1) ?? '';
   try {
     const definition = callables.find((candidate) => candidate.name === name);
     if (definition === undefined) throw new Error(`Callable ${name} is not registered.`);
@@ -32,7 +32,7 @@ async function executeRequest(
 
 /**
  * Serves the real callables from this process, and takes the bearer token as the user id. Unlike the Functions
- * emulator, which runs one call at a time, it lets a retry race with the request that it repeats.
+ * emulator, it has no limit on concurrent calls, and starts no process for them.
  */
 export async function startCallableServer(callables: Callable[] = callableDefinitions) {
   const server = createServer((request, response) => {

@@ -12,21 +12,12 @@ const UNDELETED_STATUSES: AccountStatus[] = ['onboarding', 'active', 'ineligible
 export const accountFunctions: FunctionDefinition[] = [
   defineCallable('submitBirthDate', { handle: submitBirthDate, allowedStatuses: ['onboarding', 'ineligible'] }),
   defineCallable('updateTimeZone', { handle: updateTimeZone }),
-  defineCallable('deleteAccount', {
-    handle: deleteAccount,
-    allowedStatuses: UNDELETED_STATUSES,
-    runtimeOptions: { timeoutSeconds: 300 },
-  }),
+  defineCallable('deleteAccount', { handle: deleteAccount, allowedStatuses: UNDELETED_STATUSES }),
   defineCallable('exportAccountData', {
     handle: exportAccountData,
     allowedStatuses: UNDELETED_STATUSES,
     rateLimit: { name: 'exportPages', limit: 600, windowMs: HOUR_MS },
   }),
-  defineCallable('exportMediaFile', {
-    handle: exportMediaFile,
-    allowedStatuses: UNDELETED_STATUSES,
-    // A call holds several copies of up to 1.4 MB. The default of 80 would exceed the function's 256 MiB.
-    runtimeOptions: { concurrency: 10 },
-  }),
+  defineCallable('exportMediaFile', { handle: exportMediaFile, allowedStatuses: UNDELETED_STATUSES }),
   defineJob('continueAccountDeletions', { intervalMinutes: 10, run: continueAccountDeletions }),
 ];

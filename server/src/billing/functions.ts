@@ -1,19 +1,16 @@
-import { MINUTE_MS, type StoreName } from '@nearlight/common';
-import { onRequest } from 'firebase-functions/https';
+import { MINUTE_MS, type PlainRouteName, type StoreName } from '@nearlight/common';
 import { defineCallable } from '../core/callable';
-import { defineFunction, defineJob, type FunctionDefinition } from '../core/functionDefinition';
+import { defineJob, defineRoute, type FunctionDefinition } from '../core/functionDefinition';
 import { expireSubscriptions } from './expireSubscriptions';
 import { reconcilePurchase } from './reconcilePurchase';
 import { revokeVoidedPurchases } from './sparkPurchases';
 import { handleStoreNotification } from './storeNotifications';
 
-function defineStoreWebhook(name: string, store: StoreName): FunctionDefinition {
-  return defineFunction(name, (createContext) =>
-    onRequest(async (request, response) => {
-      const notification = { store, authorization: request.get('Authorization'), body: request.body };
-      response.sendStatus(await handleStoreNotification(createContext(), notification));
-    }),
-  );
+function defineStoreWebhook(name: PlainRouteName, store: StoreName): FunctionDefinition {
+  return defineRoute(name, async (context, request, response) => {
+    const notification = { store, authorization: request.get('Authorization'), body: request.body };
+    response.sendStatus(await handleStoreNotification(context, notification));
+  });
 }
 
 export const billingFunctions: FunctionDefinition[] = [

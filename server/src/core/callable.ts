@@ -1,20 +1,25 @@
 import {
+  ApiError,
+  appVersionSchema,
   endpoints,
+  getHttpFunctionName,
   idSchema,
+  isVersionBelow,
   type ApiResponse,
   type EmptyObject,
   type EndpointName,
   type ParsedRequest,
 } from '@nearlight/common';
-import { onCall, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
 import * as z from 'zod';
 import { authorizeCaller, type AccessOptions } from './authorization';
+import { createCallLimiter } from './callLimiter';
 import type { PublicRequestContext, RequestContext, ServerContext } from './context';
-import { convertToApiError, convertToHttpsError, createValidationError } from './errors';
+import { convertToApiError, createValidationError } from './errors';
 import type { CallableDefinition, IncomingRequest } from './functionDefinition';
 import { getNetworkId } from './getNetworkId';
 import { createKeyedHash } from './identifiers';
 import { enforceRateLimit, type RateLimit } from './rateLimit';
+import { checkDataSize, REQUEST_LIMITS } from './requestSize';
 
 /** A handler whose response is empty returns nothing. */
 export type HandlerResult<Name extends EndpointName> =
@@ -24,7 +29,8 @@ interface HandlerOptions<Name extends EndpointName, Context> {
   handle: (context: Context, request: ParsedRequest<Name>) => Promise<HandlerResult<Name>>;
   /** Counts every call, by user, or by IP address for a public callable. recordRateLimitUse counts only successes. */
   rateLimit?: RateLimit;
-  runtimeOptions?: Pick<CallableOptions, 'memory' | 'timeoutSeconds' | 'concurrency'>;
+  /** Replaces the default of createCallLimiter, for a callable whose calls are costly. */
+  callsPerMinute?: number;
 }
 
 const requestSchemas: { [Name in EndpointName]: { request: z.ZodType<ParsedRequest<Name>> } } = endpoints;
@@ -41,56 +47,45 @@ function createPublicContext(context: ServerContext, { data, ipAddress }: Incomi
   return { ...context, ipAddress, requestId: parseRequest(envelopeSchema, data).requestId };
 }
 
-function createIncomingRequest({ data, auth, rawRequest }: CallableRequest<unknown>): IncomingRequest {
-  // Google's front end appends the address that it saw; earlier entries come from the client.
-  const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
-  return {
-    data,
-    ipAddress: forwardedAddress ?? rawRequest.ip ?? '',
-    session: auth
-      ? {
-          userId: auth.uid,
-          signInProvider: auth.token.firebase.sign_in_provider,
-          isModerator: auth.token.moderator === true,
-        }
-      : null,
-  };
+function checkAppVersion({ adapters }: ServerContext, { appVersion }: IncomingRequest): void {
+  if (appVersion === undefined) return;
+  const { minimumAppVersion } = adapters.config;
+  if (isVersionBelow(parseRequest(appVersionSchema, appVersion), minimumAppVersion)) {
+    throw new ApiError('appUpdateRequired', `appVersion=${appVersion} is below the minimum, ${minimumAppVersion}.`);
+  }
 }
 
 function createDefinition(
-  { name, isPublic }: Pick<CallableDefinition, 'name' | 'isPublic'>,
-  runtimeOptions: CallableOptions,
+  { name, isPublic, callsPerMinute }: Pick<CallableDefinition, 'name' | 'isPublic'> & { callsPerMinute?: number },
   run: CallableDefinition['execute'],
 ): CallableDefinition {
-  async function executeRequest(context: ServerContext, request: IncomingRequest): Promise<unknown> {
-    try {
-      // Parsing strips each field that the response schema does not name.
-      return endpoints[name].response.parse((await run(context, request)) ?? {});
-    } catch (error) {
-      throw convertToApiError(name, error);
-    }
-  }
-
+  const callLimiter = createCallLimiter(name, callsPerMinute);
   return {
     kind: 'callable',
     name,
     isPublic,
-    execute: executeRequest,
-    createFunction: (createContext) =>
-      onCall(runtimeOptions, (request: CallableRequest<unknown>) =>
-        executeRequest(createContext(), createIncomingRequest(request)).catch((error: unknown) => {
-          throw convertToHttpsError(convertToApiError(name, error));
-        }),
-      ),
+    async execute(context, request) {
+      try {
+        // These three checks come first, since they read no document.
+        checkDataSize(request.data, REQUEST_LIMITS[getHttpFunctionName(name)]);
+        checkAppVersion(context, request);
+        const userId = isPublic ? undefined : request.session?.userId;
+        callLimiter.countCall(userId ?? getNetworkId(request.ipAddress), context.now);
+        // Parsing strips each field that the response schema does not name.
+        return endpoints[name].response.parse((await run(context, request)) ?? {});
+      } catch (error) {
+        throw convertToApiError(name, error);
+      }
+    },
   };
 }
 
-/** Wraps `handle` in authentication, the account status check, validation, the rate limit and error mapping. */
+/** Wraps `handle` in the size and version checks, the rate limits, authorization, validation and error mapping. */
 export function defineCallable<Name extends EndpointName>(
   name: Name,
-  { handle, rateLimit, runtimeOptions = {}, ...accessOptions }: HandlerOptions<Name, RequestContext> & AccessOptions,
+  { handle, rateLimit, callsPerMinute, ...accessOptions }: HandlerOptions<Name, RequestContext> & AccessOptions,
 ): CallableDefinition {
-  return createDefinition({ name, isPublic: false }, runtimeOptions, async (serverContext, incomingRequest) => {
+  return createDefinition({ name, isPublic: false, callsPerMinute }, async (serverContext, incomingRequest) => {
     const user = await authorizeCaller(serverContext, incomingRequest.session, accessOptions);
     const context = { ...createPublicContext(serverContext, incomingRequest), userId: user.id, user };
     const request = parseRequest(requestSchemas[name].request, incomingRequest.data);
@@ -102,9 +97,9 @@ export function defineCallable<Name extends EndpointName>(
 /** The same for a callable that needs no session. */
 export function definePublicCallable<Name extends EndpointName>(
   name: Name,
-  { handle, rateLimit, runtimeOptions = {} }: HandlerOptions<Name, PublicRequestContext>,
+  { handle, rateLimit, callsPerMinute }: HandlerOptions<Name, PublicRequestContext>,
 ): CallableDefinition {
-  return createDefinition({ name, isPublic: true }, runtimeOptions, async (serverContext, incomingRequest) => {
+  return createDefinition({ name, isPublic: true, callsPerMinute }, async (serverContext, incomingRequest) => {
     const context = createPublicContext(serverContext, incomingRequest);
     const request = parseRequest(requestSchemas[name].request, incomingRequest.data);
     if (rateLimit) {

@@ -1,3 +1,4 @@
+import { appVersionSchema } from '@nearlight/common';
 import * as z from 'zod';
 import { readPasskeyConfig, type PasskeyConfig } from '../auth/passkeys/passkeyConfig';
 import { readEnvironment } from './environment';
@@ -12,6 +13,8 @@ export interface ServerConfig {
   operatorAlertEmail: string;
   /** The limit on sign-in mails to all addresses together. */
   signInMailsPerHour: number;
+  /** An older app is asked to update. */
+  minimumAppVersion: string;
   /** How the moderator screen and the deletion page reach this project. */
   firebaseClient: { apiKey: string; projectId: string; functionsUrl: string };
   passkeys: PasskeyConfig;
@@ -27,6 +30,7 @@ const environmentSchema = z.object({
   SUPPORT_EMAIL: z.email(),
   OPERATOR_ALERT_EMAIL: z.email().optional(),
   SIGN_IN_MAILS_PER_HOUR: z.coerce.number().int().positive().default(2000),
+  MINIMUM_APP_VERSION: appVersionSchema.default('0.0.0'),
   WEB_API_KEY: z.string().min(1),
   FUNCTIONS_URL: baseUrlSchema,
   // Set by Cloud Functions.
@@ -42,6 +46,7 @@ export function readServerConfig(): ServerConfig {
     supportEmail: environment.SUPPORT_EMAIL,
     operatorAlertEmail: environment.OPERATOR_ALERT_EMAIL ?? environment.SUPPORT_EMAIL,
     signInMailsPerHour: environment.SIGN_IN_MAILS_PER_HOUR,
+    minimumAppVersion: environment.MINIMUM_APP_VERSION,
     firebaseClient: {
       apiKey: environment.WEB_API_KEY,
       projectId: environment.GCLOUD_PROJECT,

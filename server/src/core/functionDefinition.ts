@@ -1,20 +1,18 @@
-import type { EndpointName } from '@nearlight/common';
-import { onSchedule } from 'firebase-functions/scheduler';
+import type { EndpointName, PlainRouteName } from '@nearlight/common';
+import type { Response } from 'express';
+import type { Request } from 'firebase-functions/https';
 import type { ServerContext } from './context';
-
-interface BaseDefinition {
-  name: string;
-  createFunction: (createContext: () => ServerContext) => unknown;
-}
 
 /** A callable request, after the Functions runtime has verified its ID token. */
 export interface IncomingRequest {
   data: unknown;
   session: { userId: string; signInProvider: string; isModerator: boolean } | null;
   ipAddress: string;
+  /** The web pages send none. */
+  appVersion?: string;
 }
 
-export interface CallableDefinition extends BaseDefinition {
+export interface CallableDefinition {
   kind: 'callable';
   name: EndpointName;
   isPublic: boolean;
@@ -22,38 +20,43 @@ export interface CallableDefinition extends BaseDefinition {
   execute: (context: ServerContext, request: IncomingRequest) => Promise<unknown>;
 }
 
-interface JobOptions {
+export interface RouteDefinition {
+  kind: 'route';
+  name: PlainRouteName;
+  handle: (context: ServerContext, request: Request, response: Response) => Promise<void>;
+}
+
+export interface JobDefinition {
+  kind: 'job';
+  name: string;
   intervalMinutes: number;
   run: (context: ServerContext) => Promise<unknown>;
 }
 
-export interface JobDefinition extends BaseDefinition, JobOptions {
-  kind: 'job';
+interface StandaloneDefinition {
+  kind: 'standalone';
+  name: string;
+  createFunction: (createContext: () => ServerContext) => unknown;
 }
 
-interface CustomDefinition extends BaseDefinition {
-  kind: 'custom';
+export type FunctionDefinition = CallableDefinition | RouteDefinition | JobDefinition | StandaloneDefinition;
+
+/** A plain HTTP route at getEndpointPath(name). An error in `handle` is logged, and gets a 5xx status. */
+export function defineRoute(name: PlainRouteName, handle: RouteDefinition['handle']): RouteDefinition {
+  return { kind: 'route', name, handle };
 }
 
-export type FunctionDefinition = CallableDefinition | JobDefinition | CustomDefinition;
-
-const JOB_TIMEOUT_SECONDS = 540;
-
-export function defineJob(name: string, { intervalMinutes, run }: JobOptions): JobDefinition {
-  const options = { schedule: `every ${intervalMinutes} minutes`, timeoutSeconds: JOB_TIMEOUT_SECONDS };
-  return {
-    kind: 'job',
-    name,
-    intervalMinutes,
-    run,
-    createFunction: (createContext) =>
-      onSchedule(options, async () => {
-        await run(createContext());
-      }),
-  };
+export function defineJob(name: string, options: Pick<JobDefinition, 'intervalMinutes' | 'run'>): JobDefinition {
+  return { kind: 'job', name, ...options };
 }
 
-/** For a Firestore trigger or a plain HTTP function. Call `createContext` once in each invocation. */
-export function defineFunction(name: string, createFunction: BaseDefinition['createFunction']): FunctionDefinition {
-  return { kind: 'custom', name, createFunction };
+/**
+ * A function that is deployed by itself, such as a Firestore trigger. Each one takes part of the project's CPU quota.
+ * Call `createContext` once in each invocation.
+ */
+export function defineFunction(
+  name: string,
+  createFunction: StandaloneDefinition['createFunction'],
+): StandaloneDefinition {
+  return { kind: 'standalone', name, createFunction };
 }

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@nearlight/common';
 import { defineCallable } from '../core/callable';
-import { defineFunction, defineJob, type FunctionDefinition } from '../core/functionDefinition';
+import { defineJob, defineRoute, type FunctionDefinition } from '../core/functionDefinition';
 import { deleteMedia, purgeExpiredMedia } from './deleteMedia';
-import { createDownloadFunction } from './downloadMedia';
+import { downloadMedia } from './downloadMedia';
 import { getMediaUrl } from './getMediaUrl';
 import { markImageViewed } from './markImageViewed';
 import { uploadMedia } from './uploadMedia';
@@ -11,11 +11,10 @@ export const mediaFunctions: FunctionDefinition[] = [
   defineCallable('uploadMedia', {
     handle: uploadMedia,
     rateLimit: { name: 'uploads', limit: 120, windowMs: HOUR_MS },
-    runtimeOptions: { memory: '1GiB', concurrency: 8 },
   }),
   defineCallable('getMediaUrl', { handle: getMediaUrl }),
   defineCallable('markImageViewed', { handle: markImageViewed }),
   defineCallable('deleteMedia', { handle: deleteMedia }),
-  defineFunction('downloadMedia', createDownloadFunction),
+  defineRoute('downloadMedia', downloadMedia),
   defineJob('purgeExpiredMedia', { intervalMinutes: 3, run: purgeExpiredMedia }),
 ];

@@ -1,4 +1,4 @@
-import { idSchema, MINUTE_MS } from '@nearlight/common';
+import { getEndpointPath, idSchema, MINUTE_MS } from '@nearlight/common';
 import { timingSafeEqual } from 'node:crypto';
 import * as z from 'zod';
 import type { ServerContext } from '../core/context';
@@ -22,7 +22,8 @@ function signGrant(context: ServerContext, { mediaId, audience, expiresAt }: Med
 /** Returns a signed path, relative to the functions URL. The caller has checked that `audience` may read the media. */
 export function createMediaPath(context: ServerContext, mediaId: string, audience: MediaGrant['audience']): string {
   const grant = { mediaId, audience, expiresAt: String(context.now + MEDIA_URL_LIFETIME_MS) };
-  return `downloadMedia?${new URLSearchParams({ ...grant, signature: signGrant(context, grant) })}`;
+  const query = new URLSearchParams({ ...grant, signature: signGrant(context, grant) });
+  return `${getEndpointPath('downloadMedia')}?${query}`;
 }
 
 /** Returns null when `query` is malformed, altered or expired. */

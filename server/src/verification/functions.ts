@@ -11,10 +11,6 @@ export const verificationFunctions: FunctionDefinition[] = [
     // Bounds interrupted checks, which the daily retries do not count.
     rateLimit: { name: 'startVerification', limit: 30, windowMs: HOUR_MS },
   }),
-  defineCallable('submitVerification', {
-    handle: submitVerification,
-    // The face model keeps state between the steps of one detection, so an instance runs one check at a time.
-    runtimeOptions: { memory: '1GiB', timeoutSeconds: 60, concurrency: 1 },
-  }),
+  defineCallable('submitVerification', { handle: submitVerification }),
   defineJob('failStuckVerifications', { intervalMinutes: 2, run: failStuckChecks }),
 ];

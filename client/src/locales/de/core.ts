@@ -49,6 +49,7 @@ export const core: typeof english = {
     rateLimited: 'Das war viel auf einmal. Versuch es etwas später noch einmal.',
     tierRequired: 'Das ist in deinem Tarif nicht enthalten.',
     userUnavailable: 'Diese Person ist nicht verfügbar',
+    appUpdateRequired: 'Aktualisiere Nearlight, um weiterzumachen.',
     serviceUnavailable: 'Nearlight ist gerade ausgelastet. Versuch es gleich noch einmal.',
     internal: 'Bei uns ist etwas schiefgelaufen. Bitte versuch es noch einmal.',
   },

@@ -46,6 +46,7 @@ export const core = {
     rateLimited: 'That’s a lot at once. Try again in a little while.',
     tierRequired: 'Your plan doesn’t include this.',
     userUnavailable: "This person isn't available",
+    appUpdateRequired: 'Update Nearlight to continue.',
     serviceUnavailable: 'Nearlight is busy right now. Try again in a moment.',
     internal: 'Something went wrong on our side. Please try again.',
   },
