@@ -1,11 +1,13 @@
-import { ApiError, getEffectiveSparkState, type ApiResponse, type ParsedRequest, type Spark } from '@nearlight/common';
+import { ApiError, DISMISSAL_DURATION_MS, getEffectiveSparkState, type ApiResponse, type ParsedRequest, type Spark } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { openChat } from '../chat/openChat';
 import type { RequestContext } from '../core/context';
 import { writeNotification } from '../notifications/writeNotification';
 import { getAvailableAccounts } from '../profile/availableAccounts';
+import { prepareDismissalChange } from '../pulse/dismissals';
 import { createEmptyPair, getPairReference, getSparks } from './collections';
 import { applyDecline, hasIndefiniteCooldown } from './cooldowns';
+import { prepareCooldownDismissal } from './prepareCooldownDismissal';
 import { readOpening } from './readOpening';
 
 async function getReceivedSpark(
@@ -81,8 +83,14 @@ export async function declineSpark(context: RequestContext, { sparkId }: ParsedR
     const pairReference = getPairReference(database, spark.fromId, spark.toId);
     const previousPair = (await transaction.get(pairReference)).data() ?? createEmptyPair(spark.fromId, spark.toId);
     const pair = applyDecline(previousPair, spark, now);
+    const dismissalWrites = await Promise.all([
+      prepareDismissalChange(context, transaction, spark.toId, spark.fromId, { dismissedUntil: now + DISMISSAL_DURATION_MS }),
+      prepareCooldownDismissal(context, transaction, pair, spark),
+    ]);
+
     const cooldown = hasIndefiniteCooldown(pair, spark.fromId) ? 'indefinite' : 'timed';
     transaction.update(getSparks(database).doc(sparkId), { state: 'declined', answeredAt: now, cooldown });
     transaction.set(pairReference, pair);
+    for (const writeDismissal of dismissalWrites) writeDismissal();
   });
 }

@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { seedMoment } from '../../test/moments';
-import { createNearbyUser } from '../../test/presence';
+import { createNearbyUser, HOME_CELL } from '../../test/presence';
 import { expectRejectionWithoutCharge } from '../../test/sendSparkSteps';
 import { callSendSpark, createSpark, getSpark } from '../../test/sparks';
 import { getPairReference } from './collections';
@@ -132,5 +132,40 @@ describe('after a second decline', () => {
     await createSpark(recipient, sender);
 
     expect(await getSpark(sparkId)).toMatchObject({ cooldown: 'lifted' });
+  });
+});
+
+describe('Pulse', () => {
+  async function isInPulse(viewer: User, { id }: User): Promise<boolean> {
+    return (await callFunction('refreshPulse', viewer, { cell: HOME_CELL })).userIds.includes(id);
+  }
+
+  it('omits a declined sender from the recipient after the cooldown too', async () => {
+    await createDeclinedSpark(SPARK_COOLDOWN_MS);
+
+    expect([await isInPulse(recipient, sender), await isInPulse(sender, recipient)]).toEqual([false, true]);
+  });
+
+  it('omits the recipient from a declined sender during the cooldown', async () => {
+    await createDeclinedSpark(0);
+
+    expect(await isInPulse(sender, recipient)).toBe(false);
+  });
+
+  it('omits the recipient of an expired Spark from its sender only', async () => {
+    await createExpiredSpark(0);
+    await expireSparks(createPublicContext());
+
+    expect([await isInPulse(sender, recipient), await isInPulse(recipient, sender)]).toEqual([false, true]);
+  });
+
+  it("omits the recipient after a second decline until the recipient's Spark", async () => {
+    await createDeclinedSpark(100 * DAY_MS);
+    await createDeclinedSpark(90 * DAY_MS);
+    const wasInPulse = await isInPulse(sender, recipient);
+
+    await createSpark(recipient, sender);
+
+    expect([wasInPulse, await isInPulse(sender, recipient)]).toEqual([false, true]);
   });
 });

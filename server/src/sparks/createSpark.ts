@@ -15,6 +15,7 @@ import { readRateLimitUsage, recordRateLimitUse, type RateLimit } from '../core/
 import { queuePendingContent } from '../moderation/pendingContent';
 import { getNotifiedBand } from '../notifications/getNotifiedBand';
 import { writeNotification } from '../notifications/writeNotification';
+import { prepareDismissalChange } from '../pulse/dismissals';
 import { getSplitPickReference } from '../split/collections';
 import { chargeWallet, readWallet } from './chargeWallet';
 import { getPairReference, getSparks, getWallets, type Pair } from './collections';
@@ -49,14 +50,21 @@ async function checkSource(
   return band;
 }
 
-/** Returns the Sparks of `toId` whose indefinite cooldown the caller's Spark lifts. */
-async function readLiftedSparks(context: RequestContext, transaction: Transaction, pair: Pair, toId: string) {
-  if (!hasIndefiniteCooldown(pair, toId)) return [];
+/** Returns the function that lifts an indefinite cooldown of `toId` in their declined Spark and their dismissals. */
+async function prepareCooldownLift(context: RequestContext, transaction: Transaction, pair: Pair, toId: string) {
+  if (!hasIndefiniteCooldown(pair, toId)) return null;
   const query = getSparks(context.database)
     .where('toId', '==', context.userId)
     .where('fromId', '==', toId)
     .where('cooldown', '==', 'indefinite');
-  return (await transaction.get(query)).docs;
+  const [declinedSparks, writeDismissal] = await Promise.all([
+    transaction.get(query),
+    prepareDismissalChange(context, transaction, toId, context.userId, { waitUntil: null }),
+  ]);
+  return () => {
+    for (const { ref } of declinedSparks.docs) transaction.update(ref, { cooldown: 'lifted' });
+    writeDismissal();
+  };
 }
 
 function writeSpark(context: RequestContext, transaction: Transaction, spark: Spark, pair: Pair): void {
@@ -83,12 +91,12 @@ export async function createSpark(
 ): Promise<{ spark: Spark; wallet: Wallet }> {
   const { database, user, now } = context;
   const { toId, ultraMessage } = request;
-  const [band, moment, previousWallet, rateLimitUsage, liftedSparks] = await Promise.all([
+  const [band, moment, previousWallet, rateLimitUsage, liftCooldown] = await Promise.all([
     checkSource(context, transaction, request),
     readPairMoment(context, transaction, toId, request.source === 'split' ? null : request.momentId),
     readWallet(context, transaction),
     readRateLimitUsage(context, transaction, SPARK_RATE_LIMIT, user.id),
-    readLiftedSparks(context, transaction, pair, toId),
+    prepareCooldownLift(context, transaction, pair, toId),
   ]);
   const wallet = chargeWallet(previousWallet, user, ultraMessage !== null, now);
   recordRateLimitUse(context, transaction, rateLimitUsage);
@@ -113,6 +121,6 @@ export async function createSpark(
   };
   transaction.set(getWallets(database).doc(user.id), wallet);
   writeSpark(context, transaction, spark, pair);
-  for (const { ref } of liftedSparks) transaction.update(ref, { cooldown: 'lifted' });
+  liftCooldown?.();
   return { spark, wallet };
 }
