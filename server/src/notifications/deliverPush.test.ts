@@ -11,6 +11,7 @@ import {
 } from '../../test/notifications';
 import { createUser } from '../../test/users';
 import { getPreferencesReference, getUsers } from '../account/collections';
+import { PUSH_LIFETIME_MS } from '../adapters/push/PushSender';
 import { getNotifications } from './collections';
 import { deliverPush } from './deliverPush';
 
@@ -84,9 +85,9 @@ it('sends once when the trigger fires three times in parallel', async () => {
 
 it('sends again when a later message replaces the notification', async () => {
   const input = { kind: 'message', actorId: actor.id, chatId: randomUUID() } as const;
-  await runDelivery(await createNotification(recipient, input, 1000));
+  await runDelivery(await createNotification(recipient, input, Date.now() - 2000));
 
-  expect(await runDelivery(await createNotification(recipient, input, 2000))).toHaveLength(1);
+  expect(await runDelivery(await createNotification(recipient, input, Date.now() - 1000))).toHaveLength(1);
 });
 
 it.each(notificationKindSchema.options)('sends kind=%s only while its setting is on', async (kind) => {
@@ -136,4 +137,11 @@ it('reaches the other device when one send fails', async () => {
   });
 
   expect(await runDelivery(await storeNotification(), sender)).toMatchObject([{ token: otherDevice.token }]);
+});
+
+it('sends nothing for a notification that is older than PUSH_LIFETIME_MS', async () => {
+  const input = { kind: 'nearby', actorId: actor.id } as const;
+  await setPreferences({ notifyNearby: true });
+
+  expect(await runDelivery(await createNotification(recipient, input, Date.now() - PUSH_LIFETIME_MS))).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { isKindEnabled, preferencesSchema, type AppNotification, type PushMessag
 import type { Transaction } from 'firebase-admin/firestore';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { getPreferencesReference, getUsers } from '../account/collections';
+import { PUSH_LIFETIME_MS } from '../adapters/push/PushSender';
 import type { ServerContext } from '../core/context';
 import { getAvailableAccounts } from '../profile/availableAccounts';
 import { getSparks } from '../sparks/collections';
@@ -29,6 +30,8 @@ export async function preparePush(
   const notifications = getNotifications(context.database, recipientId);
   const notification = (await transaction.get(notifications.doc(notificationId))).data();
   if (notification === undefined || notification.seen) return null;
+  // A moderator's Restore writes an old notification again, after its receipt may have been purged.
+  if (notification.createdAt <= context.now - PUSH_LIFETIME_MS) return null;
   const { kind, actorId, chatId, momentId, createdAt } = notification;
 
   const [recipient, storedPreferences, actors, textKey, unseen] = await Promise.all([

@@ -1,4 +1,11 @@
-import { ApiError, DISMISSAL_DURATION_MS, getEffectiveSparkState, type ApiResponse, type ParsedRequest, type Spark } from '@nearlight/common';
+import {
+  ApiError,
+  DISMISSAL_DURATION_MS,
+  getEffectiveSparkState,
+  type ApiResponse,
+  type ParsedRequest,
+  type Spark,
+} from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { openChat } from '../chat/openChat';
 import type { RequestContext } from '../core/context';
@@ -84,7 +91,9 @@ export async function declineSpark(context: RequestContext, { sparkId }: ParsedR
     const previousPair = (await transaction.get(pairReference)).data() ?? createEmptyPair(spark.fromId, spark.toId);
     const pair = applyDecline(previousPair, spark, now);
     const dismissalWrites = await Promise.all([
-      prepareDismissalChange(context, transaction, spark.toId, spark.fromId, { dismissedUntil: now + DISMISSAL_DURATION_MS }),
+      prepareDismissalChange(context, transaction, spark.toId, spark.fromId, {
+        dismissedUntil: now + DISMISSAL_DURATION_MS,
+      }),
       prepareCooldownDismissal(context, transaction, pair, spark),
     ]);
 

@@ -10,5 +10,5 @@ export const sparksFunctions: FunctionDefinition[] = [
   defineCallable('acceptSpark', { handle: acceptSpark }),
   defineCallable('declineSpark', { handle: declineSpark }),
   defineCallable('getSparkOpenings', { handle: getSparkOpenings }),
-  defineJob('expireSparks', { intervalMinutes: 60, run: expireSparks }),
+  defineJob('expireSparks', { intervalMinutes: 15, run: expireSparks }),
 ];
