@@ -151,3 +151,13 @@ test('the public page deletes an account', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Your account is deleted' })).toBeVisible();
   expect((await getUser(userId))?.status).toBe('deleted');
 });
+
+test('the public page says that an address has no account', async ({ page }) => {
+  await page.goto(`${WEBSITE_URL}/delete-account`);
+
+  await enterSignInCode(page, createEmailAddress());
+  await page.getByLabel('Type DELETE to confirm').fill('delete');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(page.getByRole('alert')).toContainText('This address has no Nearlight account');
+});

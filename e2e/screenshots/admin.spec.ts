@@ -2,7 +2,14 @@ import { LEGAL_DOCUMENT_NAMES, WEB_PAGE_PATHS } from '@nearlight/common';
 import { database } from '@nearlight/server/test/database';
 import { seedModerationQueue } from '@nearlight/server/test/moderationQueue';
 import { expect } from '../support/fixtures';
-import { createEmailAddress, enterSignInCode, signInAsModerator, signInToAdmin, test } from '../support/openAdmin';
+import {
+  createEmailAddress,
+  enterSignInCode,
+  getAccountId,
+  signInAsModerator,
+  signInToAdmin,
+  test,
+} from '../support/openAdmin';
 import { PHONES } from '../support/phones';
 import { capturePage } from '../support/screenshots';
 import { WEBSITE_URL } from '../support/website';
@@ -82,11 +89,17 @@ test('public pages', async ({ page }) => {
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
     await capturePage(page, `public-${WEB_PAGE_PATHS[name]}`);
   }
-  await enterSignInCode(page, createEmailAddress());
+  const email = createEmailAddress();
+  await enterSignInCode(page, email);
   await page.keyboard.press('Enter');
   await capturePage(page, 'public-delete-account-confirm');
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await page.keyboard.press('Enter');
+  await expect(page.getByText('This address has no Nearlight account')).toBeVisible();
+  await capturePage(page, 'public-delete-account-unknown');
+
+  await getAccountId(email);
+  await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByText('Your account is deleted')).toBeVisible();
   await capturePage(page, 'public-delete-account-done');
 

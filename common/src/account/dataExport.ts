@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { countSchema } from '../api/primitives';
+import { countSchema, timestampSchema } from '../api/primitives';
 
 // One or two collection/document pairs. Firestore reserves segments that start with two underscores.
 const DOCUMENT_PATH_PATTERN = /^(?!.*(?:^|\/)__)[\w-]+\/[\w-]+(?:\/[\w-]+\/[\w-]+)?$/;
@@ -8,6 +8,7 @@ export const exportCursorSchema = z.object({
   sectionIndex: countSchema,
   /** The last document of the previous page. */
   documentPath: z.string().max(500).regex(DOCUMENT_PATH_PATTERN),
+  createdAt: timestampSchema.nullable().default(null),
 });
 
 export type ExportCursor = z.infer<typeof exportCursorSchema>;

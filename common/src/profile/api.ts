@@ -35,7 +35,11 @@ export const profileEndpoints = {
   },
   /** Changes only the fields that it names. The first save needs a whole profile and acceptsTerms, and activates the account. */
   saveProfile: {
-    request: profileInputSchema.partial().extend({ acceptsTerms: z.boolean().optional() }),
+    request: profileInputSchema.partial().extend({
+      acceptsTerms: z.boolean().optional(),
+      /** Records that the Dating questions were shown, without changing their answers. */
+      wasAskedDatingQuestions: z.literal(true).optional(),
+    }),
     response: emptySchema,
   },
   /** Changes only the settings that it names. */

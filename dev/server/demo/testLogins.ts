@@ -15,16 +15,16 @@ const SHARED_PROFILE: Partial<Profile> = {
 
 export async function createTestUsers(): Promise<TestUsers> {
   return {
-    free: await createUser({ profile: { ...SHARED_PROFILE, displayName: 'Alex' } }),
+    free: await createUser({ profile: { ...SHARED_PROFILE, displayName: 'Alex', gender: 'man' } }),
     plus: await createUser({
       tier: 'plus',
-      profile: { ...SHARED_PROFILE, displayName: 'Robin' },
+      profile: { ...SHARED_PROFILE, displayName: 'Robin', gender: 'woman' },
       wallet: { ultraBalance: 1 },
     }),
     pro: await createUser({
       tier: 'pro',
       verified: true,
-      profile: { ...SHARED_PROFILE, displayName: 'Charlie' },
+      profile: { ...SHARED_PROFILE, displayName: 'Charlie', gender: 'nonBinary' },
       wallet: { ultraBalance: 5 },
     }),
   };

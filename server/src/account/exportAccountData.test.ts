@@ -27,10 +27,47 @@ it("holds the user's own text, but not another user's text or block", async () =
   expect(json).not.toContain(blocker.id);
 }, 60_000);
 
+it('holds no timestamp as a number', async () => {
+  const { user } = await createFilledAccount();
+
+  expect(JSON.stringify((await exportPage(user)).sections)).not.toMatch(/[:,[]\d{13,}[,}\]]/);
+}, 60_000);
+
 it('writes timestamps in ISO 8601', async () => {
   const { sections } = await exportPage(await createUser({ createdAt: Date.parse('2027-01-02T03:04:05Z') }));
 
   expect(sections.account).toMatchObject([{ createdAt: '2027-01-02T03:04:05.000Z' }]);
+});
+
+it('writes nested timestamps in ISO 8601', async () => {
+  const fallbackPlan = { tier: 'plus', tierExpiresAt: Date.parse('2027-03-01T00:00:00Z'), tierWillRenew: false };
+
+  const { sections } = await exportPage(await createUser({ tier: 'pro', fallbackPlan }));
+
+  expect(sections.account).toMatchObject([{ fallbackPlan: { tierExpiresAt: '2027-03-01T00:00:00.000Z' } }]);
+});
+
+it('holds the dating answers', async () => {
+  const answers = { gender: 'woman', datingGenders: ['man'] };
+
+  const { sections } = await exportPage(await createUser({ profile: { intentions: ['dating'], ...answers } }));
+
+  expect(sections.profile).toMatchObject([answers]);
+});
+
+it('lists messages oldest first across pages', async () => {
+  const { sender, chatId } = await createUsersWithChat();
+  const message = await sendText(sender, chatId);
+  for (const offsetMs of [3, 1, 2]) await copyMessage({ ...message, createdAt: message.createdAt + offsetMs }, 110);
+
+  const firstPage = await exportPage(sender);
+  const secondPage = await exportPage(sender, firstPage.nextCursor);
+
+  const times = [firstPage, secondPage].flatMap(({ sections }) =>
+    sections.sentMessages.map(({ createdAt }) => createdAt),
+  );
+  expect(times).toHaveLength(331);
+  expect(times).toEqual([...times].sort());
 });
 
 it('returns each message once across pages', async () => {
@@ -57,7 +94,7 @@ it("returns nothing of another user's chat that a cursor names", async () => {
 });
 
 it.each(['chats', 'chats/a/messages', 'chats/..', 'chats/__id__', ''])(
-  'refuses documentPath=%j',
+  'rejects documentPath=%j',
   async (documentPath) => {
     const response = exportPage(await createUser(), { sectionIndex: 0, documentPath });
 

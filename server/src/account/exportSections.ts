@@ -18,6 +18,8 @@ export interface ExportSection {
   name: string;
   getQuery: (database: Firestore, userId: string) => Query;
   isCollectionGroup?: boolean;
+  /** Sorts by createdAt instead of by document id, which needs a composite index. */
+  isChronological?: boolean;
   /** A record is exported only while the user in this field is available to the caller. */
   otherUserField?: string;
 }
@@ -52,8 +54,8 @@ export const EXPORT_SECTIONS: ExportSection[] = [
     'verificationState', 'suspensionReason', 'termsAcceptedAt', 'createdAt',
   ]),
   defineSection('profile', getProfiles, 'userId', [
-    'displayName', 'bio', 'interests', 'intentions', 'languages', 'colour', 'invisible', 'appearOffline',
-    'verifiedOnlySparks',
+    'displayName', 'bio', 'interests', 'intentions', 'languages', 'gender', 'datingGenders', 'colour', 'invisible',
+    'appearOffline', 'verifiedOnlySparks',
   ]),
   defineSection('preferences', (database, userId) => getPreferencesReference(database, userId).parent, null, [
     'locale', 'notifySparkReceived', 'notifySparkAccepted', 'notifyMessage', 'notifyMomentReply', 'notifyNearby',
@@ -71,6 +73,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('chats', getChatSummaries, null, ['chatId', 'otherUserId', 'updatedAt']),
   {
     name: 'sentMessages',
+    isChronological: true,
     isCollectionGroup: true,
     getQuery: (database, userId) =>
       database.collectionGroup('messages').where('senderId', '==', userId).select(...MESSAGE_FIELDS),

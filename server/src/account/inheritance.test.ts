@@ -3,6 +3,7 @@ import { createChat } from '../../test/chats';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { linkEmailAddress, requestDeletion } from '../../test/filledAccount';
+import { createPresence, getPulseFeed, HOME_CELL } from '../../test/presence';
 import { signInWithEmail } from '../../test/signIn';
 import { callSendSpark, createSpark } from '../../test/sparks';
 import { createUser, getWallet } from '../../test/users';
@@ -99,6 +100,16 @@ it('inherits the cooldown of a declined Spark', async () => {
   const newUser = await replaceAccount(user, 20 * MINUTE_MS);
 
   await expect(callSendSpark(newUser, otherUser)).rejects.toMatchObject({ reason: 'sparkCooldown' });
+});
+
+it('omits from Pulse a user toward whom it inherits a cooldown', async () => {
+  await callFunction('declineSpark', otherUser, { sparkId: await createSpark(user, otherUser) });
+  await createPresence(otherUser, HOME_CELL);
+  const newUser = await replaceAccount(user);
+
+  await callFunction('refreshPulse', newUser, { cell: HOME_CELL });
+
+  expect(await getPulseFeed(newUser.id)).toMatchObject({ cards: [] });
 });
 
 it('cannot repeat a Spark that was pending at the deletion', async () => {

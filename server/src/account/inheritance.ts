@@ -6,8 +6,9 @@ import type { ServerContext } from '../core/context';
 import { getBlockReference, getBlocks } from '../moderation/collections';
 import { readPages } from '../moderation/hiddenUserPages';
 import { prepareMutualHiding } from '../moderation/hiddenUsers';
-import { getPairReference, getPairs, getWallets } from '../sparks/collections';
-import { createPairWithCooldown, getSenderCooldown } from '../sparks/cooldowns';
+import { prepareDismissalChange } from '../pulse/dismissals';
+import { getPairReference, getPairs, getWallets, type Pair } from '../sparks/collections';
+import { createPairWithCooldown, getSenderCooldown, getSparkCooldownEnd } from '../sparks/cooldowns';
 import { getAccountDeletions, getUsers, type AccountDeletion, type SparkUsage } from './collections';
 
 /** Returns what the next account of the address inherits from documents that the deletion erases at once. */
@@ -37,24 +38,50 @@ export async function readInheritedSparkUsage(
   return (await transaction.get(getAccountDeletions(database).doc(formerUserId))).data()?.sparkUsage;
 }
 
-/** Replaces each pair of `fromId` with a pair of `toId` that holds only the cooldown of `fromId`, or deletes it. */
-function moveCooldowns({ database, now }: ServerContext, fromId: string, toId: string): Promise<void> {
-  return processEachDocument(getPairs(database).where('userIds', 'array-contains', fromId), ({ ref }) =>
-    database.runTransaction(async (transaction) => {
-      const pair = (await transaction.get(ref)).data();
-      const otherId = pair?.userIds.find((userId) => userId !== fromId);
-      if (pair === undefined || otherId === undefined) return;
-      const cooldown = getSenderCooldown(pair, fromId, now);
-      transaction.delete(ref);
-      if (cooldown === null) return;
-      transaction.set(getPairReference(database, toId, otherId), createPairWithCooldown(toId, otherId, cooldown));
+function queryPairs({ database }: ServerContext, userId: string) {
+  return getPairs(database).where('userIds', 'array-contains', userId);
+}
+
+/** Returns the other user of the pair and the cooldown of `senderId` toward them, or null without a cooldown. */
+async function readCooldown(
+  { now }: ServerContext,
+  transaction: Transaction,
+  reference: DocumentReference<Pair>,
+  senderId: string,
+) {
+  const pair = (await transaction.get(reference)).data();
+  const recipientId = pair?.userIds.find((userId) => userId !== senderId);
+  const cooldown = pair && getSenderCooldown(pair, senderId, now);
+  return recipientId && cooldown ? { recipientId, cooldown } : null;
+}
+
+/** A deletion step: of the user's pairs, only the user's cooldowns remain. */
+export function reducePairsToCooldowns(context: ServerContext, userId: string): Promise<void> {
+  return processEachDocument(queryPairs(context, userId), ({ ref }) =>
+    context.database.runTransaction(async (transaction) => {
+      const remainder = await readCooldown(context, transaction, ref, userId);
+      if (remainder === null) transaction.delete(ref);
+      else transaction.set(ref, createPairWithCooldown(userId, remainder.recipientId, remainder.cooldown));
     }),
   );
 }
 
-/** A deletion step: of the user's pairs, only the cooldowns remain. */
-export function reducePairsToCooldowns(context: ServerContext, userId: string): Promise<void> {
-  return moveCooldowns(context, userId, userId);
+async function moveCooldowns(context: ServerContext, formerUserId: string, userId: string): Promise<void> {
+  const { database, now } = context;
+  // One at a time, because each transaction writes the dismissals of userId.
+  for (const { ref } of (await queryPairs(context, formerUserId).get()).docs) {
+    await database.runTransaction(async (transaction) => {
+      const remainder = await readCooldown(context, transaction, ref, formerUserId);
+      if (remainder === null) return;
+      const { recipientId, cooldown } = remainder;
+      const pair = createPairWithCooldown(userId, recipientId, cooldown);
+      const waitUntil = Math.min(getSparkCooldownEnd(pair, userId, now), Number.MAX_SAFE_INTEGER);
+      const omitFromPulse = await prepareDismissalChange(context, transaction, userId, recipientId, { waitUntil });
+      omitFromPulse();
+      transaction.set(getPairReference(database, userId, recipientId), pair);
+      transaction.delete(ref);
+    });
+  }
 }
 
 /** The block keeps its date and gets no name, so the blocker's list looks the same afterwards. */

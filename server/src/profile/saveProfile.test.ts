@@ -133,7 +133,7 @@ describe('dating answers', () => {
   it('sets wasAskedDatingQuestions when the questions are skipped', async () => {
     const user = await createUser({ profile: { intentions: ['dating'], wasAskedDatingQuestions: false } });
 
-    await callFunction('saveProfile', user, { gender: null, datingGenders: [] });
+    await callFunction('saveProfile', user, { wasAskedDatingQuestions: true });
 
     expect(await getProfile(user.id)).toMatchObject({ gender: null, wasAskedDatingQuestions: true });
   });

@@ -22,17 +22,18 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'Was wir speichern',
         bullets: [
-          'Dein Konto: Geburtsdatum, Zeitzone, Einstellungen, die öffentlichen Schlüssel deiner Passkeys und ein Push-Token, wenn du Mitteilungen erlaubst.',
-          'Einen Hashwert deiner E-Mail-Adresse, gebildet mit einem geheimen Schlüssel: einen Fingerabdruck, an dem wir dich bei der Anmeldung erkennen. Die Adresse selbst dient nur dem Versand des Codes und wird nicht gespeichert.',
+          'Dein Konto: Geburtsdatum, Zeitzone, Einstellungen, die öffentlichen Schlüssel deiner Passkeys und ein Push-Token, wenn du Mitteilungen erlaubst. Nennt uns dein App-Store deine Altersspanne, speichern wir sie nur, wenn sie unter 18 liegt.',
+          'Einen Hashwert deiner E-Mail-Adresse, gebildet mit einem geheimen Schlüssel: einen Fingerabdruck, an dem wir dich bei der Anmeldung erkennen. Ein zweiter steht für das Postfach und ist für Varianten wie name+zusatz@ gleich. Die Adresse selbst dient nur dem Versand des Codes und wird nicht gespeichert.',
           'Dein Profil, Moments, Antworten, Sparks, deine Auswahl in Split, Chats, Bilder, Sprachnachrichten, Mitteilungen, Blockierungen und Meldungen.',
+          'Wenn du Dating wählst: dein Geschlecht und wen du daten möchtest, sofern du es angibst. Wir nutzen beides nur, um zu entscheiden, wer Dating in deinem Profil sieht und bei wem du es siehst. Beides wird gelöscht, wenn du Dating abwählst.',
           'Deine Käufe, wie der Store sie meldet. Zahlungsdaten sehen wir nie. Ein Abo, das du in einem neuen Konto wiederherstellst, behält den Verweis des Stores auf das alte.',
-          'Zähler gegen Missbrauch, verknüpft mit deinem Konto oder einem Hashwert deiner E-Mail- oder IP-Adresse, höchstens etwa einen Tag lang.',
+          'Zähler gegen Missbrauch, verknüpft mit deinem Konto oder einem Hashwert deiner E-Mail- oder IP-Adresse, höchstens eine Woche lang.',
         ],
       },
       {
         heading: 'Was andere sehen',
         paragraphs: [
-          'Mitglieder sehen Name, Alter, Profiltext, Interessen, Absichten, Sprachen, Profilfarbe, Verifizierung und ob du online bist. Dein Geburtsdatum, deine E-Mail-Adresse und deine Auswahl in Split sehen sie nie. Die Übereinstimmung wird auf dem Handy berechnet und nie gespeichert.',
+          'Mitglieder sehen Name, Alter, Profiltext, Interessen, Absichten, Geschlecht (falls angegeben), Sprachen, Profilfarbe, Verifizierung und ob du online bist. Dein Geburtsdatum, deine E-Mail-Adresse und deine Auswahl in Split sehen sie nie. Wen du daten möchtest, sehen weder Mitglieder noch die Moderation. Die Übereinstimmung wird auf dem Handy berechnet und nie gespeichert.',
           'Inhalte werden automatisch geprüft. Die Moderation sieht, was aufgefallen ist oder gemeldet wurde, bei einer Meldung aus einem Chat auch dessen letzte 20 Nachrichten. Chats sind bei Übertragung und Speicherung verschlüsselt, aber nicht Ende-zu-Ende.',
         ],
       },
@@ -52,7 +53,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'Wenn du dein Konto löschst',
         paragraphs: [
-          'Du verschwindest sofort für alle, und deine Daten werden binnen 30 Tagen gelöscht. Bis dahin behalten wir nur deine beendeten Chats, Inhalte und Vorgänge in der Moderation und den Vermerk, dass das Konto gelöscht wird. Hat dich jemand blockiert, bleibt in der Liste dieser Person ein Eintrag mit einer Zufallsnummer und ohne deinen Namen, damit sie nicht erfährt, dass du gegangen bist. In den Wiederherstellungskopien unserer Datenbank können gelöschte Daten bis zu 7 Tage verbleiben.',
+          'Du verschwindest sofort für alle, und deine Daten werden binnen 30 Tagen gelöscht. Bis dahin behalten wir nur deine beendeten Chats, Inhalte und Vorgänge in der Moderation, den Vermerk, dass das Konto gelöscht wird, und was ein neues Konto mit deiner Adresse übernehmen würde: Blockierungen und aufgelöste Matches anderer Mitglieder, deine Wartezeiten vor einem weiteren Spark und die an diesem Tag verbrauchten Sparks. Hat dich jemand blockiert, bleibt in der Liste dieser Person ein Eintrag mit einer Zufallsnummer und ohne deinen Namen, damit sie nicht erfährt, dass du gegangen bist. In den Wiederherstellungskopien unserer Datenbank können gelöschte Daten bis zu 7 Tage verbleiben.',
           'Der Hashwert deiner E-Mail-Adresse überdauert das Konto, damit sich niemand durch Löschen einer Meldung oder Sperre entzieht. Wir behalten ihn:',
         ],
         bullets: [
@@ -65,7 +66,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
         heading: 'Wer sie verarbeitet und warum',
         paragraphs: [
           'Google (Firebase) betreibt unsere Server, ein E-Mail-Anbieter stellt deine Codes zu. Apple und Google wickeln Käufe und Mitteilungen ab. Eine Mitteilung enthält nie einen Standort, eine Übereinstimmung oder den Text einer Nachricht.',
-          'Wir verarbeiten deine Daten, um den Dienst zu erbringen, für den du dich angemeldet hast, und aus unserem berechtigten Interesse an der Sicherheit der Mitglieder. Standort, Mitteilungen und Verifizierung brauchen deine Einwilligung, die du jederzeit widerrufen kannst.',
+          'Wir verarbeiten deine Daten, um den Dienst zu erbringen, für den du dich angemeldet hast, und aus unserem berechtigten Interesse an der Sicherheit der Mitglieder. Standort, Mitteilungen, Verifizierung und die Dating-Angaben brauchen deine Einwilligung, die du jederzeit widerrufen kannst.',
         ],
       },
       {

@@ -19,17 +19,18 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'What we store',
         bullets: [
-          'Your account: birth date, time zone, settings, the public keys of your passkeys, and a push token if you allow notifications.',
-          'A keyed hash of your e-mail address, which is a fingerprint that recognises you at sign-in. The address itself is used to send your code and is not stored.',
+          'Your account: birth date, time zone, settings, the public keys of your passkeys, and a push token if you allow notifications. If your app store tells us your age range, we keep it only when it is under 18.',
+          'A keyed hash of your e-mail address, which is a fingerprint that recognises you at sign-in, and one of its mailbox, which is the same for variants such as name+tag@. The address itself is used to send your code and is not stored.',
           'Your profile, Moments, replies, Sparks, Split picks, chats, images, voice messages, notifications, blocks and reports.',
+          'If you choose Dating: your gender and whom you would date, if you tell us. We use them only to decide who sees Dating on your profile, and whose you see. Both are erased when you switch Dating off.',
           'Your purchases, as the store reports them. We never see payment details. A subscription that you restore to a new account keeps the store’s reference to the old one.',
-          'Counters against abuse, tied to your account or to a keyed hash of your e-mail or IP address, for about a day at most.',
+          'Counters against abuse, tied to your account or to a keyed hash of your e-mail or IP address, for a week at most.',
         ],
       },
       {
         heading: 'What others see',
         paragraphs: [
-          'Members see your name, age, bio, interests, intentions, languages, profile colour, verified badge, and whether you are online. They never see your birth date, e-mail address or Split picks. Match scores are worked out on the phone and never stored.',
+          'Members see your name, age, bio, interests, intentions, gender if you give it, languages, profile colour, verified badge, and whether you are online. They never see your birth date, e-mail address, Split picks or whom you would date. Moderators do not see whom you would date either. Match scores are worked out on the phone and never stored.',
           'Content is checked automatically. Moderators see what was flagged or reported, including the last 20 messages of a chat when a member is reported from it. Chats are encrypted in transit and in storage, but not end to end.',
         ],
       },
@@ -49,7 +50,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'When you delete your account',
         paragraphs: [
-          'You disappear for everyone at once, and your data is erased within 30 days. Until then we hold only your ended chats, content and records in moderation, and the record that the account is being deleted. If someone has blocked you, their list keeps an entry with a random number and without your name, so that it does not show that you left. Erased data can remain in our database’s recovery copies for up to 7 days.',
+          'You disappear for everyone at once, and your data is erased within 30 days. Until then we hold only your ended chats, content and records in moderation, the record that the account is being deleted, and what a new account with your address would inherit: other members’ blocks and unmatches, your waits before another Spark, and the day’s used Sparks. If someone has blocked you, their list keeps an entry with a random number and without your name, so that it does not show that you left. Erased data can remain in our database’s recovery copies for up to 7 days.',
           'The keyed hash of your e-mail address outlives the account, so that deleting it is no escape from a report or a ban. We keep it:',
         ],
         bullets: [
@@ -62,7 +63,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
         heading: 'Who processes it, and why',
         paragraphs: [
           'Google (Firebase) hosts our servers, and a mail provider delivers your codes. Apple and Google handle purchases and notifications. A notification never contains a location, a score or the text of a message.',
-          'We process your data to provide the service that you signed up for, and in our legitimate interest in keeping members safe. Location, notifications and verification need your consent, which you can withdraw at any time.',
+          'We process your data to provide the service that you signed up for, and in our legitimate interest in keeping members safe. Location, notifications, verification and the Dating answers need your consent, which you can withdraw at any time.',
         ],
       },
       {
