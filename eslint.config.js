@@ -28,7 +28,7 @@ function createImportBoundary(workspace) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'client/ios/', 'client/android/', 'test-results/', 'screenshots/']),
+  globalIgnores(['**/dist/', '**/.expo/', '{client,dev}/{ios,android}/', 'test-results/', 'screenshots/']),
   expoConfig,
   {
     rules: {

@@ -1,11 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 const APP_ID = 'app.nearlight';
+/** Both stores reject an upload whose build number they have seen, so each upload raises it. */
+const BUILD_NUMBER = 3;
 // The tokens heroTop and heroCore. Expo loads this file without a bundler, so it cannot import them.
 const HERO_COLOR = '#241A40';
 const PRIMARY_COLOR = '#7D5BA6';
-// Resolves from client/ and from any sibling project that extends this config.
+// These resolve from client/ and from any sibling project that extends this config.
 const ASSET_DIRECTORY = '../client/assets';
+const PLUGIN_DIRECTORY = '../client/plugins';
 
 const PERMISSION_TEXTS = {
   en: {
@@ -15,6 +19,7 @@ const PERMISSION_TEXTS = {
       'The camera takes the selfie that verifies you are real. It is checked once and then deleted.',
     NSMicrophoneUsageDescription: 'The microphone records the voice messages that you send in a chat.',
     NSPhotoLibraryUsageDescription: 'Choose an image to send in a chat. Its location data is removed first.',
+    NSFaceIDUsageDescription: 'Face ID confirms that it’s you when you sign in with a passkey.',
     NSMotionUsageDescription: 'Nearlight does not read your motion or fitness data, and never asks for it.',
   },
   de: {
@@ -24,35 +29,35 @@ const PERMISSION_TEXTS = {
       'Die Kamera nimmt das Selfie auf, das zeigt, dass du echt bist. Es wird einmal geprüft und dann gelöscht.',
     NSMicrophoneUsageDescription: 'Das Mikrofon nimmt die Sprachnachrichten auf, die du im Chat sendest.',
     NSPhotoLibraryUsageDescription: 'Wähle ein Bild für den Chat. Standortdaten werden vorher entfernt.',
+    NSFaceIDUsageDescription: 'Face ID bestätigt, dass du es bist, wenn du dich mit einem Passkey anmeldest.',
     NSMotionUsageDescription: 'Nearlight liest deine Bewegungs- und Fitnessdaten nicht und fragt nie danach.',
   },
 };
 
-const passkeyDomain = process.env.EXPO_PUBLIC_PASSKEY_DOMAIN;
 const cameraPermission = PERMISSION_TEXTS.en.NSCameraUsageDescription;
 const microphonePermission = PERMISSION_TEXTS.en.NSMicrophoneUsageDescription;
 
-const config: ExpoConfig = {
+/** What the release and the development build share. */
+export const baseConfig: ExpoConfig = {
   name: 'Nearlight',
   slug: 'nearlight',
   scheme: 'nearlight',
-  version: '1.1.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: PRIMARY_COLOR,
   icon: `${ASSET_DIRECTORY}/icon.png`,
   locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
   ios: {
     bundleIdentifier: APP_ID,
-    associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
+    buildNumber: String(BUILD_NUMBER),
+    entitlements: { 'com.apple.developer.declared-age-range': true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    // Google Play refuses an upload whose versionCode it has seen, so each release raises it.
-    versionCode: 2,
-    // FCM issues no push token without it.
-    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    versionCode: BUILD_NUMBER,
     // Saved chats and profiles stay out of cloud backups.
     allowBackup: false,
     adaptiveIcon: {
@@ -61,6 +66,8 @@ const config: ExpoConfig = {
       monochromeImage: `${ASSET_DIRECTORY}/adaptive-icon-monochrome.png`,
     },
     blockedPermissions: [
+      // expo-location declares it. A grid cell needs only the approximate position.
+      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -78,7 +85,8 @@ const config: ExpoConfig = {
       { image: `${ASSET_DIRECTORY}/splash-icon.png`, imageWidth: 200, backgroundColor: HERO_COLOR },
     ],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // react-native-passkeys uses LocalAuthentication, and has no plugin of its own for the purpose text.
+    ['expo-secure-store', { faceIDPermission: PERMISSION_TEXTS.en.NSFaceIDUsageDescription }],
     [
       'expo-location',
       {
@@ -96,7 +104,20 @@ const config: ExpoConfig = {
     ],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false, enableBackgroundRecording: false }],
     ['expo-notifications', { icon: `${ASSET_DIRECTORY}/notification-icon.png`, color: PRIMARY_COLOR }],
+    `${PLUGIN_DIRECTORY}/withAndroidTheme`,
   ],
 };
 
-export default config;
+const releaseConfig: ExpoConfig = {
+  ...baseConfig,
+  ios: { ...baseConfig.ios, associatedDomains: [`webcredentials:${process.env.EXPO_PUBLIC_PASSKEY_DOMAIN}`] },
+  // FCM issues no push token without it.
+  android: { ...baseConfig.android, googleServicesFile: './google-services.json' },
+  plugins: [
+    ...(baseConfig.plugins ?? []),
+    `${PLUGIN_DIRECTORY}/withoutDevClient`,
+    `${PLUGIN_DIRECTORY}/withReleaseCheck`,
+  ],
+};
+
+export default releaseConfig;

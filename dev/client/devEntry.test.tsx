@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 // It connects to Metro's development server.
 jest.mock('@expo/metro-runtime', () => ({}));
 
-it('boots the dev entry without the native modules that Expo Go lacks', async () => {
+it('boots the dev entry without the optional native modules', async () => {
   renderEntry(() => jest.requireActual('../index'));
   await screen.findByRole('button', { name: 'Continue with e-mail' });
 

@@ -6,7 +6,7 @@ import { useDevSettings } from './devSettings';
 export function createSelectedPasskeyClient(fakeClient: PasskeyClient): PasskeyClient {
   async function getClient(): Promise<PasskeyClient> {
     if (useDevSettings.getState().passkeyMode !== 'device') return fakeClient;
-    // Imported on use, because Expo Go lacks its native module.
+    // Imported on use, because a browser lacks its native module.
     return createDevicePasskeyClient(await import('react-native-passkeys'));
   }
 

@@ -11,7 +11,7 @@ import { registerCleanup, ROOT_DIRECTORY, runScript, startProcess, waitForExit }
 
 function printInstructions(isLan: boolean): void {
   const phoneText = isLan
-    ? 'scan the QR code with Expo Go. The emulators and test logins are open to this network.'
+    ? 'scan the QR code to open the development build (docs/phones.md). The emulators and test logins are open to this network.'
     : 'restart with `npm run dev -- --lan`';
   console.log(`
 Nearlight is running. Ctrl-C stops everything.
@@ -52,10 +52,14 @@ runScript(async () => {
     // Metro reads the keyboard.
     { stdio: ['ignore', 'inherit', 'inherit'], env: { ...process.env, VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' } },
   );
-  const metro = startProcess('expo', ['start', `--port=${PORTS.metro}`, isLan ? '--lan' : '--localhost'], {
-    cwd: path.join(ROOT_DIRECTORY, 'dev'),
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
-  });
+  const metro = startProcess(
+    'expo',
+    ['start', '--dev-client', `--port=${PORTS.metro}`, isLan ? '--lan' : '--localhost'],
+    {
+      cwd: path.join(ROOT_DIRECTORY, 'dev'),
+      env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+    },
+  );
   void waitForPort(PORTS.metro).then(() => printInstructions(isLan));
 
   return Promise.race([emulators, admin, metro].map(waitForExit));
