@@ -55,6 +55,8 @@ export const verificationSchema = z.object({
   pendingSince: timestampSchema.nullable(),
   /** The result of the most recent check, if it failed. */
   failure: verificationFailureSchema.nullable(),
+  /** True once a depth scan has failed the check. Every later challenge then uses the selfie alone. */
+  hasDepthCheckFailed: z.boolean().default(false),
   retryTimes: z.array(timestampSchema),
 });
 

@@ -32,11 +32,11 @@ describe('checkFace', () => {
     expect(await checkFrame(frame)).toBeNull();
   });
 
-  it('refuses a frame without a face', async () => {
+  it('rejects a frame without a face', async () => {
     expect(await checkFrame(await readFaceFixture('noFace'))).toBe('noFace');
   });
 
-  it('refuses two faces', async () => {
+  it('rejects two faces', async () => {
     const input = await readFaceFixture('frontal');
     const frame = await transformFrontalFace((image) =>
       image.extend({ right: 480 }).composite([{ input, left: 480, top: 0 }]),
@@ -45,31 +45,31 @@ describe('checkFace', () => {
     expect(await checkFrame(frame)).toBe('multipleFaces');
   });
 
-  it('refuses a blurred face', async () => {
+  it('rejects a blurred face', async () => {
     expect(await checkFrame(await transformFrontalFace((image) => image.blur(6)))).toBe('blurred');
   });
 
-  it('refuses a small face', async () => {
+  it('rejects a small face', async () => {
     expect(await checkFrame(await transformFrontalFace((image) => image.extend(500)))).toBe('faceTooSmall');
   });
 
-  it('refuses a face in the dark', async () => {
+  it('rejects a face in the dark', async () => {
     expect(await checkFrame(await transformFrontalFace((image) => image.linear(0.1, 0)))).toBe('tooDark');
   });
 
-  it('refuses one still photo in every frame', async () => {
+  it('rejects one still photo in every frame', async () => {
     const bytes = await readFaceFixture('frontal');
 
     expect(await checkFace({ frames: POSES.map((pose) => ({ bytes, pose })), depthGrid: null })).toBe('wrongPose');
   });
 
-  it.each(['left', 'right'])('refuses a tilted flat photo as a turn to the %s', async (pose) => {
+  it.each(['left', 'right'])('rejects a tilted flat photo as a turn to the %s', async (pose) => {
     const frame = await transformFrontalFace((image) => image.affine([0.7, 0, 0.2, 1]));
 
     expect(await checkFrame(frame, pose)).toBe('wrongPose');
   });
 
-  it('refuses a turn in the opposite direction', async () => {
+  it('rejects a turn in the opposite direction', async () => {
     expect(await checkFrame(await createPoseFrame('left'), 'right')).toBe('wrongPose');
   });
 
@@ -79,7 +79,7 @@ describe('checkFace', () => {
     ).toBeNull();
   });
 
-  it('refuses passing frames with a flat depth grid', async () => {
+  it('rejects passing frames with a flat depth grid', async () => {
     const capture = { frames: await createPassingFrames(), depthGrid: createDepthGrid(() => 0) };
 
     expect(await checkFace(capture)).toBe('noDepthRelief');

@@ -8,7 +8,15 @@ export function getVerifications(database: Firestore) {
 }
 
 export function createInitialVerification(userId: string): Verification {
-  return { userId, challenge: null, submittedChallengeId: null, pendingSince: null, failure: null, retryTimes: [] };
+  return {
+    userId,
+    challenge: null,
+    submittedChallengeId: null,
+    pendingSince: null,
+    failure: null,
+    hasDepthCheckFailed: false,
+    retryTimes: [],
+  };
 }
 
 export async function readVerification(

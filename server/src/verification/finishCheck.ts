@@ -18,7 +18,8 @@ export function finishCheck(
 
     const isRefunded = (retryTime: number) => failure === 'interrupted' && retryTime === stored.pendingSince;
     const retryTimes = stored.retryTimes.filter((retryTime) => !isRefunded(retryTime));
-    const finished = { ...stored, pendingSince: null, failure, retryTimes };
+    const hasDepthCheckFailed = stored.hasDepthCheckFailed || failure === 'noDepthRelief';
+    const finished = { ...stored, pendingSince: null, failure, hasDepthCheckFailed, retryTimes };
     transaction.set(reference, finished);
     transaction.update(getUsers(database).doc(pending.userId), {
       verified: failure === null,

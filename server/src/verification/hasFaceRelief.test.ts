@@ -18,11 +18,11 @@ describe('hasFaceRelief', () => {
     ['a small print in front of a wall', (x, y) => (Math.abs(x) < 30 && Math.abs(y) < 30 ? 0 : null)],
     ['a bent print', (x) => -(x ** 2) / 120],
     ['a print that is bent diagonally', (x, y) => -((x + y) ** 2) / 240],
-  ])('refuses %s', (_, surface) => {
+  ])('rejects %s', (_, surface) => {
     expect(hasFaceRelief(createDepthGrid(surface))).toBe(false);
   });
 
-  it('refuses a grid without measurements', () => {
+  it('rejects a grid without measurements', () => {
     expect(hasFaceRelief(Array(DEPTH_GRID_SIZE ** 2).fill(0))).toBe(false);
   });
 });

@@ -33,13 +33,13 @@ describe('startVerification', () => {
     expect(sequences.size).toBe(1);
   });
 
-  it('refuses a verified user', async () => {
+  it('rejects a verified user', async () => {
     await expect(startChallenge(await createUser({ verified: true }))).rejects.toMatchObject({
       reason: 'alreadyVerified',
     });
   });
 
-  it('refuses while a check is pending', async () => {
+  it('rejects while a check is pending', async () => {
     const user = await createUser({ verificationState: 'pending' });
 
     await expect(startChallenge(user)).rejects.toMatchObject({ reason: 'verificationPending' });
@@ -56,7 +56,7 @@ describe('startVerification', () => {
       });
     });
 
-    it('refuses a sixth and says when the next is possible', async () => {
+    it('rejects a sixth and says when the next is possible', async () => {
       await expect(startChallenge(user, { now: firstRetryTime + 20 * HOUR_MS })).rejects.toMatchObject({
         reason: 'verificationRetriesUsed',
         details: { limit: 5, retryAfterMs: 4 * HOUR_MS },

@@ -47,7 +47,7 @@ function assertCanStart(user: User, { retryTimes }: Verification, now: number): 
 
 export function startVerification(
   context: RequestContext,
-  { method }: ParsedRequest<'startVerification'>,
+  request: ParsedRequest<'startVerification'>,
 ): Promise<ApiResponse<'startVerification'>> {
   const { database, userId, now } = context;
   return database.runTransaction(async (transaction) => {
@@ -62,6 +62,8 @@ export function startVerification(
 
     // An unsubmitted challenge passes its poses on, so that restarting cannot select a prepared sequence.
     const poses = verification.challenge?.poses ?? createRandomPoses();
+    // A sensor that reads this face badly must not use up every retry.
+    const method = verification.hasDepthCheckFailed ? 'selfie' : request.method;
     const challenge = { id, method, poses, expiresAt: now + CHALLENGE_LIFETIME_MS };
     transaction.set(getVerifications(database).doc(userId), { ...verification, challenge });
     return { challenge };

@@ -21,10 +21,10 @@ function submitWithCheck(request, checkFace, options = {}) {
 
 /** Starts a submission, and resolves once its check is running. */
 async function startPausedCheck(request) {
-  let finishCheck, reportStart;
-  const hasStarted = new Promise((resolve) => (reportStart = resolve));
+  let finishCheck, signalStart;
+  const hasStarted = new Promise((resolve) => (signalStart = resolve));
   const response = submitWithCheck(request, () => {
-    reportStart();
+    signalStart();
     return new Promise((resolve) => (finishCheck = resolve));
   });
   await hasStarted;
@@ -76,6 +76,16 @@ describe('submitVerification', () => {
     expect((await callFunction('submitVerification', user, request)).verification.failure).toBe('noDepthRelief');
   });
 
+  it('uses the selfie alone for every check after one failed depth check', async () => {
+    const depthRequest = { ...(await prepareSubmission(user, 'depth')), depthGrid: createDepthGrid(() => 0) };
+    await submitWithCheck(depthRequest, async () => 'noDepthRelief');
+    await submitWithCheck(await prepareSubmission(user, 'depth'), failCheck);
+
+    const { challenge } = await callFunction('startVerification', user, { method: 'depth' });
+
+    expect(challenge.method).toBe('selfie');
+  });
+
   it('requires a depth grid for a depth challenge', async () => {
     await expect(submitWithCheck(await prepareSubmission(user, 'depth'), passCheck)).rejects.toMatchObject({
       reason: 'invalidRequest',
@@ -115,14 +125,14 @@ describe('submitVerification', () => {
     expect(verification.failure).toBe('blurred');
   });
 
-  it('refuses a challenge that a newer one replaced', async () => {
+  it('rejects a challenge that a newer one replaced', async () => {
     const request = await prepareSubmission(user);
     await callFunction('startVerification', user, { method: 'selfie' });
 
     await expect(submitWithCheck(request, passCheck)).rejects.toMatchObject({ reason: 'challengeExpired' });
   });
 
-  it('refuses an expired challenge', async () => {
+  it('rejects an expired challenge', async () => {
     const request = await prepareSubmission(user);
 
     await expect(
@@ -132,7 +142,7 @@ describe('submitVerification', () => {
     });
   });
 
-  it("refuses another user's challenge", async () => {
+  it("rejects another user's challenge", async () => {
     const request = await prepareSubmission(await createUser());
 
     await expect(submitWithCheck(request, passCheck)).rejects.toMatchObject({ reason: 'challengeExpired' });

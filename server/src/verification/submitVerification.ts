@@ -41,7 +41,7 @@ function beginCheck(
 
     const recentRetryTimes = getRecentRetryTimes(stored.retryTimes, now);
     const verification = {
-      userId,
+      ...stored,
       challenge: null,
       submittedChallengeId: challengeId,
       pendingSince: now,
@@ -79,7 +79,7 @@ export async function submitVerification(
   if (challenge === null) return { verification };
 
   const failure = await runCheck(context, challenge, request);
-  // The frames go before the result is stored, so that a visible result implies that they are gone.
+  // The frames are deleted before the result is stored, so that a visible result implies their deletion.
   await purgeUnusedUploads(context, context.userId, 'verification');
   return { verification: await finishCheck(context, verification, failure) };
 }

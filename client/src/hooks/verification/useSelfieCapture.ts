@@ -35,8 +35,8 @@ export function useSelfieCapture(onSubmitted: () => void) {
     return discardCapture;
   }, []);
 
-  const reportCameraReady = useCallback(() => setIsCameraReady(true), [setIsCameraReady]);
-  const reportCameraError = useCallback(
+  const handleCameraReady = useCallback(() => setIsCameraReady(true), [setIsCameraReady]);
+  const handleCameraError = useCallback(
     (error: unknown) => {
       logError('The camera failed.', error);
       setProblem({ kind: 'cameraFailed' });
@@ -54,7 +54,8 @@ export function useSelfieCapture(onSubmitted: () => void) {
     if (previewRef.current === null) return;
     addFrame(await previewRef.current.captureFrame());
     playHaptic('impact');
-    const isComplete = methodRef.current === 'selfie' && selectCurrentPose(useVerificationStore.getState()) === null;
+    const isComplete =
+      capture?.challenge.method === 'selfie' && selectCurrentPose(useVerificationStore.getState()) === null;
     if (isComplete && submitCapture(null)) onSubmitted();
   }
 
@@ -68,7 +69,7 @@ export function useSelfieCapture(onSubmitted: () => void) {
     }
   }
 
-  const shutter = useAction(() => (pose === null ? scanDepth() : captureFrame()).catch(reportCameraError));
-  const previewProps = { ref: previewRef, onReady: reportCameraReady, onError: reportCameraError };
+  const shutter = useAction(() => (pose === null ? scanDepth() : captureFrame()).catch(handleCameraError));
+  const previewProps = { ref: previewRef, onReady: handleCameraReady, onError: handleCameraError };
   return { capture, pose, problem, isCameraReady, shutter, previewProps, restartCapture };
 }

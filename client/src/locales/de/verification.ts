@@ -76,7 +76,7 @@ export const verification: typeof english = {
     wrongPose: { title: 'Die Drehungen passten nicht', message: 'Folge dem Pfeil und dreh den Kopf, nicht das Handy.' },
     noDepthRelief: {
       title: 'Der 3D-Scan fand kein Gesicht',
-      message: 'Halte das Handy etwa 30 cm entfernt und schau gerade hinein.',
+      message: 'Beim nächsten Versuch reicht das Selfie, ohne Scan.',
     },
     interrupted: { title: 'Die Prüfung brach ab', message: 'Das lag nicht an dir und kostet dich keinen Versuch.' },
   },

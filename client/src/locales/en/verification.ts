@@ -74,7 +74,7 @@ export const verification = {
     },
     noDepthRelief: {
       title: 'The 3D scan found no face',
-      message: 'Hold the phone about 30 cm away and look straight at it.',
+      message: 'Your next try needs only the selfie, without the scan.',
     },
     interrupted: { title: 'The check didn’t finish', message: 'That wasn’t your doing, and it didn’t use up a retry.' },
   },

@@ -59,6 +59,16 @@ it('adds a depth scan on a phone with a depth sensor', async () => {
   expect(await screen.findByRole('heading', { name: 'The 3D scan found no face' })).toBeOnTheScreen();
 });
 
+it('verifies by the selfie alone after a failed depth check', async () => {
+  await seedFailedVerification(user, { failure: 'noDepthRelief', hasDepthCheckFailed: true });
+  await openProfileTab(({ fakes }) => fakes.depthScanner.setState({ surface: 'plane' }));
+  await pressButton('Try verification again');
+
+  await takePictures();
+
+  expect(await screen.findByRole('heading', { name: 'You’re verified' })).toBeOnTheScreen();
+});
+
 it('continues with the selfie alone after the depth sensor fails', async () => {
   const depthScanner = { isAvailable: () => true, scanDepthGrid: () => Promise.reject(new Error('Sensor timeout.')) };
   const app = await renderApp({ user, services: { depthScanner } });

@@ -62,7 +62,7 @@ export async function sendSubmission(): Promise<void> {
     }
     const request = { challengeId: challenge.id, frameKeys, depthGrid };
     const { verification } = await callApi('submitVerification', request, { timeoutMs: CHECK_TIMEOUT_MS });
-    // Once the listener has reported this check, its document is at least as new as the response.
+    // Once the listener has delivered this check, its document is at least as new as the response.
     useVerificationStore.setState((state) =>
       state.submission?.challenge === challenge ? { verification, submission: null } : state,
     );
