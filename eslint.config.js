@@ -1,6 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
+const noImportCycle = require('./dev/eslint/noImportCycle');
 
 const WORKSPACES = ['common', 'server', 'client', 'admin', 'dev', 'e2e', 'bench'];
 
@@ -26,6 +27,27 @@ function createImportBoundary(workspace) {
     },
   };
 }
+
+/** From the top down. A directory of client/src imports only its own layer and those below it. */
+const CLIENT_LAYERS = [
+  ['root', 'areas'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['services'],
+  ['navigation'],
+  ['stores'],
+  ['core'],
+  ['locales', 'constants'],
+];
+
+const CLIENT_LAYER_ZONES = CLIENT_LAYERS.slice(1).map((directories, index) => ({
+  target: directories.map((directory) => `client/src/${directory}`),
+  from: CLIENT_LAYERS.slice(0, index + 1)
+    .flat()
+    .map((directory) => `client/src/${directory}`),
+  message: `Imports run one way: ${CLIENT_LAYERS.map(([directory]) => directory).join(', ')}.`,
+}));
 
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '{client,dev}/{ios,android}/', 'test-results/', 'screenshots/']),
@@ -55,6 +77,15 @@ module.exports = defineConfig([
     // Playwright's fixtures call a function named `use`, which is not the React hook.
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
+    files: ['client/src/**'],
+    ignores: ['**/*.test.*'],
+    plugins: { local: { rules: { 'no-import-cycle': noImportCycle } } },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: CLIENT_LAYER_ZONES }],
+      'local/no-import-cycle': 'error',
+    },
   },
   ...['common', 'server', 'client', 'admin'].map(createImportBoundary),
 ]);

@@ -8,7 +8,6 @@ const ESBUILD_TRANSFORMER = '<rootDir>/dev/jest/esbuildTransformer.js';
 const ESBUILD_LIBRARIES = [
   '@?firebase',
   '@react-navigation',
-  '@shopify',
   'react-native-(keyboard-controller|reanimated|screens|svg|worklets)',
   'standard-navigation',
 ].join('|');

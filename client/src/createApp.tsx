@@ -6,7 +6,7 @@ import { useEffect, type ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from './components/shared';
+import { TapShield, ToastHost } from './components/shared';
 import { useAppFonts } from './hooks/shared/useAppFonts';
 import { RootNavigator } from './root/RootNavigator';
 import { RecoveryScreen } from './screens/core/RecoveryScreen';
@@ -32,6 +32,7 @@ function App() {
           {isReady && <RootNavigator />}
         </ErrorBoundary>
         <ToastHost />
+        <TapShield />
       </KeyboardProvider>
     </SafeAreaProvider>
   );

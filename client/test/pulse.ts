@@ -3,7 +3,7 @@ import { createRandomPosition, offsetPosition } from '@nearlight/server/test/pos
 import { createNearbyUser, type NearbyUserOptions } from '@nearlight/server/test/presence';
 import { createUser } from '@nearlight/server/test/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { usePulseStore } from '../src/stores/pulse/pulseStore';
+import { pulseList } from '../src/services/pulse/pulseList';
 import { renderApp } from './renderApp';
 
 /** The viewer's position, new for each test. */
@@ -33,7 +33,9 @@ export function listCardNames(): string[] {
 }
 
 export function waitUntilLoaded() {
-  return waitFor(() => expect(usePulseStore.getState().isSearchLoaded).toBe(true));
+  return waitFor(() =>
+    expect(pulseList.useStore.getState()).toMatchObject({ query: expect.anything(), isRefreshing: false, error: null }),
+  );
 }
 
 export function pullToRefresh() {

@@ -19,3 +19,10 @@ export async function typeText(label: string, text: string): Promise<void> {
 export function waitForRoute(name: string): Promise<void> {
   return waitFor(() => expect(navigationRef.isReady() && navigationRef.getCurrentRoute()?.name).toBe(name));
 }
+
+/** Jest lays nothing out, so a list renders only its first rows until it is given a size. */
+export function showAllRows(testId: string): void {
+  const list = screen.getByTestId(testId);
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 400, height: 100_000 } } });
+  fireEvent(list, 'contentSizeChange', 400, 100_000);
+}

@@ -1,8 +1,8 @@
 import { navigationRef } from '@nearlight/client/src/navigation/navigationRef';
 import { getServices, setServices } from '@nearlight/client/src/services/services';
+import { receivedSparkList } from '@nearlight/client/src/services/sparks/sparkLists';
 import { selectLanguage } from '@nearlight/client/src/stores/account/languageStore';
 import { setPurchaseProgress } from '@nearlight/client/src/stores/billing/purchaseStore';
-import { useSparksStore } from '@nearlight/client/src/stores/sparks/sparksStore';
 import { signInWithCustomToken } from 'firebase/auth';
 import { setFontScale } from './browserFontScale';
 import type { Fakes } from './createDevServices';
@@ -16,7 +16,7 @@ export function exposeAutomationHandle(fakes: Fakes): void {
   const overrides = {
     removeBilling: () => setServices({ ...getServices(), billing: null }),
     setPurchaseProgress,
-    setSparksState: useSparksStore.setState,
+    setReceivedSparksState: receivedSparkList.useStore.setState,
   };
   Object.assign(globalThis, {
     nearlight: { fakes, navigationRef, overrides, selectLanguage, setFontScale, signInWithToken },

@@ -234,9 +234,11 @@ test('inbox loading and error', async ({ openApp }) => {
   const app = await openApp({ user: await createViewer() });
   await app.navigate('Sparks');
   await expect(app.page.getByText('No Sparks waiting')).toBeVisible();
-  await app.page.evaluate(() => nearlight.overrides.setSparksState({ received: null }));
+  await app.page.evaluate(() => nearlight.overrides.setReceivedSparksState({ syncedAt: null }));
   await expect(app.page.getByRole('progressbar')).toBeVisible();
   await app.captureScreen('inbox-loading');
-  await app.page.evaluate(() => nearlight.overrides.setSparksState({ hasLoadError: true }));
-  await captureWhenVisible(app, 'We couldn’t load your Sparks.', 'inbox-error');
+  await app.page.evaluate(() =>
+    nearlight.overrides.setReceivedSparksState({ error: new Error('The listener failed.') }),
+  );
+  await captureWhenVisible(app, 'That didn’t load', 'inbox-error');
 });

@@ -2,7 +2,7 @@ import { combineSubscriptions } from '../core/subscriptions';
 import { Stack, Tab } from '../navigation/navigators';
 import { ChatsScreen } from '../screens/chat/ChatsScreen';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
-import { startChatListListeners } from '../services/chat/chatListListeners';
+import { chatList, unreadChatList } from '../services/chat/chatList';
 import { messageOutbox } from '../services/chat/messageOutbox';
 import { readOutbox } from '../services/chat/readOutbox';
 import type { Area } from './area';
@@ -12,6 +12,6 @@ export const chatArea: Area = {
   screens: {
     active: <Stack.Screen name="Conversation" component={ConversationScreen} getId={({ params }) => params.chatId} />,
   },
-  startListeners: (userId) =>
-    combineSubscriptions([startChatListListeners(userId), messageOutbox.start(), readOutbox.start()]),
+  startListeners: () =>
+    combineSubscriptions([chatList.start(), unreadChatList.start(), messageOutbox.start(), readOutbox.start()]),
 };

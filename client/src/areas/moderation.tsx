@@ -1,10 +1,8 @@
 import { SafetySheet } from '../components/moderation/SafetySheet';
-import { combineSubscriptions } from '../core/subscriptions';
 import { Stack } from '../navigation/navigators';
 import { BlockedListScreen } from '../screens/moderation/BlockedListScreen';
 import { EndedConversationsScreen } from '../screens/moderation/EndedConversationsScreen';
-import { blockOutbox } from '../services/moderation/blocking';
-import { startAvailabilityChecks } from '../services/moderation/startAvailabilityChecks';
+import { startBlocking } from '../services/moderation/blocking';
 import type { Area } from './area';
 
 export const moderationArea: Area = {
@@ -17,5 +15,5 @@ export const moderationArea: Area = {
     ),
   },
   overlay: <SafetySheet />,
-  startListeners: () => combineSubscriptions([blockOutbox.start(), startAvailabilityChecks()]),
+  startListeners: startBlocking,
 };

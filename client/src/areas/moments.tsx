@@ -3,8 +3,8 @@ import { Stack, Tab } from '../navigation/navigators';
 import { MomentsScreen } from '../screens/moments/MomentsScreen';
 import { OwnMomentScreen } from '../screens/moments/OwnMomentScreen';
 import { OwnMomentsScreen } from '../screens/moments/OwnMomentsScreen';
-import { startMomentRemoval } from '../services/moments/momentRemoval';
-import { refreshOwnMomentsOnReply } from '../services/moments/ownMoments';
+import { startMomentExpiry } from '../services/moments/momentRemoval';
+import { startOwnMomentUpdates } from '../services/moments/ownMoments';
 import type { Area } from './area';
 
 export const momentsArea: Area = {
@@ -17,5 +17,5 @@ export const momentsArea: Area = {
       </>
     ),
   },
-  startListeners: () => combineSubscriptions([startMomentRemoval(), refreshOwnMomentsOnReply()]),
+  startListeners: () => combineSubscriptions([startMomentExpiry(), startOwnMomentUpdates()]),
 };

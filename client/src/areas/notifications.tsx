@@ -3,7 +3,7 @@ import { PushPermissionSheet } from '../components/notifications/PushPermissionS
 import { Stack } from '../navigation/navigators';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
-import { startNotificationListener } from '../services/notifications/notificationListener';
+import { notificationList } from '../services/notifications/notificationList';
 import { updatePushRegistration } from '../services/notifications/pushRegistration';
 import type { Area } from './area';
 
@@ -22,8 +22,8 @@ export const notificationsArea: Area = {
       <PushPermissionSheet />
     </>
   ),
-  startListeners(userId) {
+  startListeners() {
     updatePushRegistration();
-    return startNotificationListener(userId);
+    return notificationList.start();
   },
 };

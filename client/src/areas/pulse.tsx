@@ -3,7 +3,7 @@ import { Tab } from '../navigation/navigators';
 import { PulseScreen } from '../screens/pulse/PulseScreen';
 import { startHeartbeat } from '../services/pulse/heartbeat';
 import { startLocationTracking } from '../services/pulse/locationTracking';
-import { startPulseFeedListener } from '../services/pulse/pulseFeed';
+import { startPulseFeedListener } from '../services/pulse/pulseList';
 import type { Area } from './area';
 
 export const pulseArea: Area = {

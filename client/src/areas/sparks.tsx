@@ -4,8 +4,9 @@ import { combineSubscriptions } from '../core/subscriptions';
 import { Stack } from '../navigation/navigators';
 import { ProfileDetailScreen } from '../screens/sparks/ProfileDetailScreen';
 import { SparksScreen } from '../screens/sparks/SparksScreen';
-import { startSparkListeners } from '../services/sparks/sparkListeners';
+import { receivedSparkList, sentSparkList } from '../services/sparks/sparkLists';
 import { sparkOutbox } from '../services/sparks/sparkOutbox';
+import { startSparkPresenter } from '../services/sparks/sparkPresenter';
 import type { Area } from './area';
 
 export const sparksArea: Area = {
@@ -23,5 +24,11 @@ export const sparksArea: Area = {
       <SparkBurst />
     </>
   ),
-  startListeners: (userId) => combineSubscriptions([startSparkListeners(userId), sparkOutbox.start()]),
+  startListeners: () =>
+    combineSubscriptions([
+      receivedSparkList.start(),
+      sentSparkList.start(),
+      startSparkPresenter(),
+      sparkOutbox.start(),
+    ]),
 };

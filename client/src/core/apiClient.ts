@@ -31,6 +31,8 @@ export interface RequestOptions {
   retryCount?: number;
   /** Receives the uploaded fraction of the request, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** Receives the time in the response's Date header. */
+  onServerTime?: (serverTime: number) => void;
 }
 
 function convertError(error: unknown): unknown {
@@ -73,6 +75,7 @@ export async function sendApiRequest<Name extends EndpointName>(
     timeoutMs = DEFAULT_TIMEOUT_MS,
     retryCount = DEFAULT_RETRY_COUNT,
     onProgress,
+    onServerTime,
   }: RequestOptions,
 ): Promise<ApiResponse<Name>> {
   try {
@@ -88,6 +91,7 @@ export async function sendApiRequest<Name extends EndpointName>(
         onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
       },
     );
+    if (response.headers.date) onServerTime?.(Date.parse(response.headers.date));
     return responseSchemas[name].response.parse(response.data.result);
   } catch (error) {
     throw convertError(error);

@@ -4,8 +4,9 @@ import { sendApiRequest, type RequestOptions } from './apiClient';
 import { hasErrorReason, NetworkError, SessionEndedError } from './apiErrors';
 import { useAuthStore } from './authStore';
 import { getBackend } from './backend';
+import { syncClock } from './clock';
 
-export type CallOptions = Partial<Omit<RequestOptions, 'idToken' | 'signal'>>;
+export type CallOptions = Partial<Omit<RequestOptions, 'idToken' | 'signal' | 'onServerTime'>>;
 
 async function getIdToken(userId: string | null, forceRefresh: boolean): Promise<string | null> {
   if (userId === null) return null;
@@ -33,7 +34,13 @@ export async function callApi<Name extends EndpointName>(
 
   async function sendRequest(forceTokenRefresh: boolean) {
     const idToken = await getIdToken(userId, forceTokenRefresh);
-    return sendApiRequest(getBackend().config.functionsUrl, name, request, { ...options, requestId, idToken, signal });
+    return sendApiRequest(getBackend().config.functionsUrl, name, request, {
+      ...options,
+      requestId,
+      idToken,
+      signal,
+      onServerTime: syncClock,
+    });
   }
 
   try {

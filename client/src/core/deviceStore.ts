@@ -1,7 +1,11 @@
+import { SECOND_MS } from '@nearlight/common';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import type { Unsubscribe } from './subscriptions';
+import { startInterval, type Unsubscribe } from './subscriptions';
+
+/** Leaves time for the request, so that a change shows within a minute. */
+export const POLL_INTERVAL_MS = 45 * SECOND_MS;
 
 interface DeviceState {
   hasNetwork: boolean;
@@ -44,4 +48,12 @@ export function subscribeToResume(listener: () => void): Unsubscribe {
     const hasRegained = (field: keyof DeviceState) => state[field] && !previousState[field];
     if (hasRegained('isForeground') || hasRegained('hasNetwork') || hasRegained('isServerReachable')) listener();
   });
+}
+
+/** Calls `listener` every POLL_INTERVAL_MS while the app is online and in the foreground. */
+export function startPolling(listener: () => void): Unsubscribe {
+  return startInterval(() => {
+    const state = useDeviceStore.getState();
+    if (state.isForeground && !selectIsOffline(state)) listener();
+  }, POLL_INTERVAL_MS);
 }

@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth, type Persistence } from 'firebase/auth';
 import { initializeFirestore, type FirestoreSettings } from 'firebase/firestore';
-import type { Services } from '../services/services';
+import type { Backend } from './backend';
 import type { Config } from './config';
 import { isNewInstallation } from './savedState';
 
@@ -30,7 +30,7 @@ export function createFirebase(
   options: Config['firebase'],
   persistence = createSecurePersistence(),
   firestoreSettings: FirestoreSettings = {},
-): Pick<Services, 'auth' | 'firestore'> {
+): Pick<Backend, 'auth' | 'firestore'> {
   const app = initializeApp(options);
   return { auth: initializeAuth(app, { persistence }), firestore: initializeFirestore(app, firestoreSettings) };
 }

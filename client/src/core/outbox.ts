@@ -2,6 +2,7 @@ import { countSchema, errorDetailsSchema, timestampSchema } from '@nearlight/com
 import { randomUUID } from 'expo-crypto';
 import * as z from 'zod';
 import { createAccountStore } from './accountStore';
+import { getNow } from './clock';
 import { subscribeToResume } from './deviceStore';
 import {
   removeOutboxEntry,
@@ -10,12 +11,13 @@ import {
   type OutboxHandlers,
   type OutboxState,
 } from './outboxProcessor';
+import { createLenientArraySchema } from './savedState';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
 
 interface OutboxOptions<Payload> extends OutboxHandlers<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
-  /** Makes removeUserFromCaches drop the entries for that user without notice. Omit it where that would be a loss. */
+  /** Drops the entries for that user without notice when they become unavailable. Omit it where that would be a loss. */
   getRecipientId?: (payload: Payload) => string;
 }
 
@@ -34,7 +36,7 @@ export function createOutbox<Payload>({ name, payloadSchema, getRecipientId, ...
   const useStore = createAccountStore<OutboxState<Payload>>({
     name,
     initialState: { entries: [] },
-    schema: z.object({ entries: z.array(entrySchema) }),
+    schema: z.object({ entries: createLenientArraySchema(entrySchema) }),
     selectSavedState: ({ entries }) => ({
       entries: entries.map(({ rejection, ...entry }) => ({ ...entry, refusal: rejection })),
     }),
@@ -51,7 +53,7 @@ export function createOutbox<Payload>({ name, payloadSchema, getRecipientId, ...
     enqueue(payload: Payload, id: string = randomUUID()): string {
       const { entries } = useStore.getState();
       if (entries.some((entry) => entry.id === id)) return id;
-      const entry = { id, payload, createdAt: Date.now(), failedAttemptCount: 0, rejection: null };
+      const entry = { id, payload, createdAt: getNow(), failedAttemptCount: 0, rejection: null };
       useStore.setState({ entries: [...entries, entry] });
       return id;
     },

@@ -25,6 +25,8 @@ export interface OutboxHandlers<Payload> {
   send: (entry: OutboxEntry<Payload>) => Promise<unknown>;
   /** Entries with the same key are sent one at a time, in order. By default all entries share one key. */
   getOrderKey?: (payload: Payload) => string;
+  /** By default the server's `internal` error is retried. Set it where the user sees a rejected entry and can resend it. */
+  rejectsInternalErrors?: boolean;
   /** Called after `rejection` is set. The entry stays until it is retried or removed. */
   onRejected?: (entry: OutboxEntry<Payload>, rejection: ErrorDetails) => void;
 }
@@ -53,7 +55,7 @@ function calculateRetryDelay(error: unknown, failedAttemptCount: number): number
 /** Sends the entries of `store`, and those added later, until it is stopped. */
 export function startOutboxProcessor<Payload>(
   store: StoreApi<OutboxState<Payload>>,
-  { send, getOrderKey = () => '', onRejected }: OutboxHandlers<Payload>,
+  { send, getOrderKey = () => '', rejectsInternalErrors = false, onRejected }: OutboxHandlers<Payload>,
 ) {
   const sendingKeys = new Set<string>();
   const delaysByEntryId = new Map<string, { timer: ReturnType<typeof setTimeout>; isRateLimit: boolean }>();
@@ -66,7 +68,8 @@ export function startOutboxProcessor<Payload>(
   }
 
   function handleFailure(entry: OutboxEntry<Payload>, error: unknown) {
-    if (isTransientError(error) || error instanceof SessionEndedError) {
+    const isRetriedInternalError = !rejectsInternalErrors && hasErrorReason(error, 'internal');
+    if (isRetriedInternalError || isTransientError(error) || error instanceof SessionEndedError) {
       const timer = setTimeout(() => endDelay(entry.id), calculateRetryDelay(error, entry.failedAttemptCount));
       delaysByEntryId.set(entry.id, { timer, isRateLimit: hasErrorReason(error, 'rateLimited') });
       updateOutboxEntry(store, entry.id, { failedAttemptCount: entry.failedAttemptCount + 1 });

@@ -45,3 +45,10 @@ export async function deleteSavedState(shouldDelete: (key: string) => boolean): 
     logError('Could not delete saved state.', error);
   }
 }
+
+/** Drops each invalid element, where z.array would discard the valid ones with it. */
+export function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>) {
+  return z
+    .array(z.unknown())
+    .transform((elements) => elements.flatMap((element) => itemSchema.safeParse(element).data ?? []));
+}

@@ -1,6 +1,12 @@
-import { doc, onSnapshot, type DocumentSnapshot, type FirestoreError, type Query } from 'firebase/firestore';
+import {
+  doc,
+  onSnapshot,
+  type DocumentSnapshot,
+  type FirestoreError,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
 import type * as z from 'zod';
-import type { StoreApi } from 'zustand';
 import { getBackend } from './backend';
 import { logError } from './logError';
 
@@ -16,7 +22,7 @@ export function logListenerError(error: FirestoreError): void {
 }
 
 /** Returns undefined for a document that this version of the app cannot read. */
-export function parseDocument<Data>(snapshot: DocumentSnapshot, schema: z.ZodType<Data>): Data | undefined {
+function parseDocument<Data>(snapshot: DocumentSnapshot, schema: z.ZodType<Data>): Data | undefined {
   const { data, error } = schema.safeParse(snapshot.data());
   if (error) logError(`Invalid document in collection=${snapshot.ref.parent.id}.`, error);
   return data;
@@ -45,7 +51,7 @@ export function subscribeToDocument<Data>(
 export function subscribeToQuery<Data>(
   query: Query,
   schema: z.ZodType<Data>,
-  onData: (data: Data[]) => void,
+  onData: (data: Data[], snapshot: QuerySnapshot) => void,
   onError = logListenerError,
 ): Unsubscribe {
   const dataById = new Map<string, Data | undefined>();
@@ -58,7 +64,10 @@ export function subscribeToQuery<Data>(
         else dataById.set(change.doc.id, parseDocument(change.doc, schema));
       }
       if (snapshot.metadata.fromCache) return;
-      onData(snapshot.docs.map(({ id }) => dataById.get(id)).filter((data) => data !== undefined));
+      onData(
+        snapshot.docs.map(({ id }) => dataById.get(id)).filter((data) => data !== undefined),
+        snapshot,
+      );
     },
     onError,
   );
@@ -68,22 +77,7 @@ export function combineSubscriptions(subscriptions: (Unsubscribe | undefined)[])
   return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
 }
 
-/** Firestore ends a listener at its first error. A store holds that error, and clearing it requests a restart. */
-export function isErrorCleared(state: { error: unknown }, previousState: { error: unknown }): boolean {
-  return previousState.error !== null && state.error === null;
-}
-
-/** Runs `subscribe`, and replaces its subscription after each change of `store` for which `shouldRestart` is true. */
-export function subscribeWithRestart<State>(
-  store: StoreApi<State>,
-  shouldRestart: (state: State, previousState: State) => boolean,
-  subscribe: () => Unsubscribe,
-): Unsubscribe {
-  let unsubscribe = subscribe();
-  const unsubscribeFromStore = store.subscribe((state, previousState) => {
-    if (!shouldRestart(state, previousState)) return;
-    unsubscribe();
-    unsubscribe = subscribe();
-  });
-  return combineSubscriptions([unsubscribeFromStore, () => unsubscribe()]);
+export function startInterval(listener: () => void, intervalMs: number): Unsubscribe {
+  const timer = setInterval(listener, intervalMs);
+  return () => clearInterval(timer);
 }

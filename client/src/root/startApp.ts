@@ -1,8 +1,8 @@
 import { areas } from '../areas';
+import { startClock } from '../core/clock';
 import { startDeviceListeners, subscribeToResume } from '../core/deviceStore';
 import { combineSubscriptions, type Unsubscribe } from '../core/subscriptions';
 import { hideToast } from '../core/toastStore';
-import { startClock } from '../hooks/shared/useNow';
 import { startSession } from '../services/account/session';
 import { startPush } from '../services/notifications/startPush';
 import { applyLanguage } from '../stores/account/languageStore';

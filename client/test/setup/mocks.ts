@@ -41,14 +41,6 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key) => void mockItems.delete(key),
 }));
 
-// Nothing is laid out in Jest, and FlashList renders no row until it has these sizes.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-}));
-
 Object.defineProperty(AppState, 'currentState', { get: () => mockDevice.getState().appState });
 AppState.addEventListener = (eventName, listener) => ({
   remove: mockSubscribe('appState', () => eventName === 'change' && listener(AppState.currentState)),

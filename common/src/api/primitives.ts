@@ -13,3 +13,6 @@ export const countSchema = z.number().int().nonnegative();
 export const emptySchema = z.object({});
 
 export type EmptyObject = z.infer<typeof emptySchema>;
+
+/** The largest limit that a client's Firestore query may have. */
+export const MAX_QUERY_LIMIT = 200;

@@ -12,6 +12,7 @@ import {
 } from './moment';
 
 export const MOMENTS_PAGE_SIZE = 20;
+export const OWN_MOMENTS_PAGE_SIZE = 5;
 export const REPLIES_PAGE_SIZE = 10;
 export const MAX_MOMENT_LOOKUP_COUNT = 30;
 
@@ -35,7 +36,10 @@ export const momentsEndpoints = {
     request: z.object({ cell: cellIdSchema, cursor: momentsCursorSchema.nullable() }),
     response: z.object({ moments: z.array(feedMomentSchema), nextCursor: momentsCursorSchema.nullable() }),
   },
-  listOwnMoments: { request: emptySchema, response: z.object({ moments: z.array(ownMomentSchema) }) },
+  listOwnMoments: {
+    request: z.object({ cursor: momentsCursorSchema.nullable().default(null) }),
+    response: z.object({ moments: z.array(ownMomentSchema), nextCursor: momentsCursorSchema.nullable() }),
+  },
   /** Omits a Moment that is expired, deleted or hidden, or whose author is unavailable. */
   getMomentPreviews: {
     request: z.object({ momentIds: z.array(idSchema).min(1).max(MAX_MOMENT_LOOKUP_COUNT) }),

@@ -55,7 +55,11 @@ export const repliesPageSchema = z.object({
 export type RepliesPage = z.infer<typeof repliesPageSchema>;
 
 /** A Moment as its author sees it, with the newest replies. */
-export const ownMomentSchema = momentPreviewSchema.extend(repliesPageSchema.shape);
+export const ownMomentSchema = momentPreviewSchema.extend({
+  ...repliesPageSchema.shape,
+  /** True while a moderator has hidden it from everyone else. */
+  isHidden: z.boolean().default(false),
+});
 
 export type OwnMoment = z.infer<typeof ownMomentSchema>;
 

@@ -1,27 +1,31 @@
-import type { ApiResponse } from '@nearlight/common';
+import { OWN_MOMENTS_PAGE_SIZE, type ApiResponse, type ParsedRequest } from '@nearlight/common';
 import type { RequestContext } from '../core/context';
 import { runReadOnlyTransaction } from '../core/transactions';
-import { getMoments, isPublished } from './collections';
+import { getMoments } from './collections';
+import { createMomentsCursor, queryNewestMoments } from './momentQueries';
 import { createMomentPreview } from './projections';
 import { readRepliesPage } from './receivedReplies';
 
-/** Returns the caller's Moments wherever they were posted. The daily limit and the lifetime bound their number. */
-export function listOwnMoments(context: RequestContext): Promise<ApiResponse<'listOwnMoments'>> {
+/** Returns the caller's Moments wherever they were posted, hidden ones included. */
+export function listOwnMoments(
+  context: RequestContext,
+  { cursor }: ParsedRequest<'listOwnMoments'>,
+): Promise<ApiResponse<'listOwnMoments'>> {
   const { database, userId, now } = context;
-  const query = getMoments(database)
-    .where('authorId', '==', userId)
-    .where('expiresAt', '>', now)
-    .orderBy('expiresAt', 'desc');
+  const query = queryNewestMoments(getMoments(database).where('authorId', '==', userId), now, cursor);
 
   return runReadOnlyTransaction(database, async (transaction) => {
-    const { docs } = await transaction.get(query);
-    const publishedMoments = docs.map((snapshot) => snapshot.data()).filter((moment) => isPublished(moment, now));
+    // The extra document shows whether another page exists.
+    const { docs } = await transaction.get(query.limit(OWN_MOMENTS_PAGE_SIZE + 1));
+    const page = docs.slice(0, OWN_MOMENTS_PAGE_SIZE).map((snapshot) => snapshot.data());
+    const lastMoment = docs.length > OWN_MOMENTS_PAGE_SIZE ? page.at(-1) : undefined;
     const moments = await Promise.all(
-      publishedMoments.map(async (moment) => ({
+      page.map(async (moment) => ({
         ...createMomentPreview(moment),
         ...(await readRepliesPage(context, transaction, { momentId: moment.id, cursor: null })),
+        isHidden: moment.moderationState === 'hidden',
       })),
     );
-    return { moments };
+    return { moments, nextCursor: lastMoment === undefined ? null : createMomentsCursor(lastMoment) };
   });
 }

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { logUnexpectedError } from '../../core/logError';
-import { selectIsSheetOpen, useToastStore } from '../../core/toastStore';
+import { selectIsSheetOpen, useSheetStore } from '../../core/sheetStore';
 import { usePasskeyRegistration } from '../../hooks/auth/usePasskeyAction';
 import { useRefreshOnFocus } from '../../hooks/shared/useRefreshOnFocus';
 import { arePasskeysSupported, loadPasskeys } from '../../services/auth/passkeys';
@@ -15,7 +15,7 @@ function OpenOffer() {
   const { run, isPending, errorText } = usePasskeyRegistration();
 
   // The list can arrive while another sheet is open, and iOS never presents a modal that is mounted beside one.
-  const isSheetOpen = useToastStore(selectIsSheetOpen);
+  const isSheetOpen = useSheetStore(selectIsSheetOpen);
   const [isVisible, setIsVisible] = useState(false);
   if (!isVisible && hasNoPasskey && !isSheetOpen) setIsVisible(true);
 

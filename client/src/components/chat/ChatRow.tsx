@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useChatPreview } from '../../hooks/chat/useChatPreview';
 import { useNowSelector } from '../../hooks/shared/useNow';
 import { formatTimeOrDay } from '../../locales/format';
-import { selectUnreadCount, useChatListStore } from '../../stores/chat/chatListStore';
+import { selectUnreadCount, useChatReadStore } from '../../stores/chat/chatReadStore';
 import { openSafetySheet } from '../../stores/moderation/safetySheetStore';
 import { Avatar, Card, CountBadge, Icon, Skeleton, Text, VerifiedBadge } from '../shared';
 
@@ -20,7 +20,7 @@ export const ChatRow = memo(function ChatRow({ summary, card }: ChatRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { chatId, otherUserId, updatedAt } = summary;
-  const unreadCount = useChatListStore((state) => selectUnreadCount(state, summary));
+  const unreadCount = useChatReadStore((state) => selectUnreadCount(state, summary));
   const hasUnread = unreadCount > 0;
   const time = useNowSelector((now) => formatTimeOrDay(updatedAt, now));
   const { text, icon, color = hasUnread ? 'text' : 'textMuted' } = useChatPreview(summary, hasUnread);

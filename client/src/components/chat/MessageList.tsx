@@ -3,13 +3,12 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, Platform, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
+import type { List } from '../../core/listStore';
 import { useHasFeature, useUser } from '../../hooks/account/useSession';
-import { useAction } from '../../hooks/shared/useAction';
 import { useColors } from '../../hooks/shared/useColors';
 import { buildRows, isEntry, type Row } from '../../services/chat/buildRows';
-import { loadOlderMessages } from '../../services/chat/messageListeners';
 import { messageOutbox } from '../../services/chat/messageOutbox';
-import { Banner, IconButton } from '../shared';
+import { IconButton, ListNotice } from '../shared';
 import { ConversationOpening } from './ConversationOpening';
 import { MessageRow } from './MessageRow';
 import { QueuedMessageRow } from './QueuedMessageRow';
@@ -22,9 +21,10 @@ interface MessageListProps {
   chat: Chat;
   card: ProfileCard;
   messages: Message[];
+  list: List;
 }
 
-export function MessageList({ chat, card, messages }: MessageListProps) {
+export function MessageList({ chat, card, messages, list }: MessageListProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { id: userId } = useUser();
@@ -36,7 +36,7 @@ export function MessageList({ chat, card, messages }: MessageListProps) {
   );
   const rows = useMemo(() => buildRows(messages, entries, userId), [messages, entries, userId]);
   const hasOlderMessages = (messages[0]?.sequence ?? 1) > 1;
-  const loadOlder = useAction(() => loadOlderMessages(chat.id));
+  const hasFailed = list.useStore(({ error }) => error !== null);
 
   const newestEntryId = entries.at(-1)?.id;
   useEffect(() => {
@@ -60,16 +60,13 @@ export function MessageList({ chat, card, messages }: MessageListProps) {
 
   function renderListStart() {
     if (!hasOlderMessages) return <ConversationOpening chat={chat} card={card} />;
-    if (loadOlder.error === null) {
-      return <ActivityIndicator aria-label={t('shared.loading')} color={colors.primary} className="py-5" />;
-    }
-    const action = { label: t('shared.retry'), onPress: loadOlder.run };
-    return <Banner variant="error" title={t('chat.olderMessagesFailed')} action={action} className="m-4" />;
+    return <ActivityIndicator aria-label={t('shared.loading')} color={colors.primary} className="py-5" />;
   }
 
   // Inverted, the list starts at the newest message and keeps it above the keyboard without measuring any row.
   return (
     <View className="flex-1">
+      {hasFailed && <ListNotice list={list} className="m-3" />}
       <FlatList
         ref={listRef}
         inverted
@@ -83,7 +80,7 @@ export function MessageList({ chat, card, messages }: MessageListProps) {
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         keyboardShouldPersistTaps="handled"
-        onEndReached={hasOlderMessages ? () => loadOlder.run() : undefined}
+        onEndReached={list.loadMore}
         onScroll={({ nativeEvent }) => setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
         scrollEventThrottle={100}
       />

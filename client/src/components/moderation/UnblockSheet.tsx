@@ -7,16 +7,14 @@ import { ConfirmSheet } from '../shared';
 
 interface UnblockSheetProps {
   blockedUser: BlockedUser;
-  onUnblocked: (userId: string) => void;
   onClose: () => void;
 }
 
-export function UnblockSheet({ blockedUser, onUnblocked, onClose }: UnblockSheetProps) {
+export function UnblockSheet({ blockedUser, onClose }: UnblockSheetProps) {
   const { t } = useTranslation();
   const name = blockedUser.name ?? t('moderation.unknownName');
   const { run, isPending, errorText } = useAction(async () => {
     await unblockUser(blockedUser.userId);
-    onUnblocked(blockedUser.userId);
     onClose();
     showToast(t('moderation.blockedList.unblocked', { name }));
   });

@@ -1,4 +1,4 @@
-import { getCellId, MINUTE_MS, SAFETY_LIST_PAGE_SIZE } from '@nearlight/common';
+import { getCellId, SAFETY_LIST_PAGE_SIZE } from '@nearlight/common';
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
 import { sendText } from '@nearlight/server/test/messages';
@@ -18,7 +18,8 @@ import {
   openMomentMenu,
   sendReport,
 } from '../../../test/safetySheet';
-import { pressButton, typeText, waitForRoute } from '../../../test/steps';
+import { pressButton, typeText, waitForRoute, showAllRows } from '../../../test/steps';
+import { POLL_INTERVAL_MS } from '../../core/deviceStore';
 
 /** Mira also has an unread message in a chat, and is on Pulse, Moments and Chats, in that order. */
 async function showMiraEverywhere() {
@@ -118,9 +119,9 @@ describe('a Moment whose author is in no live list, and blocks the viewer', () =
   it('goes within a minute while it is on screen', async () => {
     const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
     await showStaleMoments();
-    const minuteTimers = setIntervalSpy.mock.calls.filter(([, delay]) => delay === MINUTE_MS);
+    const pollTimers = setIntervalSpy.mock.calls.filter(([, delay]) => delay === POLL_INTERVAL_MS);
 
-    act(() => minuteTimers.forEach(([runTimer]) => runTimer()));
+    act(() => pollTimers.forEach(([runTimer]) => runTimer()));
 
     await screen.findByText('It’s quiet around here');
   });
@@ -154,8 +155,7 @@ describe('the blocked list', () => {
     await (await renderApp({ user })).navigate('BlockedList');
     await screen.findByText('Blocked 1');
     await pressButton('Show older');
-    const nativeEvent = { contentOffset: { x: 0, y: 2400 }, layoutMeasurement: {}, contentSize: {} };
-    fireEvent.scroll(screen.getByText('Blocked 1'), { nativeEvent });
+    showAllRows('blocked-list');
   }
 
   it('loads an older page, whose blocks can be lifted', async () => {

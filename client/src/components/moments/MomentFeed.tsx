@@ -1,46 +1,50 @@
 import type { FeedMoment } from '@nearlight/common';
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
+import { MOMENT_ICON } from '../../constants/icons';
 import { useUser } from '../../hooks/account/useSession';
-import { useAuthorAvailabilityCheck } from '../../hooks/moments/useAuthorAvailabilityCheck';
-import { useMomentFeed } from '../../hooks/moments/useMomentFeed';
+import { useAction } from '../../hooks/shared/useAction';
 import { useColors } from '../../hooks/shared/useColors';
-import { loadOlderMoments } from '../../services/moments/momentFeed';
-import { EmptyState, ScreenList, useTabBarInset } from '../shared';
+import { usePagedList } from '../../hooks/shared/usePagedList';
+import { momentFeed } from '../../services/moments/momentFeed';
+import { ownMomentList } from '../../services/moments/ownMoments';
+import { selectCurrentCell, useLocationStore } from '../../stores/pulse/locationStore';
+import {
+  EmptyState,
+  ScreenList,
+  useTabBarInset,
+  ListFooter,
+  ListNotice,
+  ListPlaceholder,
+  SheetPresence,
+  Text,
+} from '../shared';
 import { ComposerBar } from './ComposerBar';
 import { ComposerSheet } from './ComposerSheet';
 import { DeleteMomentSheet } from './DeleteMomentSheet';
-import { FeedFooter } from './FeedFooter';
-import { FirstLoadState } from './FirstLoadState';
 import { MomentCard } from './MomentCard';
+import { MomentSkeletons } from './MomentSkeletons';
 import { OwnMomentCard } from './OwnMomentCard';
 import { OwnMomentsLink } from './OwnMomentsLink';
-import { RefreshBanner } from './RefreshBanner';
 import { ReplySheet } from './ReplySheet';
 
-// The feed changes at its top only while the user is there, and then the new Moments must show.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
-
-/** The window height that the bars and the empty state fill together. */
-const FULL_EMPTY_STATE_HEIGHT = 650;
+/** Below this scroll offset, new Moments may appear by themselves. */
+const MAX_AUTO_REFRESH_OFFSET = 80;
 
 export function MomentFeed() {
   const { t } = useTranslation();
   const colors = useColors();
-  // A list does not stretch its empty state, so this moves it toward the centre. It is negative on the smallest phones.
-  const emptyStateStyle = { marginTop: (useWindowDimensions().height - FULL_EMPTY_STATE_HEIGHT) / 4 };
   const tabBarInset = useTabBarInset();
   const userId = useUser().id;
-  const { moments, refreshedAt, error, pull, trackScroll } = useMomentFeed();
+  const moments = momentFeed.useStore(({ items }) => items);
+  const cell = useLocationStore(selectCurrentCell) ?? undefined;
+  const pull = useAction(() => Promise.all([cell && momentFeed.refresh(cell), ownMomentList.refresh(null)]));
   const [isComposing, setIsComposing] = useState(false);
   const [replyMoment, setReplyMoment] = useState<FeedMoment | null>(null);
   const [deletionMomentId, setDeletionMomentId] = useState<string | null>(null);
-  const listRef = useRef<FlashListRef<FeedMoment>>(null);
-  useScrollToTop(listRef);
-  useAuthorAvailabilityCheck(listRef, userId);
+  const scrollOffsetRef = useRef(0);
+  usePagedList(momentFeed, cell, { shouldKeepItems: () => scrollOffsetRef.current > MAX_AUTO_REFRESH_OFFSET });
 
   const renderMoment = useCallback(
     ({ item }: { item: FeedMoment }) => (
@@ -58,16 +62,13 @@ export function MomentFeed() {
   return (
     <>
       <ScreenList
-        ref={listRef}
         testID="moment-feed"
         data={moments}
         keyExtractor={(moment) => moment.id}
-        getItemType={(moment) => (moment.authorId === userId ? 'own' : 'other')}
         renderItem={renderMoment}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         contentContainerStyle={{ paddingBottom: tabBarInset }}
-        onScroll={trackScroll}
-        onEndReached={() => void loadOlderMoments()}
+        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
+        onEndReached={momentFeed.loadMore}
         onEndReachedThreshold={1}
         refreshControl={
           <RefreshControl
@@ -82,36 +83,38 @@ export function MomentFeed() {
           <View className="gap-3 px-5 pb-3">
             <ComposerBar onPress={() => setIsComposing(true)} />
             <OwnMomentsLink />
-            <RefreshBanner refreshedAt={refreshedAt} error={error} onRetry={pull.run} />
+            <ListNotice list={momentFeed} />
           </View>
         }
         ListEmptyComponent={
-          refreshedAt === null ? (
-            <View className="px-5" style={error === null ? undefined : emptyStateStyle}>
-              <FirstLoadState error={error} onRetry={pull.run} />
-            </View>
-          ) : (
-            <View style={emptyStateStyle}>
-              <EmptyState
-                illustration="moments"
-                title={t('moments.feed.emptyTitle')}
-                message={t('moments.feed.emptyMessage')}
-                action={{ label: t('moments.feed.emptyAction'), icon: 'sparkles', onPress: () => setIsComposing(true) }}
-              />
-            </View>
-          )
+          <ListPlaceholder list={momentFeed} skeleton={<MomentSkeletons count={3} />}>
+            <EmptyState
+              illustration="moments"
+              title={t('moments.feed.emptyTitle')}
+              message={t('moments.feed.emptyMessage')}
+              action={{ label: t('moments.feed.emptyAction'), icon: MOMENT_ICON, onPress: () => setIsComposing(true) }}
+            />
+          </ListPlaceholder>
         }
         ListFooterComponent={
-          <View className="px-5">
-            <FeedFooter />
-          </View>
+          <ListFooter list={momentFeed} label={t('moments.feed.loadOlder')} className="px-5">
+            {moments.length > 0 && (
+              <Text variant="caption" color="textMuted" className="px-5 py-3 text-center">
+                {t('moments.feed.end')}
+              </Text>
+            )}
+          </ListFooter>
         }
       />
-      {isComposing && <ComposerSheet onClose={() => setIsComposing(false)} />}
-      {replyMoment !== null && <ReplySheet moment={replyMoment} onClose={() => setReplyMoment(null)} />}
-      {deletionMomentId !== null && (
-        <DeleteMomentSheet momentId={deletionMomentId} onClose={() => setDeletionMomentId(null)} />
-      )}
+      <SheetPresence>{isComposing && <ComposerSheet onClose={() => setIsComposing(false)} />}</SheetPresence>
+      <SheetPresence>
+        {replyMoment !== null && <ReplySheet moment={replyMoment} onClose={() => setReplyMoment(null)} />}
+      </SheetPresence>
+      <SheetPresence>
+        {deletionMomentId !== null && (
+          <DeleteMomentSheet momentId={deletionMomentId} onClose={() => setDeletionMomentId(null)} />
+        )}
+      </SheetPresence>
     </>
   );
 }

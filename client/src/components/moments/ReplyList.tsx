@@ -1,17 +1,27 @@
-import type { OwnMoment } from '@nearlight/common';
+import type { MomentPreview, OwnMoment } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../hooks/shared/useAction';
-import { loadOlderReplies } from '../../services/moments/ownMoments';
-import { EmptyState, Entrance, NextPageButton, SectionTitle, Text } from '../shared';
+import { usePagedList } from '../../hooks/shared/usePagedList';
+import { replyList } from '../../services/moments/ownMoments';
+import { EmptyState, Entrance, ListFooter, ListPlaceholder, SectionTitle, Text } from '../shared';
 import { formatReplyCount } from './RepliesSummary';
 import { ReplyCard } from './ReplyCard';
 
-export function ReplyList({ moment }: { moment: OwnMoment }) {
+/** Shows the replies that `moment` was listed with until the current ones have loaded. */
+export function ReplyList({ moment }: { moment: MomentPreview & Partial<OwnMoment> }) {
   const { t } = useTranslation();
-  const olderPage = useAction(() => loadOlderReplies(moment.id));
+  usePagedList(replyList, moment.id);
+  const { items, query, syncedAt, hasMore } = replyList.useStore();
+  const isLoaded = query === moment.id && syncedAt !== null;
+  const replies = isLoaded ? items : moment.replies;
 
-  if (moment.replies.length === 0 && moment.nextCursor === null) {
+  if (replies === undefined)
+    return (
+      <ListPlaceholder list={replyList} className="">
+        {null}
+      </ListPlaceholder>
+    );
+  if (replies.length === 0 && !hasMore) {
     return (
       <EmptyState
         isCompact
@@ -24,17 +34,17 @@ export function ReplyList({ moment }: { moment: OwnMoment }) {
   return (
     <>
       <View className="mt-2 gap-0.5">
-        <SectionTitle title={formatReplyCount(t, moment)} />
+        <SectionTitle title={formatReplyCount(t, replies.length, isLoaded ? hasMore : Boolean(moment.nextCursor))} />
         <Text variant="caption" color="textMuted">
           {t('moments.own.repliesHint')}
         </Text>
       </View>
-      {moment.replies.map((reply, index) => (
+      {replies.map((reply, index) => (
         <Entrance key={reply.id} index={index}>
           <ReplyCard reply={reply} moment={moment} />
         </Entrance>
       ))}
-      {moment.nextCursor !== null && <NextPageButton label={t('moments.own.moreReplies')} action={olderPage} />}
+      <ListFooter list={replyList} label={t('moments.own.moreReplies')} />
     </>
   );
 }

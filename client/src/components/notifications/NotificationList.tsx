@@ -1,19 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { NotificationListItem } from '../../hooks/notifications/useNotificationSections';
-import { useIsOffline } from '../../hooks/shared/useDevice';
-import { loadMoreNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
-import { OfflineBanner, ScreenList, SectionTitle, useTabBarInset } from '../shared';
+import { notificationList } from '../../services/notifications/notificationList';
+import { ScreenList, SectionTitle, useTabBarInset, ListNotice } from '../shared';
 import { NotificationPrompt } from './NotificationPrompt';
 import { NotificationRow } from './NotificationRow';
 
-// With the default, a notification that arrives at the top would be inserted above the viewport.
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 120 };
-
 export function NotificationList({ items }: { items: NotificationListItem[] }) {
   const { t } = useTranslation();
-  const syncedAt = useNotificationStore((state) => state.syncedAt);
-  const isOffline = useIsOffline();
   // Leaves room for the toast that follows a Spark from the last row.
   const paddingBottom = useTabBarInset();
 
@@ -36,12 +30,10 @@ export function NotificationList({ items }: { items: NotificationListItem[] }) {
     <ScreenList
       data={items}
       keyExtractor={({ id }) => id}
-      getItemType={(item) => (item.type === 'notification' ? item.notification.kind : item.type)}
       renderItem={renderItem}
-      onEndReached={loadMoreNotifications}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReached={notificationList.loadMore}
       contentContainerStyle={{ paddingBottom }}
-      ListHeaderComponent={isOffline ? <OfflineBanner savedAt={syncedAt} className="mx-5 mb-2 mt-1" /> : null}
+      ListHeaderComponent={<ListNotice list={notificationList} className="mx-5 mb-2 mt-1" />}
     />
   );
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { selectUnseenNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
+import { useUnseenIds } from '../../hooks/notifications/useNotificationSections';
 import { IconButton } from '../shared';
 
 export function NotificationsButton({ variant }: { variant?: 'muted' | 'onHero' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unseenCount = useNotificationStore((state) => selectUnseenNotifications(state).length);
+  const unseenCount = useUnseenIds().length;
 
   return (
     <IconButton

@@ -1,36 +1,31 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, View, FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsPulseStale, usePulseSettings, type ScoredCard } from '../../hooks/pulse/usePulse';
+import { useIsPulseStale, type ScoredCard, usePulseQuery } from '../../hooks/pulse/usePulse';
 import { useAction } from '../../hooks/shared/useAction';
 import { useColors } from '../../hooks/shared/useColors';
 import { updateLocation } from '../../services/pulse/locationTracking';
-import { loadNextPage, refreshPulse } from '../../services/pulse/pulseFeed';
-import { useLocationStore } from '../../stores/pulse/locationStore';
+import { pulseList } from '../../services/pulse/pulseList';
 import { useTabBarInset } from '../shared';
 import { PulseCard } from './PulseCard';
 import { PulseListEnd } from './PulseListEnd';
 import { PulseListHeader } from './PulseListHeader';
-
-// A card that arrives above the others must not scroll the radar away.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 export function PulseList({ cards }: { cards: ScoredCard[] }) {
   const colors = useColors();
   const statusBarHeight = useSafeAreaInsets().top;
   const tabBarInset = useTabBarInset();
   const isStale = useIsPulseStale();
-  const { filters } = usePulseSettings();
-  const cell = useLocationStore((state) => state.cell);
-  const pull = useAction(() => (cell === null ? updateLocation() : refreshPulse(cell, filters)));
+  const query = usePulseQuery();
+  const pull = useAction(() => (query === undefined ? updateLocation() : pulseList.refresh(query)));
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <View className="flex-1">
       {/* Continues the hero above the list while iOS pulls it down. */}
       {!isScrolled && <View className={`absolute inset-x-0 top-0 bg-heroTop ${cards.length > 0 ? 'h-72' : 'h-36'}`} />}
-      <FlashList
+      <FlatList
+        windowSize={7}
         testID="pulse-list"
         data={cards}
         extraData={isStale}
@@ -39,11 +34,10 @@ export function PulseList({ cards }: { cards: ScoredCard[] }) {
         ListHeaderComponent={<PulseListHeader cards={cards} />}
         ListFooterComponent={<PulseListEnd hasCards={cards.length > 0} />}
         contentContainerStyle={{ paddingBottom: tabBarInset }}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         showsVerticalScrollIndicator={false}
         // The header renders the filter sheet. By default the list would capture its taps while the keyboard is open.
         keyboardShouldPersistTaps="handled"
-        onEndReached={() => void loadNextPage()}
+        onEndReached={pulseList.loadMore}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         refreshControl={
           <RefreshControl

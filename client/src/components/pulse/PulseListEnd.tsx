@@ -4,14 +4,9 @@ import { View } from 'react-native';
 import { getErrorText } from '../../core/errorText';
 import { usePulseSettings } from '../../hooks/pulse/usePulse';
 import { useIsOffline } from '../../hooks/shared/useDevice';
-import { invalidatePulse, loadNextPage } from '../../services/pulse/pulseFeed';
-import {
-  DEFAULT_PULSE_SETTINGS,
-  selectNextCursor,
-  updatePulseSettings,
-  usePulseStore,
-} from '../../stores/pulse/pulseStore';
-import { Button, Skeleton, SkeletonList, Text, type ButtonProps } from '../shared';
+import { pulseList } from '../../services/pulse/pulseList';
+import { DEFAULT_PULSE_SETTINGS, updatePulseSettings } from '../../stores/pulse/pulseStore';
+import { Button, Skeleton, SkeletonList, Text, type ButtonProps, ListFooter } from '../shared';
 import { countActiveFilters } from './countActiveFilters';
 
 function CardSkeletons({ count }: { count: number }) {
@@ -24,29 +19,6 @@ function CardSkeletons({ count }: { count: number }) {
           <Skeleton className="h-6 w-16" />
         </View>
       </SkeletonList>
-    </View>
-  );
-}
-
-function NextPagePrompt({ hasCards }: { hasCards: boolean }) {
-  const { t } = useTranslation();
-  const pageError = usePulseStore((state) => state.pageError);
-  const hint = hasCards ? null : t('pulse.noMatchYet');
-  const message = pageError === null ? hint : getErrorText(pageError);
-
-  return (
-    <View className="items-center gap-3 px-5 py-2">
-      {message !== null && (
-        <Text color="textMuted" className="text-center">
-          {message}
-        </Text>
-      )}
-      <Button
-        size="small"
-        variant="secondary"
-        label={t(hasCards ? 'pulse.showMore' : 'pulse.keepLooking')}
-        onPress={() => void loadNextPage()}
-      />
     </View>
   );
 }
@@ -94,27 +66,25 @@ function NobodyFound() {
 export function PulseListEnd({ hasCards }: { hasCards: boolean }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const isSearchLoaded = usePulseStore((state) => state.isSearchLoaded);
-  const isLoadingPage = usePulseStore((state) => state.isLoadingPage);
-  const refreshError = usePulseStore((state) => state.refreshError);
-  const hasNextPage = usePulseStore(selectNextCursor) !== null;
+  const { error, syncedAt, isRefreshing, hasMore } = pulseList.useStore();
 
-  if (isOffline || refreshError !== null) {
+  if (isOffline || error !== null) {
     if (hasCards) return null;
     return (
       <RadarMessage
         title={t(isOffline ? 'shared.offlineTitle' : 'shared.errorTitle')}
-        message={isOffline ? t('core.networkError') : getErrorText(refreshError)}
-        action={{ label: t('shared.retry'), icon: 'refresh', onPress: invalidatePulse }}
+        message={isOffline ? t('core.networkError') : getErrorText(error)}
+        action={{ label: t('shared.retry'), icon: 'refresh', onPress: pulseList.retry }}
       />
     );
   }
-  if (!isSearchLoaded || isLoadingPage) return <CardSkeletons count={hasCards ? 1 : 3} />;
-  if (hasNextPage) return <NextPagePrompt hasCards={hasCards} />;
-  if (!hasCards) return <NobodyFound />;
+  if (!hasCards && (syncedAt === null || isRefreshing)) return <CardSkeletons count={3} />;
+  if (!hasCards && !hasMore) return <NobodyFound />;
   return (
-    <Text variant="caption" color="textMuted" className="px-5 py-2 text-center">
-      {t('pulse.endOfList')}
-    </Text>
+    <ListFooter list={pulseList} label={t(hasCards ? 'pulse.showMore' : 'pulse.keepLooking')} className="px-5">
+      <Text variant="caption" color="textMuted" className="px-5 py-2 text-center">
+        {t('pulse.endOfList')}
+      </Text>
+    </ListFooter>
   );
 }

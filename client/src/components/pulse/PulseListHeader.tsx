@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsPulseStale, type ScoredCard } from '../../hooks/pulse/usePulse';
 import { useIsOffline } from '../../hooks/shared/useDevice';
-import { selectNextCursor, usePulseStore } from '../../stores/pulse/pulseStore';
-import { RadarRings } from '../shared';
+import { pulseList } from '../../services/pulse/pulseList';
+import { RadarRings, ListNotice } from '../shared';
 import { BandSheet } from './BandSheet';
 import { PulseHero } from './PulseHero';
-import { InvisibleNotice, StaleListNotice } from './PulseNotices';
+import { InvisibleNotice } from './PulseNotices';
 import { PulseToolbar } from './PulseToolbar';
 import { Radar } from './Radar';
 
@@ -22,14 +22,12 @@ function useSubtitle(count: number): string {
   const { t } = useTranslation();
   const isStale = useIsPulseStale();
   const isOffline = useIsOffline();
-  const hasFailed = usePulseStore((state) => state.refreshError !== null);
-  const isSearchLoaded = usePulseStore((state) => state.isSearchLoaded);
-  const hasNextPage = usePulseStore(selectNextCursor) !== null;
+  const { error, syncedAt, isRefreshing, hasMore } = pulseList.useStore();
 
   if (count > 0 && isStale) return t('pulse.subtitle.saved');
-  if (count > 0) return hasNextPage ? t('pulse.subtitle.moreThan', { count }) : t('pulse.subtitle.count', { count });
-  if (isOffline || hasFailed) return t('pulse.subtitle.default');
-  return t(isSearchLoaded && !hasNextPage ? 'pulse.subtitle.none' : 'pulse.subtitle.searching');
+  if (count > 0) return hasMore ? t('pulse.subtitle.moreThan', { count }) : t('pulse.subtitle.count', { count });
+  if (isOffline || error !== null) return t('pulse.subtitle.default');
+  return t(syncedAt !== null && !isRefreshing && !hasMore ? 'pulse.subtitle.none' : 'pulse.subtitle.searching');
 }
 
 export function PulseListHeader({ cards }: { cards: ScoredCard[] }) {
@@ -53,7 +51,7 @@ export function PulseListHeader({ cards }: { cards: ScoredCard[] }) {
       </PulseHero>
       <PulseToolbar />
       <InvisibleNotice />
-      {cards.length > 0 && <StaleListNotice />}
+      {cards.length > 0 && <ListNotice list={pulseList} className="mx-5 mb-3" />}
       <BandSheet isVisible={isExplainingBands} onClose={() => setIsExplainingBands(false)} />
     </>
   );

@@ -3,6 +3,7 @@ import { ActivityIndicator, Pressable } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { useColors } from '../../hooks/shared/useColors';
 import { Icon } from './Icon';
+import { shieldTap } from './TapShield';
 import { Text } from './Text';
 import { TONES } from './tones';
 
@@ -70,7 +71,10 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       hitSlop={isLarge ? 0 : 4}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        shieldTap(event);
+        onPress();
+      }}
       className={`flex-row items-center justify-center active:opacity-75 ${SIZE_CLASS_NAMES[size]} ${containerClassName} ${isDimmed ? 'opacity-45' : ''} ${className}`}
       style={hasShadow ? { boxShadow: SHADOWS.button } : undefined}
     >

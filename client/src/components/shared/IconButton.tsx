@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
+import { shieldTap } from './TapShield';
 
 const VARIANTS = {
   muted: { containerClassName: 'bg-surfaceMuted', color: 'text' },
@@ -46,7 +47,10 @@ export function IconButton({
       role="button"
       aria-label={badgeCount > 0 ? t('shared.labelWithCount', { label, count: badgeCount }) : label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        shieldTap(event);
+        onPress();
+      }}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${containerClassName} ${isDisabled ? 'opacity-45' : ''} ${className}`}
     >
       <Icon name={icon} size={21} color={color} />

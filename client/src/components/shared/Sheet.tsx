@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
+import { registerSheet } from '../../core/sheetStore';
 import { BackgroundFade } from './BackgroundFade';
 import { IconButton } from './IconButton';
 import { useBottomInset, useTopInset } from './insets';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useSheetMotion } from './useSheetMotion';
@@ -26,6 +28,8 @@ function OpenSheet({ onClose, title, subtitle, children, footer }: Omit<SheetPro
   const topInset = useTopInset();
   const bottomInset = useBottomInset();
   const { dismissSheet, panHandlers, panelStyle, scrimStyle } = useSheetMotion(onClose);
+  const sheetId = useId();
+  useEffect(() => registerSheet(sheetId), [sheetId]);
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismissSheet}>
@@ -71,7 +75,8 @@ function OpenSheet({ onClose, title, subtitle, children, footer }: Omit<SheetPro
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost edge="top" />
+      <ToastHost sheetId={sheetId} />
+      <TapShield />
     </Modal>
   );
 }

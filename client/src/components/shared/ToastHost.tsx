@@ -1,12 +1,14 @@
 import { SHADOWS } from '@nearlight/common';
-import { useEffect, useId } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View, Pressable } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { hideToast, registerToastHost, useToastStore, type Toast } from '../../core/toastStore';
+import { useSheetStore } from '../../core/sheetStore';
+import { hideToast, useToastStore, type Toast } from '../../core/toastStore';
 import { useBottomBarHeight } from './bottomBars';
 import { Entrance } from './Entrance';
 import { Icon } from './Icon';
 import { useBottomInset, useTopInset } from './insets';
+import { shieldTap } from './TapShield';
 import { Text } from './Text';
 
 const BASE_DURATION_MS = 2500;
@@ -18,20 +20,27 @@ type ToastEdge = 'top' | 'bottom';
 function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
   const top = useTopInset();
   const bottom = Math.max(useBottomInset(), useBottomBarHeight() + BOTTOM_BAR_GAP);
+  const { action } = toast;
   const isError = toast.tone === 'error';
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(hideToast, BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS);
+    const timeout = setTimeout(
+      hideToast,
+      toast.durationMs ?? BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS,
+    );
     return () => clearTimeout(timeout);
   }, [toast]);
 
   return (
-    <View className="pointer-events-none absolute inset-x-5" style={edge === 'top' ? { top } : { bottom }}>
+    <View
+      className={`absolute inset-x-5 ${action ? '' : 'pointer-events-none'}`}
+      style={edge === 'top' ? { top } : { bottom }}
+    >
       <KeyboardStickyView enabled={edge === 'bottom'}>
         <Entrance key={toast.message}>
           <View
-            accessible
+            accessible={action === undefined}
             role={isError ? 'alert' : 'status'}
             className={`min-h-12 flex-row items-center gap-2.5 rounded-button border bg-inverseSurface px-4 py-3 ${isError ? 'border-heroDanger' : 'border-onHero/20'}`}
             style={{ boxShadow: SHADOWS.floating }}
@@ -44,6 +53,22 @@ function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
             <Text variant="label" color="onHero" className="flex-1">
               {toast.message}
             </Text>
+            {action && (
+              <Pressable
+                role="button"
+                hitSlop={14}
+                onPress={(event) => {
+                  shieldTap(event);
+                  hideToast();
+                  action.onPress();
+                }}
+                className="active:opacity-60"
+              >
+                <Text variant="label" weight="bold" color="heroAccent">
+                  {action.label}
+                </Text>
+              </Pressable>
+            )}
           </View>
         </Entrance>
       </KeyboardStickyView>
@@ -51,12 +76,9 @@ function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
   );
 }
 
-/** Draws the toast of `showToast`. The app mounts one above the navigator, and each open sheet mounts its own. */
-export function ToastHost({ edge = 'bottom' }: { edge?: ToastEdge }) {
-  const hostId = useId();
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
-
-  useEffect(() => registerToastHost(hostId), [hostId]);
-
-  return toast === null ? null : <ToastView toast={toast} edge={edge} />;
+/** Draws the toast of `showToast`. A sheet covers the app's host, so the top sheet draws it in its own. */
+export function ToastHost({ sheetId }: { sheetId?: string }) {
+  const toast = useToastStore((state) => state.toast);
+  const isOnTop = useSheetStore(({ sheetIds }) => sheetIds.at(-1) === sheetId);
+  return toast !== null && isOnTop ? <ToastView toast={toast} edge={sheetId === undefined ? 'bottom' : 'top'} /> : null;
 }

@@ -14,10 +14,8 @@ interface SparkAnswerButtonsProps {
 export function SparkAnswerButtons({ sparkId, size = 'small' }: SparkAnswerButtonsProps) {
   const { t } = useTranslation();
   const spark = useWaitingSpark(sparkId);
-  // The id keeps the state with its Spark when a list recycles this row.
-  const [request, setRequest] = useState<{ sparkId: string; answer: SparkAnswer } | null>(null);
+  const [activeAnswer, setActiveAnswer] = useState<SparkAnswer | null>(null);
   if (spark === undefined) return null;
-  const activeAnswer = request?.sparkId === spark.id ? request.answer : null;
 
   const renderButton = (answer: SparkAnswer) => (
     <Button
@@ -28,8 +26,8 @@ export function SparkAnswerButtons({ sparkId, size = 'small' }: SparkAnswerButto
       isDisabled={activeAnswer !== null && activeAnswer !== answer}
       className={size === 'large' ? 'grow' : ''}
       onPress={() => {
-        setRequest({ sparkId: spark.id, answer });
-        void answerSpark(spark, answer).then(() => setRequest(null));
+        setActiveAnswer(answer);
+        void answerSpark(spark, answer).then(() => setActiveAnswer(null));
       }}
     />
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/shared/useNow';
 import { useSparkBalance } from '../../hooks/sparks/useSparks';
 import { formatDuration } from '../../locales/format';
-import { getRecipientName, getSparkRejectionText } from '../../services/sparks/sparkFeedback';
-import { isBalanceRejection, type SparkStatus } from '../../services/sparks/sparkStatus';
+import { getRecipientName, getSparkRejectionText } from '../../services/sparks/sparkPresenter';
+import { isBalanceRejection, type SparkStatus } from '../../stores/sparks/sparkStatus';
 import { Banner } from '../shared';
 import type { BannerProps } from '../shared/Banner';
 

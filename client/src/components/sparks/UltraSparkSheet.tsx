@@ -6,7 +6,7 @@ import { getRejectionText } from '../../core/errorText';
 import { useIsOffline } from '../../hooks/shared/useDevice';
 import { useSparkStatus } from '../../hooks/sparks/useSparkFlow';
 import { useSparkBalance } from '../../hooks/sparks/useSparks';
-import { getRecipientName } from '../../services/sparks/sparkFeedback';
+import { getRecipientName } from '../../services/sparks/sparkPresenter';
 import { discardSpark, submitSpark } from '../../services/sparks/submitSpark';
 import { closeUltraSheet, useSparkOverlayStore } from '../../stores/sparks/sparkOverlayStore';
 import { setUltraDraft, useSparksStore } from '../../stores/sparks/sparksStore';

@@ -1,12 +1,11 @@
 import { SPLIT_UNLOCK_PICK_COUNT, type ProfileCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useAction } from '../../hooks/shared/useAction';
-import { loadEarlierSplitUnlocks } from '../../services/split/splitUnlocks';
-import { getSavedBand } from '../../stores/pulse/pulseStore';
-import { useSplitStore } from '../../stores/split/splitStore';
+import { usePagedList } from '../../hooks/shared/usePagedList';
+import { getSavedBand } from '../../services/pulse/pulseList';
+import { splitUnlockList } from '../../services/split/splitUnlocks';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Card, Entrance, NextPageButton, Text } from '../shared';
+import { Avatar, Card, Entrance, Text, ListFooter } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
 
 /** With less room for the avatar and the name, the Spark button wraps below them. */
@@ -44,9 +43,8 @@ function UnlockedRow({ card }: { card: ProfileCard }) {
 /** The users picked three times. It is in order of time, never of rank. */
 export function UnlockedList() {
   const { t } = useTranslation();
-  const cards = useSplitStore((state) => state.unlockedCards);
-  const cursor = useSplitStore((state) => state.unlocksCursor);
-  const earlierPage = useAction(async () => cursor !== null && loadEarlierSplitUnlocks(cursor));
+  usePagedList(splitUnlockList, null, { maxAgeMs: 0 });
+  const cards = splitUnlockList.useStore(({ items }) => items);
 
   return (
     <>
@@ -55,7 +53,7 @@ export function UnlockedList() {
           <UnlockedRow card={card} />
         </Entrance>
       ))}
-      {cursor !== null && <NextPageButton label={t('split.showEarlier')} action={earlierPage} />}
+      <ListFooter list={splitUnlockList} label={t('split.showEarlier')} />
     </>
   );
 }

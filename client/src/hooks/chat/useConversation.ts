@@ -2,10 +2,11 @@ import { chatSchema, getOtherUserId, type Chat, type Message } from '@nearlight/
 import { useIsFocused } from '@react-navigation/native';
 import type { FirestoreError } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
+import { isUserAvailable, useAvailabilityStore } from '../../core/availability';
 import { subscribeToDocument, type Unsubscribe } from '../../core/subscriptions';
-import { subscribeToMessages } from '../../services/chat/messageListeners';
+import { chatList } from '../../services/chat/chatList';
+import { createMessageList } from '../../services/chat/messageList';
 import { markChatRead } from '../../services/chat/readOutbox';
-import { useChatListStore } from '../../stores/chat/chatListStore';
 import { removeConversation, storeChat, useConversationStore } from '../../stores/chat/conversationStore';
 import { useUser } from '../account/useSession';
 import { useIsForeground } from '../shared/useDevice';
@@ -19,13 +20,22 @@ export function useConversation(chatId: string) {
   // Outlives the stored conversation, which is removed when the other user becomes unavailable.
   const [lastKnownChat, setLastKnownChat] = useState<Chat | undefined>(conversation?.chat);
   const [error, setError] = useState<FirestoreError | null>(null);
-  const listedUserId = useChatListStore(
-    ({ summaries }) => summaries.find((summary) => summary.chatId === chatId)?.otherUserId,
-  );
+  const [messageList] = useState(() => createMessageList(chatId));
+  const listedUserId = chatList.useStore(({ items }) => items.find((item) => item.chatId === chatId)?.otherUserId);
+  const otherUserId = lastKnownChat ? getOtherUserId(lastKnownChat, userId) : listedUserId;
+  const isAvailable = useAvailabilityStore((state) => otherUserId === undefined || isUserAvailable(otherUserId, state));
+  const messageError = messageList.useStore((state) => state.error);
   const hasFailed = error !== null;
 
+  // The chat of an unblocked or reinstated user returns to the list, and is readable again.
+  const [wasListed, setWasListed] = useState(listedUserId !== undefined);
+  if (wasListed !== (listedUserId !== undefined)) {
+    setWasListed(!wasListed);
+    if (!wasListed) setError(null);
+  }
+
   useEffect(() => {
-    if (hasFailed) return;
+    if (hasFailed || !isAvailable) return;
     let unsubscribeFromMessages: Unsubscribe | undefined;
 
     function handleError(listenerError: FirestoreError) {
@@ -37,7 +47,7 @@ export function useConversation(chatId: string) {
       if (chat === null) return;
       storeChat(chat);
       setLastKnownChat(chat);
-      unsubscribeFromMessages ??= subscribeToMessages(chatId, handleError);
+      unsubscribeFromMessages ??= messageList.start();
     }
 
     const unsubscribeFromChat = subscribeToDocument(`chats/${chatId}`, chatSchema, handleChat, handleError);
@@ -45,17 +55,21 @@ export function useConversation(chatId: string) {
       unsubscribeFromChat();
       unsubscribeFromMessages?.();
     };
-  }, [chatId, hasFailed]);
+  }, [chatId, messageList, hasFailed, isAvailable]);
 
   return {
     chat: lastKnownChat,
-    otherUserId: lastKnownChat ? getOtherUserId(lastKnownChat, userId) : listedUserId,
+    otherUserId,
+    messageList,
     messages: conversation?.messages ?? NO_MESSAGES,
     isLoaded: conversation !== undefined && conversation.syncedAt !== null,
     // The rules reject a closed chat.
     isClosed: error?.code === 'permission-denied',
-    error,
-    retry: () => setError(null),
+    error: error ?? (conversation?.syncedAt ? null : messageError),
+    retry() {
+      setError(null);
+      messageList.retry();
+    },
   };
 }
 

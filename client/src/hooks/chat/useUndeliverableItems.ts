@@ -1,5 +1,5 @@
+import { chatList } from '../../services/chat/chatList';
 import { messageOutbox } from '../../services/chat/messageOutbox';
-import { useChatListStore } from '../../stores/chat/chatListStore';
 import { discardDraft, useDraftStore } from '../../stores/chat/draftStore';
 import { useProfileCards } from '../profile/useProfileCards';
 
@@ -14,7 +14,7 @@ export interface UndeliverableItem {
 
 /** Returns the rejected messages and the drafts whose conversation can no longer be opened. */
 export function useUndeliverableItems(): UndeliverableItem[] {
-  const summaries = useChatListStore((state) => state.summaries);
+  const openChats = chatList.useStore(({ items }) => items);
   const drafts = useDraftStore((state) => state.drafts);
   const rejectedEntries = messageOutbox
     .useStore((state) => state.entries)
@@ -24,7 +24,6 @@ export function useUndeliverableItems(): UndeliverableItem[] {
     ...Object.keys(drafts),
     ...rejectedEntries.map(({ payload }) => payload.recipientId),
   ]);
-  const openChats = summaries.filter(({ otherUserId }) => cardsById[otherUserId] !== null);
 
   const messageItems = rejectedEntries
     .filter(

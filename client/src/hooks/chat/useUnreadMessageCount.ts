@@ -1,20 +1,8 @@
-import { useShallow } from 'zustand/shallow';
-import { selectUnreadCount, useChatListStore } from '../../stores/chat/chatListStore';
-import { useProfileCardStore } from '../../stores/profile/profileCardStore';
+import { unreadChatList } from '../../services/chat/chatList';
+import { selectUnreadCount, useChatReadStore } from '../../stores/chat/chatReadStore';
 
-/** The total for the tab's badge. The chat of a suspended user stays open, but is not shown and does not count. */
+/** The total for the tab's badge. */
 export function useUnreadMessageCount(): number {
-  const countsByUserId = useChatListStore(
-    useShallow((state) =>
-      Object.fromEntries(
-        state.unreadSummaries.map((summary) => [summary.otherUserId, selectUnreadCount(state, summary)]),
-      ),
-    ),
-  );
-  return useProfileCardStore(({ entries }) =>
-    Object.entries(countsByUserId).reduce(
-      (sum, [userId, count]) => sum + (entries[userId]?.card === null ? 0 : count),
-      0,
-    ),
-  );
+  const summaries = unreadChatList.useStore(({ items }) => items);
+  return useChatReadStore((state) => summaries.reduce((sum, summary) => sum + selectUnreadCount(state, summary), 0));
 }

@@ -1,5 +1,7 @@
 import type { ReplyKey } from '@nearlight/common';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { startPolling } from '../../core/deviceStore';
 import type { MomentLookup } from '../../stores/moments/createMomentLookup';
 import { formatReplyKey, previewLookup, replyLookup } from '../../stores/moments/momentLookups';
 import { useRefreshOnFocus } from '../shared/useRefreshOnFocus';
@@ -14,6 +16,7 @@ function useLookup<Value extends { expiresAt: number }>(lookup: MomentLookup<Val
     if (key !== null) requestValue(key);
   }, [key, requestValue]);
   useRefreshOnFocus(refresh);
+  useFocusEffect(useCallback(() => startPolling(refresh), [refresh]));
 
   let status: LookupStatus = hasFailed ? 'error' : 'loading';
   if (value !== undefined) status = value === null ? 'unavailable' : 'available';

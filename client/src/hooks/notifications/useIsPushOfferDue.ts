@@ -1,11 +1,11 @@
 import { SECOND_MS } from '@nearlight/common';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { selectIsSheetOpen, useToastStore } from '../../core/toastStore';
+import { selectIsSheetOpen, useSheetStore } from '../../core/sheetStore';
 import { navigationRef } from '../../navigation/navigationRef';
-import { useChatListStore } from '../../stores/chat/chatListStore';
-import { useOwnMomentsStore } from '../../stores/moments/momentsStore';
+import { chatList } from '../../services/chat/chatList';
+import { ownMomentList } from '../../services/moments/ownMoments';
+import { sentSparkList } from '../../services/sparks/sparkLists';
 import { usePushHistoryStore, usePushStore } from '../../stores/notifications/pushStore';
-import { useSparksStore } from '../../stores/sparks/sparksStore';
 
 // Lets the burst and the toast of a sent Spark be seen first.
 const OFFER_DELAY_MS = 2 * SECOND_MS;
@@ -23,11 +23,11 @@ function isOnOfferRoute(): boolean {
 export function useIsPushOfferDue(): boolean {
   const isRequestable = usePushStore(({ permission }) => permission === 'requestable');
   const hasAnsweredOffer = usePushHistoryStore((state) => state.hasAnsweredOffer);
-  const hasSentSpark = useSparksStore(({ sent }) => Boolean(sent?.length));
-  const hasMoment = useOwnMomentsStore(({ moments }) => moments.length > 0);
-  const hasChat = useChatListStore(({ summaries }) => summaries.length > 0);
+  const hasSentSpark = sentSparkList.useStore(({ items }) => items.length > 0);
+  const hasMoment = ownMomentList.useStore(({ items }) => items.length > 0);
+  const hasChat = chatList.useStore(({ items }) => items.length > 0);
   const isOfferRoute = useSyncExternalStore(subscribeToNavigation, isOnOfferRoute);
-  const isSheetOpen = useToastStore(selectIsSheetOpen);
+  const isSheetOpen = useSheetStore(selectIsSheetOpen);
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   const isOfferPending = isRequestable && !hasAnsweredOffer;

@@ -2,8 +2,12 @@ import type { AppNotification } from '@nearlight/common';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/shallow';
-import { markAllNotificationsSeen } from '../../services/notifications/notificationListener';
-import { selectUnseenNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
+import {
+  markAllNotificationsSeen,
+  getUnseenIds,
+  notificationList,
+} from '../../services/notifications/notificationList';
+import { useNotificationStore } from '../../stores/notifications/notificationStore';
 import { useIsForeground } from '../shared/useDevice';
 
 type SectionName = 'new' | 'earlier';
@@ -26,10 +30,15 @@ function createSection(name: SectionName, notifications: AppNotification[]): Not
   ];
 }
 
+export function useUnseenIds(): string[] {
+  const seenUntil = useNotificationStore((state) => state.seenUntil);
+  return notificationList.useStore(useShallow(({ items }) => getUnseenIds(items, seenUntil)));
+}
+
 /** Marks what is on screen as seen. Those notifications stay under "New" until the screen closes. */
 export function useNotificationSections(): NotificationListItem[] {
-  const notifications = useNotificationStore((state) => state.notifications);
-  const unseenIds = useNotificationStore(useShallow((state) => selectUnseenNotifications(state).map(({ id }) => id)));
+  const notifications = notificationList.useStore(({ items }) => items);
+  const unseenIds = useUnseenIds();
   const [newIds, setNewIds] = useState(new Set(unseenIds));
   if (unseenIds.some((id) => !newIds.has(id))) setNewIds(new Set([...newIds, ...unseenIds]));
 

@@ -5,14 +5,13 @@ import {
   removeAdvancedFilters,
   type NearbyCard,
 } from '@nearlight/common';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
-import { createSearchKey, refreshPulse } from '../../services/pulse/pulseFeed';
+import { useMemo } from 'react';
+import { pulseList, type PulseQuery } from '../../services/pulse/pulseList';
 import { scoreMatch } from '../../services/pulse/scoreMatch';
 import { selectCurrentCell, useLocationStore } from '../../stores/pulse/locationStore';
 import { usePulseStore, type PulseSettings } from '../../stores/pulse/pulseStore';
 import { useHasFeature, useProfile } from '../account/useSession';
-import { useIsForeground, useIsOffline } from '../shared/useDevice';
+import { useIsOffline } from '../shared/useDevice';
 import { useNowSelector } from '../shared/useNow';
 
 const STALE_AFTER_MS = HEARTBEAT_INTERVAL_MS + MINUTE_MS;
@@ -37,46 +36,32 @@ export function usePulseSettings(): PulseSettings {
 
 /** Each page is sorted by band and then score on its own, so that a new page moves no row above it. */
 export function usePulseCards(): ScoredCard[] {
-  const feed = usePulseStore((state) => state.feed);
-  const laterPages = usePulseStore((state) => state.laterPages);
+  const items = pulseList.useStore((state) => state.items);
   const { filters, matchThreshold } = usePulseSettings();
   const profile = useProfile();
   const hasGoldFrame = useHasFeature('goldFrame');
 
-  return useMemo(() => {
-    const cardsByUserId = new Map<string, ScoredCard>();
-    for (const page of [feed, ...laterPages]) {
-      (page?.cards ?? [])
-        .filter((card) => !cardsByUserId.has(card.userId) && matchesFilters(card, filters))
+  return useMemo(
+    () =>
+      items
+        .filter((card) => matchesFilters(card, filters))
         .map((card) => ({ card, ...scoreMatch(profile, card, hasGoldFrame) }))
         .filter(({ score }) => score >= matchThreshold)
-        .sort((first, second) => first.card.band - second.card.band || second.score - first.score)
-        .forEach((scoredCard) => cardsByUserId.set(scoredCard.card.userId, scoredCard));
-    }
-    return [...cardsByUserId.values()];
-  }, [feed, laterPages, filters, matchThreshold, profile, hasGoldFrame]);
+        .sort((a, b) => a.card.pageIndex - b.card.pageIndex || a.card.band - b.card.band || b.score - a.score),
+    [items, filters, matchThreshold, profile, hasGoldFrame],
+  );
 }
 
 /** True when the list is too old, or cut off from the server, to say who is nearby or online now. */
 export function useIsPulseStale(): boolean {
-  const confirmedAt = usePulseStore((state) => state.confirmedAt);
-  const isOld = useNowSelector((now) => confirmedAt !== null && now - confirmedAt > STALE_AFTER_MS);
+  const syncedAt = pulseList.useStore((state) => state.syncedAt);
+  const isOld = useNowSelector((now) => syncedAt !== null && now - syncedAt > STALE_AFTER_MS);
   return useIsOffline() || isOld;
 }
 
-/** Refreshes while the screen is visible: for a new cell or new filters at once, and otherwise when one is due. */
-export function usePulseRefreshSchedule(): void {
+/** The search of Pulse and Split. Undefined until the latest fix has confirmed the cell. */
+export function usePulseQuery(): PulseQuery | undefined {
   const cell = useLocationStore(selectCurrentCell);
   const { filters } = usePulseSettings();
-  const searchKey = usePulseStore((state) => state.searchKey);
-  const nextRefreshAt = usePulseStore((state) => state.nextRefreshAt);
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-
-  useEffect(() => {
-    if (cell === null || !isFocused || !isForeground) return;
-    const delayMs = searchKey === createSearchKey(cell, filters) ? Math.max(0, nextRefreshAt - Date.now()) : 0;
-    const timer = setTimeout(() => void refreshPulse(cell, filters), delayMs);
-    return () => clearTimeout(timer);
-  }, [cell, filters, searchKey, nextRefreshAt, isFocused, isForeground]);
+  return cell === null ? undefined : { cell, filters };
 }

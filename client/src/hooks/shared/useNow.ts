@@ -1,27 +1,6 @@
-import { SECOND_MS } from '@nearlight/common';
-import { create } from 'zustand';
-import { subscribeToResume } from '../../core/deviceStore';
-import type { Unsubscribe } from '../../core/subscriptions';
+import { useClockStore } from '../../core/clock';
 
-const TICK_INTERVAL_MS = 15 * SECOND_MS;
-
-const useClockStore = create(() => ({ now: Date.now() }));
-
-function updateClock(): void {
-  useClockStore.setState({ now: Date.now() });
-}
-
-export function startClock(): Unsubscribe {
-  updateClock();
-  const timer = setInterval(updateClock, TICK_INTERVAL_MS);
-  const unsubscribe = subscribeToResume(updateClock);
-  return () => {
-    clearInterval(timer);
-    unsubscribe();
-  };
-}
-
-/** The current time, at most TICK_INTERVAL_MS old. The component renders on every tick. */
+/** The server's time. The component renders on every tick. */
 export function useNow(): number {
   return useClockStore(({ now }) => now);
 }

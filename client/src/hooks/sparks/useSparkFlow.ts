@@ -1,17 +1,18 @@
 import { selectSparkPayment } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import type { ButtonProps } from '../../components/shared';
+import type { IconName } from '../../constants/icons';
 import { openConversation } from '../../navigation/openConversation';
 import { openStoreForSpark } from '../../navigation/openStore';
+import { receivedSparkList, sentSparkList } from '../../services/sparks/sparkLists';
 import { findOutgoingSpark, sparkOutbox } from '../../services/sparks/sparkOutbox';
-import { getSparkStatus, isBalanceRejection, type SparkStatus } from '../../services/sparks/sparkStatus';
 import { resubmitSpark, submitSpark } from '../../services/sparks/submitSpark';
-import { useProfileCardStore } from '../../stores/profile/profileCardStore';
 import { openUltraSheet } from '../../stores/sparks/sparkOverlayStore';
 import { useSparksStore } from '../../stores/sparks/sparksStore';
+import { getSparkStatus, isBalanceRejection, type SparkStatus } from '../../stores/sparks/sparkStatus';
 import type { SparkTarget } from '../../stores/sparks/sparkTarget';
 import { useUser } from '../account/useSession';
 import { useOpenChatId } from '../chat/useOpenChatId';
+import { useCachedCards } from '../profile/useProfileCards';
 import { useIsOffline } from '../shared/useDevice';
 import { useNow } from '../shared/useNow';
 import { useSparkBalance } from './useSparks';
@@ -21,10 +22,10 @@ export function useSparkStatus(userId: string): SparkStatus {
   return getSparkStatus({
     isSelf: user.id === userId,
     isViewerVerified: user.verified,
-    card: useProfileCardStore(({ entries }) => entries[userId]?.card),
+    card: useCachedCards([userId])[userId],
     chatId: useOpenChatId(userId),
-    lastSentSpark: useSparksStore(({ sent }) => sent?.find(({ toId }) => toId === userId)),
-    receivedSpark: useSparksStore(({ received }) => received?.find(({ fromId }) => fromId === userId)),
+    lastSentSpark: sentSparkList.useStore(({ items }) => items.find(({ toId }) => toId === userId)),
+    receivedSpark: receivedSparkList.useStore(({ items }) => items.find(({ fromId }) => fromId === userId)),
     serverResponse: useSparksStore(({ serverResponses }) => serverResponses[userId]),
     outboxEntry: sparkOutbox.useStore(({ entries }) => findOutgoingSpark(entries, userId)),
     isOffline: useIsOffline(),
@@ -32,7 +33,14 @@ export function useSparkStatus(userId: string): SparkStatus {
   });
 }
 
-export type SparkAction = Pick<ButtonProps, 'label' | 'icon' | 'variant' | 'isDisabled' | 'isLoading' | 'onPress'>;
+export interface SparkAction {
+  label: string;
+  icon: IconName;
+  variant?: 'primary' | 'success';
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  onPress: () => void;
+}
 
 /** Returns the status with `target.userId`, and the props of the one button that fits it. */
 export function useSparkFlow(target: SparkTarget): { status: SparkStatus; action: SparkAction } {

@@ -7,7 +7,6 @@ export const chat: typeof english = {
     emptyTitle: 'Noch keine Chats',
     emptyMessage: 'Sobald ein Spark angenommen wird, beginnt hier euer Gespräch.',
     emptyAction: 'Wer ist in der Nähe?',
-    offlineMessage: 'Deine Chats erscheinen, sobald du wieder online bist.',
     sayHello: 'Es hat gefunkt. Sag Hallo!',
     ownPreview: 'Du: {{preview}}',
     draft: 'Entwurf: {{preview}}',
@@ -57,7 +56,6 @@ export const chat: typeof english = {
   },
   offlineMessage: 'Nachrichten werden gesendet, sobald du wieder online bist.',
   conversationOffline: 'Der Chat erscheint, sobald du wieder online bist.',
-  olderMessagesFailed: 'Frühere Nachrichten wurden nicht geladen',
   scrollToNewest: 'Zur neuesten Nachricht',
   endedTitle: 'Dieser Chat ist beendet',
   endedMessage:

@@ -74,7 +74,6 @@ export const moderation: typeof english = {
     unblocked: 'Du hast {{name}} freigegeben',
     emptyTitle: 'Du hast niemanden blockiert',
     emptyMessage: 'Zum Blockieren tippst du auf die drei Punkte, wo immer du die Person siehst.',
-    offline: 'Deine Liste wird geladen, sobald du wieder online bist.',
   },
   endedConversations: {
     title: 'Beendete Chats',

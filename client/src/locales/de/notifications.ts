@@ -24,7 +24,6 @@ export const notifications: typeof english = {
     message: 'Hier landen Sparks, Nachrichten und Antworten auf deine Moments.',
     action: 'Moment teilen',
   },
-  offlineMessage: 'Deine Mitteilungen werden geladen, sobald du wieder online bist.',
   nearbyOffer: {
     title: 'Erfahre, wer in der Nähe zu dir passt',
     message: 'Ein Hinweis, wenn jemand mit deinen Interessen unter 5\u00A0km entfernt ist. Höchstens {{limit}} am Tag.',

@@ -27,10 +27,8 @@ export const pulse: typeof english = {
     message: 'Lockere sie, um zu sehen, wer sonst noch da ist.',
     action: 'Filter entfernen',
   },
-  refreshFailed: 'Diese Liste ist vielleicht veraltet',
   showMore: 'Mehr Leute anzeigen',
   keepLooking: 'Weitersuchen',
-  noMatchYet: 'Bisher passt niemand, aber es sind noch mehr Leute in der Nähe.',
   endOfList: 'Das sind im Moment alle in deiner Nähe.',
   bands: {
     title: 'Entfernungen sind ungefähr',

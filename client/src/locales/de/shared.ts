@@ -13,6 +13,8 @@ export const shared: typeof english = {
   labelWithCount: '{{label}}, {{count}} neu',
   errorTitle: 'Das hat nicht geklappt',
   offlineTitle: 'Du bist offline',
+  offlineList: 'Das wird geladen, sobald du wieder online bist.',
+  outOfDate: 'Diese Liste ist vielleicht veraltet',
   savedAt: 'Zuletzt aktualisiert: {{time}}',
   continue: 'Weiter',
   done: 'Fertig',

@@ -113,10 +113,8 @@ export const sparks: typeof english = {
     },
     notSent: 'Nicht gesendet',
     queued: 'Vorgemerkt',
-    loadError: 'Wir konnten deine Sparks nicht laden.',
   },
   moment: { own: 'Zu deinem Moment', other: 'Zu diesem Moment', unknown: 'Zu einem Moment' },
-  profile: { goBack: 'Zurück' },
   errors: {
     sparkToSelf: 'Du kannst dir selbst keinen Spark senden.',
     sparkBalanceEmpty: 'Du hast heute keine Sparks mehr.',

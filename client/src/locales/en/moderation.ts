@@ -70,7 +70,6 @@ export const moderation = {
     unblocked: 'You unblocked {{name}}',
     emptyTitle: 'You haven’t blocked anyone',
     emptyMessage: 'To block someone, tap the three dots wherever you see them.',
-    offline: 'Your list will load as soon as you’re back online.',
   },
   endedConversations: {
     title: 'Ended conversations',

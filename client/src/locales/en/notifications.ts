@@ -23,7 +23,6 @@ export const notifications = {
     message: 'Sparks, messages and replies to your Moments land here.',
     action: 'Share a Moment',
   },
-  offlineMessage: 'Your notifications will load as soon as you’re back online.',
   nearbyOffer: {
     title: 'Know when your kind of person is near',
     message: 'Get an alert when someone who shares your interests turns up within 5\u00A0km. At most {{limit}} a day.',

@@ -25,10 +25,8 @@ export const pulse = {
     message: 'Widen them to see who else is around.',
     action: 'Clear filters',
   },
-  refreshFailed: 'This list may be out of date',
   showMore: 'Show more people',
   keepLooking: 'Keep looking',
-  noMatchYet: 'Nobody fits so far, and there are more people to check.',
   endOfList: 'That’s everyone nearby for now.',
   bands: {
     title: 'Distances are approximate',

@@ -11,6 +11,8 @@ export const shared = {
   labelWithCount: '{{label}}, {{count}} new',
   errorTitle: 'That didn’t load',
   offlineTitle: 'You’re offline',
+  offlineList: 'This loads as soon as you’re back online.',
+  outOfDate: 'This list may be out of date',
   savedAt: 'Last updated {{time}}',
   continue: 'Continue',
   done: 'Done',

@@ -104,10 +104,8 @@ export const sparks = {
     },
     notSent: 'Not sent',
     queued: 'Queued',
-    loadError: 'We couldn’t load your Sparks.',
   },
   moment: { own: 'About your Moment', other: 'About their Moment', unknown: 'About a Moment' },
-  profile: { goBack: 'Go back' },
   errors: {
     sparkToSelf: 'You can’t send yourself a Spark.',
     sparkBalanceEmpty: 'You have no Sparks left today.',

@@ -6,7 +6,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, runAccessibilityAction } from '../../../test/steps';
 import * as chatPreviewModule from '../../hooks/chat/useChatPreview';
-import { useChatListStore } from '../../stores/chat/chatListStore';
+import { chatList } from '../../services/chat/chatList';
 
 const MIRA = { profile: { displayName: 'Mira' } };
 
@@ -52,7 +52,7 @@ describe('the Chats tab', () => {
     const { recipient } = await createUsersWithChat(MIRA);
     const app = await openChatList(recipient);
     await screen.findByRole('button', { name: /^Mira, / });
-    act(() => useChatListStore.setState({ error: new Error('The listener failed.') }));
+    act(() => chatList.useStore.setState({ error: new Error('The listener failed.') }));
     await screen.findByText('This list may be out of date');
 
     await app.moveToBackground();

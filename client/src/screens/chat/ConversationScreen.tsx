@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -12,11 +12,10 @@ import { UndeliverableCard } from '../../components/chat/UndeliverableCard';
 import { EmptyState, ErrorState, useBottomInset } from '../../components/shared';
 import { getErrorText } from '../../core/errorText';
 import { useConversation, useMarkRead } from '../../hooks/chat/useConversation';
-import { useProfileCard } from '../../hooks/profile/useProfileCards';
+import { useCurrentProfileCard } from '../../hooks/profile/useProfileCards';
 import { useIsOffline } from '../../hooks/shared/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
 import { stopPlayback } from '../../services/media/voicePlayer';
-import { requestProfileCards } from '../../stores/profile/profileCardStore';
 
 /** The composer's distance from the keyboard, which replaces the bottom inset while that is open. */
 const KEYBOARD_GAP = 10;
@@ -26,16 +25,12 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
   const { chatId } = route.params;
   const bottomInset = useBottomInset();
   const isOffline = useIsOffline();
-  const { chat, otherUserId, messages, isLoaded, isClosed, error, retry } = useConversation(chatId);
-  const { card, status: cardStatus, error: cardError, refresh: refreshCard } = useProfileCard(otherUserId);
+  const { chat, otherUserId, messages, messageList, isLoaded, isClosed, error, retry } = useConversation(chatId);
+  const { card, status: cardStatus, error: cardError, refresh: refreshCard } = useCurrentProfileCard(otherUserId);
   const hasEnded = isClosed || cardStatus === 'unavailable';
 
   useMarkRead(chatId, card && !hasEnded ? messages : []);
   useFocusEffect(useCallback(() => stopPlayback, []));
-  // A stale card is refreshed with each message, which keeps the online state current during a long conversation.
-  useEffect(() => {
-    if (otherUserId !== undefined) requestProfileCards([otherUserId]);
-  }, [otherUserId, messages.length]);
 
   function retryLoading() {
     retry();
@@ -61,7 +56,7 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
       return (
         <>
           <ConversationBanner chat={chat} card={card} />
-          <MessageList chat={chat} card={card} messages={messages} />
+          <MessageList chat={chat} card={card} messages={messages} list={messageList} />
           <Composer chat={chat} card={card} />
         </>
       );

@@ -5,32 +5,31 @@ import { ReportConversationSheet } from '../../components/moderation/ReportConve
 import {
   Button,
   EmptyState,
-  ErrorState,
   ListRow,
-  NextPageButton,
   RowGroup,
   ScrollScreen,
-  SkeletonList,
   StackHeader,
   Tag,
   Text,
+  ListFooter,
+  ListNotice,
+  ListPlaceholder,
 } from '../../components/shared';
-import { getErrorText } from '../../core/errorText';
 import { showToast } from '../../core/toastStore';
-import { useEndedConversations } from '../../hooks/moderation/useEndedConversations';
-import { useIsOffline } from '../../hooks/shared/useDevice';
+import { usePagedList } from '../../hooks/shared/usePagedList';
 import { formatDate } from '../../locales/format';
+import { endedConversationList, markConversationReported } from '../../services/moderation/endedConversationList';
 
 const formatShortDate = (timestamp: number) => formatDate(timestamp, { day: 'numeric', month: 'short' });
 
 export function EndedConversationsScreen() {
   const { t } = useTranslation();
-  const { conversations, error, retry, markReported, hasNextPage, nextPage } = useEndedConversations();
+  usePagedList(endedConversationList, null, { maxAgeMs: 0 });
+  const conversations = endedConversationList.useStore(({ items }) => items);
   const [selectedChatId, setSelectedChatId] = useState<string | null>(null);
-  const isOffline = useIsOffline();
 
   function handleReportSent(chatId: string) {
-    markReported(chatId);
+    markConversationReported(chatId);
     setSelectedChatId(null);
     showToast(t('moderation.endedConversations.sent'), { icon: 'flag' });
   }
@@ -53,30 +52,29 @@ export function EndedConversationsScreen() {
   }
 
   function renderContent() {
-    if (conversations === null) {
-      if (error === null) return <SkeletonList count={3} />;
-      return <ErrorState isOffline={isOffline} message={getErrorText(error)} onRetry={retry} />;
-    }
     if (conversations.length === 0) {
       return (
-        <EmptyState
-          illustration="chats"
-          title={t('moderation.endedConversations.emptyTitle')}
-          message={t('moderation.endedConversations.emptyMessage')}
-        />
+        <ListPlaceholder list={endedConversationList} className="">
+          <EmptyState
+            illustration="chats"
+            title={t('moderation.endedConversations.emptyTitle')}
+            message={t('moderation.endedConversations.emptyMessage')}
+          />
+        </ListPlaceholder>
       );
     }
     return (
       <>
         <Text color="textMuted">{t('moderation.endedConversations.explanation')}</Text>
         <RowGroup footnote={t('moderation.endedConversations.footnote')}>{conversations.map(renderRow)}</RowGroup>
-        {hasNextPage && <NextPageButton label={t('moderation.showOlder')} action={nextPage} />}
+        <ListFooter list={endedConversationList} label={t('moderation.showOlder')} />
       </>
     );
   }
 
   return (
     <ScrollScreen header={<StackHeader title={t('moderation.endedConversations.title')} />}>
+      <ListNotice list={endedConversationList} />
       {renderContent()}
       {selectedChatId !== null && (
         <ReportConversationSheet

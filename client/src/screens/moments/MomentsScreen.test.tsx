@@ -1,4 +1,4 @@
-import { DAY_MS, getCellId, HOUR_MS, MINUTE_MS, MOMENTS_PAGE_SIZE, SECOND_MS } from '@nearlight/common';
+import { DAY_MS, getCellId, HOUR_MS, MINUTE_MS, MOMENTS_PAGE_SIZE } from '@nearlight/common';
 import { callFunction } from '@nearlight/server/test/context';
 import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
 import { buildMoment, seedMoment, storeMoments } from '@nearlight/server/test/moments';
@@ -81,12 +81,13 @@ describe('the feed', () => {
     const app = await renderApp({ user: viewer, position });
     const expiresAt = Date.now() + 5 * MINUTE_MS;
     await seedMoment(author, { cell, text: MOMENT_TEXT, expiresAt });
-    const deviceClock = jest.spyOn(Date, 'now').mockReturnValue(expiresAt - SECOND_MS);
     app.navigate('Tabs', { screen: 'Moments' });
     await screen.findByText(MOMENT_TEXT);
 
-    app.goOffline();
-    deviceClock.mockReturnValue(expiresAt);
+    await app.goOffline();
+    await app.moveToBackground();
+    jest.spyOn(Date, 'now').mockReturnValue(expiresAt);
+    await app.moveToForeground();
 
     await waitUntilAbsent(MOMENT_TEXT);
     await waitFor(async () => expect(await readSavedText(app)).not.toContain(MOMENT_TEXT));

@@ -7,15 +7,15 @@ import { LocationExplainer } from '../../components/pulse/LocationExplainer';
 import { LargeHeader, Screen } from '../../components/shared';
 import { SparksButton } from '../../components/sparks/SparksButton';
 import { useLocationProblem } from '../../hooks/pulse/useLocationProblem';
-import { useRefreshOnFocus } from '../../hooks/shared/useRefreshOnFocus';
-import { refreshStaleOwnMoments } from '../../services/moments/ownMoments';
-import { useMomentFeedStore } from '../../stores/moments/momentsStore';
+import { usePagedList } from '../../hooks/shared/usePagedList';
+import { momentFeed } from '../../services/moments/momentFeed';
+import { ownMomentList } from '../../services/moments/ownMoments';
 
 export function MomentsScreen() {
   const { t } = useTranslation();
-  const hasSavedFeed = useMomentFeedStore(({ moments }) => moments.length > 0);
+  const hasSavedFeed = momentFeed.useStore(({ items }) => items.length > 0);
   const locationProblem = useLocationProblem(hasSavedFeed);
-  useRefreshOnFocus(refreshStaleOwnMoments);
+  usePagedList(ownMomentList, null);
 
   const actions = (
     <>

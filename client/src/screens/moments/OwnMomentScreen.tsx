@@ -1,57 +1,58 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteMomentSheet } from '../../components/moments/DeleteMomentSheet';
-import { FirstLoadState } from '../../components/moments/FirstLoadState';
+import { MomentSkeletons } from '../../components/moments/MomentSkeletons';
 import { OwnMomentCard } from '../../components/moments/OwnMomentCard';
-import { RefreshBanner } from '../../components/moments/RefreshBanner';
 import { ReplyList } from '../../components/moments/ReplyList';
-import { EmptyState, ScrollScreen, StackHeader } from '../../components/shared';
-import { subscribeToResume } from '../../core/deviceStore';
+import { EmptyState, ErrorState, ListNotice, ScrollScreen, SheetPresence, StackHeader } from '../../components/shared';
+import { useMomentPreview } from '../../hooks/moments/useMomentPreview';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { usePagedList } from '../../hooks/shared/usePagedList';
 import type { ScreenProps } from '../../navigation/routes';
-import { refreshOwnMoments, refreshStaleOwnMoments } from '../../services/moments/ownMoments';
-import { useOwnMomentsStore } from '../../stores/moments/momentsStore';
-
-function refreshReplies(): void {
-  void refreshOwnMoments();
-}
+import { ownMomentList } from '../../services/moments/ownMoments';
 
 export function OwnMomentScreen({ navigation, route }: ScreenProps<'OwnMoment'>) {
   const { t } = useTranslation();
   const { momentId } = route.params;
-  const { moments, refreshedAt, refreshRequest } = useOwnMomentsStore();
-  const [openedAt] = useState(Date.now);
+  const isOffline = useIsOffline();
   const [isDeleting, setIsDeleting] = useState(false);
-  const moment = moments.find(({ id }) => id === momentId);
-  // A notification can open a Moment that the saved copy does not hold yet.
-  const isConfirmedGone = moment === undefined && refreshedAt !== null && refreshedAt >= openedAt;
+  usePagedList(ownMomentList, null);
+  const listedMoment = ownMomentList.useStore(({ items }) => items.find(({ id }) => id === momentId));
+  // A notification can open a Moment beyond the loaded pages.
+  const preview = useMomentPreview(momentId);
+  const moment = listedMoment ?? preview.moment;
 
-  useEffect(refreshReplies, [momentId]);
-  // Not on focus, which would discard the older replies on return from a sender's profile.
-  useEffect(() => subscribeToResume(refreshStaleOwnMoments), []);
-
-  return (
-    <ScrollScreen header={<StackHeader title={t('moments.own.title')} />}>
-      {moment !== undefined && (
+  function renderContent() {
+    if (moment !== null) {
+      return (
         <>
-          <RefreshBanner refreshedAt={refreshedAt} error={refreshRequest.error} onRetry={refreshReplies} />
+          <ListNotice list={ownMomentList} />
           <OwnMomentCard moment={moment} hasRepliesSummary={false} onDelete={() => setIsDeleting(true)} />
           <ReplyList moment={moment} />
         </>
-      )}
-      {moment === undefined && !isConfirmedGone && (
-        <FirstLoadState error={refreshRequest.error} onRetry={refreshReplies} />
-      )}
-      {isConfirmedGone && (
-        <EmptyState
-          illustration="hourglass"
-          title={t('moments.own.goneTitle')}
-          message={t('moments.own.goneMessage')}
-          action={{ label: t('sparks.profile.goBack'), onPress: navigation.goBack }}
-        />
-      )}
-      {isDeleting && (
-        <DeleteMomentSheet momentId={momentId} onClose={() => setIsDeleting(false)} onDeleted={navigation.goBack} />
-      )}
+      );
+    }
+    if (preview.status === 'loading') return <MomentSkeletons count={2} />;
+    if (preview.status === 'error')
+      return <ErrorState isOffline={isOffline} message={t('moments.quote.error')} onRetry={preview.refresh} />;
+    return (
+      <EmptyState
+        illustration="hourglass"
+        title={t('moments.own.unavailableTitle')}
+        message={t('moments.own.unavailableMessage')}
+        action={{ label: t('shared.goBack'), onPress: navigation.goBack }}
+      />
+    );
+  }
+
+  return (
+    <ScrollScreen header={<StackHeader title={t('moments.own.title')} />}>
+      {renderContent()}
+      <SheetPresence>
+        {isDeleting && (
+          <DeleteMomentSheet momentId={momentId} onClose={() => setIsDeleting(false)} onDeleted={navigation.goBack} />
+        )}
+      </SheetPresence>
     </ScrollScreen>
   );
 }

@@ -9,7 +9,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { author, cell, MOMENT_TEXT, openMoments, position, viewer } from '../../../test/moments';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
-import { useOwnMomentsStore } from '../../stores/moments/momentsStore';
+import { ownMomentList } from '../../services/moments/ownMoments';
 
 async function sendReply(text) {
   await pressButton('Reply to Mira');
@@ -70,7 +70,7 @@ describe("the member's own Moment", () => {
     await app.goOffline();
     const { id: momentId } = await seedMoment(viewer, { cell, text: MOMENT_TEXT });
     await app.navigate('OwnMoment', { momentId });
-    await waitFor(() => expect(useOwnMomentsStore.getState().refreshRequest.error).not.toBeNull());
+    await waitFor(() => expect(ownMomentList.useStore.getState().error).not.toBeNull());
 
     await app.goOnline();
 

@@ -7,7 +7,7 @@ import { createUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
-import { useChatListStore } from '../../stores/chat/chatListStore';
+import { chatList } from '../../services/chat/chatList';
 
 const REPLY_QUOTE = '“I have a spare racket. Saturday?”';
 
@@ -66,7 +66,7 @@ it('opens the chat from the notification of a Spark that has been accepted', asy
   const [user, mira] = await createUsers();
   await callFunction('acceptSpark', user, { sparkId: await createSpark(mira, user) });
   await openNotifications(user);
-  await waitFor(() => expect(useChatListStore.getState().summaries).toHaveLength(1));
+  await waitFor(() => expect(chatList.useStore.getState().items).toHaveLength(1));
 
   await pressButton(/^Mira sent you a Spark/);
 

@@ -3,26 +3,20 @@ import { NotificationList } from '../../components/notifications/NotificationLis
 import { NotificationPrompt } from '../../components/notifications/NotificationPrompt';
 import {
   EmptyState,
-  ErrorState,
   IconButton,
-  OfflineBanner,
   Screen,
   ScrollScreen,
-  SkeletonList,
   StackHeader,
+  ListNotice,
+  ListPlaceholder,
 } from '../../components/shared';
-import { getErrorText } from '../../core/errorText';
 import { useNotificationSections } from '../../hooks/notifications/useNotificationSections';
-import { useIsOffline } from '../../hooks/shared/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
-import { retryNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
+import { notificationList } from '../../services/notifications/notificationList';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { t } = useTranslation();
   const items = useNotificationSections();
-  const syncedAt = useNotificationStore((state) => state.syncedAt);
-  const error = useNotificationStore((state) => state.error);
-  const isOffline = useIsOffline();
 
   const header = (
     <StackHeader
@@ -37,37 +31,26 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     />
   );
 
-  function renderWithoutList() {
-    if (error !== null) return <ErrorState message={getErrorText(error)} onRetry={retryNotifications} />;
-    if (syncedAt === null && isOffline) {
-      return (
-        <EmptyState
-          illustration="offline"
-          title={t('shared.offlineTitle')}
-          message={t('notifications.offlineMessage')}
-        />
-      );
-    }
-    if (syncedAt === null) return <SkeletonList />;
+  if (items.length === 0) {
     return (
-      <>
-        {isOffline && <OfflineBanner savedAt={syncedAt} />}
-        <NotificationPrompt />
-        <EmptyState
-          illustration="notifications"
-          title={t('notifications.empty.title')}
-          message={t('notifications.empty.message')}
-          action={{
-            label: t('notifications.empty.action'),
-            icon: 'sparkles',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Moments' }),
-          }}
-        />
-      </>
+      <ScrollScreen header={header}>
+        <ListNotice list={notificationList} />
+        <ListPlaceholder list={notificationList} className="">
+          <NotificationPrompt />
+          <EmptyState
+            illustration="notifications"
+            title={t('notifications.empty.title')}
+            message={t('notifications.empty.message')}
+            action={{
+              label: t('notifications.empty.action'),
+              icon: 'sparkles',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Moments' }),
+            }}
+          />
+        </ListPlaceholder>
+      </ScrollScreen>
     );
   }
-
-  if (error !== null || items.length === 0) return <ScrollScreen header={header}>{renderWithoutList()}</ScrollScreen>;
   return (
     <Screen header={header}>
       <NotificationList items={items} />

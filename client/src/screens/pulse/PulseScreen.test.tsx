@@ -19,7 +19,7 @@ import {
 import { pressButton, runAccessibilityAction } from '../../../test/steps';
 import * as topInterestsModule from '../../components/shared/TopInterests';
 import { navigationRef } from '../../navigation/navigationRef';
-import { storeFeed } from '../../services/pulse/pulseFeed';
+import { storeFeed, pulseList } from '../../services/pulse/pulseList';
 import { useLocationStore } from '../../stores/pulse/locationStore';
 import { usePulseStore } from '../../stores/pulse/pulseStore';
 
@@ -58,12 +58,12 @@ describe('location privacy', () => {
     await waitUntilLoaded();
     await waitFor(() => expect(network.getRequests('sendHeartbeat')).toHaveLength(1));
     const nextPosition = offsetPosition(position, 0, 3);
-    const { nextRefreshAt } = usePulseStore.getState();
+    const listState = pulseList.useStore.getState();
     const locationState = useLocationStore.getState();
 
     act(() => fakes.locationSource.setState({ position: offsetPosition(position, -0.6) }));
     expect(useLocationStore.getState()).toEqual(locationState);
-    expect(usePulseStore.getState().nextRefreshAt).toBe(nextRefreshAt);
+    expect(pulseList.useStore.getState()).toBe(listState);
     act(() => fakes.locationSource.setState({ position: nextPosition }));
 
     await waitFor(() => expect(network.getRequests('sendHeartbeat')).toHaveLength(2));

@@ -1,16 +1,19 @@
+import { HEARTBEAT_INTERVAL_MS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { LocationExplainer } from '../../components/pulse/LocationExplainer';
 import { PulseHero } from '../../components/pulse/PulseHero';
 import { PulseList } from '../../components/pulse/PulseList';
 import { LightStatusBar, Screen } from '../../components/shared';
 import { useLocationProblem } from '../../hooks/pulse/useLocationProblem';
-import { usePulseCards, usePulseRefreshSchedule } from '../../hooks/pulse/usePulse';
+import { usePulseCards, usePulseQuery } from '../../hooks/pulse/usePulse';
+import { usePagedList } from '../../hooks/shared/usePagedList';
+import { pulseList } from '../../services/pulse/pulseList';
 
 export function PulseScreen() {
   const { t } = useTranslation();
   const cards = usePulseCards();
   const problem = useLocationProblem(cards.length > 0);
-  usePulseRefreshSchedule();
+  usePagedList(pulseList, usePulseQuery(), { maxAgeMs: HEARTBEAT_INTERVAL_MS });
 
   return (
     <Screen hasTopInset={false}>

@@ -3,14 +3,14 @@ import { EmptyState, ErrorState, Screen, StackHeader } from '../../components/sh
 import { ProfileDetail } from '../../components/profile/detail/ProfileDetail';
 import { ProfileSkeleton } from '../../components/profile/detail/ProfileSkeleton';
 import { getErrorText } from '../../core/errorText';
-import { useProfileCard } from '../../hooks/profile/useProfileCards';
+import { useCurrentProfileCard } from '../../hooks/profile/useProfileCards';
 import { useIsOffline } from '../../hooks/shared/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
-import { getSavedBand } from '../../stores/pulse/pulseStore';
+import { getSavedBand } from '../../services/pulse/pulseList';
 
 export function ProfileDetailScreen({ navigation, route: { params } }: ScreenProps<'ProfileDetail'>) {
   const { t } = useTranslation();
-  const { status, card, error, refresh } = useProfileCard(params.userId);
+  const { status, card, error, refresh } = useCurrentProfileCard(params.userId);
   const isOffline = useIsOffline();
 
   if (card !== null) {

@@ -10,7 +10,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
-import { SPARK_PAGE_SIZE, useSparksStore } from '../../stores/sparks/sparksStore';
+import { receivedSparkList, sentSparkList, SPARK_PAGE_SIZE } from '../../services/sparks/sparkLists';
 
 describe('the inbox', () => {
   const createSender = (displayName: string) => createUser({ profile: { displayName }, wallet: { ultraBalance: 1 } });
@@ -79,7 +79,7 @@ describe('the inbox', () => {
     await screen.findByText('No Sparks waiting');
 
     await app.restart();
-    await waitFor(() => expect(useSparksStore.getState().received).toHaveLength(1));
+    await waitFor(() => expect(receivedSparkList.useStore.getState().isRefreshing).toBe(false));
     await app.navigate('Sparks');
 
     expect(await screen.findByText('No Sparks waiting')).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe('the inbox', () => {
 
     fireEvent(await screen.findByTestId('spark-list'), 'endReached');
 
-    await waitFor(() => expect(useSparksStore.getState().sent).toHaveLength(SPARK_PAGE_SIZE + 1));
+    await waitFor(() => expect(sentSparkList.useStore.getState().items).toHaveLength(SPARK_PAGE_SIZE + 1));
   });
 
   it('lists a Spark once while its response is lost', async () => {

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   EmptyState,
-  ErrorState,
-  OfflineBanner,
   Screen,
   ScreenList,
   SegmentedControl,
@@ -13,19 +11,20 @@ import {
   SkeletonList,
   StackHeader,
   useBottomInset,
+  ListNotice,
+  ListPlaceholder,
 } from '../../components/shared';
 import { ReceivedSparkCard } from '../../components/sparks/ReceivedSparkCard';
 import { SentSparkCard } from '../../components/sparks/SentSparkCard';
 import { SparksLeftLabel } from '../../components/sparks/SparksLeftLabel';
 import { UnsentSparkCard } from '../../components/sparks/UnsentSparkCard';
 import type { OutboxEntry } from '../../core/outboxProcessor';
-import { useIsOffline } from '../../hooks/shared/useDevice';
-import { useSentSparks, useUnsentSparks, useWaitingSparks } from '../../hooks/sparks/useSparks';
+import { useUnsentSparks, useWaitingSparks } from '../../hooks/sparks/useSparks';
 import type { ScreenProps } from '../../navigation/routes';
-import { retrySparkListeners } from '../../services/sparks/sparkListeners';
-import { loadMoreSparks, useSparksStore, type SparkListName } from '../../stores/sparks/sparksStore';
+import { receivedSparkList, sentSparkList } from '../../services/sparks/sparkLists';
 import type { OutgoingSpark } from '../../stores/sparks/sparkTarget';
 
+type SparkListName = 'received' | 'sent';
 type Row = Spark | OutboxEntry<OutgoingSpark>;
 
 const EMPTY_ACTIONS = {
@@ -42,41 +41,11 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
   const { t } = useTranslation();
   const [listName, setListName] = useState<SparkListName>('received');
   const bottomInset = useBottomInset();
-  const isOffline = useIsOffline();
   const waitingSparks = useWaitingSparks();
-  const sentSparks = useSentSparks();
+  const sentSparks = sentSparkList.useStore(({ items }) => items);
+  const list = listName === 'received' ? receivedSparkList : sentSparkList;
   const unsentSparks = useUnsentSparks();
-  const isLoaded = useSparksStore((state) => state[listName] !== null);
-  const hasLoadError = useSparksStore((state) => state.hasLoadError);
-  const savedAt = useSparksStore((state) => state.savedAt);
   const rows: Row[] = listName === 'received' ? waitingSparks : [...unsentSparks, ...sentSparks];
-
-  function renderEmptyList() {
-    if (hasLoadError || (!isLoaded && isOffline)) {
-      return <ErrorState isOffline={isOffline} message={t('sparks.inbox.loadError')} onRetry={retrySparkListeners} />;
-    }
-    if (!isLoaded) {
-      return (
-        <View className="px-5 pt-1">
-          <SkeletonList count={3}>
-            <Skeleton className="h-10 w-3/5" />
-          </SkeletonList>
-        </View>
-      );
-    }
-    return (
-      <EmptyState
-        illustration="sparks"
-        title={t(`sparks.inbox.empty.${listName}.title`)}
-        message={t(`sparks.inbox.empty.${listName}.message`)}
-        action={{
-          label: t(`sparks.inbox.empty.${listName}.action`),
-          icon: EMPTY_ACTIONS[listName].icon,
-          onPress: () => navigation.popTo('Tabs', { screen: EMPTY_ACTIONS[listName].tab }),
-        }}
-      />
-    );
-  }
 
   return (
     <Screen header={<StackHeader title={t('sparks.title')} actions={<SparksLeftLabel />} />}>
@@ -93,22 +62,38 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
             },
           ]}
         />
-        {isOffline && isLoaded && <OfflineBanner savedAt={savedAt} />}
+        <ListNotice key={listName} list={list} />
       </View>
-      {rows.length === 0 ? (
-        renderEmptyList()
-      ) : (
-        <ScreenList
-          key={listName}
-          testID="spark-list"
-          onEndReached={() => loadMoreSparks(listName)}
-          data={rows}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: bottomInset }}
-        />
-      )}
+      <ScreenList
+        key={listName}
+        testID="spark-list"
+        onEndReached={list.loadMore}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+        ListEmptyComponent={
+          <ListPlaceholder
+            list={list}
+            skeleton={
+              <SkeletonList count={3}>
+                <Skeleton className="h-10 w-3/5" />
+              </SkeletonList>
+            }
+          >
+            <EmptyState
+              illustration="sparks"
+              title={t(`sparks.inbox.empty.${listName}.title`)}
+              message={t(`sparks.inbox.empty.${listName}.message`)}
+              action={{
+                label: t(`sparks.inbox.empty.${listName}.action`),
+                icon: EMPTY_ACTIONS[listName].icon,
+                onPress: () => navigation.popTo('Tabs', { screen: EMPTY_ACTIONS[listName].tab }),
+              }}
+            />
+          </ListPlaceholder>
+        }
+      />
     </Screen>
   );
 }

@@ -10,8 +10,8 @@ import { createUser, getWallet } from '@nearlight/server/test/users';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
+import { splitPairList } from '../../services/split/splitPairs';
 import { useLocationStore } from '../../stores/pulse/locationStore';
-import { useSplitStore } from '../../stores/split/splitStore';
 
 async function openSplit(names = ['Jonas', 'Amara']) {
   const position = createRandomPosition();
@@ -121,7 +121,7 @@ it('drops the pairs of a user who has become unavailable', async () => {
   await pickUser('Jonas');
 
   expect(await screen.findByText('Split takes two')).toBeOnTheScreen();
-  expect(useSplitStore.getState().pairs).toEqual([]);
+  expect(splitPairList.useStore.getState().items).toEqual([]);
 });
 
 it('loads earlier unlocks a page at a time', async () => {

@@ -1,3 +1,5 @@
+import { HEARTBEAT_INTERVAL_MS } from '@nearlight/common';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LocationExplainer } from '../../components/pulse/LocationExplainer';
@@ -14,25 +16,26 @@ import {
 import { SplitPairSkeleton, SplitPairView } from '../../components/split/SplitPairView';
 import { UnlockedList } from '../../components/split/UnlockedList';
 import { getErrorText } from '../../core/errorText';
-import { useAvailabilityCheck } from '../../hooks/moderation/useAvailabilityCheck';
+import { usePulseQuery } from '../../hooks/pulse/usePulse';
 import { useIsOffline } from '../../hooks/shared/useDevice';
-import { useSplitRefresh } from '../../hooks/split/useSplitRefresh';
+import { usePagedList } from '../../hooks/shared/usePagedList';
+import { PREFETCH_PAIR_COUNT, splitPairList } from '../../services/split/splitPairs';
+import { splitUnlockList } from '../../services/split/splitUnlocks';
 import { useLocationStore } from '../../stores/pulse/locationStore';
-import { useSplitStore } from '../../stores/split/splitStore';
-
-function getCurrentPairUserIds(): string[] {
-  return useSplitStore.getState().pairs[0]?.cards.map(({ userId }) => userId) ?? [];
-}
 
 function CurrentPair() {
   const { t } = useTranslation();
-  const loadPairs = useSplitRefresh();
-  useAvailabilityCheck(getCurrentPairUserIds);
+  usePagedList(splitPairList, usePulseQuery(), { maxAgeMs: HEARTBEAT_INTERVAL_MS });
   const isOffline = useIsOffline();
-  const pair = useSplitStore((state) => state.pairs[0]);
-  const isWaiting = useSplitStore((state) => state.loadingCell !== null || state.lastBatch === null);
-  const loadError = useSplitStore((state) => state.loadError);
-  const isCompact = useSplitStore((state) => state.unlockedCards.length > 0);
+  const { items: pairs, syncedAt, isRefreshing, hasMore, error, loadMoreError } = splitPairList.useStore();
+  const [pair] = pairs;
+  const loadError = error ?? loadMoreError;
+  const isWaiting = syncedAt === null || isRefreshing || hasMore;
+  const isCompact = splitUnlockList.useStore(({ items }) => items.length > 0);
+
+  useEffect(() => {
+    if (pairs.length <= PREFETCH_PAIR_COUNT) void splitPairList.loadMore();
+  }, [pairs]);
 
   if (pair !== undefined) {
     return (
@@ -44,7 +47,7 @@ function CurrentPair() {
   }
   if (isOffline || loadError !== null) {
     const message = isOffline ? t('core.networkError') : getErrorText(loadError);
-    return <ErrorState isCompact={isCompact} isOffline={isOffline} message={message} onRetry={loadPairs} />;
+    return <ErrorState isCompact={isCompact} isOffline={isOffline} message={message} onRetry={splitPairList.retry} />;
   }
   if (isWaiting) return <SplitPairSkeleton />;
   return (
@@ -53,7 +56,7 @@ function CurrentPair() {
       illustration="split"
       title={t('split.empty.title')}
       message={t('split.empty.message')}
-      action={{ label: t('split.empty.action'), icon: 'refresh', onPress: loadPairs }}
+      action={{ label: t('split.empty.action'), icon: 'refresh', onPress: splitPairList.retry }}
     />
   );
 }

@@ -2,6 +2,7 @@ import { onAuthStateChanged } from 'firebase/auth';
 import * as z from 'zod';
 import { deleteSavedAccounts, openAccountStores } from '../../core/accountStore';
 import { useAuthStore } from '../../core/authStore';
+import { restoreClock } from '../../core/clock';
 import { logError } from '../../core/logError';
 import { readSavedState, USER_ID_KEY, writeSavedState } from '../../core/savedState';
 import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
@@ -69,7 +70,11 @@ export function startSession(startAreaListeners: StartListeners): Unsubscribe {
 
   // Firebase Auth validates a stored session over the network before it reports it, so the last account opens first.
   enqueueTransition(async () => {
-    const [userId] = await Promise.all([readSavedState(USER_ID_KEY, z.string().nullable()), restoreLanguage()]);
+    const [userId] = await Promise.all([
+      readSavedState(USER_ID_KEY, z.string().nullable()),
+      restoreLanguage(),
+      restoreClock(),
+    ]);
     if (userId !== null) closeAccount = await openAccount(userId, startAreaListeners);
   });
 

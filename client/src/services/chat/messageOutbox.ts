@@ -1,6 +1,6 @@
 import { ApiError, type Message } from '@nearlight/common';
-import { removeUserFromCaches } from '../../core/accountStore';
 import { hasErrorReason } from '../../core/apiErrors';
+import { markUserUnavailable } from '../../core/availability';
 import { callApi } from '../../core/callApi';
 import { logError } from '../../core/logError';
 import { createOutbox } from '../../core/outbox';
@@ -73,8 +73,9 @@ export const messageOutbox = createOutbox({
   name: 'messageOutbox',
   payloadSchema: queuedMessageSchema,
   send: sendEntry,
+  rejectsInternalErrors: true,
   getOrderKey: ({ chatId }) => chatId,
   onRejected: ({ payload }, { reason }) => {
-    if (reason === 'userUnavailable') removeUserFromCaches(payload.recipientId);
+    if (reason === 'userUnavailable') markUserUnavailable(payload.recipientId);
   },
 });

@@ -1,7 +1,8 @@
 import { endpoints } from '@nearlight/common';
 import { callApi } from '../../core/callApi';
 import { createOutbox } from '../../core/outbox';
-import { useChatListStore } from '../../stores/chat/chatListStore';
+import { useChatReadStore } from '../../stores/chat/chatReadStore';
+import { chatList } from './chatList';
 
 export const readOutbox = createOutbox({
   name: 'readOutbox',
@@ -14,9 +15,10 @@ export const readOutbox = createOutbox({
 
 /** Records that the messages up to `sequence` have been on screen. */
 export function markChatRead(chatId: string, sequence: number): void {
-  const { readSequences, summaries } = useChatListStore.getState();
-  const storedSequence = summaries.find((summary) => summary.chatId === chatId)?.readSequence ?? 0;
+  const { readSequences } = useChatReadStore.getState();
+  const storedSequence =
+    chatList.useStore.getState().items.find((summary) => summary.chatId === chatId)?.readSequence ?? 0;
   if (sequence <= Math.max(storedSequence, readSequences[chatId] ?? 0)) return;
-  useChatListStore.setState({ readSequences: { ...readSequences, [chatId]: sequence } });
+  useChatReadStore.setState({ readSequences: { ...readSequences, [chatId]: sequence } });
   readOutbox.enqueue({ chatId, sequence });
 }

@@ -1,59 +1,63 @@
 import { idSchema } from '@nearlight/common';
-import { StackActions } from '@react-navigation/native';
 import * as z from 'zod';
-import { removeUserFromCaches } from '../../core/accountStore';
+import { checkAvailability, markUserUnavailable, useAvailabilityStore } from '../../core/availability';
 import { callApi } from '../../core/callApi';
 import { getRejectionText } from '../../core/errorText';
 import { createOutbox } from '../../core/outbox';
+import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
 import { showToast } from '../../core/toastStore';
-import { navigationRef } from '../../navigation/navigationRef';
+import { closeScreensOfUser } from '../../navigation/closeScreensOfUser';
 import type { SafetyTarget } from '../../stores/moderation/safetySheetStore';
-import { requestProfileCards } from '../../stores/profile/profileCardStore';
+import { blockedList } from './blockedList';
 import { discardUnsentItems } from './discardUnsentItems';
 
 export const blockOutbox = createOutbox({
   name: 'blockOutbox',
   payloadSchema: z.object({ userId: idSchema, name: z.string() }),
+  getOrderKey: ({ userId }) => userId,
 
   async send({ id, payload: { userId } }) {
     await callApi('blockUser', { userId }, { requestId: id });
-    // A response that was in flight at the time of the block may have stored the user again.
-    removeUserFromCaches(userId);
+    // The new mark outlasts the responses that are in flight now.
+    markUserUnavailable(userId, { isBlocked: true });
   },
 
   onRejected({ id, payload }, rejection) {
     blockOutbox.remove(id);
-    requestProfileCards([payload.userId], 0);
+    checkAvailability(payload.userId);
     showToast(getRejectionText(rejection), { tone: 'error' });
   },
 });
 
-/** Leaves the user's profile and conversation, which have nothing left to show. */
-function closeScreensOfUser({ userId, chatId }: SafetyTarget): void {
-  if (!navigationRef.isReady()) return;
-  const routes = navigationRef.getRootState()?.routes ?? [];
-  const index = routes.findIndex(({ params }) =>
-    Object.values(params ?? {}).some((value) => value === userId || (chatId !== undefined && value === chatId)),
-  );
-  if (index > 0) navigationRef.dispatch(StackActions.pop(routes.length - index));
+function syncQueuedBlocks(): void {
+  const { entries } = blockOutbox.useStore.getState();
+  useAvailabilityStore.setState({ queuedBlockIds: entries.map(({ payload }) => payload.userId) });
+}
+
+export function startBlocking(): Unsubscribe {
+  syncQueuedBlocks();
+  return combineSubscriptions([blockOutbox.useStore.subscribe(syncQueuedBlocks), blockOutbox.start()]);
+}
+
+function removeUser({ userId, chatId }: SafetyTarget): void {
+  closeScreensOfUser(userId, chatId);
+  discardUnsentItems(userId);
+  markUserUnavailable(userId, { isBlocked: true });
 }
 
 /** Hides the user on this device at once, offline too. The outbox delivers the block. */
 export function blockUser(target: SafetyTarget, name: string): void {
   blockOutbox.enqueue({ userId: target.userId, name });
-  closeScreensOfUser(target);
-  discardUnsentItems(target.userId);
-  removeUserFromCaches(target.userId);
+  removeUser(target);
 }
 
 export async function unblockUser(userId: string): Promise<void> {
   await callApi('unblockUser', { userId });
-  requestProfileCards([userId], 0);
+  blockedList.removeItems(({ blockedId }) => blockedId === userId);
+  checkAvailability(userId);
 }
 
 export async function unmatchUser(target: SafetyTarget, chatId: string): Promise<void> {
   await callApi('unmatchUser', { chatId });
-  closeScreensOfUser(target);
-  discardUnsentItems(target.userId);
-  removeUserFromCaches(target.userId);
+  removeUser(target);
 }

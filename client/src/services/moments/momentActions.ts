@@ -1,20 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { hasErrorReason } from '../../core/apiErrors';
 import { assertValidText } from '../../core/assertValidText';
+import { checkAvailability } from '../../core/availability';
 import { callApi } from '../../core/callApi';
-import {
-  setMomentDraft,
-  setReplyDraft,
-  useMomentDraftStore,
-  useMomentFeedStore,
-  useOwnMomentsStore,
-} from '../../stores/moments/momentsStore';
-import { requestProfileCards } from '../../stores/profile/profileCardStore';
-import { removeMomentFromCaches } from './momentRemoval';
-
-function prependOnce<Moment extends { id: string }>(moments: Moment[], newMoment: Moment): Moment[] {
-  return [newMoment, ...moments.filter((moment) => moment.id !== newMoment.id)];
-}
+import { setMomentDraft, setReplyDraft, useMomentDraftStore } from '../../stores/moments/momentsStore';
+import { momentFeed } from './momentFeed';
+import { removeMoments } from './momentRemoval';
+import { ownMomentList } from './ownMoments';
 
 /** Posts the draft, and clears it only when the server has stored it. */
 export async function postMomentDraft(cell: string): Promise<void> {
@@ -24,22 +16,16 @@ export async function postMomentDraft(cell: string): Promise<void> {
   useMomentDraftStore.setState({ momentRequestId: requestId });
 
   const { moment } = await callApi('createMoment', { cell, text }, { requestId });
-  useMomentFeedStore.setState(({ moments, revision }) => ({
-    moments: prependOnce(moments, moment),
-    revision: revision + 1,
-  }));
-  useOwnMomentsStore.setState(({ moments, revision }) => ({
-    moments: prependOnce(moments, { ...moment, replies: [], nextCursor: null }),
-    revision: revision + 1,
-  }));
+  momentFeed.updateItems((moments) => [moment, ...moments]);
+  ownMomentList.updateItems((moments) => [{ ...moment, replies: [], nextCursor: null, isHidden: false }, ...moments]);
   if (useMomentDraftStore.getState().momentText === text) setMomentDraft('');
 }
 
-/** The cause may be the author, whose other Moments then go too. */
+/** momentUnavailable can mean that authorId is unavailable, so that is checked too. */
 function removeUnavailableMoment(momentId: string): void {
-  const moment = useMomentFeedStore.getState().moments.find(({ id }) => id === momentId);
-  if (moment !== undefined) requestProfileCards([moment.authorId], 0);
-  removeMomentFromCaches(momentId);
+  const moment = momentFeed.useStore.getState().items.find(({ id }) => id === momentId);
+  if (moment !== undefined) checkAvailability(moment.authorId);
+  removeMoments(({ id }) => id === momentId);
 }
 
 export async function sendReplyDraft(momentId: string): Promise<void> {
@@ -47,10 +33,9 @@ export async function sendReplyDraft(momentId: string): Promise<void> {
   assertValidText(text, 'reply');
   try {
     const { text: viewerReply } = await callApi('replyToMoment', { momentId, text });
-    useMomentFeedStore.setState(({ moments, revision }) => ({
-      moments: moments.map((moment) => (moment.id === momentId ? { ...moment, viewerReply } : moment)),
-      revision: revision + 1,
-    }));
+    momentFeed.updateItems((moments) =>
+      moments.map((moment) => (moment.id === momentId ? { ...moment, viewerReply } : moment)),
+    );
     setReplyDraft(momentId, '');
   } catch (error) {
     if (hasErrorReason(error, 'momentUnavailable')) removeUnavailableMoment(momentId);
@@ -60,5 +45,5 @@ export async function sendReplyDraft(momentId: string): Promise<void> {
 
 export async function deleteMoment(momentId: string): Promise<void> {
   await callApi('deleteMoment', { momentId });
-  removeMomentFromCaches(momentId);
+  removeMoments(({ id }) => id === momentId);
 }

@@ -1,16 +1,12 @@
 import type { DistanceBand, MomentPreview, ProfileCard } from '@nearlight/common';
 import { navigationRef } from '../../navigation/navigationRef';
 import { previewLookup } from '../../stores/moments/momentLookups';
-import { requestProfileCards, storeProfileCards, useProfileCardStore } from '../../stores/profile/profileCardStore';
+import { getCachedCard, storeProfileCards } from '../../stores/profile/profileCardStore';
 
 /** Opens the profile of a Moment's author or of a reply's sender. It renders from what the list already holds. */
 export function openMomentProfile(card: ProfileCard, band: DistanceBand | null, moment: MomentPreview): void {
   const { id, authorId, text, createdAt, expiresAt } = moment;
   previewLookup.seedValue({ id, authorId, text, createdAt, expiresAt });
-  if (!useProfileCardStore.getState().entries[card.userId]?.card) {
-    storeProfileCards([card]);
-    // The card of a Moment never has the online dot.
-    requestProfileCards([card.userId], 0);
-  }
+  if (!getCachedCard(card.userId)) storeProfileCards([card]);
   navigationRef.navigate('ProfileDetail', { userId: card.userId, band, source: 'moment', momentId: id });
 }

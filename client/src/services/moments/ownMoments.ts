@@ -1,56 +1,61 @@
-import { MINUTE_MS, type AppNotification } from '@nearlight/common';
+import {
+  MOMENTS_PER_DAY,
+  ownMomentSchema,
+  receivedReplySchema,
+  type AppNotification,
+  type MomentsCursor,
+  type OwnMoment,
+  type ReceivedReply,
+  type RepliesPage,
+} from '@nearlight/common';
+import { isUserAvailable, useAvailabilityStore } from '../../core/availability';
 import { callApi } from '../../core/callApi';
-import type { Unsubscribe } from '../../core/subscriptions';
-import { IDLE_REQUEST, omitExpired, useOwnMomentsStore } from '../../stores/moments/momentsStore';
-import { useNotificationStore } from '../../stores/notifications/notificationStore';
-import { fetchForRevision } from './fetchForRevision';
+import { createPagedList } from '../../core/pagedList';
+import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
+import { notificationList } from '../notifications/notificationList';
 
-/** A failure is stored, and the Moments stay as they were. */
-export async function refreshOwnMoments(): Promise<void> {
-  // The object identifies this request: only the latest one may write its result.
-  const request = { isLoading: true, error: null };
-  const isLatest = () => useOwnMomentsStore.getState().refreshRequest === request;
-  useOwnMomentsStore.setState({ refreshRequest: request });
-  try {
-    const { moments } = await fetchForRevision(useOwnMomentsStore, () => callApi('listOwnMoments', {}));
-    if (!isLatest()) return;
-    useOwnMomentsStore.setState({
-      moments: omitExpired(moments),
-      refreshedAt: Date.now(),
-      refreshRequest: IDLE_REQUEST,
-    });
-  } catch (error) {
-    if (isLatest()) useOwnMomentsStore.setState({ refreshRequest: { isLoading: false, error } });
-  }
-}
-
-export function refreshStaleOwnMoments(): void {
-  const { refreshedAt, refreshRequest } = useOwnMomentsStore.getState();
-  const isFresh = Date.now() - (refreshedAt ?? 0) < MINUTE_MS && refreshRequest.error === null;
-  if (!isFresh && !refreshRequest.isLoading) void refreshOwnMoments();
-}
-
-export async function loadOlderReplies(momentId: string): Promise<void> {
-  const cursor = useOwnMomentsStore.getState().moments.find((moment) => moment.id === momentId)?.nextCursor;
-  if (!cursor) return;
-  const page = await fetchForRevision(useOwnMomentsStore, () => callApi('listMomentReplies', { momentId, cursor }));
-  useOwnMomentsStore.setState(({ moments }) => ({
-    moments: moments.map((moment) =>
-      moment.nextCursor === cursor
-        ? { ...moment, replies: [...moment.replies, ...page.replies], nextCursor: page.nextCursor }
-        : moment,
-    ),
+function omitUnavailableSenders(moments: OwnMoment[]): OwnMoment[] {
+  return moments.map((moment) => ({
+    ...moment,
+    replies: moment.replies.filter(({ sender }) => isUserAvailable(sender.userId)),
   }));
 }
 
-function getNewestReplyTime(notifications: AppNotification[]): number {
-  return notifications.find(({ kind }) => kind === 'momentReply')?.createdAt ?? 0;
+export const ownMomentList = createPagedList<OwnMoment, null, MomentsCursor>({
+  name: 'ownMomentList',
+  itemSchema: ownMomentSchema,
+  savedCount: MOMENTS_PER_DAY,
+  getKey: ({ id }) => id,
+  async fetchPage(_query, cursor) {
+    const { moments, nextCursor } = await callApi('listOwnMoments', { cursor });
+    return { items: omitUnavailableSenders(moments), nextCursor };
+  },
+});
+
+/** The query is the id of an own Moment. */
+export const replyList = createPagedList<ReceivedReply, string, NonNullable<RepliesPage['nextCursor']>>({
+  name: 'replyList',
+  itemSchema: receivedReplySchema,
+  getKey: ({ id }) => id,
+  getUserIds: ({ sender }) => [sender.userId],
+  async fetchPage(momentId, cursor) {
+    const { replies, nextCursor } = await callApi('listMomentReplies', { momentId, cursor });
+    return { items: replies, nextCursor };
+  },
+});
+
+function joinReplyIds(notifications: AppNotification[]): string {
+  return notifications.flatMap(({ id, kind }) => (kind === 'momentReply' ? id : [])).join();
 }
 
-/** Replies are server-only, so the notification of a new one is the signal to fetch it. */
-export function refreshOwnMomentsOnReply(): Unsubscribe {
-  return useNotificationStore.subscribe((state, previousState) => {
-    if (getNewestReplyTime(state.notifications) > getNewestReplyTime(previousState.notifications))
-      void refreshOwnMoments();
-  });
+export function startOwnMomentUpdates(): Unsubscribe {
+  return combineSubscriptions([
+    useAvailabilityStore.subscribe(() => ownMomentList.updateItems(omitUnavailableSenders)),
+    // Replies are server-only, so a change of their notifications is the signal to fetch them.
+    notificationList.useStore.subscribe(({ items }, { items: previousItems }) => {
+      if (joinReplyIds(items) === joinReplyIds(previousItems)) return;
+      ownMomentList.invalidate();
+      replyList.invalidate();
+    }),
+  ]);
 }

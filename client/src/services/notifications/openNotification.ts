@@ -1,6 +1,6 @@
 import type { AppNotification } from '@nearlight/common';
 import { openScreen } from '../../navigation/openScreen';
-import { selectChatId, useChatListStore } from '../../stores/chat/chatListStore';
+import { findChatId } from '../chat/chatList';
 
 type NotificationSubject = Pick<AppNotification, 'kind' | 'actorId' | 'band'> &
   Partial<Pick<AppNotification, 'chatId' | 'momentId'>>;
@@ -13,7 +13,7 @@ export function openActorProfile({ actorId, band, momentId }: NotificationSubjec
 export function openNotification(subject: NotificationSubject): void {
   const { kind, actorId, momentId } = subject;
   // An accepted Spark is no longer in the inbox.
-  const chatId = kind === 'sparkReceived' ? selectChatId(useChatListStore.getState(), actorId) : subject.chatId;
+  const chatId = kind === 'sparkReceived' ? findChatId(actorId) : subject.chatId;
   if (kind === 'sparkReceived' && !chatId) openScreen('Sparks', undefined, 'Chats');
   else if (kind === 'momentReply' && momentId) openScreen('OwnMoment', { momentId }, 'Moments');
   else if (chatId) openScreen('Conversation', { chatId }, 'Chats');

@@ -1,14 +1,14 @@
 import type { AppNotification, PushData } from '@nearlight/common';
 import { useAuthStore } from '../../core/authStore';
+import { isUserBlocked, useAvailabilityStore } from '../../core/availability';
 import { useDeviceStore } from '../../core/deviceStore';
 import { logError } from '../../core/logError';
 import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
 import { navigationRef } from '../../navigation/navigationRef';
-import { selectChatId, useChatListStore } from '../../stores/chat/chatListStore';
-import { selectUnseenNotifications, useNotificationStore } from '../../stores/notifications/notificationStore';
-import { useProfileCardStore } from '../../stores/profile/profileCardStore';
+import { useNotificationStore } from '../../stores/notifications/notificationStore';
+import { chatList, findChatId } from '../chat/chatList';
 import { getServices } from '../services';
-import { writeSeenFlags } from './notificationListener';
+import { writeSeenFlags, getUnseenIds, notificationList } from './notificationList';
 
 /** True when the screen in the foreground already shows what the notification is about. */
 function isSubjectOnScreen({ kind, actorId, chatId, momentId }: AppNotification | PushData): boolean {
@@ -17,9 +17,7 @@ function isSubjectOnScreen({ kind, actorId, chatId, momentId }: AppNotification 
   switch (route?.name) {
     case 'Conversation':
       // A Spark that was accepted elsewhere has become this chat.
-      return (
-        route.params.chatId === (kind === 'sparkReceived' ? selectChatId(useChatListStore.getState(), actorId) : chatId)
-      );
+      return route.params.chatId === (kind === 'sparkReceived' ? findChatId(actorId) : chatId);
     case 'ProfileDetail':
       return route.params.userId === actorId && (kind === 'sparkReceived' || kind === 'nearby');
     case 'OwnMoment':
@@ -32,8 +30,8 @@ function isSubjectOnScreen({ kind, actorId, chatId, momentId }: AppNotification 
 }
 
 function shouldShowBanner(data: PushData): boolean {
-  const actorEntry = useProfileCardStore.getState().entries[data.actorId];
-  const wasBlockedSince = actorEntry?.card === null && actorEntry.fetchedAt >= data.createdAt;
+  const markedAt = useAvailabilityStore.getState().marks[data.actorId]?.markedAt ?? 0;
+  const wasBlockedSince = isUserBlocked(data.actorId) || markedAt >= data.createdAt;
   return data.recipientId === useAuthStore.getState().userId && !wasBlockedSince && !isSubjectOnScreen(data);
 }
 
@@ -52,18 +50,22 @@ async function updateSystemNotifications(previousUnseenIds: string[], unseenIds:
 /** Runs while the navigator of an active account is mounted. */
 export function startSeenTracking(): Unsubscribe {
   const markOpenSubjectSeen = () => writeSeenFlags(isSubjectOnScreen);
-  const getUnseenIds = (state = useNotificationStore.getState()) =>
-    selectUnseenNotifications(state).map(({ id }) => id);
+  let unseenIds = getUnseenIds();
+
+  function handleNotificationChange() {
+    markOpenSubjectSeen();
+    const previousUnseenIds = unseenIds;
+    unseenIds = getUnseenIds();
+    updateSystemNotifications(previousUnseenIds, unseenIds).catch((error: unknown) =>
+      logError('Could not update the system notifications.', error),
+    );
+  }
 
   return combineSubscriptions([
     navigationRef.addListener('state', markOpenSubjectSeen),
     useDeviceStore.subscribe(markOpenSubjectSeen),
-    useChatListStore.subscribe(markOpenSubjectSeen),
-    useNotificationStore.subscribe((state, previousState) => {
-      markOpenSubjectSeen();
-      updateSystemNotifications(getUnseenIds(previousState), getUnseenIds(state)).catch((error: unknown) =>
-        logError('Could not update the system notifications.', error),
-      );
-    }),
+    chatList.useStore.subscribe(markOpenSubjectSeen),
+    useNotificationStore.subscribe(handleNotificationChange),
+    notificationList.useStore.subscribe(handleNotificationChange),
   ]);
 }

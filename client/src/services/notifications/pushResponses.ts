@@ -3,13 +3,14 @@ import { useAuthStore } from '../../core/authStore';
 import { logError } from '../../core/logError';
 import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
 import { showToast } from '../../core/toastStore';
+import { waitForValue } from '../../core/waitForValue';
 import { i18n } from '../../locales/i18n';
 import { openScreen } from '../../navigation/openScreen';
 import { usePushHistoryStore, usePushStore, type PushResponse } from '../../stores/notifications/pushStore';
 import { getServices } from '../services';
 import { submitSpark } from '../sparks/submitSpark';
+import { notificationList } from './notificationList';
 import { openNotification } from './openNotification';
-import { loadActorCard, waitForBand } from './pushSubject';
 
 const MAX_HANDLED_KEY_COUNT = 100;
 
@@ -39,13 +40,14 @@ export function startPushResponses(): Unsubscribe {
   ]);
 }
 
-/** Returns false when the response has been handled before, in this run of the app or an earlier one. */
-function recordResponse({ action, data }: PushResponse): boolean {
-  const key = `${action}:${data.pushId}`;
-  const { handledResponseKeys } = usePushHistoryStore.getState();
-  if (handledResponseKeys.includes(key)) return false;
-  usePushHistoryStore.setState({ handledResponseKeys: [...handledResponseKeys, key].slice(-MAX_HANDLED_KEY_COUNT) });
-  return true;
+function formatResponseKey({ action, data }: PushResponse): string {
+  return `${action}:${data.pushId}`;
+}
+
+function recordResponse(response: PushResponse): void {
+  usePushHistoryStore.setState(({ handledResponseKeys }) => ({
+    handledResponseKeys: [...handledResponseKeys, formatResponseKey(response)].slice(-MAX_HANDLED_KEY_COUNT),
+  }));
 }
 
 /** Call once the navigator of an active account is mounted. */
@@ -56,7 +58,8 @@ export async function handlePendingResponse(): Promise<void> {
   const { action, data } = response;
   const { kind, actorId, momentId, pushId, recipientId } = data;
   const isRecipientSignedIn = () => useAuthStore.getState().userId === recipientId;
-  if (!isRecipientSignedIn() || !recordResponse(response)) return;
+  const isHandled = usePushHistoryStore.getState().handledResponseKeys.includes(formatResponseKey(response));
+  if (!isRecipientSignedIn() || isHandled) return;
 
   // Android leaves a notification in its list after an action.
   getServices()
@@ -66,12 +69,17 @@ export async function handlePendingResponse(): Promise<void> {
   if (action === 'spark' && hasSparkAction(kind)) {
     // The notification's row shows the state of the Spark.
     openScreen('Notifications', undefined);
-    await loadActorCard(data);
     // The server takes the band from the stored notification.
     const target = { userId: actorId, source: 'notification', band: null, momentId } as const;
     submitSpark(target, { requestId: pushId, accountId: recipientId });
-    return;
+    // Only after the Spark is queued, so that it is not lost if the app ends in between.
+    return recordResponse(response);
   }
-  const band = kind === 'nearby' ? await waitForBand(data) : null;
-  if (isRecipientSignedIn()) openNotification({ ...data, band });
+  recordResponse(response);
+  // A push has no band. It comes from the stored notification, which may still be loading after a resume.
+  const notification =
+    kind === 'nearby'
+      ? await waitForValue(notificationList.useStore, ({ items }) => items.find(({ id }) => id === data.notificationId))
+      : undefined;
+  if (isRecipientSignedIn()) openNotification({ ...data, band: notification?.band ?? null });
 }

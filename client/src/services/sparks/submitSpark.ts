@@ -5,8 +5,8 @@ import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
 import { useSessionStore } from '../../stores/account/sessionStore';
 import { requestProfileCards } from '../../stores/profile/profileCardStore';
+import { publishSparkOutcome } from '../../stores/sparks/sparkOutcomeStore';
 import type { SparkTarget } from '../../stores/sparks/sparkTarget';
-import { reportSparkQueued } from './sparkFeedback';
 import { findOutgoingSpark, sparkOutbox } from './sparkOutbox';
 
 interface SubmitOptions {
@@ -19,7 +19,7 @@ interface SubmitOptions {
 }
 
 /**
- * The one way to send a Spark. It reports every outcome to the user itself. At a cold start, call it once the
+ * The one way to send a Spark. The presenter shows its outcome. At a cold start, call it once the
  * session has loaded.
  */
 export function submitSpark(
@@ -41,8 +41,9 @@ export function submitSpark(
   const isQueuedOffline = !useDeviceStore.getState().hasNetwork;
   playHaptic('impact');
   requestProfileCards([target.userId]);
-  sparkOutbox.enqueue({ target, ultraMessage, isQueuedOffline }, requestId);
-  if (isQueuedOffline) reportSparkQueued(target.userId);
+  const spark = { target, ultraMessage, isQueuedOffline };
+  sparkOutbox.enqueue(spark, requestId);
+  if (isQueuedOffline) publishSparkOutcome({ kind: 'queued', spark, isImmediate: true });
 }
 
 /** Sends the rejected Spark for `userId` again, with its Moment and message. */

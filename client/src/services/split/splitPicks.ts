@@ -1,17 +1,15 @@
 import { idSchema, SPLIT_UNLOCK_PICK_COUNT } from '@nearlight/common';
 import * as z from 'zod';
-import { removeUserFromCaches } from '../../core/accountStore';
-import { isTransientError } from '../../core/apiErrors';
+import { checkAvailability } from '../../core/availability';
 import { callApi } from '../../core/callApi';
 import { getRejectionText } from '../../core/errorText';
 import { playHaptic } from '../../core/haptics';
-import { logUnexpectedError } from '../../core/logError';
 import { createOutbox } from '../../core/outbox';
 import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
 import { useSplitStore } from '../../stores/split/splitStore';
-import { removeSplitPair } from './splitPairs';
-import { loadSplitUnlocks } from './splitUnlocks';
+import { removeSplitPair, splitPairList } from './splitPairs';
+import { splitUnlockList } from './splitUnlocks';
 
 /** Long enough to see the counter rise. */
 const PICK_FEEDBACK_MS = 450;
@@ -24,9 +22,9 @@ function changePickCount(userId: string, difference: number): void {
 }
 
 async function announceUnlock(userId: string): Promise<void> {
-  const findUnlockedCard = () => useSplitStore.getState().unlockedCards.find((card) => card.userId === userId);
+  const findUnlockedCard = () => splitUnlockList.useStore.getState().items.find((card) => card.userId === userId);
   if (findUnlockedCard()) return;
-  await loadSplitUnlocks();
+  await splitUnlockList.refresh(null);
   const card = findUnlockedCard();
   if (card === undefined) return;
   playHaptic('success');
@@ -37,21 +35,21 @@ export const splitPickOutbox = createOutbox({
   name: 'splitPicks',
   payloadSchema: z.object({ pairId: idSchema, pickedId: idSchema }),
   getRecipientId: ({ pickedId }) => pickedId,
+  getOrderKey: ({ pickedId }) => pickedId,
 
   async send({ id, payload }) {
     const { count } = await callApi('recordSplitPick', payload, { requestId: id });
-    if (count < SPLIT_UNLOCK_PICK_COUNT) return;
-    await announceUnlock(payload.pickedId).catch((error: unknown) => {
-      // The pick is stored, so only a failure that the outbox retries may reach it.
-      if (isTransientError(error)) throw error;
-      logUnexpectedError('listSplitUnlocks failed.', error);
-    });
+    if (count >= SPLIT_UNLOCK_PICK_COUNT) await announceUnlock(payload.pickedId);
   },
 
   onRejected({ id, payload }, rejection) {
     splitPickOutbox.remove(id);
     changePickCount(payload.pickedId, -1);
-    if (rejection.reason === 'userUnavailable') removeUserFromCaches(payload.pickedId);
+    if (rejection.reason === 'userUnavailable') {
+      // An invisible user leaves Split, and stays available elsewhere.
+      splitPairList.removeItems(({ cards }) => cards.some(({ userId }) => userId === payload.pickedId));
+      checkAvailability(payload.pickedId);
+    }
     showToast(i18n.t('split.pickFailed', { reason: getRejectionText(rejection) }), { tone: 'error' });
   },
 });

@@ -1,6 +1,7 @@
 import { passkeySchema, timestampSchema, type Passkey } from '@nearlight/common';
 import * as z from 'zod';
 import { createAccountStore } from '../../core/accountStore';
+import { getNow } from '../../core/clock';
 
 interface PasskeyState {
   /** Null until the list has loaded. */
@@ -23,7 +24,7 @@ export const usePasskeyStore = createAccountStore<PasskeyState>({
 export function updatePasskeys(update: (passkeys: Passkey[]) => Passkey[]): void {
   usePasskeyStore.setState((state) => {
     const passkeys = update(state.passkeys ?? []);
-    return { passkeys, savedAt: Date.now(), isOfferClosed: state.isOfferClosed || passkeys.length > 0 };
+    return { passkeys, savedAt: getNow(), isOfferClosed: state.isOfferClosed || passkeys.length > 0 };
   });
 }
 

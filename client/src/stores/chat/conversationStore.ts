@@ -8,6 +8,7 @@ import {
 } from '@nearlight/common';
 import * as z from 'zod';
 import { createAccountStore } from '../../core/accountStore';
+import { getNow } from '../../core/clock';
 import { updateCacheEntries } from '../media/mediaCacheStore';
 
 const MAX_SAVED_CONVERSATION_COUNT = 20;
@@ -73,7 +74,7 @@ export function storeMessages(
     [...conversation.messages.filter(shouldKeep), ...messages].map((message) => [message.id, message]),
   );
   const sortedMessages = [...messagesById.values()].sort((a, b) => a.sequence - b.sequence);
-  setConversation({ ...conversation, messages: sortedMessages, syncedAt: Date.now() });
+  setConversation({ ...conversation, messages: sortedMessages, syncedAt: getNow() });
   updateCacheEntries(messages);
 }
 

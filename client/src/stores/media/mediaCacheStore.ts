@@ -1,6 +1,7 @@
 import { timestampSchema, type Message } from '@nearlight/common';
 import * as z from 'zod';
 import { createAccountStore } from '../../core/accountStore';
+import { getNow } from '../../core/clock';
 
 const MAX_CACHED_FILE_COUNT = 200;
 
@@ -35,7 +36,7 @@ export function addCacheEntry({ id, kind, mediaExpiresAt }: Message, otherUserId
 
 export function removeExpiredCacheEntries(): void {
   const { entries } = useMediaCacheStore.getState();
-  const remainingEntries = entries.filter(({ expiresAt }) => expiresAt === null || expiresAt > Date.now());
+  const remainingEntries = entries.filter(({ expiresAt }) => expiresAt === null || expiresAt > getNow());
   if (remainingEntries.length < entries.length) useMediaCacheStore.setState({ entries: remainingEntries });
 }
 

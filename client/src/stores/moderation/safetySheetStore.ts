@@ -1,6 +1,6 @@
 import type { TargetType } from '@nearlight/common';
 import { createAccountStore } from '../../core/accountStore';
-import { useProfileCardStore } from '../profile/profileCardStore';
+import { getCachedCard } from '../profile/profileCardStore';
 
 export interface SafetyTarget {
   userId: string;
@@ -21,10 +21,7 @@ export const useSafetySheetStore = createAccountStore<SafetySheetState>({
   initialState: { target: null, name: undefined },
 });
 
-export function openSafetySheet(
-  target: SafetyTarget,
-  name = useProfileCardStore.getState().entries[target.userId]?.card?.displayName,
-): void {
+export function openSafetySheet(target: SafetyTarget, name = getCachedCard(target.userId)?.displayName): void {
   useSafetySheetStore.setState({ target, name });
 }
 

@@ -1,7 +1,8 @@
-import { isUnexpired, MAX_MOMENT_LOOKUP_COUNT, SECOND_MS, timestampSchema } from '@nearlight/common';
+import { MAX_MOMENT_LOOKUP_COUNT, SECOND_MS, timestampSchema } from '@nearlight/common';
 import * as z from 'zod';
 import { createAccountStore } from '../../core/accountStore';
 import { SessionEndedError } from '../../core/apiErrors';
+import { getNow } from '../../core/clock';
 import { createRequestBatcher } from '../../core/createRequestBatcher';
 import { logUnexpectedError } from '../../core/logError';
 import { selectNewestEntries } from '../../core/selectNewestEntries';
@@ -10,7 +11,7 @@ const MAX_AGE_MS = 30 * SECOND_MS;
 const MAX_SAVED_ENTRY_COUNT = 200;
 
 interface LookupState<Value> {
-  /** `value` is null when the content is gone. */
+  /** `value` is null when the content is unavailable. */
   entries: Record<string, { value: Value | null; fetchedAt: number }>;
   failedKeys: string[];
 }
@@ -28,7 +29,7 @@ function clearValues<Value>(entries: LookupState<Value>['entries'], shouldClear:
   return Object.fromEntries(
     Object.entries(entries).map(([key, entry]) => [
       key,
-      entry.value !== null && shouldClear(entry.value) ? { value: null, fetchedAt: Date.now() } : entry,
+      entry.value !== null && shouldClear(entry.value) ? { value: null, fetchedAt: getNow() } : entry,
     ]),
   );
 }
@@ -36,9 +37,7 @@ function clearValues<Value>(entries: LookupState<Value>['entries'], shouldClear:
 /** Creates a saved cache of expiring content by key. The lookups of one render share one request. */
 export function createMomentLookup<Value extends { expiresAt: number }>(options: LookupOptions<Value>) {
   const { name, valueSchema, getKey, getAuthorId, fetchValues } = options;
-  const entriesSchema = z
-    .record(z.string(), z.object({ value: valueSchema.nullable(), fetchedAt: timestampSchema }))
-    .transform((entries) => clearValues(entries, (value) => !isUnexpired(value, Date.now())));
+  const entriesSchema = z.record(z.string(), z.object({ value: valueSchema.nullable(), fetchedAt: timestampSchema }));
   const useStore = createAccountStore<LookupState<Value>>({
     name,
     initialState: { entries: {}, failedKeys: [] },
@@ -48,7 +47,7 @@ export function createMomentLookup<Value extends { expiresAt: number }>(options:
   });
 
   function setValues(valuesByKey: [string, Value | null][]): void {
-    const changes = Object.fromEntries(valuesByKey.map(([key, value]) => [key, { value, fetchedAt: Date.now() }]));
+    const changes = Object.fromEntries(valuesByKey.map(([key, value]) => [key, { value, fetchedAt: getNow() }]));
     useStore.setState(({ entries }) => ({ entries: { ...entries, ...changes } }));
   }
 
@@ -75,7 +74,7 @@ export function createMomentLookup<Value extends { expiresAt: number }>(options:
     /** Fetches the value unless its entry is fresh. */
     requestValue(key: string): void {
       const fetchedAt = useStore.getState().entries[key]?.fetchedAt ?? 0;
-      if (Date.now() - fetchedAt >= MAX_AGE_MS) fetchKey(key);
+      if (getNow() - fetchedAt >= MAX_AGE_MS) fetchKey(key);
     },
 
     /** Caches a value that arrived with another response. It shows at once, and is confirmed on first use. */
@@ -83,12 +82,10 @@ export function createMomentLookup<Value extends { expiresAt: number }>(options:
       useStore.setState(({ entries }) => ({ entries: { ...entries, [getKey(value)]: { value, fetchedAt: 0 } } }));
     },
 
-    getValues(): Value[] {
-      return Object.values(useStore.getState().entries).flatMap(({ value }) => (value === null ? [] : [value]));
-    },
-
     removeValues(shouldRemove: (value: Value) => boolean): void {
-      useStore.setState(({ entries }) => ({ entries: clearValues(entries, shouldRemove) }));
+      const { entries } = useStore.getState();
+      if (!Object.values(entries).some(({ value }) => value !== null && shouldRemove(value))) return;
+      useStore.setState({ entries: clearValues(entries, shouldRemove) });
     },
   };
 }

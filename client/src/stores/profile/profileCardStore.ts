@@ -6,10 +6,12 @@ import {
   type ProfileCard,
 } from '@nearlight/common';
 import * as z from 'zod';
-import { createAccountStore, removeUserFromCaches } from '../../core/accountStore';
+import { createAccountStore } from '../../core/accountStore';
 import { SessionEndedError } from '../../core/apiErrors';
-import { callApi } from '../../core/callApi';
+import { fetchAvailableCards, isUserAvailable } from '../../core/availability';
+import { getNow } from '../../core/clock';
 import { createRequestBatcher } from '../../core/createRequestBatcher';
+import { isSameJson } from '../../core/pagedList';
 import { selectNewestEntries } from '../../core/selectNewestEntries';
 
 const MAX_SAVED_CARD_COUNT = 500;
@@ -17,11 +19,11 @@ const MAX_SAVED_CARD_COUNT = 500;
 /** Shorter than the 5 minutes for which a user counts as online. */
 const CARD_MAX_AGE_MS = 2 * MINUTE_MS;
 
-/** `card` is null for an unavailable user. */
-const cardEntrySchema = z.object({ card: profileCardSchema.nullable(), fetchedAt: timestampSchema });
+const cardEntrySchema = z.object({ card: profileCardSchema, fetchedAt: timestampSchema });
 
 interface ProfileCardState {
-  entries: Record<string, z.infer<typeof cardEntrySchema>>;
+  /** An unavailable user has no entry. */
+  entries: Record<string, z.infer<typeof cardEntrySchema> | undefined>;
   /** The failure of the last request, by user id. */
   errors: Record<string, unknown>;
 }
@@ -29,26 +31,27 @@ interface ProfileCardState {
 export const useProfileCardStore = createAccountStore<ProfileCardState>({
   name: 'profileCards',
   initialState: { entries: {}, errors: {} },
-  schema: z.object({ entries: z.record(z.string(), cardEntrySchema) }),
+  // 1.1.0 saved a null card for an unavailable user.
+  schema: z.object({ entries: z.record(z.string(), cardEntrySchema.optional().catch(undefined)) }),
   selectSavedState: ({ entries }) => ({ entries: selectNewestEntries(entries, MAX_SAVED_CARD_COUNT) }),
-  removeUser: ({ entries }, userId) => ({ entries: { ...entries, [userId]: { card: null, fetchedAt: Date.now() } } }),
+  removeUser: ({ entries }, userId) => ({ entries: { ...entries, [userId]: undefined } }),
 });
 
-export function isAnyUserAvailableAgain({ entries }: ProfileCardState, previousState: ProfileCardState): boolean {
-  return Object.entries(previousState.entries).some(([userId, { card }]) => card === null && entries[userId]?.card);
+export function getCachedCard(userId: string): ProfileCard | undefined {
+  return useProfileCardStore.getState().entries[userId]?.card;
 }
 
 /** Caches cards that arrived with another response. An unchanged card keeps its object identity. */
 export function storeProfileCards(cards: ProfileCard[]): void {
-  useProfileCardStore.setState((state) => {
-    const entries = { ...state.entries };
-    for (const card of cards) {
-      const cachedCard = entries[card.userId]?.card;
-      const isUnchanged = cachedCard && JSON.stringify(cachedCard) === JSON.stringify(card);
-      entries[card.userId] = { card: isUnchanged ? cachedCard : card, fetchedAt: Date.now() };
-    }
-    return { entries };
-  });
+  const entries = { ...useProfileCardStore.getState().entries };
+  for (const card of cards.filter(({ userId }) => isUserAvailable(userId))) {
+    const cachedCard = entries[card.userId]?.card;
+    entries[card.userId] = {
+      card: cachedCard && isSameJson(cachedCard, card) ? cachedCard : card,
+      fetchedAt: getNow(),
+    };
+  }
+  useProfileCardStore.setState({ entries });
 }
 
 function setErrors(userIds: string[], error: unknown): void {
@@ -57,14 +60,9 @@ function setErrors(userIds: string[], error: unknown): void {
 }
 
 async function fetchCards(userIds: string[]): Promise<void> {
-  const entriesAtRequest = useProfileCardStore.getState().entries;
   setErrors(userIds, undefined);
   try {
-    const { cards } = await callApi('getProfileCards', { userIds });
-    // An entry that changed meanwhile, as by a block, is newer than this response.
-    const { entries } = useProfileCardStore.getState();
-    storeProfileCards(cards.filter(({ userId }) => entries[userId] === entriesAtRequest[userId]));
-    userIds.filter((userId) => !cards.some((card) => card.userId === userId)).forEach(removeUserFromCaches);
+    storeProfileCards(await fetchAvailableCards(userIds));
   } catch (error) {
     if (!(error instanceof SessionEndedError)) setErrors(userIds, error);
   }
@@ -80,6 +78,6 @@ export function requestProfileCards(userIds: string[], maxAgeMs = CARD_MAX_AGE_M
   const { entries } = useProfileCardStore.getState();
   for (const userId of userIds) {
     if (maxAgeMs === 0) refetchKey(userId);
-    else if (Date.now() - (entries[userId]?.fetchedAt ?? 0) >= maxAgeMs) fetchKey(userId);
+    else if (getNow() - (entries[userId]?.fetchedAt ?? 0) >= maxAgeMs) fetchKey(userId);
   }
 }

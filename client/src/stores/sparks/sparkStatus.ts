@@ -6,7 +6,7 @@ import {
   type Spark,
 } from '@nearlight/common';
 import type { OutboxEntry } from '../../core/outboxProcessor';
-import type { OutgoingSpark } from '../../stores/sparks/sparkTarget';
+import type { OutgoingSpark } from './sparkTarget';
 
 /** The state of the Spark flow between the signed-in user and another user. */
 export type SparkStatus =
