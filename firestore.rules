@@ -116,6 +116,14 @@ service cloud.firestore {
       allow read: if isModeratorOf(resource.data);
     }
 
+    match /evidenceHolds/{userId} {
+      allow read: if isModeratorOf(resource.data);
+    }
+
+    match /heldContent/{copyId} {
+      allow read: if isModeratorOf(resource.data);
+    }
+
     match /auditLog/{entryId} {
       allow read: if isModeratorOf(resource.data);
     }

@@ -1,8 +1,9 @@
 import { getCellId, SAFETY_LIST_PAGE_SIZE } from '@nearlight/common';
 import { revokeModeratorRole } from '@nearlight/server/src/moderation/moderator/moderatorRole';
+import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import { createJpeg, readVoiceFixture } from '@nearlight/server/test/media';
-import { createUsersWithChat } from '@nearlight/server/test/messages';
+import { createUsersWithChat, listMessages, sendPlan, sendText } from '@nearlight/server/test/messages';
 import {
   callAsModerator,
   createModerator,
@@ -121,6 +122,37 @@ test('image and voice evidence loads on request', async ({ page }) => {
 
   await expect(page.getByRole('img', { name: 'Evidence' })).toHaveJSProperty('naturalWidth', 320);
   await expect(page.locator('audio')).toHaveJSProperty('readyState', 4);
+});
+
+test('a report from a chat offers to hide the messages', async ({ page }) => {
+  const { sender, recipient, chatId } = await createUsersWithChat();
+  await sendText(sender, chatId, 'Rude message');
+  await fileReport(recipient, { targetType: 'conversation', targetId: chatId });
+  await signInAsModerator(page);
+
+  await page.getByRole('button', { name: 'Hide' }).click();
+  await page.getByRole('radio', { name: 'Only their reported messages' }).check();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Harassment');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible();
+  expect(await listMessages(chatId)).toMatchObject([{ moderationState: 'hidden' }]);
+});
+
+test('the evidence shows a plan, a quote and a like', async ({ page }) => {
+  const { sender, recipient, chatId } = await createUsersWithChat();
+  const { id: messageId } = await sendText(recipient, chatId, 'Not tonight');
+  await callFunction('setMessageLiked', sender, { chatId, messageId, isLiked: true });
+  await callFunction('sendMessage', sender, { chatId, kind: 'text', body: 'Why not', quotedMessageId: messageId });
+  await sendPlan(sender, chatId);
+  await fileReport(recipient, { targetType: 'conversation', targetId: chatId });
+
+  await signInAsModerator(page);
+
+  const review = page.getByRole('region', { name: 'Review' });
+  for (const text of ['Liked by its recipient', 'Quoting: Not tonight', 'Plan to meet']) {
+    await expect(review).toContainText(text);
+  }
 });
 
 test('the suspended list continues past its first page', async ({ page }) => {

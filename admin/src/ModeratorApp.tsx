@@ -4,6 +4,7 @@ import { ActionProvider } from './components/moderation/ActionProvider';
 import { Sidebar } from './components/moderation/Sidebar';
 import { useSession } from './hooks/useSession';
 import { AuditLogScreen } from './screens/moderation/AuditLogScreen';
+import { HoldsScreen } from './screens/moderation/HoldsScreen';
 import { NoAccessScreen } from './screens/moderation/NoAccessScreen';
 import { QueueScreen } from './screens/moderation/QueueScreen';
 import { SignInScreen } from './screens/moderation/SignInScreen';
@@ -25,6 +26,7 @@ export function ModeratorApp() {
             <Switch>
               <Route path="/" component={QueueScreen} />
               <Route path="/suspended" component={SuspendedScreen} />
+              <Route path="/holds" component={HoldsScreen} />
               <Route path="/audit-log" component={AuditLogScreen} />
               <Route path="/members/:userId">{({ userId }) => <UserScreen key={userId} userId={userId} />}</Route>
               <Redirect to="/" replace />

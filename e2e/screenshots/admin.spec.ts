@@ -42,6 +42,7 @@ test('moderation', async ({ page }) => {
     ['Milo', 'queue-flagged-message'],
     ['Dario', 'queue-moment'],
     ['Bianca', 'queue-profile'],
+    ['Ronny', 'queue-rewrite'],
     ['Viktor', 'queue-conversation'],
   ]) {
     await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
@@ -49,6 +50,10 @@ test('moderation', async ({ page }) => {
     await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
     await capturePage(page, fileName);
   }
+
+  await page.keyboard.press('h');
+  await capturePage(page, 'hide-dialog');
+  await page.keyboard.press('Escape');
 
   await page.keyboard.press('s');
   await page.getByRole('button', { name: 'Harassing other members' }).click();
@@ -64,6 +69,22 @@ test('moderation', async ({ page }) => {
   await page.getByRole('link', { name: 'View member' }).click();
   await expect(page.getByRole('button', { name: 'Restore' })).toBeVisible();
   await capturePage(page, 'member');
+
+  await page.getByRole('button', { name: 'Place hold' }).click();
+  await page.getByRole('button', { name: 'Under investigation' }).click();
+  await capturePage(page, 'hold-dialog');
+  await page.keyboard.press('Enter');
+  await page.getByRole('heading', { name: 'Held Moment' }).scrollIntoViewIfNeeded();
+  await capturePage(page, 'member-held');
+
+  await page.getByRole('link', { name: 'Holds' }).click();
+  await expect(page.getByRole('link', { name: 'Viktor' })).toBeVisible();
+  await capturePage(page, 'holds');
+  await page.getByRole('button', { name: 'Lift hold' }).click();
+  await page.getByRole('button', { name: 'Not a child-safety case' }).click();
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('No holds')).toBeVisible();
+  await capturePage(page, 'holds-empty');
 
   await page.getByRole('link', { name: 'Audit log' }).click();
   await expect(page.getByRole('link', { name: 'Captain Reed' })).toBeVisible();

@@ -4,10 +4,12 @@ import { getChats } from '../src/chat/collections';
 import type { PublicRequestContext } from '../src/core/context';
 import { getMedia } from '../src/media/collections';
 import { getAuditLog, getBlockReference, getModerators, getReports } from '../src/moderation/collections';
+import { writeNotification } from '../src/notifications/writeNotification';
 import { createChat } from './chats';
 import { callFunction, createPublicContext } from './context';
 import { database } from './database';
 import { seedMessages } from './messages';
+import { seedMoment, seedReply } from './moments';
 import { createOnboardingUser } from './users';
 
 type Overrides = Partial<PublicRequestContext>;
@@ -94,4 +96,15 @@ export function seedEndedChats(user: Pick<User, 'id'>, count: number, closedAt =
       return chatId;
     }),
   );
+}
+
+/** Stores a Moment of `author`, and a reply of `sender` with its notification. */
+export async function seedNotifiedReply(author: User, sender: User) {
+  const reply = await seedReply(await seedMoment(author), sender);
+  const { momentId, band, createdAt: now } = reply;
+  const notification = { kind: 'momentReply', actorId: sender.id, momentId, band } as const;
+  await database.runTransaction(async (transaction) =>
+    writeNotification(createPublicContext({ now }), transaction, author.id, notification),
+  );
+  return reply;
 }

@@ -69,6 +69,20 @@ async function seedFlags(recipient: User): Promise<void> {
   await callFunction('saveProfile', promoter, profile, { adapters, ...createPastClock(25 * MINUTE_MS) });
 }
 
+async function seedRewrite(reporter: User, moderator: User): Promise<void> {
+  const author = await createEstablishedUser('Ronny', 'No ugly people, don’t waste my time.');
+  const target = { targetType: 'user', targetId: author.id } as const;
+  await fileReport(reporter, target, createPastClock(2 * DAY_MS));
+  const request = { review: { ...target, reviewedUntil: Date.now() }, reason: 'Insulting bio' };
+  await callAsModerator('hideContent', moderator, request, createPastClock(DAY_MS));
+  await callFunction(
+    'saveProfile',
+    author,
+    { bio: 'Sunday cyclist. Working on my manners.' },
+    createPastClock(8 * MINUTE_MS),
+  );
+}
+
 /** Fills the queue, the audit log and the suspended list with fictional cases, for the demo and the screenshots. */
 export async function seedModerationQueue(): Promise<void> {
   const [moderator, firstReporter, secondReporter, scammer] = await Promise.all([
@@ -80,6 +94,7 @@ export async function seedModerationQueue(): Promise<void> {
   await seedHarassment(firstReporter, moderator);
   await seedSpam([firstReporter, secondReporter]);
   await seedFlags(secondReporter);
+  await seedRewrite(secondReporter, moderator);
   const suspension = { userId: scammer.id, reason: 'Asking members for money' };
   await callAsModerator('suspendUser', moderator, suspension, createPastClock(DAY_MS));
 }

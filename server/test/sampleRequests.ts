@@ -120,6 +120,8 @@ export async function createSampleRequests(): Promise<{ owner: User; moderator: 
     restoreContent: { targetType: 'moment', targetId: neighbourMoment.id, reason },
     suspendUser: { userId: neighbour.id, review, reason },
     reinstateUser: { userId: neighbour.id, reason },
+    placeHold: { userId: neighbour.id, reason },
+    liftHold: { userId: neighbour.id, reason },
     getModeratedUsers: { userIds: [neighbour.id] },
     listSuspendedUsers: { email: 'sam@example.com', cursor: owner.id },
     getEvidenceUrl: { mediaKey },

@@ -1,5 +1,7 @@
 import {
   auditEntrySchema,
+  evidenceHoldSchema,
+  heldContentSchema,
   hiddenContentSchema,
   pendingContentSchema,
   reportSchema,
@@ -22,7 +24,7 @@ const QUEUE_ORDER = [orderBy('isUnderage', 'desc'), orderBy('createdAt')];
 const NEWEST_FIRST = orderBy('createdAt', 'desc');
 const IS_OPEN = where('state', '==', 'open');
 
-/** The rules refuse a query that could match a record about the moderator. Comes after the other orderBy constraints. */
+/** The rules deny a query that could match a record about the moderator. Comes after the other orderBy constraints. */
 function excludeOwnRecords(): QueryConstraint[] {
   return [where('authorId', '!=', getModeratorId()), orderBy('authorId')];
 }
@@ -42,6 +44,8 @@ function createQueryFactory<Model>(path: string, schema: z.ZodType<Model>) {
 const queryReports = createQueryFactory('reports', reportSchema);
 const queryFlags = createQueryFactory('pendingContent', pendingContentSchema);
 const queryHiddenContent = createQueryFactory('hiddenContent', hiddenContentSchema);
+const queryEvidenceHolds = createQueryFactory('evidenceHolds', evidenceHoldSchema);
+const queryHeldContent = createQueryFactory('heldContent', heldContentSchema);
 const queryAuditLog = createQueryFactory('auditLog', auditEntrySchema);
 
 export function queryQueuedReports(count: number) {
@@ -58,7 +62,7 @@ export function queryOpenReportsOfTarget(target: ModerationTarget) {
 }
 
 export function queryFlagsOfTarget(target: ModerationTarget) {
-  return queryFlags(`target/${target.targetId}`, ...matchTarget(target));
+  return queryFlags(`target/${target.targetId}`, ...matchTarget(target), limit(DETAIL_PAGE_SIZE));
 }
 
 export function queryReportsOfUser(userId: string, count: number) {
@@ -75,4 +79,16 @@ export function queryAuditEntriesOfUser(userId: string, count: number) {
 
 export function queryAuditEntries(count: number) {
   return queryAuditLog(`all/${count}`, NEWEST_FIRST, ...excludeOwnRecords(), limit(count));
+}
+
+export function queryHolds(count: number) {
+  return queryEvidenceHolds(`all/${count}`, NEWEST_FIRST, ...excludeOwnRecords(), limit(count));
+}
+
+export function queryHoldOfUser(userId: string) {
+  return queryEvidenceHolds(`user/${userId}`, where('authorId', '==', userId), limit(1));
+}
+
+export function queryHeldContentOfUser(userId: string, count: number) {
+  return queryHeldContent(`user/${userId}/${count}`, where('authorId', '==', userId), NEWEST_FIRST, limit(count));
 }

@@ -16,15 +16,24 @@ const reviewSchema = targetKeySchema.extend({ reviewedUntil: timestampSchema });
 
 export type Review = z.infer<typeof reviewSchema>;
 
+/** `messages` are the reported user's messages in the evidence of the reports that came from a chat. */
+const hideScopeSchema = z.enum(['target', 'messages', 'targetAndMessages']);
+
+export type HideScope = z.infer<typeof hideScopeSchema>;
+
+const userActionSchema = z.object({ userId: idSchema, reason: reasonSchema });
+
 export const moderatorEndpoints = {
   dismissReview: { request: z.object({ review: reviewSchema, reason: reasonSchema }), response: emptySchema },
-  hideContent: { request: z.object({ review: reviewSchema, reason: reasonSchema }), response: emptySchema },
-  restoreContent: { request: targetKeySchema.extend({ reason: reasonSchema }), response: emptySchema },
-  suspendUser: {
-    request: z.object({ userId: idSchema, review: reviewSchema.optional(), reason: reasonSchema }),
+  hideContent: {
+    request: z.object({ review: reviewSchema, scope: hideScopeSchema.default('target'), reason: reasonSchema }),
     response: emptySchema,
   },
-  reinstateUser: { request: z.object({ userId: idSchema, reason: reasonSchema }), response: emptySchema },
+  restoreContent: { request: targetKeySchema.extend({ reason: reasonSchema }), response: emptySchema },
+  suspendUser: { request: userActionSchema.extend({ review: reviewSchema.optional() }), response: emptySchema },
+  reinstateUser: { request: userActionSchema, response: emptySchema },
+  placeHold: { request: userActionSchema, response: emptySchema },
+  liftHold: { request: userActionSchema, response: emptySchema },
   getEvidenceUrl: {
     request: z.object({ mediaKey: idSchema }),
     /** Signed, short-lived, and relative to the functions URL. */

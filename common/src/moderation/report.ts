@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
 import { messageKindSchema } from '../chat/chat';
 import { meetingPlanSchema } from '../chat/meetingPlan';
+import { storedTextSchema } from '../text';
 import { moderationCategorySchema } from './moderationCategory';
 
 export const REPORT_REASONS = ['spam', 'harassment', 'explicit', 'underage', 'fake', 'other'] as const;
@@ -36,7 +37,7 @@ export function formatTargetKey({ targetType, targetId }: TargetKey): string {
 export const evidenceEntrySchema = z.object({
   kind: messageKindSchema,
   /** Null for media, and for a Spark without a message. */
-  text: z.string().nullable(),
+  text: storedTextSchema.nullable(),
   /** The id of the report's own copy of the media. */
   mediaKey: z.string().nullable(),
   plan: meetingPlanSchema.nullable().default(null),
@@ -53,7 +54,7 @@ export type EvidenceEntry = z.infer<typeof evidenceEntrySchema>;
 /** A copy made at the time of the report, so that a later edit, block or deletion does not change it. */
 export const evidenceSchema = z.object({
   /** Null when the author had already deleted their account. */
-  profile: z.object({ displayName: z.string(), bio: z.string() }).nullable(),
+  profile: z.object({ displayName: storedTextSchema, bio: storedTextSchema }).nullable(),
   /** Oldest first. */
   entries: z.array(evidenceEntrySchema),
 });
@@ -66,7 +67,7 @@ export const reportSchema = queueItemSchema.extend({
   /** Null after the reporter's account is erased. */
   reporterId: idSchema.nullable(),
   reason: reportReasonSchema,
-  note: z.string().nullable(),
+  note: storedTextSchema.nullable(),
   state: z.enum(['open', 'actioned', 'dismissed']),
   /** Null after the purge. */
   evidence: evidenceSchema.nullable(),
@@ -77,9 +78,11 @@ export const reportSchema = queueItemSchema.extend({
 
 export type Report = z.infer<typeof reportSchema>;
 
-/** pendingContent/{targetType}_{targetId}: published content that an automatic check doubts. Read by moderators. */
+/** pendingContent/{targetType}_{targetId}: published content that an automatic check flagged. Read by moderators. */
 export const pendingContentSchema = queueItemSchema.extend({
-  text: z.string(),
+  text: storedTextSchema,
+  /** True for the new text of a hidden profile, which stays hidden until a moderator approves it. */
+  isRewrite: z.boolean().default(false),
   mediaKey: z.string().nullable(),
   category: moderationCategorySchema.nullable(),
 });

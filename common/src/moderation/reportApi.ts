@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { emptySchema, idSchema, timestampSchema } from '../api/primitives';
+import { messageKindSchema } from '../chat/chat';
 import { createTextSchema } from '../text/textFields';
 import { reportReasonSchema, targetTypeSchema } from './report';
 
@@ -11,6 +12,8 @@ export const endedConversationSchema = z.object({
   chatId: idSchema,
   startedAt: timestampSchema,
   endedAt: timestampSchema,
+  /** The start of the caller's own last message, which tells conversations apart. Null when they wrote none. */
+  lastOwnMessage: z.object({ kind: messageKindSchema, preview: z.string() }).nullable(),
   isReported: z.boolean(),
 });
 
@@ -27,7 +30,7 @@ export const reportEndpoints = {
       targetId: idSchema,
       /** Required for a message. For a user, it adds the last messages of that chat to the evidence. */
       chatId: idSchema.optional(),
-      /** Whom to report instead, if the Moment, reply or Spark no longer exists. */
+      /** Whom to report instead, if the Moment, reply or Spark does not exist for the caller. */
       authorId: idSchema.optional(),
       reason: reportReasonSchema,
       note: createTextSchema('reportNote').optional(),

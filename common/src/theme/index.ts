@@ -1,3 +1,4 @@
 export * from './colors';
+export * from './coverPattern';
 export * from './gradients';
 export * from './tailwindTheme';

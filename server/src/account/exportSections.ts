@@ -81,7 +81,8 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('media', getMedia, 'uploaderId', ['id', 'kind', 'measurements', 'chatId', 'messageId', 'createdAt', 'expiresAt']),
   defineSection('notifications', getNotifications, null, ['kind', 'actorId', 'seen', 'createdAt']),
   defineSection('devices', getPushTokens, 'userId', ['platform', 'updatedAt']),
-  defineSection('reports', getReports, 'reporterId', ['targetType', 'reason', 'note', 'state', 'createdAt']),
+  // targetType would tell a block from a deletion, and state would reveal a moderator's decision.
+  defineSection('reports', getReports, 'reporterId', ['reason', 'note', 'createdAt']),
   defineSection('passkeys', getPasskeys, 'userId', ['providerName', 'createdAt', 'lastUsedAt']),
   defineSection('blocks', getBlocks, 'blockerId', ['blockedId', 'createdAt']),
 ];

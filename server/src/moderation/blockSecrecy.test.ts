@@ -6,7 +6,7 @@ import { requestDeletion } from '../../test/filledAccount';
 import { callAsModerator, createModerator, fileReport } from '../../test/moderation';
 import { seedMoment, seedReply } from '../../test/moments';
 import { createNearbyUser, HOME_CELL } from '../../test/presence';
-import { createSpark } from '../../test/sparks';
+import { createSpark, getSpark } from '../../test/sparks';
 import { createUser } from '../../test/users';
 import { continueAccountDeletions } from '../account/deletion/deleteAccount';
 import { getBlocks } from './collections';
@@ -98,6 +98,15 @@ describe.each(Object.entries(CAUSES))('after %s', (_cause, makeUnavailable) => {
     await expect(callFunction(name, sam, { sparkId })).rejects.toMatchObject({ reason: 'userUnavailable' });
   });
 
+  it('an answered Spark is no longer readable', async () => {
+    const sparkId = await createSpark(mira, sam);
+    await callFunction('acceptSpark', sam, { sparkId });
+
+    await makeUnavailable();
+
+    expect((await getSpark(sparkId))?.readerIds ?? []).toEqual([]);
+  });
+
   it('a reply answers momentUnavailable', async () => {
     const { id: momentId } = await seedMoment(mira);
     await makeUnavailable();
@@ -124,7 +133,10 @@ describe.each(Object.entries(CAUSES))('after %s', (_cause, makeUnavailable) => {
     });
 
     it('counts a pick of the other card', async () => {
-      expect(await callFunction('recordSplitPick', sam, { pairId, pickedId: otherUser.id })).toEqual({ count: 1 });
+      expect(await callFunction('recordSplitPick', sam, { pairId, pickedId: otherUser.id })).toEqual({
+        count: 1,
+        isUnlocked: false,
+      });
     });
   });
 

@@ -1,7 +1,9 @@
 import {
   auditEntrySchema,
   blockSchema,
+  evidenceHoldSchema,
   formatBlockId,
+  heldContentSchema,
   hiddenContentSchema,
   moderatorSchema,
   reportSchema,
@@ -31,4 +33,12 @@ export function getAuditLog(database: Firestore) {
 
 export function getModerators(database: Firestore) {
   return openCollection(database, 'moderators', moderatorSchema);
+}
+
+export function getEvidenceHolds(database: Firestore) {
+  return openCollection(database, 'evidenceHolds', evidenceHoldSchema);
+}
+
+export function getHeldContent(database: Firestore) {
+  return openCollection(database, 'heldContent', heldContentSchema);
 }

@@ -1,14 +1,17 @@
 import { defineCallable } from '../core/callable';
 import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { blockUser } from './blockUser';
-import { purgeLapsedUnmatches } from './hiddenUsers';
+import { purgeExpiredUnmatches } from './hiddenUsers';
 import { reinstateUser, suspendUser } from './moderator/accountActions';
 import { dismissReview, hideContent, restoreContent } from './moderator/contentActions';
 import { defineModeratorCallable } from './moderator/defineModeratorCallable';
+import { liftHold, placeHold } from './moderator/holdActions';
 import { getEvidenceUrl, getModeratedUsers, listSuspendedUsers } from './moderator/lookups';
 import { createReport } from './reports/createReport';
+import { copyContentForHolds } from './reports/heldContent';
 import { listEndedConversations } from './reports/listEndedConversations';
 import { purgeExpiredEvidence } from './reports/purgeEvidence';
+import { sendQueueAlerts } from './sendQueueAlerts';
 import { unblockUser } from './unblockUser';
 import { unmatchUser } from './unmatchUser';
 
@@ -23,9 +26,13 @@ export const moderationFunctions: FunctionDefinition[] = [
   defineModeratorCallable('restoreContent', restoreContent),
   defineModeratorCallable('suspendUser', suspendUser),
   defineModeratorCallable('reinstateUser', reinstateUser),
+  defineModeratorCallable('placeHold', placeHold),
+  defineModeratorCallable('liftHold', liftHold),
   defineModeratorCallable('getModeratedUsers', getModeratedUsers),
   defineModeratorCallable('listSuspendedUsers', listSuspendedUsers),
   defineModeratorCallable('getEvidenceUrl', getEvidenceUrl),
+  defineJob('sendQueueAlerts', { intervalMinutes: 10, run: sendQueueAlerts }),
+  defineJob('copyContentForHolds', { intervalMinutes: 10, run: copyContentForHolds }),
   defineJob('purgeExpiredEvidence', { intervalMinutes: 60, run: purgeExpiredEvidence }),
-  defineJob('purgeLapsedUnmatches', { intervalMinutes: 60, run: purgeLapsedUnmatches }),
+  defineJob('purgeExpiredUnmatches', { intervalMinutes: 60, run: purgeExpiredUnmatches }),
 ];

@@ -6,7 +6,7 @@ import { database } from '../../test/database';
 import { requestDeletion } from '../../test/filledAccount';
 import { createUser } from '../../test/users';
 import { getHiddenUsers, HIDDEN_USER_PAGE_SIZE } from './hiddenUserPages';
-import { getHiddenUserIds, purgeLapsedUnmatches } from './hiddenUsers';
+import { getHiddenUserIds, purgeExpiredUnmatches } from './hiddenUsers';
 
 /** What format version 1 could store in its single document. */
 const FULL_DOCUMENT_ENTRY_COUNT = 9400;
@@ -72,7 +72,7 @@ describe('an entry on an overflow page', () => {
     await callFunction('unmatchUser', mira, { chatId: await createChat(sam, mira) });
     await overflowFirstPage();
 
-    await purgeLapsedUnmatches(createPublicContext({ now: Date.now() + UNMATCH_DURATION_MS }));
+    await purgeExpiredUnmatches(createPublicContext({ now: Date.now() + UNMATCH_DURATION_MS }));
 
     expect(await getIdsHiddenFrom(sam)).not.toContain(mira.id);
   });

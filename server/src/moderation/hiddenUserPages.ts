@@ -16,7 +16,7 @@ const entrySchema = z.object({
 
 const pageSchema = z.object({
   entries: z.array(entrySchema),
-  /** No unmatch in `entries` lapses earlier. Absent without one. */
+  /** No unmatch in `entries` expires earlier. Absent without one. */
   nextExpiryAt: timestampSchema.optional(),
   /** Only on a first page that has been full. */
   overflowPageCount: z.number().optional(),

@@ -61,7 +61,7 @@ export async function removeBlockEntries(
 }
 
 /** Removes the entries that getHiddenUserIds already ignores, which would otherwise fill the pages over time. */
-export function purgeLapsedUnmatches({ database, now }: ServerContext): Promise<void> {
+export function purgeExpiredUnmatches({ database, now }: ServerContext): Promise<void> {
   return processEachDocument(getHiddenUsers(database).where('nextExpiryAt', '<=', now), ({ ref }) =>
     database.runTransaction(async (transaction) => {
       const page = (await transaction.get(ref)).data();

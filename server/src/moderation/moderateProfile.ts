@@ -35,7 +35,7 @@ export function moderateProfileChange(
   if (isHidden || moderationState === 'pending') {
     const { userId } = context;
     const target = { targetType: 'user', targetId: userId, authorId: userId } as const;
-    queuePendingContent(context, transaction, { ...target, text: formatProfileText(text) });
+    queuePendingContent(context, transaction, { ...target, text: formatProfileText(text), isRewrite: isHidden });
   }
   return isHidden ? { moderationState: 'hidden', isRewritePending: true } : { moderationState };
 }

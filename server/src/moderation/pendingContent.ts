@@ -5,7 +5,7 @@ import type { ServerContext } from '../core/context';
 import { classifyText, type ModerationKind } from './moderateText';
 
 type ContentToQueue = Pick<PendingContent, 'targetType' | 'targetId' | 'authorId' | 'text'> &
-  Partial<Pick<PendingContent, 'parentId' | 'mediaKey'>>;
+  Partial<Pick<PendingContent, 'parentId' | 'mediaKey' | 'isRewrite'>>;
 
 const KINDS_BY_TARGET_TYPE: Record<TargetType, ModerationKind> = {
   user: 'bio',
@@ -31,12 +31,13 @@ export function queuePendingContent(
   transaction: Transaction,
   content: ContentToQueue,
 ): void {
-  const { parentId = null, mediaKey = null } = content;
+  const { parentId = null, mediaKey = null, isRewrite = false } = content;
   const category = getCategory(content);
   transaction.set(getPendingContent(database).doc(formatTargetKey(content)), {
     ...content,
     parentId,
     mediaKey,
+    isRewrite,
     category,
     isUnderage: category === 'underage',
     createdAt: now,

@@ -6,6 +6,7 @@ import { getNotifications } from '../notifications/collections';
 import { getPulseFeeds } from '../pulse/collections';
 import { removeCardFromFeed } from '../pulse/removeCard';
 import { getPairReference, getSparks } from '../sparks/collections';
+import { getPairBackupReference } from './suspension/pairBackups';
 
 /** Reads what `ownerId` holds of `otherId`, and returns the function that removes it. */
 async function prepareOneDirection(
@@ -52,6 +53,7 @@ export async function separateUsers(
   const chat = pair?.chatId ? (await transaction.get(getChats(context.database).doc(pair.chatId))).data() : undefined;
   removeFromInitiator();
   removeFromTarget();
+  transaction.delete(getPairBackupReference(context.database, initiatorId, targetId));
 
   if (pair === undefined) return;
   // A chat that a suspension has closed keeps its closedAt, since a new one would reveal the suspension.

@@ -5,7 +5,7 @@ import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { createUser } from '../../test/users';
 import { getHiddenUsers } from './hiddenUserPages';
-import { purgeLapsedUnmatches } from './hiddenUsers';
+import { purgeExpiredUnmatches } from './hiddenUsers';
 
 describe('unmatchUser', () => {
   it('lapses after 30 days', async () => {
@@ -31,7 +31,7 @@ describe('unmatchUser', () => {
   });
 });
 
-describe('purgeLapsedUnmatches', () => {
+describe('purgeExpiredUnmatches', () => {
   const now = Date.now();
 
   async function unmatchAt(unmatchedAt: number, otherUser: User) {
@@ -47,10 +47,10 @@ describe('purgeLapsedUnmatches', () => {
     await unmatchAt(now, mira);
     await unmatchAt(now + 1, laterUser);
 
-    await purgeLapsedUnmatches(createPublicContext({ now: now + UNMATCH_DURATION_MS }));
+    await purgeExpiredUnmatches(createPublicContext({ now: now + UNMATCH_DURATION_MS }));
     expect([await listEntryIds(sam), await listEntryIds(mira)]).toEqual([[laterUser.id], []]);
 
-    await purgeLapsedUnmatches(createPublicContext({ now: now + 1 + UNMATCH_DURATION_MS }));
+    await purgeExpiredUnmatches(createPublicContext({ now: now + 1 + UNMATCH_DURATION_MS }));
     expect(await listEntryIds(sam)).toEqual([]);
   });
 
@@ -58,7 +58,7 @@ describe('purgeLapsedUnmatches', () => {
     await unmatchAt(now, mira);
     await block(mira, sam);
 
-    await purgeLapsedUnmatches(createPublicContext({ now: now + UNMATCH_DURATION_MS }));
+    await purgeExpiredUnmatches(createPublicContext({ now: now + UNMATCH_DURATION_MS }));
 
     expect(await getVisibility(now + UNMATCH_DURATION_MS)).toEqual([false, false]);
   });

@@ -8,69 +8,74 @@ import { setUpRules } from './rulesEnvironment';
 const { connectAs, connectSignedOut } = setUpRules();
 const CLAIMS = { moderator: true };
 
-describe.each(['reports', 'pendingContent', 'hiddenContent', 'auditLog'])('%s', (collection) => {
-  const queryOthersRecords = (user, claims = {}) =>
-    connectAs(user, claims).collection(collection).where('authorId', '!=', user.id);
+describe.each(['reports', 'pendingContent', 'hiddenContent', 'auditLog', 'evidenceHolds', 'heldContent'])(
+  '%s',
+  (collection) => {
+    const queryOthersRecords = (user, claims = {}) =>
+      connectAs(user, claims).collection(collection).where('authorId', '!=', user.id);
 
-  it('is readable by a moderator, without the records about them', async () => {
-    await assertSucceeds(queryOthersRecords(await createModerator(), CLAIMS).get());
-  });
+    it('is readable by a moderator, without the records about them', async () => {
+      await assertSucceeds(queryOthersRecords(await createModerator(), CLAIMS).get());
+    });
 
-  it('is readable by a moderator for one other author', async () => {
-    const [moderator, author] = await Promise.all([createModerator(), createUser()]);
+    it('is readable by a moderator for one other author', async () => {
+      const [moderator, author] = await Promise.all([createModerator(), createUser()]);
 
-    await assertSucceeds(connectAs(moderator, CLAIMS).collection(collection).where('authorId', '==', author.id).get());
-  });
+      await assertSucceeds(
+        connectAs(moderator, CLAIMS).collection(collection).where('authorId', '==', author.id).get(),
+      );
+    });
 
-  it('is not readable by the moderator whom it is about', async () => {
-    const moderator = await createModerator();
-    await database.doc(`${collection}/item`).set({ authorId: moderator.id });
+    it('is not readable by the moderator whom it is about', async () => {
+      const moderator = await createModerator();
+      await database.doc(`${collection}/item`).set({ authorId: moderator.id });
 
-    await assertFails(connectAs(moderator, CLAIMS).doc(`${collection}/item`).get());
-  });
+      await assertFails(connectAs(moderator, CLAIMS).doc(`${collection}/item`).get());
+    });
 
-  it('cannot be listed by a moderator without a filter on authorId', async () => {
-    await assertFails(
-      connectAs(await createModerator(), CLAIMS)
-        .collection(collection)
-        .get(),
-    );
-  });
+    it('cannot be listed by a moderator without a filter on authorId', async () => {
+      await assertFails(
+        connectAs(await createModerator(), CLAIMS)
+          .collection(collection)
+          .get(),
+      );
+    });
 
-  it('is not writable by a moderator', async () => {
-    await assertFails(
-      connectAs(await createModerator(), CLAIMS)
-        .doc(`${collection}/item`)
-        .set({}),
-    );
-  });
+    it('is not writable by a moderator', async () => {
+      await assertFails(
+        connectAs(await createModerator(), CLAIMS)
+          .doc(`${collection}/item`)
+          .set({}),
+      );
+    });
 
-  it('is not readable by the user who filed it or whom it is about', async () => {
-    const user = await createUser();
-    await database.doc(`${collection}/item`).set({ reporterId: user.id, authorId: user.id });
+    it('is not readable by the user who filed it or whom it is about', async () => {
+      const user = await createUser();
+      await database.doc(`${collection}/item`).set({ reporterId: user.id, authorId: user.id });
 
-    await assertFails(connectAs(user).doc(`${collection}/item`).get());
-  });
+      await assertFails(connectAs(user).doc(`${collection}/item`).get());
+    });
 
-  it('is not readable without the claim', async () => {
-    await assertFails(queryOthersRecords(await createModerator()).get());
-  });
+    it('is not readable without the claim', async () => {
+      await assertFails(queryOthersRecords(await createModerator()).get());
+    });
 
-  it('is not readable with the claim of a revoked role', async () => {
-    await assertFails(queryOthersRecords(await createUser(), CLAIMS).get());
-  });
+    it('is not readable with the claim of a revoked role', async () => {
+      await assertFails(queryOthersRecords(await createUser(), CLAIMS).get());
+    });
 
-  it('is not readable by a suspended moderator', async () => {
-    const moderator = await createModerator();
-    await database.doc(`users/${moderator.id}`).update({ status: 'suspended' });
+    it('is not readable by a suspended moderator', async () => {
+      const moderator = await createModerator();
+      await database.doc(`users/${moderator.id}`).update({ status: 'suspended' });
 
-    await assertFails(queryOthersRecords(moderator, CLAIMS).get());
-  });
+      await assertFails(queryOthersRecords(moderator, CLAIMS).get());
+    });
 
-  it('is not readable when signed out', async () => {
-    await assertFails(connectSignedOut().collection(collection).get());
-  });
-});
+    it('is not readable when signed out', async () => {
+      await assertFails(connectSignedOut().collection(collection).get());
+    });
+  },
+);
 
 describe('moderators', () => {
   it('is readable by its owner', async () => {

@@ -1,4 +1,11 @@
-import { ApiError, countCharacters, TEXT_LIMITS, validateText, type ModeratorAction } from '@nearlight/common';
+import {
+  ApiError,
+  countCharacters,
+  TEXT_LIMITS,
+  validateText,
+  type HideScope,
+  type ModeratorAction,
+} from '@nearlight/common';
 import { useEffect, useId, useRef, useState, type KeyboardEvent } from 'react';
 import { ACTIONS } from '../../constants/labels';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -6,13 +13,16 @@ import { getErrorText } from '../../services/errorText';
 import { Button } from '../shared/Button';
 import { IconTile } from '../shared/Tag';
 import { FieldError, INPUT_CLASS_NAME } from '../shared/TextField';
+import { HideScopeField } from './HideScopeField';
 
 export interface ActionRequest {
   action: ModeratorAction;
   /** Follows the action's verb in the title. */
   subject: string;
   note?: string;
-  submit: (reason: string, requestId: string) => Promise<unknown>;
+  /** Asks whether to hide the profile, the reported messages or both. */
+  hasScopeChoice?: boolean;
+  submit: (reason: string, requestId: string, scope: HideScope) => Promise<unknown>;
 }
 
 interface ActionDialogProps {
@@ -21,13 +31,15 @@ interface ActionDialogProps {
   onClose: () => void;
 }
 
-export function ActionDialog({ request: { action, subject, note, submit }, onComplete, onClose }: ActionDialogProps) {
+export function ActionDialog({ request, onComplete, onClose }: ActionDialogProps) {
+  const { action, subject, note, hasScopeChoice = false, submit } = request;
   const { verb, icon, tone, consequence, commonReasons } = ACTIONS[action];
   const id = useId();
   const dialogRef = useRef<HTMLDialogElement>(null);
   const inputRef = useRef<HTMLTextAreaElement>(null);
   const [requestId] = useState(() => crypto.randomUUID());
   const [reason, setReason] = useState('');
+  const [scope, setScope] = useState<HideScope>(hasScopeChoice ? 'targetAndMessages' : 'target');
 
   useEffect(() => {
     dialogRef.current?.showModal();
@@ -37,7 +49,7 @@ export function ActionDialog({ request: { action, subject, note, submit }, onCom
   const { handleSubmit, isPending, error } = useSubmit(async () => {
     const textError = validateText(reason, 'moderatorReason');
     if (textError !== null) throw new ApiError(textError.reason, 'reason is invalid.');
-    await submit(reason, requestId);
+    await submit(reason, requestId, scope);
     onComplete();
     dialogRef.current?.close();
   });
@@ -70,6 +82,7 @@ export function ActionDialog({ request: { action, subject, note, submit }, onCom
         <p className="text-textMuted">
           {consequence} {note}
         </p>
+        {hasScopeChoice && <HideScopeField value={scope} onChange={setScope} />}
 
         <div className="flex flex-col gap-2">
           <div className="flex items-baseline justify-between">

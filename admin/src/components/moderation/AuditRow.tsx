@@ -1,14 +1,16 @@
-import type { AuditEntry } from '@nearlight/common';
+import type { AuditEntry, ModeratorAction } from '@nearlight/common';
 import { Link } from 'wouter';
 import { ACTIONS, TARGET_TYPES } from '../../constants/labels';
 import { formatCount } from '../../services/format';
 import { EventRow } from './EventRow';
 
+const ACCOUNT_ACTIONS: ModeratorAction[] = ['hideMessages', 'suspend', 'reinstate', 'placeHold', 'liftHold'];
+
 /** `userName` adds a link to the user whom the entry is about. */
 export function AuditRow({ entry, userName }: { entry: AuditEntry; userName?: string }) {
   const { action, targetType, authorId, moderatorName, resolvedItemCount, reason, createdAt } = entry;
   const { pastTense, icon, tone } = ACTIONS[action];
-  const isAboutAccount = targetType === 'user' && (action === 'suspend' || action === 'reinstate');
+  const isAboutAccount = targetType === 'user' && ACCOUNT_ACTIONS.includes(action);
   const details = [
     `By ${moderatorName ?? 'a former moderator'}`,
     isAboutAccount ? 'Account' : TARGET_TYPES[targetType].label,

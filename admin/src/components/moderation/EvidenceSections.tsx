@@ -1,10 +1,12 @@
-import type { EvidenceEntry, ModeratedUser, QueueGroup, Report } from '@nearlight/common';
+import type { ModeratedUser, QueueGroup, Report } from '@nearlight/common';
 import { TARGET_TYPES } from '../../constants/labels';
 import { formatCount, formatDateTime } from '../../services/format';
 import { Section } from '../shared/layout';
 import { ContentBody } from './ContentBody';
+import { HiddenContentSection } from './HiddenContentSection';
 
-function Conversation({ entries, authorName }: { entries: EvidenceEntry[]; authorName: string }) {
+export function Conversation({ evidence: { entries, profile } }: { evidence: NonNullable<Report['evidence']> }) {
+  const authorName = profile?.displayName ?? 'Reported member';
   return (
     <ol className="flex flex-col gap-1.5">
       {entries.map((entry, index) => {
@@ -30,7 +32,7 @@ function Conversation({ entries, authorName }: { entries: EvidenceEntry[]; autho
   );
 }
 
-function ProfileQuote({ displayName, bio }: { displayName: string; bio: string }) {
+export function ProfileQuote({ displayName, bio }: { displayName: string; bio: string }) {
   return (
     <div>
       <p className="user-text text-base font-bold">{displayName}</p>
@@ -42,6 +44,11 @@ function ProfileQuote({ displayName, bio }: { displayName: string; bio: string }
 /** Several reports usually hold the same copy, which is shown once. */
 function removeDuplicates<Item>(items: Item[]): Item[] {
   return [...new Map(items.map((item) => [JSON.stringify(item), item])).values()];
+}
+
+function getProfileNote(flag: QueueGroup['flag']): string {
+  if (flag === undefined) return 'As it was reported';
+  return flag.isRewrite ? 'Hidden until you approve it' : 'As it was flagged';
 }
 
 function UserEvidence({ group: { reports, flag }, user }: EvidenceSectionsProps) {
@@ -58,12 +65,13 @@ function UserEvidence({ group: { reports, flag }, user }: EvidenceSectionsProps)
       {reports.map((report) => (
         <ConversationSection key={report.id} report={report} />
       ))}
-      <Section title="Profile" note={flag ? 'As it was flagged' : 'As it was reported'}>
+      <Section title={flag?.isRewrite ? 'Rewritten profile' : 'Profile'} note={getProfileNote(flag)}>
         {profiles.map((profile, index) => (
           <ProfileQuote key={index} {...profile} />
         ))}
         {profiles.length === 0 && <p className="text-textMuted">The account was deleted before this report.</p>}
       </Section>
+      {flag?.isRewrite && <HiddenContentSection userId={flag.authorId} />}
       {isEdited && (
         <Section title="Profile now" note="Edited since">
           <ProfileQuote {...currentProfile} />
@@ -80,7 +88,7 @@ function ConversationSection({ report: { evidence } }: { report: Report }) {
       title="Conversation"
       note={`The last ${formatCount(evidence.entries.length, 'message')} before the report`}
     >
-      <Conversation entries={evidence.entries} authorName={evidence.profile?.displayName ?? 'Reported member'} />
+      <Conversation evidence={evidence} />
     </Section>
   );
 }

@@ -25,6 +25,11 @@ function getExcerpt({ reports, flag }: QueueGroup): string {
   return (entry && (entry.text ?? MESSAGE_KIND_LABELS[entry.kind])) ?? evidence?.profile?.bio ?? '';
 }
 
+function describeSource({ reports, flag }: QueueGroup): string {
+  if (reports.length > 0) return formatCount(reports.length, 'report');
+  return flag?.isRewrite ? 'rewritten' : 'flagged';
+}
+
 export function QueueCard({ group, user, isSelected, onOpen, onMove }: QueueCardProps) {
   const { target, reports, flag, createdAt } = group;
   const { label, icon } = TARGET_TYPES[target.targetType];
@@ -66,7 +71,7 @@ export function QueueCard({ group, user, isSelected, onOpen, onMove }: QueueCard
               <RelativeTime timestamp={createdAt} />
             </span>
             <span className="block text-[13px] text-textMuted">
-              {label} · {reports.length > 0 ? formatCount(reports.length, 'report') : 'flagged'}
+              {label} · {describeSource(group)}
             </span>
           </span>
           <span className="user-text line-clamp-2 !whitespace-normal text-sm empty:hidden">{getExcerpt(group)}</span>

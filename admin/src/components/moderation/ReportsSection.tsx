@@ -1,5 +1,5 @@
 import type { QueueGroup } from '@nearlight/common';
-import { IoFlag, IoScan } from 'react-icons/io5';
+import { IoFlag, IoPencil, IoScan } from 'react-icons/io5';
 import { REASON_LABELS } from '../../constants/labels';
 import { formatCount } from '../../services/format';
 import { Section } from '../shared/layout';
@@ -13,11 +13,20 @@ export function ReportsSection({ group: { reports, flag } }: { group: QueueGroup
   return (
     <Section title="Why it’s here" note={reports.length > 1 ? note : undefined}>
       <ul className="divide-y divide-border">
-        {flag && (
+        {flag?.isRewrite && (
+          <EventRow
+            icon={IoPencil}
+            tone="info"
+            title="Hidden profile rewritten"
+            source="Needs your approval"
+            timestamp={flag.createdAt}
+          />
+        )}
+        {flag && (flag.category !== null || !flag.isRewrite) && (
           <EventRow
             icon={IoScan}
             tone={flag.isUnderage ? 'urgent' : 'info'}
-            title={flag.category === null ? 'Doubtful content' : REASON_LABELS[flag.category]}
+            title={flag.category === null ? 'Possibly against the rules' : REASON_LABELS[flag.category]}
             source="Flagged automatically"
             timestamp={flag.createdAt}
           />

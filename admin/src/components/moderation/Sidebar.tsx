@@ -1,5 +1,11 @@
 import type { IconType } from 'react-icons';
-import { IoBanOutline, IoDocumentTextOutline, IoFileTrayFullOutline, IoLogOutOutline } from 'react-icons/io5';
+import {
+  IoBanOutline,
+  IoDocumentTextOutline,
+  IoFileTrayFullOutline,
+  IoLockClosedOutline,
+  IoLogOutOutline,
+} from 'react-icons/io5';
 import { Link, useRoute } from 'wouter';
 import { useQueue } from '../../hooks/useQueue';
 import { signOutAndReload } from '../../services/signIn';
@@ -22,7 +28,7 @@ function NavigationLink({
     <Link
       href={href}
       aria-current={isActive ? 'page' : undefined}
-      className="flex min-h-11 items-center gap-3 whitespace-nowrap rounded-full px-3.5 text-sm font-semibold text-onHeroMuted hover:bg-onHero/5 aria-[current=page]:bg-onHero/15 aria-[current=page]:text-onHero lg:px-4"
+      className="flex min-h-11 items-center gap-1.5 whitespace-nowrap rounded-full px-2.5 sm:gap-3 sm:px-3.5 text-sm font-semibold text-onHeroMuted hover:bg-onHero/5 aria-[current=page]:bg-onHero/15 aria-[current=page]:text-onHero lg:px-4"
     >
       <Icon aria-hidden size={20} className="hidden sm:block" />
       {label}
@@ -54,6 +60,7 @@ export function Sidebar({ userId, name }: { userId: string; name: string }) {
           badge={groups?.length ? `${groups.length}${hasMore ? '+' : ''}` : undefined}
         />
         <NavigationLink href="/suspended" label="Suspended" icon={IoBanOutline} />
+        <NavigationLink href="/holds" label="Holds" icon={IoLockClosedOutline} />
         <NavigationLink href="/audit-log" label="Audit log" icon={IoDocumentTextOutline} />
       </nav>
       <div className="flex items-center gap-2.5 rounded-button lg:bg-onHero/10 lg:py-2 lg:pl-3">

@@ -14,11 +14,9 @@ export function Avatar({ userId, name, size = 44, badgeIcon: BadgeIcon }: Avatar
   return (
     <span aria-hidden className="relative block shrink-0" style={{ width: size, height: size }}>
       <span
-        className="relative flex size-full items-center justify-center overflow-hidden rounded-full font-serif font-normal text-onHero"
+        className="flex size-full items-center justify-center overflow-hidden rounded-full font-serif font-normal text-onHero"
         style={{ backgroundImage, fontSize: size * 0.46 }}
       >
-        <span className="absolute left-1/2 top-1/2 size-3/4 rounded-full bg-onHero/20" />
-        <span className="absolute -left-[16%] -top-[8%] size-3/5 rounded-full bg-onHero/15" />
         {name ? getFirstCharacter(name.toUpperCase()) : <IoPerson />}
       </span>
       {BadgeIcon && (

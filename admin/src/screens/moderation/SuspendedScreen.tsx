@@ -1,32 +1,15 @@
-import { emailAddressSchema, type ModeratedUser } from '@nearlight/common';
+import { emailAddressSchema } from '@nearlight/common';
 import { useState, type FormEvent } from 'react';
 import { IoPeople, IoSearch } from 'react-icons/io5';
 import useSWR from 'swr';
-import { Link } from 'wouter';
 import { AccountButton } from '../../components/moderation/AccountButton';
-import { getUserName } from '../../components/moderation/UserHeader';
-import { Avatar } from '../../components/shared/Avatar';
+import { UserRow } from '../../components/moderation/UserRow';
 import { Button } from '../../components/shared/Button';
 import { PageTitle, ScrollPage } from '../../components/shared/layout';
 import { EmptyState, ErrorState, SkeletonList } from '../../components/shared/states';
 import { TextField } from '../../components/shared/TextField';
 import { PUBLIC_TEXT } from '../../constants/publicText';
 import { callApi } from '../../services/callApi';
-
-function SuspendedRow({ user }: { user: ModeratedUser }) {
-  return (
-    <li className="card flex flex-wrap items-center gap-3 p-4">
-      <Avatar userId={user.id} name={user.displayName} size={48} />
-      <div className="min-w-40 flex-1">
-        <Link href={`/members/${user.id}`} className="user-text text-base font-bold hover:underline">
-          {getUserName(user)}
-        </Link>
-        <p className="user-text text-sm text-textMuted">{user.suspensionReason}</p>
-      </div>
-      <AccountButton user={user} />
-    </li>
-  );
-}
 
 function NoUsersState({ isSearch }: { isSearch: boolean }) {
   return isSearch ? (
@@ -60,7 +43,13 @@ function SuspendedPage({ email, cursor }: { email: string | undefined; cursor: s
     <>
       <ul className="flex flex-col gap-3">
         {data.users.map((user) => (
-          <SuspendedRow key={user.id} user={user} />
+          <UserRow
+            key={user.id}
+            userId={user.id}
+            user={user}
+            detail={user.suspensionReason}
+            action={<AccountButton user={user} />}
+          />
         ))}
       </ul>
       {data.nextCursor !== null &&

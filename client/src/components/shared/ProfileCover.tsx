@@ -1,9 +1,8 @@
-import { getUserGradient, type Interest } from '@nearlight/common';
+import { calculateCoverPattern, getUserGradient, type Interest } from '@nearlight/common';
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { INTEREST_ICONS } from '../../constants/profileIcons';
 import type { AvatarUser } from './Avatar';
-import { calculateCoverPattern } from './coverPattern';
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
 

@@ -9,6 +9,7 @@ import { getBlocks } from '../../moderation/collections';
 import { eraseBlockedNames } from '../../moderation/eraseBlockedNames';
 import { deleteHiddenUserEntries } from '../../moderation/hiddenUsers';
 import { eraseModerationRecords } from '../../moderation/reports/purgeEvidence';
+import { getPairBackups } from '../../moderation/suspension/pairBackups';
 import { getMoments, getReplies } from '../../moments/collections';
 import { getAllNotifications, getNearbyAlerts, getPushTokens } from '../../notifications/collections';
 import { eraseDismissals } from '../../pulse/dismissals';
@@ -50,6 +51,7 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteMatches(getReplies, 'senderId'),
   deleteReceivedReplies,
   reducePairsToCooldowns,
+  deleteMatches(getPairBackups, 'userIds', 'array-contains'),
   deleteMatches(getNearbyAlerts, 'userIds', 'array-contains'),
   deleteMatches(getSplitPicks, 'pickerId'),
   deleteMatches(getSplitPicks, 'pickedId'),

@@ -1,19 +1,15 @@
-import { ApiError, type AccountStatus, type ModerationTarget, type ParsedRequest, type User } from '@nearlight/common';
+import { ApiError, type AccountStatus, type ParsedRequest, type User } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
 import { isUnderage } from '../../account/getAge';
 import { readMailboxOfUser } from '../../auth/mailbox';
 import { getSuccessorUserId, liftStoredSuspensions } from '../../auth/restrictions';
 import { runReadOnlyTransaction } from '../../core/transactions';
-import { applyReinstatement, applySuspension } from './applySuspension';
+import { applyReinstatement, applySuspension } from '../suspension/applySuspension';
 import type { ModeratorContext } from './defineModeratorCallable';
-import { readContent, writeHiddenState } from './readContent';
+import { prepareHiding } from './hiddenContent';
 import { readReview } from './readReview';
-import { createAlreadyResolvedError, runAction } from './runAction';
-
-function createUserTarget(userId: string): ModerationTarget {
-  return { targetType: 'user', targetId: userId, parentId: null, authorId: userId };
-}
+import { createAlreadyResolvedError, createUserTarget, runAction } from './runAction';
 
 /** Follows a deleted account to the one that its e-mail address has started since, so that a suspension applies. */
 async function readCurrentAccount(context: ModeratorContext, transaction: Transaction, userId: string): Promise<User> {
@@ -54,13 +50,13 @@ export async function suspendUser(
   context: ModeratorContext,
   { userId, review, reason }: ParsedRequest<'suspendUser'>,
 ): Promise<void> {
-  await runAction(context, { action: 'suspend', reason }, async (transaction) => {
+  await runAction(context, reason, async (transaction) => {
     const user = await readCurrentAccount(context, transaction, userId);
     const { users } = await readMailboxOfUser(context, transaction, user);
     if (review === undefined) {
       if (user.suspensionReason !== null) throw createAlreadyResolvedError(`User ${userId} is already suspended`);
       writeSuspension(context, transaction, users, reason);
-      return { target: createUserTarget(userId), resolvedItemCount: 0 };
+      return { action: 'suspend', target: createUserTarget(userId), resolvedItemCount: 0 };
     }
 
     const { target, resolveItems } = await readReview(context, transaction, review);
@@ -68,10 +64,10 @@ export async function suspendUser(
       throw new ApiError('invalidRequest', 'userId must be the author of the reviewed target.', { field: 'userId' });
     }
     // The suspension itself already hides the profile, and a reinstatement must show it again.
-    const content = target.targetType === 'user' ? null : await readContent(context, transaction, target);
-    writeHiddenState(context, transaction, target, content);
+    const hideTargets = await prepareHiding(context, transaction, target.targetType === 'user' ? [] : [target]);
+    hideTargets();
     writeSuspension(context, transaction, users, reason);
-    return { target, resolvedItemCount: resolveItems('actioned') };
+    return { action: 'suspend', target, resolvedItemCount: resolveItems('actioned') };
   });
   for (const { id } of await listMailboxUsers(context, userId)) await applySuspension(context, id);
 }
@@ -80,7 +76,7 @@ export async function reinstateUser(
   context: ModeratorContext,
   { userId, reason }: ParsedRequest<'reinstateUser'>,
 ): Promise<void> {
-  await runAction(context, { action: 'reinstate', reason }, async (transaction) => {
+  await runAction(context, reason, async (transaction) => {
     const user = await readCurrentAccount(context, transaction, userId);
     if (user.suspensionReason === null) throw createAlreadyResolvedError(`User ${userId} is not suspended`);
     const mailbox = await readMailboxOfUser(context, transaction, user);
@@ -89,7 +85,7 @@ export async function reinstateUser(
       transaction.update(getUsers(context.database).doc(suspendedUser.id), { status, suspensionReason: null });
     }
     liftStoredSuspensions(context, transaction, mailbox);
-    return { target: createUserTarget(userId), resolvedItemCount: 0 };
+    return { action: 'reinstate', target: createUserTarget(userId), resolvedItemCount: 0 };
   });
   for (const { id } of await listMailboxUsers(context, userId)) await applyReinstatement(context, id);
 }

@@ -1,50 +1,63 @@
 import { formatTargetKey, type ParsedRequest } from '@nearlight/common';
 import { removeCardFromAllFeeds } from '../../pulse/removeCard';
 import { getHiddenContent } from '../collections';
+import { updatePausedChats } from '../pauseChats';
 import type { ModeratorContext } from './defineModeratorCallable';
-import { readContent, writeHiddenState } from './readContent';
+import { findReportedMessages, prepareHiding } from './hiddenContent';
+import { readContent } from './readContent';
 import { readReview } from './readReview';
 import { createAlreadyResolvedError, runAction } from './runAction';
 
-export function dismissReview(
+/** Dismissing the flag of a rewritten hidden profile approves the rewrite. */
+export async function dismissReview(
   context: ModeratorContext,
   { review, reason }: ParsedRequest<'dismissReview'>,
 ): Promise<void> {
-  return runAction(context, { action: 'dismiss', reason }, async (transaction) => {
-    const { target, includesFlag, resolveItems } = await readReview(context, transaction, review);
+  await runAction(context, reason, async (transaction) => {
+    const { target, flag, resolveItems } = await readReview(context, transaction, review);
     const content = await readContent(context, transaction, target);
-    // The flag of a hidden profile is its rewrite, which this approves.
-    const isApproved = content?.moderationState === 'pending' || target.targetType === 'user';
-    if (includesFlag && isApproved) content?.update('ok', content);
-    return { target, resolvedItemCount: resolveItems('dismissed') };
+    const isApproval = flag?.isRewrite === true;
+    if (isApproval || (flag && content?.moderationState === 'pending')) content?.update('ok', content);
+    if (isApproval) transaction.delete(getHiddenContent(context.database).doc(formatTargetKey(target)));
+    return { action: isApproval ? 'approve' : 'dismiss', target, resolvedItemCount: resolveItems('dismissed') };
   });
+  if (review.targetType === 'user') await updatePausedChats(context, review.targetId);
 }
 
 export async function hideContent(
   context: ModeratorContext,
-  { review, reason }: ParsedRequest<'hideContent'>,
+  { review, scope, reason }: ParsedRequest<'hideContent'>,
 ): Promise<void> {
-  await runAction(context, { action: 'hide', reason }, async (transaction) => {
-    const { target, resolveItems } = await readReview(context, transaction, review);
-    writeHiddenState(context, transaction, target, await readContent(context, transaction, target));
-    return { target, resolvedItemCount: resolveItems('actioned') };
+  const hidesTarget = scope !== 'messages';
+  await runAction(context, reason, async (transaction) => {
+    // A flag is about the target's own text, so it stays open when only messages are hidden.
+    const { target, reports, resolveItems } = await readReview(context, transaction, review, hidesTarget);
+    const messages = scope === 'target' ? [] : await findReportedMessages(context, transaction, reports);
+    const hideTargets = await prepareHiding(context, transaction, hidesTarget ? [target, ...messages] : messages);
+    hideTargets();
+    return { action: hidesTarget ? 'hide' : 'hideMessages', target, resolvedItemCount: resolveItems('actioned') };
   });
-  if (review.targetType === 'user') await removeCardFromAllFeeds(context, review.targetId);
+  if (review.targetType === 'user' && hidesTarget) {
+    await Promise.all([removeCardFromAllFeeds(context, review.targetId), updatePausedChats(context, review.targetId)]);
+  }
 }
 
-export function restoreContent(
+export async function restoreContent(
   context: ModeratorContext,
   { reason, ...targetKey }: ParsedRequest<'restoreContent'>,
 ): Promise<void> {
   const reference = getHiddenContent(context.database).doc(formatTargetKey(targetKey));
 
-  return runAction(context, { action: 'restore', reason }, async (transaction) => {
+  await runAction(context, reason, async (transaction) => {
     const hiddenContent = (await transaction.get(reference)).data();
-    if (hiddenContent === undefined) throw createAlreadyResolvedError(`Target ${reference.id} is not hidden`);
+    // A record about the moderator counts as absent, as in readReview.
+    if (hiddenContent === undefined || hiddenContent.authorId === context.userId) {
+      throw createAlreadyResolvedError(`Target ${reference.id} is not hidden`);
+    }
     const content = await readContent(context, transaction, hiddenContent);
-    // A profile that its owner has rewritten since is no longer hidden, and keeps its new state.
     if (content?.moderationState === 'hidden') content.update('ok', hiddenContent);
     transaction.delete(reference);
-    return { target: hiddenContent, resolvedItemCount: 0 };
+    return { action: 'restore', target: hiddenContent, resolvedItemCount: 0 };
   });
+  if (targetKey.targetType === 'user') await updatePausedChats(context, targetKey.targetId);
 }

@@ -41,9 +41,9 @@ async function readModeratedUsers(
   return Promise.all(
     [...users.values()].map(async (user) => {
       const { id, status, verified, createdAt } = user;
-      const { displayName = null, bio = null } = profiles.get(id) ?? {};
+      const { displayName = null, bio = null, interests = [] } = profiles.get(id) ?? {};
       const suspensionReason = await readSuspensionReason(user);
-      return { id, displayName, bio, age: getAge(user, now), status, suspensionReason, verified, createdAt };
+      return { id, displayName, bio, interests, age: getAge(user, now), status, suspensionReason, verified, createdAt };
     }),
   );
 }

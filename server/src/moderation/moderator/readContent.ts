@@ -1,15 +1,17 @@
-import { formatTargetKey, type HiddenContent, type ModerationState, type ModerationTarget } from '@nearlight/common';
-import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
+import { type HiddenContent, type ModerationState, type ModerationTarget } from '@nearlight/common';
+import type { Transaction } from 'firebase-admin/firestore';
 import { getChats, getChatSummaries, getMessages } from '../../chat/collections';
 import { createLastMessage } from '../../chat/writeMessage';
 import type { ServerContext } from '../../core/context';
-import { getMoments, getReplies, type Moment, type MomentReply } from '../../moments/collections';
+import { getMoments, getReplies } from '../../moments/collections';
+import { getNotifications } from '../../notifications/collections';
+import { getNotificationId, writeNotification } from '../../notifications/writeNotification';
+import { getAvailableAccounts } from '../../profile/availableAccounts';
 import { getProfiles } from '../../profile/collections';
 import { getSparks } from '../../sparks/collections';
-import { getHiddenContent } from '../collections';
-import { EVIDENCE_RETENTION_MS } from '../retention';
+import { formatProfileText } from '../moderateProfile';
 
-type ContentBody = Pick<HiddenContent, 'text' | 'mediaKey'>;
+type ContentBody = Pick<HiddenContent, 'text' | 'mediaKey'> & Partial<Pick<HiddenContent, 'isNotificationSeen'>>;
 
 /** One shape for a profile, a Moment, a reply, a Spark and a message. */
 interface Content extends ContentBody, Pick<HiddenContent, 'kind'> {
@@ -20,19 +22,40 @@ interface Content extends ContentBody, Pick<HiddenContent, 'kind'> {
   update: (moderationState: ModerationState, body: ContentBody) => void;
 }
 
-async function readMomentOrReply<Model extends Moment | MomentReply>(
-  transaction: Transaction,
-  collection: CollectionReference<Model>,
-  id: string,
-): Promise<Content | null> {
-  const snapshot = await transaction.get(collection.doc(id));
-  const document = snapshot.data();
-  if (document === undefined) return null;
+async function readMoment({ database }: ServerContext, transaction: Transaction, id: string): Promise<Content | null> {
+  const snapshot = await transaction.get(getMoments(database).doc(id));
+  const moment = snapshot.data();
+  if (moment === undefined) return null;
   return {
-    ...document,
+    ...moment,
     kind: 'text',
     mediaKey: null,
     update: (moderationState) => transaction.update(snapshot.ref, { moderationState }),
+  };
+}
+
+async function readReply(context: ServerContext, transaction: Transaction, id: string): Promise<Content | null> {
+  const snapshot = await transaction.get(getReplies(context.database).doc(id));
+  const reply = snapshot.data();
+  if (reply === undefined) return null;
+  const { senderId, recipientId, momentId, band, createdAt } = reply;
+  const notification = { kind: 'momentReply', actorId: senderId, momentId, band } as const;
+  const [notificationSnapshot, availableSenders] = await Promise.all([
+    transaction.get(getNotifications(context.database, recipientId).doc(getNotificationId(notification))),
+    getAvailableAccounts(context, transaction, recipientId, [senderId]),
+  ]);
+  return {
+    ...reply,
+    kind: 'text',
+    mediaKey: null,
+    isNotificationSeen: notificationSnapshot.data()?.seen ?? null,
+    update(moderationState, { isNotificationSeen: seen = null }) {
+      transaction.update(snapshot.ref, { moderationState });
+      if (moderationState === 'hidden') transaction.delete(notificationSnapshot.ref);
+      if (reply.moderationState !== 'hidden' || seen === null || !availableSenders.has(senderId)) return;
+      writeNotification({ ...context, now: createdAt }, transaction, recipientId, notification);
+      transaction.update(notificationSnapshot.ref, { seen });
+    },
   };
 }
 
@@ -42,7 +65,7 @@ async function readProfile({ database }: ServerContext, transaction: Transaction
   if (profile === undefined) return null;
   return {
     kind: 'text',
-    text: `${profile.displayName}\n${profile.bio}`,
+    text: formatProfileText(profile),
     mediaKey: null,
     moderationState: profile.moderationState,
     update: (moderationState) => transaction.update(snapshot.ref, { moderationState, isRewritePending: false }),
@@ -100,35 +123,12 @@ export async function readContent(
     case 'user':
       return readProfile(context, transaction, targetId);
     case 'moment':
-      return readMomentOrReply(transaction, getMoments(context.database), targetId);
+      return readMoment(context, transaction, targetId);
     case 'momentReply':
-      return readMomentOrReply(transaction, getReplies(context.database), targetId);
+      return readReply(context, transaction, targetId);
     case 'spark':
       return readSpark(context, transaction, targetId);
     case 'message':
       return parentId === null ? null : readMessage(context, transaction, parentId, targetId);
   }
-}
-
-/** Moves the body of `content` to hiddenContent, from where it can be restored. Writes only. */
-export function writeHiddenState(
-  { database, now }: ServerContext,
-  transaction: Transaction,
-  { targetType, targetId, parentId, authorId }: ModerationTarget,
-  content: Content | null,
-): void {
-  if (content === null || content.moderationState === 'hidden') return;
-  const { kind, text, mediaKey, expiresAt = Infinity } = content;
-  content.update('hidden', { text: null, mediaKey: null });
-  transaction.set(getHiddenContent(database).doc(formatTargetKey({ targetType, targetId })), {
-    targetType,
-    targetId,
-    parentId,
-    authorId,
-    kind,
-    text,
-    mediaKey,
-    createdAt: now,
-    expiresAt: Math.min(expiresAt, now + EVIDENCE_RETENTION_MS),
-  });
 }

@@ -1,4 +1,10 @@
-import { formatTargetKey, type ModerationTarget, type Review } from '@nearlight/common';
+import {
+  formatTargetKey,
+  type ModerationTarget,
+  type PendingContent,
+  type Report,
+  type Review,
+} from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getReports } from '../collections';
 import { getPendingContent } from '../pendingContent';
@@ -8,8 +14,8 @@ import { createAlreadyResolvedError } from './runAction';
 
 interface OpenItems {
   target: ModerationTarget;
-  /** Whether the automatic check's flag is among the items. */
-  includesFlag: boolean;
+  reports: Report[];
+  flag: PendingContent | undefined;
   /** Takes the items out of the queue, and returns their number. */
   resolveItems: (state: 'actioned' | 'dismissed') => number;
 }
@@ -19,30 +25,33 @@ export async function readReview(
   { database, userId: moderatorId, now }: ModeratorContext,
   transaction: Transaction,
   review: Review,
+  includesFlag = true,
 ): Promise<OpenItems> {
   const openReports = getReports(database).where('targetId', '==', review.targetId).where('state', '==', 'open');
   const [reportSnapshots, flagSnapshot] = await Promise.all([
     transaction.get(openReports.where('createdAt', '<=', review.reviewedUntil)),
     transaction.get(getPendingContent(database).doc(formatTargetKey(review))),
   ]);
-  // A report about the moderator counts as absent, or the error would reveal which of their messages is reported.
+  // An item about the moderator counts as absent, or the error would reveal which of their messages is reported.
   const reports = reportSnapshots.docs.filter((snapshot) => {
     const { targetType, authorId } = snapshot.data();
     return targetType === review.targetType && authorId !== moderatorId;
   });
-  const flag = flagSnapshot.data();
-  const includesFlag = flag !== undefined && flag.createdAt <= review.reviewedUntil;
+  const storedFlag = flagSnapshot.data();
+  const isFlagCovered =
+    storedFlag !== undefined && storedFlag.authorId !== moderatorId && storedFlag.createdAt <= review.reviewedUntil;
+  const flag = includesFlag && isFlagCovered ? storedFlag : undefined;
 
-  const target = includesFlag ? flag : reports[0]?.data();
+  const target = flag ?? reports[0]?.data();
   if (target === undefined) throw createAlreadyResolvedError(`Target ${formatTargetKey(review)} has no open item`);
 
   function resolveItems(state: 'actioned' | 'dismissed'): number {
     for (const { ref } of reports) {
       transaction.update(ref, { state, resolvedAt: now, evidenceExpiresAt: now + EVIDENCE_RETENTION_MS });
     }
-    if (includesFlag) transaction.delete(flagSnapshot.ref);
-    return reports.length + Number(includesFlag);
+    if (flag !== undefined) transaction.delete(flagSnapshot.ref);
+    return reports.length + Number(flag !== undefined);
   }
 
-  return { target, includesFlag, resolveItems };
+  return { target, reports: reports.map((snapshot) => snapshot.data()), flag, resolveItems };
 }

@@ -25,7 +25,7 @@ interface ReportedContent extends Pick<ModerationTarget, 'parentId' | 'authorId'
   entries: EvidenceEntry[];
 }
 
-type ContentReader = (context: RequestContext, request: ReportRequest) => Promise<ReportedContent | 'gone' | null>;
+type ContentReader = (context: RequestContext, request: ReportRequest) => Promise<ReportedContent | 'absent' | null>;
 
 function createTextEntry(text: string | null, createdAt: number): EvidenceEntry {
   return { kind: 'text', text, mediaKey: null, plan: null, quote: null, isLiked: false, isByAuthor: true, createdAt };
@@ -55,8 +55,8 @@ async function readConversation(context: RequestContext, chatId: string): Promis
 }
 
 /**
- * Each reader returns null when the caller may not report the target, and `gone` when a target that a deletion removes
- * and a block keeps does not exist.
+ * A reader gives one result for a target that does not exist and for one that the caller has no right to: null for a
+ * chat or message, and `absent` for the targets that a deletion removes and a block keeps.
  */
 const READERS: Record<ReportRequest['targetType'], ContentReader> = {
   conversation: (context, { targetId }) => readConversation(context, targetId),
@@ -67,27 +67,25 @@ const READERS: Record<ReportRequest['targetType'], ContentReader> = {
       return content?.authorId === targetId ? content : null;
     }
     const { exists } = await getUsers(context.database).doc(targetId).get();
-    return exists ? { authorId: targetId, parentId: null, entries: [] } : 'gone';
+    return exists ? { authorId: targetId, parentId: null, entries: [] } : 'absent';
   },
 
   async moment({ database }, { targetId }) {
     const moment = (await getMoments(database).doc(targetId).get()).data();
-    if (moment === undefined) return 'gone';
+    if (moment === undefined) return 'absent';
     return { authorId: moment.authorId, parentId: null, entries: [createTextEntry(moment.text, moment.createdAt)] };
   },
 
   async momentReply({ database, userId }, { targetId }) {
     const reply = (await getReplies(database).doc(targetId).get()).data();
-    if (reply === undefined) return 'gone';
-    if (reply.recipientId !== userId) return null;
+    if (reply?.recipientId !== userId) return 'absent';
     const entries = [createTextEntry(reply.text, reply.createdAt)];
     return { authorId: reply.senderId, parentId: reply.momentId, entries };
   },
 
   async spark({ database, userId }, { targetId }) {
     const spark = (await getSparks(database).doc(targetId).get()).data();
-    if (spark === undefined) return 'gone';
-    if (spark.toId !== userId) return null;
+    if (spark?.toId !== userId) return 'absent';
     return { authorId: spark.fromId, parentId: null, entries: [createTextEntry(spark.message, spark.createdAt)] };
   },
 
@@ -105,7 +103,7 @@ const READERS: Record<ReportRequest['targetType'], ContentReader> = {
 
 /**
  * Returns the target of a report and its content, or null when nobody is left to report. A conversation becomes a
- * report of its other user. So does content that is gone, since an error would tell a deletion from a block.
+ * report of its other user. So does absent content, since an error would tell a deletion from a block.
  */
 export async function collectEvidence(
   context: RequestContext,
@@ -113,7 +111,7 @@ export async function collectEvidence(
 ): Promise<{ target: ModerationTarget; entries: EvidenceEntry[] } | null> {
   const { targetType, targetId } = request;
   const content = await READERS[targetType](context, request);
-  if (content === 'gone') {
+  if (content === 'absent') {
     if (request.authorId === undefined) return null;
     return collectEvidence(context, { targetType: 'user', targetId: request.authorId, reason: request.reason });
   }

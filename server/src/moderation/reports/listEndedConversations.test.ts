@@ -14,9 +14,23 @@ it('gives dates, and neither the other user nor the cause', async () => {
   const { recipient, chatId } = await createEndedChat();
 
   expect(await callFunction('listEndedConversations', recipient, {})).toEqual({
-    conversations: [{ chatId, startedAt: expect.any(Number), endedAt: expect.any(Number), isReported: false }],
+    conversations: [
+      { chatId, startedAt: expect.any(Number), endedAt: expect.any(Number), lastOwnMessage: null, isReported: false },
+    ],
     nextCursor: null,
   });
+});
+
+it("gives the caller's own last message, and none of the other user's", async () => {
+  const { sender, recipient, chatId } = await createUsersWithChat();
+  await sendText(recipient, chatId, 'Hello');
+  await sendText(recipient, chatId, 'Please stop');
+  await sendText(sender, chatId, 'No');
+  await callFunction('blockUser', sender, { userId: recipient.id });
+
+  const { conversations } = await callFunction('listEndedConversations', recipient, {});
+
+  expect(conversations[0].lastOwnMessage).toEqual({ kind: 'text', preview: 'Please stop' });
 });
 
 it('leaves out an open chat', async () => {

@@ -6,13 +6,14 @@ import {
   type ParsedRequest,
 } from '@nearlight/common';
 import { FieldPath } from 'firebase-admin/firestore';
-import { getChats } from '../../chat/collections';
+import { getChats, getMessages } from '../../chat/collections';
+import { createLastMessage } from '../../chat/writeMessage';
 import type { RequestContext } from '../../core/context';
 import { getReports } from '../collections';
 
 type Request = ParsedRequest<'listEndedConversations'>;
 
-type EndedChat = Omit<EndedConversation, 'isReported'>;
+type EndedChat = Omit<EndedConversation, 'isReported' | 'lastOwnMessage'>;
 
 /** Returns the chats after `cursor`, newest first: a page, and at least one more if another page exists. */
 async function findEndedChats({ database, userId, now }: RequestContext, { cursor }: Request): Promise<EndedChat[]> {
@@ -33,16 +34,31 @@ async function findEndedChats({ database, userId, now }: RequestContext, { curso
     .sort((first, second) => second.endedAt - first.endedAt || (first.chatId < second.chatId ? 1 : -1));
 }
 
-async function addReportStates({ database, userId }: RequestContext, chats: EndedChat[]): Promise<EndedConversation[]> {
+async function readLastOwnMessage(
+  { database, userId }: RequestContext,
+  chatId: string,
+): Promise<EndedConversation['lastOwnMessage']> {
+  const query = getMessages(database, chatId).where('senderId', '==', userId).orderBy('sequence', 'desc').limit(1);
+  const message = (await query.get()).docs[0]?.data();
+  if (message === undefined) return null;
+  const { kind, preview } = createLastMessage(message);
+  return { kind, preview };
+}
+
+async function addDetails(context: RequestContext, chats: EndedChat[]): Promise<EndedConversation[]> {
   if (chats.length === 0) return [];
+  const { database, userId } = context;
   const chatIds = chats.map(({ chatId }) => chatId);
   const { docs } = await getReports(database).where('reporterId', '==', userId).where('parentId', 'in', chatIds).get();
   const reports = docs.map((snapshot) => snapshot.data());
-  return chats.map((chat) => ({
-    ...chat,
-    // An earlier report lacks the messages that followed it, which must stay reportable.
-    isReported: reports.some(({ parentId, createdAt }) => parentId === chat.chatId && createdAt >= chat.endedAt),
-  }));
+  return Promise.all(
+    chats.map(async (chat) => ({
+      ...chat,
+      lastOwnMessage: await readLastOwnMessage(context, chat.chatId),
+      // An earlier report lacks the messages that followed it, which must stay reportable.
+      isReported: reports.some(({ parentId, createdAt }) => parentId === chat.chatId && createdAt >= chat.endedAt),
+    })),
+  );
 }
 
 export async function listEndedConversations(
@@ -53,7 +69,7 @@ export async function listEndedConversations(
   const page = chats.slice(0, SAFETY_LIST_PAGE_SIZE);
   const lastChat = chats.length > page.length ? page.at(-1) : undefined;
   return {
-    conversations: await addReportStates(context, page),
+    conversations: await addDetails(context, page),
     nextCursor: lastChat === undefined ? null : { endedAt: lastChat.endedAt, chatId: lastChat.chatId },
   };
 }

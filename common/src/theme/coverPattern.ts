@@ -1,4 +1,5 @@
-import { getAvatarSeed, type Interest } from '@nearlight/common';
+import type { Interest } from '../profile/catalog';
+import { getAvatarSeed } from './gradients';
 
 const CELL_SIZE = { width: 58, height: 46 };
 const ICON_SIZES = [18, 22, 26];

@@ -1,0 +1,164 @@
+import type { HideScope, TargetKey, User } from '@nearlight/common';
+import { createChat } from '../../../test/chats';
+import { callFunction } from '../../../test/context';
+import { database } from '../../../test/database';
+import { createUsersWithChat, getChatSummary, listMessages, sendText } from '../../../test/messages';
+import { callAsModerator, createModerator, reportAndReview, seedNotifiedReply } from '../../../test/moderation';
+import { listNotifications } from '../../../test/notifications';
+import { createUser } from '../../../test/users';
+import { getProfiles } from '../../profile/collections';
+
+const reason = 'Harassment';
+let moderator: User;
+
+const restoreContent = (target: TargetKey) => callAsModerator('restoreContent', moderator, { ...target, reason });
+const getProfile = async ({ id }: User) => (await getProfiles(database).doc(id).get()).data();
+
+beforeEach(async () => {
+  moderator = await createModerator();
+});
+
+/** The recipient reports the sender from their chat, and the moderator hides with `scope`. */
+async function hideFromChat(scope: HideScope = 'target') {
+  const { sender, recipient, chatId } = await createUsersWithChat();
+  await sendText(recipient, chatId, 'Please stop');
+  await sendText(sender, chatId, 'Rude message');
+  const summaryBefore = await getChatSummary(recipient, chatId);
+  const target = { targetType: 'user', targetId: sender.id } as const;
+  const review = await reportAndReview(recipient, target, chatId);
+  await sendText(recipient, chatId, 'Reported');
+  await callAsModerator('hideContent', moderator, { review, scope, reason });
+  return { sender, recipient, chatId, target, summaryBefore };
+}
+
+describe('a hidden profile', () => {
+  it('leaves its chat listed and paused, with the unread count', async () => {
+    const { recipient, chatId, summaryBefore } = await hideFromChat();
+
+    expect(await getChatSummary(recipient, chatId)).toMatchObject({
+      isPaused: true,
+      unreadCount: summaryBefore.unreadCount,
+    });
+  });
+
+  it('receives no message', async () => {
+    const { recipient, chatId } = await hideFromChat();
+
+    await expect(sendText(recipient, chatId)).rejects.toMatchObject({ reason: 'chatPaused' });
+  });
+
+  it('can still be unmatched', async () => {
+    const { recipient, chatId } = await hideFromChat();
+
+    await callFunction('unmatchUser', recipient, { chatId });
+
+    expect(await getChatSummary(recipient, chatId)).toBeUndefined();
+  });
+
+  it('resumes its chat when it is restored', async () => {
+    const { recipient, chatId, target } = await hideFromChat();
+
+    await restoreContent(target);
+
+    expect(await getChatSummary(recipient, chatId)).toMatchObject({ isPaused: false });
+  });
+
+  it('keeps its chat paused after a suspension and a reinstatement', async () => {
+    const { sender, recipient, chatId } = await hideFromChat();
+
+    await callAsModerator('suspendUser', moderator, { userId: sender.id, reason });
+    await callAsModerator('reinstateUser', moderator, { userId: sender.id, reason });
+
+    expect(await getChatSummary(recipient, chatId)).toMatchObject({ isPaused: true });
+  });
+});
+
+describe('the rewrite of a hidden profile', () => {
+  async function rewriteHiddenProfile() {
+    const { target, ...chat } = await hideFromChat();
+    await callFunction('saveProfile', chat.sender, { bio: 'A new bio.' });
+    return { ...chat, review: { ...target, reviewedUntil: Date.now() } };
+  }
+
+  it('does not let its owner write again', async () => {
+    const { sender, chatId } = await rewriteHiddenProfile();
+
+    await expect(sendText(sender, chatId)).rejects.toMatchObject({ reason: 'chatPaused' });
+  });
+
+  it('is published, and resumes the chat, when a moderator approves it', async () => {
+    const { sender, chatId, review } = await rewriteHiddenProfile();
+
+    await callAsModerator('dismissReview', moderator, { review, reason });
+
+    expect(await getProfile(sender)).toMatchObject({ moderationState: 'ok', isRewritePending: false });
+    expect(await sendText(sender, chatId)).toMatchObject({ senderId: sender.id });
+  });
+
+  it('stays hidden when a moderator rejects it', async () => {
+    const { sender, review } = await rewriteHiddenProfile();
+
+    await callAsModerator('hideContent', moderator, { review, reason });
+
+    expect(await getProfile(sender)).toMatchObject({ moderationState: 'hidden', isRewritePending: false });
+  });
+
+  it('is not approved by a moderator who saw an earlier version', async () => {
+    const { sender, review } = await rewriteHiddenProfile();
+    await callFunction('saveProfile', sender, { bio: 'An unseen bio.' }, { now: review.reviewedUntil + 1 });
+
+    const approval = callAsModerator('dismissReview', moderator, { review, reason });
+
+    await expect(approval).rejects.toMatchObject({ reason: 'alreadyResolved' });
+  });
+});
+
+describe('hiding the messages of a report from a chat', () => {
+  it("removes only the reported user's messages", async () => {
+    const { chatId } = await hideFromChat('targetAndMessages');
+
+    expect((await listMessages(chatId)).map(({ body }) => body)).toEqual(['Please stop', null, 'Reported']);
+  });
+
+  it('can leave the profile published', async () => {
+    const { sender } = await hideFromChat('messages');
+
+    expect(await getProfile(sender)).toMatchObject({ moderationState: 'ok' });
+  });
+});
+
+describe('a hidden reply', () => {
+  async function createReportedReply() {
+    const [author, sender] = await Promise.all([createUser(), createUser()]);
+    const reply = await seedNotifiedReply(author, sender);
+    const review = await reportAndReview(author, { targetType: 'momentReply', targetId: reply.id });
+    return { author, sender, reply, review };
+  }
+
+  it('loses its notification', async () => {
+    const { author, review } = await createReportedReply();
+
+    await callAsModerator('hideContent', moderator, { review, reason });
+
+    expect(await listNotifications(author)).toEqual([]);
+  });
+
+  it('gets the same notification back when it is restored', async () => {
+    const { author, review } = await createReportedReply();
+    const notificationsBefore = await listNotifications(author);
+    await callAsModerator('hideContent', moderator, { review, reason });
+
+    await restoreContent(review);
+
+    expect(await listNotifications(author)).toEqual(notificationsBefore);
+  });
+
+  it('is also hidden as the first message of a chat', async () => {
+    const { author, sender, reply, review } = await createReportedReply();
+    const chatId = await createChat(author, sender, reply.momentId, reply);
+
+    await callAsModerator('hideContent', moderator, { review, reason });
+
+    expect(await listMessages(chatId)).toMatchObject([{ moderationState: 'hidden', body: null }]);
+  });
+});
