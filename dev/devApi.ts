@@ -72,14 +72,14 @@ const schemas = {
       productId: productIdSchema,
       replacedStoreTxId: z.string().nullable(),
       /** Keeps the replaced subscription's product until its period ends. */
-      isDeferred: z.boolean().default(false),
+      isDeferred: z.boolean(),
       isPaymentPending: z.boolean(),
     }),
-    response: z.string(),
+    response: z.object({ storeTxId: z.string(), productId: z.string() }),
   },
   changeStorePurchase: {
     request: z.object({ storeTxId: z.string(), change: storePurchaseChangeSchema }),
-    response: z.null(),
+    response: z.object({ productId: z.string() }),
   },
   takePushes: { request: z.object({ token: idSchema }), response: z.array(pushMessageSchema) },
   emitNotification: { request: z.object({ userId: idSchema, kind: notificationKindSchema }), response: z.null() },

@@ -30,14 +30,19 @@ export interface FakeBillingState {
   catalogOutcome: 'success' | 'failure' | 'open';
 }
 
+interface FakeTransaction extends NativeTransaction {
+  /** The subscription that ends when this one is paid. */
+  replacedStoreTxId?: string | null;
+}
+
 const createPendingPromise = () => new Promise<never>(() => {});
 
 // The device's store account outlives the app and its sign-ins, as a real one does.
-async function readTransactions(): Promise<NativeTransaction[]> {
+async function readTransactions(): Promise<FakeTransaction[]> {
   return JSON.parse((await AsyncStorage.getItem(TRANSACTIONS_KEY)) ?? '[]');
 }
 
-async function replaceTransaction(storeTxId: string | null, ...replacements: NativeTransaction[]): Promise<void> {
+async function replaceTransaction(storeTxId: string | null, ...replacements: FakeTransaction[]): Promise<void> {
   const others = (await readTransactions()).filter((transaction) => transaction.storeTxId !== storeTxId);
   await AsyncStorage.setItem(TRANSACTIONS_KEY, JSON.stringify([...others, ...replacements]));
 }
@@ -59,17 +64,25 @@ export function createFakeBilling() {
       });
     },
 
-    async purchase(productId, _isSubscription, accountId, replacedStoreTxId) {
+    async purchase(productId, _isSubscription, accountId, replacedStoreTxId, isDeferred) {
       const { purchaseOutcome } = state.getState();
       if (purchaseOutcome === 'cancel') return { status: 'cancelled' };
       if (purchaseOutcome === 'failure') throw new Error('FakeBilling has purchaseOutcome=failure.');
       if (purchaseOutcome === 'open') return createPendingPromise();
 
       const isPaymentPending = purchaseOutcome === 'delay';
-      const request = { productId: productIdSchema.parse(productId), accountId, replacedStoreTxId, isPaymentPending };
-      lastStoreTxId = await callDevServer(DEV_HOST, 'addStorePurchase', request);
-      const transaction = { storeTxId: lastStoreTxId, productId, isFinished: false, isPaymentPending };
-      await replaceTransaction(replacedStoreTxId, transaction);
+      const request = {
+        productId: productIdSchema.parse(productId),
+        accountId,
+        replacedStoreTxId,
+        isDeferred,
+        isPaymentPending,
+      };
+      // After a deferred change, the new transaction has the old product until the renewal.
+      const purchase = await callDevServer(DEV_HOST, 'addStorePurchase', request);
+      lastStoreTxId = purchase.storeTxId;
+      const transaction = { ...purchase, isFinished: false, isPaymentPending, replacedStoreTxId };
+      await replaceTransaction(isPaymentPending ? null : replacedStoreTxId, transaction);
       return { status: 'purchased', transaction };
     },
 
@@ -97,8 +110,16 @@ export function createFakeBilling() {
       for (const pendingTransaction of (await readTransactions()).filter((item) => item.isPaymentPending)) {
         const transaction = { ...pendingTransaction, isPaymentPending: false };
         await callDevServer(DEV_HOST, 'changeStorePurchase', { storeTxId: transaction.storeTxId, change: 'pay' });
+        await replaceTransaction(transaction.replacedStoreTxId ?? null);
         await replaceTransaction(transaction.storeTxId, transaction);
         listeners.forEach((listener) => listener(transaction));
+      }
+    },
+
+    /** Like Google Play, it sends the app no event. */
+    async declineDelayedPayments(): Promise<void> {
+      for (const { storeTxId, isPaymentPending } of await readTransactions()) {
+        if (isPaymentPending) await replaceTransaction(storeTxId);
       }
     },
 
@@ -109,7 +130,8 @@ export function createFakeBilling() {
       );
       const storeTxId = (change === 'refund' ? lastStoreTxId : undefined) ?? subscription?.storeTxId;
       if (storeTxId === undefined) return false;
-      await callDevServer(DEV_HOST, 'changeStorePurchase', { storeTxId, change });
+      const { productId } = await callDevServer(DEV_HOST, 'changeStorePurchase', { storeTxId, change });
+      if (change === 'renew' && subscription) await replaceTransaction(storeTxId, { ...subscription, productId });
       if (change === 'refund' || change === 'expire') await replaceTransaction(storeTxId);
       lastStoreTxId = undefined;
       return true;

@@ -35,13 +35,14 @@ export function addFakeStoreEndpoints(devServer: DevServer): void {
   devServer.addEndpoint('addStorePurchase', async (request) => {
     const { accountId, productId, replacedStoreTxId, isDeferred, isPaymentPending } = request;
     const state = isPaymentPending ? 'paymentPending' : 'purchased';
-    const current = isDeferred && replacedStoreTxId !== null ? await requireStorePurchase(replacedStoreTxId) : null;
+    const current = isDeferred && replacedStoreTxId !== null ? await getStorePurchase(replacedStoreTxId) : null;
     const deferredFields = current && {
       productId: current.productId,
       expiresAt: current.expiresAt,
       nextProductId: productId,
     };
-    return (await addStorePurchase(accountId, productId, { state, replacedStoreTxId, ...deferredFields })).storeTxId;
+    const { storeTxId } = await addStorePurchase(accountId, productId, { state, replacedStoreTxId, ...deferredFields });
+    return { storeTxId, productId: current?.productId ?? productId };
   });
 
   devServer.addEndpoint('changeStorePurchase', async ({ storeTxId, change }) => {
@@ -55,6 +56,6 @@ export function addFakeStoreEndpoints(devServer: DevServer): void {
       body: JSON.stringify(body),
     });
     if (!response.ok) throw new Error(`receiveGooglePlayNotification returned status=${response.status}.`);
-    return null;
+    return { productId: (await requireStorePurchase(storeTxId)).productId };
   });
 }

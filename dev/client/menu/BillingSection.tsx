@@ -47,6 +47,7 @@ export function BillingSection({ fakes: { billing }, closeMenu }: DevMenuSection
           onValueChange={(isOn) => billing.state.setState({ catalogOutcome: isOn ? 'failure' : 'success' })}
         />
         <ListRow title="Complete waiting payments" onPress={() => runStoreEvent(billing.completeDelayedPayments)} />
+        <ListRow title="Decline waiting payments" onPress={() => runStoreEvent(billing.declineDelayedPayments)} />
         {CHANGES.map(({ change, title }) => (
           <ListRow key={change} title={title} onPress={() => runStoreEvent(() => billing.changePurchase(change))} />
         ))}

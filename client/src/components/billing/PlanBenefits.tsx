@@ -5,17 +5,19 @@ import type { IconName } from '../../constants/icons';
 import type { StoreFeature } from '../../navigation/routes';
 import { Icon, Text } from '../shared';
 
-const BENEFITS = {
+export const PLAN_BENEFITS = {
   plus: [
     { name: 'dailySparks', icon: 'flash-outline', features: ['sparks'] },
     { name: 'filters', icon: 'options-outline', features: ['advancedFilters'] },
+    { name: 'verifiedFilter', icon: 'shield-checkmark-outline', features: [] },
     { name: 'colours', icon: 'color-palette-outline', features: ['profileColour'] },
     { name: 'goldFrame', icon: 'ribbon-outline', features: ['goldFrame'] },
   ],
   pro: [
     { name: 'unlimitedSparks', icon: 'infinite', features: ['sparks', 'unlimitedSparks'] },
     { name: 'invisible', icon: 'eye-off-outline', features: ['invisible', 'appearOffline'] },
-    { name: 'voice', icon: 'mic-outline', features: ['voiceMessages', 'readReceipts'] },
+    { name: 'voice', icon: 'mic-outline', features: ['voiceMessages'] },
+    { name: 'readReceipts', icon: 'checkmark-done', features: ['readReceipts'] },
     { name: 'images', icon: 'image-outline', features: ['lastingImages'] },
     { name: 'verifiedOnly', icon: 'shield-checkmark-outline', features: ['verifiedOnlySparks'] },
     { name: 'everythingInPlus', icon: 'add', features: ['advancedFilters', 'profileColour', 'goldFrame'] },
@@ -30,7 +32,7 @@ export function PlanBenefits({ tier, feature }: { tier: PaidTier; feature?: Stor
 
   return (
     <View className="-mx-2">
-      {BENEFITS[tier].map(({ name, icon, features }) => {
+      {PLAN_BENEFITS[tier].map(({ name, icon, features }) => {
         const isHighlighted = features.some((candidate) => candidate === feature);
         return (
           <View

@@ -1,18 +1,17 @@
-import type { PaidTier, ProductId, Purchase, StoreName } from '@nearlight/common';
+import type { PaidTier, Purchase, StoreName } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePlan } from '../../hooks/account/useSession';
+import type { Checkout } from '../../hooks/billing/useCheckout';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import type { StoreFeature } from '../../navigation/routes';
 import type { StoreProduct } from '../../services/billing/Billing';
-import { openSubscriptionSettings } from '../../services/billing/openSubscriptionSettings';
-import { Button, HeroBackground, Icon, Text, type ButtonProps } from '../shared';
+import { HeroBackground, Text } from '../shared';
+import { PlanAction } from './PlanAction';
 import { PlanBenefits } from './PlanBenefits';
+import { PLAN_ICONS, PlanEmblem } from './PlanEmblem';
 import { getPlanOffers, type PlanOffer } from './planOffers';
 import { TermOption } from './TermOption';
-
-export const PLAN_ICONS = { plus: 'sparkles', pro: 'diamond' } as const;
 
 interface PlanCardProps {
   tier: PaidTier;
@@ -20,63 +19,42 @@ interface PlanCardProps {
   products: StoreProduct[];
   store: StoreName;
   currentSubscription: Purchase | undefined;
-  /** The product that is being bought or synced. */
-  busyProductId: ProductId | null;
-  onPurchase: (productId: ProductId) => void;
+  checkout: Checkout;
 }
 
-export function PlanCard({
-  tier,
-  feature,
-  products,
-  store,
-  currentSubscription,
-  busyProductId,
-  onPurchase,
-}: PlanCardProps) {
+export function PlanCard({ tier, feature, products, store, currentSubscription, checkout }: PlanCardProps) {
   const { t } = useTranslation();
   const { isNarrow } = useWindowSize();
-  const { tierWillRenew } = usePlan();
   const [selectedMonthCount, setMonthCount] = useState<number>();
   const offers = getPlanOffers(products, tier);
   const currentOffer = offers.find(({ productId }) => productId === currentSubscription?.productId);
-  const monthCount = selectedMonthCount ?? currentOffer?.monthCount ?? 12;
+  const nextOffer = offers.find(({ productId }) => productId === currentSubscription?.nextProductId);
+  const monthCount = selectedMonthCount ?? (currentOffer ?? nextOffer)?.monthCount ?? 12;
   const offer = offers.find((candidate) => candidate.monthCount === monthCount) ?? offers[0];
-  // One store cannot replace the other's subscription, so the user would pay for both.
-  const otherStore = currentSubscription?.store === store ? undefined : currentSubscription?.store;
 
-  function getBadge({ productId, monthCount, savingPercent }: PlanOffer): string | null {
-    if (productId === currentSubscription?.productId) return t('billing.currentBadge');
+  function getBadge(candidate: PlanOffer): string | null {
+    if (candidate === currentOffer) return t('billing.currentBadge');
+    const { monthCount, savingPercent } = candidate;
     return monthCount === 12 && savingPercent > 0 ? t('billing.saving', { percent: savingPercent }) : null;
-  }
-
-  function getButtonProps({ productId, monthCount, displayPrice }: PlanOffer): ButtonProps {
-    if (productId !== currentSubscription?.productId) {
-      return {
-        label: t(`billing.subscribe.months${monthCount}`, {
-          tier: t(`billing.tierNames.${tier}`),
-          price: displayPrice,
-        }),
-        variant: 'premium',
-        isLoading: busyProductId === productId,
-        isDisabled: otherStore !== undefined || (busyProductId ?? productId) !== productId,
-        onPress: () => onPurchase(productId),
-      };
-    }
-    const onPress = () => openSubscriptionSettings(currentSubscription.store);
-    return tierWillRenew
-      ? { label: t('billing.currentPlan'), variant: 'success', icon: 'checkmark', isDisabled: true, onPress }
-      : { label: t('billing.resumeRenewal'), variant: 'premium', icon: 'open-outline', onPress };
   }
 
   return (
     <View className="gap-3 overflow-hidden rounded-card border border-onHero/10 bg-hero p-[18px]">
-      <HeroBackground glowPosition={0.35} />
-      <View className="flex-row items-center gap-2.5">
-        <Icon name={PLAN_ICONS[tier]} size={22} color="heroPremium" />
-        <Text role="heading" variant="heading" color="onHero" className="flex-1">
-          {t(`billing.planNames.${tier}`)}
-        </Text>
+      <HeroBackground glowPosition={0.3} />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-0.5">
+          <Text role="heading" variant="title" color="onHero">
+            {t(`billing.planNames.${tier}`)}
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            {t(`billing.taglines.${tier}`)}
+          </Text>
+        </View>
+        {!isNarrow && (
+          <View className="-my-8 -mr-8">
+            <PlanEmblem icon={PLAN_ICONS[tier]} size={52} ringGap={15} />
+          </View>
+        )}
       </View>
       <PlanBenefits tier={tier} feature={feature} />
       {offer !== undefined && (
@@ -93,12 +71,7 @@ export function PlanCard({
               />
             ))}
           </View>
-          <Button {...getButtonProps(offer)} />
-          <Text variant="footnote" color="onHeroMuted" className="text-center">
-            {otherStore === undefined
-              ? t('billing.renewalNote')
-              : t('billing.otherStoreNote', { store: t(`billing.storeNames.${otherStore}`) })}
-          </Text>
+          <PlanAction offer={offer} store={store} currentSubscription={currentSubscription} checkout={checkout} />
         </>
       )}
     </View>

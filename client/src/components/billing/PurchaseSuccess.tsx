@@ -1,33 +1,38 @@
-import { PREMIUM_GRADIENT, PRODUCTS, SHADOWS, type ProductId } from '@nearlight/common';
+import { PRODUCTS, type ProductId } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { getProductName } from '../../locales/productName';
+import type { StoreFeature } from '../../navigation/routes';
 import { findOutgoingSpark, sparkOutbox } from '../../services/sparks/sparkOutbox';
 import { getRecipientName } from '../../services/sparks/sparkPresenter';
 import { resubmitSpark } from '../../services/sparks/submitSpark';
-import { Button, Entrance, GradientFill, HeroBackground, Icon, ScrollScreen, Text } from '../shared';
+import { paidSwitchSchema } from '../../stores/billing/purchaseStore';
+import { Button, Entrance, HeroBackground, ScrollScreen, Text } from '../shared';
 import { PlanBenefits } from './PlanBenefits';
-import { PLAN_ICONS } from './PlanCard';
+import { PLAN_ICONS, PlanEmblem } from './PlanEmblem';
+import { SwitchConfirmation } from './SwitchConfirmation';
 
 const ONE_TIME_ICONS = { pack: 'flash', ultra: 'star' } as const;
 
 interface PurchaseSuccessProps {
   productId: ProductId;
   isScheduled: boolean;
+  /** The feature that opened the Store. */
+  feature: StoreFeature | undefined;
   sparkRecipientId: string | undefined;
   onClose: () => void;
 }
 
 /** Confirms a purchase, and offers to resubmit the rejected Spark to `sparkRecipientId`. */
-export function PurchaseSuccess({ productId, isScheduled, sparkRecipientId, onClose }: PurchaseSuccessProps) {
+export function PurchaseSuccess({ productId, isScheduled, feature, sparkRecipientId, onClose }: PurchaseSuccessProps) {
   const { t } = useTranslation();
-  const isCompact = useWindowSize().isShort;
-  const ringClassName = isCompact ? 'p-2.5' : 'p-6';
+  const { isShort } = useWindowSize();
   const product = PRODUCTS[productId];
   const waitingSpark = sparkOutbox.useStore(({ entries }) => findOutgoingSpark(entries, sparkRecipientId)?.payload);
   const isUltraProduct = product.kind === 'ultra';
   const canFinishSpark = waitingSpark && !isScheduled && (waitingSpark.ultraMessage !== null) === isUltraProduct;
+  const paidSwitch = paidSwitchSchema.safeParse(feature).data;
   const textName = isScheduled ? 'scheduled' : product.kind;
 
   const footer = canFinishSpark ? (
@@ -53,25 +58,18 @@ export function PurchaseSuccess({ productId, isScheduled, sparkRecipientId, onCl
       <View className="grow items-center justify-center gap-2 overflow-hidden rounded-card border border-onHero/10 bg-hero p-6">
         <HeroBackground glowPosition={0.35} />
         <Entrance effect="pop">
-          <View className={`rounded-full border border-onHero/10 ${ringClassName}`}>
-            <View className={`rounded-full border border-onHero/20 ${ringClassName}`}>
-              <View className="rounded-full" style={{ boxShadow: SHADOWS.glow }}>
-                <View className="h-24 w-24 items-center justify-center overflow-hidden rounded-full">
-                  <GradientFill gradient={PREMIUM_GRADIENT} />
-                  <Icon
-                    name={product.kind === 'subscription' ? PLAN_ICONS[product.tier] : ONE_TIME_ICONS[product.kind]}
-                    size={46}
-                    color="onPremium"
-                  />
-                </View>
-              </View>
-            </View>
-          </View>
+          <PlanEmblem
+            icon={product.kind === 'subscription' ? PLAN_ICONS[product.tier] : ONE_TIME_ICONS[product.kind]}
+            size={96}
+            ringGap={isShort ? 10 : 24}
+          />
         </Entrance>
         <Text
           role="heading"
           aria-live="polite"
-          variant={isCompact ? 'title' : 'display'}
+          variant={isShort ? 'title' : 'display'}
+          // The title of a one-time product starts with a figure, and the serif 1 reads as I.
+          weight={product.kind === 'subscription' ? undefined : 'bold'}
           color="onHero"
           className="mt-3 text-center"
         >
@@ -81,7 +79,8 @@ export function PurchaseSuccess({ productId, isScheduled, sparkRecipientId, onCl
           {t(`billing.success.${textName}.message`)}
         </Text>
         {product.kind === 'subscription' && !isScheduled && (
-          <View className="mt-3 self-stretch px-2">
+          <View className="mt-3 gap-3 self-stretch px-2">
+            {paidSwitch !== undefined && <SwitchConfirmation paidSwitch={paidSwitch} />}
             <PlanBenefits tier={product.tier} />
           </View>
         )}

@@ -1,4 +1,4 @@
-import { ApiError, type StoreName } from '@nearlight/common';
+import { ApiError, type Purchase } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,11 +9,16 @@ import { useAction } from '../../hooks/shared/useAction';
 import type { Billing } from '../../services/billing/Billing';
 import { openSubscriptionSettings } from '../../services/billing/openSubscriptionSettings';
 import { restorePurchases } from '../../services/billing/purchaseFlow';
-import { Button, FieldError, Icon, ListRow, RowGroup, Text } from '../shared';
+import { Button, FieldError, Icon, ListRow, RowGroup, Tag, Text } from '../shared';
 import { PlanRow } from './PlanRow';
 
+interface StoreAccountSectionProps {
+  billing: Billing;
+  currentSubscription: Purchase | undefined;
+}
+
 /** The current plan, Restore purchases, and the renewal terms that both stores require. */
-export function StoreAccountSection({ billing, planStore }: { billing: Billing; planStore: StoreName }) {
+export function StoreAccountSection({ billing, currentSubscription }: StoreAccountSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSubscribed = useTier() !== 'free';
@@ -26,13 +31,13 @@ export function StoreAccountSection({ billing, planStore }: { billing: Billing; 
   return (
     <>
       <RowGroup title={t('billing.sections.account')}>
-        <PlanRow />
+        <PlanRow trailing={currentSubscription?.isTest ? <Tag label={t('billing.testPurchase')} /> : null} />
         {isSubscribed && (
           <ListRow
             icon="card-outline"
             title={t('billing.manage')}
             trailing={<Icon name="open-outline" size={18} color="borderStrong" />}
-            onPress={() => openSubscriptionSettings(planStore)}
+            onPress={() => openSubscriptionSettings(currentSubscription?.store ?? billing.store)}
           />
         )}
         <ListRow

@@ -1,15 +1,15 @@
-import { FEATURE_TIERS, type PaidTier, type ProductId, type Tier } from '@nearlight/common';
+import { FEATURE_TIERS, type PaidTier, type Tier } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTier } from '../../hooks/account/useSession';
+import { useCheckout } from '../../hooks/billing/useCheckout';
 import { useCurrentSubscription } from '../../hooks/billing/useCurrentSubscription';
 import { useStoreProducts } from '../../hooks/billing/useStoreProducts';
 import type { StoreFeature } from '../../navigation/routes';
 import type { Billing } from '../../services/billing/Billing';
-import { purchaseProduct } from '../../services/billing/purchaseFlow';
-import { usePurchaseStore } from '../../stores/billing/purchaseStore';
 import { ErrorState, SegmentedControl } from '../shared';
 import { PlanCard } from './PlanCard';
+import { PlanComparison } from './PlanComparison';
 import { SparkProducts } from './SparkProducts';
 import { StoreAccountSection } from './StoreAccountSection';
 import { StoreSkeleton } from './StoreSkeleton';
@@ -28,9 +28,7 @@ export function StoreCatalog({ billing, feature }: { billing: Billing; feature?:
   const [tier, setTier] = useState(getInitialTier(feature, currentTier));
   const { products, reload } = useStoreProducts(billing);
   const currentSubscription = useCurrentSubscription();
-  const busyProductId = usePurchaseStore(({ progress }) =>
-    progress.status === 'purchasing' || progress.status === 'syncing' ? progress.productId : null,
-  );
+  const checkout = useCheckout(billing);
 
   if (products === null) return <StoreSkeleton />;
   if (products.length === 0) {
@@ -39,10 +37,7 @@ export function StoreCatalog({ billing, feature }: { billing: Billing; feature?:
     );
   }
 
-  function startPurchase(productId: ProductId) {
-    if (busyProductId === null) void purchaseProduct(billing, productId);
-  }
-  const purchaseProps = { products, busyProductId, onPurchase: startPurchase };
+  const purchaseProps = { products, checkout };
   const packs = currentTier !== 'pro' && <SparkProducts kind="pack" {...purchaseProps} />;
   const ultraSparks = <SparkProducts kind="ultra" {...purchaseProps} />;
 
@@ -64,7 +59,8 @@ export function StoreCatalog({ billing, feature }: { billing: Billing; feature?:
       />
       {feature !== 'sparks' && packs}
       {feature !== 'ultraSparks' && ultraSparks}
-      <StoreAccountSection billing={billing} planStore={currentSubscription?.store ?? billing.store} />
+      <PlanComparison selectedTier={tier} />
+      <StoreAccountSection billing={billing} currentSubscription={currentSubscription} />
     </>
   );
 }

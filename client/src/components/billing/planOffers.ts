@@ -8,9 +8,6 @@ export interface PlanOffer extends StoreProduct {
   savingPercent: number;
 }
 
-// By monthCount. The yearly term is the middle column.
-const DISPLAY_ORDER = [1, 12, 3];
-
 export function getPlanOffers(products: StoreProduct[], tier: PaidTier): PlanOffer[] {
   const terms = products.flatMap((storeProduct) => {
     const product = PRODUCTS[storeProduct.productId];
@@ -24,5 +21,5 @@ export function getPlanOffers(products: StoreProduct[], tier: PaidTier): PlanOff
       ...term,
       savingPercent: basePrice ? Math.floor(100 - (100 * term.monthlyPrice) / basePrice) : 0,
     }))
-    .sort((a, b) => DISPLAY_ORDER.indexOf(a.monthCount) - DISPLAY_ORDER.indexOf(b.monthCount));
+    .sort((a, b) => a.monthCount - b.monthCount);
 }

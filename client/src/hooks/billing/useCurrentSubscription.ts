@@ -1,5 +1,5 @@
-import { purchaseSchema, selectCurrentSubscription, type Purchase } from '@nearlight/common';
-import { collection, query, where } from 'firebase/firestore';
+import { MAX_QUERY_LIMIT, purchaseSchema, selectCurrentSubscription, type Purchase } from '@nearlight/common';
+import { collection, limit, query, where } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 import { subscribeToQuery } from '../../core/subscriptions';
 import { getServices } from '../../services/services';
@@ -13,7 +13,12 @@ export function useCurrentSubscription(): Purchase | undefined {
 
   useEffect(() => {
     const purchases = collection(getServices().firestore, 'purchases');
-    const subscriptionsQuery = query(purchases, where('userId', '==', userId), where('kind', '==', 'subscription'));
+    const subscriptionsQuery = query(
+      purchases,
+      where('userId', '==', userId),
+      where('kind', '==', 'subscription'),
+      limit(MAX_QUERY_LIMIT),
+    );
     return subscribeToQuery(subscriptionsQuery, purchaseSchema, setSubscriptions);
   }, [userId]);
 

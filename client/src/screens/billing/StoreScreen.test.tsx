@@ -1,8 +1,6 @@
-import { getUsers } from '@nearlight/server/src/account/collections';
 import { callFunction } from '@nearlight/server/test/context';
-import { database } from '@nearlight/server/test/database';
 import { addStorePurchase } from '@nearlight/server/test/storeLedger';
-import { createUser, getUser, getWallet } from '@nearlight/server/test/users';
+import { createUser, getProfile, getUser, getWallet } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
@@ -22,7 +20,38 @@ async function buyPro() {
   await pressButton('Continue');
 }
 
+async function signInAsAnotherUser(afterSignOut: (buyer) => Promise<unknown> = async () => {}) {
+  const { app, user: buyer } = await openStore();
+  await buyPro();
+  await signOut();
+  await waitForRoute('Welcome');
+  await afterSignOut(buyer);
+  const user = await createUser();
+  await app.signIn(user);
+  await waitForRoute('Pulse');
+  await app.navigate('Store', {});
+  return { buyer, user };
+}
+
+const deleteAccount = (user) => callFunction('deleteAccount', user, { confirmation: 'DELETE' });
+
 describe('the catalog', () => {
+  it('lists the terms from the shortest to the longest', async () => {
+    await openStore();
+
+    const options = await screen.findAllByRole('radio');
+
+    expect(options.map((option) => parseInt(option.props.accessibilityLabel))).toEqual([1, 3, 12]);
+  });
+
+  it('compares Free, Plus and Pro', async () => {
+    await openStore();
+
+    expect(await screen.findByLabelText('Sparks a day: Free 5, Plus 20, Pro unlimited')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Profile colour: Plus and Pro')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Read receipts with other Pro members: Pro')).toBeOnTheScreen();
+  });
+
   it('shows the store’s prices for every term', async () => {
     await openStore();
 
@@ -45,7 +74,7 @@ describe('the catalog', () => {
     await screen.findByRole('tab', { name: 'Plus', selected: true });
   });
 
-  it('offers a retry when the store does not answer', async () => {
+  it('offers a retry when the store does not respond', async () => {
     const prepare = ({ fakes }) => fakes.billing.state.setState({ catalogOutcome: 'failure' });
     const { billing } = await openStore({}, { prepare });
     await screen.findByText('The store isn’t answering');
@@ -65,8 +94,7 @@ describe('the catalog', () => {
   it('leads to the store’s settings for a plan that will not renew', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const user = await createUser();
-    await callFunction('syncPurchase', user, await addStorePurchase(user.id, 'pro_1_month'));
-    await getUsers(database).doc(user.id).update({ tierWillRenew: false });
+    await callFunction('syncPurchase', user, await addStorePurchase(user.id, 'pro_1_month', { willRenew: false }));
     await openStore({ feature: 'invisible' }, { user });
 
     await pressButton('Turn renewal back on');
@@ -98,15 +126,15 @@ describe('a purchase', () => {
     expect(await getUser(user.id)).toMatchObject({ tier: 'pro' });
   });
 
-  it('replaces the current subscription', async () => {
-    const { app, user } = await openStore();
-    await buyPro();
-    await app.navigate('Store', { feature: 'profileColour' });
-
+  it('of Pro replaces Plus without waiting for the renewal', async () => {
+    const { app, user } = await openStore({ feature: 'profileColour' });
     await pressButton(/^Get Plus/);
+    await pressButton('Continue');
+    await app.navigate('Store', {});
 
-    await screen.findByText('Welcome to Nearlight Plus');
-    expect(await getUser(user.id)).toMatchObject({ tier: 'plus' });
+    await buyPro();
+
+    expect(await getUser(user.id)).toMatchObject({ tier: 'pro', fallbackPlan: null });
   });
 
   it.each([
@@ -186,21 +214,135 @@ describe('a purchase', () => {
   });
 });
 
-describe('Restore purchases', () => {
-  async function restoreAsAnotherUser(afterSignOut: (buyer) => Promise<unknown>) {
-    const { app, user: buyer } = await openStore();
+describe('a change from Pro to Plus', () => {
+  async function selectPlusAsPro() {
+    const context = await openStore();
     await buyPro();
-    await signOut();
-    await waitForRoute('Welcome');
-    await afterSignOut(buyer);
-    const user = await createUser();
-    await app.signIn(user);
-    await waitForRoute('Pulse');
-    await app.navigate('Store', {});
-    await pressButton('Restore purchases');
-    return user;
+    await callFunction('updatePaidSettings', context.user, { invisible: true });
+    await context.app.navigate('Store', { feature: 'profileColour' });
+    await pressButton(/^Get Plus/);
+    return context;
   }
 
+  it('warns that Invisible ends, before anything is bought', async () => {
+    const { billing } = await selectPlusAsPro();
+
+    expect(await screen.findByText('Invisible will switch off')).toBeOnTheScreen();
+    expect(await billing.readTransactions()).toMatchObject([{ productId: 'pro_12_months', isFinished: true }]);
+  });
+
+  it('keeps Pro and Invisible for the paid term', async () => {
+    const { user } = await selectPlusAsPro();
+
+    await pressButton('Switch to Plus');
+
+    await screen.findByText('Plan change scheduled');
+    expect(await getUser(user.id)).toMatchObject({ tier: 'pro' });
+    expect(await getProfile(user.id)).toMatchObject({ invisible: true });
+  });
+
+  it('takes effect at the renewal', async () => {
+    const { user, billing } = await selectPlusAsPro();
+    await pressButton('Switch to Plus');
+    await screen.findByText('Plan change scheduled');
+
+    await billing.changePurchase('renew');
+
+    expect(await getUser(user.id)).toMatchObject({ tier: 'plus' });
+  });
+});
+
+describe('a delayed payment for a plan', () => {
+  async function delayPayment(params = {}) {
+    const context = await openStore(params);
+    context.billing.state.setState({ purchaseOutcome: 'delay' });
+    await pressButton(/^Get Pro/);
+    await screen.findByText('Waiting for your payment');
+    return context;
+  }
+
+  it('takes the other plans off sale too', async () => {
+    await delayPayment();
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Plus' }));
+
+    expect(screen.getByRole('button', { name: /^Get Plus/ })).toBeDisabled();
+  });
+
+  it('is remembered after a restart', async () => {
+    const { app } = await delayPayment();
+
+    await app.restart();
+    await app.navigate('Store', {});
+
+    await screen.findByText('Waiting for your payment');
+    expect(await screen.findByRole('button', { name: /^Get Pro/ })).toBeDisabled();
+  });
+
+  it('puts the plans on sale again once the store has declined it', async () => {
+    const { app, billing } = await delayPayment();
+    await pressButton('Close');
+
+    await billing.declineDelayedPayments();
+    await app.navigate('Store', {});
+
+    expect(await screen.findByRole('button', { name: /^Get Pro/, disabled: false })).toBeOnTheScreen();
+  });
+
+  it('turns the requested switch on when it completes while the app is closed', async () => {
+    const { app, user, billing } = await delayPayment({ feature: 'appearOffline' });
+
+    await app.restart(billing.completeDelayedPayments);
+
+    await waitFor(async () => expect(await getProfile(user.id)).toMatchObject({ appearOffline: true }));
+  });
+});
+
+describe('Go invisible on Free', () => {
+  it('makes the user invisible after the purchase of Pro', async () => {
+    const user = await createUser();
+    await renderApp({ user });
+    await pressButton(/^Go invisible/);
+
+    await pressButton(/^Get Pro/);
+
+    await screen.findByText('You’re now invisible in Pulse');
+    expect(await getProfile(user.id)).toMatchObject({ invisible: true });
+  });
+
+  it('is forgotten when the Store closes without a purchase', async () => {
+    const { app } = await openStore({ feature: 'invisible' });
+    await pressButton('Close');
+    await app.navigate('Store', {});
+
+    await buyPro();
+
+    expect(app.network.getRequests('updatePaidSettings')).toEqual([]);
+  });
+});
+
+describe('a second account on the phone', () => {
+  it('cannot end the first one’s plan by buying', async () => {
+    const { buyer } = await signInAsAnotherUser();
+
+    await pressButton(/^Get Pro/);
+
+    await screen.findByText(/already pays for the plan of another Nearlight account/);
+    expect(await getUser(buyer.id)).toMatchObject({ tier: 'pro' });
+  });
+
+  it('gets the running plan of a deleted account instead of buying again', async () => {
+    const { user } = await signInAsAnotherUser(deleteAccount);
+    fireEvent.press(await screen.findByRole('tab', { name: 'Plus' }));
+
+    await pressButton(/^Get Plus/);
+
+    await screen.findByText('Welcome to Nearlight Pro');
+    expect(await getUser(user.id)).toMatchObject({ tier: 'pro' });
+  });
+});
+
+describe('Restore purchases', () => {
   it('says when there is nothing to restore', async () => {
     await openStore();
 
@@ -210,16 +352,18 @@ describe('Restore purchases', () => {
   });
 
   it('rejects the subscription of an account that exists', async () => {
-    const user = await restoreAsAnotherUser(async () => {});
+    const { user } = await signInAsAnotherUser();
+
+    await pressButton('Restore purchases');
 
     await screen.findByText('This purchase belongs to another Nearlight account.');
     expect(await getUser(user.id)).toMatchObject({ tier: 'free' });
   });
 
   it('moves the subscription of a deleted account', async () => {
-    const user = await restoreAsAnotherUser((buyer) =>
-      callFunction('deleteAccount', buyer, { confirmation: 'DELETE' }),
-    );
+    const { user } = await signInAsAnotherUser(deleteAccount);
+
+    await pressButton('Restore purchases');
 
     await screen.findByText('Your purchases are restored');
     expect(await getUser(user.id)).toMatchObject({ tier: 'pro' });

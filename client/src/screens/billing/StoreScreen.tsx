@@ -6,8 +6,9 @@ import { StoreCatalog } from '../../components/billing/StoreCatalog';
 import { WaitingSparkBanner } from '../../components/billing/WaitingSparkBanner';
 import { EmptyState, IconButton, LargeHeader, ScrollScreen } from '../../components/shared';
 import type { ScreenProps } from '../../navigation/routes';
+import { startStoreVisit } from '../../services/billing/storeVisit';
 import { getServices } from '../../services/services';
-import { markStoreOpen, usePurchaseStore } from '../../stores/billing/purchaseStore';
+import { usePurchaseStore } from '../../stores/billing/purchaseStore';
 
 export function StoreScreen({ navigation, route }: ScreenProps<'Store'>) {
   const { t } = useTranslation();
@@ -15,13 +16,14 @@ export function StoreScreen({ navigation, route }: ScreenProps<'Store'>) {
   const { billing } = getServices();
   const progress = usePurchaseStore((state) => state.progress);
 
-  useEffect(markStoreOpen, []);
+  useEffect(() => startStoreVisit(feature), [feature]);
 
   if (progress.status === 'granted' || progress.status === 'scheduled') {
     return (
       <PurchaseSuccess
         productId={progress.productId}
         isScheduled={progress.status === 'scheduled'}
+        feature={feature}
         sparkRecipientId={sparkRecipientId}
         onClose={navigation.goBack}
       />

@@ -1,4 +1,11 @@
-import { isSubscriptionProduct, productIdSchema, type StoreName, type StoreTransaction } from '@nearlight/common';
+import {
+  getProductTier,
+  includesTier,
+  isSubscriptionProduct,
+  productIdSchema,
+  type StoreName,
+  type StoreTransaction,
+} from '@nearlight/common';
 import type { NativeTransaction, StoreBillingModule } from '../../../modules/store-billing';
 import { subscribeToResume } from '../../core/deviceStore';
 import { logError } from '../../core/logError';
@@ -17,13 +24,20 @@ export function createStoreBilling(module: StoreBillingModule, store: StoreName)
     });
   }
 
-  async function findSubscriptionTxId(): Promise<string | null> {
+  async function getSubscription(): Promise<StoreTransaction | null> {
     const transactions = convertTransactions(await module.getTransactions());
-    return transactions.find(({ productId }) => isSubscriptionProduct(productId))?.storeTxId ?? null;
+    return transactions.find(({ productId }) => isSubscriptionProduct(productId)) ?? null;
   }
 
   return {
     store,
+    getSubscription,
+
+    async getUnpaidProductIds() {
+      if (store === 'appStore') return null;
+      const unpaidTransactions = (await module.getTransactions()).filter(({ isPaymentPending }) => isPaymentPending);
+      return productIdSchema.options.filter((id) => unpaidTransactions.some(({ productId }) => productId === id));
+    },
 
     async getProducts() {
       const lists = await Promise.all([
@@ -36,8 +50,16 @@ export function createStoreBilling(module: StoreBillingModule, store: StoreName)
     async purchase(productId, accountId) {
       const isSubscription = isSubscriptionProduct(productId);
       // Unless it is told which subscription to replace, Google Play bills the old and the new one.
-      const replacedStoreTxId = isSubscription ? await findSubscriptionTxId() : null;
-      const result = await module.purchase(productId, isSubscription, accountId, replacedStoreTxId);
+      const replaced = isSubscription ? await getSubscription() : null;
+      const isDowngrade =
+        replaced !== null && !includesTier(getProductTier(productId), getProductTier(replaced.productId));
+      const result = await module.purchase(
+        productId,
+        isSubscription,
+        accountId,
+        replaced?.storeTxId ?? null,
+        isDowngrade,
+      );
       if (result.status !== 'purchased') return result;
       const [transaction] = convertTransactions([result.transaction]);
       return transaction === undefined ? { status: 'delayed' } : { status: 'purchased', transaction };
@@ -50,15 +72,15 @@ export function createStoreBilling(module: StoreBillingModule, store: StoreName)
 
     onEntitlementChange(listener) {
       let isSubscribed = true;
-      function reportUnfinished(transactions: NativeTransaction[]) {
+      function emitUnfinished(transactions: NativeTransaction[]) {
         if (isSubscribed) convertTransactions(transactions.filter(({ isFinished }) => !isFinished)).forEach(listener);
       }
       function checkTransactions() {
-        module.getTransactions().then(reportUnfinished, (error) => logError('getTransactions failed.', error));
+        module.getTransactions().then(emitUnfinished, (error) => logError('getTransactions failed.', error));
       }
 
       checkTransactions();
-      const subscription = module.addListener('onTransaction', (transaction) => reportUnfinished([transaction]));
+      const subscription = module.addListener('onTransaction', (transaction) => emitUnfinished([transaction]));
       return combineSubscriptions([
         subscribeToResume(checkTransactions),
         () => subscription.remove(),

@@ -1,6 +1,7 @@
 import { isSubscriptionProduct, storeTransactionSchema, type StoreTransaction } from '@nearlight/common';
 import * as z from 'zod';
 import { callApi } from '../../core/callApi';
+import { subscribeToResume } from '../../core/deviceStore';
 import { getRejectionText } from '../../core/errorText';
 import { playHaptic } from '../../core/haptics';
 import { logError } from '../../core/logError';
@@ -11,6 +12,7 @@ import { i18n } from '../../locales/i18n';
 import { getProductName } from '../../locales/productName';
 import { setPurchaseProgress, usePurchaseStore } from '../../stores/billing/purchaseStore';
 import { getServices } from '../services';
+import { addDelayedPurchase, refreshDelayedPurchases, removeDelayedPurchase } from './delayedPurchases';
 
 const unsyncedPurchaseSchema = z.object({
   transaction: storeTransactionSchema,
@@ -36,12 +38,11 @@ export async function syncTransaction(transaction: StoreTransaction) {
 function getAwaitedProductId({ transaction, chosenProductId }: UnsyncedPurchase) {
   const { progress } = usePurchaseStore.getState();
   const productId = chosenProductId ?? transaction.productId;
-  const isAwaited =
-    (progress.status === 'syncing' || progress.status === 'delayed') && progress.productId === productId;
+  const isAwaited = progress.status === 'syncing' && progress.productId === productId;
   return isAwaited ? productId : chosenProductId;
 }
 
-function reportGrant(purchase: UnsyncedPurchase): void {
+function showGrant(purchase: UnsyncedPurchase): void {
   const { productId } = purchase.transaction;
   const awaitedProductId = getAwaitedProductId(purchase);
   const isRenewal = awaitedProductId === null && isSubscriptionProduct(productId);
@@ -59,11 +60,16 @@ function reportGrant(purchase: UnsyncedPurchase): void {
   showToast(i18n.t('billing.grantedToast', { product: getProductName(productId) }));
 }
 
-function reportFailure(purchase: UnsyncedPurchase, message: string): void {
+function showFailure(purchase: UnsyncedPurchase, message: string): void {
   const productId = getAwaitedProductId(purchase);
   if (productId === null) return;
   setPurchaseProgress({ status: 'failed', productId, message });
   if (!usePurchaseStore.getState().isStoreOpen) showToast(message, { tone: 'error' });
+}
+
+function showDelay(purchase: UnsyncedPurchase): void {
+  addDelayedPurchase(purchase.transaction.productId);
+  if (getAwaitedProductId(purchase) !== null) setPurchaseProgress({ status: 'idle' });
 }
 
 /** Purchases that the server has not confirmed yet. They are saved on the device and retried. */
@@ -74,15 +80,15 @@ export const purchaseOutbox = createOutbox<UnsyncedPurchase>({
 
   async send({ payload: purchase }) {
     const status = await syncTransaction(purchase.transaction);
-    if (status === 'granted') reportGrant(purchase);
-    else if (status === 'inactive') reportFailure(purchase, i18n.t('billing.progress.inactive'));
-    else if (purchase.chosenProductId) setPurchaseProgress({ status: 'delayed', productId: purchase.chosenProductId });
+    if (status === 'granted') showGrant(purchase);
+    else if (status === 'inactive') showFailure(purchase, i18n.t('billing.progress.inactive'));
+    else showDelay(purchase);
   },
 
   // The transaction stays unfinished, so the store offers it again, to the account that bought it too.
   onRejected({ id, payload }, rejection) {
     purchaseOutbox.remove(id);
-    reportFailure(payload, getRejectionText(rejection));
+    showFailure(payload, getRejectionText(rejection));
   },
 });
 
@@ -90,11 +96,17 @@ export function queuePurchaseSync(purchase: UnsyncedPurchase): void {
   purchaseOutbox.enqueue(purchase, purchase.transaction.storeTxId);
 }
 
+function handleStoreTransaction(transaction: StoreTransaction): void {
+  const wasDelayed = removeDelayedPurchase(transaction.productId);
+  queuePurchaseSync({ transaction, chosenProductId: wasDelayed ? transaction.productId : null });
+}
+
 export function startPurchaseSync(): Unsubscribe {
-  return combineSubscriptions([
+  const unsubscribe = combineSubscriptions([
     purchaseOutbox.start(),
-    getServices().billing?.onEntitlementChange((transaction) =>
-      queuePurchaseSync({ transaction, chosenProductId: null }),
-    ),
+    getServices().billing?.onEntitlementChange(handleStoreTransaction),
+    subscribeToResume(() => void refreshDelayedPurchases()),
   ]);
+  void refreshDelayedPurchases();
+  return unsubscribe;
 }

@@ -1,34 +1,43 @@
-import type { ProductId } from '@nearlight/common';
+import { productIdSchema, timestampSchema, type ProductId } from '@nearlight/common';
+import * as z from 'zod';
 import { createAccountStore } from '../../core/accountStore';
 
 /** The progress of the purchase that the user started. */
 export type PurchaseProgress =
   | { status: 'idle' }
-  | { status: 'purchasing' | 'cancelled' | 'delayed' | 'syncing' | 'granted'; productId: ProductId }
-  /** The App Store starts a downgrade or a change of term at the next renewal. */
+  | { status: 'purchasing' | 'cancelled' | 'syncing' | 'granted'; productId: ProductId }
+  /** A downgrade, and on the App Store a change of term, starts at the next renewal. */
   | { status: 'scheduled'; productId: ProductId }
   | { status: 'failed'; productId: ProductId; message: string };
 
-interface PurchaseState {
+/** The paid settings that are a switch. Each has the name of its feature. */
+export const paidSwitchSchema = z.enum(['invisible', 'appearOffline', 'verifiedOnlySparks']);
+
+export type PaidSwitch = z.infer<typeof paidSwitchSchema>;
+
+const savedStateSchema = z.object({
+  /** Purchases that wait for a payment or an approval. */
+  delayedPurchases: z.array(z.object({ productId: productIdSchema, startedAt: timestampSchema })),
+  /** The locked switch that opened the Store. It is turned on once the plan includes it. */
+  requestedSwitch: paidSwitchSchema.nullable(),
+});
+
+export interface PurchaseState extends z.infer<typeof savedStateSchema> {
   progress: PurchaseProgress;
   isStoreOpen: boolean;
 }
 
 export const usePurchaseStore = createAccountStore<PurchaseState>({
   name: 'purchase',
-  initialState: { progress: { status: 'idle' }, isStoreOpen: false },
+  initialState: { delayedPurchases: [], requestedSwitch: null, progress: { status: 'idle' }, isStoreOpen: false },
+  schema: savedStateSchema,
 });
 
 export function setPurchaseProgress(progress: PurchaseProgress): void {
   usePurchaseStore.setState({ progress });
 }
 
-/** Returns the function that marks the Store as closed. That discards the result of a finished purchase. */
-export function markStoreOpen(): () => void {
-  usePurchaseStore.setState({ isStoreOpen: true });
-  return () =>
-    usePurchaseStore.setState(({ progress }) => ({
-      isStoreOpen: false,
-      progress: ['purchasing', 'delayed', 'syncing'].includes(progress.status) ? progress : { status: 'idle' },
-    }));
+/** Returns the product that is being bought or synced. */
+export function selectBusyProductId({ progress }: PurchaseState): ProductId | null {
+  return progress.status === 'purchasing' || progress.status === 'syncing' ? progress.productId : null;
 }
