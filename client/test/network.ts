@@ -1,5 +1,6 @@
 import { PORTS } from '@nearlight/dev/devApi';
 import { startFaultProxy, type Exchange, type Fault } from '@nearlight/dev/server/faultProxy';
+import { removeListeners } from '@nearlight/dev/server/removeListeners';
 import type { EndpointName } from '@nearlight/common';
 import { device, subscribeToDevice } from './device';
 
@@ -14,6 +15,8 @@ export async function startNetwork() {
 
   function selectFault(exchange: Exchange) {
     if (!device.getState().isConnected) return 'dropRequest';
+    // removeListeners needs the channel open.
+    if (exchange.url.includes('TYPE=terminate')) return 'dropRequest';
     exchanges.push(exchange);
     return interceptors.get(getFunctionName(exchange))?.();
   }
@@ -51,9 +54,10 @@ export async function startNetwork() {
       return () => releaseRequests();
     },
 
-    stop() {
+    async stop() {
       unsubscribe();
       proxies.forEach((proxy) => proxy.stop());
+      await removeListeners(exchanges);
     },
   };
 }

@@ -7,6 +7,7 @@ import { database } from '@nearlight/server/test/database';
 import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { test as appTest } from './fixtures';
+import { recordListeners } from './recordListeners';
 import { WEBSITE_URL } from './website';
 
 export const createEmailAddress = () => `${randomUUID().slice(0, 8)}@example.com`;
@@ -57,7 +58,9 @@ export const test = appTest.extend({
     page.on('console', (message) => {
       if (/Content Security Policy|TrustedHTML|TrustedScript/.test(message.text())) problems.push(message.text());
     });
+    const removeListeners = recordListeners(page.context());
     await use(page);
+    await removeListeners();
     expect(problems).toEqual([]);
   },
 });
