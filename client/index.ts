@@ -1,8 +1,10 @@
 import { registerRootComponent } from 'expo';
+import * as ageRange from 'expo-age-range';
 import * as passkeys from 'react-native-passkeys';
 import { readConfig } from './src/core/config';
 import { createFirebase } from './src/core/firebase';
 import { createApp } from './src/createApp';
+import { createDeviceAgeSignal } from './src/services/account/createDeviceAgeSignal';
 import { createDevicePasskeyClient } from './src/services/auth/createDevicePasskeyClient';
 import { deviceBilling } from './src/services/billing/deviceBilling';
 import { deviceFileSystem } from './src/services/media/deviceFileSystem';
@@ -18,6 +20,7 @@ registerRootComponent(
   createApp({
     config,
     ...createFirebase(config.firebase),
+    ageSignal: createDeviceAgeSignal(ageRange),
     billing: deviceBilling,
     fileSystem: deviceFileSystem,
     locationSource: deviceLocationSource,

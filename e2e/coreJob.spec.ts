@@ -36,7 +36,8 @@ async function setUpProfile(page: Page, displayName: string): Promise<void> {
     for (const name of optionNames) await page.getByRole('checkbox', { name }).click();
     await clickButton(page, 'Continue');
   }
-  await clickButton(page, 'Allow location');
+  await expect(page.getByRole('heading', { name: 'See who’s near' })).toBeVisible();
+  await clickButton(page, 'Continue');
   await page.getByRole('checkbox', { name: 'I accept' }).click();
   await clickButton(page, 'Join Nearlight');
   await expect(page.getByRole('heading', { name: 'Pulse' })).toBeVisible();

@@ -15,6 +15,8 @@ async function registerPasskey({ page, session, navigate }: App): Promise<void> 
       isUserVerified: true,
     },
   });
+  // The offer comes on the second visit.
+  await page.reload();
   await page.getByRole('button', { name: 'Add a passkey' }).click();
   await expect(page.getByText('Passkey added').first()).toBeVisible();
 
@@ -33,7 +35,7 @@ test('a member registers a passkey and signs in with it', async ({ openApp }) =>
   await expect(app.page.getByRole('heading', { name: /^Noor/ })).toBeVisible();
 });
 
-test('a replayed passkey sign-in is refused', async ({ openApp, request }) => {
+test('a replayed passkey sign-in is rejected', async ({ openApp, request }) => {
   const app = await openApp({ user: await createUser(), passkeyMode: 'device' });
   await registerPasskey(app);
   const signInResponse = app.page.waitForResponse('**/finishPasskeySignIn');

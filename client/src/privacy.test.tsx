@@ -68,7 +68,7 @@ async function signUp() {
   await pickOptions('Hiking', 'Books', 'Coffee');
   await pickOptions('Friendship');
   await pickOptions('Spanish');
-  await pressButton('Allow location');
+  await pressButton('Continue');
   fireEvent.press(await screen.findByLabelText('I accept the terms of use'));
   await pressButton('Join Nearlight');
 }

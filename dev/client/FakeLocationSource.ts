@@ -10,6 +10,8 @@ export interface FakeLocationState {
   /** What the system prompt returns while the permission is `requestable`. */
   promptResult: Permission;
   isEnabled: boolean;
+  /** The position that becomes available when the user accepts Android's dialog. Null: they decline it. */
+  networkPosition: Position | null;
 }
 
 export interface FakeLocationSource extends LocationSource {
@@ -22,6 +24,7 @@ export function createFakeLocationSource(initialPosition: Position): FakeLocatio
     permission: 'granted',
     promptResult: 'granted',
     isEnabled: true,
+    networkPosition: null,
   }));
 
   return {
@@ -33,6 +36,11 @@ export function createFakeLocationSource(initialPosition: Position): FakeLocatio
     async requestPermission() {
       if (getState().permission === 'requestable') setState({ permission: getState().promptResult });
       return getState().permission;
+    },
+
+    async requestNetworkLocation() {
+      const { networkPosition } = getState();
+      if (networkPosition !== null) setState({ isEnabled: true, position: networkPosition });
     },
 
     async watchPosition(listener) {

@@ -7,6 +7,7 @@ import { connectFirestoreEmulator, type FirestoreSettings } from 'firebase/fires
 import { Platform } from 'react-native';
 import { DEMO_CITY_CENTRE, getFunctionsUrl, PORTS, PROJECT_ID } from '../devApi';
 import { browserFileSystem } from './browserFileSystem';
+import { createFakeAgeSignal } from './FakeAgeSignal';
 import { createFakeBilling } from './FakeBilling';
 import { createFakeDepthScanner } from './FakeDepthScanner';
 import { createFakeLocationSource } from './FakeLocationSource';
@@ -17,6 +18,7 @@ import { createFakeSelfieCamera } from './FakeSelfieCamera';
 /** The fakes of device and store services, shared by the dev entry and the phone tests. */
 export function createFakes() {
   return {
+    ageSignal: createFakeAgeSignal(),
     billing: createFakeBilling(),
     fileSystem: Platform.OS === 'web' ? browserFileSystem : deviceFileSystem,
     locationSource: createFakeLocationSource(DEMO_CITY_CENTRE),

@@ -31,6 +31,7 @@ export function createSelectedLocationSource(fakeSource: FakeLocationSource): Lo
     getPermission: async () => (await getSource()).getPermission(),
     requestPermission: async () => (await getSource()).requestPermission(),
     isEnabled: async () => (await getSource()).isEnabled(),
+    requestNetworkLocation: async () => (await getSource()).requestNetworkLocation(),
     getPosition: async () => (await getSource()).getPosition(),
     watchPosition: async (listener) => (await getSource()).watchPosition(listener),
   };

@@ -47,6 +47,16 @@ test('not eligible', async ({ openApp }) => {
   await captureScreen('not-eligible', { hasVariants: true });
 });
 
+test('not eligible by the store’s age signal', async ({ openApp }) => {
+  const user = await createOnboardingUser({
+    status: 'ineligible',
+    birthDate: '2015-04-02',
+    isBirthDateProvisional: true,
+  });
+  const { captureScreen } = await openApp({ user });
+  await captureScreen('not-eligible-provisional');
+});
+
 test('suspended', async ({ openApp }) => {
   const user = await createUser({ status: 'suspended', suspensionReason: 'Repeated requests for money in chats.' });
   const { captureScreen } = await openApp({ user });

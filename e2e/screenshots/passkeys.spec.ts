@@ -14,12 +14,13 @@ test('welcome', async ({ openApp }) => {
 
 test('offer and empty list', async ({ openApp }) => {
   const { page, navigate, captureScreen } = await openApp({ user: await createUser(), passkeyMode: 'fake' });
+  await page.reload();
   await expect(page.getByText('Skip the code next time')).toBeVisible();
   await captureScreen('offer', { hasVariants: true });
 
-  await page.evaluate(() => nearlight.fakes.passkeyClient.setState({ failure: 'deviceError' }));
+  await page.evaluate(() => nearlight.fakes.passkeyClient.setState({ failure: 'noBiometrics' }));
   await page.getByRole('button', { name: 'Add a passkey' }).click();
-  await expect(page.getByText(/couldn’t use a passkey/)).toBeVisible();
+  await expect(page.getByText(/need Face ID or Touch ID/)).toBeVisible();
   await captureScreen('offer-error');
 
   await page.getByRole('button', { name: 'Not now' }).click();

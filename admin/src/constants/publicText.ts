@@ -21,7 +21,7 @@ const english = {
     consequences: [
       'You disappear for everyone at once, and your chats end.',
       'Your profile, Moments, messages and media are erased within 30 days.',
-      'A fingerprint of your e-mail address stays for 28 days, or for as long as a suspension or age block stands.',
+      'We can recognise your address for 28 days, so others’ blocks apply to a new account too. A suspension or age block stays until it ends.',
     ],
     subscriptionTitle: 'This doesn’t cancel a subscription',
     subscriptionMessage: 'If you have Plus or Pro, cancel it in your App Store or Google Play settings first.',
@@ -55,7 +55,7 @@ const german: typeof english = {
     consequences: [
       'Du verschwindest sofort für alle, und deine Chats enden.',
       'Profil, Moments, Nachrichten und Medien werden binnen 30 Tagen gelöscht.',
-      'Ein Fingerabdruck deiner E-Mail-Adresse bleibt 28 Tage gespeichert, bei einer Konto- oder Alterssperre für deren Dauer.',
+      '28 Tage lang erkennen wir deine Adresse wieder, Blockierungen gelten also auch für ein neues Konto. Eine Konto- oder Alterssperre bleibt bis zu ihrem Ende.',
     ],
     subscriptionTitle: 'Ein Abo wird dadurch nicht gekündigt',
     subscriptionMessage: 'Wenn du Plus oder Pro hast, kündige es zuerst im App Store oder bei Google Play.',

@@ -1,3 +1,4 @@
+import { DatingPromptSheet } from '../components/profile/DatingPromptSheet';
 import { Stack, Tab } from '../navigation/navigators';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -10,4 +11,5 @@ export const profileArea: Area = {
     active: <Stack.Screen name="EditProfile" component={EditProfileScreen} />,
   },
   tab: <Tab.Screen name="Profile" component={ProfileScreen} />,
+  overlay: <DatingPromptSheet />,
 };

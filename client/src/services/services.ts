@@ -1,4 +1,5 @@
 import { setBackend, type Backend } from '../core/backend';
+import type { AgeSignal } from './account/AgeSignal';
 import type { PasskeyClient } from './auth/PasskeyClient';
 import type { Billing } from './billing/Billing';
 import type { FileSystem } from './media/FileSystem';
@@ -10,6 +11,7 @@ import type { SelfieCamera } from './verification/SelfieCamera';
 
 /** Everything that an entry point hands to createApp. */
 export interface Services extends Backend {
+  ageSignal: AgeSignal;
   /** Null in a build that cannot reach an app store. */
   billing: Billing | null;
   fileSystem: FileSystem;

@@ -3,6 +3,7 @@ import { useState, type ComponentType } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import type { Fakes } from '../createDevServices';
 import { useDevSettings } from '../devSettings';
+import { AgeSignalSection } from './AgeSignalSection';
 import { BillingSection } from './BillingSection';
 import { InboxSection } from './InboxSection';
 import { LocationSection } from './LocationSection';
@@ -22,6 +23,7 @@ const SECTIONS: ComponentType<DevMenuSectionProps>[] = [
   BillingSection,
   VerificationSection,
   PasskeySection,
+  AgeSignalSection,
 ];
 
 export function DevMenu({ fakes }: { fakes: Fakes }) {

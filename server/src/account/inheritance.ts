@@ -6,9 +6,9 @@ import type { ServerContext } from '../core/context';
 import { getBlockReference, getBlocks } from '../moderation/collections';
 import { readPages } from '../moderation/hiddenUserPages';
 import { prepareMutualHiding } from '../moderation/hiddenUsers';
-import { prepareDismissalChange } from '../pulse/dismissals';
 import { getPairReference, getPairs, getWallets, type Pair } from '../sparks/collections';
-import { createPairWithCooldown, getSenderCooldown, getSparkCooldownEnd } from '../sparks/cooldowns';
+import { createPairWithCooldown, getSenderCooldown } from '../sparks/cooldowns';
+import { prepareCooldownDismissal } from '../sparks/prepareCooldownDismissal';
 import { getAccountDeletions, getUsers, type AccountDeletion, type SparkUsage } from './collections';
 
 /** Returns what the next account of the address inherits from documents that the deletion erases at once. */
@@ -67,7 +67,7 @@ export function reducePairsToCooldowns(context: ServerContext, userId: string): 
 }
 
 async function moveCooldowns(context: ServerContext, formerUserId: string, userId: string): Promise<void> {
-  const { database, now } = context;
+  const { database } = context;
   // One at a time, because each transaction writes the dismissals of userId.
   for (const { ref } of (await queryPairs(context, formerUserId).get()).docs) {
     await database.runTransaction(async (transaction) => {
@@ -75,8 +75,10 @@ async function moveCooldowns(context: ServerContext, formerUserId: string, userI
       if (remainder === null) return;
       const { recipientId, cooldown } = remainder;
       const pair = createPairWithCooldown(userId, recipientId, cooldown);
-      const waitUntil = Math.min(getSparkCooldownEnd(pair, userId, now), Number.MAX_SAFE_INTEGER);
-      const omitFromPulse = await prepareDismissalChange(context, transaction, userId, recipientId, { waitUntil });
+      const omitFromPulse = await prepareCooldownDismissal(context, transaction, pair, {
+        fromId: userId,
+        toId: recipientId,
+      });
       omitFromPulse();
       transaction.set(getPairReference(database, userId, recipientId), pair);
       transaction.delete(ref);

@@ -2,11 +2,11 @@ import { calculateAge } from '@nearlight/common';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { callApi } from '../../core/callApi';
-import { getDeviceDate, getTimeZone } from '../../core/timeZone';
+import { getDeviceDate } from '../../core/timeZone';
 import { useAction } from '../../hooks/shared/useAction';
 import { useNowSelector } from '../../hooks/shared/useNow';
 import { formatDate } from '../../locales/format';
+import { submitBirthDate } from '../../services/account/submitBirthDate';
 import { Button, ConfirmSheet, FieldError, Note, QuestionScreen } from '../shared';
 import { BirthDateFields } from './BirthDateFields';
 import { parseBirthDateParts, type BirthDateParts } from './birthDateInput';
@@ -18,7 +18,7 @@ export function AgeGate({ header }: { header: ReactNode }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const currentDate = useNowSelector(getDeviceDate);
   const input = parseBirthDateParts(parts, currentDate);
-  const submit = useAction((birthDate: string) => callApi('submitBirthDate', { birthDate, timeZone: getTimeZone() }));
+  const submit = useAction(submitBirthDate);
 
   function openConfirmation() {
     Keyboard.dismiss();

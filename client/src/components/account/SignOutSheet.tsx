@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/shared/useAction';
-import { signOut } from '../../services/account/signOut';
+import { endPresenceAndSignOut } from '../../services/account/signOut';
 import { ConfirmSheet } from '../shared';
 
 interface SignOutSheetProps {
@@ -14,7 +14,7 @@ interface SignOutSheetProps {
 
 export function SignOutSheet(props: SignOutSheetProps) {
   const { t } = useTranslation();
-  const { run, isPending, errorText } = useAction(signOut);
+  const { run, isPending, errorText } = useAction(endPresenceAndSignOut);
 
   return (
     <ConfirmSheet

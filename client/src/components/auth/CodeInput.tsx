@@ -43,7 +43,9 @@ export function CodeInput({ code, onChangeCode, hasError }: CodeInputProps) {
       </View>
       <TextInput
         autoFocus
-        caretHidden
+        // caretHidden would also remove Paste from the context menu on Android.
+        cursorColor="transparent"
+        selectionHandleColor="transparent"
         aria-label={t('auth.code.label')}
         value={code}
         onChangeText={changeText}

@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/shared/useAction';
 import { useNow } from '../../hooks/shared/useNow';
 import { formatDate, formatRelativeTime } from '../../locales/format';
 import { deletePasskey } from '../../services/auth/passkeys';
-import { ConfirmSheet, IconButton, ListRow, RowGroup } from '../shared';
+import { ConfirmSheet, IconButton, ListRow, RowGroup, SheetPresence } from '../shared';
 
 function RemovePasskeySheet({ passkey, onClose }: { passkey: Passkey; onClose: () => void }) {
   const { t } = useTranslation();
@@ -63,7 +63,9 @@ export function PasskeyList({ passkeys }: { passkeys: Passkey[] }) {
           <PasskeyRow key={passkey.id} passkey={passkey} onRemove={() => setSelectedPasskey(passkey)} />
         ))}
       </RowGroup>
-      {selectedPasskey && <RemovePasskeySheet passkey={selectedPasskey} onClose={() => setSelectedPasskey(null)} />}
+      <SheetPresence>
+        {selectedPasskey && <RemovePasskeySheet passkey={selectedPasskey} onClose={() => setSelectedPasskey(null)} />}
+      </SheetPresence>
     </>
   );
 }

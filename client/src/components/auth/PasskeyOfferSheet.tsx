@@ -1,30 +1,30 @@
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { logUnexpectedError } from '../../core/logError';
-import { selectIsSheetOpen, useSheetStore } from '../../core/sheetStore';
+import { useIsLaterVisit } from '../../hooks/auth/useIsLaterVisit';
 import { usePasskeyRegistration } from '../../hooks/auth/usePasskeyAction';
-import { useRefreshOnFocus } from '../../hooks/shared/useRefreshOnFocus';
-import { arePasskeysSupported, loadPasskeys } from '../../services/auth/passkeys';
-import { closePasskeyOffer, usePasskeyStore } from '../../stores/auth/passkeyStore';
+import { useAreDatingQuestionsDue } from '../../hooks/profile/useAreDatingQuestionsDue';
+import { usePromptVisibility } from '../../hooks/shared/usePromptVisibility';
+import { arePasskeysSupported, passkeyList } from '../../services/auth/passkeys';
+import { closePasskeyOffer, usePasskeyOfferStore } from '../../stores/auth/passkeyOfferStore';
 import { Button, FieldError, Illustration, Note, Sheet, Text } from '../shared';
 
-function OpenOffer() {
+/** Offers a passkey once, to an account that has none, on a later visit than the one that began with the sign-in. */
+export function PasskeyOfferSheet() {
   const { t } = useTranslation();
-  const hasNoPasskey = usePasskeyStore(({ passkeys }) => passkeys?.length === 0);
+  const isLaterVisit = useIsLaterVisit();
+  const isOfferClosed = usePasskeyOfferStore((state) => state.isOfferClosed);
+  const hasNoPasskey = passkeyList.useStore(({ items, syncedAt }) => syncedAt !== null && items.length === 0);
+  // One prompt a visit is enough.
+  const [hasOtherPrompt] = useState(useAreDatingQuestionsDue());
+  const canOffer = isLaterVisit && !isOfferClosed && !hasOtherPrompt && arePasskeysSupported();
+  const isVisible = usePromptVisibility(canOffer && hasNoPasskey);
   const { run, isPending, errorText } = usePasskeyRegistration();
 
-  // The list can arrive while another sheet is open, and iOS never presents a modal that is mounted beside one.
-  const isSheetOpen = useSheetStore(selectIsSheetOpen);
-  const [isVisible, setIsVisible] = useState(false);
-  if (!isVisible && hasNoPasskey && !isSheetOpen) setIsVisible(true);
-
-  useRefreshOnFocus(
-    useCallback(
-      () => void loadPasskeys().catch((error) => logUnexpectedError('The passkeys did not load.', error)),
-      [],
-    ),
-  );
+  // After a failure, the offer waits for the next launch.
+  useEffect(() => {
+    if (canOffer) void passkeyList.refresh(null);
+  }, [canOffer]);
 
   return (
     <Sheet
@@ -46,10 +46,4 @@ function OpenOffer() {
       <Note icon="shield-checkmark-outline" text={t('auth.passkeys.privacyNote')} />
     </Sheet>
   );
-}
-
-/** Offers a passkey once after a sign-in, to an account that has none. */
-export function PasskeyOfferSheet() {
-  const isOfferClosed = usePasskeyStore((state) => state.isOfferClosed);
-  return !isOfferClosed && arePasskeysSupported() ? <OpenOffer /> : null;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ProfileDraft } from '../../stores/profile/profileSetupStore';
-import { Card, SectionTitle, Text } from '../shared';
+import { Card, ExpandableText, SectionTitle, Text } from '../shared';
 import { IntentionTags, InterestTags, LanguageTags } from './traitTags';
 
 export function OwnProfileCard({ profile }: { profile: ProfileDraft }) {
@@ -10,7 +10,7 @@ export function OwnProfileCard({ profile }: { profile: ProfileDraft }) {
       {profile.bio === '' ? (
         <Text color="textMuted">{t('profile.own.emptyBio')}</Text>
       ) : (
-        <Text variant="quote">{profile.bio}</Text>
+        <ExpandableText variant="quote" text={profile.bio} />
       )}
       <SectionTitle title={t('profile.fields.interests')} className="mt-2" />
       <InterestTags interests={profile.interests} />

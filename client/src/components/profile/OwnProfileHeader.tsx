@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAge } from '../../hooks/account/useAge';
 import { useHasFeature, useProfile, useUser } from '../../hooks/account/useSession';
-import { Button, IconButton, ProfileCover, ProfileHeading, useProfileHeaderSize, useTopInset } from '../shared';
+import { Button, IconButton, ProfileCover, ProfileHeading, Text, useProfileHeaderSize, useTopInset } from '../shared';
 
 export function OwnProfileHeader() {
   const { t } = useTranslation();
@@ -29,6 +29,11 @@ export function OwnProfileHeader() {
       </ProfileCover>
       <View className="items-center gap-1 px-5">
         <ProfileHeading user={avatarUser} age={age} isVerified={verified} />
+        {profile.gender !== null && (
+          <Text variant="caption" color="textMuted">
+            {t(`profile.genders.${profile.gender}`)}
+          </Text>
+        )}
         <Button
           label={t('profile.edit.title')}
           icon="create-outline"

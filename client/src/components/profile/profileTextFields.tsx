@@ -9,7 +9,7 @@ export function NameField(props: ProfileTextFieldProps) {
   const { t } = useTranslation();
   return (
     <TextField
-      label={t('profile.fields.name')}
+      label={t('profile.fields.displayName')}
       placeholder={t('profile.fields.namePlaceholder')}
       characterLimit={TEXT_LIMITS.name.maximum}
       autoComplete="given-name"
@@ -25,6 +25,7 @@ export function BioField(props: ProfileTextFieldProps) {
   return (
     <TextField
       multiline
+      textVariant="quote"
       label={t('profile.fields.bio')}
       placeholder={t('profile.fields.bioPlaceholder')}
       characterLimit={TEXT_LIMITS.bio.maximum}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, View } from 'react-native';
-import { requestLocationAccess, updateLocation } from '../../services/pulse/locationTracking';
+import { requestLocationAccess, retryLocation } from '../../services/pulse/locationTracking';
 import { useLocationStore, type LocationProblem } from '../../stores/pulse/locationStore';
 import { EmptyState, Icon, Text, useTabBarInset, type ButtonProps } from '../shared';
 
@@ -14,12 +14,12 @@ export function LocationExplainer({ problem }: { problem: LocationProblem }) {
     label: t('shared.retry'),
     icon: 'refresh',
     isLoading: isLocating,
-    onPress: () => void updateLocation(),
+    onPress: () => void retryLocation(),
   };
   const actions: Record<LocationProblem, ButtonProps> = {
     permissionRequired: {
-      label: t('pulse.location.allow'),
-      icon: 'navigate',
+      // App Review guideline 5.1.1(iv) forbids "Allow" before the system prompt.
+      label: t('shared.continue'),
       isLoading: isLocating,
       onPress: () => void requestLocationAccess(),
     },

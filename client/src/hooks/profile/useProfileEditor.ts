@@ -1,33 +1,57 @@
-import { ApiError, profileInputSchema, validateText } from '@nearlight/common';
+import { ApiError, hasDatingIntention, profileInputSchema, validateText, type Profile } from '@nearlight/common';
 import { useState } from 'react';
-import { callApi } from '../../core/callApi';
-import { getErrorText, getRejectionText } from '../../core/errorText';
+import { PROFILE_TEXT_KINDS, saveProfile, type ProfileTextField } from '../../services/profile/profileRequests';
 import { profileDraftSchema, type ProfileDraft } from '../../stores/profile/profileSetupStore';
 import { useProfile } from '../account/useSession';
 import { useAction } from '../shared/useAction';
+import { getTextFieldError } from './getTextFieldError';
 
-/** The state of the edit form: a draft of the profile, its errors, and the save request. */
+type ProfileEdits = Partial<ProfileDraft>;
+
+const DRAFT_FIELDS = profileDraftSchema.keyof().options;
+
+function selectChanges(edits: ProfileEdits, profile: Profile): ProfileEdits {
+  const changedFields = DRAFT_FIELDS.filter(
+    (field) => field in edits && JSON.stringify(edits[field]) !== JSON.stringify(profile[field]),
+  );
+  return Object.fromEntries(changedFields.map((field) => [field, edits[field]]));
+}
+
+/** Returns the top-level field that `error` rejects, or null for any other error. */
+function getRejectedField(error: unknown): keyof ProfileDraft | null {
+  const path = error instanceof ApiError ? error.details.field : undefined;
+  return DRAFT_FIELDS.find((field) => field === path?.split('.')[0]) ?? null;
+}
+
+/** The state of the edit form. A field that was not edited follows the stored profile, and is not sent. */
 export function useProfileEditor() {
   const profile = useProfile();
-  const [initialDraft] = useState(() => profileDraftSchema.parse(profile));
-  const [draft, setDraft] = useState(initialDraft);
-  const [savedDraft, setSavedDraft] = useState<ProfileDraft | null>(null);
-  const save = useAction(async () => {
-    await callApi('saveProfile', draft);
-    setSavedDraft(draft);
-  });
-  const invalidFields = profileInputSchema.safeParse(draft).error?.issues.map(({ path }) => path[0]) ?? [];
-  const rejectedField = save.error instanceof ApiError ? save.error.details.field : undefined;
-  const isTextRejected = rejectedField === 'displayName' || rejectedField === 'bio';
+  const [edits, setEdits] = useState<ProfileEdits>({});
+  const [savedEdits, setSavedEdits] = useState<ProfileEdits | null>(null);
+  const draft: ProfileDraft = { ...profile, ...edits };
+  const changes = selectChanges(edits, profile);
+  const invalidFields =
+    profileInputSchema
+      .partial()
+      .safeParse(changes)
+      .error?.issues.map(({ path }) => path[0]) ?? [];
 
-  function getTextError(field: 'displayName' | 'bio'): string | null {
-    const textError = validateText(draft[field], field === 'bio' ? 'bio' : 'name');
-    if (textError) return getRejectionText(textError);
-    return rejectedField === field ? getErrorText(save.error) : null;
+  const save = useAction(async () => {
+    const [field] = invalidFields;
+    if (field !== undefined) throw new ApiError('invalidRequest', 'The draft is invalid.', { field: String(field) });
+    await saveProfile({ ...changes, ...(hasDatingIntention(draft) && { wasAskedDatingQuestions: true }) });
+    setSavedEdits(edits);
+  });
+  const rejectedField = getRejectedField(save.error);
+
+  function getTextError(field: ProfileTextField): string | null {
+    const validationError = field in changes ? validateText(draft[field], PROFILE_TEXT_KINDS[field]) : null;
+    if (validationError) return getTextFieldError(validationError);
+    return rejectedField === field ? save.errorText : null;
   }
 
-  function updateDraft(change: Partial<ProfileDraft>) {
-    setDraft((currentDraft) => ({ ...currentDraft, ...change }));
+  function updateDraft(change: ProfileEdits) {
+    setEdits((currentEdits) => ({ ...currentEdits, ...change }));
     save.clearError();
   }
 
@@ -35,13 +59,14 @@ export function useProfileEditor() {
     draft,
     updateDraft,
     /** False after a save if the draft changed while the request was pending. */
-    isSaved: draft === savedDraft,
-    hasChanges: JSON.stringify(draft) !== JSON.stringify(savedDraft ?? initialDraft),
+    isSaved: edits === savedEdits,
+    hasChanges: Object.keys(changes).length > 0,
     invalidFields,
+    rejectedField,
     nameError: getTextError('displayName'),
     bioError: getTextError('bio'),
-    formError: save.error && !isTextRejected ? getErrorText(save.error) : null,
+    saveErrorText: save.errorText,
     isSaving: save.isPending,
-    saveProfile: save.run,
+    saveChanges: save.run,
   };
 }

@@ -23,6 +23,8 @@ export const account: typeof english = {
     title: 'Nearlight ist für Erwachsene',
     message:
       'Du musst mindestens 18 sein, deshalb können wir noch kein Konto für dich eröffnen. Melde dich gern wieder an, wenn es so weit ist.',
+    provisionalMessage:
+      'Laut deinem App-Store oder einer früheren Anmeldung mit diesem Postfach bist du unter 18. Melde dich gern wieder an, wenn du volljährig bist.',
   },
   suspended: {
     title: 'Dein Konto ist gesperrt',
@@ -68,7 +70,7 @@ export const account: typeof english = {
     emergencyTitle: 'Akut in Gefahr?',
     emergencyMessage: 'Wähle zuerst den örtlichen Notruf. Eine Meldung an uns ersetzt ihn nicht.',
     heading: 'Wir sind für dich da',
-    body: 'Du kannst jede Person blockieren oder melden, wo immer du sie siehst. Sie wird nie benachrichtigt.',
+    body: 'Du kannst jede Person blockieren oder melden, wo immer du sie siehst. Wir sagen ihr nie, dass du es warst.',
   },
   export: {
     title: 'Meine Daten herunterladen',
@@ -84,7 +86,7 @@ export const account: typeof english = {
       erased: 'Profil, Moments, Nachrichten und Medien werden binnen 30 Tagen gelöscht.',
       balance: 'Übrige Sparks und Ultra Sparks verfallen.',
       retained:
-        'Ein Fingerabdruck deiner E-Mail-Adresse bleibt 28 Tage gespeichert, bei einer Konto- oder Alterssperre für deren Dauer.',
+        '28 Tage lang erkennen wir deine Adresse wieder, Blockierungen gelten also auch für ein neues Konto. Eine Konto- oder Alterssperre bleibt bis zu ihrem Ende.',
     },
     readPrivacy: 'Was wir behalten und warum',
     subscriptionTitle: 'Ein Abo wird dadurch nicht gekündigt',

@@ -16,7 +16,7 @@ export const auth: typeof english = {
     label: 'E-Mail-Adresse',
     placeholder: 'du@example.com',
     invalid: 'Das sieht nicht nach einer E-Mail-Adresse aus. Prüfe sie auf Tippfehler.',
-    note: 'Wir nutzen sie nur für deinen Code. Kein Mitglied sieht sie.',
+    note: 'Wir nutzen sie nur für die Anmeldung. Kein Mitglied sieht sie.',
     send: 'Code senden',
   },
   code: {
@@ -54,6 +54,8 @@ export const auth: typeof english = {
     failures: {
       noCredential: 'Auf diesem Handy gibt es noch keinen Nearlight-Passkey. Mach mit E-Mail weiter.',
       alreadyRegistered: 'Auf diesem Handy gibt es schon einen Passkey für dein Konto.',
+      noBiometrics:
+        'Passkeys brauchen hier Face ID oder Touch ID. Richte es in den Einstellungen deines Handys ein und erlaube es für Nearlight, oder nutze einen Code per E-Mail.',
       deviceError:
         'Dein Handy konnte keinen Passkey nutzen. Prüfe Displaysperre und Passwortmanager und versuch es erneut.',
     },

@@ -11,18 +11,33 @@ export const profile: typeof english = {
     chat: 'Ein gutes Gespräch, ganz ohne Pläne',
   },
   fields: {
-    name: 'Name',
+    displayName: 'Name',
+    nameRequired: 'Gib einen Namen ein. Ein Vor- oder Spitzname genügt.',
     namePlaceholder: 'Vorname oder Spitzname',
     bio: 'Über dich',
     bioPlaceholder: 'Ein paar Zeilen, die nach dir klingen',
     interests: 'Interessen',
     intentions: 'Auf der Suche nach',
     languages: 'Sprachen',
+    gender: 'Dein Geschlecht',
+    datingGenders: 'Wen du daten möchtest',
     tooManyInterests: 'Du kannst bis zu {{maximum}} wählen. Entferne zuerst eins.',
     searchLanguages: 'Sprachen suchen',
     noLanguageFound: 'Diese Sprache steht nicht auf unserer Liste. Versuch eine andere Schreibweise oder Sprache.',
   },
+  dating: {
+    promptSubtitle: 'Beide sind freiwillig und später im Profil änderbar.',
+    noGender: 'Keine Angabe',
+    genderNote: 'Steht in deinem Profil.',
+    noGenderNote:
+      'Eine Angabe steht in deinem Profil. Ohne sie passt Dating nur mit Menschen, die für alle offen sind.',
+    groups: { woman: 'Frauen', man: 'Männer', nonBinary: 'Nichtbinäre' },
+    everyone: 'Alle',
+    datingGendersNote:
+      'Wird nie angezeigt. Wir blenden damit nur Dating aus, wenn zwei Menschen nicht zueinander passen.',
+  },
   setup: {
+    skip: 'Überspringen',
     progress: 'Schritt {{step}} von {{stepCount}}',
     leave: 'Einrichtung verlassen',
     leaveMessage:
@@ -34,17 +49,16 @@ export const profile: typeof english = {
       title: 'Wie sollen dich andere nennen?',
       subtitle: 'Ein Vorname oder Spitzname genügt.',
       placeholderName: 'Du',
-      avatarBody: 'Eine Initiale und eine Farbe. Nie ein Foto.',
+      avatarBody: 'Deine Initiale, deine Farbe, deine Interessen. Nie ein Foto.',
     },
     bio: {
       title: 'Was sollte man über dich wissen?',
       subtitle: 'Ohne Fotos sprechen deine Worte für dich.',
-      skip: 'Später ausfüllen',
-      ideasTitle: 'Dir fehlt der Anfang?',
-      ideas: {
-        sunday: 'Beschreib deinen idealen Sonntag.',
-        topic: 'Worüber könntest du eine Stunde reden?',
-        place: 'Welchen Ort würdest du deinem Besuch zeigen?',
+      startersTitle: 'Tipp einen Anfang an und schreib weiter',
+      starters: {
+        sunday: 'Mein idealer Sonntag:',
+        topic: 'Stundenlang reden kann ich über',
+        place: 'Meinem Besuch zeige ich',
       },
     },
     interests: {
@@ -55,6 +69,10 @@ export const profile: typeof english = {
       title: 'Wonach suchst du hier?',
       subtitle: 'Wähle alles, was passt. Du kannst es jederzeit ändern.',
     },
+    dating: {
+      title: 'Zwei Fragen zum Dating',
+      subtitle: 'Beide sind freiwillig. Wählst du Dating ab, löschen wir die Antworten.',
+    },
     languages: {
       title: 'Welche Sprachen sprichst du?',
       subtitle: 'Wähle jede, in der du gern schreibst.',
@@ -62,7 +80,7 @@ export const profile: typeof english = {
     location: {
       title: 'Sieh, wer in der Nähe ist',
       subtitle: 'Nearlight braucht deinen ungefähren Standort.',
-      skip: 'Jetzt nicht',
+      skip: 'Ohne Standort weiter',
       denied:
         'Pulse, Moments und Split bleiben gesperrt, bis du ihn in den Einstellungen erlaubst. Sparks und Chats gehen auch ohne.',
       facts: {
@@ -77,7 +95,7 @@ export const profile: typeof english = {
       rules: {
         honesty: 'Sei du selbst. Ein Konto, dein echtes Alter.',
         kindness: 'Sei freundlich. Belästigung, Hass und Betrug führen zur Sperre.',
-        safety: 'Sag Bescheid. Du kannst alle überall blockieren oder melden.',
+        safety: 'Sag Bescheid. Du kannst jede Person jederzeit blockieren oder melden.',
       },
       readTerms: 'Bedingungen lesen',
       readPrivacy: 'Datenschutz lesen',
@@ -89,7 +107,8 @@ export const profile: typeof english = {
     emptyBio: 'Noch kein Profiltext. Ein, zwei Zeilen machen das erste Hallo leichter.',
     hiddenTitle: 'Dein Profil ist ausgeblendet',
     hiddenMessage:
-      'Die Moderation hat in Name oder Profiltext einen Verstoß gefunden. Ändere ihn, um wieder sichtbar zu sein.',
+      'Die Moderation hat in Name oder Profiltext einen Verstoß gefunden. Ändere den Text, dann prüft sie ihn erneut.',
+    rewritePendingMessage: 'Dein neuer Text wartet auf die Moderation. Nach der Freigabe bist du wieder sichtbar.',
   },
   edit: {
     title: 'Profil bearbeiten',
@@ -98,6 +117,7 @@ export const profile: typeof english = {
     interestRequirement: 'Wähle {{minimum}} bis {{maximum}}.',
     atLeastOne: 'Wähle mindestens eine Option.',
     save: 'Speichern',
+    rejected: 'Nicht gespeichert. Bitte prüfe „{{field}}“.',
     saved: 'Profil gespeichert',
   },
   errors: {

@@ -21,6 +21,8 @@ export const account = {
     title: 'Nearlight is for adults',
     message:
       'You need to be 18 or over, so we can’t open an account for you yet. You’re welcome to sign in again once you are.',
+    provisionalMessage:
+      'Your app store, or an earlier sign-up with this mailbox, says you’re under 18. You’re welcome to sign in again once you’re an adult.',
   },
   suspended: {
     title: 'Your account is suspended',
@@ -66,7 +68,7 @@ export const account = {
     emergencyTitle: 'In danger right now?',
     emergencyMessage: 'Call your local emergency number first. Reports to us are not an emergency service.',
     heading: 'We’re on your side',
-    body: 'Block or report anyone, wherever you see them. They are never told.',
+    body: 'Block or report anyone, wherever you see them. We never tell them it was you.',
   },
   export: {
     title: 'Download my data',
@@ -82,7 +84,7 @@ export const account = {
       erased: 'Your profile, Moments, messages and media are erased within 30 days.',
       balance: 'Unused Sparks and Ultra Sparks are lost.',
       retained:
-        'A fingerprint of your e-mail address stays for 28 days, or for as long as a suspension or age block stands.',
+        'We can recognise your address for 28 days, so others’ blocks apply to a new account too. A suspension or age block stays until it ends.',
     },
     readPrivacy: 'What we keep, and why',
     subscriptionTitle: 'This doesn’t cancel a subscription',

@@ -14,7 +14,7 @@ export const auth = {
     label: 'E-mail address',
     placeholder: 'you@example.com',
     invalid: 'That doesn’t look like an e-mail address. Check it for typos.',
-    note: 'We use it only to send your code. No member ever sees it.',
+    note: 'We use it only to sign you in. No member ever sees it.',
     send: 'Send code',
   },
   code: {
@@ -46,12 +46,14 @@ export const auth = {
     neverUsed: 'Not used yet',
     removeLabel: 'Remove {{name}}',
     removeTitle: 'Remove this passkey?',
-    removeMessage: 'It will no longer sign you in. To tidy up, delete it in your password manager as well.',
+    removeMessage: 'It will no longer sign you in. It stays in your password manager until you delete it there.',
     remove: 'Remove passkey',
     removed: 'Passkey removed',
     failures: {
       noCredential: 'This phone has no Nearlight passkey yet. Continue with e-mail.',
       alreadyRegistered: 'This phone already has a passkey for your account.',
+      noBiometrics:
+        'Passkeys need Face ID or Touch ID here. Set it up and allow it for Nearlight in your phone’s settings, or use an e-mail code.',
       deviceError: 'Your phone couldn’t use a passkey. Check its screen lock and password manager, then try again.',
     },
   },
@@ -62,7 +64,7 @@ export const auth = {
     passkeyLimitReached: 'You can have up to {{limit}} passkeys. Remove one first.',
     codeInvalid: 'That code isn’t right. Check the e-mail and try again.',
     codeExpired: 'That code has expired. Ask for a new one.',
-    codeAttemptsExceeded: 'Too many wrong attempts. Ask for a new code.',
+    codeAttemptsExceeded: 'There were too many wrong attempts. Ask for a new code.',
     mailRejected: 'We couldn’t deliver to that address. Check it for typos.',
     mailUnavailable: 'We can’t send e-mail right now. The problem is on our side, so try again in a few minutes.',
     accountNotFound: 'This address has no account.',

@@ -10,18 +10,31 @@ export const profile = {
     chat: 'Good talk, no plans needed',
   },
   fields: {
-    name: 'Name',
+    displayName: 'Name',
+    nameRequired: 'Enter a name. A first name or nickname is enough.',
     namePlaceholder: 'First name or nickname',
     bio: 'About you',
     bioPlaceholder: 'A few lines that sound like you',
     interests: 'Interests',
     intentions: 'Looking for',
     languages: 'Languages',
+    gender: 'Your gender',
+    datingGenders: 'Who you’d date',
     tooManyInterests: 'You can pick up to {{maximum}}. Remove one first.',
     searchLanguages: 'Search languages',
     noLanguageFound: 'That language isn’t on our list. Try another spelling, or another language you speak.',
   },
+  dating: {
+    promptSubtitle: 'Both are optional. You can change them in Edit profile.',
+    noGender: 'Rather not say',
+    genderNote: 'Shown on your profile.',
+    noGenderNote: 'If you say, it’s shown on your profile. If not, Dating fits only with people open to everyone.',
+    groups: { woman: 'Women', man: 'Men', nonBinary: 'Non-binary people' },
+    everyone: 'Everyone',
+    datingGendersNote: 'Never shown. We use it only to hide Dating between two people who wouldn’t date each other.',
+  },
   setup: {
+    skip: 'Skip',
     progress: 'Step {{step}} of {{stepCount}}',
     leave: 'Leave setup',
     leaveMessage:
@@ -33,17 +46,16 @@ export const profile = {
       title: 'What should people call you?',
       subtitle: 'A first name or a nickname is plenty.',
       placeholderName: 'You',
-      avatarBody: 'An initial and a colour. No photo, ever.',
+      avatarBody: 'Your initial, your colour, your interests. No photo, ever.',
     },
     bio: {
       title: 'What’s worth knowing about you?',
       subtitle: 'With no photos, your words do the talking.',
-      skip: 'Skip for now',
-      ideasTitle: 'Not sure where to start?',
-      ideas: {
-        sunday: 'Describe your ideal Sunday.',
-        topic: 'What could you talk about for an hour?',
-        place: 'Which spot in town would you show a visitor?',
+      startersTitle: 'Stuck? Tap one and finish it',
+      starters: {
+        sunday: 'My ideal Sunday:',
+        topic: 'I could talk for hours about',
+        place: 'The spot I’d show a visitor:',
       },
     },
     interests: {
@@ -54,6 +66,10 @@ export const profile = {
       title: 'What are you here for?',
       subtitle: 'Pick all that fit. You can change this later.',
     },
+    dating: {
+      title: 'Two questions for Dating',
+      subtitle: 'Both are optional, and erased if you switch Dating off.',
+    },
     languages: {
       title: 'Which languages do you speak?',
       subtitle: 'Pick each one you’re happy to chat in.',
@@ -61,7 +77,7 @@ export const profile = {
     location: {
       title: 'See who’s near',
       subtitle: 'Nearlight needs your approximate location.',
-      skip: 'Not now',
+      skip: 'Continue without location',
       denied: 'Pulse, Moments and Split stay locked until you allow it in Settings. Sparks and Chats work without it.',
       facts: {
         device: 'Your exact position stays on your phone',
@@ -75,7 +91,7 @@ export const profile = {
       rules: {
         honesty: 'Be yourself. One account, and your real age.',
         kindness: 'Be kind. Harassment, hate and scams get you removed.',
-        safety: 'Speak up. You can block or report anyone, anywhere.',
+        safety: 'Speak up. You can block or report anyone, at any time.',
       },
       readTerms: 'Read the terms',
       readPrivacy: 'Read about privacy',
@@ -86,7 +102,9 @@ export const profile = {
   own: {
     emptyBio: 'No bio yet. A line or two gives people something to say hello about.',
     hiddenTitle: 'Your profile is hidden',
-    hiddenMessage: 'A moderator found that your name or bio breaks the terms. Edit it to be seen again.',
+    hiddenMessage:
+      'A moderator found that your name or bio breaks the terms. Rewrite it, and a moderator will look again.',
+    rewritePendingMessage: 'Your new text is waiting for a moderator. You’re visible again once it’s approved.',
   },
   edit: {
     title: 'Edit profile',
@@ -95,6 +113,7 @@ export const profile = {
     interestRequirement: 'Pick {{minimum}} to {{maximum}}.',
     atLeastOne: 'Pick at least one.',
     save: 'Save',
+    rejected: 'Not saved. Please check “{{field}}”.',
     saved: 'Profile saved',
   },
   errors: {

@@ -1,5 +1,6 @@
 import { callFunction } from '@nearlight/server/test/context';
 import { readVoiceFixture, sendImage, sendVoice } from '@nearlight/server/test/media';
+import { getPresence } from '@nearlight/server/test/presence';
 import { createUsersWithChat, createUsersWithUnlockedChat, sendText } from '@nearlight/server/test/messages';
 import { createUser, getProfile, getUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -124,6 +125,19 @@ it('removes the shared file at sign-out', async () => {
 
   await screen.findByText('Continue with e-mail');
   expect(file.exists).toBe(false);
+});
+
+it('leaves Pulse at sign-out', async () => {
+  const user = await createUser();
+  const { navigate } = await renderApp({ user });
+  await waitFor(async () => expect((await getPresence(user.id))?.cell).toEqual(expect.any(String)));
+
+  navigate('Tabs', { screen: 'Profile' });
+  await pressButton('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  await screen.findByText('Continue with e-mail');
+  expect((await getPresence(user.id))?.cell ?? null).toBeNull();
 });
 
 it('keeps the chosen language after a restart', async () => {

@@ -1,25 +1,19 @@
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasskeyList } from '../../components/auth/PasskeyList';
 import {
-  Banner,
   Button,
   EmptyState,
-  ErrorState,
   FieldError,
+  ListNotice,
+  ListPlaceholder,
   Note,
-  OfflineBanner,
   ScrollScreen,
-  SkeletonList,
   StackHeader,
   Text,
 } from '../../components/shared';
-import { getErrorText } from '../../core/errorText';
 import { usePasskeyRegistration } from '../../hooks/auth/usePasskeyAction';
-import { useIsOffline } from '../../hooks/shared/useDevice';
-import { useRefreshOnFocus } from '../../hooks/shared/useRefreshOnFocus';
-import { arePasskeysSupported, loadPasskeys } from '../../services/auth/passkeys';
-import { usePasskeyStore } from '../../stores/auth/passkeyStore';
+import { usePagedList } from '../../hooks/shared/usePagedList';
+import { arePasskeysSupported, passkeyList } from '../../services/auth/passkeys';
 
 function AddPasskeyFooter() {
   const { t } = useTranslation();
@@ -36,51 +30,27 @@ function AddPasskeyFooter() {
 
 export function PasskeysScreen() {
   const { t } = useTranslation();
-  const passkeys = usePasskeyStore((state) => state.passkeys);
-  const savedAt = usePasskeyStore((state) => state.savedAt);
-  const isOffline = useIsOffline();
-  const [loadError, setLoadError] = useState<unknown>(null);
+  usePagedList(passkeyList, null, { maxAgeMs: 0 });
+  const passkeys = passkeyList.useStore(({ items }) => items);
+  const isLoaded = passkeyList.useStore(({ syncedAt }) => syncedAt !== null);
 
-  const refresh = useCallback(() => {
-    setLoadError(null);
-    loadPasskeys().catch(setLoadError);
-  }, []);
-  useRefreshOnFocus(refresh);
-
-  function renderContent() {
-    if (passkeys === null && loadError !== null) {
-      return <ErrorState message={getErrorText(loadError)} isOffline={isOffline} onRetry={refresh} />;
-    }
-    if (passkeys === null) return <SkeletonList count={2} />;
-    return (
-      <>
-        {isOffline && <OfflineBanner savedAt={savedAt} />}
-        {!isOffline && loadError !== null && (
-          <Banner
-            variant="error"
-            title={getErrorText(loadError)}
-            action={{ label: t('shared.retry'), onPress: refresh }}
-          />
-        )}
-        {passkeys.length === 0 ? (
+  return (
+    <ScrollScreen header={<StackHeader title={t('auth.passkeys.title')} />} footer={isLoaded && <AddPasskeyFooter />}>
+      <ListNotice list={passkeyList} />
+      {passkeys.length === 0 ? (
+        <ListPlaceholder list={passkeyList} className="">
           <EmptyState
             illustration="passkey"
             title={t('auth.passkeys.emptyTitle')}
             message={t('auth.passkeys.explanation')}
           />
-        ) : (
-          <>
-            <Text color="textMuted">{t('auth.passkeys.explanation')}</Text>
-            <PasskeyList passkeys={passkeys} />
-          </>
-        )}
-      </>
-    );
-  }
-
-  return (
-    <ScrollScreen header={<StackHeader title={t('auth.passkeys.title')} />} footer={passkeys && <AddPasskeyFooter />}>
-      {renderContent()}
+        </ListPlaceholder>
+      ) : (
+        <>
+          <Text color="textMuted">{t('auth.passkeys.explanation')}</Text>
+          <PasskeyList passkeys={passkeys} />
+        </>
+      )}
     </ScrollScreen>
   );
 }

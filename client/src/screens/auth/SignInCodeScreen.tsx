@@ -1,6 +1,5 @@
 import { MINUTE_MS, SECOND_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MS } from '@nearlight/common';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeInput } from '../../components/auth/CodeInput';
 import { Button, FieldError, Note, QuestionScreen, StackHeader } from '../../components/shared';
@@ -11,16 +10,16 @@ import { useAction } from '../../hooks/shared/useAction';
 import { useCountdown } from '../../hooks/shared/useCountdown';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestSignInCode, signInWithCode } from '../../services/auth/emailSignIn';
+import { savePendingSignIn } from '../../stores/auth/pendingSignInStore';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
-export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
+export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>) {
   const { t } = useTranslation();
   const { email } = route.params;
   const [code, setCode] = useState('');
-  const [requestId] = useState(randomUUID);
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_MS);
-  const signIn = useAction((enteredCode: string) => signInWithCode(email, enteredCode, requestId));
+  const signIn = useAction((enteredCode: string) => signInWithCode(email, enteredCode));
   const resend = useAction(async () => {
     signIn.clearError();
     await requestSignInCode(email);
@@ -31,6 +30,8 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const error = signIn.error ?? resend.error;
   const needsNewCode = hasErrorReason(signIn.error, 'codeExpired', 'codeAttemptsExceeded');
   const isWaitingToResend = remainingSeconds > 0 && !needsNewCode;
+
+  useEffect(() => navigation.addListener('beforeRemove', () => void savePendingSignIn(null)), [navigation]);
 
   function changeCode(nextCode: string) {
     if (nextCode === code) return;

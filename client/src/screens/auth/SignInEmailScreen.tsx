@@ -5,10 +5,11 @@ import { Button, Note, QuestionScreen, StackHeader, TextField } from '../../comp
 import { useAction } from '../../hooks/shared/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { requestSignInCode } from '../../services/auth/emailSignIn';
+import { usePendingSignInStore } from '../../stores/auth/pendingSignInStore';
 
 export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
   const { t } = useTranslation();
-  const [input, setInput] = useState('');
+  const [input, setInput] = useState(() => usePendingSignInStore.getState().pendingSignIn?.email ?? '');
   const [isInvalid, setIsInvalid] = useState(false);
   const request = useAction(async (email: string) => {
     await requestSignInCode(email);
@@ -43,7 +44,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
       }
     >
       <TextField
-        autoFocus
+        autoFocus={navigation.isFocused()}
         label={t('auth.email.label')}
         icon="mail-outline"
         placeholder={t('auth.email.placeholder')}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { LegalLink } from '../../components/account/LegalLink';
@@ -15,6 +16,7 @@ import {
 } from '../../components/shared';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import type { ScreenProps } from '../../navigation/routes';
+import { usePendingSignInStore } from '../../stores/auth/pendingSignInStore';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
@@ -22,6 +24,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const paddingBottom = useBottomInset();
   const handleLayout = useBottomBarLayout();
   const isNarrow = useWindowSize().isSmallPhone;
+
+  // Returns to the code screen if the app was ended there.
+  useEffect(() => {
+    const { pendingSignIn } = usePendingSignInStore.getState();
+    if (pendingSignIn === null || !navigation.isFocused()) return;
+    navigation.navigate('SignInEmail');
+    navigation.navigate('SignInCode', { email: pendingSignIn.email });
+  }, [navigation]);
 
   return (
     <View className="flex-1 bg-hero">

@@ -71,6 +71,35 @@ it('signs in on a retry after the server used the code and its response was lost
   expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
 });
 
+it('returns to the code screen after a restart, and accepts the mailed code', async () => {
+  const email = createEmailAddress();
+  const { restart } = await renderApp();
+  await requestCode(email);
+
+  await restart();
+  await typeText('6-digit code', await readSignInCode(email));
+
+  expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
+});
+
+it('keeps no address on the device after the sign-in', async () => {
+  const email = createEmailAddress();
+  const { readStorage } = await renderApp();
+
+  await signInWithEmail(email);
+
+  await screen.findByText('When were you born?');
+  expect(JSON.stringify(await readStorage())).not.toContain(email);
+});
+
+it('does not set caretHidden on the code field, which removes Paste on Android', async () => {
+  await renderApp();
+
+  await requestCode(createEmailAddress());
+
+  expect(screen.getByLabelText('6-digit code')).not.toHaveProp('caretHidden', true);
+});
+
 it('opens the terms before sign-in', async () => {
   await renderApp();
 

@@ -23,11 +23,15 @@ export function ProfileScreen() {
       <View className="gap-3 px-5">
         {isOffline && <OfflineBanner />}
         {profile.moderationState === 'hidden' && (
-          <Banner variant="error" title={t('profile.own.hiddenTitle')} message={t('profile.own.hiddenMessage')} />
+          <Banner
+            variant={profile.isRewritePending ? 'info' : 'error'}
+            title={t('profile.own.hiddenTitle')}
+            message={t(profile.isRewritePending ? 'profile.own.rewritePendingMessage' : 'profile.own.hiddenMessage')}
+          />
         )}
         <VerificationCard />
-        <StoreLink />
         <OwnProfileCard profile={profile} />
+        <StoreLink />
         <RowGroup>
           <ListRow
             icon="log-out-outline"

@@ -2,7 +2,12 @@ import type { ComponentType } from 'react';
 import { AgeGate } from '../../components/account/AgeGate';
 import { LocationStep } from '../../components/profile/setup/LocationStep';
 import { ReviewStep } from '../../components/profile/setup/ReviewStep';
-import { IntentionsStep, InterestsStep, LanguagesStep } from '../../components/profile/setup/selectionSteps';
+import {
+  DatingStep,
+  IntentionsStep,
+  InterestsStep,
+  LanguagesStep,
+} from '../../components/profile/setup/selectionSteps';
 import { SetupHeader } from '../../components/profile/setup/SetupHeader';
 import { BioStep, NameStep } from '../../components/profile/setup/textSteps';
 import { useUser } from '../../hooks/account/useSession';
@@ -13,6 +18,7 @@ const STEP_COMPONENTS: Record<SetupStep, ComponentType> = {
   bio: BioStep,
   interests: InterestsStep,
   intentions: IntentionsStep,
+  dating: DatingStep,
   languages: LanguagesStep,
   location: LocationStep,
   review: ReviewStep,

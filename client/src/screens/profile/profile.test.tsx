@@ -1,6 +1,7 @@
 import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
+import { callFunction } from '@nearlight/server/test/context';
 import { createOnboardingUser, createUser, getProfile, getUser } from '@nearlight/server/test/users';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, typeText } from '../../../test/steps';
@@ -12,6 +13,14 @@ function pickOptions(...names) {
   for (const name of names) fireEvent.press(screen.getByLabelText(name));
 }
 
+async function submitBirthDate(day, month, year) {
+  await typeText('Day', day);
+  await typeText('Month', month);
+  await typeText('Year', year);
+  await pressButton('Continue');
+  await pressButton('Yes, that’s right');
+}
+
 async function renderSetup(step = 'name', options = {}) {
   const user = await createOnboardingUser({ birthDate: '1996-05-17' });
   const app = await renderApp({ user, ...options });
@@ -19,8 +28,8 @@ async function renderSetup(step = 'name', options = {}) {
   return { ...app, user };
 }
 
-async function renderEditor() {
-  const user = await createUser();
+async function renderEditor(profile = {}) {
+  const user = await createUser({ profile });
   const app = await renderApp({ user });
   app.navigate('EditProfile');
   return { ...app, user };
@@ -41,15 +50,22 @@ describe('age gate', () => {
     }
   });
 
+  it("blocks an adult's date when the store reports a minor", async () => {
+    await renderApp({
+      user: await createOnboardingUser(),
+      prepare: ({ fakes }) => fakes.ageSignal.setState({ response: 'minor' }),
+    });
+
+    await submitBirthDate('17', '5', '1996');
+
+    expect(await screen.findByText(/Your app store.*under 18/)).toBeOnTheScreen();
+  });
+
   it("accepts an adult's date typed in Arabic-Indic digits", async () => {
     const user = await createOnboardingUser();
     await renderApp({ user });
 
-    await typeText('Day', '١٧');
-    await typeText('Month', '٥');
-    await typeText('Year', '١٩٩٦');
-    await pressButton('Continue');
-    await pressButton('Yes, that’s right');
+    await submitBirthDate('١٧', '٥', '١٩٩٦');
 
     await screen.findByText('What should people call you?');
     expect(await getUser(user.id)).toMatchObject({ birthDate: '1996-05-17' });
@@ -69,10 +85,12 @@ describe('setup', () => {
     await pressButton(/Continue/);
     pickOptions('Dating');
     await pressButton(/Continue/);
+    pickOptions('Man', 'Women', 'Non-binary people');
+    await pressButton('Continue');
     await typeText('Search languages', 'ESPANOL');
     pickOptions('Spanish');
     await pressButton(/Continue/);
-    await pressButton('Allow location');
+    await pressButton('Continue');
     fireEvent.press(await screen.findByLabelText('I accept the terms of use'));
     await pressButton('Join Nearlight');
 
@@ -82,6 +100,9 @@ describe('setup', () => {
       bio: 'Cold lakes.',
       interests: ['hiking', 'books', 'coffee'],
       intentions: ['dating'],
+      gender: 'man',
+      datingGenders: ['woman', 'nonBinary'],
+      wasAskedDatingQuestions: true,
       languages: ['es'],
     });
   });
@@ -102,7 +123,32 @@ describe('setup', () => {
     await typeText('Name', ' \u200B\u200B ');
     await pressButton('Continue');
 
-    expect(await screen.findByText('Write something first.')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Enter a name/)).toBeOnTheScreen();
+  });
+
+  it('appends a tapped starter to the bio', async () => {
+    await renderSetup('bio');
+    await typeText('About you', 'Cold lakes.');
+
+    await pressButton(/My ideal Sunday/);
+
+    expect(screen.getByLabelText('About you').props.value).toBe('Cold lakes.\nMy ideal Sunday: ');
+  });
+
+  it('omits a starter that was not continued', async () => {
+    await renderSetup('bio');
+    await pressButton(/My ideal Sunday/);
+
+    await pressButton('Skip');
+
+    await screen.findByText('Outdoors');
+    expect(useProfileSetupStore.getState().draft.bio).toBe('');
+  });
+
+  it('offers one button before the system prompt for location', async () => {
+    await renderSetup('location');
+
+    expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual(['Back', 'Continue']);
   });
 
   it('resumes at the same step with its answers after a restart', async () => {
@@ -129,7 +175,7 @@ describe('setup', () => {
       prepare: ({ fakes }) => fakes.locationSource.setState({ permission: 'requestable', promptResult: 'denied' }),
     });
 
-    await pressButton('Allow location');
+    await pressButton('Continue');
     await pressButton('Open Settings');
 
     expect(openSettings).toHaveBeenCalledTimes(1);
@@ -139,7 +185,7 @@ describe('setup', () => {
     const app = await renderSetup('location', {
       prepare: ({ fakes }) => fakes.locationSource.setState({ permission: 'requestable', promptResult: 'denied' }),
     });
-    await pressButton('Allow location');
+    await pressButton('Continue');
     await screen.findByRole('button', { name: 'Open Settings' });
 
     await app.moveToBackground();
@@ -170,6 +216,36 @@ describe('editing', () => {
 
     expect(await screen.findByText(MODERATION_MESSAGE)).toBeOnTheScreen();
     expect(await getProfile(user.id)).toMatchObject({ displayName: 'Sam' });
+  });
+
+  it('names the rejected field beside Save', async () => {
+    await renderEditor();
+
+    await typeText('About you', BLOCKED_WORD);
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^Not saved.*About you/)).toBeOnTheScreen();
+  });
+
+  it('keeps a field that another device changed meanwhile', async () => {
+    const { user } = await renderEditor();
+    await typeText('About you', 'New words.');
+    await callFunction('saveProfile', user, { displayName: 'Samira' });
+
+    await pressButton('Save');
+
+    await screen.findByText('Profile saved');
+    expect(await getProfile(user.id)).toMatchObject({ displayName: 'Samira', bio: 'New words.' });
+  });
+
+  it('saves a changed Dating answer', async () => {
+    const { user } = await renderEditor({ intentions: ['dating'], datingGenders: ['man'] });
+
+    fireEvent.press(await screen.findByLabelText('Everyone'));
+    await pressButton('Save');
+
+    await screen.findByText('Profile saved');
+    expect(await getProfile(user.id)).toMatchObject({ datingGenders: [] });
   });
 
   it('keeps the draft when the save fails', async () => {
@@ -204,5 +280,36 @@ describe('editing', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('a user who chose Dating before its questions existed', () => {
+  const PROMPT_TITLE = 'Two questions for Dating';
+
+  async function renderPrompt() {
+    const user = await createUser({ profile: { intentions: ['dating'], wasAskedDatingQuestions: false } });
+    const app = await renderApp({ user });
+    await screen.findByText(PROMPT_TITLE);
+    return { ...app, user };
+  }
+
+  it('can answer them', async () => {
+    const { user } = await renderPrompt();
+
+    pickOptions('Woman', 'Men');
+    await pressButton('Save');
+
+    await screen.findAllByText('Profile saved');
+    expect(await getProfile(user.id)).toMatchObject({ gender: 'woman', datingGenders: ['man'] });
+  });
+
+  it('is not asked again after skipping them', async () => {
+    const { user, restart } = await renderPrompt();
+
+    await pressButton('Skip');
+    await waitFor(async () => expect(await getProfile(user.id)).toMatchObject({ wasAskedDatingQuestions: true }));
+    await restart();
+
+    expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
   });
 });

@@ -180,8 +180,15 @@ describe('without a location', () => {
   it('asks for permission, and then searches', async () => {
     await createNeighbour('Mira');
     await openWithLocation({ permission: 'requestable' });
-    await pressButton('Allow location');
+    await pressButton('Continue');
     expect(await findCard('Mira')).toBeOnTheScreen();
+  });
+
+  it('lets a retry switch network location on', async () => {
+    await openWithLocation({ isEnabled: false, networkPosition: position });
+    await screen.findByText('Location is switched off');
+    await pressButton('Try again');
+    expect(await screen.findByText('Nobody nearby right now')).toBeOnTheScreen();
   });
 
   it('opens Settings when permission is denied', async () => {

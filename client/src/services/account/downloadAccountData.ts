@@ -14,6 +14,13 @@ export interface ExportProgress {
   totalCount: number;
 }
 
+/** ISO 8601 times sort as text. Records without createdAt keep their order. */
+function compareCreationTimes(recordA: Record<string, unknown>, recordB: Record<string, unknown>): number {
+  const [timeA, timeB] = [String(recordA.createdAt), String(recordB.createdAt)];
+  if (timeA === timeB) return 0;
+  return timeA < timeB ? -1 : 1;
+}
+
 async function fetchAllSections(): Promise<ExportSections> {
   const sections: ExportSections = {};
   let cursor: ExportCursor | null = null;
@@ -22,6 +29,7 @@ async function fetchAllSections(): Promise<ExportSections> {
     for (const [name, records] of Object.entries(page.sections)) (sections[name] ??= []).push(...records);
     cursor = page.nextCursor;
   } while (cursor !== null);
+  for (const records of Object.values(sections)) records.sort(compareCreationTimes);
   return sections;
 }
 

@@ -8,6 +8,7 @@ import { readSavedState, USER_ID_KEY, writeSavedState } from '../../core/savedSt
 import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
 import { restoreLanguage } from '../../stores/account/languageStore';
 import { useSessionStore } from '../../stores/account/sessionStore';
+import { restorePendingSignIn } from '../../stores/auth/pendingSignInStore';
 import { deleteAllMediaFiles } from '../media/mediaFiles';
 import { getServices } from '../services';
 import { startActiveSessionListeners, startUserListener } from './sessionListeners';
@@ -75,6 +76,8 @@ export function startSession(startAreaListeners: StartListeners): Unsubscribe {
       restoreLanguage(),
       restoreClock(),
     ]);
+    // After restoreClock, on which its expiry depends.
+    await restorePendingSignIn();
     if (userId !== null) closeAccount = await openAccount(userId, startAreaListeners);
   });
 

@@ -5,7 +5,7 @@ import type {
   PasskeySignInOptions,
 } from '@nearlight/common';
 
-export type PasskeyFailure = 'cancelled' | 'noCredential' | 'alreadyRegistered' | 'deviceError';
+export type PasskeyFailure = 'cancelled' | 'noCredential' | 'alreadyRegistered' | 'noBiometrics' | 'deviceError';
 
 export class PasskeyError extends Error {
   override readonly name = 'PasskeyError';

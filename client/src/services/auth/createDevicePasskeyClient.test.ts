@@ -2,7 +2,8 @@ import { createDevicePasskeyClient } from './createDevicePasskeyClient';
 
 it.each([
   ['iOS', { code: 'ERR_USER_CANCELLED', message: 'The operation couldn’t be completed.' }, 'cancelled'],
-  ['iOS', { code: 'ERR_BIOMETRIC', message: 'Biometrics must be enabled' }, 'deviceError'],
+  ['iOS', { code: 'ERR_BIOMETRIC', message: 'Biometrics must be enabled' }, 'noBiometrics'],
+  ['Android', { code: 'Passkey Create', message: 'Interrupted' }, 'deviceError'],
   ['Android', { code: 'Passkey Get', message: 'UserCancelled' }, 'cancelled'],
   ['Android', { code: 'Passkey Get', message: 'NoCredentials' }, 'noCredential'],
   ['Android', { code: 'Passkey Create', message: 'DomError: InvalidStateError - excluded' }, 'alreadyRegistered'],

@@ -7,6 +7,8 @@ const FAILURE_PATTERNS: [PasskeyFailure, RegExp][] = [
   ['cancelled', /ERR_USER_CANCELLED|UserCancelled|NotAllowedError/],
   ['noCredential', /NoCredentials/],
   ['alreadyRegistered', /InvalidStateError/],
+  // On iOS the library rejects before the prompt unless Face ID or Touch ID is enrolled and allowed for the app.
+  ['noBiometrics', /ERR_BIOMETRIC/],
 ];
 
 function convertError(error: unknown): PasskeyError {

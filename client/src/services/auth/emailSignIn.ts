@@ -1,15 +1,28 @@
+import { SIGN_IN_CODE_LIFETIME_MS } from '@nearlight/common';
+import { randomUUID } from 'expo-crypto';
 import { signInWithCustomToken } from 'firebase/auth';
 import { callApi } from '../../core/callApi';
+import { getNow } from '../../core/clock';
 import { getTimeZone } from '../../core/timeZone';
 import { getLocale } from '../../locales/i18n';
+import { savePendingSignIn, usePendingSignInStore } from '../../stores/auth/pendingSignInStore';
 import { getServices } from '../services';
 
-export async function requestSignInCode(email: string): Promise<void> {
-  await callApi('requestSignInCode', { email, locale: getLocale() });
+function getRequesterId(): string {
+  return usePendingSignInStore.getState().pendingSignIn?.requesterId ?? randomUUID();
 }
 
-/** A code is single use, except for a repeat of the same requestId, which lets a failed sign-in be retried. */
-export async function signInWithCode(email: string, code: string, requestId: string): Promise<void> {
-  const { customToken } = await callApi('verifySignInCode', { email, code, timeZone: getTimeZone() }, { requestId });
+export async function requestSignInCode(email: string): Promise<void> {
+  const requesterId = getRequesterId();
+  await callApi('requestSignInCode', { email, locale: getLocale(), requesterId });
+  await savePendingSignIn({ email, requesterId, expiresAt: getNow() + SIGN_IN_CODE_LIFETIME_MS });
+}
+
+export async function signInWithCode(email: string, code: string): Promise<void> {
+  const requesterId = getRequesterId();
+  const request = { email, code, timeZone: getTimeZone(), requesterId };
+  // A used code is accepted again only with the same requestId, which lets a failed sign-in be retried.
+  const { customToken } = await callApi('verifySignInCode', request, { requestId: requesterId });
   await signInWithCustomToken(getServices().auth, customToken);
+  await savePendingSignIn(null);
 }

@@ -1,7 +1,21 @@
+import { MAX_PASSKEY_COUNT, passkeySchema } from '@nearlight/common';
 import { signInWithCustomToken } from 'firebase/auth';
 import { callApi } from '../../core/callApi';
-import { updatePasskeys } from '../../stores/auth/passkeyStore';
+import { createPagedList } from '../../core/pagedList';
+import { closePasskeyOffer } from '../../stores/auth/passkeyOfferStore';
 import { getServices } from '../services';
+
+export const passkeyList = createPagedList({
+  name: 'passkeyList',
+  itemSchema: passkeySchema,
+  savedCount: MAX_PASSKEY_COUNT,
+  getKey: ({ id }) => id,
+  async fetchPage(_query: null, _cursor: null) {
+    const { passkeys } = await callApi('listPasskeys', {});
+    if (passkeys.length > 0) closePasskeyOffer();
+    return { items: passkeys, nextCursor: null };
+  },
+});
 
 export function arePasskeysSupported(): boolean {
   return getServices().passkeyClient.isSupported();
@@ -19,15 +33,11 @@ export async function registerPasskey(): Promise<void> {
   const options = await callApi('startPasskeyRegistration', {});
   const attestation = await getServices().passkeyClient.createCredential(options);
   const { passkey } = await callApi('finishPasskeyRegistration', { challenge: options.challenge, attestation });
-  updatePasskeys((passkeys) => [...passkeys.filter(({ id }) => id !== passkey.id), passkey]);
-}
-
-export async function loadPasskeys(): Promise<void> {
-  const { passkeys } = await callApi('listPasskeys', {});
-  updatePasskeys(() => passkeys);
+  passkeyList.updateItems((passkeys) => [...passkeys, passkey]);
+  closePasskeyOffer();
 }
 
 export async function deletePasskey(passkeyId: string): Promise<void> {
   await callApi('deletePasskey', { passkeyId });
-  updatePasskeys((passkeys) => passkeys.filter(({ id }) => id !== passkeyId));
+  passkeyList.removeItems(({ id }) => id === passkeyId);
 }

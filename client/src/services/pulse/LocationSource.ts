@@ -7,6 +7,8 @@ export interface LocationSource {
   requestPermission(): Promise<Permission>;
   /** Whether location services are switched on for the device. */
   isEnabled(): Promise<boolean>;
+  /** Shows Android's dialog that switches network location on, if it is off. Also resolves when the user declines. */
+  requestNetworkLocation(): Promise<void>;
   /** Can stay pending indefinitely; the caller sets the timeout. */
   getPosition(): Promise<Position>;
   /** Calls the listener after each 500 m of movement. Resolves to a function that ends the watch. */

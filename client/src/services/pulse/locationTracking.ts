@@ -51,11 +51,17 @@ export async function updateLocation(): Promise<void> {
   }
 }
 
-/** Shows the system prompt, and returns the answer without waiting for a fix. */
+/** Shows the system prompt, and returns the permission without waiting for a fix. */
 export async function requestLocationAccess(): Promise<Permission> {
   const permission = await getServices().locationSource.requestPermission();
   void updateLocation();
   return permission;
+}
+
+/** For a retry by the user, which may show a system dialog. */
+export async function retryLocation(): Promise<void> {
+  await getServices().locationSource.requestNetworkLocation();
+  await updateLocation();
 }
 
 /** Keeps the location store current while the app is in the foreground. */

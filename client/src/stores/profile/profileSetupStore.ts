@@ -1,8 +1,8 @@
-import { profileSchema } from '@nearlight/common';
+import { hasDatingIntention, profileSchema } from '@nearlight/common';
 import * as z from 'zod';
 import { createAccountStore } from '../../core/accountStore';
 
-export const SETUP_STEPS = ['name', 'bio', 'interests', 'intentions', 'languages', 'location', 'review'] as const;
+const SETUP_STEPS = ['name', 'bio', 'interests', 'intentions', 'dating', 'languages', 'location', 'review'] as const;
 
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
@@ -12,6 +12,8 @@ export const profileDraftSchema = profileSchema.pick({
   interests: true,
   intentions: true,
   languages: true,
+  gender: true,
+  datingGenders: true,
 });
 
 export type ProfileDraft = z.infer<typeof profileDraftSchema>;
@@ -21,7 +23,10 @@ const profileSetupSchema = z.object({ step: z.enum(SETUP_STEPS), draft: profileD
 /** Saved on the device, so that setup resumes where it stopped. */
 export const useProfileSetupStore = createAccountStore<z.infer<typeof profileSetupSchema>>({
   name: 'profileSetup',
-  initialState: { step: 'name', draft: { displayName: '', bio: '', interests: [], intentions: [], languages: [] } },
+  initialState: {
+    step: 'name',
+    draft: { displayName: '', bio: '', interests: [], intentions: [], languages: [], gender: null, datingGenders: [] },
+  },
   schema: profileSetupSchema,
 });
 
@@ -29,6 +34,13 @@ export function updateSetupDraft(change: Partial<ProfileDraft>): void {
   useProfileSetupStore.setState(({ draft }) => ({ draft: { ...draft, ...change } }));
 }
 
+export function getSetupSteps(draft: ProfileDraft): SetupStep[] {
+  return SETUP_STEPS.filter((step) => step !== 'dating' || hasDatingIntention(draft));
+}
+
 export function moveSetupStep(offset: 1 | -1): void {
-  useProfileSetupStore.setState(({ step }) => ({ step: SETUP_STEPS[SETUP_STEPS.indexOf(step) + offset] ?? step }));
+  useProfileSetupStore.setState(({ step, draft }) => {
+    const steps = getSetupSteps(draft);
+    return { step: steps[steps.indexOf(step) + offset] ?? step };
+  });
 }

@@ -46,27 +46,24 @@ export function LocationStep() {
       footer={
         <>
           {request.error ? <FieldError message={getErrorText(request.error)} /> : null}
-          {isDenied ? (
-            <Button
-              label={t('pulse.location.openSettings')}
-              icon="settings-outline"
-              onPress={() => void Linking.openSettings()}
-            />
+          {/* App Review guideline 5.1.1(iv): the only way past this screen is the system prompt. */}
+          {isDenied || request.error ? (
+            <>
+              <Button
+                label={t('pulse.location.openSettings')}
+                icon="settings-outline"
+                onPress={() => void Linking.openSettings()}
+              />
+              <Button
+                label={t('profile.setup.location.skip')}
+                variant="ghost"
+                size="small"
+                onPress={() => moveSetupStep(1)}
+              />
+            </>
           ) : (
-            <Button
-              label={t('pulse.location.allow')}
-              icon="navigate"
-              isLoading={request.isPending}
-              onPress={request.run}
-            />
+            <Button label={t('shared.continue')} isLoading={request.isPending} onPress={request.run} />
           )}
-          <Button
-            label={t(isDenied ? 'shared.continue' : 'profile.setup.location.skip')}
-            variant="ghost"
-            size="small"
-            isDisabled={request.isPending}
-            onPress={() => moveSetupStep(1)}
-          />
         </>
       }
     >

@@ -1,15 +1,15 @@
+import { hasDatingIntention } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { callApi } from '../../../core/callApi';
 import { playHaptic } from '../../../core/haptics';
 import { useAge } from '../../../hooks/account/useAge';
 import { useUser } from '../../../hooks/account/useSession';
 import { useAction } from '../../../hooks/shared/useAction';
+import { saveProfile } from '../../../services/profile/profileRequests';
 import { useProfileSetupStore } from '../../../stores/profile/profileSetupStore';
 import { LegalLink } from '../../account/LegalLink';
-import { Avatar, Button, Card, ChoiceRow, FieldError, Note, Text } from '../../shared';
-import { InterestTags } from '../traitTags';
+import { Button, Card, ChoiceRow, FieldError, Note, ProfilePreview, Text } from '../../shared';
 import { SetupStepScreen } from './SetupStepScreen';
 
 const HOUSE_RULES = [
@@ -26,7 +26,8 @@ export function ReviewStep() {
   const draft = useProfileSetupStore((state) => state.draft);
   const [acceptsTerms, setAcceptsTerms] = useState(false);
   const save = useAction(async () => {
-    await callApi('saveProfile', { ...draft, acceptsTerms });
+    const { gender, datingGenders, ...fields } = draft;
+    await saveProfile({ ...fields, ...(hasDatingIntention(draft) && { gender, datingGenders }), acceptsTerms });
     playHaptic('success');
   });
   const displayName = draft.displayName.trim();
@@ -54,16 +55,13 @@ export function ReviewStep() {
         </>
       }
     >
-      <Card className="gap-3">
-        <View className="flex-row items-center gap-3">
-          <Avatar user={{ userId, displayName }} size={56} />
-          <Text variant="heading" className="flex-1">
-            {t('pulse.nameAndAge', { name: displayName, age })}
+      <ProfilePreview user={{ userId, displayName, age, interests: draft.interests }}>
+        {draft.bio.trim() !== '' && (
+          <Text variant="excerpt" numberOfLines={3} className="my-1 text-center">
+            {draft.bio.trim()}
           </Text>
-        </View>
-        {draft.bio.trim() !== '' && <Text numberOfLines={3}>{draft.bio.trim()}</Text>}
-        <InterestTags interests={draft.interests} />
-      </Card>
+        )}
+      </ProfilePreview>
       <View className="gap-2.5 px-1">
         {HOUSE_RULES.map(({ id, icon }) => (
           <Note key={id} icon={icon} text={t(`profile.setup.review.rules.${id}`)} />

@@ -2,20 +2,25 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
-import { moveSetupStep, SETUP_STEPS, type SetupStep } from '../../../stores/profile/profileSetupStore';
+import {
+  getSetupSteps,
+  moveSetupStep,
+  useProfileSetupStore,
+  type SetupStep,
+} from '../../../stores/profile/profileSetupStore';
 import { SignOutSheet } from '../../account/SignOutSheet';
 import { BackButton, Button, IconButton } from '../../shared';
 
-function StepProgress({ stepIndex }: { stepIndex: number }) {
+function StepProgress({ steps, stepIndex }: { steps: SetupStep[]; stepIndex: number }) {
   const { t } = useTranslation();
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('profile.setup.progress', { step: stepIndex + 1, stepCount: SETUP_STEPS.length })}
+      aria-label={t('profile.setup.progress', { step: stepIndex + 1, stepCount: steps.length })}
       className="flex-1 flex-row gap-1.5"
     >
-      {SETUP_STEPS.map((step, index) => (
+      {steps.map((step, index) => (
         <View key={step} className={`h-[5px] flex-1 rounded-full ${index <= stepIndex ? 'bg-primary' : 'bg-border'}`} />
       ))}
     </View>
@@ -27,7 +32,8 @@ export function SetupHeader({ step }: { step?: SetupStep }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isLeaving, setIsLeaving] = useState(false);
-  const stepIndex = step === undefined ? null : SETUP_STEPS.indexOf(step);
+  const steps = getSetupSteps(useProfileSetupStore((state) => state.draft));
+  const stepIndex = step === undefined ? null : steps.indexOf(step);
   const hasPreviousStep = stepIndex !== null && stepIndex > 0;
 
   useFocusEffect(
@@ -48,7 +54,7 @@ export function SetupHeader({ step }: { step?: SetupStep }) {
       ) : (
         <IconButton icon="close" label={t('profile.setup.leave')} onPress={() => setIsLeaving(true)} />
       )}
-      {stepIndex !== null && <StepProgress stepIndex={stepIndex} />}
+      {stepIndex !== null && <StepProgress steps={steps} stepIndex={stepIndex} />}
       <SignOutSheet isVisible={isLeaving} onClose={() => setIsLeaving(false)} message={t('profile.setup.leaveMessage')}>
         <Button
           label={t('account.deletion.title')}

@@ -1,7 +1,8 @@
 import { INTEREST_COUNT_LIMITS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profile/profileSetupStore';
-import { Button } from '../../shared';
+import { Button, Card } from '../../shared';
+import { DatingQuestions } from '../DatingQuestions';
 import { IntentionPicker } from '../IntentionPicker';
 import { InterestPicker } from '../InterestPicker';
 import { LanguagePicker } from '../LanguagePicker';
@@ -39,6 +40,28 @@ export function IntentionsStep() {
   return (
     <SetupStepScreen step="intentions" footer={<ContinueButton count={intentions.length} />}>
       <IntentionPicker intentions={intentions} onChange={(ids) => updateSetupDraft({ intentions: ids })} />
+    </SetupStepScreen>
+  );
+}
+
+export function DatingStep() {
+  const { t } = useTranslation();
+  const draft = useProfileSetupStore((state) => state.draft);
+  const isUnanswered = draft.gender === null && draft.datingGenders.length === 0;
+  return (
+    <SetupStepScreen
+      step="dating"
+      footer={
+        <Button
+          label={t(isUnanswered ? 'profile.setup.skip' : 'shared.continue')}
+          variant={isUnanswered ? 'secondary' : 'primary'}
+          onPress={() => moveSetupStep(1)}
+        />
+      }
+    >
+      <Card>
+        <DatingQuestions answers={draft} onChange={updateSetupDraft} />
+      </Card>
     </SetupStepScreen>
   );
 }

@@ -1,52 +1,43 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assertValidText } from '../../../core/assertValidText';
-import { callApi } from '../../../core/callApi';
+import { View, type TextInput } from 'react-native';
 import { useUser } from '../../../hooks/account/useSession';
-import { useAction } from '../../../hooks/shared/useAction';
-import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profile/profileSetupStore';
-import { Button, Card, Note, ProfilePreview, Text } from '../../shared';
+import { useSetupTextStep } from '../../../hooks/profile/useSetupTextStep';
+import { useProfileSetupStore } from '../../../stores/profile/profileSetupStore';
+import { Button, Chip, ProfilePreview, SectionTitle, Text } from '../../shared';
 import { BioField, NameField } from '../profileTextFields';
 import { SetupStepScreen } from './SetupStepScreen';
 
-const DRAFT_FIELDS = { name: 'displayName', bio: 'bio' } as const;
-const BIO_IDEAS = ['sunday', 'topic', 'place'] as const;
-
-/** Has the server moderate the step's text before setup continues. */
-function useTextStep(step: keyof typeof DRAFT_FIELDS) {
-  const field = DRAFT_FIELDS[step];
-  const value = useProfileSetupStore(({ draft }) => draft[field]);
-  const check = useAction(async () => {
-    assertValidText(value, step);
-    if (value.trim() !== '') await callApi('checkProfileText', { [field]: value });
-    // The user can go back or keep typing while the request is pending.
-    const currentState = useProfileSetupStore.getState();
-    if (currentState.step === step && currentState.draft[field] === value) moveSetupStep(1);
-  });
-
-  function onChangeText(text: string) {
-    updateSetupDraft({ [field]: text });
-    check.clearError();
-  }
-
-  return {
-    fieldProps: { value, onChangeText, error: check.errorText },
-    buttonProps: { isLoading: check.isPending, onPress: check.run },
-  };
-}
+const BIO_STARTER_IDS = ['sunday', 'topic', 'place'] as const;
 
 export function NameStep() {
   const { t } = useTranslation();
   const { id: userId } = useUser();
-  const { fieldProps, buttonProps } = useTextStep('name');
-  const displayName = fieldProps.value.trim();
+  const interests = useProfileSetupStore(({ draft }) => draft.interests);
+  const { text, changeText, errorText, isChecking, submitText } = useSetupTextStep('displayName');
+  const displayName = text.trim() || t('profile.setup.name.placeholderName');
 
   return (
     <SetupStepScreen
       step="name"
-      footer={<Button label={t('shared.continue')} isDisabled={fieldProps.value === ''} {...buttonProps} />}
+      footer={
+        <Button
+          label={t('shared.continue')}
+          isDisabled={text === ''}
+          isLoading={isChecking}
+          onPress={() => submitText(text)}
+        />
+      }
     >
-      <NameField autoFocus enterKeyHint="next" onSubmitEditing={() => buttonProps.onPress()} {...fieldProps} />
-      <ProfilePreview user={{ userId, displayName: displayName || t('profile.setup.name.placeholderName') }}>
+      <NameField
+        autoFocus
+        enterKeyHint="next"
+        value={text}
+        error={errorText}
+        onChangeText={changeText}
+        onSubmitEditing={() => submitText(text)}
+      />
+      <ProfilePreview user={{ userId, displayName, interests }}>
         <Text variant="caption" color="textMuted" className="mb-1 text-center">
           {t('profile.setup.name.avatarBody')}
         </Text>
@@ -57,27 +48,49 @@ export function NameStep() {
 
 export function BioStep() {
   const { t } = useTranslation();
-  const { fieldProps, buttonProps } = useTextStep('bio');
-  const isEmpty = fieldProps.value.trim() === '';
+  const inputRef = useRef<TextInput>(null);
+  const { text, changeText, errorText, isChecking, submitText } = useSetupTextStep('bio');
+  const starters = BIO_STARTER_IDS.map((id) => t(`profile.setup.bio.starters.${id}`));
+  const unusedStarters = starters.filter((starter) => !text.includes(starter));
+  // A starter that the user did not continue is not part of the bio.
+  const bio = text
+    .split('\n')
+    .filter((line) => !starters.includes(line.trim()))
+    .join('\n')
+    .trim();
+
+  function appendStarter(starter: string) {
+    changeText(`${bio}\n${starter} `.trimStart());
+    inputRef.current?.focus();
+  }
 
   return (
     <SetupStepScreen
       step="bio"
       footer={
         <Button
-          label={t(isEmpty ? 'profile.setup.bio.skip' : 'shared.continue')}
-          variant={isEmpty ? 'secondary' : 'primary'}
-          {...buttonProps}
+          label={t(bio === '' ? 'profile.setup.skip' : 'shared.continue')}
+          variant={bio === '' ? 'secondary' : 'primary'}
+          isLoading={isChecking}
+          onPress={() => submitText(bio)}
         />
       }
     >
-      <BioField {...fieldProps} />
-      <Card variant="muted" className="gap-2.5">
-        <Text variant="label">{t('profile.setup.bio.ideasTitle')}</Text>
-        {BIO_IDEAS.map((idea) => (
-          <Note key={idea} icon="sparkles" text={t(`profile.setup.bio.ideas.${idea}`)} />
-        ))}
-      </Card>
+      <BioField ref={inputRef} value={text} error={errorText} onChangeText={changeText} />
+      {unusedStarters.length > 0 && (
+        <View className="items-start gap-2">
+          <SectionTitle title={t('profile.setup.bio.startersTitle')} />
+          {unusedStarters.map((starter) => (
+            <Chip
+              key={starter}
+              role="button"
+              icon="add"
+              label={`${starter} …`}
+              onPress={() => appendStarter(starter)}
+            />
+          ))}
+        </View>
+      )}
     </SetupStepScreen>
   );
 }

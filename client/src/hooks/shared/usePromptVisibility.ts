@@ -1,0 +1,24 @@
+import { useState, useSyncExternalStore } from 'react';
+import { selectIsSheetOpen, useSheetStore } from '../../core/sheetStore';
+import { navigationRef } from '../../navigation/navigationRef';
+
+function subscribeToNavigation(listener: () => void) {
+  return navigationRef.addListener('state', listener);
+}
+
+function isPulseFocused(): boolean {
+  return navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Pulse';
+}
+
+/**
+ * Whether to show a sheet that the user did not open. While isDue is true, it waits for Pulse, so that it interrupts no
+ * chat, and for other sheets to close, because iOS never presents a modal that is mounted beside one.
+ */
+export function usePromptVisibility(isDue: boolean): boolean {
+  const isOnPulse = useSyncExternalStore(subscribeToNavigation, isPulseFocused);
+  const isSheetOpen = useSheetStore(selectIsSheetOpen);
+  const [isVisible, setIsVisible] = useState(false);
+  const shouldBeVisible = isDue && (isVisible || (isOnPulse && !isSheetOpen));
+  if (shouldBeVisible !== isVisible) setIsVisible(shouldBeVisible);
+  return shouldBeVisible;
+}
