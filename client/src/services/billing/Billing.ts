@@ -25,8 +25,8 @@ export interface Billing {
   getUnpaidProductIds(): Promise<ProductId[] | null>;
   /** Returns the current subscriptions and unfinished purchases of the device's store account. */
   restore(): Promise<StoreTransaction[]>;
-  /** Reports each unfinished transaction: at once, when the app resumes, and when the store adds one. */
+  /** Emits each unfinished transaction: at once, when the app resumes, and when the store adds one. */
   onEntitlementChange(listener: (transaction: StoreTransaction) => void): Unsubscribe;
-  /** Tells the store that the purchase was delivered. Until then the store keeps reporting it. */
+  /** Tells the store that the purchase was delivered. Until then the store keeps emitting it. */
   finishTransaction(transaction: StoreTransaction): Promise<void>;
 }

@@ -104,7 +104,7 @@ it('finds a sandbox transaction while production returns status=401', async () =
   expect(await getPurchase()).toMatchObject({ productId: 'sparks_5' });
 });
 
-it('reports a refund as revoked', async () => {
+it('maps a refund to state=revoked', async () => {
   await addTransaction({ ...packTransaction, revocationDate: 500 });
 
   expect(await getPurchase()).toMatchObject({ state: 'revoked' });
