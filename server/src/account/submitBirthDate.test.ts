@@ -52,7 +52,7 @@ it('rejects a second birth date', async () => {
   await expect(submitBirthDate(user, '1990-01-10')).rejects.toMatchObject({ reason: 'birthDateAlreadySet' });
 });
 
-it('gives a retried request the same answer', async () => {
+it('gives a retried request the same response', async () => {
   const user = await createOnboardingUser();
   await submitBirthDate(user, '2010-01-10');
 

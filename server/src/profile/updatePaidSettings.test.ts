@@ -27,13 +27,13 @@ describe('updatePaidSettings', () => {
     ...PRO_SETTINGS.map((changes) => [changes, { tier: 'plus' }] as const),
     [COLOUR_SETTING, { tier: 'free' }] as const,
     [{ invisible: true }, { tier: 'pro', tierExpiresAt: 1 }] as const,
-  ])('refuses %j from %j', async (changes, options) => {
+  ])('rejects %j from %j', async (changes, options) => {
     const user = await createUser(options);
     await expect(callFunction('updatePaidSettings', user, changes)).rejects.toMatchObject({ reason: 'tierRequired' });
     expect(await getProfile(user.id)).toMatchObject(DEFAULT_PAID_SETTINGS);
   });
 
-  it('lets a lapsed user switch a setting off', async () => {
+  it('lets a user whose plan has expired switch a setting off', async () => {
     const user = await createUser({ tier: 'pro', tierExpiresAt: 1, profile: { invisible: true } });
     await callFunction('updatePaidSettings', user, { invisible: false });
     expect(await getProfile(user.id)).toMatchObject({ invisible: false });

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { playHaptic } from '../../core/haptics';
 import { useProfile } from '../../hooks/account/useSession';
 import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
-import { Button, GradientFill, Icon, ListRow, ProfilePreview, Sheet, Text } from '../shared';
+import { Button, GradientFill, Icon, ListRow, ProfilePreview, Sheet, SheetPresence, Text } from '../shared';
 import { TierTag } from './PaidSwitchRow';
 
 /** Null is the colour that derives from the user id. */
@@ -53,11 +53,12 @@ interface ColourSheetProps {
 /** A Free user can try every colour on before the Store opens. */
 function ColourSheet({ initialColour, isLocked, onConfirm, onClose }: ColourSheetProps) {
   const { t } = useTranslation();
-  const { userId, displayName } = useProfile();
+  const { userId, displayName, interests } = useProfile();
   const [colour, setColour] = useState(initialColour);
   const footer = (
     <Button
       variant={isLocked ? 'premium' : 'primary'}
+      isLocked={isLocked}
       label={t(isLocked ? 'pulse.settings.colour.unlock' : 'pulse.settings.colour.save')}
       onPress={() => onConfirm(colour)}
     />
@@ -70,7 +71,7 @@ function ColourSheet({ initialColour, isLocked, onConfirm, onClose }: ColourShee
 
   return (
     <Sheet isVisible onClose={onClose} title={t('pulse.settings.colour.title')} footer={footer}>
-      <ProfilePreview user={{ userId, displayName, colour }} />
+      <ProfilePreview user={{ userId, displayName, interests, colour }} />
       <View role="radiogroup" aria-label={t('pulse.settings.colour.title')} className="flex-row flex-wrap">
         {COLOUR_OPTIONS.map((option) => (
           <Swatch key={option} colour={option} isSelected={option === colour} onPress={() => selectColour(option)} />
@@ -100,14 +101,16 @@ export function ProfileColourRow() {
         isLoading={pendingChange !== null}
         onPress={() => setIsPicking(true)}
       />
-      {isPicking && (
-        <ColourSheet
-          initialColour={value}
-          isLocked={isLocked}
-          onConfirm={confirmColour}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
+      <SheetPresence>
+        {isPicking && (
+          <ColourSheet
+            initialColour={value}
+            isLocked={isLocked}
+            onConfirm={confirmColour}
+            onClose={() => setIsPicking(false)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

@@ -29,7 +29,7 @@ function subscribeToReachability(userId: string): Unsubscribe {
     doc(getServices().firestore, 'users', userId),
     { includeMetadataChanges: true },
     ({ metadata }) => setReachable(!metadata.fromCache),
-    // An error is an answer from the server.
+    // An error is a response from the server.
     () => setReachable(true),
   );
   return combineSubscriptions([

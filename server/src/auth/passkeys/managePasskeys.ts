@@ -7,7 +7,7 @@ export async function listPasskeys({ database, userId }: RequestContext): Promis
   return { passkeys: docs.map((snapshot) => snapshot.data()).sort((a, b) => a.createdAt - b.createdAt) };
 }
 
-/** Another user's passkey gets the same answer as one that is already deleted. */
+/** Another user's passkey gets the same response as one that is already deleted. */
 export async function deletePasskey(
   { database, userId }: RequestContext,
   { passkeyId }: ParsedRequest<'deletePasskey'>,

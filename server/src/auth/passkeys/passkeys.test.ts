@@ -29,7 +29,7 @@ async function listPasskeys(owner = user) {
   return (await callFunction('listPasskeys', owner, {})).passkeys;
 }
 
-function expectRefusal(response, reason) {
+function expectRejection(response, reason) {
   return expect(response).rejects.toMatchObject({ reason });
 }
 
@@ -58,28 +58,28 @@ describe('registration', () => {
   });
 
   it.each([...INVALID_RESPONSES, ['an attestation format with certificates', { format: 'android-key' }]])(
-    'refuses a response with %s',
+    'rejects a response with %s',
     async (_description, overrides) => {
       const request = await createRegistrationRequest(user, overrides);
-      await expectRefusal(callFunction('finishPasskeyRegistration', user, request), 'passkeyInvalid');
+      await expectRejection(callFunction('finishPasskeyRegistration', user, request), 'passkeyInvalid');
     },
   );
 
-  it('refuses a malformed attestation', async () => {
+  it('rejects a malformed attestation', async () => {
     const request = await createRegistrationRequest();
     request.attestation.attestationObject = 'AAAA';
-    await expectRefusal(callFunction('finishPasskeyRegistration', user, request), 'passkeyInvalid');
+    await expectRejection(callFunction('finishPasskeyRegistration', user, request), 'passkeyInvalid');
   });
 
-  it('refuses a challenge that was issued to another user', async () => {
+  it('rejects a challenge that was issued to another user', async () => {
     const request = await createRegistrationRequest(await createUser());
-    await expectRefusal(callFunction('finishPasskeyRegistration', user, request), 'passkeyChallengeExpired');
+    await expectRejection(callFunction('finishPasskeyRegistration', user, request), 'passkeyChallengeExpired');
   });
 
-  it("refuses the credential id of another user's passkey", async () => {
+  it("rejects the credential id of another user's passkey", async () => {
     const { credentialId } = await registerPasskey(await createUser());
     const request = await createRegistrationRequest(user, { credentialId });
-    await expectRefusal(callFunction('finishPasskeyRegistration', user, request), 'passkeyInvalid');
+    await expectRejection(callFunction('finishPasskeyRegistration', user, request), 'passkeyInvalid');
   });
 
   it('excludes the credentials that the user already has', async () => {
@@ -90,7 +90,7 @@ describe('registration', () => {
   it('enforces the limit for a registration that started below it', async () => {
     const request = await createRegistrationRequest();
     for (let index = 0; index < MAX_PASSKEY_COUNT; index += 1) await registerPasskey(user);
-    await expectRefusal(callFunction('finishPasskeyRegistration', user, request), 'passkeyLimitReached');
+    await expectRejection(callFunction('finishPasskeyRegistration', user, request), 'passkeyLimitReached');
   });
 });
 
@@ -112,11 +112,11 @@ describe('sign-in', () => {
     expect(await listPasskeys()).toMatchObject([{ lastUsedAt: now }]);
   });
 
-  it('refuses a replay, even with the same requestId', async () => {
+  it('rejects a replay, even with the same requestId', async () => {
     const request = await createSignInRequest(credential);
     const requestId = randomUUID();
     await callFunction('finishPasskeySignIn', null, request, { requestId });
-    await expectRefusal(callFunction('finishPasskeySignIn', null, request, { requestId }), 'passkeyChallengeExpired');
+    await expectRejection(callFunction('finishPasskeySignIn', null, request, { requestId }), 'passkeyChallengeExpired');
   });
 
   it('accepts one of two parallel uses of a challenge', async () => {
@@ -125,40 +125,40 @@ describe('sign-in', () => {
     expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   });
 
-  it('refuses an expired challenge', async () => {
+  it('rejects an expired challenge', async () => {
     const request = await createSignInRequest(credential);
     const now = Date.now() + PASSKEY_CHALLENGE_LIFETIME_MS;
-    await expectRefusal(callFunction('finishPasskeySignIn', null, request, { now }), 'passkeyChallengeExpired');
+    await expectRejection(callFunction('finishPasskeySignIn', null, request, { now }), 'passkeyChallengeExpired');
   });
 
-  it.each(INVALID_RESPONSES)('refuses a response with %s', async (_description, overrides) => {
+  it.each(INVALID_RESPONSES)('rejects a response with %s', async (_description, overrides) => {
     const request = await createSignInRequest(credential, overrides);
-    await expectRefusal(callFunction('finishPasskeySignIn', null, request), 'passkeyInvalid');
+    await expectRejection(callFunction('finishPasskeySignIn', null, request), 'passkeyInvalid');
   });
 
-  it('refuses a signature by another key', async () => {
+  it('rejects a signature by another key', async () => {
     const { privateKey } = await registerPasskey(await createUser());
     const request = await createSignInRequest({ ...credential, privateKey });
-    await expectRefusal(callFunction('finishPasskeySignIn', null, request), 'passkeyInvalid');
+    await expectRejection(callFunction('finishPasskeySignIn', null, request), 'passkeyInvalid');
   });
 
-  it('refuses a signature counter that has not increased', async () => {
+  it('rejects a signature counter that has not increased', async () => {
     await callFunction('finishPasskeySignIn', null, await createSignInRequest(credential, { signatureCounter: 2 }));
     const request = await createSignInRequest(credential, { signatureCounter: 2 });
-    await expectRefusal(callFunction('finishPasskeySignIn', null, request), 'passkeyInvalid');
+    await expectRejection(callFunction('finishPasskeySignIn', null, request), 'passkeyInvalid');
   });
 
-  it('refuses a removed passkey', async () => {
+  it('rejects a removed passkey', async () => {
     const [{ id: passkeyId }] = await listPasskeys();
     await callFunction('deletePasskey', user, { passkeyId });
     const request = await createSignInRequest(credential);
-    await expectRefusal(callFunction('finishPasskeySignIn', null, request), 'passkeyUnknown');
+    await expectRejection(callFunction('finishPasskeySignIn', null, request), 'passkeyUnknown');
   });
 
-  it('refuses the passkey of a deleted account', async () => {
+  it('rejects the passkey of a deleted account', async () => {
     await callFunction('deleteAccount', user, { confirmation: 'DELETE' });
     const request = await createSignInRequest(credential);
-    await expectRefusal(callFunction('finishPasskeySignIn', null, request), 'passkeyUnknown');
+    await expectRejection(callFunction('finishPasskeySignIn', null, request), 'passkeyUnknown');
   });
 });
 
