@@ -10,8 +10,9 @@ import { createNamedUser, createUser } from '@nearlight/server/test/users';
 import { test } from '../support/fixtures';
 import { captureWhenVisible, pressButton, extendToastDuration } from '../support/steps';
 
-async function createEndedChat(user: User, ageInDays: number): Promise<void> {
+async function createEndedChat(user: User, ageInDays: number, ownText?: string): Promise<void> {
   const chatId = await createChat(user, await createUser());
+  if (ownText !== undefined) await sendText(user, chatId, ownText);
   const now = Date.now() - ageInDays * DAY_MS;
   await getChats(database)
     .doc(chatId)
@@ -95,7 +96,9 @@ test('ended conversations', async ({ openApp }) => {
   await captureWhenVisible(app, 'No ended conversations', 'ended-empty');
 
   await pressButton(app, 'Back');
-  for (const ageInDays of [1, 6, 19]) await createEndedChat(user, ageInDays);
+  await createEndedChat(user, 1, 'I don’t think we’re a match, sorry. All the best!');
+  await createEndedChat(user, 1.1);
+  await createEndedChat(user, 19, 'Please stop writing to me.');
   await app.navigate('EndedConversations');
   await app.page
     .getByRole('button', { name: /^Report: / })

@@ -15,10 +15,10 @@ export function BlockedUserRow({ blockedUser, onUnblock }: BlockedUserRowProps) 
   const name = blockedUser.name ?? t('moderation.blockedList.unknownName');
 
   return (
-    <Card className="mx-5 mb-3 flex-row items-center gap-3">
+    <Card className="mx-5 mb-3 flex-row flex-wrap items-center justify-end gap-3">
       <Avatar user={{ userId, displayName: name }} size={44} />
-      <View className="flex-1">
-        <Text weight="semibold" numberOfLines={1}>
+      <View className="min-w-28 flex-1">
+        <Text weight="semibold" numberOfLines={3}>
           {name}
         </Text>
         <Text variant="caption" color="textMuted">

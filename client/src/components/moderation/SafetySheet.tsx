@@ -6,7 +6,7 @@ import { showToast } from '../../core/toastStore';
 import { useAction } from '../../hooks/shared/useAction';
 import { blockUser, unmatchUser } from '../../services/moderation/blocking';
 import { closeSafetySheet, useSafetySheetStore, type SafetyTarget } from '../../stores/moderation/safetySheetStore';
-import { Button, FieldError, Illustration, Sheet, Text } from '../shared';
+import { Button, FieldError, Illustration, Sheet, SheetPresence, Text } from '../shared';
 import { ConsequenceList } from './ConsequenceList';
 import { SafetyMenu, type SafetyChoice } from './SafetyMenu';
 import type { SheetPage } from './sheetPage';
@@ -105,5 +105,11 @@ function OpenSafetySheet({ target, name }: { target: SafetyTarget; name: string 
 export function SafetySheet() {
   const { t } = useTranslation();
   const { target, name } = useSafetySheetStore();
-  return target === null ? null : <OpenSafetySheet target={target} name={name ?? t('moderation.unknownName')} />;
+  return (
+    <SheetPresence>
+      {target !== null && (
+        <OpenSafetySheet key={target.userId} target={target} name={name ?? t('moderation.unknownName')} />
+      )}
+    </SheetPresence>
+  );
 }

@@ -180,6 +180,18 @@ describe('an ended conversation', () => {
     await waitFor(() => expect(screen.getAllByText('Report').length).toBe(SAFETY_LIST_PAGE_SIZE + 1));
   });
 
+  it("shows its end time and the user's own last message", async () => {
+    const { user, mira } = await createScenario();
+    const chatId = await createChat(user, mira);
+    await sendText(user, chatId, 'Please stop');
+    await callFunction('blockUser', mira, { userId: user.id });
+
+    await (await renderApp({ user })).navigate('EndedConversations');
+
+    expect(await screen.findByText('Please stop')).toBeOnTheScreen();
+    expect(screen.getByText(/^Ended .*\d:\d\d/)).toBeOnTheScreen();
+  });
+
   it('results from Unmatch, which blocks nobody', async () => {
     const { app, user, chatId } = await showMiraEverywhere();
     await app.navigate('Conversation', { chatId });

@@ -5,14 +5,15 @@ import { BlockedUserRow } from '../../components/moderation/BlockedUserRow';
 import { UnblockSheet } from '../../components/moderation/UnblockSheet';
 import {
   EmptyState,
-  Screen,
-  ScreenList,
-  StackHeader,
-  Text,
-  useBottomInset,
   ListFooter,
   ListNotice,
   ListPlaceholder,
+  Screen,
+  ScreenList,
+  SheetPresence,
+  StackHeader,
+  Text,
+  useBottomInset,
 } from '../../components/shared';
 import { useBlockedUsers, type BlockedUser } from '../../hooks/moderation/useBlockedUsers';
 import { blockedList } from '../../services/moderation/blockedList';
@@ -48,7 +49,9 @@ export function BlockedListScreen() {
         }
         ListFooterComponent={<ListFooter list={blockedList} label={t('moderation.showOlder')} className="px-5" />}
       />
-      {selectedUser !== null && <UnblockSheet blockedUser={selectedUser} onClose={() => setSelectedUser(null)} />}
+      <SheetPresence>
+        {selectedUser !== null && <UnblockSheet blockedUser={selectedUser} onClose={() => setSelectedUser(null)} />}
+      </SheetPresence>
     </Screen>
   );
 }
