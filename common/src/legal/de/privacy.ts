@@ -48,12 +48,13 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Mitteilungen werden nach 30 Tagen gelöscht.',
           'Ein aufgelöstes Match verfällt nach 30 Tagen. Eine Blockierung gilt, bis du sie aufhebst oder dein Konto löschst.',
           'Die Kopie eines Inhalts in einer Meldung wird 30 Tage nach deren Abschluss gelöscht, und binnen 30 Tagen, wenn die Person, von der er stammt, ihr Konto löscht.',
+          'Geht es um den Schutz von Kindern, kann die Moderation die Beweise sichern. Sie bleiben dann gespeichert, bis die Sicherung aufgehoben wird, auch wenn die gemeldete oder die meldende Person ihr Konto löscht.',
         ],
       },
       {
         heading: 'Wenn du dein Konto löschst',
         paragraphs: [
-          'Du verschwindest sofort für alle, und deine Daten werden binnen 30 Tagen gelöscht. Bis dahin behalten wir nur deine beendeten Chats, Inhalte und Vorgänge in der Moderation, den Vermerk, dass das Konto gelöscht wird, und was ein neues Konto mit deiner Adresse übernehmen würde: Blockierungen und aufgelöste Matches anderer Mitglieder, deine Wartezeiten vor einem weiteren Spark und die an diesem Tag verbrauchten Sparks. Hat dich jemand blockiert, bleibt in der Liste dieser Person ein Eintrag mit einer Zufallsnummer und ohne deinen Namen, damit sie nicht erfährt, dass du gegangen bist. In den Wiederherstellungskopien unserer Datenbank können gelöschte Daten bis zu 7 Tage verbleiben.',
+          'Du verschwindest sofort für alle, und deine Daten werden binnen 30 Tagen gelöscht, außer Beweisen, die zum Schutz von Kindern gesichert sind. Bis dahin behalten wir nur deine beendeten Chats, Inhalte und Vorgänge in der Moderation, den Vermerk, dass das Konto gelöscht wird, und was ein neues Konto mit deiner Adresse übernehmen würde: Blockierungen und aufgelöste Matches anderer Mitglieder, deine Wartezeiten vor einem weiteren Spark und die an diesem Tag verbrauchten Sparks. Hat dich jemand blockiert, bleibt in der Liste dieser Person ein Eintrag mit einer Zufallsnummer und ohne deinen Namen, damit sie nicht erfährt, dass du gegangen bist. In den Wiederherstellungskopien unserer Datenbank können gelöschte Daten bis zu 7 Tage verbleiben.',
           'Der Hashwert deiner E-Mail-Adresse überdauert das Konto, damit sich niemand durch Löschen einer Meldung oder Sperre entzieht. Wir behalten ihn:',
         ],
         bullets: [

@@ -45,12 +45,13 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Notifications are deleted after 30 days.',
           'An unmatch lapses after 30 days. A block lasts until you lift it or delete your account.',
           'The copy of content in a report is deleted 30 days after the report is resolved, and within 30 days of its author deleting their account.',
+          'In a child-safety case, a moderator can put the evidence on hold. It is then kept until the hold is lifted, even if the reported member or the reporter deletes their account.',
         ],
       },
       {
         heading: 'When you delete your account',
         paragraphs: [
-          'You disappear for everyone at once, and your data is erased within 30 days. Until then we hold only your ended chats, content and records in moderation, the record that the account is being deleted, and what a new account with your address would inherit: other members’ blocks and unmatches, your waits before another Spark, and the day’s used Sparks. If someone has blocked you, their list keeps an entry with a random number and without your name, so that it does not show that you left. Erased data can remain in our database’s recovery copies for up to 7 days.',
+          'You disappear for everyone at once, and your data is erased within 30 days, except evidence under a child-safety hold. Until then we hold only your ended chats, content and records in moderation, the record that the account is being deleted, and what a new account with your address would inherit: other members’ blocks and unmatches, your waits before another Spark, and the day’s used Sparks. If someone has blocked you, their list keeps an entry with a random number and without your name, so that it does not show that you left. Erased data can remain in our database’s recovery copies for up to 7 days.',
           'The keyed hash of your e-mail address outlives the account, so that deleting it is no escape from a report or a ban. We keep it:',
         ],
         bullets: [
