@@ -1,3 +1,4 @@
+import { createUser } from './users';
 import { getAreaId, getCellId, MOMENT_LIFETIME_MS, type User } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { getMoments, getReplies, getReplyId, type Moment, type MomentReply } from '../src/moments/collections';
@@ -54,4 +55,12 @@ export async function seedReply(
   };
   await getReplies(database).doc(reply.id).set(reply);
   return reply;
+}
+
+/** A page holds at most two Moments of one author, so each of these has its own. */
+export async function seedMomentsOfManyAuthors(count: number, overrides: Parameters<typeof buildMoment>[1] = {}) {
+  const authors = await Promise.all(Array.from({ length: count }, () => createUser()));
+  const moments = authors.map((author) => buildMoment(author, overrides));
+  await storeMoments(moments);
+  return moments;
 }

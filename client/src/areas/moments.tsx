@@ -1,3 +1,4 @@
+import { MomentSheets } from '../components/moments/MomentSheets';
 import { combineSubscriptions } from '../core/subscriptions';
 import { Stack, Tab } from '../navigation/navigators';
 import { MomentsScreen } from '../screens/moments/MomentsScreen';
@@ -17,5 +18,6 @@ export const momentsArea: Area = {
       </>
     ),
   },
+  overlay: <MomentSheets />,
   startListeners: () => combineSubscriptions([startMomentExpiry(), startOwnMomentUpdates()]),
 };

@@ -77,6 +77,14 @@ it('keeps a rejected entry, and sends the next one', async () => {
   expect(store.getState().entries).toMatchObject([{ id: 'a1', rejection: { reason: 'contentBlocked' } }]);
 });
 
+it('retries an entry after an internal server error', async () => {
+  const { getSentIds } = startProcessor(['a1'], failOnce(new ApiError('internal', '')));
+
+  await jest.runAllTimersAsync();
+
+  expect(getSentIds()).toEqual(['a1', 'a1']);
+});
+
 it('neither sends nor changes the store after it is stopped', async () => {
   const { store, processor, getSentIds } = startProcessor(['a1', 'a2'], jest.fn().mockResolvedValue(undefined));
 

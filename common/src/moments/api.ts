@@ -12,6 +12,8 @@ import {
 } from './moment';
 
 export const MOMENTS_PAGE_SIZE = 20;
+export const MAX_PAGE_MOMENTS_PER_AUTHOR = 2;
+export const USER_MOMENTS_PAGE_SIZE = 3;
 export const OWN_MOMENTS_PAGE_SIZE = 5;
 export const REPLIES_PAGE_SIZE = 10;
 export const MAX_MOMENT_LOOKUP_COUNT = 30;
@@ -26,6 +28,8 @@ const replyKeySchema = z.object({ momentId: idSchema, senderId: idSchema });
 
 export type ReplyKey = z.infer<typeof replyKeySchema>;
 
+const momentsPageSchema = z.object({ moments: z.array(feedMomentSchema), nextCursor: momentsCursorSchema.nullable() });
+
 export const momentsEndpoints = {
   createMoment: {
     request: z.object({ cell: cellIdSchema, text: createTextSchema('moment') }),
@@ -34,7 +38,12 @@ export const momentsEndpoints = {
   deleteMoment: { request: z.object({ momentId: idSchema }), response: emptySchema },
   listMoments: {
     request: z.object({ cell: cellIdSchema, cursor: momentsCursorSchema.nullable() }),
-    response: z.object({ moments: z.array(feedMomentSchema), nextCursor: momentsCursorSchema.nullable() }),
+    response: momentsPageSchema,
+  },
+  /** The Moments of `userId` within range of `cell`, without bands. An unavailable user has none. */
+  listUserMoments: {
+    request: z.object({ userId: idSchema, cell: cellIdSchema, cursor: momentsCursorSchema.nullable() }),
+    response: momentsPageSchema,
   },
   listOwnMoments: {
     request: z.object({ cursor: momentsCursorSchema.nullable().default(null) }),

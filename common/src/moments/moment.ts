@@ -23,7 +23,8 @@ export type MomentPreview = z.infer<typeof momentPreviewSchema>;
 /** A Moment in one viewer's feed. */
 export const feedMomentSchema = momentPreviewSchema.extend({
   author: profileCardSchema,
-  band: distanceBandSchema,
+  /** Null on a profile, where it would locate the author by id. */
+  band: distanceBandSchema.nullable(),
   /** The text that the viewer replied with. */
   viewerReply: storedTextSchema.nullable(),
 });

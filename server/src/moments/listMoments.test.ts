@@ -2,11 +2,18 @@ import { DAY_MS, getAreaId, getCellCentre, getCellId, HOUR_MS, MOMENTS_PAGE_SIZE
 import { movePosition } from '@nearlight/common/test/positions';
 import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
-import { buildMoment, MOMENT_CELL, seedMoment, seedReply, storeMoments } from '../../test/moments';
+import {
+  buildMoment,
+  MOMENT_CELL,
+  seedMoment,
+  seedMomentsOfManyAuthors,
+  seedReply,
+  storeMoments,
+} from '../../test/moments';
 import { createUser } from '../../test/users';
 import { getRateLimits } from '../core/rateLimit';
 import { CELL_CHANGE_RATE_LIMIT } from '../pulse/rateLimits';
-import { MAX_SCAN_COUNT } from './listMoments';
+import { MAX_SCAN_COUNT } from './scanMoments';
 
 function getCellAtDistance(distanceKm) {
   return getCellId(movePosition(getCellCentre(MOMENT_CELL), distanceKm, 0));
@@ -74,6 +81,25 @@ describe('listMoments', () => {
     expect(await listIds(viewer)).toEqual([]);
   });
 
+  it('lists at most two Moments of one author on a page', async () => {
+    const other = await seedMoment(await createUser(), { createdAt: Date.now() - HOUR_MS });
+    await storeMoments(Array.from({ length: MOMENTS_PAGE_SIZE }, () => buildMoment(author)));
+
+    expect((await listPage(viewer)).moments).toMatchObject([
+      { authorId: author.id },
+      { authorId: author.id },
+      { id: other.id },
+    ]);
+  });
+
+  it('gives the Moments of a suspended author no room on a page', async () => {
+    const suspendedAuthor = await createUser({ status: 'suspended' });
+    const other = await seedMoment(author, { createdAt: Date.now() - HOUR_MS });
+    await storeMoments(Array.from({ length: 7 * MOMENTS_PAGE_SIZE }, () => buildMoment(suspendedAuthor)));
+
+    expect(await listIds(viewer)).toEqual([other.id]);
+  });
+
   it('lists the Moment of an invisible author', async () => {
     const moment = await seedMoment(await createUser({ tier: 'pro', profile: { invisible: true } }));
 
@@ -90,8 +116,7 @@ describe('listMoments', () => {
 
   it('pages through Moments with equal timestamps without a gap or a repeat', async () => {
     const createdAt = Date.now();
-    const moments = Array.from({ length: 45 }, () => buildMoment(author, { createdAt }));
-    await storeMoments(moments);
+    const moments = await seedMomentsOfManyAuthors(45, { createdAt });
 
     const first = await listPage(viewer);
     const second = await listPage(viewer, first.nextCursor);
@@ -114,7 +139,7 @@ describe('listMoments', () => {
   });
 
   it('returns no cell or area id, in the cursor either', async () => {
-    await storeMoments(Array.from({ length: MOMENTS_PAGE_SIZE + 1 }, () => buildMoment(author)));
+    await seedMomentsOfManyAuthors(MOMENTS_PAGE_SIZE + 1);
 
     const page = await listPage(viewer);
 
@@ -138,6 +163,35 @@ describe('listMoments', () => {
       reason: 'rateLimited',
       details: { limit },
     });
+  });
+});
+
+describe('listUserMoments', () => {
+  const listAuthorPage = (cursor = null) =>
+    callFunction('listUserMoments', viewer, { userId: author.id, cell: MOMENT_CELL, cursor });
+
+  it("lists only that user's Moments within 25 km, without a band", async () => {
+    const moment = await seedMoment(author, { cell: getCellAtDistance(20) });
+    await seedMoment(author, { cell: getCellAtDistance(27) });
+    await seedMoment(viewer);
+
+    expect((await listAuthorPage()).moments).toMatchObject([{ id: moment.id, band: null }]);
+  });
+
+  it('continues from its cursor', async () => {
+    await storeMoments(Array.from({ length: 5 }, () => buildMoment(author)));
+
+    const first = await listAuthorPage();
+    const second = await listAuthorPage(first.nextCursor);
+
+    expect([first.moments.length, second.moments.length, second.nextCursor]).toEqual([3, 2, null]);
+  });
+
+  it('returns an empty last page for an author who blocked the viewer', async () => {
+    await storeMoments(Array.from({ length: 5 }, () => buildMoment(author)));
+    await callFunction('blockUser', author, { userId: viewer.id });
+
+    expect(await listAuthorPage()).toEqual({ moments: [], nextCursor: null });
   });
 });
 

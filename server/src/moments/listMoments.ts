@@ -1,61 +1,21 @@
 import {
-  getDistanceBand,
-  getNearbyAreaIds,
+  MAX_PAGE_MOMENTS_PER_AUTHOR,
   MOMENTS_PAGE_SIZE,
+  USER_MOMENTS_PAGE_SIZE,
   type ApiResponse,
-  type DistanceBand,
-  type MomentsCursor,
   type ParsedRequest,
 } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../core/context';
 import { runReadOnlyTransaction } from '../core/transactions';
+import { getHiddenUserIds } from '../moderation/hiddenUsers';
 import { getAvailableAccounts } from '../profile/availableAccounts';
-import { getMoments, getReplies, isPublished, type Moment } from './collections';
+import { getReplies } from './collections';
 import { enforceCellChangeLimit } from './enforceCellChangeLimit';
 import { createMomentPreview, createOfflineCard } from './projections';
+import { scanMoments, type Scan } from './scanMoments';
 
-// The areas cover about 1.6 times the range, so one batch usually fills a page.
-const SCAN_BATCH_SIZE = 2 * MOMENTS_PAGE_SIZE;
-export const MAX_SCAN_COUNT = 4 * SCAN_BATCH_SIZE;
-
-interface ScanResult {
-  matches: { moment: Moment; band: DistanceBand }[];
-  nextCursor: MomentsCursor | null;
-}
-
-/** Stops at a full page or after MAX_SCAN_COUNT documents, so a page can be short and still have a cursor. */
-async function scanMoments(
-  { database, now }: RequestContext,
-  transaction: Transaction,
-  { cell, cursor }: ParsedRequest<'listMoments'>,
-): Promise<ScanResult> {
-  // Every Moment has the same lifetime, so the latest expiry is the newest Moment.
-  const query = getMoments(database)
-    .where('areaId', 'in', getNearbyAreaIds(cell))
-    .where('expiresAt', '>', now)
-    .orderBy('expiresAt', 'desc')
-    .orderBy('tieBreaker', 'desc')
-    .limit(SCAN_BATCH_SIZE);
-  const matches: ScanResult['matches'] = [];
-  let nextCursor = cursor;
-
-  for (let scanCount = 0; scanCount < MAX_SCAN_COUNT; scanCount += SCAN_BATCH_SIZE) {
-    const batch = await transaction.get(
-      nextCursor === null ? query : query.startAfter(nextCursor.expiresAt, nextCursor.tieBreaker),
-    );
-    for (const snapshot of batch.docs) {
-      if (matches.length === MOMENTS_PAGE_SIZE) return { matches, nextCursor };
-      const moment = snapshot.data();
-      const band = getDistanceBand(cell, moment.cell);
-      if (band !== null && isPublished(moment, now)) matches.push({ moment, band });
-      nextCursor = { expiresAt: moment.expiresAt, tieBreaker: moment.tieBreaker };
-    }
-    if (batch.size < SCAN_BATCH_SIZE) return { matches, nextCursor: null };
-    if (matches.length === MOMENTS_PAGE_SIZE) break;
-  }
-  return { matches, nextCursor };
-}
+type MomentsPage = ApiResponse<'listMoments'>;
 
 /** Returns the caller's reply texts by Moment id. Unlike reads by id, a query is not billed for a missing reply. */
 async function readViewerReplies(
@@ -69,30 +29,52 @@ async function readViewerReplies(
   return new Map(replies.map(({ momentId, text }) => [momentId, text]));
 }
 
-function readPage(context: RequestContext, request: ParsedRequest<'listMoments'>): Promise<ApiResponse<'listMoments'>> {
-  const { database, userId } = context;
-  return runReadOnlyTransaction(database, async (transaction) => {
-    const { matches, nextCursor } = await scanMoments(context, transaction, request);
-    const authorIds = matches.map(({ moment }) => moment.authorId);
-    const momentIds = matches.map(({ moment }) => moment.id);
-    const [authors, viewerReplies] = await Promise.all([
-      getAvailableAccounts(context, transaction, userId, authorIds),
-      readViewerReplies(context, transaction, momentIds),
-    ]);
-    const moments = matches.flatMap(({ moment, band }) => {
-      const author = authors.get(moment.authorId);
-      if (author === undefined) return [];
-      const viewerReply = viewerReplies.get(moment.id) ?? null;
-      return { ...createMomentPreview(moment), author: createOfflineCard(context, author), band, viewerReply };
-    });
-    return { moments, nextCursor };
-  });
+async function readPage(context: RequestContext, transaction: Transaction, scan: Scan): Promise<MomentsPage> {
+  const { matches, nextCursor } = await scanMoments(context, transaction, scan);
+  const viewerReplies = await readViewerReplies(
+    context,
+    transaction,
+    matches.map(({ moment }) => moment.id),
+  );
+  const moments = matches.map(({ moment, band, author }) => ({
+    ...createMomentPreview(moment),
+    author: createOfflineCard(context, author),
+    band,
+    viewerReply: viewerReplies.get(moment.id) ?? null,
+  }));
+  return { moments, nextCursor };
 }
 
 export async function listMoments(
   context: RequestContext,
   request: ParsedRequest<'listMoments'>,
-): Promise<ApiResponse<'listMoments'>> {
-  const [page] = await Promise.all([readPage(context, request), enforceCellChangeLimit(context, request.cell)]);
+): Promise<MomentsPage> {
+  const [page] = await Promise.all([
+    runReadOnlyTransaction(context.database, async (transaction) =>
+      readPage(context, transaction, {
+        ...request,
+        pageSize: MOMENTS_PAGE_SIZE,
+        maxCountPerAuthor: MAX_PAGE_MOMENTS_PER_AUTHOR,
+        hiddenUserIds: await getHiddenUserIds(context, transaction, context.userId),
+      }),
+    ),
+    enforceCellChangeLimit(context, request.cell),
+  ]);
   return page;
+}
+
+export async function listUserMoments(
+  context: RequestContext,
+  { userId: authorId, cell, cursor }: ParsedRequest<'listUserMoments'>,
+): Promise<MomentsPage> {
+  await enforceCellChangeLimit(context, cell);
+  return runReadOnlyTransaction(context.database, async (transaction) => {
+    // Without this check, a cursor would tell a block from a deletion.
+    const authors = await getAvailableAccounts(context, transaction, context.userId, [authorId]);
+    if (authors.size === 0) return { moments: [], nextCursor: null };
+    const pageSize = USER_MOMENTS_PAGE_SIZE;
+    const scan = { cell, cursor, authorId, pageSize, maxCountPerAuthor: pageSize, hiddenUserIds: new Set<string>() };
+    const { moments, nextCursor } = await readPage(context, transaction, scan);
+    return { moments: moments.map((moment) => ({ ...moment, band: null })), nextCursor };
+  });
 }

@@ -1,4 +1,4 @@
-import { REPLIES_PAGE_SIZE } from '@nearlight/common';
+import { REPLIES_PAGE_SIZE, OWN_MOMENTS_PAGE_SIZE } from '@nearlight/common';
 import { callFunction } from '../../test/context';
 import { seedMoment, seedReply } from '../../test/moments';
 import { createUser } from '../../test/users';
@@ -71,14 +71,28 @@ describe('getMomentReplies', () => {
 });
 
 describe('listOwnMoments', () => {
-  it("returns only the caller's published Moments, with their replies", async () => {
+  it("returns only the caller's unexpired Moments, with their replies", async () => {
     const reply = await seedReply(moment, sender);
     await seedMoment(sender);
     await seedMoment(author, { expiresAt: Date.now() - 1 });
-    await seedMoment(author, { moderationState: 'hidden' });
 
     const { moments } = await callFunction('listOwnMoments', author, {});
 
     expect(moments).toMatchObject([{ id: moment.id, replies: [{ id: reply.id }] }]);
+  });
+
+  it('marks a Moment that a moderator has hidden', async () => {
+    const { id } = await seedMoment(sender, { moderationState: 'hidden' });
+
+    expect((await callFunction('listOwnMoments', sender, {})).moments).toMatchObject([{ id, isHidden: true }]);
+  });
+
+  it('returns the Moments in pages', async () => {
+    await Promise.all(Array.from({ length: OWN_MOMENTS_PAGE_SIZE }, () => seedMoment(author)));
+
+    const first = await callFunction('listOwnMoments', author, {});
+    const second = await callFunction('listOwnMoments', author, { cursor: first.nextCursor });
+
+    expect([first.moments.length, second.moments.length, second.nextCursor]).toEqual([OWN_MOMENTS_PAGE_SIZE, 1, null]);
   });
 });

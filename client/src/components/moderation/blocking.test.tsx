@@ -6,7 +6,8 @@ import { seedBlocks, seedEndedChats } from '@nearlight/server/test/moderation';
 import { seedMoment } from '@nearlight/server/test/moments';
 import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createUser } from '@nearlight/server/test/users';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { trackPolls } from '../../../test/polls';
 import { renderApp } from '../../../test/renderApp';
 import {
   confirmBlock,
@@ -19,7 +20,6 @@ import {
   sendReport,
 } from '../../../test/safetySheet';
 import { pressButton, typeText, waitForRoute, showAllRows } from '../../../test/steps';
-import { POLL_INTERVAL_MS } from '../../core/deviceStore';
 
 /** Mira also has an unread message in a chat, and is on Pulse, Moments and Chats, in that order. */
 async function showMiraEverywhere() {
@@ -117,11 +117,10 @@ describe('a Moment whose author is in no live list, and blocks the viewer', () =
   afterEach(() => jest.restoreAllMocks());
 
   it('goes within a minute while it is on screen', async () => {
-    const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+    const runPolls = trackPolls();
     await showStaleMoments();
-    const pollTimers = setIntervalSpy.mock.calls.filter(([, delay]) => delay === POLL_INTERVAL_MS);
 
-    act(() => pollTimers.forEach(([runTimer]) => runTimer()));
+    runPolls();
 
     await screen.findByText('It’s quiet around here');
   });

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
+import { MOMENT_ICON } from '../../constants/icons';
 import { playHaptic } from '../../core/haptics';
 import { showToast } from '../../core/toastStore';
 import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
@@ -13,12 +14,14 @@ export function ComposerSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const text = useMomentDraftStore((state) => state.momentText);
   const cell = useLocationStore((state) => state.cell);
+  const locationProblem = useLocationStore((state) => state.problem);
   const isInvisible = usePaidSetting('invisible').value;
+  const isLocating = cell === null && locationProblem === null;
   const post = useAction(async (currentCell: string) => {
     await postMomentDraft(currentCell);
     onClose();
     playHaptic('success');
-    showToast(t('moments.composer.posted'), { icon: 'sparkles' });
+    showToast(t('moments.composer.posted'), { icon: MOMENT_ICON });
   });
 
   return (
@@ -28,10 +31,10 @@ export function ComposerSheet({ onClose }: { onClose: () => void }) {
       title={t('moments.composer.title')}
       footer={
         <Button
-          icon="sparkles"
-          label={cell === null ? t('moments.composer.locating') : t('moments.composer.post')}
-          isLoading={post.isPending || cell === null}
-          isDisabled={text.trim() === ''}
+          icon={MOMENT_ICON}
+          label={isLocating ? t('moments.composer.locating') : t('moments.composer.post')}
+          isLoading={post.isPending || isLocating}
+          isDisabled={text.trim() === '' || locationProblem !== null}
           onPress={() => cell !== null && post.run(cell)}
         />
       }
@@ -52,6 +55,13 @@ export function ComposerSheet({ onClose }: { onClose: () => void }) {
           setMomentDraft(newText);
         }}
       />
+      {locationProblem !== null && (
+        <Banner
+          icon="location-outline"
+          title={t('moments.composer.noLocationTitle')}
+          message={t('moments.composer.noLocationMessage')}
+        />
+      )}
       {isInvisible && (
         <Banner
           icon="eye-off-outline"

@@ -9,6 +9,7 @@ import { useColors } from '../../hooks/shared/useColors';
 import { usePagedList } from '../../hooks/shared/usePagedList';
 import { momentFeed } from '../../services/moments/momentFeed';
 import { ownMomentList } from '../../services/moments/ownMoments';
+import { openMomentComposer } from '../../stores/moments/momentSheetStore';
 import { selectCurrentCell, useLocationStore } from '../../stores/pulse/locationStore';
 import {
   EmptyState,
@@ -21,13 +22,11 @@ import {
   Text,
 } from '../shared';
 import { ComposerBar } from './ComposerBar';
-import { ComposerSheet } from './ComposerSheet';
 import { DeleteMomentSheet } from './DeleteMomentSheet';
 import { MomentCard } from './MomentCard';
 import { MomentSkeletons } from './MomentSkeletons';
 import { OwnMomentCard } from './OwnMomentCard';
 import { OwnMomentsLink } from './OwnMomentsLink';
-import { ReplySheet } from './ReplySheet';
 
 /** Below this scroll offset, new Moments may appear by themselves. */
 const MAX_AUTO_REFRESH_OFFSET = 80;
@@ -40,19 +39,17 @@ export function MomentFeed() {
   const moments = momentFeed.useStore(({ items }) => items);
   const cell = useLocationStore(selectCurrentCell) ?? undefined;
   const pull = useAction(() => Promise.all([cell && momentFeed.refresh(cell), ownMomentList.refresh(null)]));
-  const [isComposing, setIsComposing] = useState(false);
-  const [replyMoment, setReplyMoment] = useState<FeedMoment | null>(null);
   const [deletionMomentId, setDeletionMomentId] = useState<string | null>(null);
   const scrollOffsetRef = useRef(0);
   usePagedList(momentFeed, cell, { shouldKeepItems: () => scrollOffsetRef.current > MAX_AUTO_REFRESH_OFFSET });
 
   const renderMoment = useCallback(
     ({ item }: { item: FeedMoment }) => (
-      <View className="px-5 pb-3">
+      <View testID="moment-card" className="px-5 pb-3">
         {item.authorId === userId ? (
           <OwnMomentCard moment={item} onDelete={setDeletionMomentId} />
         ) : (
-          <MomentCard moment={item} onReply={setReplyMoment} />
+          <MomentCard moment={item} />
         )}
       </View>
     ),
@@ -81,7 +78,7 @@ export function MomentFeed() {
         }
         ListHeaderComponent={
           <View className="gap-3 px-5 pb-3">
-            <ComposerBar onPress={() => setIsComposing(true)} />
+            <ComposerBar onPress={openMomentComposer} />
             <OwnMomentsLink />
             <ListNotice list={momentFeed} />
           </View>
@@ -92,7 +89,7 @@ export function MomentFeed() {
               illustration="moments"
               title={t('moments.feed.emptyTitle')}
               message={t('moments.feed.emptyMessage')}
-              action={{ label: t('moments.feed.emptyAction'), icon: MOMENT_ICON, onPress: () => setIsComposing(true) }}
+              action={{ label: t('moments.feed.emptyAction'), icon: MOMENT_ICON, onPress: openMomentComposer }}
             />
           </ListPlaceholder>
         }
@@ -106,10 +103,6 @@ export function MomentFeed() {
           </ListFooter>
         }
       />
-      <SheetPresence>{isComposing && <ComposerSheet onClose={() => setIsComposing(false)} />}</SheetPresence>
-      <SheetPresence>
-        {replyMoment !== null && <ReplySheet moment={replyMoment} onClose={() => setReplyMoment(null)} />}
-      </SheetPresence>
       <SheetPresence>
         {deletionMomentId !== null && (
           <DeleteMomentSheet momentId={deletionMomentId} onClose={() => setDeletionMomentId(null)} />

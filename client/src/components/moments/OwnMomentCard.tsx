@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile, useUser } from '../../hooks/account/useSession';
-import { Card, IconButton, Text } from '../shared';
+import { Card, IconButton, Banner, ExpandableText } from '../shared';
 import { Byline } from './Byline';
 import { RepliesSummary } from './RepliesSummary';
 import { TimeLeftLabel } from './TimeLeftLabel';
 
 interface OwnMomentCardProps {
-  moment: MomentPreview;
+  moment: MomentPreview & { isHidden?: boolean };
   onDelete: (momentId: string) => void;
   /** False where the replies are listed below the card. */
   hasRepliesSummary?: boolean;
@@ -40,10 +40,18 @@ export const OwnMomentCard = memo(function OwnMomentCard({
           />
         }
       />
-      <Text variant="quote">{moment.text}</Text>
+      <ExpandableText text={moment.text} variant="quote" lineCount={8} />
+      {moment.isHidden && (
+        <Banner
+          variant="error"
+          icon="eye-off-outline"
+          title={t('moments.own.hiddenTitle')}
+          message={t('moments.own.hiddenMessage')}
+        />
+      )}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <TimeLeftLabel expiresAt={moment.expiresAt} />
-        {hasRepliesSummary && <RepliesSummary momentId={moment.id} />}
+        {hasRepliesSummary && !moment.isHidden && <RepliesSummary momentId={moment.id} />}
       </View>
     </Card>
   );

@@ -6,8 +6,8 @@ import { useNowSelector } from '../../hooks/shared/useNow';
 import { Icon, Text } from '../shared';
 
 function formatTimeLeft(t: TFunction, remainingMs: number): string {
-  // Days are rounded to the nearest, so that a new Moment reads "7 days left".
-  if (remainingMs >= DAY_MS) return t('moments.timeLeft.days', { count: Math.round(remainingMs / DAY_MS) });
+  // A part of a day counts only from its last hour on, so that a new Moment reads "7 days left" and 37 hours "1 day".
+  if (remainingMs >= DAY_MS) return t('moments.timeLeft.days', { count: Math.floor((remainingMs + HOUR_MS) / DAY_MS) });
   if (remainingMs >= HOUR_MS) return t('moments.timeLeft.hours', { count: Math.floor(remainingMs / HOUR_MS) });
   return t('moments.timeLeft.minutes', { count: Math.max(1, Math.floor(remainingMs / MINUTE_MS)) });
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, getCellId, HOUR_MS, MINUTE_MS, MOMENTS_PAGE_SIZE } from '@nearlight/common';
 import { callFunction } from '@nearlight/server/test/context';
 import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
-import { buildMoment, seedMoment, storeMoments } from '@nearlight/server/test/moments';
+import { seedMoment, seedMomentsOfManyAuthors } from '@nearlight/server/test/moments';
 import { offsetPosition } from '@nearlight/server/test/positions';
 import { createUser } from '@nearlight/server/test/users';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -35,7 +35,7 @@ describe('the feed', () => {
 
   it("shows a Moment's band and time left, and receives no cell", async () => {
     const momentCell = getCellId(offsetPosition(position, 3));
-    await seedMoment(author, { cell: momentCell, createdAt: Date.now() - 2 * DAY_MS - HOUR_MS });
+    await seedMoment(author, { cell: momentCell, createdAt: Date.now() - 2 * DAY_MS - MINUTE_MS });
 
     const { network } = await openMoments();
 
@@ -94,7 +94,7 @@ describe('the feed', () => {
   });
 
   it('requests the next page at the end of the list', async () => {
-    await storeMoments(Array.from({ length: MOMENTS_PAGE_SIZE + 1 }, () => buildMoment(author, { cell })));
+    await seedMomentsOfManyAuthors(MOMENTS_PAGE_SIZE + 1, { cell });
     await openMoments();
 
     await pressButton('Look for older Moments');

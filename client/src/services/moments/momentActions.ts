@@ -4,7 +4,7 @@ import { assertValidText } from '../../core/assertValidText';
 import { checkAvailability } from '../../core/availability';
 import { callApi } from '../../core/callApi';
 import { setMomentDraft, setReplyDraft, useMomentDraftStore } from '../../stores/moments/momentsStore';
-import { momentFeed } from './momentFeed';
+import { momentFeed, storeViewerReply } from './momentFeed';
 import { removeMoments } from './momentRemoval';
 import { ownMomentList } from './ownMoments';
 
@@ -33,9 +33,7 @@ export async function sendReplyDraft(momentId: string): Promise<void> {
   assertValidText(text, 'reply');
   try {
     const { text: viewerReply } = await callApi('replyToMoment', { momentId, text });
-    momentFeed.updateItems((moments) =>
-      moments.map((moment) => (moment.id === momentId ? { ...moment, viewerReply } : moment)),
-    );
+    storeViewerReply(momentId, viewerReply);
     setReplyDraft(momentId, '');
   } catch (error) {
     if (hasErrorReason(error, 'momentUnavailable')) removeUnavailableMoment(momentId);

@@ -14,7 +14,7 @@ import { previewLookup } from '../../stores/moments/momentLookups';
 import { isAdjacentCell } from '../pulse/discovery';
 
 /** Resolves to the ids of the Moments that are deleted or hidden, or whose author is unavailable. */
-export async function findUnavailableMomentIds(moments: MomentPreview[]): Promise<string[]> {
+async function findUnavailableMomentIds(moments: MomentPreview[]): Promise<string[]> {
   const previews = await fetchInChunks(
     moments.map(({ id }) => id),
     MAX_MOMENT_LOOKUP_COUNT,
@@ -41,3 +41,23 @@ export const momentFeed = createPagedList<FeedMoment, string, MomentsCursor>({
     return { items: moments, nextCursor };
   },
 });
+
+/** The Moments on the profile that is open. */
+export const userMomentList = createPagedList<FeedMoment, { userId: string; cell: string }, MomentsCursor>({
+  name: 'userMomentList',
+  itemSchema: feedMomentSchema,
+  getKey: ({ id }) => id,
+  getUserIds: ({ authorId }) => [authorId],
+  async fetchPage(query, cursor) {
+    const { moments, nextCursor } = await callApi('listUserMoments', { ...query, cursor });
+    return { items: moments, nextCursor };
+  },
+});
+
+export function storeViewerReply(momentId: string, viewerReply: string): void {
+  for (const list of [momentFeed, userMomentList]) {
+    list.updateItems((moments) =>
+      moments.map((moment) => (moment.id === momentId ? { ...moment, viewerReply } : moment)),
+    );
+  }
+}

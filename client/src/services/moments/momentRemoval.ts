@@ -2,7 +2,7 @@ import { isUnexpired } from '@nearlight/common';
 import { getNow, useClockStore } from '../../core/clock';
 import type { Unsubscribe } from '../../core/subscriptions';
 import { previewLookup, replyLookup } from '../../stores/moments/momentLookups';
-import { momentFeed } from './momentFeed';
+import { momentFeed, userMomentList } from './momentFeed';
 import { ownMomentList, replyList } from './ownMoments';
 
 /** Removes the matching Moments, with their replies, from every list and store and their saved copies. */
@@ -10,6 +10,7 @@ export function removeMoments(shouldRemove: (moment: { id: string; expiresAt: nu
   const shouldRemoveReply = ({ momentId: id, expiresAt }: { momentId: string; expiresAt: number }) =>
     shouldRemove({ id, expiresAt });
   momentFeed.removeItems(shouldRemove);
+  userMomentList.removeItems(shouldRemove);
   ownMomentList.removeItems(shouldRemove);
   previewLookup.removeValues(shouldRemove);
   replyList.removeItems(shouldRemoveReply);

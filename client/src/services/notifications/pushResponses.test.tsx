@@ -52,6 +52,17 @@ describe('delivery of the Spark action', () => {
     return { app, user, mira, data: (await waitForPush(app, 'momentReply')).data };
   }
 
+  it('sends the Spark after a restart that directly follows the action', async () => {
+    const { app, user, mira, data } = await receiveReplyPush();
+    app.network.holdRequests('getProfileCards');
+    const restoreRequests = app.network.failRequests('sendSpark');
+
+    act(() => app.fakes.push.respond('spark', data));
+    await app.restart(restoreRequests);
+
+    await waitFor(async () => expect(await listSentSparks(user)).toMatchObject([{ toId: mira.id }]));
+  });
+
   it('sends from the background', async () => {
     const { app, user, mira } = await startScenario();
     await app.moveToBackground();

@@ -1,0 +1,65 @@
+import type { FeedMoment } from '@nearlight/common';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUser } from '../../hooks/account/useSession';
+import { useMatchScore } from '../../hooks/pulse/useMatchScore';
+import { useNowSelector } from '../../hooks/shared/useNow';
+import { usePagedList } from '../../hooks/shared/usePagedList';
+import { formatRelativeTime } from '../../locales/format';
+import { momentFeed } from '../../services/moments/momentFeed';
+import { openMomentProfile } from '../../services/moments/openMomentProfile';
+import { selectCurrentCell, useLocationStore } from '../../stores/pulse/locationStore';
+import { SafetyButton } from '../moderation/SafetyButton';
+import { Card, SectionTitle, UserHeader } from '../shared';
+import { SparkButton } from '../sparks/SparkButton';
+import { MomentText, ReplyButton } from './MomentBody';
+
+const MAX_AUTHOR_COUNT = 20;
+
+const PostedMomentCard = memo(function PostedMomentCard({ moment }: { moment: FeedMoment }) {
+  const { t } = useTranslation();
+  const { id, author, band } = moment;
+  const { userId, displayName } = author;
+  const age = useNowSelector((now) => formatRelativeTime(moment.createdAt, now));
+  return (
+    <Card className="gap-2.5">
+      <UserHeader
+        user={author}
+        details={[band && t('pulse.band', { band }), age]}
+        match={useMatchScore(author, band)}
+        onPress={() => openMomentProfile(author, band, moment)}
+      />
+      <MomentText moment={moment} />
+      <View className="-mr-2 flex-row items-center">
+        <View className="flex-1 flex-row flex-wrap items-center gap-2">
+          <ReplyButton moment={moment} />
+          <SparkButton target={{ userId, band, source: 'moment', momentId: id }} />
+        </View>
+        <SafetyButton name={displayName} target={{ userId, content: { type: 'moment', id } }} />
+      </View>
+    </Card>
+  );
+});
+
+/** The latest Moment of each other author in range, for a quiet Pulse. */
+export function PostedNearby({ exceptUserIds }: { exceptUserIds: string[] }) {
+  const { t } = useTranslation();
+  const viewerId = useUser().id;
+  usePagedList(momentFeed, useLocationStore(selectCurrentCell) ?? undefined);
+  const moments = momentFeed.useStore(({ items }) => items);
+  const latestMoments = moments
+    .filter(({ authorId }) => authorId !== viewerId && !exceptUserIds.includes(authorId))
+    .filter((moment) => moment === moments.find(({ authorId }) => authorId === moment.authorId))
+    .slice(0, MAX_AUTHOR_COUNT);
+
+  if (latestMoments.length === 0) return null;
+  return (
+    <View className="gap-3">
+      <SectionTitle title={t('moments.postedNearby')} />
+      {latestMoments.map((moment) => (
+        <PostedMomentCard key={moment.id} moment={moment} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { FeedMoment } from '@nearlight/common';
+import { createAccountStore } from '../../core/accountStore';
+
+type MomentSheet = { kind: 'composer' } | { kind: 'reply'; moment: FeedMoment };
+
+/** Outside the lists, so that a sheet and its text stay open when the row that opened it goes. */
+export const useMomentSheetStore = createAccountStore<{ sheet: MomentSheet | null }>({
+  name: 'momentSheet',
+  initialState: { sheet: null },
+});
+
+export function openMomentSheet(sheet: MomentSheet): void {
+  useMomentSheetStore.setState({ sheet });
+}
+
+export function openMomentComposer(): void {
+  openMomentSheet({ kind: 'composer' });
+}
+
+export function closeMomentSheet(): void {
+  useMomentSheetStore.setState({ sheet: null });
+}
