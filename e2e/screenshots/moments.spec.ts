@@ -98,7 +98,7 @@ test('composer', async ({ openApp }) => {
   await page.getByRole('textbox').fill(`Looking for a ${BLOCKED_WORD} tonight.`);
   await press('Post Moment');
   await expect(page.getByText("This content can't be posted")).toBeVisible();
-  await captureScreen('composer-refused');
+  await captureScreen('composer-rejected');
 
   await page
     .getByRole('textbox')
@@ -150,7 +150,22 @@ test('own Moments', async ({ openApp }) => {
 
   await navigate('OwnMoment', { momentId: randomUUID() });
   await expect(page.getByText('This Moment is gone')).toBeVisible();
-  await captureScreen('own-gone');
+  await captureScreen('own-unavailable');
+});
+
+test('a hidden Moment and a long one', async ({ openApp }) => {
+  const position = createRandomPosition();
+  const [user, author] = await Promise.all([createUser(), createNamedUser('Mira')]);
+  const cell = getCellId(position);
+  await seedMoment(user, { cell, text: 'Selling my old bike, message me.', moderationState: 'hidden' });
+  await seedMoment(author, { cell, text: ['For the picnic:', ...Array(14).fill('more bread')].join('\n') });
+  const { page, press, captureScreen } = await openMoments(openApp, { user, position });
+  await expect(page.getByRole('button', { name: 'More', exact: true })).toBeVisible();
+  await captureScreen('feed-long');
+
+  await press('Your Moments');
+  await expect(page.getByText('Hidden by a moderator')).toBeVisible();
+  await captureScreen('own-hidden', { hasVariants: true });
 });
 
 test('verified-only author', async ({ openApp }) => {
