@@ -41,6 +41,11 @@ service cloud.firestore {
       return isActive() && chat.state == 'open' && request.auth.uid in [chat.userA, chat.userB];
     }
 
+    // The limit is MAX_QUERY_LIMIT. Firestore also bills the documents that an offset skips.
+    function isWithinReadLimit() {
+      return request.method == 'get' || (request.query.limit <= 200 && request.query.get('offset', 0) in [0, null]);
+    }
+
     function isValidPreferences(preferences) {
       return preferences.keys().hasOnly([
           'formatVersion', 'locale', 'notifySparkReceived', 'notifySparkAccepted', 'notifyMessage',
@@ -65,14 +70,14 @@ service cloud.firestore {
       }
 
       match /notifications/{notificationId} {
-        allow read: if isOwner(userId);
+        allow read: if isWithinReadLimit() && isOwner(userId);
         allow update: if isOwner(userId)
           && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['seen'])
           && request.resource.data.seen == true;
       }
 
       match /chatSummaries/{chatId} {
-        allow read: if isOwner(userId);
+        allow read: if isWithinReadLimit() && isOwner(userId);
       }
     }
 
@@ -93,11 +98,11 @@ service cloud.firestore {
     }
 
     match /purchases/{purchaseId} {
-      allow read: if isOwner(resource.data.userId);
+      allow read: if isWithinReadLimit() && isOwner(resource.data.userId);
     }
 
     match /blocks/{blockId} {
-      allow read: if isOwner(resource.data.blockerId);
+      allow read: if isWithinReadLimit() && isOwner(resource.data.blockerId);
     }
 
     match /moderators/{userId} {
@@ -105,38 +110,38 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
-      allow read: if isModeratorOf(resource.data);
+      allow read: if isWithinReadLimit() && isModeratorOf(resource.data);
     }
 
     match /pendingContent/{targetKey} {
-      allow read: if isModeratorOf(resource.data);
+      allow read: if isWithinReadLimit() && isModeratorOf(resource.data);
     }
 
     match /hiddenContent/{targetKey} {
-      allow read: if isModeratorOf(resource.data);
+      allow read: if isWithinReadLimit() && isModeratorOf(resource.data);
     }
 
     match /evidenceHolds/{userId} {
-      allow read: if isModeratorOf(resource.data);
+      allow read: if isWithinReadLimit() && isModeratorOf(resource.data);
     }
 
     match /heldContent/{copyId} {
-      allow read: if isModeratorOf(resource.data);
+      allow read: if isWithinReadLimit() && isModeratorOf(resource.data);
     }
 
     match /auditLog/{entryId} {
-      allow read: if isModeratorOf(resource.data);
+      allow read: if isWithinReadLimit() && isModeratorOf(resource.data);
     }
 
     match /sparks/{sparkId} {
-      allow read: if isActive() && request.auth.uid in resource.data.readerIds;
+      allow read: if isWithinReadLimit() && isActive() && request.auth.uid in resource.data.readerIds;
     }
 
     match /chats/{chatId} {
       allow get: if isInOpenChat(resource.data);
 
       match /messages/{messageId} {
-        allow read: if isInOpenChat(get(/databases/$(database)/documents/chats/$(chatId)).data);
+        allow read: if isWithinReadLimit() && isInOpenChat(get(/databases/$(database)/documents/chats/$(chatId)).data);
       }
     }
   }

@@ -1,5 +1,5 @@
-import { onSnapshot } from 'firebase/firestore';
 import useSWRSubscription, { type SWRSubscriptionOptions } from 'swr/subscription';
+import { listenToQuery } from '../services/listenToQuery';
 import type { LiveQuery } from '../services/queries';
 
 interface LiveResult<Model> {
@@ -7,19 +7,22 @@ interface LiveResult<Model> {
   isOffline: boolean;
 }
 
-/** `documents` is undefined until the server has answered. `keepPreviousData` keeps a list on screen while its limit grows. */
-export function useLiveQuery<Model>({ key, query, schema }: LiveQuery<Model>, { keepPreviousData = false } = {}) {
+/** `documents` is undefined until the server has responded. `keepPreviousData` keeps a list on screen while its count grows. */
+export function useLiveQuery<Model>(
+  { key, query, count, schema }: LiveQuery<Model>,
+  { keepPreviousData = false } = {},
+) {
   const { data, error } = useSWRSubscription(
     key,
     (_key, { next }: SWRSubscriptionOptions<LiveResult<Model>, Error>) => {
       let documents: Model[] | undefined;
-      return onSnapshot(
+      return listenToQuery(
         query,
-        { includeMetadataChanges: true },
-        ({ docs, metadata }) => {
+        count,
+        ({ snapshots, isFromCache }) => {
           // A snapshot from the cache can be partial or empty, which must not read as "nothing to review".
-          if (!metadata.fromCache) documents = docs.map((snapshot) => schema.parse(snapshot.data()));
-          if (documents !== undefined) next(null, { documents, isOffline: metadata.fromCache });
+          if (!isFromCache) documents = snapshots.map((snapshot) => schema.parse(snapshot.data()));
+          if (documents !== undefined) next(null, { documents, isOffline: isFromCache });
         },
         next,
       );

@@ -7,7 +7,7 @@ import {
   reportSchema,
   type ModerationTarget,
 } from '@nearlight/common';
-import { collection, limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
+import { collection, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 import type * as z from 'zod';
 import { getModeratorId, getServices } from './services';
 
@@ -15,6 +15,8 @@ export interface LiveQuery<Model> {
   /** Equal keys share one listener. */
   key: string;
   query: Query;
+  /** How many of the query's documents are loaded. */
+  count: number;
   schema: z.ZodType<Model>;
 }
 
@@ -34,9 +36,10 @@ function matchTarget({ targetId, authorId }: ModerationTarget): QueryConstraint[
 }
 
 function createQueryFactory<Model>(path: string, schema: z.ZodType<Model>) {
-  return (name: string, ...constraints: QueryConstraint[]): LiveQuery<Model> => ({
-    key: `${getModeratorId()}/${path}/${name}`,
+  return (name: string, count: number, ...constraints: QueryConstraint[]): LiveQuery<Model> => ({
+    key: `${getModeratorId()}/${path}/${name}/${count}`,
     query: query(collection(getServices().firestore, path), ...constraints),
+    count,
     schema,
   });
 }
@@ -49,46 +52,46 @@ const queryHeldContent = createQueryFactory('heldContent', heldContentSchema);
 const queryAuditLog = createQueryFactory('auditLog', auditEntrySchema);
 
 export function queryQueuedReports(count: number) {
-  return queryReports(`queue/${count}`, IS_OPEN, ...QUEUE_ORDER, ...excludeOwnRecords(), limit(count));
+  return queryReports('queue', count, IS_OPEN, ...QUEUE_ORDER, ...excludeOwnRecords());
 }
 
 export function queryQueuedFlags(count: number) {
-  return queryFlags(`queue/${count}`, ...QUEUE_ORDER, ...excludeOwnRecords(), limit(count));
+  return queryFlags('queue', count, ...QUEUE_ORDER, ...excludeOwnRecords());
 }
 
 export function queryOpenReportsOfTarget(target: ModerationTarget) {
-  const constraints = [...matchTarget(target), IS_OPEN, orderBy('createdAt'), limit(DETAIL_PAGE_SIZE)];
-  return queryReports(`target/${target.targetId}`, ...constraints);
+  const constraints = [...matchTarget(target), IS_OPEN, orderBy('createdAt')];
+  return queryReports(`target/${target.targetId}`, DETAIL_PAGE_SIZE, ...constraints);
 }
 
 export function queryFlagsOfTarget(target: ModerationTarget) {
-  return queryFlags(`target/${target.targetId}`, ...matchTarget(target), limit(DETAIL_PAGE_SIZE));
+  return queryFlags(`target/${target.targetId}`, DETAIL_PAGE_SIZE, ...matchTarget(target));
 }
 
 export function queryReportsOfUser(userId: string, count: number) {
-  return queryReports(`user/${userId}/${count}`, where('authorId', '==', userId), NEWEST_FIRST, limit(count));
+  return queryReports(`user/${userId}`, count, where('authorId', '==', userId), NEWEST_FIRST);
 }
 
 export function queryHiddenContentOfUser(userId: string, count: number) {
-  return queryHiddenContent(`user/${userId}/${count}`, where('authorId', '==', userId), NEWEST_FIRST, limit(count));
+  return queryHiddenContent(`user/${userId}`, count, where('authorId', '==', userId), NEWEST_FIRST);
 }
 
 export function queryAuditEntriesOfUser(userId: string, count: number) {
-  return queryAuditLog(`user/${userId}/${count}`, where('authorId', '==', userId), NEWEST_FIRST, limit(count));
+  return queryAuditLog(`user/${userId}`, count, where('authorId', '==', userId), NEWEST_FIRST);
 }
 
 export function queryAuditEntries(count: number) {
-  return queryAuditLog(`all/${count}`, NEWEST_FIRST, ...excludeOwnRecords(), limit(count));
+  return queryAuditLog('all', count, NEWEST_FIRST, ...excludeOwnRecords());
 }
 
 export function queryHolds(count: number) {
-  return queryEvidenceHolds(`all/${count}`, NEWEST_FIRST, ...excludeOwnRecords(), limit(count));
+  return queryEvidenceHolds('all', count, NEWEST_FIRST, ...excludeOwnRecords());
 }
 
 export function queryHoldOfUser(userId: string) {
-  return queryEvidenceHolds(`user/${userId}`, where('authorId', '==', userId), limit(1));
+  return queryEvidenceHolds(`user/${userId}`, 1, where('authorId', '==', userId));
 }
 
 export function queryHeldContentOfUser(userId: string, count: number) {
-  return queryHeldContent(`user/${userId}/${count}`, where('authorId', '==', userId), NEWEST_FIRST, limit(count));
+  return queryHeldContent(`user/${userId}`, count, where('authorId', '==', userId), NEWEST_FIRST);
 }

@@ -12,7 +12,7 @@ describe.each(['reports', 'pendingContent', 'hiddenContent', 'auditLog', 'eviden
   '%s',
   (collection) => {
     const queryOthersRecords = (user, claims = {}) =>
-      connectAs(user, claims).collection(collection).where('authorId', '!=', user.id);
+      connectAs(user, claims).collection(collection).where('authorId', '!=', user.id).limit(1);
 
     it('is readable by a moderator, without the records about them', async () => {
       await assertSucceeds(queryOthersRecords(await createModerator(), CLAIMS).get());
@@ -22,7 +22,7 @@ describe.each(['reports', 'pendingContent', 'hiddenContent', 'auditLog', 'eviden
       const [moderator, author] = await Promise.all([createModerator(), createUser()]);
 
       await assertSucceeds(
-        connectAs(moderator, CLAIMS).collection(collection).where('authorId', '==', author.id).get(),
+        connectAs(moderator, CLAIMS).collection(collection).where('authorId', '==', author.id).limit(1).get(),
       );
     });
 
@@ -37,6 +37,7 @@ describe.each(['reports', 'pendingContent', 'hiddenContent', 'auditLog', 'eviden
       await assertFails(
         connectAs(await createModerator(), CLAIMS)
           .collection(collection)
+          .limit(1)
           .get(),
       );
     });
@@ -72,7 +73,7 @@ describe.each(['reports', 'pendingContent', 'hiddenContent', 'auditLog', 'eviden
     });
 
     it('is not readable when signed out', async () => {
-      await assertFails(connectSignedOut().collection(collection).get());
+      await assertFails(connectSignedOut().collection(collection).limit(1).get());
     });
   },
 );
@@ -108,6 +109,7 @@ it("a moderator cannot read a chat's messages", async () => {
   await assertFails(
     connectAs(await createModerator(), CLAIMS)
       .collection(`chats/${chatId}/messages`)
+      .limit(1)
       .get(),
   );
 });

@@ -105,6 +105,7 @@ it.each(['users', 'profiles', 'wallets', 'pulseFeeds', 'purchases', 'blocks'])(
     await assertFails(
       connectAs(await createUser())
         .collection(collection)
+        .limit(1)
         .get(),
     );
   },

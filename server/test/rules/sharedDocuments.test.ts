@@ -59,7 +59,7 @@ describe.each([
 
 it('lists the Sparks that name the user as a reader', async () => {
   await assertSucceeds(
-    connectAs(recipient).collection('sparks').where('readerIds', 'array-contains', recipient.id).get(),
+    connectAs(recipient).collection('sparks').where('readerIds', 'array-contains', recipient.id).limit(1).get(),
   );
 });
 
@@ -69,12 +69,12 @@ it('refuses a Spark once its readers are removed', async () => {
 });
 
 it('lists the messages of an open chat', async () => {
-  await assertSucceeds(connectAs(recipient).collection(`${chatPath}/messages`).get());
+  await assertSucceeds(connectAs(recipient).collection(`${chatPath}/messages`).limit(1).get());
 });
 
 it('refuses the messages of a closed chat', async () => {
   await database.doc(chatPath).update({ state: 'closed' });
-  await assertFails(connectAs(recipient).collection(`${chatPath}/messages`).get());
+  await assertFails(connectAs(recipient).collection(`${chatPath}/messages`).limit(1).get());
 });
 
 it('refuses a message written directly', async () => {
