@@ -1,6 +1,6 @@
 import { PORTS } from '@nearlight/dev/devApi';
 import { startFaultProxy, type Exchange, type Fault } from '@nearlight/dev/server/faultProxy';
-import { removeListeners } from '@nearlight/dev/server/removeListeners';
+import { findMissingIndexes, removeListeners } from '@nearlight/dev/server/listenChannels';
 import type { EndpointName } from '@nearlight/common';
 import { device, subscribeToDevice } from './device';
 
@@ -58,6 +58,7 @@ export async function startNetwork() {
       unsubscribe();
       proxies.forEach((proxy) => proxy.stop());
       await removeListeners(exchanges);
+      expect({ missingIndexes: findMissingIndexes(exchanges) }).toEqual({ missingIndexes: [] });
     },
   };
 }

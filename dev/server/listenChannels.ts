@@ -1,9 +1,7 @@
+import { findMissingIndex, type StructuredQuery } from '@nearlight/server/test/indexes';
 import * as z from 'zod';
 import { LOOPBACK_HOST, PORTS } from '../devApi';
 import type { Exchange } from './faultProxy';
-
-// The Firestore emulator keeps a listener until its client removes it, even after the channel has closed, and reruns
-// its query at each write to the collection. After a hundred tests, one write to `sparks` took more than a second.
 
 export type ListenExchange = Pick<Exchange, 'url' | 'requestBody' | 'responseBody'>;
 
@@ -12,13 +10,16 @@ interface Channel {
   messageCount: number;
   targetIds: Set<number>;
   database: string;
+  queries: StructuredQuery[];
 }
 
 export const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 
 const messageSchema = z.object({
   database: z.string(),
-  addTarget: z.object({ targetId: z.number() }).optional(),
+  addTarget: z
+    .object({ targetId: z.number(), query: z.object({ structuredQuery: z.custom<StructuredQuery>() }).optional() })
+    .optional(),
   removeTarget: z.number().optional(),
 });
 
@@ -30,16 +31,19 @@ function readChannels(exchanges: ListenExchange[]): Map<string, Channel> {
     const channelId = /[?&]SID=([^&]+)/.exec(url)?.[1] ?? /\["c","([^"]+)"/.exec(responseBody)?.[1];
     if (!url.includes(LISTEN_PATH) || channelId === undefined) continue;
 
-    const channel = channels.get(channelId) ?? { messageCount: 0, targetIds: new Set(), database: '' };
+    const channel = channels.get(channelId) ?? { messageCount: 0, targetIds: new Set(), database: '', queries: [] };
     channels.set(channelId, channel);
     const form = new URLSearchParams(requestBody);
     const count = Number(form.get('count'));
     channel.messageCount = Math.max(channel.messageCount, Number(form.get('ofs')) + count);
     for (let index = 0; index < count; index += 1) {
-      const message = messageSchema.parse(JSON.parse(form.get(`req${index}___data__`) ?? ''));
-      channel.database = message.database;
-      if (message.addTarget !== undefined) channel.targetIds.add(message.addTarget.targetId);
-      if (message.removeTarget !== undefined) channel.targetIds.delete(message.removeTarget);
+      const { database, addTarget, removeTarget } = messageSchema.parse(
+        JSON.parse(form.get(`req${index}___data__`) ?? ''),
+      );
+      channel.database = database;
+      if (addTarget !== undefined) channel.targetIds.add(addTarget.targetId);
+      if (addTarget?.query !== undefined) channel.queries.push(addTarget.query.structuredQuery);
+      if (removeTarget !== undefined) channel.targetIds.delete(removeTarget);
     }
   }
   return channels;
@@ -57,9 +61,18 @@ async function removeTargets(channelId: string, { messageCount, targetIds, datab
   await response.text();
 }
 
-/** Removes the listeners that a client added in `exchanges` and left behind. */
+/**
+ * Removes the listeners that a client added in `exchanges` and left behind. The emulator keeps a listener even after
+ * its channel has closed, and reruns its query at each write: after a hundred tests, a write took more than a second.
+ */
 export async function removeListeners(exchanges: ListenExchange[]): Promise<void> {
   for (const [channelId, channel] of readChannels(exchanges)) {
     if (channel.targetIds.size > 0) await removeTargets(channelId, channel);
   }
+}
+
+/** Returns the indexes that a client's queries in `exchanges` need, and that firestore.indexes.json lacks. */
+export function findMissingIndexes(exchanges: ListenExchange[]): string[] {
+  const queries = [...readChannels(exchanges).values()].flatMap((channel) => channel.queries);
+  return [...new Set(queries.flatMap((query) => findMissingIndex(query) ?? []))];
 }

@@ -8,19 +8,19 @@ export const test = baseTest.extend<{ openApp: (options?: AppOptions) => Promise
   /** Each call opens a separate phone. An uncaught error in any of them fails the test. */
   async openApp({ browser }, use) {
     const contexts: BrowserContext[] = [];
-    const listenerRemovals: (() => Promise<void>)[] = [];
+    const cleanupSteps: (() => Promise<void>)[] = [];
     const uncaughtErrors: unknown[] = [];
 
     await use(async (options = {}) => {
       const context = await browser.newContext(createContextOptions(options));
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
       contexts.push(context);
-      listenerRemovals.push(recordListeners(context));
+      cleanupSteps.push(recordListeners(context));
       return openApp(context, options);
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    for (const removeListeners of listenerRemovals) await removeListeners();
+    for (const finishListeners of cleanupSteps) await finishListeners();
     expect(uncaughtErrors).toEqual([]);
   },
 });

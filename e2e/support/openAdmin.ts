@@ -58,9 +58,9 @@ export const test = appTest.extend({
     page.on('console', (message) => {
       if (/Content Security Policy|TrustedHTML|TrustedScript/.test(message.text())) problems.push(message.text());
     });
-    const removeListeners = recordListeners(page.context());
+    const finishListeners = recordListeners(page.context());
     await use(page);
-    await removeListeners();
+    await finishListeners();
     expect(problems).toEqual([]);
   },
 });
