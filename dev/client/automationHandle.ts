@@ -2,7 +2,6 @@ import { navigationRef } from '@nearlight/client/src/navigation/navigationRef';
 import { getServices, setServices } from '@nearlight/client/src/services/services';
 import { receivedSparkList } from '@nearlight/client/src/services/sparks/sparkLists';
 import { selectLanguage } from '@nearlight/client/src/stores/account/languageStore';
-import { setPurchaseProgress } from '@nearlight/client/src/stores/billing/purchaseStore';
 import { signInWithCustomToken } from 'firebase/auth';
 import { setFontScale } from './browserFontScale';
 import type { Fakes } from './createDevServices';
@@ -15,7 +14,6 @@ export function exposeAutomationHandle(fakes: Fakes): void {
   // States that neither the fakes nor the emulators produce on demand.
   const overrides = {
     removeBilling: () => setServices({ ...getServices(), billing: null }),
-    setPurchaseProgress,
     setReceivedSparksState: receivedSparkList.useStore.setState,
   };
   Object.assign(globalThis, {

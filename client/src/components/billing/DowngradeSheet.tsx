@@ -40,6 +40,9 @@ export function DowngradeSheet({ isVisible, onConfirm, onClose }: DowngradeSheet
         />
       )}
       <View className="gap-2 rounded-button bg-surfaceMuted p-3.5">
+        <Text variant="overline" color="textMuted">
+          {t('billing.downgrade.endingTitle')}
+        </Text>
         {ENDING_BENEFITS.map(({ name, icon }) => (
           <View key={name} className="flex-row items-center gap-2.5">
             <Icon name={icon} size={18} color="textMuted" />

@@ -7,12 +7,12 @@ import {
   type PaidTier,
   type Tier,
 } from '@nearlight/common';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { formatList } from '../../locales/format';
 import { Card, Icon, SectionTitle, Text } from '../shared';
+import { ComparisonRow, TierCells } from './ComparisonRow';
 
 const TIERS = tierSchema.options;
 const FEATURES = [
@@ -27,39 +27,6 @@ const FEATURES = [
   'lastingImages',
 ] as const;
 
-interface ComparisonRowProps {
-  title: string;
-  accessibilityLabel: string;
-  selectedTier: PaidTier;
-  renderCell: (tier: Tier) => ReactNode;
-}
-
-function ComparisonRow({ title, accessibilityLabel, selectedTier, renderCell }: ComparisonRowProps) {
-  const { isNarrow } = useWindowSize();
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={accessibilityLabel}
-      className={`border-t border-border/60 ${isNarrow ? '' : 'flex-row'}`}
-    >
-      <Text variant="caption" className={isNarrow ? 'py-2 text-center' : 'flex-1 self-center py-2.5 pr-2'}>
-        {title}
-      </Text>
-      <View className="flex-row">
-        {TIERS.map((tier) => (
-          <View
-            key={tier}
-            className={`items-center justify-center ${isNarrow ? 'mb-2 h-9 flex-1 rounded-input' : 'w-[52px]'} ${tier === selectedTier ? 'bg-premiumContainer' : ''}`}
-          >
-            {renderCell(tier)}
-          </View>
-        ))}
-      </View>
-    </View>
-  );
-}
-
 /** Free, Plus and Pro side by side, with the column of `selectedTier` highlighted. */
 export function PlanComparison({ selectedTier }: { selectedTier: PaidTier }) {
   const { t } = useTranslation();
@@ -69,6 +36,14 @@ export function PlanComparison({ selectedTier }: { selectedTier: PaidTier }) {
   const sparkAllowances = TIERS.map(
     (tier) => `${getTierName(tier)} ${DAILY_SPARK_ALLOWANCES[tier] ?? t('billing.comparison.unlimited')}`,
   );
+
+  function renderTierName(tier: Tier) {
+    return (
+      <Text variant="caption" weight="bold" color={getColor(tier)}>
+        {getTierName(tier)}
+      </Text>
+    );
+  }
 
   function renderAllowance(tier: Tier) {
     const sparkCount = DAILY_SPARK_ALLOWANCES[tier];
@@ -83,22 +58,19 @@ export function PlanComparison({ selectedTier }: { selectedTier: PaidTier }) {
   return (
     <View className="gap-2">
       <SectionTitle title={t('billing.comparison.title')} />
-      <Card>
-        <View aria-hidden className="flex-row justify-end">
-          {TIERS.map((tier) => (
-            <View
-              key={tier}
-              className={`items-center py-2 ${isNarrow ? 'mb-2 flex-1 rounded-input' : 'w-[52px] rounded-t-input'} ${tier === selectedTier ? 'bg-premiumContainer' : ''}`}
-            >
-              <Text variant="caption" weight="bold" color={getColor(tier)}>
-                {getTierName(tier)}
-              </Text>
-            </View>
-          ))}
-        </View>
+      <Card className={isNarrow ? 'gap-4' : ''}>
+        {!isNarrow && (
+          <View aria-hidden>
+            <TierCells
+              selectedTier={selectedTier}
+              className="w-[52px] rounded-t-input py-2"
+              renderCell={renderTierName}
+            />
+          </View>
+        )}
         <ComparisonRow
           title={t('billing.comparison.dailySparks')}
-          accessibilityLabel={`${t('billing.comparison.dailySparks')}: ${sparkAllowances.join(', ')}`}
+          summary={sparkAllowances.join(', ')}
           selectedTier={selectedTier}
           renderCell={renderAllowance}
         />
@@ -109,7 +81,7 @@ export function PlanComparison({ selectedTier }: { selectedTier: PaidTier }) {
             <ComparisonRow
               key={feature}
               title={title}
-              accessibilityLabel={`${title}: ${formatList(includingTiers.map(getTierName))}`}
+              summary={formatList(includingTiers.map(getTierName))}
               selectedTier={selectedTier}
               renderCell={(tier) =>
                 includingTiers.includes(tier) ? (
@@ -121,16 +93,7 @@ export function PlanComparison({ selectedTier }: { selectedTier: PaidTier }) {
             />
           );
         })}
-        {!isNarrow && (
-          <View className="flex-row justify-end">
-            {TIERS.map((tier) => (
-              <View
-                key={tier}
-                className={`h-2 w-[52px] rounded-b-input ${tier === selectedTier ? 'bg-premiumContainer' : ''}`}
-              />
-            ))}
-          </View>
-        )}
+        {!isNarrow && <TierCells selectedTier={selectedTier} className="h-2 w-[52px] rounded-b-input" />}
       </Card>
       <Text variant="footnote" color="textMuted">
         {t('billing.comparison.note')}

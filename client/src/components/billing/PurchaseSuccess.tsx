@@ -55,13 +55,13 @@ export function PurchaseSuccess({ productId, isScheduled, feature, sparkRecipien
 
   return (
     <ScrollScreen footer={footer} contentClassName="px-5">
-      <View className="grow items-center justify-center gap-2 overflow-hidden rounded-card border border-onHero/10 bg-hero p-6">
+      <View className="grow items-center justify-center gap-2 overflow-hidden rounded-card border border-onHero/10 bg-hero px-[18px] py-5">
         <HeroBackground glowPosition={0.35} />
         <Entrance effect="pop">
           <PlanEmblem
             icon={product.kind === 'subscription' ? PLAN_ICONS[product.tier] : ONE_TIME_ICONS[product.kind]}
             size={96}
-            ringGap={isShort ? 10 : 24}
+            ringGap={isShort ? 10 : 16}
           />
         </Entrance>
         <Text
@@ -79,7 +79,7 @@ export function PurchaseSuccess({ productId, isScheduled, feature, sparkRecipien
           {t(`billing.success.${textName}.message`)}
         </Text>
         {product.kind === 'subscription' && !isScheduled && (
-          <View className="mt-3 gap-3 self-stretch px-2">
+          <View className="mt-3 gap-3 self-stretch">
             {paidSwitch !== undefined && <SwitchConfirmation paidSwitch={paidSwitch} />}
             <PlanBenefits tier={product.tier} />
           </View>

@@ -7,7 +7,5 @@ import { Banner } from '../shared';
 export function SwitchConfirmation({ paidSwitch }: { paidSwitch: PaidSwitch }) {
   const { t } = useTranslation();
   const isOn = usePaidSetting(paidSwitch).value;
-  return isOn ? (
-    <Banner icon="checkmark-circle" title={t(`billing.success.switches.${paidSwitch}`)} className="-mx-2" />
-  ) : null;
+  return isOn ? <Banner icon="checkmark-circle" title={t(`billing.success.switches.${paidSwitch}`)} /> : null;
 }

@@ -1,8 +1,9 @@
 import type { VerificationFailure } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../constants/icons';
-import { Icon, ListRow, RowGroup } from '../shared';
+import { Icon, Note } from '../shared';
 import { VerificationHero } from './VerificationHero';
+import { VerificationTips } from './VerificationTips';
 
 const FAILURE_ICONS: Record<VerificationFailure, IconName> = {
   noFace: 'scan-outline',
@@ -24,11 +25,8 @@ export function VerificationFailed({ failure }: { failure: VerificationFailure }
         progress={0}
         renderContent={(size) => <Icon name={FAILURE_ICONS[failure]} size={size * 0.38} color="onHero" />}
       />
-      <RowGroup title={t('verification.tips.title')} footnote={t('verification.tips.deletion')}>
-        <ListRow icon="sunny-outline" title={t('verification.tips.light')} />
-        <ListRow icon="phone-portrait-outline" title={t('verification.tips.distance')} />
-        <ListRow icon="hand-left-outline" title={t('verification.tips.still')} />
-      </RowGroup>
+      <VerificationTips />
+      <Note icon="trash-outline" text={t('verification.tips.deletion')} />
     </>
   );
 }

@@ -4,6 +4,9 @@ import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { HeroBackground, Text } from '../shared';
 import { CaptureRing } from './CaptureRing';
 
+const RING_SIZE = 148;
+const COMPACT_RING_SIZE = 68;
+
 interface VerificationHeroProps {
   title: string;
   message: string;
@@ -12,19 +15,31 @@ interface VerificationHeroProps {
   renderContent: (size: number) => ReactNode;
 }
 
-/** The dark card at the top of each state of the verification screen. */
+/** The dark card at the top of each state. On a short screen it is compact, so that what follows stays in view. */
 export function VerificationHero({ title, message, progress, renderContent }: VerificationHeroProps) {
-  const size = useWindowSize().isShort ? 116 : 156;
+  const { isShort } = useWindowSize();
+  const size = isShort ? COMPACT_RING_SIZE : RING_SIZE;
+
   return (
-    <View aria-live="polite" className="items-center gap-2 overflow-hidden rounded-card border border-border px-5 py-6">
+    <View
+      aria-live="polite"
+      className={`gap-2 overflow-hidden rounded-card border border-border ${isShort ? 'p-4' : 'px-5 py-6'}`}
+    >
       <HeroBackground glowPosition={0.3} />
-      <CaptureRing size={size} progress={progress}>
-        {renderContent(size)}
-      </CaptureRing>
-      <Text role="heading" variant="title" color="onHero" className="mt-2 text-center">
-        {title}
-      </Text>
-      <Text color="onHeroMuted" className="text-center">
+      <View className={`items-center ${isShort ? 'flex-row gap-3' : 'gap-4'}`}>
+        <CaptureRing size={size} progress={progress}>
+          {renderContent(size)}
+        </CaptureRing>
+        <Text
+          role="heading"
+          variant={isShort ? 'heading' : 'title'}
+          color="onHero"
+          className={isShort ? 'flex-1' : 'text-center'}
+        >
+          {title}
+        </Text>
+      </View>
+      <Text variant={isShort ? 'caption' : 'body'} color="onHeroMuted" className={isShort ? '' : 'text-center'}>
         {message}
       </Text>
     </View>

@@ -3,6 +3,7 @@ import { getServices } from '../../services/services';
 import { ListRow, RowGroup } from '../shared';
 import { HeadFigure } from './HeadFigure';
 import { VerificationHero } from './VerificationHero';
+import { VerificationTips } from './VerificationTips';
 
 export function VerificationIntro() {
   const { t } = useTranslation();
@@ -16,11 +17,14 @@ export function VerificationIntro() {
         progress={0.25}
         renderContent={(size) => <HeadFigure pose="front" size={size * 0.56} />}
       />
+      <VerificationTips />
       <RowGroup>
-        <ListRow icon="sync-outline" {...t('verification.intro.poses', { returnObjects: true })} />
-        {hasDepthScanner && <ListRow icon="cube-outline" {...t('verification.intro.depth', { returnObjects: true })} />}
+        <ListRow
+          icon="sync-outline"
+          title={t('verification.intro.poses.title')}
+          subtitle={t(hasDepthScanner ? 'verification.intro.poses.depth' : 'verification.intro.poses.selfie')}
+        />
         <ListRow icon="trash-outline" {...t('verification.intro.deletion', { returnObjects: true })} />
-        <ListRow icon="shield-checkmark" tone="info" {...t('verification.intro.badge', { returnObjects: true })} />
       </RowGroup>
     </>
   );

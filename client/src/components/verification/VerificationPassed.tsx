@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useProfile } from '../../hooks/account/useSession';
-import { Avatar, Card, Entrance, Icon, ListRow, RowGroup, Text, VerifiedBadge } from '../shared';
+import { Entrance, Icon, ListRow, ProfilePreview, RowGroup, Text } from '../shared';
 import { VerificationHero } from './VerificationHero';
 
 export function VerificationPassed() {
@@ -20,23 +19,13 @@ export function VerificationPassed() {
           </Entrance>
         )}
       />
-      <Card className="flex-row items-center gap-3">
-        <Avatar user={profile} />
-        <View className="flex-1">
-          <View className="flex-row items-center gap-1">
-            <Text variant="strong" numberOfLines={1} className="shrink">
-              {profile.displayName}
-            </Text>
-            <VerifiedBadge />
-          </View>
-          <Text variant="caption" color="textMuted">
-            {t('verification.passed.preview')}
-          </Text>
-        </View>
-      </Card>
+      <ProfilePreview user={{ ...profile, verified: true }}>
+        <Text variant="caption" color="textMuted" className="text-center">
+          {t('verification.passed.preview')}
+        </Text>
+      </ProfilePreview>
       <RowGroup>
         <ListRow icon="flash-outline" {...t('verification.passed.sparks', { returnObjects: true })} />
-        <ListRow icon="trash-outline" {...t('verification.passed.deletion', { returnObjects: true })} />
       </RowGroup>
     </>
   );

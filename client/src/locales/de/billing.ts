@@ -51,7 +51,8 @@ export const billing: typeof english = {
   },
   downgrade: {
     title: 'Zu Plus wechseln?',
-    message: 'Du behältst Pro bis zum {{date}}. Dann beginnt Plus mit {{sparkCount}} Sparks pro Tag, und das entfällt:',
+    message: 'Du behältst Pro bis zum {{date}}. Dann beginnt Plus mit {{sparkCount}} Sparks pro Tag.',
+    endingTitle: 'Endet mit Pro',
     invisibleTitle: 'Du bist dann nicht mehr unsichtbar',
     invisibleMessage: 'Ab dem {{date}} sehen dich Leute in der Nähe wieder in Pulse.',
     confirm: 'Zu Plus wechseln',
@@ -109,14 +110,13 @@ export const billing: typeof english = {
     pendingMessage: 'Du hast {{product}} bezahlt. Wir versuchen weiter, den Kauf deinem Konto gutzuschreiben.',
     retry: 'Erneut',
     delayedTitle: 'Warten auf deine Zahlung',
-    delayedMessage:
-      'Du erhältst {{product}}, sobald der Store die Zahlung bestätigt. Du musst nicht noch einmal kaufen.',
+    delayedMessage: 'Du erhältst {{product}}, sobald der Store die Zahlung bestätigt.',
     cancelledTitle: 'Kauf abgebrochen',
     cancelledMessage: 'Dir wurde nichts berechnet.',
     failedTitle: 'Der Kauf hat nicht geklappt',
     failedMessage: 'Prüfe deine Zahlungsmethode und versuch es noch einmal.',
     otherAccount:
-      'Dieses {{store}}-Konto bezahlt schon das Abo eines anderen Nearlight-Kontos, und ein neues Abo würde es beenden. Melde dich dort an oder nutze ein anderes {{store}}-Konto. Dir wurde nichts berechnet.',
+      'Dieses {{store}}-Konto bezahlt schon das Abo eines anderen Nearlight-Kontos. Wechsle das {{store}}-Konto, um ein eigenes zu kaufen.',
     inactive: 'Laut Store ist dieser Kauf abgelaufen oder wurde erstattet.',
   },
   grantedToast: '{{product}} freigeschaltet',

@@ -4,14 +4,13 @@ export const verification: typeof english = {
   title: 'Verifizierung',
   intro: {
     title: 'Zeig, dass du echt bist',
-    message: 'Ein kurzes Selfie, einmal geprüft. Niemand bei Nearlight bekommt es zu sehen.',
-    poses: { title: 'Kopf drehen wie gezeigt', subtitle: 'Vier schnelle Bilder, etwa 15 Sekunden' },
-    depth: { title: 'Zum Schluss ein 3D-Scan', subtitle: 'Dein Handy misst die Form deines Gesichts' },
-    deletion: { title: 'Geprüft, dann gelöscht', subtitle: 'Innerhalb von 10 Minuten. Es bleiben keine Gesichtsdaten' },
-    badge: {
-      title: 'Abzeichen erhalten',
-      subtitle: 'So erreichst du auch alle, die nur von Verifizierten hören möchten',
+    message: 'Mit einem kurzen Selfie erhältst du das Abzeichen. Kein Mensch sieht die Bilder.',
+    poses: {
+      title: 'Kopf drehen wie gezeigt',
+      selfie: 'Vier Bilder, etwa 15 Sekunden',
+      depth: 'Vier Bilder, dann ein 3D-Scan',
     },
+    deletion: { title: 'Geprüft, dann gelöscht', subtitle: 'Innerhalb von 10 Minuten. Es bleiben keine Gesichtsdaten' },
     start: 'Prüfung starten',
   },
   capture: {
@@ -42,7 +41,7 @@ export const verification: typeof english = {
     upload: 'Verschlüsselt senden',
     check: 'Einmal automatisch prüfen',
     delete: 'Bilder löschen',
-    leave: 'Inzwischen weitermachen',
+    leave: 'Nearlight weiter nutzen',
   },
   uploadFailed: {
     title: 'Selfie nicht gesendet',
@@ -52,13 +51,12 @@ export const verification: typeof english = {
   },
   passed: {
     title: 'Du bist verifiziert',
-    message: 'Danke, dass du hilfst, Nearlight echt zu halten.',
+    message: 'Deine Bilder sind gelöscht. Nur das Ergebnis bleibt.',
     preview: 'So sehen andere deinen Namen',
     sparks: {
       title: 'Mehr Leute erreichen',
       subtitle: 'Auch alle, die nur von Verifizierten hören möchten',
     },
-    deletion: { title: 'Deine Bilder sind gelöscht', subtitle: 'Nur das Ergebnis bleibt gespeichert' },
     done: 'Fertig',
   },
   failures: {
@@ -81,7 +79,6 @@ export const verification: typeof english = {
     interrupted: { title: 'Die Prüfung brach ab', message: 'Das lag nicht an dir und kostet dich keinen Versuch.' },
   },
   tips: {
-    title: 'Für den nächsten Versuch',
     light: 'Licht von vorn',
     distance: 'Handy auf Augenhöhe',
     still: 'Erst drehen, dann tippen',
@@ -89,15 +86,15 @@ export const verification: typeof english = {
   },
   retry: {
     label: 'Verifizierung erneut versuchen',
-    remaining_one: 'Heute noch {{count}} Versuch',
-    remaining_other: 'Heute noch {{count}} Versuche',
+    remaining_one: 'Noch {{count}} Versuch',
+    remaining_other: 'Noch {{count}} Versuche',
     delay: 'Keine Versuche mehr. Wieder möglich in {{duration}}',
   },
   card: {
     none: { title: 'Jetzt verifizieren', subtitle: 'Ein kurzes Selfie, einmal geprüft' },
     uploading: { title: 'Selfie wird gesendet', subtitle: 'Lass Nearlight kurz geöffnet' },
     uploadFailed: { title: 'Selfie nicht gesendet', subtitle: 'Tippe, um es erneut zu senden' },
-    pending: { title: 'Verifizierung läuft', subtitle: 'Das dauert meist nur Sekunden' },
+    pending: { title: 'Selfie wird geprüft', subtitle: 'Das dauert meist nur Sekunden' },
     verified: { title: 'Du bist verifiziert', subtitle: 'Andere sehen dein Abzeichen' },
     failed: { title: 'Verifizierung fehlgeschlagen' },
   },
