@@ -1,8 +1,11 @@
 import { calculateMatchScore, getCellId, getDistanceBand } from '@nearlight/common';
 import { getMessages } from '@nearlight/server/src/chat/collections';
+import { createChat } from '@nearlight/server/test/chats';
 import { clearDatabase, database } from '@nearlight/server/test/database';
+import { listMessages, sendPlan } from '@nearlight/server/test/messages';
 import { createSpark } from '@nearlight/server/test/sparks';
 import { createUser, getProfile } from '@nearlight/server/test/users';
+import { respondToUnreadChat } from './demoChatResponder';
 import { callAsUser, createDemoCity, getDemoUser, moveDemoCity } from './demoCity';
 import { startDemoResponders } from './demoResponders';
 import { startDemo } from './startDemo';
@@ -57,4 +60,15 @@ it('accepts a Spark and answers a message', async () => {
   stopResponders();
 
   expect(reply.senderId).toBe(mira.id);
+});
+
+it('accepts a plan', async () => {
+  const city = await createDemoCity();
+  const user = await createUser();
+  const chatId = await createChat(user, getDemoUser(city, 'Mira').user);
+  await sendPlan(user, chatId);
+
+  await respondToUnreadChat(getDemoUser(city, 'Mira'), chatId);
+
+  expect(await listMessages(chatId)).toMatchObject([{ plan: { state: 'accepted' } }, { kind: 'planResponse' }]);
 });

@@ -2,7 +2,14 @@ import { createHash } from 'node:crypto';
 import { LOOPBACK_HOST } from '../../devApi';
 import { startFaultProxy, type Fault } from '../faultProxy';
 import { startCallableServer } from './callableServer';
-import { countDefects, createOperations, createPlans, type Defects, type UserPlan, type Workload } from './faultPlan';
+import {
+  countDefects,
+  createOperations,
+  createUserWorkloads,
+  type Defects,
+  type UserWorkload,
+  type Workload,
+} from './faultWorkload';
 import { createSimulatedPhone } from './simulatedPhone';
 
 const DROP_REQUEST_RATE = 0.15;
@@ -32,14 +39,14 @@ export async function runWithFaults(workload: Workload, seed: number) {
     return fault;
   }
 
-  const plans = await createPlans(workload);
+  const userWorkloads = await createUserWorkloads(workload);
   const server = await startCallableServer();
   const proxy = await startFaultProxy(server.port, selectFault);
 
-  async function runPlan(plan: UserPlan, userIndex: number) {
-    const phone = createSimulatedPhone(`http://${LOOPBACK_HOST}:${proxy.port}`, plan.user.id);
+  async function runUserWorkload(userWorkload: UserWorkload, userIndex: number) {
+    const phone = createSimulatedPhone(`http://${LOOPBACK_HOST}:${proxy.port}`, userWorkload.user.id);
     const getRestartRandom = createRandom(`${seed}:${userIndex}`);
-    for (const operation of await createOperations(plan)) {
+    for (const operation of await createOperations(userWorkload)) {
       phone.enqueue(operation);
       await phone.waitForQueueLength(MAX_QUEUE_LENGTH - 1);
       if (getRestartRandom() < RESTART_RATE) {
@@ -52,13 +59,13 @@ export async function runWithFaults(workload: Workload, seed: number) {
   }
 
   try {
-    await Promise.all(plans.map(runPlan));
+    await Promise.all(userWorkloads.map(runUserWorkload));
   } finally {
     proxy.stop();
     server.stop();
   }
 
-  const defectsByUser = await Promise.all(plans.map(countDefects));
+  const defectsByUser = await Promise.all(userWorkloads.map(countDefects));
   const sumDefects = (field: keyof Defects) => defectsByUser.reduce((sum, defects) => sum + defects[field], 0);
   const defects: Defects = {
     lostCount: sumDefects('lostCount'),

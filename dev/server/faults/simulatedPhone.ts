@@ -4,7 +4,7 @@ import type { ApiRequest } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand';
 
-type OperationName = 'sendMessage' | 'sendSpark' | 'syncPurchase';
+type OperationName = 'sendMessage' | 'setMessageLiked' | 'sendSpark' | 'syncPurchase';
 
 export type Operation = { [Name in OperationName]: { name: Name; request: ApiRequest<Name> } }[OperationName];
 
