@@ -1,6 +1,6 @@
 import { callFunction } from '../../test/context';
 import { copyMessage, createFilledAccount, OTHER_TEXT, OWN_TEXT } from '../../test/filledAccount';
-import { createUsersWithChat, sendText } from '../../test/messages';
+import { createUsersWithChat, sendPlan, sendText } from '../../test/messages';
 import { createUser } from '../../test/users';
 import { EXPORT_PAGE_SIZE } from './exportAccountData';
 import { EXPORT_SECTIONS } from './exportSections';
@@ -68,6 +68,16 @@ it('lists messages oldest first across pages', async () => {
   );
   expect(times).toHaveLength(331);
   expect(times).toEqual([...times].sort());
+});
+
+it("holds a plan's place and time", async () => {
+  const { sender, chatId } = await createUsersWithChat();
+  const { plan } = await sendPlan(sender, chatId, { place: 'Lighthouse steps' });
+
+  const { sections } = await exportPage(sender);
+
+  const startsAt = new Date(plan.startsAt).toISOString();
+  expect(sections.sentMessages).toMatchObject([{ body: 'Lighthouse steps', plan: { startsAt } }]);
 });
 
 it('returns each message once across pages', async () => {

@@ -44,7 +44,7 @@ function defineSection<Model>(
   };
 }
 
-const MESSAGE_FIELDS: (keyof Message)[] = ['id', 'chatId', 'kind', 'body', 'createdAt'];
+const MESSAGE_FIELDS: (keyof Message)[] = ['id', 'chatId', 'kind', 'body', 'plan', 'quotedMessageId', 'createdAt'];
 
 /** What the user wrote or did. Nothing here shows another user's text, cell, picks, reports or blocks. */
 // prettier-ignore
@@ -77,6 +77,12 @@ export const EXPORT_SECTIONS: ExportSection[] = [
     isCollectionGroup: true,
     getQuery: (database, userId) =>
       database.collectionGroup('messages').where('senderId', '==', userId).select(...MESSAGE_FIELDS),
+  },
+  {
+    name: 'likedMessages',
+    isCollectionGroup: true,
+    getQuery: (database, userId) =>
+      database.collectionGroup('messages').where('likedById', '==', userId).select('id', 'chatId'),
   },
   defineSection('media', getMedia, 'uploaderId', ['id', 'kind', 'measurements', 'chatId', 'messageId', 'createdAt', 'expiresAt']),
   defineSection('notifications', getNotifications, null, ['kind', 'actorId', 'seen', 'createdAt']),

@@ -24,7 +24,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
         bullets: [
           'Dein Konto: Geburtsdatum, Zeitzone, Einstellungen, die öffentlichen Schlüssel deiner Passkeys und ein Push-Token, wenn du Mitteilungen erlaubst. Nennt uns dein App-Store deine Altersspanne, speichern wir sie nur, wenn sie unter 18 liegt.',
           'Einen Hashwert deiner E-Mail-Adresse, gebildet mit einem geheimen Schlüssel: einen Fingerabdruck, an dem wir dich bei der Anmeldung erkennen. Ein zweiter steht für das Postfach und ist für Varianten wie name+zusatz@ gleich. Die Adresse selbst dient nur dem Versand des Codes und wird nicht gespeichert.',
-          'Dein Profil, Moments, Antworten, Sparks, deine Auswahl in Split, Chats, Bilder, Sprachnachrichten, Mitteilungen, Blockierungen und Meldungen.',
+          'Dein Profil, Moments, Antworten, Sparks, deine Auswahl in Split, Chats, Gefällt-mir-Angaben, geplante Treffen, Bilder, Sprachnachrichten, Mitteilungen, Blockierungen und Meldungen.',
           'Wenn du Dating wählst: dein Geschlecht und wen du daten möchtest, sofern du es angibst. Wir nutzen beides nur, um zu entscheiden, wer Dating in deinem Profil sieht und bei wem du es siehst. Beides wird gelöscht, wenn du Dating abwählst.',
           'Deine Käufe, wie der Store sie meldet. Zahlungsdaten sehen wir nie. Ein Abo, das du in einem neuen Konto wiederherstellst, behält den Verweis des Stores auf das alte.',
           'Zähler gegen Missbrauch, verknüpft mit deinem Konto oder einem Hashwert deiner E-Mail- oder IP-Adresse, höchstens eine Woche lang.',

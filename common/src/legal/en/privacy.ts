@@ -21,7 +21,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
         bullets: [
           'Your account: birth date, time zone, settings, the public keys of your passkeys, and a push token if you allow notifications. If your app store tells us your age range, we keep it only when it is under 18.',
           'A keyed hash of your e-mail address, which is a fingerprint that recognises you at sign-in, and one of its mailbox, which is the same for variants such as name+tag@. The address itself is used to send your code and is not stored.',
-          'Your profile, Moments, replies, Sparks, Split picks, chats, images, voice messages, notifications, blocks and reports.',
+          'Your profile, Moments, replies, Sparks, Split picks, chats, likes, plans to meet, images, voice messages, notifications, blocks and reports.',
           'If you choose Dating: your gender and whom you would date, if you tell us. We use them only to decide who sees Dating on your profile, and whose you see. Both are erased when you switch Dating off.',
           'Your purchases, as the store reports them. We never see payment details. A subscription that you restore to a new account keeps the store’s reference to the old one.',
           'Counters against abuse, tied to your account or to a keyed hash of your e-mail or IP address, for a week at most.',
