@@ -7,6 +7,7 @@ import { createApp } from './src/createApp';
 import { createDeviceAgeSignal } from './src/services/account/createDeviceAgeSignal';
 import { createDevicePasskeyClient } from './src/services/auth/createDevicePasskeyClient';
 import { deviceBilling } from './src/services/billing/deviceBilling';
+import { deviceDateTimePicker } from './src/services/chat/deviceDateTimePicker';
 import { deviceFileSystem } from './src/services/media/deviceFileSystem';
 import { functionsMediaStore } from './src/services/media/functionsMediaStore';
 import { expoPush } from './src/services/notifications/expoPush';
@@ -22,6 +23,7 @@ registerRootComponent(
     ...createFirebase(config.firebase),
     ageSignal: createDeviceAgeSignal(ageRange),
     billing: deviceBilling,
+    dateTimePicker: deviceDateTimePicker,
     fileSystem: deviceFileSystem,
     locationSource: deviceLocationSource,
     mediaStore: functionsMediaStore,

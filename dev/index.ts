@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import './client/browserConnectivity';
 import './client/browserScreenLayout';
+import './client/browserShareSheet';
 import { createApp } from '@nearlight/client/src/createApp';
 import { registerRootComponent } from 'expo';
 import { exposeAutomationHandle } from './client/automationHandle';

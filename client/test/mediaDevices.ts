@@ -72,7 +72,7 @@ export function setIsAudioActive(isActive: boolean): void {
   if (!isActive) mediaDevices.sessionDeactivationCount += 1;
 }
 
-export function createAudioPlayer({ keepAudioSessionActive = false }) {
+export function createAudioPlayer({ keepAudioSessionActive = false } = {}) {
   const state = { isPlaying: false, emitStatus: (_status: object) => {} };
   mediaDevices.players.push(state);
   return {

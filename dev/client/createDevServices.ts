@@ -1,4 +1,5 @@
 import { createFirebase } from '@nearlight/client/src/core/firebase';
+import { deviceDateTimePicker } from '@nearlight/client/src/services/chat/deviceDateTimePicker';
 import { deviceFileSystem } from '@nearlight/client/src/services/media/deviceFileSystem';
 import { functionsMediaStore } from '@nearlight/client/src/services/media/functionsMediaStore';
 import type { Services } from '@nearlight/client/src/services/services';
@@ -6,6 +7,7 @@ import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator, type FirestoreSettings } from 'firebase/firestore';
 import { Platform } from 'react-native';
 import { DEMO_CITY_CENTRE, getFunctionsUrl, PORTS, PROJECT_ID } from '../devApi';
+import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileSystem } from './browserFileSystem';
 import { createFakeAgeSignal } from './FakeAgeSignal';
 import { createFakeBilling } from './FakeBilling';
@@ -20,6 +22,7 @@ export function createFakes() {
   return {
     ageSignal: createFakeAgeSignal(),
     billing: createFakeBilling(),
+    dateTimePicker: Platform.OS === 'web' ? browserDateTimePicker : deviceDateTimePicker,
     fileSystem: Platform.OS === 'web' ? browserFileSystem : deviceFileSystem,
     locationSource: createFakeLocationSource(DEMO_CITY_CENTRE),
     push: createFakePush(),

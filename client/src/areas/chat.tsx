@@ -3,6 +3,7 @@ import { Stack, Tab } from '../navigation/navigators';
 import { ChatsScreen } from '../screens/chat/ChatsScreen';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
 import { chatList, unreadChatList } from '../services/chat/chatList';
+import { likeOutbox } from '../services/chat/likeOutbox';
 import { messageOutbox } from '../services/chat/messageOutbox';
 import { readOutbox } from '../services/chat/readOutbox';
 import type { Area } from './area';
@@ -13,5 +14,11 @@ export const chatArea: Area = {
     active: <Stack.Screen name="Conversation" component={ConversationScreen} getId={({ params }) => params.chatId} />,
   },
   startListeners: () =>
-    combineSubscriptions([chatList.start(), unreadChatList.start(), messageOutbox.start(), readOutbox.start()]),
+    combineSubscriptions([
+      chatList.start(),
+      unreadChatList.start(),
+      messageOutbox.start(),
+      likeOutbox.start(),
+      readOutbox.start(),
+    ]),
 };

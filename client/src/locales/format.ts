@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@nearlight/common';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { getLocale, i18n } from './i18n';
 
 const DAYS_PER_WEEK = 7;
@@ -10,14 +10,22 @@ export const NO_BREAK_SPACE = '\u00A0';
 // Constructing a formatter is slow on Hermes, and lists format a date for every row.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** A locale implies an hour cycle, which the phone's 24-hour setting overrides. */
+function getHourCycle(): Intl.DateTimeFormatOptions['hourCycle'] {
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock === null) return undefined;
+  return uses24hourClock ? 'h23' : 'h12';
+}
+
 /** Formats in the app's language, with the device's regional conventions when the device uses that language. */
 export function formatDate(timestamp: number, options: Intl.DateTimeFormatOptions = { dateStyle: 'long' }): string {
   const locale = getLocale();
-  const key = JSON.stringify([locale, new Date(timestamp).getTimezoneOffset(), options]);
+  const hourCycle = (options.hour ?? options.timeStyle) ? getHourCycle() : undefined;
+  const key = JSON.stringify([locale, new Date(timestamp).getTimezoneOffset(), options, hourCycle]);
   let formatter = formatters.get(key);
   if (!formatter) {
     const deviceLocale = getLocales().find(({ languageCode }) => languageCode === locale);
-    formatter = new Intl.DateTimeFormat(deviceLocale?.languageTag ?? locale, options);
+    formatter = new Intl.DateTimeFormat(deviceLocale?.languageTag ?? locale, { ...options, hourCycle });
     formatters.set(key, formatter);
   }
   return formatter.format(timestamp);
@@ -41,6 +49,14 @@ export function formatDay(timestamp: number, now: number): string {
   if (dayCount < DAYS_PER_WEEK) return formatDate(timestamp, { weekday: 'long' });
   const year = isSameYear(now, timestamp) ? undefined : 'numeric';
   return formatDate(timestamp, { day: 'numeric', month: 'short', year });
+}
+
+/** "Today", "Tomorrow" or "Sat 23 Jan". A weekday alone would not say which week a plan is in. */
+export function formatPlanDay(timestamp: number, now: number): string {
+  const dayCount = differenceInCalendarDays(timestamp, now);
+  if (dayCount === 0) return i18n.t('core.time.today');
+  if (dayCount === 1) return i18n.t('chat.plan.tomorrow');
+  return formatDate(timestamp, { weekday: 'short', day: 'numeric', month: 'short' });
 }
 
 /** "40 s", "5 min", "3 h" or "2 days". Days are rounded to the nearest, so that a new 7-day wait reads "7 days". */

@@ -2,6 +2,7 @@ import { setBackend, type Backend } from '../core/backend';
 import type { AgeSignal } from './account/AgeSignal';
 import type { PasskeyClient } from './auth/PasskeyClient';
 import type { Billing } from './billing/Billing';
+import type { DateTimePicker } from './chat/DateTimePicker';
 import type { FileSystem } from './media/FileSystem';
 import type { MediaStore } from './media/MediaStore';
 import type { Push } from './notifications/Push';
@@ -14,6 +15,7 @@ export interface Services extends Backend {
   ageSignal: AgeSignal;
   /** Null in a build that cannot reach an app store. */
   billing: Billing | null;
+  dateTimePicker: DateTimePicker;
   fileSystem: FileSystem;
   locationSource: LocationSource;
   mediaStore: MediaStore;

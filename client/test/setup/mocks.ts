@@ -22,6 +22,15 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }));
 
+// A test chooses a value through the props of the view on iOS, and through the options of `open` on Android.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.requireActual('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
 jest.mock('expo-crypto', () => {
   const { randomUUID, webcrypto } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomValues: (array) => webcrypto.getRandomValues(array) };

@@ -4,31 +4,42 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useChatPreview } from '../../hooks/chat/useChatPreview';
+import { useIsOwnProfileHidden } from '../../hooks/chat/useIsOwnProfileHidden';
+import { useUnreadCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useNowSelector } from '../../hooks/shared/useNow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { formatTimeOrDay } from '../../locales/format';
-import { selectUnreadCount, useChatReadStore } from '../../stores/chat/chatReadStore';
 import { openSafetySheet } from '../../stores/moderation/safetySheetStore';
-import { Avatar, Card, CountBadge, Icon, Skeleton, Text, VerifiedBadge } from '../shared';
+import { Avatar, Card, CountBadge, Icon, Skeleton, Tag, Text, VerifiedBadge } from '../shared';
+import { PausedAvatar } from './PausedAvatar';
 
 interface ChatRowProps {
   summary: ChatSummary;
-  /** Undefined while it loads. */
-  card: ProfileCard | undefined;
+  /** Undefined while it loads, and null for an unavailable user. */
+  card: ProfileCard | null | undefined;
 }
 
-export const ChatRow = memo(function ChatRow({ summary, card }: ChatRowProps) {
+export const ChatRow = memo(function ChatRow({ summary, card: cachedCard }: ChatRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { chatId, otherUserId, updatedAt } = summary;
-  const unreadCount = useChatReadStore((state) => selectUnreadCount(state, summary));
+  const unreadCount = useUnreadCount(summary);
+  const isOwnProfileHidden = useIsOwnProfileHidden();
+  // The cached card can be older than the pause.
+  const card = summary.isPaused && !isOwnProfileHidden ? null : cachedCard;
+  const name = card === null ? t('chat.paused.title') : card?.displayName;
   const hasUnread = unreadCount > 0;
   const time = useNowSelector((now) => formatTimeOrDay(updatedAt, now));
-  const { text, icon, color = hasUnread ? 'text' : 'textMuted' } = useChatPreview(summary, hasUnread);
+  const { text, icon, color = hasUnread ? 'text' : 'textMuted', awaitsAnswer } = useChatPreview(summary, hasUnread);
+  const isOwnTurn = awaitsAnswer === true && card !== null && !summary.isPaused;
+  const { isNarrow } = useWindowSize();
+  const turnTag = <Tag size="tiny" tone="primary" label={t('chat.list.yourTurn')} />;
   const labelParts = [
-    card?.displayName,
+    name,
     card?.online && t('chat.header.online'),
     hasUnread && t('chat.list.unread', { count: unreadCount }),
     text,
+    isOwnTurn && t('chat.list.yourTurn'),
     time,
   ];
 
@@ -43,13 +54,15 @@ export const ChatRow = memo(function ChatRow({ summary, card }: ChatRowProps) {
         }}
         className="flex-row items-center gap-3"
       >
-        {card ? <Avatar user={card} size={52} isOnline={card.online} /> : <Skeleton className="h-[52px] w-[52px]" />}
+        {card && <Avatar user={card} size={52} isOnline={card.online} />}
+        {card === null && <PausedAvatar size={52} />}
+        {card === undefined && <Skeleton className="h-[52px] w-[52px]" />}
         <View className="flex-1 gap-1">
           <View className="flex-row items-center gap-1.5">
             <View className="flex-1 flex-row items-center gap-1.5">
-              {card ? (
+              {name !== undefined ? (
                 <Text variant="strong" numberOfLines={1} className="shrink">
-                  {card.displayName}
+                  {name}
                 </Text>
               ) : (
                 <Skeleton className="my-1 h-3.5 w-24" />
@@ -71,8 +84,10 @@ export const ChatRow = memo(function ChatRow({ summary, card }: ChatRowProps) {
             >
               {text}
             </Text>
+            {isOwnTurn && !isNarrow && turnTag}
             <CountBadge count={unreadCount} />
           </View>
+          {isOwnTurn && isNarrow && <View className="flex-row">{turnTag}</View>}
         </View>
       </Card>
     </View>

@@ -1,31 +1,51 @@
-import { areImagesUnlocked, validateText, type Chat, type ProfileCard } from '@nearlight/common';
-import { useState } from 'react';
+import { areImagesUnlocked, validateText, type Chat } from '@nearlight/common';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { getRejectionText } from '../../core/errorText';
+import { useHasFeature } from '../../hooks/account/useSession';
+import { useConversationScope } from '../../hooks/chat/useConversationScope';
+import { useRecordingStart } from '../../hooks/media/useRecordingStart';
 import { sendDraftRecording, sendDraftText } from '../../services/chat/composerActions';
 import { selectDraft, updateDraft, useDraftStore, type Recording } from '../../stores/chat/draftStore';
-import { AttachImageButton } from '../media/AttachImageButton';
-import { RecordButton } from '../media/RecordButton';
+import { MicrophoneDeniedSheet } from '../media/MicrophoneDeniedSheet';
 import { VoicePreview } from '../media/VoicePreview';
 import { VoiceRecorder } from '../media/VoiceRecorder';
-import { FieldError, IconButton, useBottomBarLayout, useBottomInset } from '../shared';
+import { FieldError, IconButton } from '../shared';
+import { AttachmentButton } from './AttachmentButton';
+import { ConversationFooter } from './ConversationFooter';
+import { FirstLines } from './FirstLines';
 import { MessageInput } from './MessageInput';
+import { DraftQuote } from './Quote';
 
-export function Composer({ chat, card }: { chat: Chat; card: ProfileCard }) {
+/** `chat` is undefined offline, for a conversation that this device has not opened before. */
+export function Composer({ chat }: { chat: Chat | undefined }) {
   const { t } = useTranslation();
-  const bottomInset = useBottomInset();
-  const handleLayout = useBottomBarLayout();
-  const recipientId = card.userId;
-  const address = { chatId: chat.id, recipientId };
-  const { text, recording } = useDraftStore((state) => selectDraft(state, recipientId));
+  const { address } = useConversationScope();
+  const { recipientId } = address;
+  const { text, recording, quotedMessageId } = useDraftStore((state) => selectDraft(state, recipientId));
+  const inputRef = useRef<TextInput>(null);
+  const canSendVoice = useHasFeature('voiceMessages');
   const [isRecording, setIsRecording] = useState(false);
+  const recordingStart = useRecordingStart(() => setIsRecording(true));
   const textError = validateText(text, 'message');
   const isEmpty = textError?.reason === 'textEmpty';
+
+  // A quote that is restored with the draft does not open the keyboard.
+  const previousQuoteRef = useRef(quotedMessageId);
+  useEffect(() => {
+    if (quotedMessageId !== null && quotedMessageId !== previousQuoteRef.current) inputRef.current?.focus();
+    previousQuoteRef.current = quotedMessageId;
+  }, [quotedMessageId]);
 
   function handleRecordingEnd(finishedRecording: Recording | null) {
     updateDraft(recipientId, { recording: finishedRecording });
     setIsRecording(false);
+  }
+
+  function insertFirstLine(line: string) {
+    updateDraft(recipientId, { text: line });
+    inputRef.current?.focus();
   }
 
   function renderControls() {
@@ -38,10 +58,14 @@ export function Composer({ chat, card }: { chat: Chat; card: ProfileCard }) {
     }
     return (
       <>
-        <AttachImageButton address={address} recipientName={card.displayName} isUnlocked={areImagesUnlocked(chat)} />
-        <MessageInput value={text} onChangeText={(newText) => updateDraft(recipientId, { text: newText })} />
-        {isEmpty ? (
-          <RecordButton onStart={() => setIsRecording(true)} />
+        <AttachmentButton areImagesUnlocked={chat && areImagesUnlocked(chat)} onRecord={recordingStart.start} />
+        <MessageInput
+          ref={inputRef}
+          value={text}
+          onChangeText={(newText) => updateDraft(recipientId, { text: newText })}
+        />
+        {isEmpty && canSendVoice ? (
+          <IconButton icon="mic" label={t('media.voice.record')} variant="primary" onPress={recordingStart.start} />
         ) : (
           <IconButton
             icon="arrow-up"
@@ -55,14 +79,16 @@ export function Composer({ chat, card }: { chat: Chat; card: ProfileCard }) {
     );
   }
 
+  const isDraftEmpty = text === '' && recording === null && quotedMessageId === null && !isRecording;
   return (
-    <View
-      onLayout={handleLayout}
-      className="gap-2 border-t border-border bg-surface pl-1.5 pr-4 pt-3"
-      style={{ paddingBottom: bottomInset }}
-    >
-      {textError !== null && !isEmpty && <FieldError message={getRejectionText(textError)} className="ml-3" />}
-      <View className="flex-row items-end">{renderControls()}</View>
-    </View>
+    <ConversationFooter>
+      {isDraftEmpty && chat !== undefined && <FirstLines chat={chat} onSelect={insertFirstLine} />}
+      {quotedMessageId !== null && (
+        <DraftQuote messageId={quotedMessageId} onRemove={() => updateDraft(recipientId, { quotedMessageId: null })} />
+      )}
+      {textError !== null && !isEmpty && <FieldError message={getRejectionText(textError)} className="mx-4" />}
+      <View className="flex-row items-end gap-2 px-4">{renderControls()}</View>
+      <MicrophoneDeniedSheet isVisible={recordingStart.isDenied} onClose={recordingStart.clearDenial} />
+    </ConversationFooter>
   );
 }

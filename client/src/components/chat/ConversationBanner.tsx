@@ -1,48 +1,82 @@
-import { areImagesUnlocked, IMAGE_UNLOCK_TEXT_COUNT, type Chat, type ProfileCard } from '@nearlight/common';
-import type { ReactNode } from 'react';
+import { areImagesUnlocked, IMAGE_UNLOCK_TEXT_COUNT, truncateCharacters, type Chat } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import type { IconName } from '../../constants/icons';
 import { useUser } from '../../hooks/account/useSession';
+import { useConversationScope } from '../../hooks/chat/useConversationScope';
 import { useIsOffline } from '../../hooks/shared/useDevice';
-import { BackgroundFade, Banner, OfflineBanner } from '../shared';
+import { Icon, Text } from '../shared';
+import { TONES, type Tone } from '../shared/tones';
 
-function BannerFrame({ children }: { children: ReactNode }) {
+/** Keeps the progress on one line at 320 points. */
+const MAX_NAME_LENGTH = 12;
+/** The strip never scrolls away, so it must leave the messages room at any text size. */
+const MAX_FONT_SCALE = 1.15;
+
+interface StripProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message?: string;
+}
+
+function Strip({ tone, icon, title, message }: StripProps) {
+  const { containerClassName, color } = TONES[tone];
+  const textProps = { variant: 'footnote', color, maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
   return (
-    <View className="z-10 px-4 pt-3">
-      {children}
-      <BackgroundFade edge="bottom" height={24} />
+    <View aria-live="polite" className={`items-center px-2 py-2 ${containerClassName}`}>
+      <View className="max-w-full flex-row items-center gap-1.5">
+        <Icon name={icon} size={14} color={color} />
+        <Text {...textProps} weight="semibold" className="shrink">
+          {title}
+        </Text>
+      </View>
+      {message !== undefined && (
+        <Text {...textProps} className="text-center">
+          {message}
+        </Text>
+      )}
     </View>
   );
 }
 
+function shortenName(name: string): string {
+  const shortName = truncateCharacters(name, MAX_NAME_LENGTH);
+  return shortName === name ? name : `${shortName.trimEnd()}…`;
+}
+
 /** Shows the connection state, else the progress toward images. The keyboard leaves no room for either. */
-export function ConversationBanner({ chat, card }: { chat: Chat; card: ProfileCard }) {
+export function ConversationBanner({ chat }: { chat: Chat | undefined }) {
   const { t } = useTranslation();
   const { id: userId } = useUser();
+  const { address, otherUserName, isPaused } = useConversationScope();
   const isOffline = useIsOffline();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
-  if (isKeyboardVisible) return null;
+  if (isKeyboardVisible || isPaused) return null;
   if (isOffline) {
     return (
-      <BannerFrame>
-        <OfflineBanner message={t('chat.offlineMessage')} />
-      </BannerFrame>
+      <Strip
+        tone="primary"
+        icon="cloud-offline-outline"
+        title={t('shared.offlineTitle')}
+        message={t('chat.offlineMessage')}
+      />
     );
   }
-  if (areImagesUnlocked(chat)) return null;
+  if (chat === undefined || areImagesUnlocked(chat)) return null;
 
   const required = IMAGE_UNLOCK_TEXT_COUNT;
-  const getCount = (senderId: string) => Math.min(chat.textCounts[senderId] ?? 0, required);
-  const progress = { required, name: card.displayName, ownCount: getCount(userId), otherCount: getCount(card.userId) };
+  const ownCount = Math.min(chat.textCounts[userId] ?? 0, required);
+  const otherCount = Math.min(chat.textCounts[address.recipientId] ?? 0, required);
+  const progress = t('chat.imageUnlock.progress', { required, name: shortenName(otherUserName), ownCount, otherCount });
   return (
-    <BannerFrame>
-      <Banner
-        icon="image-outline"
-        title={t('chat.imageUnlock.title', { required })}
-        message={t('chat.imageUnlock.progress', progress)}
-      />
-    </BannerFrame>
+    <Strip
+      tone="info"
+      icon="image-outline"
+      title={t('chat.imageUnlock.title', { required })}
+      message={ownCount + otherCount > 0 ? progress : undefined}
+    />
   );
 }

@@ -4,10 +4,44 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { Avatar, BackButton, Text, useTopInset, VerifiedBadge } from '../shared';
+import { PausedAvatar } from './PausedAvatar';
 
-export function ConversationHeader({ chatId, card }: { chatId: string; card: ProfileCard | null }) {
+function ProfileLink({ card }: { card: ProfileCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('chat.header.openProfile', { name: card.displayName })}
+      onPress={() => navigation.navigate('ProfileDetail', { userId: card.userId, source: 'pulse', band: null })}
+      className="mr-1 flex-1 flex-row items-center gap-2.5 active:opacity-60"
+    >
+      <Avatar user={card} size={44} isOnline={card.online} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
+            {card.displayName}
+          </Text>
+          {card.verified && <VerifiedBadge />}
+        </View>
+        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {t(card.online ? 'chat.header.online' : 'chat.header.viewProfile')}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+interface ConversationHeaderProps {
+  chatId: string;
+  /** Undefined for an ended chat, and until the other user is known. */
+  otherUserId: string | undefined;
+  card: ProfileCard | null;
+  isPaused: boolean;
+}
+
+export function ConversationHeader({ chatId, otherUserId, card, isPaused }: ConversationHeaderProps) {
+  const { t } = useTranslation();
   const topInset = useTopInset();
 
   return (
@@ -17,32 +51,21 @@ export function ConversationHeader({ chatId, card }: { chatId: string; card: Pro
     >
       <BackButton variant="plainStrong" />
       {card === null ? (
-        <Text role="heading" variant="strong">
-          {t('chat.header.title')}
-        </Text>
+        <View className="flex-1 flex-row items-center gap-2.5">
+          {isPaused && <PausedAvatar size={44} />}
+          <Text role="heading" variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
+            {t(isPaused ? 'chat.paused.title' : 'chat.header.title')}
+          </Text>
+        </View>
       ) : (
-        <>
-          <Pressable
-            role="button"
-            aria-label={t('chat.header.openProfile', { name: card.displayName })}
-            onPress={() => navigation.navigate('ProfileDetail', { userId: card.userId, source: 'pulse', band: null })}
-            className="mr-1 flex-1 flex-row items-center gap-2.5 active:opacity-60"
-          >
-            <Avatar user={card} size={44} isOnline={card.online} />
-            <View className="flex-1">
-              <View className="flex-row items-center gap-1.5">
-                <Text variant="strong" numberOfLines={1} className="shrink">
-                  {card.displayName}
-                </Text>
-                {card.verified && <VerifiedBadge />}
-              </View>
-              <Text variant="caption" color="textMuted" numberOfLines={1}>
-                {t(card.online ? 'chat.header.online' : 'chat.header.viewProfile')}
-              </Text>
-            </View>
-          </Pressable>
-          <SafetyButton target={{ userId: card.userId, chatId }} name={card.displayName} variant="muted" />
-        </>
+        <ProfileLink card={card} />
+      )}
+      {otherUserId !== undefined && (
+        <SafetyButton
+          target={{ userId: otherUserId, chatId }}
+          name={card?.displayName ?? t('moderation.unknownName')}
+          variant="muted"
+        />
       )}
     </View>
   );

@@ -14,6 +14,7 @@ export function ConversationSkeleton() {
         <Skeleton className="h-11 w-2/5 self-end" />
       </SkeletonGroup>
       <View className="flex-row gap-2 border-t border-border bg-surface px-4 pt-3" style={{ paddingBottom }}>
+        <Skeleton className="h-11 w-11" />
         <Skeleton className="h-11 flex-1" />
         <Skeleton className="h-11 w-11" />
       </View>

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { useUndeliverableItems, type UndeliverableItem } from '../../hooks/chat/useUndeliverableItems';
 import { Card, IconButton, IconTile, Text } from '../shared';
 
-function ItemRow({ item: { text, mediaKind, discard } }: { item: UndeliverableItem }) {
+function ItemRow({ item: { text, description, discard } }: { item: UndeliverableItem }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-start rounded-button bg-surfaceMuted pl-3.5">
       <View className="flex-1 py-[11px]">
         {text !== '' && <Text selectable>{text}</Text>}
-        {mediaKind !== null && <Text color="textMuted">{t(`media.${mediaKind}.name`)}</Text>}
+        {description !== null && <Text color="textMuted">{description}</Text>}
       </View>
       <IconButton icon="trash-outline" variant="plain" label={t('chat.undeliverable.discard')} onPress={discard} />
     </View>

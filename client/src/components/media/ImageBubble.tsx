@@ -8,7 +8,7 @@ import { useNowSelector } from '../../hooks/shared/useNow';
 import { cachedFiles } from '../../services/media/mediaFiles';
 import { hasMediaExpired, loadMessageMedia } from '../../services/media/messageMedia';
 import { useMediaCacheStore } from '../../stores/media/mediaCacheStore';
-import { Bubble, EmptyBubble, type BubbleOwner } from '../chat/Bubble';
+import { EmptyBubble, MediaBubble, type BubbleOwner } from '../chat/Bubble';
 import { ImageCover } from './ImageCover';
 import { Thumbnail } from './Thumbnail';
 
@@ -56,16 +56,16 @@ export function ImageBubble({ message, size, otherUserId, ...owner }: ImageBubbl
     return { icon: 'eye-outline', title: t('media.image.tapToView'), message: owner.isOwn ? undefined : note } as const;
   }
 
-  // A doubtful image stays covered in the conversation after it has been viewed.
+  // A flagged image stays covered in the conversation after it has been viewed.
   const isCovered = uri === null || isWarning;
   const cover = getCoverContent();
   const label = [t('media.image.name'), ...(isCovered ? [cover.title] : [])].join(', ');
 
   return (
-    <Bubble {...owner} label={label} onPress={open.run} className="p-[3px]">
+    <MediaBubble {...owner} label={label} onPress={open.run} className="p-[3px]">
       <Thumbnail isOwn={owner.isOwn} uri={isCovered ? null : uri} size={size}>
         {isCovered && <ImageCover {...cover} isLoading={open.isPending} />}
       </Thumbnail>
-    </Bubble>
+    </MediaBubble>
   );
 }

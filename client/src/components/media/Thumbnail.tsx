@@ -1,3 +1,4 @@
+import { LIGHT_COLORS } from '@nearlight/common';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,9 @@ import { View } from 'react-native';
 const WIDTH = 224;
 const MIN_HEIGHT = 150;
 const MAX_HEIGHT = 290;
+
+/** The server flattens a transparent image on white, and the sender's own copy must look the same. */
+export const IMAGE_BACKGROUND = { backgroundColor: LIGHT_COLORS.surface };
 
 interface ThumbnailProps {
   isOwn: boolean;
@@ -27,7 +31,12 @@ export function Thumbnail({ isOwn, uri, size, children }: ThumbnailProps) {
     >
       {uri ? (
         // expo-image's disk cache would keep a copy after the image has expired.
-        <Image source={uri} accessibilityLabel={t('media.image.name')} cachePolicy="memory" style={{ height }} />
+        <Image
+          source={uri}
+          accessibilityLabel={t('media.image.name')}
+          cachePolicy="memory"
+          style={[IMAGE_BACKGROUND, { height }]}
+        />
       ) : (
         children
       )}

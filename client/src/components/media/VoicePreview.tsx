@@ -26,17 +26,12 @@ export function VoicePreview({ recording, onDiscard, onSend }: VoicePreviewProps
 
   return (
     <>
-      <IconButton
-        icon="trash-outline"
-        label={t('media.voice.discard')}
-        variant="plain"
-        onPress={() => closePreview(onDiscard)}
-      />
+      <IconButton icon="trash-outline" label={t('media.voice.discard')} onPress={() => closePreview(onDiscard)} />
       <Pressable
         role="button"
         aria-label={playback.label}
         onPress={() => playback.toggle()}
-        className="mr-2 min-h-11 flex-1 justify-center rounded-full bg-surfaceMuted pl-1 pr-4 active:opacity-70"
+        className="min-h-11 flex-1 justify-center rounded-full bg-surfaceMuted pl-1 pr-4 active:opacity-70"
       >
         <VoiceTrack source={source} playback={playback} />
       </Pressable>

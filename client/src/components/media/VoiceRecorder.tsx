@@ -26,12 +26,12 @@ export function VoiceRecorder({ onEnd }: { onEnd: (recording: Recording | null) 
 
   return (
     <>
-      <IconButton icon="close" label={t('media.voice.cancel')} variant="plain" onPress={cancel} />
+      <IconButton icon="close" label={t('media.voice.cancel')} onPress={cancel} />
       <View
         accessible
         role="timer"
         aria-label={`${t('media.voice.recording')}, ${formatTimer(durationMs)}`}
-        className="mr-2 min-h-11 flex-1 flex-row items-center gap-2.5 rounded-full bg-surfaceMuted px-4"
+        className="min-h-11 flex-1 flex-row items-center gap-2.5 rounded-full bg-surfaceMuted px-4"
       >
         <View className="h-2.5 w-2.5 rounded-full bg-danger" />
         <Waveform levels={recentLevels} progress={recentLevels.length / WAVEFORM_BAR_COUNT} color="primary" />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { SafetyTarget } from '../../stores/moderation/safetySheetStore';
+import { openScreen } from '../../navigation/openScreen';
+import { closeSafetySheet, type SafetyTarget } from '../../stores/moderation/safetySheetStore';
 import { ListRow, RowGroup } from '../shared';
 
 export type SafetyChoice = 'reportContent' | 'reportUser' | 'unmatch' | 'block';
@@ -13,8 +14,23 @@ interface SafetyMenuProps {
 export function SafetyMenu({ target: { content, chatId }, name, onChoose }: SafetyMenuProps) {
   const { t } = useTranslation();
   const isChatMenu = chatId !== undefined && content === undefined;
+
+  function openSafetyTips() {
+    closeSafetySheet();
+    openScreen('Legal', { name: 'safetyTips' });
+  }
+
   return (
     <RowGroup>
+      {isChatMenu && (
+        <ListRow
+          icon="shield-checkmark-outline"
+          tone="info"
+          title={t('chat.plan.safetyTips')}
+          subtitle={t('chat.plan.safetyTipsHint')}
+          onPress={openSafetyTips}
+        />
+      )}
       {content !== undefined && (
         <ListRow
           icon="flag-outline"

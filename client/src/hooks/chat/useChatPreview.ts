@@ -1,29 +1,31 @@
 import type { ChatSummary, ColorToken } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../constants/icons';
 import { messageOutbox } from '../../services/chat/messageOutbox';
+import { getMessagePreview, getQueuedMessagePreview, type MessagePreview } from '../../services/chat/messagePreview';
 import { selectDraft, useDraftStore } from '../../stores/chat/draftStore';
 
-const KIND_ICONS = { text: undefined, image: 'image-outline', voice: 'mic-outline' } as const;
-
-interface ChatPreview {
-  text: string;
-  icon?: IconName;
+interface ChatPreview extends MessagePreview {
   color?: ColorToken;
+  /** The other user wrote last, and the signed-in user has read it and not begun a reply. */
+  awaitsAnswer?: boolean;
 }
 
-/** Returns the second line of a chat's row. What needs the user's attention comes before the last message. */
-export function useChatPreview({ chatId, otherUserId, lastMessage }: ChatSummary, hasUnread: boolean): ChatPreview {
+/** Returns the second line of a chat's row: an unread message, else what is unsent, else the last message. */
+export function useChatPreview(summary: ChatSummary, hasUnread: boolean): ChatPreview {
   const { t } = useTranslation();
+  const { chatId, otherUserId, lastMessage, updatedAt } = summary;
   const draft = useDraftStore((state) => selectDraft(state, otherUserId));
-  const entry = messageOutbox.useStore(({ entries }) => {
-    const chatEntries = entries.filter(({ payload }) => payload.chatId === chatId);
-    return chatEntries.find(({ rejection }) => rejection !== null) ?? chatEntries.at(-1);
-  });
+  // A rejected entry counts only until a later message is stored.
+  const entry = messageOutbox.useStore(({ entries }) =>
+    entries.findLast(
+      ({ payload, rejection, createdAt }) =>
+        payload.chatId === chatId && (rejection === null || createdAt >= updatedAt),
+    ),
+  );
 
   if (!hasUnread && entry?.rejection) return { text: t('chat.list.notSent'), icon: 'alert-circle', color: 'danger' };
   if (!hasUnread && entry) {
-    const preview = entry.payload.kind === 'text' ? entry.payload.body : t(`media.${entry.payload.kind}.name`);
+    const { text: preview } = getQueuedMessagePreview(entry.payload);
     return { text: t('chat.list.ownPreview', { preview }), icon: 'time-outline' };
   }
   if (!hasUnread && (draft.recording !== null || draft.text.trim() !== '')) {
@@ -32,9 +34,8 @@ export function useChatPreview({ chatId, otherUserId, lastMessage }: ChatSummary
   }
   if (lastMessage === null) return { text: t('chat.list.sayHello'), icon: 'flash', color: 'primary' };
 
-  const { senderId } = lastMessage;
-  const kind = lastMessage.kind === 'image' || lastMessage.kind === 'voice' ? lastMessage.kind : 'text';
-  // A moderator empties the preview of a hidden text.
-  const preview = kind === 'text' ? lastMessage.preview || t('chat.message.removed') : t(`media.${kind}.name`);
-  return { text: senderId === otherUserId ? preview : t('chat.list.ownPreview', { preview }), icon: KIND_ICONS[kind] };
+  const { text, icon } = getMessagePreview(lastMessage);
+  if (lastMessage.isHidden || lastMessage.kind === 'planResponse') return { text, icon };
+  if (lastMessage.senderId === otherUserId) return { text, icon, awaitsAnswer: !hasUnread };
+  return { text: t('chat.list.ownPreview', { preview: text }), icon };
 }

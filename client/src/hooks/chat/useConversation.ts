@@ -1,15 +1,12 @@
 import { chatSchema, getOtherUserId, type Chat, type Message } from '@nearlight/common';
-import { useIsFocused } from '@react-navigation/native';
 import type { FirestoreError } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
-import { isUserAvailable, useAvailabilityStore } from '../../core/availability';
+import { isUserBlocked, useAvailabilityStore } from '../../core/availability';
 import { subscribeToDocument, type Unsubscribe } from '../../core/subscriptions';
 import { chatList } from '../../services/chat/chatList';
 import { createMessageList } from '../../services/chat/messageList';
-import { markChatRead } from '../../services/chat/readOutbox';
 import { removeConversation, storeChat, useConversationStore } from '../../stores/chat/conversationStore';
 import { useUser } from '../account/useSession';
-import { useIsForeground } from '../shared/useDevice';
 
 const NO_MESSAGES: Message[] = [];
 
@@ -21,21 +18,26 @@ export function useConversation(chatId: string) {
   const [lastKnownChat, setLastKnownChat] = useState<Chat | undefined>(conversation?.chat);
   const [error, setError] = useState<FirestoreError | null>(null);
   const [messageList] = useState(() => createMessageList(chatId));
-  const listedUserId = chatList.useStore(({ items }) => items.find((item) => item.chatId === chatId)?.otherUserId);
-  const otherUserId = lastKnownChat ? getOtherUserId(lastKnownChat, userId) : listedUserId;
-  const isAvailable = useAvailabilityStore((state) => otherUserId === undefined || isUserAvailable(otherUserId, state));
+  const summary = chatList.useStore(({ items }) => items.find((item) => item.chatId === chatId));
+  const isListed = summary !== undefined;
+  const otherUserId = lastKnownChat ? getOtherUserId(lastKnownChat, userId) : summary?.otherUserId;
+  const isBlocked = useAvailabilityStore((state) => otherUserId !== undefined && isUserBlocked(otherUserId, state));
+  const unavailableSince = useAvailabilityStore(({ marks }) => otherUserId && marks[otherUserId]?.markedAt);
+  // An unavailable user's chat is paused while it is open, and only an open chat has a summary.
+  const isPaused = (summary ?? lastKnownChat)?.isPaused === true || (isListed && unavailableSince !== undefined);
+  const hasEnded = isBlocked || (unavailableSince !== undefined && !isPaused);
   const messageError = messageList.useStore((state) => state.error);
   const hasFailed = error !== null;
 
   // The chat of an unblocked or reinstated user returns to the list, and is readable again.
-  const [wasListed, setWasListed] = useState(listedUserId !== undefined);
-  if (wasListed !== (listedUserId !== undefined)) {
+  const [wasListed, setWasListed] = useState(isListed);
+  if (wasListed !== isListed) {
     setWasListed(!wasListed);
     if (!wasListed) setError(null);
   }
 
   useEffect(() => {
-    if (hasFailed || !isAvailable) return;
+    if (hasFailed || hasEnded) return;
     let unsubscribeFromMessages: Unsubscribe | undefined;
 
     function handleError(listenerError: FirestoreError) {
@@ -55,7 +57,8 @@ export function useConversation(chatId: string) {
       unsubscribeFromChat();
       unsubscribeFromMessages?.();
     };
-  }, [chatId, messageList, hasFailed, isAvailable]);
+    // A change of unavailableSince can remove the stored conversation, which only a new listener restores.
+  }, [chatId, messageList, hasFailed, hasEnded, unavailableSince]);
 
   return {
     chat: lastKnownChat,
@@ -64,23 +67,12 @@ export function useConversation(chatId: string) {
     messages: conversation?.messages ?? NO_MESSAGES,
     isLoaded: conversation !== undefined && conversation.syncedAt !== null,
     // The rules reject a closed chat.
-    isClosed: error?.code === 'permission-denied',
+    hasEnded: hasEnded || error?.code === 'permission-denied',
+    isPaused,
     error: error ?? (conversation?.syncedAt ? null : messageError),
     retry() {
       setError(null);
       messageList.retry();
     },
   };
-}
-
-/** Marks the received messages as read while the conversation is on screen in the foreground. */
-export function useMarkRead(chatId: string, messages: Message[]): void {
-  const { id: userId } = useUser();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const sequence = messages.filter(({ senderId }) => senderId !== userId).at(-1)?.sequence ?? 0;
-
-  useEffect(() => {
-    if (isFocused && isForeground) markChatRead(chatId, sequence);
-  }, [chatId, sequence, isFocused, isForeground]);
 }

@@ -1,5 +1,7 @@
+import { i18n } from '../../locales/i18n';
 import { chatList } from '../../services/chat/chatList';
 import { messageOutbox } from '../../services/chat/messageOutbox';
+import { getQueuedMessagePreview } from '../../services/chat/messagePreview';
 import { discardDraft, useDraftStore } from '../../stores/chat/draftStore';
 import { useProfileCards } from '../profile/useProfileCards';
 
@@ -8,7 +10,8 @@ export interface UndeliverableItem {
   recipientId: string;
   /** Empty without a text. */
   text: string;
-  mediaKind: 'image' | 'voice' | null;
+  /** Names an image, a voice message or a plan. */
+  description: string | null;
   discard: () => void;
 }
 
@@ -34,7 +37,7 @@ export function useUndeliverableItems(): UndeliverableItem[] {
       key: id,
       recipientId: payload.recipientId,
       text: payload.kind === 'text' ? payload.body : '',
-      mediaKind: payload.kind === 'text' ? null : payload.kind,
+      description: payload.kind === 'text' ? null : getQueuedMessagePreview(payload).text,
       discard: () => messageOutbox.remove(id),
     }));
   const draftItems = Object.entries(drafts)
@@ -44,7 +47,7 @@ export function useUndeliverableItems(): UndeliverableItem[] {
       key: recipientId,
       recipientId,
       text: text.trim(),
-      mediaKind: recording === null ? null : 'voice',
+      description: recording === null ? null : i18n.t('media.voice.name'),
       discard: () => discardDraft(recipientId),
     }));
   return [...messageItems, ...draftItems];

@@ -1,8 +1,26 @@
+import type { ChatSummary } from '@nearlight/common';
 import { unreadChatList } from '../../services/chat/chatList';
-import { selectUnreadCount, useChatReadStore } from '../../stores/chat/chatReadStore';
+import { countUnreadMessages } from '../../services/chat/countUnreadMessages';
+import { useChatReadStore } from '../../stores/chat/chatReadStore';
+import { useConversationStore } from '../../stores/chat/conversationStore';
+
+export function useUnreadCount(summary: ChatSummary): number {
+  const { chatId } = summary;
+  const readSequence = useChatReadStore(({ readSequences }) => readSequences[chatId]);
+  return useConversationStore(({ conversations }) =>
+    countUnreadMessages(summary, readSequence, conversations[chatId]?.messages),
+  );
+}
 
 /** The total for the tab's badge. */
 export function useUnreadMessageCount(): number {
   const summaries = unreadChatList.useStore(({ items }) => items);
-  return useChatReadStore((state) => summaries.reduce((sum, summary) => sum + selectUnreadCount(state, summary), 0));
+  const readSequences = useChatReadStore((state) => state.readSequences);
+  return useConversationStore(({ conversations }) =>
+    summaries
+      .map((summary) =>
+        countUnreadMessages(summary, readSequences[summary.chatId], conversations[summary.chatId]?.messages),
+      )
+      .reduce((sum, count) => sum + count, 0),
+  );
 }

@@ -4,7 +4,11 @@ import { RecordingPresets, useAudioRecorder, type RecordingOptions } from 'expo-
 import { randomUUID } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { configureAudioSession, deactivateAudioSession } from '../../services/media/audioSession';
+import {
+  acquireRecordingFocus,
+  configureAudioSession,
+  deactivateAudioSession,
+} from '../../services/media/audioSession';
 import { unsentFiles } from '../../services/media/mediaFiles';
 import { releasePlayer, usePlaybackStore } from '../../services/media/voicePlayer';
 import { convertMetering, createWaveform } from '../../services/media/waveform';
@@ -82,13 +86,16 @@ export function useVoiceRecorder({ onEnd, onError }: RecorderCallbacks) {
 
   useEffect(() => {
     let fileUri: string | null = null;
+    let releaseFocus: (() => void) | undefined;
 
     async function startRecording() {
       releasePlayer();
       await configureAudioSession('recording');
       await recorder.prepareToRecordAsync();
       fileUri = recorder.uri;
+      // Throws if the recorder was released by an unmount, so the focus is never acquired after the cleanup.
       recorder.record();
+      releaseFocus = acquireRecordingFocus();
     }
     startRef.current = startRecording();
     // endRecording awaits the same promise, and reports its failure.
@@ -96,6 +103,7 @@ export function useVoiceRecorder({ onEnd, onError }: RecorderCallbacks) {
     const timer = setInterval(() => sampleRecorder(), METERING_INTERVAL_MS);
     return () => {
       clearInterval(timer);
+      releaseFocus?.();
       // Playing a voice message ends the recording, and takes over the session.
       if (usePlaybackStore.getState().activeId === null) deactivateAudioSession();
       // The chat can end during a recording. The recorder is then already released, and leaves its file.

@@ -1,8 +1,10 @@
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
+import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
 import { createUsersWithChat, getChatSummary, seedTexts, sendText } from '@nearlight/server/test/messages';
 import { createUser } from '@nearlight/server/test/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, runAccessibilityAction } from '../../../test/steps';
 import * as chatPreviewModule from '../../hooks/chat/useChatPreview';
@@ -59,6 +61,29 @@ describe('the Chats tab', () => {
     await app.moveToForeground();
 
     expect(screen.queryByText('This list may be out of date')).not.toBeOnTheScreen();
+  });
+
+  it("marks a chat whose last message is the other member's and has been read", async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat(MIRA);
+    await sendText(sender, chatId);
+    await callFunction('markChatRead', recipient, { chatId, sequence: 1 });
+
+    await openChatList(recipient);
+
+    expect(await screen.findByText('Your turn')).toBeOnTheScreen();
+  });
+
+  it('previews a message that was sent after a rejected one', async () => {
+    const { recipient, chatId } = await createUsersWithChat(MIRA);
+    const app = await openConversation(recipient, chatId);
+    await sendTypedText(BLOCKED_WORD);
+    await screen.findByRole('button', { name: 'Edit' });
+    await sendTypedText('Later');
+
+    await app.navigate('Tabs', { screen: 'Chats' });
+
+    await waitForMessages(chatId, [{ body: 'Later' }]);
+    expect(await screen.findByText('You: Later')).toBeOnTheScreen();
   });
 
   it('offers report and block to a screen reader as an action of the row', async () => {

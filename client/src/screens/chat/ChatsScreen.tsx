@@ -44,7 +44,7 @@ export function ChatsScreen() {
         testID="chat-list"
         data={summaries}
         keyExtractor={({ chatId }) => chatId}
-        renderItem={({ item }) => <ChatRow summary={item} card={cardsById[item.otherUserId] ?? undefined} />}
+        renderItem={({ item }) => <ChatRow summary={item} card={cardsById[item.otherUserId]} />}
         contentContainerStyle={{ paddingBottom }}
         onEndReached={chatList.loadMore}
         ListHeaderComponent={

@@ -10,7 +10,9 @@ import {
 } from '@nearlight/server/test/messages';
 import { createUser } from '@nearlight/server/test/users';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
+import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
 import * as rowFrameModule from '../../components/chat/RowFrame';
 import { signOut } from '../../services/account/signOut';
@@ -20,7 +22,7 @@ const MIRA = { profile: { displayName: 'Mira' } };
 afterEach(() => jest.restoreAllMocks());
 
 describe('sending', () => {
-  it('shows a message before the server has answered', async () => {
+  it('shows a message before the server has responded', async () => {
     const { sender, chatId } = await createUsersWithChat();
     const app = await openConversation(sender, chatId);
     app.network.holdRequests('sendMessage');
@@ -54,6 +56,55 @@ describe('sending', () => {
     await app.goOnline();
 
     await waitForMessages(chatId, [{ body: 'One' }, { body: 'Two' }, { body: 'Three' }]);
+  });
+
+  it('has a composer offline in a chat that this phone has not opened', async () => {
+    const { sender, chatId } = await createUsersWithChat({}, MIRA);
+    const app = await renderApp({ user: sender });
+    await app.navigate('Tabs', { screen: 'Chats' });
+    await screen.findByRole('button', { name: /^Mira, / });
+    await app.goOffline();
+    await pressButton(/^Mira, /);
+
+    await sendTypedText('Written offline');
+    await app.goOnline();
+
+    await waitForMessages(chatId, [{ body: 'Written offline' }]);
+  });
+
+  it('never sends a queued message that was deleted offline', async () => {
+    const { sender, chatId } = await createUsersWithChat();
+    const app = await openConversation(sender, chatId);
+    await app.goOffline();
+    await sendTypedText('Second thoughts');
+
+    await pressButton('Delete');
+    await app.goOnline();
+    await sendTypedText('Kept');
+
+    await waitForMessages(chatId, [{ body: 'Kept' }]);
+  });
+
+  it('disables Delete while a retry is in flight', async () => {
+    const { sender, chatId } = await createUsersWithChat();
+    const app = await openConversation(sender, chatId);
+    app.network.failRequests('sendMessage');
+    await sendTypedText('Hello');
+    await screen.findByRole('button', { name: 'Delete', disabled: false });
+
+    app.network.holdRequests('sendMessage');
+
+    expect(await screen.findByRole('button', { name: 'Delete', disabled: true })).toBeOnTheScreen();
+  });
+
+  it('puts a first line into the composer for editing', async () => {
+    const profile = { interests: ['running', 'books', 'coffee'] };
+    const { sender, chatId } = await createUsersWithChat({ profile }, { profile });
+    await openConversation(sender, chatId);
+
+    await pressButton('Where do you like to run?');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Where do you like to run?');
   });
 
   it('keeps a rejected message, and returns it to the composer for editing', async () => {
@@ -144,7 +195,7 @@ describe('a conversation', () => {
     fireEvent(screen.getByTestId('message-list'), 'endReached');
 
     await waitFor(() => expect(getRowCount()).toBe(45));
-    expect(screen.getByText('Your Spark caught')).toBeOnTheScreen();
+    expect(screen.getByText('You and Sam sparked')).toBeOnTheScreen();
   });
 
   it('marks a message that arrives in the background as read only on resume', async () => {
@@ -158,6 +209,42 @@ describe('a conversation', () => {
     expect(app.network.getRequests('markChatRead')).toEqual([]);
     await app.moveToForeground();
     await waitFor(async () => expect(await getChatSummary(recipient, chatId)).toMatchObject({ unreadCount: 0 }));
+  });
+
+  it('keeps a message unread that arrives while the list is scrolled up, and counts it on the arrow', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    await seedTexts(chatId, sender, 1);
+    await openConversation(recipient, chatId);
+    await waitFor(async () => expect(await getChatSummary(recipient, chatId)).toMatchObject({ readSequence: 1 }));
+    const size = { width: 400, height: 600 };
+    const nativeEvent = { contentOffset: { y: 500 }, contentSize: size, layoutMeasurement: size };
+    fireEvent.scroll(screen.getByTestId('message-list'), { nativeEvent });
+
+    await sendText(sender, chatId, 'Newest');
+
+    expect(await screen.findByRole('button', { name: 'Go to the newest message, 1 new' })).toBeOnTheScreen();
+    expect(await getChatSummary(recipient, chatId)).toMatchObject({ unreadCount: 1 });
+  });
+
+  it('opens at the first unread message, also on an earlier page', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    await seedTexts(chatId, sender, 45);
+    await callFunction('markChatRead', recipient, { chatId, sequence: 5 });
+    const scrollSpy = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+
+    await openConversation(recipient, chatId);
+
+    // Index 0 is message 45.
+    await waitFor(() => expect(scrollSpy).toHaveBeenCalledWith(expect.objectContaining({ index: 39 })));
+  });
+
+  it('shows a placeholder for a message of an unknown kind', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    await seedMessages(chatId, [{ senderId: sender.id, kind: 'poll', mediaDetails: { options: [] } }]);
+
+    await openConversation(recipient, chatId);
+
+    expect(screen.getByText('Update Nearlight to see this message')).toBeOnTheScreen();
   });
 
   it('shows a read receipt when both members are Pro', async () => {

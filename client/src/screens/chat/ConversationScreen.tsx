@@ -1,17 +1,20 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Composer } from '../../components/chat/Composer';
 import { ConversationBanner } from '../../components/chat/ConversationBanner';
+import { PausedNotice } from '../../components/chat/ConversationFooter';
 import { ConversationHeader } from '../../components/chat/ConversationHeader';
+import { ConversationProvider } from '../../components/chat/ConversationProvider';
 import { ConversationSkeleton } from '../../components/chat/ConversationSkeleton';
 import { MessageList } from '../../components/chat/MessageList';
 import { UndeliverableCard } from '../../components/chat/UndeliverableCard';
 import { EmptyState, ErrorState, useBottomInset } from '../../components/shared';
 import { getErrorText } from '../../core/errorText';
-import { useConversation, useMarkRead } from '../../hooks/chat/useConversation';
+import { useConversation } from '../../hooks/chat/useConversation';
+import { useIsOwnProfileHidden } from '../../hooks/chat/useIsOwnProfileHidden';
 import { useCurrentProfileCard } from '../../hooks/profile/useProfileCards';
 import { useIsOffline } from '../../hooks/shared/useDevice';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,47 +23,42 @@ import { stopPlayback } from '../../services/media/voicePlayer';
 /** The composer's distance from the keyboard, which replaces the bottom inset while that is open. */
 const KEYBOARD_GAP = 10;
 
-export function ConversationScreen({ route, navigation }: ScreenProps<'Conversation'>) {
+function EndedConversation({ otherUserId }: { otherUserId: string | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<ScreenProps<'Conversation'>['navigation']>();
+  const paddingBottom = useBottomInset();
+  const action = { label: t('chat.endedAction'), onPress: () => navigation.popTo('Tabs', { screen: 'Chats' }) };
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
+      {otherUserId !== undefined && <UndeliverableCard recipientId={otherUserId} className="mx-5 mt-4" />}
+      <EmptyState illustration="chats" title={t('chat.endedTitle')} message={t('chat.endedMessage')} action={action} />
+    </ScrollView>
+  );
+}
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const { t } = useTranslation();
   const { chatId } = route.params;
   const bottomInset = useBottomInset();
   const isOffline = useIsOffline();
-  const { chat, otherUserId, messages, messageList, isLoaded, isClosed, error, retry } = useConversation(chatId);
-  const { card, status: cardStatus, error: cardError, refresh: refreshCard } = useCurrentProfileCard(otherUserId);
-  const hasEnded = isClosed || cardStatus === 'unavailable';
+  const isOwnProfileHidden = useIsOwnProfileHidden();
+  const conversation = useConversation(chatId);
+  const { chat, otherUserId, messages, messageList, isLoaded, hasEnded, error } = conversation;
+  const { card: cachedCard, error: cardError, refresh: refreshCard } = useCurrentProfileCard(otherUserId);
+  const isPaused = !hasEnded && (conversation.isPaused || isOwnProfileHidden);
+  // The cached card can be older than the pause.
+  const card = hasEnded || (isPaused && !isOwnProfileHidden) ? null : cachedCard;
+  const isReady = !hasEnded && error === null && (isOffline || (isLoaded && (card !== null || isPaused)));
 
-  useMarkRead(chatId, card && !hasEnded ? messages : []);
   useFocusEffect(useCallback(() => stopPlayback, []));
 
   function retryLoading() {
-    retry();
+    conversation.retry();
     refreshCard();
   }
 
-  function renderContent(): ReactNode {
-    if (hasEnded) {
-      const action = { label: t('chat.endedAction'), onPress: () => navigation.popTo('Tabs', { screen: 'Chats' }) };
-      return (
-        <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}>
-          {otherUserId !== undefined && <UndeliverableCard recipientId={otherUserId} className="mx-5 mt-4" />}
-          <EmptyState
-            illustration="chats"
-            title={t('chat.endedTitle')}
-            message={t('chat.endedMessage')}
-            action={action}
-          />
-        </ScrollView>
-      );
-    }
-    if (error === null && chat && card && (isLoaded || isOffline)) {
-      return (
-        <>
-          <ConversationBanner chat={chat} card={card} />
-          <MessageList chat={chat} card={card} messages={messages} list={messageList} />
-          <Composer chat={chat} card={card} />
-        </>
-      );
-    }
+  function renderPlaceholder(): ReactNode {
+    if (hasEnded) return <EndedConversation otherUserId={otherUserId} />;
     if (isOffline) return <ErrorState isOffline message={t('chat.conversationOffline')} onRetry={retryLoading} />;
     if (error ?? cardError) return <ErrorState message={getErrorText(error ?? cardError)} onRetry={retryLoading} />;
     return <ConversationSkeleton />;
@@ -69,8 +67,26 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={KEYBOARD_GAP - bottomInset} style={{ flex: 1 }}>
       <View className="flex-1 bg-background">
-        <ConversationHeader chatId={chatId} card={hasEnded ? null : card} />
-        {renderContent()}
+        <ConversationHeader
+          chatId={chatId}
+          otherUserId={hasEnded ? undefined : otherUserId}
+          card={card}
+          isPaused={isPaused}
+        />
+        {isReady && otherUserId !== undefined ? (
+          <ConversationProvider
+            chatId={chatId}
+            recipientId={otherUserId}
+            otherUserName={card?.displayName ?? t('moderation.unknownName')}
+            isPaused={isPaused}
+          >
+            <ConversationBanner chat={chat} />
+            <MessageList chat={chat} card={card} messages={messages} list={messageList} isLoaded={isLoaded} />
+            {isPaused ? <PausedNotice /> : <Composer chat={chat} />}
+          </ConversationProvider>
+        ) : (
+          renderPlaceholder()
+        )}
       </View>
     </KeyboardAvoidingView>
   );

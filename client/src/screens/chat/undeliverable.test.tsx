@@ -1,9 +1,10 @@
 import { callFunction } from '@nearlight/server/test/context';
-import { createUsersWithChat } from '@nearlight/server/test/messages';
+import { createUsersWithChat, sendText } from '@nearlight/server/test/messages';
 import { callAsModerator, createModerator, reportAndReview } from '@nearlight/server/test/moderation';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { openConversation, sendTypedText } from '../../../test/chat';
+import { randomUUID } from 'node:crypto';
+import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
 import { confirmBlock, MENU_LABEL } from '../../../test/safetySheet';
 import { pressButton, typeText } from '../../../test/steps';
 import { requestProfileCards } from '../../stores/profile/profileCardStore';
@@ -57,19 +58,52 @@ it('shows a queued message in Chats, without a name, when its recipient blocked 
   await waitFor(() => expect(screen.queryByText(/Mira/)).not.toBeOnTheScreen());
 });
 
-it('returns the chat with its draft when a hidden profile is restored', async () => {
-  const { user, mira } = await openChatWithDraft();
-  const moderator = await createModerator();
-  const target = { targetType: 'user', targetId: mira.id } as const;
-  await callAsModerator('hideContent', moderator, { review: await reportAndReview(user, target), reason: 'Spam' });
-  await act(() => requestProfileCards([mira.id], 0));
-  await pressButton('Back to Chats');
+describe('a chat whose other profile is hidden', () => {
+  async function openPausedChat() {
+    const { app, user, mira, chatId } = await openChatWithDraft();
+    await sendText(mira, chatId, 'Last words');
+    const moderator = await createModerator();
+    const target = { targetType: 'user', targetId: mira.id } as const;
+    await callAsModerator('hideContent', moderator, { review: await reportAndReview(user, target), reason: 'Spam' });
+    await act(() => requestProfileCards([mira.id], 0));
+    await screen.findByText('This chat is paused');
+    return {
+      app,
+      restoreProfile: () => callAsModerator('restoreContent', moderator, { ...target, reason: 'A mistake' }),
+    };
+  }
 
-  await callAsModerator('restoreContent', moderator, { ...target, reason: 'A mistake' });
-  await act(() => requestProfileCards([mira.id], 0));
+  it('shows its messages without the name or a composer', async () => {
+    await openPausedChat();
 
-  await screen.findByText(`Draft: ${DRAFT_TEXT}`);
-  expect(screen.queryByText('Not sent')).not.toBeOnTheScreen();
+    expect(await screen.findByText('Last words')).toBeOnTheScreen();
+    expect(screen.queryByText(/Mira/)).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+
+  it('offers Report, Block and Unmatch', async () => {
+    await openPausedChat();
+
+    await pressButton(/^Report or block/);
+
+    expect(await screen.findAllByRole('button', { name: /^(Report|Block|Unmatch)(?! or)/ })).toHaveLength(3);
+  });
+
+  it('stays in Chats', async () => {
+    const { app } = await openPausedChat();
+
+    await app.navigate('Tabs', { screen: 'Chats' });
+
+    expect(await screen.findByRole('button', { name: /^Paused chat, / })).toBeOnTheScreen();
+  });
+
+  it('returns with its draft when the profile is restored', async () => {
+    const { restoreProfile } = await openPausedChat();
+
+    await restoreProfile();
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue(DRAFT_TEXT);
+  });
 });
 
 it('deletes the draft and the queued messages at the user’s own block', async () => {
@@ -92,4 +126,15 @@ it('opens a draft of release 1.0.0, which has no isUndeliverable', async () => {
   await app.navigate('Conversation', { chatId });
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Saved earlier');
+});
+
+it('sends a message that release 1.1.0 queued, which has no quotedMessageId', async () => {
+  const { app, user, mira, chatId } = await openChatWithDraft();
+  const payload = { chatId, recipientId: mira.id, kind: 'text', body: 'Queued earlier' };
+  const entry = { id: randomUUID(), payload, createdAt: Date.now(), failedAttemptCount: 2, refusal: null };
+  const savedJson = JSON.stringify({ formatVersion: 1, state: { entries: [entry] } });
+
+  await app.restart(() => AsyncStorage.setItem(`nearlight/accounts/${user.id}/messageOutbox`, savedJson));
+
+  await waitForMessages(chatId, [{ body: 'Queued earlier' }]);
 });

@@ -23,16 +23,16 @@ export function ImageViewerScreen({ route, navigation }: ScreenProps<'ImageViewe
   const { card } = useProfileCard(conversation && getOtherUserId(conversation.chat, userId));
   const timeLeftText = useTimeLeftText(message?.mediaExpiresAt ?? null);
 
-  // The image can expire, be hidden by a moderator, or go with its chat while it is open.
-  const isGone = useNowSelector((now) => !message?.mediaKey || hasMediaExpired(message, now));
+  // The image can expire, be hidden by a moderator, or be removed with its chat while it is open.
+  const isUnavailable = useNowSelector((now) => !message?.mediaKey || hasMediaExpired(message, now));
   useEffect(() => {
-    if (isGone && navigation.isFocused()) navigation.goBack();
-  }, [isGone, navigation]);
+    if (isUnavailable && navigation.isFocused()) navigation.goBack();
+  }, [isUnavailable, navigation]);
 
   return (
     <View className="flex-1 bg-scrim">
       <LightStatusBar />
-      {!isGone && <ZoomableImage uri={uri} aspectRatio={aspectRatio} />}
+      {!isUnavailable && <ZoomableImage uri={uri} aspectRatio={aspectRatio} onSwipeDown={navigation.goBack} />}
       <View
         className="absolute inset-x-0 top-0 flex-row items-center gap-3 bg-scrim/60 px-4 pb-3"
         style={{ paddingTop: topInset }}

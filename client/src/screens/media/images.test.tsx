@@ -9,13 +9,21 @@ import {
   readGreyLevel,
   sendImage,
 } from '@nearlight/server/test/media';
-import { createUsersWithChat, createUsersWithUnlockedChat, seedTexts, sendText } from '@nearlight/server/test/messages';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  createUsersWithChat,
+  createUsersWithUnlockedChat,
+  listMessages,
+  seedTexts,
+  sendText,
+} from '@nearlight/server/test/messages';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
+import { chooseAttachment, openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
 import { mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
-import { pressButton } from '../../../test/steps';
+import { pressButton, waitForRoute } from '../../../test/steps';
 import { signOut } from '../../services/account/signOut';
 import { cachedFiles, unsentFiles } from '../../services/media/mediaFiles';
 
@@ -29,7 +37,7 @@ afterEach(() => {
 
 async function sendPickedImage(image) {
   mediaDevices.pickedImage = image;
-  await pressButton('Attach an image');
+  await chooseAttachment('Image');
   await pressButton('Send image');
 }
 
@@ -50,7 +58,7 @@ describe('images', () => {
     await openConversation(sender, chatId);
     mediaDevices.pickedImage = await createJpeg();
 
-    await pressButton('Attach an image');
+    await chooseAttachment('Image');
 
     await screen.findByText('Images unlock once you’ve each sent 3 messages.');
     expect(screen.getByText('Images unlock after 3 messages each')).toBeOnTheScreen();
@@ -123,7 +131,7 @@ describe('images', () => {
     expect(await screen.findByText("This content can't be posted")).toBeOnTheScreen();
   });
 
-  it('covers a doubtful image with a warning, and does not download it', async () => {
+  it('covers a flagged image with a warning, and does not download it', async () => {
     const { sender, recipient, chatId } = await createUsersWithUnlockedChat();
     await sendImage(sender, chatId, await createJpeg(PENDING_IMAGE_WIDTH));
 
@@ -142,6 +150,28 @@ describe('images', () => {
     fireGestureHandler(getByGestureTestId('doubleTap'));
 
     await waitFor(() => expect(getAnimatedStyle(zoomedView).transform).toContainEqual({ scale: 4 }));
+  });
+
+  it('closes the viewer with a swipe down', async () => {
+    await openReceivedImage();
+    await pressButton('Image');
+    await waitForRoute('ImageViewer');
+
+    fireEvent(screen.UNSAFE_getByType(ResumableZoom), 'panEnd', { translationY: 200, velocityY: 0 });
+
+    await waitForRoute('Conversation');
+  });
+
+  it('does not start the 24 h when the download fails', async () => {
+    const { sender, recipient, chatId } = await createUsersWithUnlockedChat();
+    const { mediaExpiresAt } = await sendImage(sender, chatId);
+    await openConversation(recipient, chatId);
+    jest.spyOn(axios, 'get').mockRejectedValue(new Error('Network Error'));
+
+    await pressButton('Image, Tap to view');
+
+    await screen.findByText('Didn’t load. Tap to try again');
+    expect((await listMessages(chatId)).at(-1)).toMatchObject({ mediaExpiresAt });
   });
 
   it("expires 24 h after the first view, with the device's copy", async () => {

@@ -3,7 +3,7 @@ import { createUsersWithChat, listMessages } from '@nearlight/server/test/messag
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { openConversation, waitForMessages } from '../../../test/chat';
+import { chooseAttachment, openConversation, waitForMessages } from '../../../test/chat';
 import { audioRecorder, mediaDevices, resetMediaDevices } from '../../../test/mediaDevices';
 import { pressButton } from '../../../test/steps';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -104,7 +104,7 @@ describe('voice messages', () => {
     const { sender, chatId } = await createUsersWithChat();
     await openConversation(sender, chatId);
 
-    await pressButton('Record a voice message');
+    await chooseAttachment('Voice message');
 
     const expectedRoute = { name: 'Store', params: { feature: 'voiceMessages' } };
     await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute));
@@ -147,6 +147,21 @@ describe('voice messages', () => {
 
     await screen.findByText('0:03 / 1:00');
     expect(mediaDevices.sessionDeactivationCount).toBe(0);
+  });
+
+  it('hold the audio focus with a silent player while recording on Android', async () => {
+    await startRecording();
+
+    expect(mediaDevices.players.map(({ isPlaying }) => isPlaying)).toEqual(Platform.OS === 'android' ? [true] : []);
+  });
+
+  it('release the audio focus after a recording', async () => {
+    await startRecording();
+
+    await pressButton('Stop recording');
+
+    await findPreview();
+    expect(mediaDevices.players.filter(({ isPlaying }) => isPlaying)).toEqual([]);
   });
 
   it("let other apps' audio resume after a recording, which Android does by itself", async () => {

@@ -49,3 +49,27 @@ it('shows a queued message once when the server already has it', () => {
 it('counts the own messages before a read one as read', () => {
   expect(listField('isRead', buildMessages({}, { readAt: NOON }, {}))).toEqual([true, true, false]);
 });
+
+it('keeps a rejected message above the messages that were sent after it', () => {
+  const messages = buildMessages({}, { createdAt: NOON + 2 });
+  const entry = { ...buildEntry('rejected', NOON + 1), rejection: { reason: 'contentBlocked' } };
+
+  expect(listField('key', messages, [entry])).toEqual(['request0', 'rejected', 'request1']);
+});
+
+describe('the state of a plan', () => {
+  const acceptance = {
+    ...buildEntry('entry'),
+    payload: { kind: 'planResponse', planMessageId: 'message0', response: 'accepted' },
+  };
+
+  it('follows a queued response', () => {
+    expect(listField('planState', buildMessages({ kind: 'plan' }), [acceptance])[0]).toBe('accepted');
+  });
+
+  it('stays cancelled while an acceptance is queued', () => {
+    const cancellation = { kind: 'planResponse', quotedMessageId: 'message0', plan: { state: 'cancelled' } };
+
+    expect(listField('planState', buildMessages({ kind: 'plan' }, cancellation), [acceptance])[0]).toBe('cancelled');
+  });
+});

@@ -24,7 +24,12 @@ function removeClosedChats(summaries: ChatSummary[], previousSummaries: ChatSumm
   }
 }
 
-const summaryOptions = { itemSchema: chatSummarySchema, getUserIds: ({ otherUserId }: ChatSummary) => [otherUserId] };
+const summaryOptions = {
+  itemSchema: chatSummarySchema,
+  getUserIds: ({ otherUserId }: ChatSummary) => [otherUserId],
+  // Closing a chat deletes its summary, so a summary of an unavailable user belongs to a paused chat.
+  isListedWhileUnavailable: () => true,
+};
 
 /** The most recently updated chats first. */
 export const chatList = createLiveList({
@@ -44,6 +49,12 @@ export const unreadChatList = createLiveList({
   savedCount: MAX_UNREAD_CHAT_COUNT,
   createQuery: (userId) => query(getSummaries(userId), where('unreadCount', '>', 0)),
 });
+
+/** Returns the summary of `chatId`, if it is among the loaded chats or has unread messages. */
+export function findChatSummary(chatId: string): ChatSummary | undefined {
+  const summaries = [...chatList.useStore.getState().items, ...unreadChatList.useStore.getState().items];
+  return summaries.find((summary) => summary.chatId === chatId);
+}
 
 /** Returns the id of the open chat with `userId`, if it is among the loaded chats. */
 export function findChatId(userId: string, { items } = chatList.useStore.getState()): string | null {

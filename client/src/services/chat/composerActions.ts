@@ -1,4 +1,4 @@
-import { normalizeText, validateText } from '@nearlight/common';
+import { normalizeText, validateText, type PlanResponse } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
 import { selectDraft, updateDraft, useDraftStore } from '../../stores/chat/draftStore';
 import { createFileName } from '../../stores/media/mediaCacheStore';
@@ -13,29 +13,35 @@ function getDraft(recipientId: string) {
 }
 
 export function sendDraftText(address: ChatAddress): void {
-  const { text } = getDraft(address.recipientId);
+  const { text, quotedMessageId } = getDraft(address.recipientId);
   if (validateText(text, 'message') !== null) return;
-  messageOutbox.enqueue({ ...address, kind: 'text', body: normalizeText(text, 'message') });
-  updateDraft(address.recipientId, { text: '' });
+  messageOutbox.enqueue({ ...address, kind: 'text', body: normalizeText(text, 'message'), quotedMessageId });
+  updateDraft(address.recipientId, { text: '', quotedMessageId: null });
 }
 
 export function sendDraftRecording(address: ChatAddress): void {
-  const { recording } = getDraft(address.recipientId);
+  const { recording, quotedMessageId } = getDraft(address.recipientId);
   if (recording === null) return;
-  messageOutbox.enqueue({ ...address, ...recording, kind: 'voice', mediaKey: null });
-  updateDraft(address.recipientId, { recording: null });
+  messageOutbox.enqueue({ ...address, ...recording, kind: 'voice', mediaKey: null, quotedMessageId });
+  updateDraft(address.recipientId, { recording: null, quotedMessageId: null });
 }
 
 export async function sendImage(address: ChatAddress, { bytes, width, height }: EncodedImage): Promise<void> {
   const fileName = createFileName(randomUUID(), 'image');
   await unsentFiles.write(fileName, bytes);
-  messageOutbox.enqueue({ ...address, kind: 'image', fileName, width, height, mediaKey: null });
+  const { quotedMessageId } = getDraft(address.recipientId);
+  messageOutbox.enqueue({ ...address, kind: 'image', fileName, width, height, mediaKey: null, quotedMessageId });
+  updateDraft(address.recipientId, { quotedMessageId: null });
+}
+
+export function sendPlanResponse(address: ChatAddress, planMessageId: string, response: PlanResponse): void {
+  messageOutbox.enqueue({ ...address, kind: 'planResponse', planMessageId, response });
 }
 
 /** Moves the text of a rejected message back into the composer, before anything typed since. */
-export function editRejectedMessage({ id, payload }: MessageEntry): void {
+export function editRejectedText({ id, payload }: MessageEntry): void {
   if (payload.kind !== 'text') return;
   const text = [payload.body, getDraft(payload.recipientId).text].filter(Boolean).join('\n');
-  updateDraft(payload.recipientId, { text });
+  updateDraft(payload.recipientId, { text, quotedMessageId: payload.quotedMessageId });
   messageOutbox.remove(id);
 }

@@ -2,7 +2,7 @@ import { endpoints } from '@nearlight/common';
 import { callApi } from '../../core/callApi';
 import { createOutbox } from '../../core/outbox';
 import { useChatReadStore } from '../../stores/chat/chatReadStore';
-import { chatList } from './chatList';
+import { findChatSummary } from './chatList';
 
 export const readOutbox = createOutbox({
   name: 'readOutbox',
@@ -13,12 +13,16 @@ export const readOutbox = createOutbox({
   onRejected: ({ id }) => readOutbox.remove(id),
 });
 
+/** Returns the later of the server's read position and this device's. Undefined for a chat that is not loaded. */
+export function getReadSequence(chatId: string): number | undefined {
+  const storedSequence = findChatSummary(chatId)?.readSequence;
+  const localSequence = useChatReadStore.getState().readSequences[chatId];
+  return storedSequence === undefined ? localSequence : Math.max(storedSequence, localSequence ?? 0);
+}
+
 /** Records that the messages up to `sequence` have been on screen. */
 export function markChatRead(chatId: string, sequence: number): void {
-  const { readSequences } = useChatReadStore.getState();
-  const storedSequence =
-    chatList.useStore.getState().items.find((summary) => summary.chatId === chatId)?.readSequence ?? 0;
-  if (sequence <= Math.max(storedSequence, readSequences[chatId] ?? 0)) return;
-  useChatReadStore.setState({ readSequences: { ...readSequences, [chatId]: sequence } });
+  if (sequence <= (getReadSequence(chatId) ?? 0)) return;
+  useChatReadStore.setState(({ readSequences }) => ({ readSequences: { ...readSequences, [chatId]: sequence } }));
   readOutbox.enqueue({ chatId, sequence });
 }

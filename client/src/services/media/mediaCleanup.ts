@@ -4,13 +4,14 @@ import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions
 import { useDraftStore } from '../../stores/chat/draftStore';
 import { removeExpiredCacheEntries, useMediaCacheStore } from '../../stores/media/mediaCacheStore';
 import { messageOutbox } from '../chat/messageOutbox';
+import { isUpload } from '../chat/queuedMessage';
 import type { FileDirectory } from './FileSystem';
 import { cachedFiles, deleteFiles, unsentFiles } from './mediaFiles';
 
 function listUnsentFileNames(): string[] {
   const { entries } = messageOutbox.useStore.getState();
   return [
-    ...entries.flatMap(({ payload }) => (payload.kind === 'text' ? [] : payload.fileName)),
+    ...entries.flatMap(({ payload }) => (isUpload(payload) ? payload.fileName : [])),
     ...Object.values(useDraftStore.getState().drafts).flatMap(({ recording }) => recording?.fileName ?? []),
   ];
 }

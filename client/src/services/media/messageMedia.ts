@@ -3,7 +3,7 @@ import axios, { isAxiosError, isCancel } from 'axios';
 import { NetworkError, SessionEndedError } from '../../core/apiErrors';
 import { callApi } from '../../core/callApi';
 import { useAuthStore } from '../../core/authStore';
-import { storeMessages } from '../../stores/chat/conversationStore';
+import { updateMessage } from '../../stores/chat/conversationStore';
 import { addCacheEntry, createFileName } from '../../stores/media/mediaCacheStore';
 import { getServices } from '../services';
 import { cachedFiles } from './mediaFiles';
@@ -32,12 +32,11 @@ async function downloadBytes(url: string): Promise<Uint8Array<ArrayBuffer>> {
 async function markImageViewed(message: Message, key: string): Promise<Message> {
   if (message.mediaExpiresAt === null) return message;
   const { mediaExpiresAt } = await callApi('markImageViewed', { key });
-  const viewedMessage = { ...message, mediaExpiresAt };
-  storeMessages(message.chatId, [viewedMessage]);
-  return viewedMessage;
+  updateMessage(message, { mediaExpiresAt });
+  return { ...message, mediaExpiresAt };
 }
 
-/** Returns the URI of the device's copy, and downloads one if needed. A recipient's first download starts the expiry. */
+/** Returns the URI of the device's copy, and downloads one if needed. The expiry starts after the download. */
 export async function loadMessageMedia(message: Message, otherUserId: string): Promise<string> {
   const fileName = createFileName(message.id, message.kind);
   let uri = await cachedFiles.getUri(fileName);

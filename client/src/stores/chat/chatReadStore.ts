@@ -1,4 +1,4 @@
-import { countSchema, type ChatSummary } from '@nearlight/common';
+import { countSchema } from '@nearlight/common';
 import * as z from 'zod';
 import { createAccountStore } from '../../core/accountStore';
 
@@ -7,15 +7,8 @@ const readStateSchema = z.object({
   readSequences: z.record(z.string(), countSchema),
 });
 
-type ReadState = z.infer<typeof readStateSchema>;
-
-export const useChatReadStore = createAccountStore<ReadState>({
+export const useChatReadStore = createAccountStore<z.infer<typeof readStateSchema>>({
   name: 'chatList',
   initialState: { readSequences: {} },
   schema: readStateSchema,
 });
-
-export function selectUnreadCount({ readSequences }: ReadState, summary: ChatSummary): number {
-  const unseenCount = (summary.lastMessage?.sequence ?? 0) - (readSequences[summary.chatId] ?? 0);
-  return Math.max(0, Math.min(summary.unreadCount, unseenCount));
-}

@@ -43,8 +43,12 @@ export const useConversationStore = createAccountStore<{ conversations: Conversa
   initialState: { conversations: {} },
   schema: z.object({ conversations: z.record(z.string(), conversationSchema) }),
   selectSavedState: ({ conversations }) => ({ conversations: trimConversations(conversations) }),
-  removeUser: ({ conversations }, userId) => ({
-    conversations: filterConversations(conversations, ({ userA, userB }) => userA !== userId && userB !== userId),
+  // The messages of a paused chat stay readable.
+  removeUser: ({ conversations }, userId, isBlocked) => ({
+    conversations: filterConversations(
+      conversations,
+      ({ userA, userB, isPaused }) => (userA !== userId && userB !== userId) || (isPaused && !isBlocked),
+    ),
   }),
 });
 
@@ -76,6 +80,12 @@ export function storeMessages(
   const sortedMessages = [...messagesById.values()].sort((a, b) => a.sequence - b.sequence);
   setConversation({ ...conversation, messages: sortedMessages, syncedAt: getNow() });
   updateCacheEntries(messages);
+}
+
+/** Applies a change that the server has confirmed to a loaded message, before the listener reports it. */
+export function updateMessage({ id, chatId }: Message, change: Partial<Message>): void {
+  const storedMessage = getConversation(chatId)?.messages.find((message) => message.id === id);
+  if (storedMessage !== undefined) storeMessages(chatId, [{ ...storedMessage, ...change }]);
 }
 
 export function removeConversation(chatId: string): void {

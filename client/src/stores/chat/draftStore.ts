@@ -1,4 +1,4 @@
-import { countSchema, waveformSchema } from '@nearlight/common';
+import { countSchema, idSchema, waveformSchema } from '@nearlight/common';
 import * as z from 'zod';
 import { createAccountStore } from '../../core/accountStore';
 
@@ -10,6 +10,7 @@ export type Recording = z.infer<typeof recordingSchema>;
 const draftSchema = z.object({
   text: z.string(),
   recording: recordingSchema.nullable(),
+  quotedMessageId: idSchema.nullable().default(null),
   /** True from when the chat or its other user became unavailable, until the next edit. */
   isUndeliverable: z.boolean().default(false),
 });
@@ -21,7 +22,7 @@ interface DraftState {
   drafts: Record<string, Draft>;
 }
 
-const EMPTY_DRAFT: Draft = { text: '', recording: null, isUndeliverable: false };
+const EMPTY_DRAFT: Draft = { text: '', recording: null, quotedMessageId: null, isUndeliverable: false };
 
 function removeDraft({ drafts }: DraftState, userId: string): DraftState {
   return { drafts: Object.fromEntries(Object.entries(drafts).filter(([key]) => key !== userId)) };
@@ -29,7 +30,9 @@ function removeDraft({ drafts }: DraftState, userId: string): DraftState {
 
 function flagDraft({ drafts }: DraftState, userId: string): DraftState {
   const draft = drafts[userId];
-  return { drafts: draft === undefined ? drafts : { ...drafts, [userId]: { ...draft, isUndeliverable: true } } };
+  if (draft === undefined) return { drafts };
+  // A later chat with the same user does not contain the quoted message.
+  return { drafts: { ...drafts, [userId]: { ...draft, quotedMessageId: null, isUndeliverable: true } } };
 }
 
 export const useDraftStore = createAccountStore<DraftState>({
@@ -47,7 +50,7 @@ export function selectDraft({ drafts }: DraftState, recipientId: string): Draft 
 export function updateDraft(recipientId: string, change: Partial<Draft>): void {
   useDraftStore.setState((state) => {
     const draft = { ...selectDraft(state, recipientId), ...change, isUndeliverable: false };
-    const isEmpty = draft.text === '' && draft.recording === null;
+    const isEmpty = draft.text === '' && draft.recording === null && draft.quotedMessageId === null;
     return isEmpty ? removeDraft(state, recipientId) : { drafts: { ...state.drafts, [recipientId]: draft } };
   });
 }

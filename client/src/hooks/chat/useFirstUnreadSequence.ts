@@ -1,0 +1,32 @@
+import type { Message } from '@nearlight/common';
+import { useState } from 'react';
+import type { List } from '../../core/listStore';
+import { unreadChatList } from '../../services/chat/chatList';
+import { getReadSequence } from '../../services/chat/readOutbox';
+import { useIsOffline } from '../shared/useDevice';
+import { useConversationScope } from './useConversationScope';
+
+function findFirstUnreadSequence(messages: Message[], readSequence: number, otherUserId: string): number | null {
+  // The first unread message can be older than the loaded ones.
+  if ((messages[0]?.sequence ?? 0) > readSequence + 1) return readSequence + 1;
+  return (
+    messages.find(({ senderId, sequence }) => senderId === otherUserId && sequence > readSequence)?.sequence ?? null
+  );
+}
+
+/**
+ * Returns the sequence of the first message that was unread when the conversation opened, or null without one. It is
+ * undefined while the saved copy may still be out of date.
+ */
+export function useFirstUnreadSequence(messages: Message[], list: List): number | null | undefined {
+  const { chatId, recipientId } = useConversationScope().address;
+  const isOffline = useIsOffline();
+  const areMessagesCurrent = list.useStore(({ syncedAt, error }) => syncedAt !== null || error !== null);
+  const isSummaryCurrent = unreadChatList.useStore(({ isRefreshing }) => !isRefreshing);
+  const [sequence, setSequence] = useState<number | null>();
+
+  if (sequence === undefined && (isOffline || (areMessagesCurrent && isSummaryCurrent))) {
+    setSequence(findFirstUnreadSequence(messages, getReadSequence(chatId) ?? Infinity, recipientId));
+  }
+  return sequence;
+}
