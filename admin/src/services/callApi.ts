@@ -12,7 +12,7 @@ import { getServices } from './services';
 
 const TIMEOUT_MS = 30 * SECOND_MS;
 
-/** Rejects with an ApiError for a refusal. Repeating a call with the same `requestId` is safe. */
+/** Rejects with an ApiError when the server rejects the request. Repeating a call with the same `requestId` is safe. */
 export async function callApi<Name extends EndpointName>(
   name: Name,
   request: ApiRequest<Name>,
@@ -25,6 +25,6 @@ export async function callApi<Name extends EndpointName>(
     return (await callFunction({ ...request, requestId })).data;
   } catch (error) {
     const { data: details } = errorDetailsSchema.safeParse(error instanceof FunctionsError && error.details);
-    throw details === undefined ? error : new ApiError(details.reason, `${name} was refused.`, details);
+    throw details === undefined ? error : new ApiError(details.reason, `${name} was rejected.`, details);
   }
 }

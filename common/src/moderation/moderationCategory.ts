@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** Why an automatic check refused or queued content. */
+/** Why an automatic check rejected or queued content. */
 export const moderationCategorySchema = z.enum([
   'underage',
   'threat',

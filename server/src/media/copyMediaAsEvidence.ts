@@ -1,7 +1,7 @@
 import type { ServerContext } from '../core/context';
 import { getMedia } from './collections';
 
-/** Stores a copy under `copyId` that only a moderator's URL can read. Does nothing when the media is gone. */
+/** Stores a copy under `copyId` that only a moderator's URL can read. Does nothing when the media has been purged. */
 export async function copyMediaAsEvidence(
   { database, adapters, now }: ServerContext,
   mediaId: string,

@@ -91,7 +91,7 @@ describe.each(Object.entries(CAUSES))('after %s', (_cause, makeUnavailable) => {
     }
   });
 
-  it.each(['acceptSpark', 'declineSpark'] as const)('%s answers userUnavailable', async (name) => {
+  it.each(['acceptSpark', 'declineSpark'] as const)('%s rejects with userUnavailable', async (name) => {
     const sparkId = await createSpark(mira, sam);
     await makeUnavailable();
 
@@ -107,7 +107,7 @@ describe.each(Object.entries(CAUSES))('after %s', (_cause, makeUnavailable) => {
     expect((await getSpark(sparkId))?.readerIds ?? []).toEqual([]);
   });
 
-  it('a reply answers momentUnavailable', async () => {
+  it('a reply rejects with momentUnavailable', async () => {
     const { id: momentId } = await seedMoment(mira);
     await makeUnavailable();
 
@@ -126,7 +126,7 @@ describe.each(Object.entries(CAUSES))('after %s', (_cause, makeUnavailable) => {
       await makeUnavailable();
     });
 
-    it('answers a pick of the user with userUnavailable', async () => {
+    it('rejects a pick of the user with userUnavailable', async () => {
       const pick = callFunction('recordSplitPick', sam, { pairId, pickedId: mira.id });
 
       await expect(pick).rejects.toMatchObject({ reason: 'userUnavailable' });

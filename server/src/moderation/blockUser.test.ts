@@ -95,11 +95,11 @@ describe('blockUser', () => {
     expect((await getHiddenUsers(database).get()).size).toBe(0);
   });
 
-  it('refuses the caller’s own id', async () => {
+  it('rejects the caller’s own id', async () => {
     await expect(block(sam, sam)).rejects.toMatchObject({ reason: 'invalidRequest' });
   });
 
-  it('refuses a block past the limit, and names the limit', async () => {
+  it('rejects a block past the limit, and names the limit', async () => {
     const batch = database.batch();
     for (let index = 0; index < MAX_BLOCK_COUNT; index++) {
       batch.set(getBlocks(database).doc(), {

@@ -68,7 +68,7 @@ describe('an entry on an overflow page', () => {
     expect(await getIdsHiddenFrom(sam)).not.toContain(mira.id);
   });
 
-  it('is purged when its unmatch lapses', async () => {
+  it('is purged when its unmatch expires', async () => {
     await callFunction('unmatchUser', mira, { chatId: await createChat(sam, mira) });
     await overflowFirstPage();
 

@@ -17,7 +17,7 @@ it('marks a sign of being under 18, which puts the item first in the queue', asy
   expect(await listPendingContent()).toMatchObject([{ category: 'underage', isUnderage: true }]);
 });
 
-it('names the media of a doubtful image', async () => {
+it('names the media of a flagged image', async () => {
   const { sender, chatId } = await createUsersWithUnlockedChat();
   const adapters = createTestAdapters({ moderateImage: async () => 'pending' });
 

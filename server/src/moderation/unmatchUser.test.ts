@@ -8,7 +8,7 @@ import { getHiddenUsers } from './hiddenUserPages';
 import { purgeExpiredUnmatches } from './hiddenUsers';
 
 describe('unmatchUser', () => {
-  it('lapses after 30 days', async () => {
+  it('expires after 30 days', async () => {
     const now = Date.now();
     await callFunction('unmatchUser', sam, { chatId: await createChat(sam, mira) }, { now });
 
@@ -22,7 +22,7 @@ describe('unmatchUser', () => {
     expect(await listBlocks(sam)).toEqual([]);
   });
 
-  it('refuses a user outside the chat', async () => {
+  it('rejects a user outside the chat', async () => {
     const chatId = await createChat(sam, mira);
 
     await expect(callFunction('unmatchUser', await createUser(), { chatId })).rejects.toMatchObject({
@@ -42,7 +42,7 @@ describe('purgeExpiredUnmatches', () => {
     return (await getHiddenUsers(database).doc(user.id).get()).data().entries.map(({ userId }) => userId);
   }
 
-  it('erases each unmatch for both users once it has lapsed', async () => {
+  it('erases each unmatch for both users once it has expired', async () => {
     const laterUser = await createUser();
     await unmatchAt(now, mira);
     await unmatchAt(now + 1, laterUser);

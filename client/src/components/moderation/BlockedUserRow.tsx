@@ -16,14 +16,14 @@ export function BlockedUserRow({ blockedUser, onUnblock }: BlockedUserRowProps) 
 
   return (
     <Card className="mx-5 mb-3 flex-row flex-wrap items-center justify-end gap-3">
-      <Avatar user={{ userId, displayName: name }} size={44} />
-      <View className="min-w-28 flex-1">
-        <Text weight="semibold" numberOfLines={3}>
-          {name}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {blockedAt === null ? t('moderation.blockedList.queued') : formatDate(blockedAt, { dateStyle: 'medium' })}
-        </Text>
+      <View className="shrink grow flex-row items-center gap-3">
+        <Avatar user={{ userId, displayName: name }} size={44} />
+        <View className="shrink">
+          <Text weight="semibold">{name}</Text>
+          <Text variant="caption" color="textMuted">
+            {blockedAt === null ? t('moderation.blockedList.queued') : formatDate(blockedAt, { dateStyle: 'medium' })}
+          </Text>
+        </View>
       </View>
       {blockedAt !== null && (
         <Button

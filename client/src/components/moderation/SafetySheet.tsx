@@ -14,8 +14,9 @@ import { useReportPage } from './useReportPage';
 
 type Step = SafetyChoice | 'menu' | 'reportSent';
 
-function OpenSafetySheet({ target, name }: { target: SafetyTarget; name: string }) {
+function OpenSafetySheet({ target, knownName }: { target: SafetyTarget; knownName: string | undefined }) {
   const { t } = useTranslation();
+  const name = knownName ?? t('moderation.unknownName');
   const { userId, chatId } = target;
   const [step, setStep] = useState<Step>('menu');
   const content = step === 'reportContent' ? target.content : undefined;
@@ -38,7 +39,7 @@ function OpenSafetySheet({ target, name }: { target: SafetyTarget; name: string 
     // A second tap can arrive before the sheet has unmounted.
     if (useSafetySheetStore.getState().target === null) return;
     closeSafetySheet();
-    blockUser(target, name);
+    blockUser(target, knownName ?? t('moderation.blockedList.unknownName'));
     playHaptic('success');
     showToast(t('moderation.block.done', { name }), { icon: 'ban' });
   }
@@ -47,7 +48,7 @@ function OpenSafetySheet({ target, name }: { target: SafetyTarget; name: string 
 
   const pages: Record<Step, SheetPage> = {
     menu: {
-      title: name,
+      title: knownName ?? t('moderation.menu.title'),
       subtitle: t('moderation.menu.subtitle'),
       children: <SafetyMenu target={target} name={name} onChoose={setStep} />,
     },
@@ -103,13 +104,10 @@ function OpenSafetySheet({ target, name }: { target: SafetyTarget; name: string 
 
 /** The one sheet for report, block and unmatch. Open it with openSafetySheet or a SafetyButton. */
 export function SafetySheet() {
-  const { t } = useTranslation();
   const { target, name } = useSafetySheetStore();
   return (
     <SheetPresence>
-      {target !== null && (
-        <OpenSafetySheet key={target.userId} target={target} name={name ?? t('moderation.unknownName')} />
-      )}
+      {target !== null && <OpenSafetySheet key={target.userId} target={target} knownName={name} />}
     </SheetPresence>
   );
 }

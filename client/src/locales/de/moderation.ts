@@ -6,6 +6,7 @@ export const moderation: typeof english = {
   unknownName: 'Unbekannt',
   showOlder: 'Ältere anzeigen',
   menu: {
+    title: 'Melden oder blockieren',
     subtitle: 'Die Person erfährt nicht, was du hier wählst.',
     reportContent: {
       moment: 'Diesen Moment melden',

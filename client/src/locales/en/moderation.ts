@@ -3,6 +3,7 @@ export const moderation = {
   unknownName: 'this person',
   showOlder: 'Show older',
   menu: {
+    title: 'Report or block',
     subtitle: 'They’re never told what you choose here.',
     reportContent: {
       moment: 'Report this Moment',

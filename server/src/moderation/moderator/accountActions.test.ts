@@ -36,7 +36,7 @@ describe('suspendUser', () => {
     expect(await getUser(user.id)).toMatchObject({ status: 'suspended', suspensionReason: reason });
   });
 
-  it("refuses the user's next call", async () => {
+  it("rejects the user's next call", async () => {
     const { sender, chatId } = await createUsersWithChat();
 
     await suspendUser(sender);
@@ -92,7 +92,7 @@ describe('suspendUser', () => {
     expect(await listMessages(chatId)).toMatchObject([{ moderationState: 'hidden' }]);
   });
 
-  it("refuses a review of another user's content", async () => {
+  it("rejects a review of another user's content", async () => {
     const [author, bystander] = await Promise.all([createUser(), createUser()]);
     const review = await reportAndReview(bystander, { targetType: 'user', targetId: author.id });
 
@@ -101,7 +101,7 @@ describe('suspendUser', () => {
     await expect(action).rejects.toMatchObject({ reason: 'invalidRequest' });
   });
 
-  it('refuses a second suspension', async () => {
+  it('rejects a second suspension', async () => {
     const user = await createUser();
     await suspendUser(user);
 
@@ -188,7 +188,7 @@ describe('reinstateUser', () => {
     expect(await getSpark(await createSpark(sender, recipient))).toMatchObject({ state: 'pending' });
   });
 
-  it('refuses an account that is not suspended', async () => {
+  it('rejects an account that is not suspended', async () => {
     await expect(reinstateUser(await createUser())).rejects.toMatchObject({ reason: 'alreadyResolved' });
   });
 });

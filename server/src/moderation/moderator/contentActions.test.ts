@@ -171,7 +171,7 @@ describe('restoreContent', () => {
     expect((await getChatSummary(recipient, chatId)).lastMessage.preview).toBe('Rude message');
   });
 
-  it('refuses content that is not hidden', async () => {
+  it('rejects content that is not hidden', async () => {
     const { review } = await createReportedMoment();
 
     const action = callAsModerator('restoreContent', moderator, { ...review, reason });
@@ -230,7 +230,7 @@ describe('getEvidenceUrl', () => {
     expect(await downloadPath(path)).toMatchObject({ contentType: 'image/jpeg' });
   });
 
-  it('refuses an image that is not evidence', async () => {
+  it('rejects an image that is not evidence', async () => {
     const { sender, chatId } = await createUsersWithUnlockedChat();
     const { mediaKey } = await sendImage(sender, chatId);
 

@@ -20,11 +20,11 @@ async function createGrantedModerator() {
 }
 
 describe.each(Object.keys(moderatorEndpoints) as EndpointName[])('%s', (name) => {
-  it('refuses a user without the role', async () => {
+  it('rejects a user without the role', async () => {
     await expect(callFunction(name, await createUser(), request)).rejects.toMatchObject({ reason: 'forbidden' });
   });
 
-  it('refuses a revoked moderator whose ID token still has the claim', async () => {
+  it('rejects a revoked moderator whose ID token still has the claim', async () => {
     const user = await createGrantedModerator();
     await revokeModeratorRole(database, user.id);
 

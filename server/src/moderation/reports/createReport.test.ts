@@ -155,7 +155,7 @@ describe('access', () => {
     expect(await listReports()).toMatchObject([{ targetType: 'user', targetId: author.id, note: 'Rude' }]);
   });
 
-  it("refuses another pair's conversation", async () => {
+  it("rejects another pair's conversation", async () => {
     const { chatId } = await createUsersWithChat();
 
     const report = fileReport(await createUser(), { targetType: 'conversation', targetId: chatId });
@@ -163,7 +163,7 @@ describe('access', () => {
     await expect(report).rejects.toMatchObject(UNAVAILABLE);
   });
 
-  it("refuses a message of another pair's chat", async () => {
+  it("rejects a message of another pair's chat", async () => {
     const { sender, chatId } = await createUsersWithChat();
     const message = await sendText(sender, chatId);
 
@@ -172,7 +172,7 @@ describe('access', () => {
     await expect(report).rejects.toMatchObject(UNAVAILABLE);
   });
 
-  it('refuses a chat as evidence against a user who is not in it', async () => {
+  it('rejects a chat as evidence against a user who is not in it', async () => {
     const { recipient, chatId } = await createUsersWithChat();
     const bystander = await createUser();
 
@@ -197,7 +197,7 @@ describe('access', () => {
     expect(await listReports()).toEqual([]);
   });
 
-  it("refuses the caller's own content", async () => {
+  it("rejects the caller's own content", async () => {
     const author = await createUser();
     const moment = await seedMoment(author);
 
@@ -216,7 +216,7 @@ describe('limits', () => {
     await expect(report).rejects.toMatchObject({ reason: 'invalidRequest', details: { field: 'reason' } });
   });
 
-  it('refuses the 31st report of a day', async () => {
+  it('rejects the 31st report of a day', async () => {
     const [reporter, author] = await Promise.all([createUser(), createUser()]);
     const request = { targetType: 'user', targetId: author.id } as const;
     for (let index = 0; index < 30; index++) await fileReport(reporter, request);
