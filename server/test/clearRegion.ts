@@ -1,7 +1,10 @@
-import { getCellId, getNearbyAreaIds, type Position } from '@nearlight/common';
+import { getCellId, getNearbyAreaIds, MAX_DISTANCE_BAND, type Position } from '@nearlight/common';
 import { deleteInBatches } from '../src/core/batches';
 import { getMoments } from '../src/moments/collections';
 import { getPresences } from '../src/pulse/collections';
+import { getRegionBlocks } from '../src/pulse/searchIndex/indexBlocks';
+import { INDEX_NAMES } from '../src/pulse/searchIndex/indexEntry';
+import { getNearbyRegionIds } from '../src/pulse/searchIndex/regions';
 import { database } from './database';
 
 /**
@@ -14,4 +17,9 @@ export async function clearRegion(position: Position): Promise<void> {
     deleteInBatches(getPresences(database).where('areaId', 'in', areaIds)),
     deleteInBatches(getMoments(database).where('areaId', 'in', areaIds)),
   ]);
+  // The next search rebuilds each region from the presences that remain.
+  const regions = getNearbyRegionIds(getCellId(position), MAX_DISTANCE_BAND).flatMap((regionId) =>
+    INDEX_NAMES.map((indexName) => getRegionBlocks(database, indexName, regionId)),
+  );
+  await Promise.all(regions.map((region) => deleteInBatches(region)));
 }

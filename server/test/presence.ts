@@ -1,10 +1,22 @@
-import { getCellId, getCellIdsByBand, type DistanceBand, type PulseFeed, type User } from '@nearlight/common';
+import {
+  getAreaId,
+  getCellId,
+  getCellIdsByBand,
+  type DistanceBand,
+  type PulseFeed,
+  type User,
+} from '@nearlight/common';
 import { getPresences, getPulseFeeds, type Presence } from '../src/pulse/collections';
 import { buildPresence } from '../src/pulse/presence';
+import { mergeAfterWrite } from '../src/pulse/searchIndex/mergeBlocks';
+import { writePresence } from '../src/pulse/writePresence';
+import { createPublicContext } from './context';
 import { database } from './database';
-import { createUser, getProfile, type UserOptions } from './users';
+import { buildProfile, createUser, getProfile, type UserOptions } from './users';
 
 export const HOME_CELL = getCellId({ latitude: 52.52, longitude: 13.405 });
+
+export const FAR_CELL = getCellId({ latitude: 48.137, longitude: 11.575 });
 
 const cellsByBand = getCellIdsByBand(HOME_CELL);
 
@@ -19,7 +31,32 @@ export async function createPresence(user: User, cell = HOME_CELL, overrides: Pa
   const profile = await getProfile(user.id);
   if (profile === undefined) throw new Error(`User ${user.id} has no profile.`);
   const presence = { ...buildPresence(user, profile, cell, Date.now()), isAnnounced: true, ...overrides };
-  await getPresences(database).doc(user.id).set(presence);
+  const context = createPublicContext();
+  const regions = await database.runTransaction(async (transaction) => {
+    const previous = (await transaction.get(getPresences(database).doc(user.id))).data();
+    return writePresence(context, transaction, { previous, next: presence });
+  });
+  await Promise.all(regions.map((region) => mergeAfterWrite(context, region)));
+}
+
+/** Stores the default profile's presence as 1.1.0 did: without the later fields, and without an index entry. */
+export async function storeLegacyPresence(user: User, cell: string, acceptsNearbyAlerts = false): Promise<void> {
+  const { interests, intentions, languages } = buildProfile(user.id);
+  await database.doc(`presence/${user.id}`).set({
+    formatVersion: 1,
+    userId: user.id,
+    cell,
+    areaId: getAreaId(cell),
+    updatedAt: Date.now(),
+    interests,
+    intentions,
+    languages,
+    age: 30,
+    verified: false,
+    invisibleUntil: 0,
+    isAnnounced: true,
+    acceptsNearbyAlerts,
+  });
 }
 
 export interface NearbyUserOptions extends UserOptions {

@@ -28,6 +28,12 @@ async function readCollection(collection: CollectionReference): Promise<Document
   return snapshots.flat();
 }
 
+/** A JSON.stringify replacer that shows the text in a Bytes field, such as the user ids in an index block. */
+function decodeBytes(this: Record<string, unknown>, key: string, value: unknown): unknown {
+  const storedValue = this[key];
+  return Buffer.isBuffer(storedValue) ? storedValue.toString('latin1') : value;
+}
+
 /** Reads the whole database, and returns the id of each collection in which a path or a value has one of `texts`. */
 export async function findCollectionsContaining(texts: string[]): Promise<string[]> {
   // The simulated store's ledger represents Apple's and Google's records, not Nearlight's.
@@ -35,7 +41,7 @@ export async function findCollectionsContaining(texts: string[]): Promise<string
   const snapshots = (await Promise.all(collections.map(readCollection))).flat();
   const collectionIds = snapshots
     .filter((snapshot) => {
-      const content = JSON.stringify([snapshot.ref.path, snapshot.data()]);
+      const content = JSON.stringify([snapshot.ref.path, snapshot.data()], decodeBytes);
       return texts.some((text) => content.includes(text));
     })
     .map(({ ref }) => ref.parent.id);

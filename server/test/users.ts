@@ -19,13 +19,12 @@ export interface UserOptions extends Partial<User> {
   wallet?: Partial<Wallet>;
 }
 
-/** Stores an active user with a profile and a wallet. A paid `tier` renews in 30 days, or ends at a given tierExpiresAt. */
-export async function createUser({ profile = {}, wallet, ...overrides }: UserOptions = {}): Promise<User> {
+/** Returns an active user. A paid `tier` renews in 30 days, or ends at a given tierExpiresAt. */
+export function buildUser(overrides: Partial<User> = {}): User {
   const now = Date.now();
-  const userId = overrides.id ?? randomUUID();
   const isPaid = (overrides.tier ?? 'free') !== 'free';
-  const user: User = {
-    ...createInitialUser(userId, 'Europe/Berlin', now),
+  return {
+    ...createInitialUser(overrides.id ?? randomUUID(), 'Europe/Berlin', now),
     status: 'active',
     birthDate: '1996-05-17',
     termsAcceptedAt: now,
@@ -34,29 +33,35 @@ export async function createUser({ profile = {}, wallet, ...overrides }: UserOpt
     verificationState: overrides.verified ? 'verified' : 'none',
     ...overrides,
   };
+}
 
+export function buildProfile(userId: string, overrides?: Partial<Profile> | null): Profile {
+  return {
+    ...DEFAULT_PAID_SETTINGS,
+    ...DEFAULT_DATING_ANSWERS,
+    wasAskedDatingQuestions: true,
+    userId,
+    displayName: 'Sam',
+    bio: 'Early swimmer, late reader.',
+    interests: ['hiking', 'books', 'coffee'],
+    intentions: ['friendship'],
+    languages: ['en'],
+    moderationState: 'ok',
+    ...overrides,
+  };
+}
+
+/** Stores the result of buildUser, with a profile and a wallet. */
+export async function createUser({ profile = {}, wallet, ...overrides }: UserOptions = {}): Promise<User> {
+  const user = buildUser(overrides);
   const batch = database.batch();
-  batch.set(getUsers(database).doc(userId), user);
-  batch.set(getWallets(database).doc(userId), {
-    ...createInitialWallet(userId),
-    dailyResetAt: now + DAY_MS,
+  batch.set(getUsers(database).doc(user.id), user);
+  batch.set(getWallets(database).doc(user.id), {
+    ...createInitialWallet(user.id),
+    dailyResetAt: Date.now() + DAY_MS,
     ...wallet,
   });
-  if (profile !== null) {
-    batch.set(getProfiles(database).doc(userId), {
-      ...DEFAULT_PAID_SETTINGS,
-      ...DEFAULT_DATING_ANSWERS,
-      wasAskedDatingQuestions: true,
-      userId,
-      displayName: 'Sam',
-      bio: 'Early swimmer, late reader.',
-      interests: ['hiking', 'books', 'coffee'],
-      intentions: ['friendship'],
-      languages: ['en'],
-      moderationState: 'ok',
-      ...profile,
-    });
-  }
+  if (profile !== null) batch.set(getProfiles(database).doc(user.id), buildProfile(user.id, profile));
   await batch.commit();
   return user;
 }

@@ -1,6 +1,10 @@
 import type { Profile } from '../profile/profile';
+import { DAY_MS } from '../time/durations';
 
 export const NEARBY_ALERTS_PER_DAY = 3;
+
+/** How long after a user's last visit they receive alerts for its cell. */
+export const NEARBY_SUBSCRIPTION_LIFETIME_MS = 7 * DAY_MS;
 
 const MIN_SHARED_INTEREST_COUNT = 2;
 

@@ -21,9 +21,16 @@ export function getSharedIds<Id extends string>(ids: readonly Id[], otherIds: re
   return ids.filter((id) => otherIds.includes(id));
 }
 
+function removeDuplicates(ids: readonly string[]): string[] {
+  return ids.filter((id, index) => ids.indexOf(id) === index);
+}
+
+/** Uses no Set, which is slower for lists this short. A search calls it twice for every user in range. */
 function calculateJaccardIndex(ids: readonly string[], otherIds: readonly string[]): MatchPart {
-  const unionSize = new Set([...ids, ...otherIds]).size;
-  return { numerator: new Set(getSharedIds(ids, otherIds)).size, denominator: Math.max(1, unionSize) };
+  const uniqueIds = removeDuplicates(ids);
+  const sharedCount = getSharedIds(uniqueIds, otherIds).length;
+  const unionSize = uniqueIds.length + removeDuplicates(otherIds).length - sharedCount;
+  return { numerator: sharedCount, denominator: Math.max(1, unionSize) };
 }
 
 /** Returns the four parts of the score, each a fraction from 0 to 1. */

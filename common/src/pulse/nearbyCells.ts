@@ -1,10 +1,12 @@
 import {
   CELL_SIZE_KM,
+  DISTANCE_BANDS,
   formatCellId,
   getCellCentre,
   getColumnCount,
   getColumnIndex,
   getDistanceBand,
+  MAX_DISTANCE_BAND,
   parseCellId,
   ROW_COUNT,
   type DistanceBand,
@@ -12,6 +14,8 @@ import {
 
 /** An area is about 12 km square, which keeps the areas within 25 km under Firestore's 30 values per "in" filter. */
 const CELLS_PER_AREA_SIDE = 5;
+
+export const AREA_ROW_COUNT = Math.ceil(ROW_COUNT / CELLS_PER_AREA_SIDE);
 
 function getRowCandidates(row: number, longitude: number, columnRadius: number): string[] {
   const columnCount = getColumnCount(row);
@@ -42,15 +46,23 @@ export function getCellIdsByBand(cellId: string): Record<DistanceBand, string[]>
   return { 1: getCellIds(1), 5: getCellIds(5), 10: getCellIds(10), 25: getCellIds(25) };
 }
 
+export function getAreaColumnCount(areaRow: number): number {
+  const middleRow = Math.min(ROW_COUNT - 1, Math.floor((areaRow + 0.5) * CELLS_PER_AREA_SIDE));
+  return Math.max(1, Math.floor(getColumnCount(middleRow) / CELLS_PER_AREA_SIDE));
+}
+
+export function formatAreaId(areaRow: number, areaColumn: number): string {
+  return `a${areaRow}c${areaColumn}`;
+}
+
 /** Returns the id of the coarse area that contains the cell, as a{row}c{column}. */
 export function getAreaId(cellId: string): string {
   const areaRow = Math.floor(parseCellId(cellId).row / CELLS_PER_AREA_SIDE);
-  const middleRow = Math.min(ROW_COUNT - 1, Math.floor((areaRow + 0.5) * CELLS_PER_AREA_SIDE));
-  const areaColumnCount = Math.max(1, Math.floor(getColumnCount(middleRow) / CELLS_PER_AREA_SIDE));
-  return `a${areaRow}c${getColumnIndex(getCellCentre(cellId).longitude, areaColumnCount)}`;
+  return formatAreaId(areaRow, getColumnIndex(getCellCentre(cellId).longitude, getAreaColumnCount(areaRow)));
 }
 
-/** Returns at most 30 areas that cover every cell within 25 km. They also cover cells out of range. */
-export function getNearbyAreaIds(cellId: string): string[] {
-  return [...new Set(Object.values(getCellIdsByBand(cellId)).flat().map(getAreaId))];
+/** Returns at most 30 areas that cover every cell up to `maxBand`. They also cover cells out of range. */
+export function getNearbyAreaIds(cellId: string, maxBand: DistanceBand = MAX_DISTANCE_BAND): string[] {
+  const cellIds = DISTANCE_BANDS.filter((band) => band <= maxBand).flatMap((band) => getCellIdsInBand(cellId, band));
+  return [...new Set(cellIds.map(getAreaId))];
 }

@@ -15,7 +15,7 @@ export type NearbyCard = z.infer<typeof nearbyCardSchema>;
 
 export const pulsePageSchema = z.object({
   cards: z.array(nearbyCardSchema),
-  /** Opaque; null after the last page. A page can be short or empty and still have a next one. */
+  /** Opaque; null after the last page. The last page can be empty. */
   nextCursor: z.string().nullable(),
 });
 

@@ -41,6 +41,7 @@ function matchesAnyId(ids: readonly string[], filterIds: readonly string[]): boo
   return filterIds.length === 0 || getSharedIds(ids, filterIds).length > 0;
 }
 
+/** Applies every filter but minMatch, which depends on the viewer. */
 export function matchesFilters(traits: FilterTraits, filters: PulseFilters): boolean {
   return (
     traits.band <= filters.maxBand &&

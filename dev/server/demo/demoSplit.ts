@@ -1,6 +1,6 @@
 import { SPLIT_UNLOCK_PICK_COUNT } from '@nearlight/common';
 import { getSplitPickReference } from '@nearlight/server/src/split/collections';
-import { getSplitDecks } from '@nearlight/server/src/split/splitDeck';
+import { getSplitStates } from '@nearlight/server/src/split/splitState';
 import { database } from '@nearlight/server/test/database';
 import { getDemoUser, type DemoCity } from './demoCity';
 import type { TestUsers } from './testLogins';
@@ -21,7 +21,7 @@ export async function seedSplitPicks(city: DemoCity, testUsers: TestUsers): Prom
       });
     addPicks(unlockedId, SPLIT_UNLOCK_PICK_COUNT);
     addPicks(returningId, SPLIT_UNLOCK_PICK_COUNT - 1);
-    batch.set(getSplitDecks(database).doc(pickerId), {
+    batch.set(getSplitStates(database).doc(pickerId), {
       servedPairs: [],
       returningIds: [returningId],
       userIds: [pickerId, returningId],

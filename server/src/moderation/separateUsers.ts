@@ -3,25 +3,25 @@ import { closeChat } from '../chat/closeChat';
 import { getChats } from '../chat/collections';
 import type { ServerContext } from '../core/context';
 import { getNotifications } from '../notifications/collections';
-import { getPulseFeeds } from '../pulse/collections';
-import { removeCardFromFeed } from '../pulse/removeCard';
+import { prepareCardRemoval } from '../pulse/removeCard';
 import { getPairReference, getSparks } from '../sparks/collections';
 import { getPairBackupReference } from './suspension/pairBackups';
 
 /** Reads what `ownerId` holds of `otherId`, and returns the function that removes it. */
 async function prepareOneDirection(
-  { database }: ServerContext,
+  context: ServerContext,
   transaction: Transaction,
   ownerId: string,
   otherId: string,
 ): Promise<() => void> {
-  const [feed, sparks, notifications] = await Promise.all([
-    transaction.get(getPulseFeeds(database).doc(ownerId)),
+  const { database } = context;
+  const [removeCard, sparks, notifications] = await Promise.all([
+    prepareCardRemoval(context, transaction, ownerId, otherId),
     transaction.get(getSparks(database).where('toId', '==', ownerId).where('fromId', '==', otherId)),
     transaction.get(getNotifications(database, ownerId).where('actorId', '==', otherId)),
   ]);
   return () => {
-    removeCardFromFeed(transaction, feed, otherId);
+    removeCard();
     for (const spark of sparks.docs) {
       const { state } = spark.data();
       transaction.update(spark.ref, { readerIds: [], state: state === 'pending' ? 'cancelled' : state });

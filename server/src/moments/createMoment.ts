@@ -12,6 +12,7 @@ import { deriveDocumentId } from '../core/identifiers';
 import { readRateLimitUsage, recordRateLimitUse } from '../core/rateLimit';
 import { checkText } from '../moderation/checkText';
 import { queuePendingContent } from '../moderation/pendingContent';
+import { createViewer } from '../profile/viewer';
 import { getMoments, type Moment } from './collections';
 import { enforceCellChangeLimit } from './enforceCellChangeLimit';
 import { createMomentPreview, createOfflineCard } from './projections';
@@ -57,6 +58,7 @@ export async function createMoment(
       storeMoment(context, transaction, newMoment);
     }
     const preview = createMomentPreview(snapshot.data() ?? newMoment);
-    return { moment: { ...preview, author: createOfflineCard(context, author), band: 1, viewerReply: null } };
+    const card = createOfflineCard(context, createViewer(author.user, author.profile), author);
+    return { moment: { ...preview, author: card, band: 1, viewerReply: null } };
   });
 }

@@ -10,6 +10,7 @@ import type { RequestContext } from '../core/context';
 import { runReadOnlyTransaction } from '../core/transactions';
 import { getHiddenUserIds } from '../moderation/hiddenUsers';
 import { getAvailableAccounts } from '../profile/availableAccounts';
+import { readViewer } from '../profile/viewer';
 import { getReplies } from './collections';
 import { enforceCellChangeLimit } from './enforceCellChangeLimit';
 import { createMomentPreview, createOfflineCard } from './projections';
@@ -30,7 +31,10 @@ async function readViewerReplies(
 }
 
 async function readPage(context: RequestContext, transaction: Transaction, scan: Scan): Promise<MomentsPage> {
-  const { matches, nextCursor } = await scanMoments(context, transaction, scan);
+  const [viewer, { matches, nextCursor }] = await Promise.all([
+    readViewer(context, transaction),
+    scanMoments(context, transaction, scan),
+  ]);
   const viewerReplies = await readViewerReplies(
     context,
     transaction,
@@ -38,7 +42,7 @@ async function readPage(context: RequestContext, transaction: Transaction, scan:
   );
   const moments = matches.map(({ moment, band, author }) => ({
     ...createMomentPreview(moment),
-    author: createOfflineCard(context, author),
+    author: createOfflineCard(context, viewer, author),
     band,
     viewerReply: viewerReplies.get(moment.id) ?? null,
   }));

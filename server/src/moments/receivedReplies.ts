@@ -10,6 +10,7 @@ import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { runReadOnlyTransaction } from '../core/transactions';
 import { getAvailableAccounts } from '../profile/availableAccounts';
+import { readViewer } from '../profile/viewer';
 import { getReplies, getReplyId, isPublished, type MomentReply } from './collections';
 import { createOfflineCard } from './projections';
 
@@ -24,12 +25,15 @@ async function createReceivedReplies(
   );
   if (replies.length === 0) return [];
   const senderIds = replies.map((reply) => reply.senderId);
-  const senders = await getAvailableAccounts(context, transaction, context.userId, senderIds);
+  const [viewer, senders] = await Promise.all([
+    readViewer(context, transaction),
+    getAvailableAccounts(context, transaction, context.userId, senderIds),
+  ]);
 
   return replies.flatMap(({ id, momentId, senderId, text, band, createdAt, expiresAt }) => {
     const sender = senders.get(senderId);
     if (sender === undefined) return [];
-    return { id, momentId, sender: createOfflineCard(context, sender), text, band, createdAt, expiresAt };
+    return { id, momentId, sender: createOfflineCard(context, viewer, sender), text, band, createdAt, expiresAt };
   });
 }
 

@@ -1,16 +1,20 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { getPreferencesReference } from '../account/collections';
 import type { ServerContext } from '../core/context';
-import { getPresences } from '../pulse/collections';
+import { updatePresence } from '../pulse/presence';
 
-export async function readAcceptsNearbyAlerts({ database }: ServerContext, userId: string): Promise<boolean> {
-  return (await getPreferencesReference(database, userId).get()).data()?.notifyNearby === true;
+export async function readAcceptsNearbyAlerts(
+  { database }: ServerContext,
+  transaction: Transaction,
+  userId: string,
+): Promise<boolean> {
+  return (await transaction.get(getPreferencesReference(database, userId))).data()?.notifyNearby === true;
 }
 
-/** Copies the user's current preference to their presence, where the search for recipients filters by it. */
-export async function updateNearbySubscription(context: ServerContext, userId: string): Promise<void> {
-  const reference = getPresences(context.database).doc(userId);
-  await context.database.runTransaction(async (transaction) => {
-    if (!(await transaction.get(reference)).exists) return;
-    transaction.update(reference, { acceptsNearbyAlerts: await readAcceptsNearbyAlerts(context, userId) });
-  });
+/** Copies the user's current preference to their presence, which adds or removes their entry in the subscriber index. */
+export function updateNearbySubscription(context: ServerContext, userId: string): Promise<void> {
+  return updatePresence(context, userId, async (presence, transaction) => ({
+    ...presence,
+    acceptsNearbyAlerts: await readAcceptsNearbyAlerts(context, transaction, userId),
+  }));
 }

@@ -1,9 +1,10 @@
-import { DAY_MS, NEARBY_ALERTS_PER_DAY, type User } from '@nearlight/common';
+import { DAY_MS, HOUR_MS, NEARBY_ALERTS_PER_DAY, NEARBY_SUBSCRIPTION_LIFETIME_MS, type User } from '@nearlight/common';
 import { createChat } from '../../test/chats';
 import { callFunction, createPublicContext } from '../../test/context';
 import { createNearbySubscriber, listNotifications, setNearbyPreference } from '../../test/notifications';
-import { createNearbyUser, createPresence, getCellInBand, HOME_CELL } from '../../test/presence';
+import { createNearbyUser, createPresence, getCellInBand, HOME_CELL, storeLegacyPresence } from '../../test/presence';
 import { createUser, type UserOptions } from '../../test/users';
+import { purgePulseData } from '../pulse/purgePulseData';
 import { updateNearbySubscription } from './nearbySubscription';
 import { MAX_ALERTS_PER_ARRIVAL, PAIR_ALERT_INTERVAL_MS } from './sendNearbyAlerts';
 
@@ -50,6 +51,8 @@ it.each<[string, UserOptions]>([
 it.each<[string, (subscriber: User, arrival: User) => Promise<unknown>]>([
   ['a block by the subscriber', (subscriber, arrival) => callFunction('blockUser', subscriber, { userId: arrival.id })],
   ['a block by the arrival', (subscriber, arrival) => callFunction('blockUser', arrival, { userId: subscriber.id })],
+  ['a dismissal', (subscriber, arrival) => callFunction('dismissUser', subscriber, { userId: arrival.id })],
+  ['a sign-out', (subscriber) => callFunction('endPresence', subscriber, {})],
   ['an open chat', (subscriber, arrival) => createChat(subscriber, arrival)],
   ['an opt-out that presence does not have yet', (subscriber) => setNearbyPreference(subscriber, false)],
 ])('sends no alert after %s', async (_, prepare) => {
@@ -87,6 +90,54 @@ it('alerts a user who opted in before their first heartbeat', async () => {
   await createArrival();
 
   expect(await listNotifications(user)).toHaveLength(1);
+});
+
+it('alerts a subscriber whose presence was stored by 1.1.0', async () => {
+  const subscriber = await createUser();
+  await setNearbyPreference(subscriber, true);
+  await storeLegacyPresence(subscriber, HOME_CELL, true);
+
+  await createArrival();
+
+  expect(await listNotifications(subscriber)).toHaveLength(1);
+});
+
+it('sends no alert when Dating is the only shared intention and the two do not fit', async () => {
+  const subscriber = await createNearbySubscriber({
+    profile: { intentions: ['dating', 'chat'], datingGenders: ['man'] },
+  });
+
+  await createArrival({ profile: { intentions: ['dating', 'friendship'], gender: 'woman' } });
+
+  expect(await listNotifications(subscriber)).toEqual([]);
+});
+
+describe('a subscriber who has been away', () => {
+  it.each([
+    [NEARBY_SUBSCRIPTION_LIFETIME_MS - 2 * HOUR_MS, 1],
+    [NEARBY_SUBSCRIPTION_LIFETIME_MS, 0],
+  ])('for %d ms receives %d alerts', async (elapsedMs, expectedCount) => {
+    const subscriber = await createNearbySubscriber();
+    const now = Date.now() + elapsedMs;
+    await purgePulseData(createPublicContext({ now }));
+
+    await createArrival({}, HOME_CELL, now);
+
+    expect(await listNotifications(subscriber)).toHaveLength(expectedCount);
+  });
+
+  it('is absent from Pulse', async () => {
+    await createNearbySubscriber();
+
+    const feed = await callFunction(
+      'refreshPulse',
+      await createUser(),
+      { cell: HOME_CELL },
+      { now: Date.now() + DAY_MS },
+    );
+
+    expect(feed.cards).toEqual([]);
+  });
 });
 
 it('sends at most three alerts a day to one user', async () => {

@@ -1,4 +1,7 @@
+import { MINUTE_MS, SECOND_MS } from '@nearlight/common';
+import { createChat } from '../../test/chats';
 import { callFunction } from '../../test/context';
+import { createNearbyUser } from '../../test/presence';
 import { createUser } from '../../test/users';
 
 async function getCard(viewer, target, options = {}) {
@@ -60,4 +63,41 @@ it('drops paid settings as soon as the subscription has expired', async () => {
   const target = await createUser({ tier: 'pro', tierExpiresAt: Date.now() - 1, profile });
 
   expect(await getCard(await createUser(), target)).toMatchObject({ colour: null, requiresVerification: false });
+});
+
+it('removes Dating from the card of a user who does not fit the viewer', async () => {
+  const viewer = await createUser({ profile: { intentions: ['dating'], gender: 'woman' } });
+  const target = await createUser({ profile: { intentions: ['dating', 'chat'], datingGenders: ['man'] } });
+
+  expect(await getCard(viewer, target)).toMatchObject({ intentions: ['chat'] });
+});
+
+describe('the online dot', () => {
+  const MINUTE_START = Date.parse('2027-01-10T12:00Z');
+
+  it.each([0, 30, 59])('of a user last active at second %d goes out at the same whole minute', async (second) => {
+    const target = await createNearbyUser({ presence: { updatedAt: MINUTE_START + second * SECOND_MS } });
+    const viewer = await createUser();
+    const offlineAt = MINUTE_START + 6 * MINUTE_MS;
+
+    const cards = await Promise.all([offlineAt - 1, offlineAt].map((now) => getCard(viewer, target, { now })));
+
+    expect(cards).toMatchObject([{ online: true }, { online: false }]);
+  });
+
+  it('of an invisible user is hidden outside a chat', async () => {
+    const target = await createNearbyUser({ tier: 'pro', profile: { invisible: true } });
+
+    expect(await getCard(await createUser(), target)).toMatchObject({ online: false });
+  });
+
+  it('of an invisible user is shown to a chat partner', async () => {
+    const [viewer, target] = [
+      await createUser(),
+      await createNearbyUser({ tier: 'pro', profile: { invisible: true } }),
+    ];
+    await createChat(viewer, target);
+
+    expect(await getCard(viewer, target)).toMatchObject({ online: true });
+  });
 });

@@ -3,6 +3,7 @@ import { getUsers } from '../account/collections';
 import { getCurrentUser } from '../account/getCurrentUser';
 import type { RequestContext } from '../core/context';
 import { moderateProfileChange, moderateProfileText } from '../moderation/moderateProfile';
+import { syncPresenceWithAccount } from '../pulse/presence';
 import { applyProfileChanges } from './applyProfileChanges';
 import { getProfiles } from './collections';
 
@@ -41,4 +42,5 @@ export async function saveProfile(
       transaction.update(getUsers(database).doc(userId), { status: 'active', termsAcceptedAt: now });
     }
   });
+  await syncPresenceWithAccount(context, userId);
 }

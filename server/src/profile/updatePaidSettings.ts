@@ -8,8 +8,7 @@ import {
 import { getCurrentUser } from '../account/getCurrentUser';
 import { requireFeature } from '../billing/requireFeature';
 import type { RequestContext } from '../core/context';
-import { getPresences } from '../pulse/collections';
-import { getInvisibleUntil } from '../pulse/presence';
+import { syncPresenceWithAccount } from '../pulse/presence';
 import { removeCardFromAllFeeds } from '../pulse/removeCard';
 import { getProfiles } from './collections';
 
@@ -27,10 +26,9 @@ export async function updatePaidSettings(
   const { database, userId, now } = context;
 
   await database.runTransaction(async (transaction) => {
-    const [user, profileSnapshot, presenceSnapshot] = await Promise.all([
+    const [user, profileSnapshot] = await Promise.all([
       getCurrentUser(context, transaction),
       transaction.get(getProfiles(database).doc(userId)),
-      transaction.get(getPresences(database).doc(userId)),
     ]);
     const profile = profileSnapshot.data();
     if (profile === undefined) throw new Error(`Active user ${userId} has no profile.`);
@@ -38,10 +36,8 @@ export async function updatePaidSettings(
 
     const settings = { ...getEffectiveSettings(profile, user, now), ...changes };
     transaction.update(profileSnapshot.ref, settings);
-    if (presenceSnapshot.exists) {
-      transaction.update(presenceSnapshot.ref, { invisibleUntil: getInvisibleUntil(user, settings, now) });
-    }
   });
 
+  if (changes.invisible !== undefined) await syncPresenceWithAccount(context, userId);
   if (changes.invisible) await removeCardFromAllFeeds(context, userId);
 }

@@ -1,75 +1,104 @@
 import {
+  getAreaId,
   getDistanceBand,
-  getNearbyAreaIds,
-  matchesFilters,
   PULSE_FEED_LIFETIME_MS,
   PULSE_PAGE_SIZE,
   type NearbyCard,
 } from '@nearlight/common';
-import { getDocumentsById } from '../core/collections';
+import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { RequestContext } from '../core/context';
-import { type Account } from '../profile/availableAccounts';
-import { createProfileCard } from '../profile/createProfileCard';
-import { getPresences, getPulseFeeds, type Presence } from './collections';
-import { readArrival } from './readArrival';
-import { writeFeedCards } from './removeCard';
-import { isPositionAfter } from './searchOrder';
+import { runReadOnlyTransaction } from '../core/transactions';
+import { getHiddenUserIds } from '../moderation/hiddenUsers';
+import { getActiveAccounts, type Account } from '../profile/availableAccounts';
+import { getPulseFeeds, getPulseSearches, type PulseSearch } from './collections';
+import { commitUnlessChanged } from './commitUnlessChanged';
+import { createNearbyCard } from './nearbyCards';
+import { removeCardFromAllFeeds } from './removeCard';
 
-export const MAX_VIEWERS_EXAMINED = 50;
-export const MAX_FEEDS_UPDATED = 20;
+const SEARCHES_PER_QUERY = 5;
+export const MAX_FEEDS_EXAMINED = 30;
 
-/** An arrival evicts no card, which keeps the feed's cursor valid. The next refresh restores the page size. */
-const MAX_FEED_CARD_COUNT = PULSE_PAGE_SIZE + 10;
+type SearchSnapshot = QueryDocumentSnapshot<PulseSearch>;
 
-async function findViewers({ database, now }: RequestContext, cell: string): Promise<Presence[]> {
-  const { docs } = await getPresences(database)
-    .where('areaId', 'in', getNearbyAreaIds(cell))
-    .where('feedSearch.refreshedAt', '>', now - PULSE_FEED_LIFETIME_MS)
-    .orderBy('feedSearch.refreshedAt', 'desc')
-    .limit(MAX_VIEWERS_EXAMINED)
-    .get();
-  return docs.map((snapshot) => snapshot.data());
+type AdditionResult = 'added' | 'skipped' | 'conflict';
+
+function createCardForSearch(
+  { userId, now }: RequestContext,
+  account: Account,
+  cell: string,
+  search: PulseSearch,
+): NearbyCard | null {
+  const band = getDistanceBand(search.cell, cell);
+  if (band === null || [search.viewerId, ...search.feedUserIds, ...search.excludedIds].includes(userId)) return null;
+  return createNearbyCard(account, { band, activeAt: now }, search, now);
 }
 
-/** Returns the card if the viewer's last search would have put it on the first page, else null. */
-function createCardForViewer(account: Account, cell: string, viewer: Presence, now: number): NearbyCard | null {
-  const { feedSearch } = viewer;
-  const band = feedSearch ? getDistanceBand(feedSearch.cell, cell) : null;
-  if (!feedSearch || band === null) return null;
-
-  const card = { ...createProfileCard(account, { viewer, lastActiveAt: now, now }), band };
-  const isOnLaterPage = feedSearch.position !== null && isPositionAfter(card, feedSearch.position, viewer.userId);
-  return !isOnLaterPage && matchesFilters(card, feedSearch.filters) ? card : null;
+/** Takes no lock. The precondition fails if a refresh, a block, a dismissal or another arrival has changed the feed. */
+async function addCard(
+  { database }: RequestContext,
+  snapshot: SearchSnapshot,
+  card: NearbyCard,
+): Promise<AdditionResult> {
+  const addUserId = FieldValue.arrayUnion(card.userId);
+  const isFull = snapshot.data().feedUserIds.length + 1 >= PULSE_PAGE_SIZE;
+  const searchChanges = { feedUserIds: addUserId, servedIds: addUserId, ...(isFull && { openAreaIds: [] }) };
+  const batch = database
+    .batch()
+    .update(snapshot.ref, searchChanges, { lastUpdateTime: snapshot.updateTime })
+    .update(getPulseFeeds(database).doc(snapshot.id), { cards: FieldValue.arrayUnion(card), userIds: addUserId });
+  return (await commitUnlessChanged(batch)) ? 'added' : 'conflict';
 }
 
-/** Adds the caller to a bounded number of unexpired feeds. Other viewers find the caller at their next refresh. */
-export async function addCardToFeeds(context: RequestContext, cell: string): Promise<void> {
-  const { database, userId, now } = context;
-  const viewers = (await findViewers(context, cell)).filter((viewer) => viewer.userId !== userId);
-  if (viewers.length === 0) return;
-
-  await database.runTransaction(async (transaction) => {
-    const arrival = await readArrival(context, transaction);
-    if (arrival === null) return;
-    const { account, hiddenUserIds } = arrival;
-
-    const updates = viewers
-      .filter((viewer) => !hiddenUserIds.has(viewer.userId))
-      .flatMap((viewer) => {
-        const card = createCardForViewer(account, cell, viewer, now);
-        return card === null ? [] : [{ viewer, card }];
-      })
-      .slice(0, MAX_FEEDS_UPDATED);
-    const viewerIds = updates.map(({ viewer }) => viewer.userId);
-    const feeds = await getDocumentsById(transaction, getPulseFeeds(database), viewerIds);
-
-    for (const { viewer, card } of updates) {
-      const feed = feeds.get(viewer.userId);
-      // A different refreshedAt means that a newer search has replaced the one that the card was matched against.
-      if (feed === undefined || feed.refreshedAt !== viewer.feedSearch?.refreshedAt) continue;
-      const cards = [...feed.cards.filter((other) => other.userId !== userId), card];
-      if (cards.length > MAX_FEED_CARD_COUNT) continue;
-      writeFeedCards(transaction, getPulseFeeds(database).doc(viewer.userId), cards);
-    }
+async function addCards(
+  context: RequestContext,
+  account: Account,
+  cell: string,
+  snapshots: SearchSnapshot[],
+): Promise<AdditionResult[]> {
+  const additions = snapshots.flatMap((snapshot) => {
+    const card = createCardForSearch(context, account, cell, snapshot.data());
+    return card === null ? [] : [{ snapshot, card }];
   });
+  if (additions.length === 0) return [];
+  // Read after the searches: an earlier block is in this set, and a later one fails the precondition.
+  const hiddenUserIds = await runReadOnlyTransaction(context.database, (transaction) =>
+    getHiddenUserIds(context, transaction, context.userId),
+  );
+  return Promise.all(
+    additions.map(({ snapshot, card }) =>
+      hiddenUserIds.has(snapshot.id) ? 'skipped' : addCard(context, snapshot, card),
+    ),
+  );
+}
+
+/** A request that hid the caller may have cleared the feeds just before a card was added. */
+async function removeCardsIfHidden(context: RequestContext): Promise<void> {
+  const { database, userId } = context;
+  const accounts = await runReadOnlyTransaction(database, (transaction) =>
+    getActiveAccounts(context, transaction, [userId]),
+  );
+  if (accounts.get(userId)?.settings.invisible !== false) await removeCardFromAllFeeds(context, userId);
+}
+
+/**
+ * Adds the caller's card to the nearby feeds that are not full, latest first. It stops at the first conflict, so that a
+ * crowd causes no fan-out. The other viewers find the caller at their next refresh.
+ */
+export async function addCardToFeeds(context: RequestContext, account: Account, cell: string): Promise<void> {
+  const query = getPulseSearches(context.database)
+    .where('openAreaIds', 'array-contains', getAreaId(cell))
+    .where('refreshedAt', '>', context.now - PULSE_FEED_LIFETIME_MS)
+    .orderBy('refreshedAt', 'desc')
+    .limit(SEARCHES_PER_QUERY);
+  let lastSnapshot: SearchSnapshot | undefined;
+  let hasAddedCard = false;
+
+  for (let examinedCount = 0; examinedCount < MAX_FEEDS_EXAMINED; examinedCount += SEARCHES_PER_QUERY) {
+    const { docs } = await (lastSnapshot === undefined ? query : query.startAfter(lastSnapshot)).get();
+    const results = await addCards(context, account, cell, docs);
+    hasAddedCard ||= results.includes('added');
+    lastSnapshot = docs[SEARCHES_PER_QUERY - 1];
+    if (lastSnapshot === undefined || results.includes('conflict')) break;
+  }
+  if (hasAddedCard) await removeCardsIfHidden(context);
 }

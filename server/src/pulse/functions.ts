@@ -2,15 +2,15 @@ import { defineCallable } from '../core/callable';
 import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { checkDiscoverable } from './checkDiscoverable';
 import { clearDismissals, dismissUser, undoDismissal } from './dismissUser';
+import { getPulsePage } from './paging';
 import { purgePulseData } from './purgePulseData';
-import { PULSE_PAGE_RATE_LIMIT } from './rateLimits';
-import { getPulsePage, refreshPulse } from './refreshPulse';
+import { refreshPulse } from './refreshPulse';
 import { endPresence, sendHeartbeat } from './sendHeartbeat';
 
 export const pulseFunctions: FunctionDefinition[] = [
   defineCallable('sendHeartbeat', { handle: sendHeartbeat }),
   defineCallable('refreshPulse', { handle: refreshPulse }),
-  defineCallable('getPulsePage', { handle: getPulsePage, rateLimit: PULSE_PAGE_RATE_LIMIT }),
+  defineCallable('getPulsePage', { handle: getPulsePage }),
   defineCallable('endPresence', { handle: endPresence }),
   defineCallable('checkDiscoverable', { handle: checkDiscoverable }),
   defineCallable('dismissUser', { handle: dismissUser }),

@@ -1,76 +1,54 @@
-import {
-  countAdvancedFilters,
-  PULSE_PAGE_SIZE,
-  type ParsedRequest,
-  type PulseFeed,
-  type PulseFilters,
-  type PulsePage,
-} from '@nearlight/common';
-import { FieldValue } from 'firebase-admin/firestore';
-import { requireFeature } from '../billing/requireFeature';
+import { getNearbyAreaIds, PULSE_PAGE_SIZE, type ParsedRequest, type PulseFeed } from '@nearlight/common';
 import type { RequestContext } from '../core/context';
-import { readRateLimitUsage, recordRateLimitUse, requireWithinRateLimit } from '../core/rateLimit';
-import { runReadOnlyTransaction } from '../core/transactions';
-import { getPresences, getPulseFeeds } from './collections';
-import { preparePresence, recordPresence } from './presence';
-import { decodeCursor, encodeCursor } from './pulseCursor';
+import { getPulseFeeds, getPulseSearches } from './collections';
+import { fillWithCards, loadNearbyCards } from './nearbyCards';
+import { createNextCursor, RANKING_BATCH_SIZE } from './paging';
+import { rankCandidates } from './ranking';
 import { PULSE_REFRESH_RATE_LIMIT } from './rateLimits';
-import { searchNearby } from './searchNearby';
+import { runSearch } from './runSearch';
 
-function checkFilterAccess(context: RequestContext, filters: PulseFilters): void {
-  if (countAdvancedFilters(filters) > 0) requireFeature(context, 'advancedFilters');
+/** Keeps the first digit: 247 becomes 200. An exact count would show each arrival, departure and block. */
+function roundCountDown(count: number): number {
+  const unit = 10 ** (String(count).length - 1);
+  return Math.floor(count / unit) * unit;
 }
 
-export async function refreshPulse(
+export function refreshPulse(
   context: RequestContext,
   { cell, filters }: ParsedRequest<'refreshPulse'>,
 ): Promise<PulseFeed> {
-  const { database, userId, now } = context;
-  checkFilterAccess(context, filters);
+  const { database, userId, requestId, now } = context;
 
-  return database.runTransaction(async (transaction) => {
-    // The rate limit and the presence share the feed's commit, which saves a round trip and a write.
-    const [rateLimitUsage, { fields }] = await Promise.all([
-      readRateLimitUsage(context, transaction, PULSE_REFRESH_RATE_LIMIT, userId),
-      preparePresence(context, cell),
-    ]);
-    requireWithinRateLimit(context, rateLimitUsage);
-    const { cards, lastPosition } = await searchNearby(context, transaction, { cell, filters, position: null });
+  return runSearch(
+    context,
+    { cell, filters, rateLimit: PULSE_REFRESH_RATE_LIMIT },
+    async (transaction, { criteria, candidates, dismissedIds }) => {
+      const ranking = rankCandidates(candidates, RANKING_BATCH_SIZE, userId, now);
+      const { cards, examinedCount } = await fillWithCards(ranking, PULSE_PAGE_SIZE, (batch) =>
+        loadNearbyCards(context, transaction, criteria, batch),
+      );
+      const userIds = cards.map((card) => card.userId);
+      const acceptsArrivals = cards.length < PULSE_PAGE_SIZE;
+      const search = {
+        ...criteria,
+        id: requestId,
+        viewerId: userId,
+        refreshedAt: now,
+        rankedIds: ranking.map((candidate) => candidate.userId),
+        hasUnrankedUsers: candidates.length > ranking.length,
+        servedIds: userIds,
+        feedUserIds: userIds,
+        openAreaIds: acceptsArrivals ? getNearbyAreaIds(cell, filters.maxBand) : [],
+        excludedIds: acceptsArrivals ? [...dismissedIds] : [],
+      };
+      const nextCursor = createNextCursor(search, examinedCount);
+      const roundedCount =
+        nextCursor === null ? null : roundCountDown(cards.length + candidates.length - examinedCount);
+      const feed = { cards, userIds, nextCursor, roundedCount, refreshedAt: now };
 
-    const search = { cell, filters, position: lastPosition };
-    const feed: PulseFeed = {
-      cards,
-      userIds: cards.map((card) => card.userId),
-      nextCursor: await encodeCursor(context, search),
-      roundedCount: lastPosition === null ? null : PULSE_PAGE_SIZE,
-      refreshedAt: now,
-    };
-    recordRateLimitUse(context, transaction, rateLimitUsage);
-    transaction.set(getPulseFeeds(database).doc(userId), feed);
-    const feedSearch = { ...search, refreshedAt: now };
-    transaction.set(
-      getPresences(database).doc(userId),
-      { ...fields, feedSearch, servedIds: feed.userIds },
-      { merge: true },
-    );
-    return feed;
-  });
-}
-
-export async function getPulsePage(
-  context: RequestContext,
-  { cursor }: ParsedRequest<'getPulsePage'>,
-): Promise<PulsePage> {
-  const search = await decodeCursor(context, cursor);
-  checkFilterAccess(context, search.filters);
-
-  const [{ cards, lastPosition }] = await Promise.all([
-    runReadOnlyTransaction(context.database, (transaction) => searchNearby(context, transaction, search)),
-    recordPresence(context, search.cell),
-  ]);
-  if (cards.length > 0) {
-    const servedIds = FieldValue.arrayUnion(...cards.map((card) => card.userId));
-    await getPresences(context.database).doc(context.userId).update({ servedIds });
-  }
-  return { cards, nextCursor: await encodeCursor(context, { ...search, position: lastPosition }) };
+      transaction.set(getPulseSearches(database).doc(userId), search);
+      transaction.set(getPulseFeeds(database).doc(userId), feed);
+      return feed;
+    },
+  );
 }

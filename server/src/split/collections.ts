@@ -1,4 +1,4 @@
-import { countSchema, idSchema, timestampSchema } from '@nearlight/common';
+import { countSchema, distanceBandSchema, idSchema, timestampSchema } from '@nearlight/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { openCollection } from '../core/collections';
@@ -7,6 +7,8 @@ const splitPickSchema = z.object({
   pickerId: idSchema,
   pickedId: idSchema,
   count: countSchema,
+  /** The band that the first picked card showed. Absent from a pick that was stored without one. */
+  band: distanceBandSchema.optional(),
   pickedAt: timestampSchema,
 });
 

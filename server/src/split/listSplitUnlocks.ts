@@ -1,4 +1,5 @@
 import {
+  canDiscoverEachOther,
   MAX_CARDS_PER_REQUEST,
   SPLIT_UNLOCK_PICK_COUNT,
   type ApiResponse,
@@ -6,8 +7,17 @@ import {
 } from '@nearlight/common';
 import type { RequestContext } from '../core/context';
 import { runReadOnlyTransaction } from '../core/transactions';
+import type { Account } from '../profile/availableAccounts';
+import { requiresVerification } from '../profile/createProfileCard';
 import { readProfileCards } from '../profile/getProfileCards';
+import type { Viewer } from '../profile/viewer';
+import { readDismissedIds } from '../pulse/dismissals';
 import { getSplitPicks } from './collections';
+
+function isUnlockShown(account: Account, viewer: Viewer): boolean {
+  if (account.settings.invisible || requiresVerification(account, viewer)) return false;
+  return canDiscoverEachOther(viewer, account.profile);
+}
 
 export function listSplitUnlocks(
   context: RequestContext,
@@ -21,13 +31,16 @@ export function listSplitUnlocks(
     .limit(MAX_CARDS_PER_REQUEST);
 
   return runReadOnlyTransaction(database, async (transaction) => {
-    const { docs } = await transaction.get(cursor === null ? query : query.startAfter(cursor));
+    const [{ docs }, dismissedIds] = await Promise.all([
+      transaction.get(cursor === null ? query : query.startAfter(cursor)),
+      readDismissedIds(context, transaction, userId),
+    ]);
     const picks = docs.map((snapshot) => snapshot.data());
-    const pickedIds = picks.map(({ pickedId }) => pickedId);
+    const bandsByUserId = new Map(picks.map(({ pickedId, band }) => [pickedId, band]));
+    const pickedIds = [...bandsByUserId.keys()].filter((id) => !dismissedIds.has(id));
+    const cards = await readProfileCards(context, transaction, pickedIds, isUnlockShown);
     return {
-      cards: (await readProfileCards(context, transaction, pickedIds, ({ settings }) => !settings.invisible)).map(
-        (card) => ({ ...card, band: null }),
-      ),
+      cards: cards.map((card) => ({ ...card, band: bandsByUserId.get(card.userId) ?? null })),
       nextCursor: picks[MAX_CARDS_PER_REQUEST - 1]?.pickedAt ?? null,
     };
   });

@@ -1,6 +1,8 @@
 import { HOUR_MS, MAX_CARDS_PER_REQUEST, SPLIT_BATCH_PAIR_COUNT, type SplitPair } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
+import { createChat } from '../../test/chats';
 import { callFunction } from '../../test/context';
+import { database } from '../../test/database';
 import {
   createNearbyUser,
   createNearbyUsers,
@@ -9,6 +11,8 @@ import {
   getPresence,
   HOME_CELL,
 } from '../../test/presence';
+import { seedNearbyUsers } from '../../test/seedNearbyUsers';
+import { createSpark } from '../../test/sparks';
 import { seedSplitUnlocks } from '../../test/split';
 import { createUser } from '../../test/users';
 
@@ -18,8 +22,8 @@ beforeEach(async () => {
   viewer = await createUser();
 });
 
-function getBatch() {
-  return callFunction('getSplitPairs', viewer, { cell: HOME_CELL });
+function getBatch(filters = {}) {
+  return callFunction('getSplitPairs', viewer, { cell: HOME_CELL, filters });
 }
 
 function getUserIds(pairs: SplitPair[]) {
@@ -52,7 +56,7 @@ describe('getSplitPairs', () => {
     expect(await getPresence(viewer.id)).toMatchObject({ cell: HOME_CELL });
   });
 
-  it('refuses the 31st batch of a minute', async () => {
+  it('rejects the 31st batch of a minute', async () => {
     for (let count = 0; count < 30; count += 1) await getBatch();
     await expect(getBatch()).rejects.toMatchObject({ reason: 'rateLimited' });
   });
@@ -63,7 +67,7 @@ describe('getSplitPairs', () => {
   });
 
   it('reaches into the 25 km band when a populous region has nobody nearer', async () => {
-    await createNearbyUsers(70, () => ({ cell: getCellInBand(25) }));
+    await seedNearbyUsers(70, () => ({ cell: getCellInBand(25) }));
     expect(new Set(getUserIds((await getBatch()).pairs)).size).toBe(2 * SPLIT_BATCH_PAIR_COUNT);
   });
 
@@ -78,6 +82,42 @@ describe('getSplitPairs', () => {
     expect(new Set(getUserIds((await getBatch()).pairs))).toEqual(new Set(users.map((user) => user.id)));
   });
 
+  it("applies Pulse's filters", async () => {
+    const users = await createNearbyUsers(2, () => ({ profile: { intentions: ['chat'] } }));
+    await createNearbyUser();
+
+    const { pairs } = await getBatch({ intentions: ['chat'] });
+
+    expect(new Set(getUserIds(pairs))).toEqual(new Set(users.map((user) => user.id)));
+  });
+
+  it('rejects an advanced filter from a Free user', async () => {
+    await expect(getBatch({ verifiedOnly: true })).rejects.toMatchObject({ reason: 'tierRequired' });
+  });
+
+  it.each([
+    ['unlocked', (user) => recordPicks(user, 3)],
+    ['sparked', (user) => createSpark(viewer, user)],
+    ['opened a chat with', (user) => createChat(viewer, user)],
+    ['dismissed', (user) => callFunction('dismissUser', viewer, { userId: user.id })],
+  ])('omits a user whom the viewer has %s', async (_, handleUser) => {
+    const [handledUser, other] = await createNearbyUsers(2);
+    await handleUser(handledUser);
+    const newcomer = await createNearbyUser();
+
+    expect(new Set(getUserIds((await getBatch()).pairs))).toEqual(new Set([other.id, newcomer.id]));
+  });
+
+  it('keeps the first band of a picked user who has moved', async () => {
+    const [pickedUser] = await createNearbyUsers(2, () => ({ cell: getCellInBand(5) }));
+    await recordPicks(pickedUser, 1);
+    await createPresence(pickedUser, getCellInBand(25));
+
+    const { pairs } = await getBatch();
+
+    expect(pairs[0].cards.find((card) => card.userId === pickedUser.id)).toMatchObject({ band: 5 });
+  });
+
   it('returns the pick count of each card', async () => {
     const [pickedUser, other] = await createNearbyUsers(2);
     await recordPicks(pickedUser, 2);
@@ -85,7 +125,7 @@ describe('getSplitPairs', () => {
   });
 
   it('serves every pick of a batch again in the next one, in a big city', async () => {
-    await createNearbyUsers(80, (index) => ({ cell: getCellInBand(10, index) }));
+    await seedNearbyUsers(80, (index) => ({ cell: getCellInBand(10, index) }));
     const { pairs } = await getBatch();
     const pickedIds = pairs.map((pair) => pair.cards[0].userId);
     for (const [index, pair] of pairs.entries()) await recordPick(pair, pickedIds[index]);
@@ -115,7 +155,7 @@ describe('recordSplitPick', () => {
   let pickedUser, other, pairs;
 
   beforeEach(async () => {
-    [pickedUser, other] = await createNearbyUsers(2);
+    [pickedUser, other] = await createNearbyUsers(2, () => ({ tier: 'pro' }));
     ({ pairs } = await getBatch());
   });
 
@@ -130,29 +170,57 @@ describe('recordSplitPick', () => {
     expect(responses).toEqual(Array(3).fill({ count: 1, isUnlocked: false }));
   });
 
-  it('refuses the other card of a decided pair', async () => {
+  it('rejects the other card of a decided pair', async () => {
     await recordPick(pairs[0], pickedUser.id);
     await expect(recordPick(pairs[0], other.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
   });
 
-  it('refuses a pair that was never served', async () => {
+  it('rejects a pair that was never served', async () => {
     await expect(recordPick({ id: randomUUID() }, pickedUser.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
   });
 
-  it('refuses a user who is not in the pair', async () => {
+  it('rejects a user who is not in the pair', async () => {
     const outsider = await createNearbyUser();
     await expect(recordPick(pairs[0], outsider.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
   });
 
-  it("refuses another user's pair", async () => {
+  it("rejects another user's pair", async () => {
     const request = callFunction('recordSplitPick', other, { pairId: pairs[0].id, pickedId: pickedUser.id });
     await expect(request).rejects.toMatchObject({ reason: 'splitPairExpired' });
   });
 
-  it('refuses a user who has since blocked the picker', async () => {
+  it('rejects a user who has since blocked the picker', async () => {
     await callFunction('blockUser', pickedUser, { userId: viewer.id });
     await expect(recordPick(pairs[0], pickedUser.id)).rejects.toMatchObject({ reason: 'userUnavailable' });
   });
+
+  it('does not count a pick of a user who has since gone invisible', async () => {
+    await callFunction('updatePaidSettings', pickedUser, { invisible: true });
+    await expect(recordPick(pairs[0], pickedUser.id)).rejects.toMatchObject({ reason: 'userUnavailable' });
+  });
+
+  it('does not reveal the invisibility of a user outside the pair', async () => {
+    const outsider = await createNearbyUser({ tier: 'pro', profile: { invisible: true } });
+    await expect(recordPick(pairs[0], outsider.id)).rejects.toMatchObject({ reason: 'splitPairExpired' });
+  });
+
+  it('counts a pick for a pair that 1.1.0 served', async () => {
+    const pair = { id: randomUUID(), userIds: [pickedUser.id, other.id], pickedId: null };
+    await database.doc(`splitDecks/${viewer.id}`).update({ servedPairs: [pair] });
+    expect(await recordPick(pair, pickedUser.id)).toMatchObject({ count: 1 });
+  });
+
+  it.each([
+    [false, true],
+    [true, false],
+  ])(
+    'at the third pick of a user with verifiedOnlySparks=%p returns isUnlocked=%p',
+    async (verifiedOnlySparks, isUnlocked) => {
+      await callFunction('updatePaidSettings', pickedUser, { verifiedOnlySparks });
+      await recordPicks(pickedUser, 2);
+      expect(await recordPick(pairs[0], pickedUser.id)).toEqual({ count: 3, isUnlocked });
+    },
+  );
 
   it('unlocks a Spark from Split at the third pick', async () => {
     await recordPicks(pickedUser, 3);
@@ -167,6 +235,8 @@ describe('listSplitUnlocks', () => {
   beforeEach(async () => {
     [pickedUser, other] = await createNearbyUsers(2, () => ({ tier: 'pro' }));
     await recordPicks(pickedUser, 3);
+    // The unlocked user is no longer served, so `other` needs a new partner.
+    await createNearbyUser();
   });
 
   async function listUnlockedIds(caller = viewer) {
@@ -196,12 +266,27 @@ describe('listSplitUnlocks', () => {
     expect(await listUnlockedIds(pickedUser)).toEqual([]);
   });
 
-  it('leaves out an invisible user', async () => {
+  it('returns the band that the picked card showed', async () => {
+    await createPresence(pickedUser, getCellInBand(25));
+    expect((await callFunction('listSplitUnlocks', viewer, {})).cards).toMatchObject([{ band: 1 }]);
+  });
+
+  it('omits a user who accepts only verified senders', async () => {
+    await callFunction('updatePaidSettings', pickedUser, { verifiedOnlySparks: true });
+    expect(await listUnlockedIds()).toEqual([]);
+  });
+
+  it('omits a dismissed user', async () => {
+    await callFunction('dismissUser', viewer, { userId: pickedUser.id });
+    expect(await listUnlockedIds()).toEqual([]);
+  });
+
+  it('omits an invisible user', async () => {
     await callFunction('updatePaidSettings', pickedUser, { invisible: true });
     expect(await listUnlockedIds()).toEqual([]);
   });
 
-  it('leaves out a blocked user', async () => {
+  it('omits a blocked user', async () => {
     await callFunction('blockUser', viewer, { userId: pickedUser.id });
     expect(await listUnlockedIds()).toEqual([]);
   });

@@ -1,16 +1,18 @@
 import type { Verification, VerificationFailure } from '@nearlight/common';
 import { getUsers } from '../account/collections';
 import type { ServerContext } from '../core/context';
+import { syncPresenceWithAccount } from '../pulse/presence';
 import { getVerifications } from './collections';
 
 /** Stores the result of the check that `pending` describes, unless that check already has one. */
-export function finishCheck(
-  { database }: ServerContext,
+export async function finishCheck(
+  context: ServerContext,
   pending: Verification,
   failure: VerificationFailure | null,
 ): Promise<Verification> {
+  const { database } = context;
   const reference = getVerifications(database).doc(pending.userId);
-  return database.runTransaction(async (transaction) => {
+  const verification = await database.runTransaction(async (transaction) => {
     const stored = (await transaction.get(reference)).data();
     // The document is absent after an account deletion.
     if (stored === undefined) return pending;
@@ -27,4 +29,6 @@ export function finishCheck(
     });
     return finished;
   });
+  if (failure === null) await syncPresenceWithAccount(context, pending.userId);
+  return verification;
 }

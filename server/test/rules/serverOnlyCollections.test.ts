@@ -21,6 +21,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'passkeyChallenges',
   'passkeys',
   'presence',
+  'pulseSearches',
   'pushReceipts',
   'pushTokens',
   'queueAlerts',

@@ -13,10 +13,10 @@ import { getPairBackups } from '../../moderation/suspension/pairBackups';
 import { getMoments, getReplies } from '../../moments/collections';
 import { getAllNotifications, getNearbyAlerts, getPushTokens } from '../../notifications/collections';
 import { eraseDismissals } from '../../pulse/dismissals';
-import { removeCardFromAllFeeds } from '../../pulse/removeCard';
+import { eraseFromSearches, removeFromDiscovery } from '../../pulse/removeFromDiscovery';
 import { getPairs, getSparks } from '../../sparks/collections';
 import { getSplitPicks } from '../../split/collections';
-import { removeUserFromDecks } from '../../split/splitDeck';
+import { removeUserFromSplitStates } from '../../split/splitState';
 import { reducePairsToCooldowns } from '../inheritance';
 import {
   closeOpenChats,
@@ -41,7 +41,7 @@ function deleteMatches<Model>(
 /** Run when the account is deleted. What other users can see comes first. */
 export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteOwnDocuments,
-  removeCardFromAllFeeds,
+  removeFromDiscovery,
   closeOpenChats,
   deleteMatches(getSparks, 'fromId'),
   deleteMatches(getSparks, 'toId'),
@@ -55,8 +55,9 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   deleteMatches(getNearbyAlerts, 'userIds', 'array-contains'),
   deleteMatches(getSplitPicks, 'pickerId'),
   deleteMatches(getSplitPicks, 'pickedId'),
-  removeUserFromDecks,
+  removeUserFromSplitStates,
   eraseDismissals,
+  eraseFromSearches,
   deleteMatches(getBlocks, 'blockerId'),
   eraseBlockedNames,
   deleteHiddenUserEntries,

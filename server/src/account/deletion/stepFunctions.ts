@@ -8,9 +8,8 @@ import { getModerators } from '../../moderation/collections';
 import { getReplies } from '../../moments/collections';
 import { deleteContent } from '../../moments/deleteMoments';
 import { getProfiles } from '../../profile/collections';
-import { getPresences, getPulseFeeds } from '../../pulse/collections';
 import { getWallets } from '../../sparks/collections';
-import { getSplitDecks } from '../../split/splitDeck';
+import { getSplitStates } from '../../split/splitState';
 import { getVerifications } from '../../verification/collections';
 import { getUsers } from '../collections';
 
@@ -18,15 +17,7 @@ const CHAT_USER_FIELDS = ['userA', 'userB'] as const;
 const CHATS_PER_TRANSACTION = 50;
 
 /** The collections whose document id is the user id. */
-const OWN_DOCUMENT_COLLECTIONS = [
-  getProfiles,
-  getPresences,
-  getPulseFeeds,
-  getSplitDecks,
-  getWallets,
-  getVerifications,
-  getModerators,
-];
+const OWN_DOCUMENT_COLLECTIONS = [getProfiles, getSplitStates, getWallets, getVerifications, getModerators];
 
 export async function deleteOwnDocuments({ database }: ServerContext, userId: string): Promise<void> {
   await Promise.all(OWN_DOCUMENT_COLLECTIONS.map((getCollection) => getCollection(database).doc(userId).delete()));

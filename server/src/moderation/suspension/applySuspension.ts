@@ -1,7 +1,6 @@
 import type { ServerContext } from '../../core/context';
 import { getAllNotifications } from '../../notifications/collections';
-import { getPresences, getPulseFeeds } from '../../pulse/collections';
-import { removeCardFromAllFeeds } from '../../pulse/removeCard';
+import { removeFromDiscovery } from '../../pulse/removeFromDiscovery';
 import { getPairs } from '../../sparks/collections';
 import { getBlocks } from '../collections';
 import { getPairBackups } from './pairBackups';
@@ -39,13 +38,7 @@ async function updatePairs(context: ServerContext, userId: string, updatePair: t
  * It is idempotent, so a retried request completes an interrupted run.
  */
 export async function applySuspension(context: ServerContext, userId: string): Promise<void> {
-  const { database } = context;
-  await Promise.all([
-    removeCardFromAllFeeds(context, userId),
-    updatePairs(context, userId, suspendPair),
-    getPresences(database).doc(userId).delete(),
-    getPulseFeeds(database).doc(userId).delete(),
-  ]);
+  await Promise.all([removeFromDiscovery(context, userId), updatePairs(context, userId, suspendPair)]);
 }
 
 /** Restores what applySuspension removed. The user returns to Pulse with their next heartbeat. */

@@ -1,0 +1,82 @@
+import {
+  calculateMatchScore,
+  canDiscoverEachOther,
+  DAY_MS,
+  getDistanceBand,
+  getVisibleIntentions,
+  matchesFilters,
+  type DistanceBand,
+  type PulseFilters,
+} from '@nearlight/common';
+import { createHash } from 'node:crypto';
+import type { Viewer } from '../profile/viewer';
+import type { IndexEntry } from './searchIndex/indexEntry';
+
+export interface SearchCriteria {
+  viewer: Viewer;
+  cell: string;
+  filters: PulseFilters;
+}
+
+/** A user whom the index nominates. */
+export interface Candidate {
+  userId: string;
+  band: DistanceBand;
+  activeAt: number;
+  /** It exists only in memory: a score is never stored, logged or sent. */
+  score: number;
+}
+
+/** Returns the target's score, or null when Dating fit or a filter excludes the target. */
+export function scoreTarget(
+  { viewer, filters }: SearchCriteria,
+  target: Viewer & { age: number },
+  band: DistanceBand,
+): number | null {
+  if (!canDiscoverEachOther(viewer, target)) return null;
+  const { interests, languages, age, verified } = target;
+  const traits = { interests, intentions: getVisibleIntentions(viewer, target), languages, age, verified, band };
+  if (!matchesFilters(traits, filters)) return null;
+  const score = calculateMatchScore(viewer, traits, band);
+  return score >= filters.minMatch ? score : null;
+}
+
+/** Returns every visible user of `entries` who meets `criteria` and is not in `excludedIds`, in no particular order. */
+export function findCandidates(
+  entries: IndexEntry[],
+  criteria: SearchCriteria,
+  excludedIds: Set<string>,
+  now: number,
+): Candidate[] {
+  const bandsByCell = new Map<string, DistanceBand | null>();
+  const candidates: Candidate[] = [];
+
+  for (const entry of entries) {
+    const { userId, cell, activeAt } = entry;
+    if (!bandsByCell.has(cell)) bandsByCell.set(cell, getDistanceBand(criteria.cell, cell));
+    const band = bandsByCell.get(cell) ?? null;
+    if (band === null || entry.invisibleUntil > now || excludedIds.has(userId)) continue;
+    const score = scoreTarget(criteria, entry, band);
+    if (score !== null) candidates.push({ userId, band, activeAt, score });
+  }
+  return candidates;
+}
+
+/**
+ * Returns the best `limit` candidates, best first. A hash of viewer, candidate and day breaks ties, so the order
+ * depends on neither activity nor a distance finer than the band.
+ */
+export function rankCandidates(candidates: Candidate[], limit: number, viewerId: string, now: number): Candidate[] {
+  // Only the candidates from this score up can be in the result, which spares hashing and sorting the others.
+  const lowestScore = new Uint8Array(candidates.map(({ score }) => score)).sort().at(-limit) ?? 0;
+  const day = Math.floor(now / DAY_MS);
+  const hashUserId = (userId: string) =>
+    createHash('sha256').update(`${viewerId}:${userId}:${day}`).digest().readUIntBE(0, 6);
+
+  return candidates
+    .filter(({ score }) => score >= lowestScore)
+    .map((candidate) => ({ candidate, hash: hashUserId(candidate.userId) }))
+    .sort((first, second) => second.candidate.score - first.candidate.score || first.hash - second.hash)
+    .slice(0, limit)
+    .map(({ candidate }) => candidate);
+}

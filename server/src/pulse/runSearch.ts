@@ -1,0 +1,64 @@
+import { countAdvancedFilters } from '@nearlight/common';
+import type { Transaction } from 'firebase-admin/firestore';
+import { requireFeature } from '../billing/requireFeature';
+import type { RequestContext } from '../core/context';
+import { readRateLimitUsage, recordRateLimitUse, requireWithinRateLimit, type RateLimit } from '../core/rateLimit';
+import { getHiddenUserIds } from '../moderation/hiddenUsers';
+import { createViewer } from '../profile/viewer';
+import { readDismissedIds } from './dismissals';
+import { prepareVisit, writeVisit } from './prepareVisit';
+import { findCandidates, type Candidate, type SearchCriteria } from './ranking';
+import { readIndex } from './searchIndex/readIndex';
+
+export interface SearchResult {
+  criteria: SearchCriteria;
+  /** Everyone in range who meets the criteria, according to the index. */
+  candidates: Candidate[];
+  dismissedIds: Set<string>;
+}
+
+interface SearchOptions extends Pick<SearchCriteria, 'cell' | 'filters'> {
+  rateLimit: RateLimit;
+}
+
+/** Returns the users whom the caller must not discover: `dismissedIds`, those hidden by a block, and the caller. */
+export async function readExclusions(context: RequestContext, transaction: Transaction) {
+  const { userId } = context;
+  const [hiddenUserIds, dismissedIds] = await Promise.all([
+    getHiddenUserIds(context, transaction, userId),
+    readDismissedIds(context, transaction, userId),
+  ]);
+  return { dismissedIds, excludedIds: new Set([userId, ...hiddenUserIds, ...dismissedIds]) };
+}
+
+/**
+ * Searches around `cell`, and passes the result to `serveResult`, which reads and then writes. The same commit counts
+ * the request and stores the caller's presence, so a viewer is seen where they look.
+ */
+export async function runSearch<Response>(
+  context: RequestContext,
+  { cell, filters, rateLimit }: SearchOptions,
+  serveResult: (transaction: Transaction, result: SearchResult) => Promise<Response>,
+): Promise<Response> {
+  const { database, user, now } = context;
+  if (countAdvancedFilters(filters) > 0) requireFeature(context, 'advancedFilters');
+
+  const { response, mergeBlocks } = await database.runTransaction(async (transaction) => {
+    const [usage, visit, { dismissedIds, excludedIds }, index] = await Promise.all([
+      readRateLimitUsage(context, transaction, rateLimit, user.id),
+      prepareVisit(context, transaction, cell),
+      readExclusions(context, transaction),
+      readIndex(context, 'present', cell, filters.maxBand),
+    ]);
+    requireWithinRateLimit(context, usage);
+
+    const criteria = { viewer: createViewer(user, visit.profile), cell, filters };
+    const candidates = findCandidates(index.entries, criteria, excludedIds, now);
+    const response = await serveResult(transaction, { criteria, candidates, dismissedIds });
+    recordRateLimitUse(context, transaction, usage);
+    writeVisit(context, transaction, visit, { lastSearch: { cell, searchedAt: now } });
+    return { response, mergeBlocks: index.mergeBlocks };
+  });
+  await mergeBlocks();
+  return response;
+}

@@ -1,0 +1,40 @@
+import type { DistanceBand } from '@nearlight/common';
+import type { ServerContext } from '../../core/context';
+import { backfillRegion } from './backfillRegion';
+import { unpackEntries } from './entryCodec';
+import { containsBackfill, getRegionBlocks } from './indexBlocks';
+import { selectLatestEntries, type IndexEntry, type IndexName } from './indexEntry';
+import { mergeAfterRead } from './mergeBlocks';
+import { getNearbyRegionIds } from './regions';
+
+export interface IndexView {
+  /** The unexpired entries of the regions that were read, which extend beyond the requested band. */
+  entries: IndexEntry[];
+  /** Merges the blocks that were read, where there are too many. Never rejects. */
+  mergeBlocks: () => Promise<unknown>;
+}
+
+async function readRegion(context: ServerContext, indexName: IndexName, regionId: string) {
+  const region = getRegionBlocks(context.database, indexName, regionId);
+  const { docs } = await region.get();
+  const entryLists = docs.map((snapshot) => unpackEntries(snapshot.data().entries));
+  if (!containsBackfill(docs)) entryLists.push(await backfillRegion(context, indexName, regionId));
+  return { region, docs, entryLists };
+}
+
+/** Reads every user up to `maxBand` from `cell`, with one query a region. It takes no lock. */
+export async function readIndex(
+  context: ServerContext,
+  indexName: IndexName,
+  cell: string,
+  maxBand: DistanceBand,
+): Promise<IndexView> {
+  const results = await Promise.all(
+    getNearbyRegionIds(cell, maxBand).map((regionId) => readRegion(context, indexName, regionId)),
+  );
+  const latestEntries = selectLatestEntries(results.flatMap(({ entryLists }) => entryLists));
+  return {
+    entries: latestEntries.filter((entry) => entry.expiresAt > context.now),
+    mergeBlocks: () => Promise.all(results.map(({ region, docs }) => mergeAfterRead(context, region, docs))),
+  };
+}
