@@ -5,6 +5,7 @@ import { BlockedListRow } from '../moderation/safetyRows';
 import { NotificationSettingsRow } from '../notifications/NotificationSettingsRow';
 import { PaidSwitchRow } from '../profile/PaidSwitchRow';
 import { ProfileColourRow } from '../profile/ProfileColourRow';
+import { DismissalsRow } from '../pulse/DismissalsRow';
 import { DeleteAccountRow, DownloadDataRow } from './accountRows';
 import { LanguageRow } from './LanguageRow';
 import { HelpRow, LegalRow } from './linkRows';
@@ -26,7 +27,14 @@ export const SETTINGS_SECTIONS: SettingsSection[] = [
       <ProfileColourRow key="colour" />,
     ],
   },
-  { id: 'preferences', rows: [<NotificationSettingsRow key="notifications" />, <LanguageRow key="language" />] },
+  {
+    id: 'preferences',
+    rows: [
+      <NotificationSettingsRow key="notifications" />,
+      <LanguageRow key="language" />,
+      <DismissalsRow key="dismissals" />,
+    ],
+  },
   { id: 'safety', rows: [<BlockedListRow key="blocked" />, <HelpRow key="help" />] },
   {
     id: 'legal',

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '../../hooks/account/useSession';
-import type { PulseSettings } from '../../stores/pulse/pulseStore';
 import { LanguagePicker } from '../profile/LanguagePicker';
 import { toggleItem } from '../profile/toggleItem';
 import { Button, Card, Chip, IconTile, RowGroup, SectionTitle, SwitchRow, Tag, Text } from '../shared';
@@ -80,19 +79,12 @@ function LanguageFilter({ filters: { languages }, onChange }: FilterProps) {
   );
 }
 
-interface AdvancedFiltersProps {
-  settings: PulseSettings;
-  onChangeFilters: FilterProps['onChange'];
-  onChangeThreshold: (matchThreshold: number) => void;
-}
-
-export function AdvancedFilters({ settings, onChangeFilters, onChangeThreshold }: AdvancedFiltersProps) {
+export function AdvancedFilters({ filters, onChange }: FilterProps) {
   const { t } = useTranslation();
-  const { filters, matchThreshold } = settings;
 
   return (
     <>
-      <AgeFilter filters={filters} onChange={onChangeFilters} />
+      <AgeFilter filters={filters} onChange={onChange} />
       <FilterSection title={t('pulse.filters.minScore')} role="radiogroup">
         {MATCH_THRESHOLDS.map((score) => (
           <Chip
@@ -100,19 +92,19 @@ export function AdvancedFilters({ settings, onChangeFilters, onChangeThreshold }
             role="radio"
             size="small"
             label={score === 0 ? t('pulse.filters.noLimit') : t('pulse.filters.scoreLimit', { score })}
-            isSelected={score === matchThreshold}
-            onPress={() => onChangeThreshold(score)}
+            isSelected={score === filters.minMatch}
+            onPress={() => onChange({ minMatch: score })}
           />
         ))}
       </FilterSection>
-      <LanguageFilter filters={filters} onChange={onChangeFilters} />
+      <LanguageFilter filters={filters} onChange={onChange} />
       <RowGroup>
         <SwitchRow
           icon="shield-checkmark-outline"
           tone="info"
           title={t('pulse.filters.verifiedOnly')}
           value={filters.verifiedOnly}
-          onValueChange={(verifiedOnly) => onChangeFilters({ verifiedOnly })}
+          onValueChange={(verifiedOnly) => onChange({ verifiedOnly })}
         />
       </RowGroup>
     </>
@@ -134,7 +126,7 @@ export function LockedFilters({ onUnlock }: { onUnlock: () => void }) {
           <Tag key={filter} icon="lock-closed" label={t(`pulse.filters.${filter}`)} />
         ))}
       </View>
-      <Button size="small" variant="premium" label={t('pulse.filters.lockedAction')} onPress={onUnlock} />
+      <Button size="small" variant="premiumSoft" isLocked label={t('pulse.filters.lockedAction')} onPress={onUnlock} />
     </Card>
   );
 }

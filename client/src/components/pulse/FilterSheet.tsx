@@ -1,11 +1,11 @@
-import { DISTANCE_BANDS, intentionSchema, type PulseFilters } from '@nearlight/common';
+import { DEFAULT_PULSE_FILTERS, DISTANCE_BANDS, intentionSchema, type PulseFilters } from '@nearlight/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { INTENTION_ICONS } from '../../constants/profileIcons';
 import { useHasFeature } from '../../hooks/account/useSession';
 import { openStore } from '../../navigation/openStore';
-import { DEFAULT_PULSE_SETTINGS, updatePulseSettings, type PulseSettings } from '../../stores/pulse/pulseStore';
+import { updatePulseFilters } from '../../stores/pulse/pulseStore';
 import { toggleItem } from '../profile/toggleItem';
 import { Button, Chip, Sheet } from '../shared';
 import { AdvancedFilters, LockedFilters } from './AdvancedFilters';
@@ -13,23 +13,22 @@ import { countActiveFilters } from './countActiveFilters';
 import { FilterSection } from './FilterSection';
 
 interface FilterSheetProps {
-  initialSettings: PulseSettings;
+  initialFilters: PulseFilters;
   onClose: () => void;
 }
 
 /** Edits a draft, so that one search runs when the user is done. */
-export function FilterSheet({ initialSettings, onClose }: FilterSheetProps) {
+export function FilterSheet({ initialFilters, onClose }: FilterSheetProps) {
   const { t } = useTranslation();
   const hasAdvancedFilters = useHasFeature('advancedFilters');
-  const [draft, setDraft] = useState(initialSettings);
-  const { filters } = draft;
+  const [filters, setFilters] = useState(initialFilters);
 
   function changeFilters(changes: Partial<PulseFilters>) {
-    setDraft((settings) => ({ ...settings, filters: { ...settings.filters, ...changes } }));
+    setFilters((previousFilters) => ({ ...previousFilters, ...changes }));
   }
 
   function applyDraft() {
-    updatePulseSettings(draft);
+    updatePulseFilters(filters);
     onClose();
   }
 
@@ -43,8 +42,8 @@ export function FilterSheet({ initialSettings, onClose }: FilterSheetProps) {
       <Button
         variant="secondary"
         label={t('pulse.filters.reset')}
-        isDisabled={countActiveFilters(draft) === 0}
-        onPress={() => setDraft(DEFAULT_PULSE_SETTINGS)}
+        isDisabled={countActiveFilters(filters) === 0}
+        onPress={() => setFilters(DEFAULT_PULSE_FILTERS)}
       />
       <Button label={t('pulse.filters.apply')} onPress={applyDraft} className="flex-1" />
     </View>
@@ -77,11 +76,7 @@ export function FilterSheet({ initialSettings, onClose }: FilterSheetProps) {
         ))}
       </FilterSection>
       {hasAdvancedFilters ? (
-        <AdvancedFilters
-          settings={draft}
-          onChangeFilters={changeFilters}
-          onChangeThreshold={(matchThreshold) => setDraft({ ...draft, matchThreshold })}
-        />
+        <AdvancedFilters filters={filters} onChange={changeFilters} />
       ) : (
         <LockedFilters onUnlock={unlockFilters} />
       )}

@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, View } from 'react-native';
 import { requestLocationAccess, retryLocation } from '../../services/pulse/locationTracking';
@@ -9,6 +11,8 @@ export function LocationExplainer({ problem }: { problem: LocationProblem }) {
   const { t } = useTranslation();
   const tabBarInset = useTabBarInset();
   const isLocating = useLocationStore((state) => state.isLocating);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   const retryAction: ButtonProps = {
     label: t('shared.retry'),
@@ -33,7 +37,7 @@ export function LocationExplainer({ problem }: { problem: LocationProblem }) {
   };
 
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}>
+    <ScrollView ref={scrollViewRef} contentContainerStyle={{ flexGrow: 1, paddingBottom: tabBarInset }}>
       <EmptyState
         illustration="location"
         title={t(`pulse.location.${problem}.title`)}

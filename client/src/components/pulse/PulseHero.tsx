@@ -1,16 +1,33 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { HeroBackground, useTopInset } from '../shared';
-import { PulseHeader } from './PulseHeader';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NotificationsButton } from '../notifications/NotificationsButton';
+import { HeroBackground, LargeHeader, useTopInset } from '../shared';
+import { SparksButton } from '../sparks/SparksButton';
 
-/** The dark top of the Pulse tab: the header, and the radar when it is given as a child. */
+/** The dark top of the Pulse tab, below the status bar: the header, and the radar when it is given as a child. */
 export function PulseHero({ subtitle, children }: { subtitle: string; children?: ReactNode }) {
-  const topInset = useTopInset();
+  const { t } = useTranslation();
+  const paddingTop = useTopInset() - useSafeAreaInsets().top;
+
   return (
-    <View className="overflow-hidden rounded-b-[32px] border-b border-border" style={{ paddingTop: topInset }}>
-      <HeroBackground glowPosition={0.6} />
-      <PulseHeader subtitle={subtitle} />
-      {children ? <View className="-mt-4">{children}</View> : <View className="h-2" />}
+    <View className="overflow-hidden rounded-b-[28px] border-b border-border" style={{ paddingTop }}>
+      <HeroBackground glowPosition={children ? 1 : 1.6} />
+      <View className={`z-10 ${children ? '-mb-3' : 'mb-2'}`}>
+        <LargeHeader
+          isOnHero
+          title={t('core.tabs.Pulse')}
+          subtitle={subtitle}
+          actions={
+            <>
+              <SparksButton variant="onHero" />
+              <NotificationsButton variant="onHero" />
+            </>
+          }
+        />
+      </View>
+      {children}
     </View>
   );
 }

@@ -1,21 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorText } from '../../core/errorText';
-import { usePulseSettings } from '../../hooks/pulse/usePulse';
+import { useIsSearchLoaded, usePulseFilters, type ScoredCard } from '../../hooks/pulse/usePulse';
 import { useIsOffline } from '../../hooks/shared/useDevice';
 import { pulseList } from '../../services/pulse/pulseList';
-import { DEFAULT_PULSE_SETTINGS, updatePulseSettings } from '../../stores/pulse/pulseStore';
-import { Button, Skeleton, SkeletonList, Text, type ButtonProps, ListFooter } from '../shared';
+import { clearPulseFilters } from '../../stores/pulse/pulseStore';
+import { ListFooter, Skeleton, SkeletonList, Text } from '../shared';
 import { countActiveFilters } from './countActiveFilters';
+import { QuietPulse } from './QuietPulse';
+import { RadarMessage } from './RadarMessage';
 
-function CardSkeletons({ count }: { count: number }) {
+/** With fewer cards and no filter, the list continues with QuietPulse. */
+const MIN_BUSY_CARD_COUNT = 5;
+
+function CardSkeletons() {
   return (
     <View className="px-5">
-      <SkeletonList count={count}>
-        <View className="ml-[60px] flex-row gap-1.5">
+      <SkeletonList count={3}>
+        <Skeleton className="h-3.5 w-full" />
+        <Skeleton className="h-3.5 w-3/5" />
+        <View className="flex-row gap-1.5">
           <Skeleton className="h-6 w-16" />
-          <Skeleton className="h-6 w-14" />
+          <Skeleton className="h-6 w-20" />
           <Skeleton className="h-6 w-16" />
         </View>
       </SkeletonList>
@@ -23,53 +29,21 @@ function CardSkeletons({ count }: { count: number }) {
   );
 }
 
-/** An empty or error state. The radar above it is its illustration. */
-function RadarMessage({ title, message, action }: { title: string; message: string; action: ButtonProps }) {
-  return (
-    <View className="items-center gap-2 px-5 pt-3">
-      <Text role="heading" variant="heading" className="text-center">
-        {title}
-      </Text>
-      <Text color="textMuted" className="max-w-[320px] text-center">
-        {message}
-      </Text>
-      <Button {...action} className="mt-3 min-w-[200px] px-6" />
-    </View>
-  );
-}
-
-function NobodyFound() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isFiltered = countActiveFilters(usePulseSettings()) > 0;
-  const textKey = isFiltered ? 'emptyFiltered' : 'empty';
-
-  function runSuggestedAction() {
-    if (isFiltered) updatePulseSettings(DEFAULT_PULSE_SETTINGS);
-    else navigation.navigate('Tabs', { screen: 'Moments' });
-  }
-
-  return (
-    <RadarMessage
-      title={t(`pulse.${textKey}.title`)}
-      message={t(`pulse.${textKey}.message`)}
-      action={{
-        label: t(`pulse.${textKey}.action`),
-        icon: isFiltered ? undefined : 'sparkles',
-        onPress: runSuggestedAction,
-      }}
-    />
-  );
-}
-
-/** The list footer: the loading, error, paging and empty states. */
-export function PulseListEnd({ hasCards }: { hasCards: boolean }) {
+/** The list footer: the loading, error, quiet, empty and paging states. */
+export function PulseListEnd({ cards }: { cards: ScoredCard[] }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { error, syncedAt, isRefreshing, hasMore } = pulseList.useStore();
+  const isSearchLoaded = useIsSearchLoaded();
+  const isFiltered = countActiveFilters(usePulseFilters()) > 0;
+  const { error, hasMore } = pulseList.useStore();
+  const hasCards = cards.length > 0;
+  const hasFailed = isOffline || error !== null;
+  const isQuiet = isSearchLoaded && !isFiltered && !hasMore && cards.length < MIN_BUSY_CARD_COUNT;
 
-  if (isOffline || error !== null) {
-    if (hasCards) return null;
+  // QuietPulse stays through a failed refresh, since it can hold an open reply sheet.
+  if (isQuiet) return <QuietPulse cards={cards} hasFailed={hasFailed} />;
+  if (hasCards && (hasFailed || !isSearchLoaded)) return null;
+  if (hasFailed) {
     return (
       <RadarMessage
         title={t(isOffline ? 'shared.offlineTitle' : 'shared.errorTitle')}
@@ -78,12 +52,20 @@ export function PulseListEnd({ hasCards }: { hasCards: boolean }) {
       />
     );
   }
-  if (!hasCards && (syncedAt === null || isRefreshing)) return <CardSkeletons count={3} />;
-  if (!hasCards && !hasMore) return <NobodyFound />;
+  if (!isSearchLoaded) return <CardSkeletons />;
+  if (!hasCards && !hasMore) {
+    return (
+      <RadarMessage
+        title={t('pulse.emptyFiltered.title')}
+        message={t('pulse.emptyFiltered.message')}
+        action={{ label: t('pulse.emptyFiltered.action'), onPress: clearPulseFilters }}
+      />
+    );
+  }
   return (
-    <ListFooter list={pulseList} label={t(hasCards ? 'pulse.showMore' : 'pulse.keepLooking')} className="px-5">
+    <ListFooter list={pulseList} label={t('pulse.showMore')} className="px-5">
       <Text variant="caption" color="textMuted" className="px-5 py-2 text-center">
-        {t('pulse.endOfList')}
+        {t(isFiltered ? 'pulse.endOfFilteredList' : 'pulse.endOfList')}
       </Text>
     </ListFooter>
   );

@@ -1,37 +1,55 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePulseSettings } from '../../hooks/pulse/usePulse';
-import { useWindowSize } from '../../hooks/shared/useWindowSize';
-import { Chip } from '../shared';
+import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
+import { usePulseFilters } from '../../hooks/pulse/usePulse';
+import { Chip, SheetPresence } from '../shared';
 import { SparksLeftLabel } from '../sparks/SparksLeftLabel';
 import { countActiveFilters } from './countActiveFilters';
 import { FilterSheet } from './FilterSheet';
 
-export function PulseToolbar() {
+function VisibilityChip() {
   const { t } = useTranslation();
-  const settings = usePulseSettings();
-  const { isNarrow } = useWindowSize();
-  const [isEditing, setIsEditing] = useState(false);
-  const count = countActiveFilters(settings);
-  const chipProps = { role: 'button', size: 'small', onPress: () => setIsEditing(true) } as const;
+  const { value: isInvisible, isLocked, setValue } = usePaidSetting('invisible');
+  const stateKey = isInvisible ? 'on' : 'off';
 
   return (
-    <View className="flex-row items-center gap-2 px-5 py-2">
+    <Chip
+      role="button"
+      size="small"
+      icon={isInvisible ? 'eye-off' : 'eye-outline'}
+      label={t(`pulse.invisible.${stateKey}.label`)}
+      accessibilityLabel={t(`pulse.invisible.${stateKey}.action`)}
+      isSelected={isInvisible}
+      isLocked={isLocked}
+      onPress={() => setValue(!isInvisible)}
+    />
+  );
+}
+
+export function PulseToolbar() {
+  const { t } = useTranslation();
+  const filters = usePulseFilters();
+  const [isEditing, setIsEditing] = useState(false);
+  const count = countActiveFilters(filters);
+
+  return (
+    <View className="flex-row items-center gap-2 bg-background px-5 py-2">
       <View className="flex-1 flex-row flex-wrap gap-2">
         <Chip
-          {...chipProps}
-          isSelected
+          role="button"
+          size="small"
           icon="options-outline"
           label={count === 0 ? t('pulse.filters.title') : t('pulse.filters.titleWithCount', { count })}
+          isSelected={count > 0}
+          onPress={() => setIsEditing(true)}
         />
-        <Chip
-          {...chipProps}
-          label={t(isNarrow ? 'pulse.ringLabel' : 'pulse.bandLimit', { band: settings.filters.maxBand })}
-        />
+        <VisibilityChip />
       </View>
       <SparksLeftLabel />
-      {isEditing && <FilterSheet initialSettings={settings} onClose={() => setIsEditing(false)} />}
+      <SheetPresence>
+        {isEditing && <FilterSheet initialFilters={filters} onClose={() => setIsEditing(false)} />}
+      </SheetPresence>
     </View>
   );
 }

@@ -1,56 +1,65 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { ScoredCard } from '../../hooks/pulse/usePulse';
-import { Avatar, Entrance, RadarRings } from '../shared';
+import { useIsOffline } from '../../hooks/shared/useDevice';
+import { Avatar, Entrance, RadarRings, useTopInset } from '../shared';
+import { BandSheet } from './BandSheet';
 import { openProfile } from './openProfile';
 import { RadarLabels } from './RadarLabels';
-import { calculateRadarLayout } from './radarLayout';
+import { calculateRadarLayout, type RadarBounds } from './radarLayout';
 
-const RADAR_RADIUS_RANGE = { minimum: 108, maximum: 164 };
-/** Room for a user on the outer ring. Android delivers no touch outside a parent's bounds. */
-const RADAR_MARGIN = 18;
+const MAX_RADAR_RADIUS = 210;
+const MIN_RADAR_HEIGHT = 100;
+const SIDE_MARGIN = 12;
+/** The height of the title and subtitle above the radar. */
+const HEADER_HEIGHT = 55;
 const TOUCH_TARGET_SIZE = 44;
+/** The hero extends this far below the radar's centre. */
+const BASE_HEIGHT = TOUCH_TARGET_SIZE / 2;
 const AVATAR_RING_WIDTH = 2;
 
-function useRadarRadius(): number {
-  const { width, height } = useWindowDimensions();
-  const { minimum, maximum } = RADAR_RADIUS_RANGE;
-  return Math.round(Math.max(minimum, Math.min(maximum, width * 0.375, height * 0.172)));
+/** Sizes the radar so that the hero takes a third of the window's height. */
+function useRadarBounds(): RadarBounds {
+  const { width, height: windowHeight } = useWindowDimensions();
+  const topInset = useTopInset();
+  const radius = Math.min(MAX_RADAR_RADIUS, Math.floor(width / 2) - SIDE_MARGIN);
+  const height = Math.max(MIN_RADAR_HEIGHT, Math.round(windowHeight / 3) - topInset - HEADER_HEIGHT - BASE_HEIGHT);
+  return useMemo(() => ({ radius, height }), [radius, height]);
 }
 
-interface RadarProps {
-  cards: ScoredCard[];
-  isSweeping: boolean;
-  onExplainBands: () => void;
-}
-
-export function Radar({ cards, isSweeping, onExplainBands }: RadarProps) {
+/** The half disc below the header. Its rings continue behind the header. */
+export function Radar({ cards }: { cards: ScoredCard[] }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const radarRadius = useRadarRadius();
-  const centre = radarRadius + RADAR_MARGIN;
+  const isOffline = useIsOffline();
+  const bounds = useRadarBounds();
+  const [isBandSheetVisible, setIsBandSheetVisible] = useState(false);
+  const centre = { x: bounds.radius + SIDE_MARGIN, y: bounds.height };
   const { rings, blips } = useMemo(() => {
     const users = cards.map((item) => ({ ...item, userId: item.card.userId, band: item.card.band }));
-    return calculateRadarLayout(users, radarRadius);
-  }, [cards, radarRadius]);
+    return calculateRadarLayout(users, bounds);
+  }, [cards, bounds]);
 
   return (
-    <View className="self-center" style={{ padding: RADAR_MARGIN }}>
-      <RadarRings
-        size={2 * radarRadius}
-        ringRatios={rings.map((ring) => ring.radius / radarRadius)}
-        isSweeping={isSweeping && isFocused}
-      />
+    <View className="self-center" style={{ width: 2 * centre.x, height: centre.y + BASE_HEIGHT }}>
+      <View className="pointer-events-none absolute" style={{ left: SIDE_MARGIN, top: centre.y - bounds.radius }}>
+        <RadarRings
+          isHalf
+          size={2 * bounds.radius}
+          ringRatios={rings.map((ring) => ring.radius / bounds.radius)}
+          isSweeping={isFocused && !isOffline}
+        />
+      </View>
       <Pressable
         role="button"
         aria-label={t('pulse.bands.open')}
-        onPress={onExplainBands}
-        className="absolute items-center active:opacity-60"
-        style={{ left: centre - TOUCH_TARGET_SIZE / 2, top: centre, width: TOUCH_TARGET_SIZE, height: radarRadius }}
+        onPress={() => setIsBandSheetVisible(true)}
+        className="absolute bottom-0 h-11 justify-center active:opacity-60"
+        style={{ left: centre.x }}
       >
-        <RadarLabels rings={rings} radarRadius={radarRadius} />
+        <RadarLabels rings={rings} radarRadius={bounds.radius} />
       </Pressable>
       {blips.map(({ x, y, radius, user: { card, isGold } }, index) => (
         <Entrance
@@ -59,8 +68,8 @@ export function Radar({ cards, isSweeping, onExplainBands }: RadarProps) {
           index={index}
           style={{
             position: 'absolute',
-            left: centre + x - TOUCH_TARGET_SIZE / 2,
-            top: centre + y - TOUCH_TARGET_SIZE / 2,
+            left: centre.x + x - TOUCH_TARGET_SIZE / 2,
+            top: centre.y + y - TOUCH_TARGET_SIZE / 2,
           }}
         >
           <Pressable
@@ -73,6 +82,7 @@ export function Radar({ cards, isSweeping, onExplainBands }: RadarProps) {
           </Pressable>
         </Entrance>
       ))}
+      <BandSheet isVisible={isBandSheetVisible} onClose={() => setIsBandSheetVisible(false)} />
     </View>
   );
 }

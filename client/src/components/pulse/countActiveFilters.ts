@@ -1,7 +1,6 @@
-import { countAdvancedFilters, MAX_DISTANCE_BAND } from '@nearlight/common';
-import type { PulseSettings } from '../../stores/pulse/pulseStore';
+import { countAdvancedFilters, MAX_DISTANCE_BAND, type PulseFilters } from '@nearlight/common';
 
-export function countActiveFilters({ filters, matchThreshold }: PulseSettings): number {
-  const otherFilters = [filters.maxBand < MAX_DISTANCE_BAND, filters.intentions.length > 0, matchThreshold > 0];
-  return countAdvancedFilters(filters) + otherFilters.filter(Boolean).length;
+export function countActiveFilters(filters: PulseFilters): number {
+  const basicFilters = [filters.maxBand < MAX_DISTANCE_BAND, filters.intentions.length > 0];
+  return countAdvancedFilters(filters) + basicFilters.filter(Boolean).length;
 }

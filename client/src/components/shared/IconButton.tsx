@@ -22,6 +22,8 @@ export interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
+  /** `large` has the height and corners of a large Button. */
+  size?: 'small' | 'large';
   badgeCount?: number;
   isDisabled?: boolean;
   /** Adds a lock, for a button that opens the Store. */
@@ -34,6 +36,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'muted',
+  size = 'small',
   badgeCount = 0,
   isDisabled = false,
   isLocked = false,
@@ -51,9 +54,9 @@ export function IconButton({
         shieldTap(event);
         onPress();
       }}
-      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${containerClassName} ${isDisabled ? 'opacity-45' : ''} ${className}`}
+      className={`items-center justify-center active:opacity-60 ${size === 'large' ? 'min-h-14 w-14 rounded-button' : 'h-11 w-11 rounded-full'} ${containerClassName} ${isDisabled ? 'opacity-45' : ''} ${className}`}
     >
-      <Icon name={icon} size={21} color={color} />
+      <Icon name={icon} size={size === 'large' ? 24 : 21} color={color} />
       <CountBadge count={badgeCount} className="absolute -right-1 -top-1" />
       {isLocked && (
         <View className="absolute -bottom-0.5 -right-0.5 h-[18px] w-[18px] items-center justify-center rounded-full border border-surface bg-premiumContainer">

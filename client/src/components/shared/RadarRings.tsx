@@ -8,11 +8,18 @@ import { useLoopProgress } from '../../hooks/shared/useLoopProgress';
 const SWEEP_DURATION_MS = 9000;
 const SWEEP_ANGLE = Math.PI / 4;
 
-function RadarSweep({ size }: { size: number }) {
+/** `start` and `span` are in degrees. A half sweep skips the lower half, and restarts while it is clipped there. */
+const SWEEP_RANGES = { full: { start: 0, span: 360 }, half: { start: -150, span: 255 } };
+
+function RadarSweep({ size, isHalf }: { size: number; isHalf: boolean }) {
   const colors = useColors();
   const gradientId = useId();
   const progress = useLoopProgress(SWEEP_DURATION_MS);
-  const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${progress.get() * 360}deg` }] }));
+  const { start, span } = isHalf ? SWEEP_RANGES.half : SWEEP_RANGES.full;
+  // Progress 0 is the upright position, which is the one shown under reduced motion.
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${start + ((progress.get() * span - start) % span)}deg` }],
+  }));
   const radius = size / 2;
   const edgeX = radius + radius * Math.sin(SWEEP_ANGLE);
   const edgeY = radius - radius * Math.cos(SWEEP_ANGLE);
@@ -40,10 +47,17 @@ interface RadarRingsProps {
   /** Each ring's radius as a fraction of the outer radius. */
   ringRatios?: readonly number[];
   isSweeping?: boolean;
+  /** True when the parent clips the lower half. */
+  isHalf?: boolean;
 }
 
 /** The radar's rings, sweep and centre dot, for a hero background. */
-export function RadarRings({ size, ringRatios = [0.25, 0.5, 0.75, 1], isSweeping = true }: RadarRingsProps) {
+export function RadarRings({
+  size,
+  ringRatios = [0.25, 0.5, 0.75, 1],
+  isSweeping = true,
+  isHalf = false,
+}: RadarRingsProps) {
   const colors = useColors();
   const gradientId = useId();
   const radius = size / 2;
@@ -70,7 +84,7 @@ export function RadarRings({ size, ringRatios = [0.25, 0.5, 0.75, 1], isSweeping
           />
         ))}
       </Svg>
-      {isSweeping && <RadarSweep size={size} />}
+      {isSweeping && <RadarSweep size={size} isHalf={isHalf} />}
       <View className="h-[26px] w-[26px] items-center justify-center rounded-full bg-heroAccent/30">
         <View className="h-3 w-3 rounded-full bg-onHero" />
       </View>

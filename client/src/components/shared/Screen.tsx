@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ComponentRef, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useIsScrolled } from '../../hooks/shared/useIsScrolled';
@@ -65,6 +66,14 @@ export function Screen({ children, footer, ...frameProps }: ScreenProps) {
   );
 }
 
+type ScrollViewRef = RefObject<ComponentRef<typeof KeyboardAwareScrollView> | null>;
+
+/** A component, since useScrollToTop throws outside a navigator, where ScrollScreen is used too. */
+function ScrollToTopOnTabPress({ scrollViewRef }: { scrollViewRef: ScrollViewRef }) {
+  useScrollToTop(scrollViewRef);
+  return null;
+}
+
 interface ScrollScreenProps extends ScreenProps {
   hasTabBar?: boolean;
   /** Replaces the default margin of 20 and gap of 12. */
@@ -83,12 +92,15 @@ export function ScrollScreen({
   const tabBarInset = useTabBarInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const { isScrolled, handleScroll } = useIsScrolled(frameProps.header ? undefined : COVER_SCROLL_OFFSET);
+  const scrollViewRef: ScrollViewRef = useRef(null);
   const edgePadding = hasTabBar ? tabBarInset : bottomInset + 16;
 
   return (
     <ScreenFrame {...frameProps}>
       {frameProps.header ? <HeaderDivider isVisible={isScrolled} /> : null}
+      {hasTabBar && <ScrollToTopOnTabPress scrollViewRef={scrollViewRef} />}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}

@@ -1,14 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Avatar, type AvatarUser } from './Avatar';
 import { DetailLine } from './DetailLine';
 import { ScoreDisc } from './ScoreDisc';
 import { Tag, type TagProps } from './Tag';
 import { UserName, type NamedUser } from './UserName';
-
-/** Below this window width in scaled points, the details and the score move to a second row. */
-const MIN_SINGLE_ROW_WIDTH = 300;
 
 interface UserHeaderProps {
   user: AvatarUser & NamedUser;
@@ -22,7 +20,7 @@ interface UserHeaderProps {
   avatarBadge?: ComponentProps<typeof Avatar>['badge'];
   /** Makes all but `action` one button. Omit it inside a pressable Card. */
   onPress?: () => void;
-  /** Replaces the button's default label, "Open Mira’s profile". */
+  /** Replaces the button's default label, "View Mira’s profile". */
   accessibilityLabel?: string;
   /** A control at the end of the row, such as SafetyButton. */
   action?: ReactNode;
@@ -32,8 +30,8 @@ interface UserHeaderProps {
 export function UserHeader(props: UserHeaderProps) {
   const { user, details, tag, match, isOnline, avatarBadge, onPress, accessibilityLabel, action } = props;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoRows = width / fontScale < MIN_SINGLE_ROW_WIDTH + (action ? 44 : 0);
+  const { isNarrow, isVeryNarrow } = useWindowSize();
+  const hasTwoRows = match !== undefined && (action ? isNarrow : isVeryNarrow);
   const scoreDisc = match && <ScoreDisc {...match} />;
   const tagPill = tag && <Tag {...tag} size="tiny" />;
   const avatar = <Avatar user={user} size={46} isOnline={isOnline} badge={avatarBadge} />;

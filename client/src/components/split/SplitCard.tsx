@@ -1,78 +1,81 @@
-import { countCharacters, getUserGradient, SPLIT_UNLOCK_PICK_COUNT, type NearbyCard } from '@nearlight/common';
+import { countCharacters, SPLIT_UNLOCK_PICK_COUNT, type NearbyCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useHasFeature, useProfile } from '../../hooks/account/useSession';
-import { scoreMatch } from '../../services/pulse/scoreMatch';
+import { useMatchScore } from '../../hooks/pulse/useMatchScore';
 import { useSplitStore } from '../../stores/split/splitStore';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { NameLine } from '../pulse/NameLine';
-import { Avatar, Card, GradientFill, Text, TopInterests } from '../shared';
-import { PickCounter } from './PickCounter';
+import { Avatar, Card, ProfileCover, ScoreDisc, Tag, Text, TopInterests, UserName } from '../shared';
+import { PickPill } from './PickPill';
+import type { SplitLayout } from './useSplitLayout';
 
-const MAX_FULL_SIZE_NAME_LENGTH = 6;
-/** Keeps the variant's line height, so that the rows of both cards stay aligned. */
-const LONG_NAME_STYLE = { fontSize: 15 };
-
-export interface SplitCardSize {
-  coverHeight: number;
-  avatarSize: number;
-  bioLineCount: number;
-  /** Aligns the interests of two cards whose bios differ in length. */
-  bioMinHeight: number;
-  interestCount: number;
-}
+/** A longer name is set in smaller type. */
+const MAX_LARGE_NAME_LENGTH = 6;
 
 interface SplitCardProps {
   card: NearbyCard;
-  size: SplitCardSize;
+  layout: SplitLayout;
   onPick: () => void;
 }
 
-export function SplitCard({ card, size, onPick }: SplitCardProps) {
+export function SplitCard({ card, layout, onPick }: SplitCardProps) {
   const { t } = useTranslation();
-  const { coverHeight, avatarSize, bioLineCount, bioMinHeight, interestCount } = size;
-  const { score, isGold } = scoreMatch(useProfile(), card, useHasFeature('goldFrame'));
+  const { isStacked, coverHeight, avatarSize, bioLineCount, interestCount } = layout;
+  const { score, isGold } = useMatchScore(card, card.band);
   const count = useSplitStore((state) => state.pickCounts[card.userId] ?? 0);
   const isPicked = useSplitStore((state) => state.pickedId === card.userId);
   const { userId, displayName: name, age } = card;
   const band = t('pulse.band', { band: card.band });
+  const intentions = card.intentions.map((id) => t(`profile.intentions.${id}`)).join(', ');
+  const restriction = card.requiresVerification ? t('split.verifiedOnly') : null;
   const restingVariant = isGold ? 'gold' : 'raised';
+  const hasFrame = isPicked || isGold;
   const label = t('split.pick', { name, age, band, score, count, total: SPLIT_UNLOCK_PICK_COUNT });
 
   return (
-    <View className="flex-1">
+    <View className={isStacked ? '' : 'flex-1'}>
       <Card
         variant={isPicked ? 'selected' : restingVariant}
+        tint={card.colour}
         hasPadding={false}
-        accessibilityLabel={`${label} ${card.bio}`}
+        accessibilityLabel={`${label} ${[intentions, restriction, card.bio].filter(Boolean).join('. ')}`}
         onPress={onPick}
         className="grow"
       >
-        <View
-          className={`overflow-hidden ${isPicked || isGold ? 'rounded-t-[22px]' : '-mx-0.5 -mt-0.5 rounded-t-card'}`}
-          style={{ height: isPicked || isGold ? coverHeight - 2 : coverHeight }}
-        >
-          <GradientFill gradient={getUserGradient(userId, card.colour)} />
-        </View>
-        <View className="grow items-center gap-1 px-2 pb-3" style={{ marginTop: -avatarSize / 2 - 6 }}>
-          <Avatar user={card} size={avatarSize} ring="surface" />
-          <NameLine
-            card={card}
-            variant="quote"
-            textStyle={countCharacters(name) > MAX_FULL_SIZE_NAME_LENGTH ? LONG_NAME_STYLE : undefined}
-            className="justify-center"
-          />
-          <Text variant="footnote" color="textMuted" maxFontSizeMultiplier={1.3} className="text-center">
-            {t('split.details', { band, score })}
+        {/* Without a frame, the cover extends over the card's transparent border. */}
+        <ProfileCover
+          user={card}
+          height={hasFrame ? coverHeight - 2 : coverHeight}
+          widthRatio={isStacked ? 1 : 0.5}
+          className={hasFrame ? 'rounded-t-[22px]' : '-mx-0.5 -mt-0.5 rounded-t-card'}
+        />
+        <View className="grow px-3 pb-3" style={{ marginTop: -avatarSize / 2 - 4 }}>
+          <View className="-mx-1 mb-1 flex-row items-end justify-between">
+            <Avatar user={card} size={avatarSize} ring="surface" />
+            <View className="rounded-full bg-surface p-0.5">
+              <ScoreDisc score={score} isGold={isGold} />
+            </View>
+          </View>
+          <UserName user={card} variant={countCharacters(name) > MAX_LARGE_NAME_LENGTH ? 'excerpt' : 'heading'} />
+          <Text variant="caption" color="textMuted">
+            {band}
           </Text>
-          <View className="mt-1 max-w-full" style={{ minHeight: bioMinHeight }}>
-            <Text variant="label" weight="medium" numberOfLines={bioLineCount} className="text-center">
+          <Text variant="caption" color="textMuted">
+            {intentions}
+          </Text>
+          {card.bio !== '' && (
+            <Text variant="excerpt" numberOfLines={bioLineCount} className="mt-2">
               {card.bio}
             </Text>
+          )}
+          <TopInterests interests={card.interests} count={interestCount} className="mt-2.5" />
+          <View className="mt-3 grow items-stretch justify-end gap-1.5">
+            {restriction !== null && (
+              <View className="items-center">
+                <Tag tone="info" icon="shield-checkmark-outline" label={restriction} />
+              </View>
+            )}
+            <PickPill count={count} isPicked={isPicked} />
           </View>
-          <TopInterests interests={card.interests} count={interestCount} className="my-1.5 max-w-full justify-center" />
-          <View className="grow" />
-          <PickCounter count={count} />
         </View>
       </Card>
       <View className="absolute right-0 top-0">

@@ -1,23 +1,24 @@
-import { SPLIT_UNLOCK_PICK_COUNT, type ProfileCard } from '@nearlight/common';
+import { SPLIT_UNLOCK_PICK_COUNT, type DistanceBand, type ProfileCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { usePendingDismissalIds } from '../../hooks/pulse/usePendingDismissalIds';
 import { usePagedList } from '../../hooks/shared/usePagedList';
 import { getSavedBand } from '../../services/pulse/pulseList';
 import { splitUnlockList } from '../../services/split/splitUnlocks';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Card, Entrance, Text, ListFooter } from '../shared';
+import { Avatar, Card, Entrance, ListFooter, SectionTitle, Text, UserName } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
 
 /** With less room for the avatar and the name, the Spark button wraps below them. */
 const MIN_IDENTITY_WIDTH = 144;
 
-function UnlockedRow({ card }: { card: ProfileCard }) {
+function UnlockedRow({ card, band }: { card: ProfileCard; band: DistanceBand | null }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { userId, displayName } = card;
 
   return (
-    <Card hasPadding={false} className="flex-row items-center py-2 pl-2.5">
+    <Card hasPadding={false} tint={card.colour} className="flex-row items-center py-2 pl-2.5">
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
         <View
           className="shrink grow flex-row items-center gap-2.5"
@@ -25,15 +26,13 @@ function UnlockedRow({ card }: { card: ProfileCard }) {
         >
           <Avatar user={card} size={42} />
           <View className="flex-1">
-            <Text weight="bold" numberOfLines={1}>
-              {displayName}
-            </Text>
+            <UserName user={{ displayName, verified: card.verified }} />
             <Text variant="caption" color="textMuted">
               {t('split.unlocked', { total: SPLIT_UNLOCK_PICK_COUNT })}
             </Text>
           </View>
         </View>
-        <SparkButton target={{ userId, source: 'split', band: getSavedBand(userId) }} />
+        <SparkButton target={{ userId, source: 'split', band }} />
       </View>
       <SafetyButton target={{ userId }} name={displayName} />
     </Card>
@@ -44,13 +43,15 @@ function UnlockedRow({ card }: { card: ProfileCard }) {
 export function UnlockedList() {
   const { t } = useTranslation();
   usePagedList(splitUnlockList, null, { maxAgeMs: 0 });
-  const cards = splitUnlockList.useStore(({ items }) => items);
+  const dismissedIds = usePendingDismissalIds();
+  const cards = splitUnlockList.useStore(({ items }) => items).filter(({ userId }) => !dismissedIds.includes(userId));
 
   return (
     <>
+      {cards.length > 0 && <SectionTitle title={t('split.unlockedTitle')} className="mt-2" />}
       {cards.map((card) => (
         <Entrance key={card.userId}>
-          <UnlockedRow card={card} />
+          <UnlockedRow card={card} band={card.band ?? getSavedBand(card.userId)} />
         </Entrance>
       ))}
       <ListFooter list={splitUnlockList} label={t('split.showEarlier')} />

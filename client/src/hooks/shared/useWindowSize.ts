@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_PHONE_WIDTH = 360;
 const MIN_REGULAR_SCALED_WIDTH = 370;
+const MIN_TWO_COLUMN_SCALED_WIDTH = 300;
 const MIN_REGULAR_SCALED_HEIGHT = 700;
 
 export function useWindowSize() {
@@ -11,6 +12,8 @@ export function useWindowSize() {
     isSmallPhone: width < MIN_REGULAR_PHONE_WIDTH,
     /** A small phone or large text: controls in one row need a compact layout. */
     isNarrow: width / fontScale < MIN_REGULAR_SCALED_WIDTH,
+    /** Large text: what is side by side otherwise needs a row of its own. */
+    isVeryNarrow: width / fontScale < MIN_TWO_COLUMN_SCALED_WIDTH,
     /** A short phone or large text: illustrations and cards use their smaller size. */
     isShort: height / fontScale < MIN_REGULAR_SCALED_HEIGHT,
   };

@@ -2,7 +2,6 @@ import type { pulse as english } from '../en/pulse';
 
 export const pulse: typeof english = {
   band: 'unter {{band}} km',
-  bandLimit: 'Unter {{band}} km',
   ringLabel: '{{band}} km',
   nameAndAge: '{{name}}, {{age}}',
   online: 'Online',
@@ -11,16 +10,33 @@ export const pulse: typeof english = {
     default: 'Wer ist da?',
     searching: 'Suche läuft …',
     none: 'Gerade ruhig',
-    count_one: '{{count}} in der Nähe',
-    count_other: '{{count}} in der Nähe',
-    moreThan: '{{count}}+ in der Nähe',
+    count_one: '{{count}} Person bis {{band}} km',
+    count_other: '{{count}} Leute bis {{band}} km',
+    roundedCount: '{{count}}+ Leute bis {{band}} km',
     saved: 'Gespeicherte Liste',
   },
   radarBlip: '{{name}} auf dem Radar, {{band}}',
-  empty: {
-    title: 'Gerade niemand in der Nähe',
-    message: 'Wer Nearlight öffnet, taucht hier auf. Hinterlass bis dahin einen Moment.',
-    action: 'Moment teilen',
+  relations: { sparkReceived: 'Spark für dich', sparkSent: 'Spark gesendet', chatOpen: 'Im Chat' },
+  quiet: {
+    emptyTitle: 'Gerade niemand in der Nähe',
+    fewTitle: 'Das sind gerade alle',
+    message: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen. Du auch.',
+    invisibleMessage: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen.',
+    shareMoment: 'Moment teilen',
+    alertsOff: 'Wenn ein Match in die Nähe kommt. Speichert deine Gegend 7 Tage und zeigt dich niemandem.',
+    alertsOn: 'Aktiv für diese Gegend, bis 7 Tage nach deinem letzten Besuch',
+  },
+  dismissal: {
+    title: 'Nichts für mich',
+    done: '{{name}} ist in Pulse und Split für {{dayCount}} Tage ausgeblendet',
+    undo: 'Rückgängig',
+    rowSubtitle: 'Ausgeblendete Leute zurückholen',
+    clearTitle: 'Alle zurückholen?',
+    clearMessage:
+      'Wen du ausgeblendet oder wessen Spark du abgelehnt hast, siehst du {{dayCount}} Tage lang nicht in Pulse, Split und Hinweisen. Das kannst du jetzt beenden. Niemand erfährt davon, und Blockierte bleiben blockiert.',
+    clearAction: 'Alle zurückholen',
+    cleared: 'Alle können wieder in Pulse erscheinen',
+    clearQueued: 'Alle kommen zurück, sobald du online bist',
   },
   emptyFiltered: {
     title: 'Niemand passt zu diesen Filtern',
@@ -28,8 +44,8 @@ export const pulse: typeof english = {
     action: 'Filter entfernen',
   },
   showMore: 'Mehr Leute anzeigen',
-  keepLooking: 'Weitersuchen',
-  endOfList: 'Das sind im Moment alle in deiner Nähe.',
+  endOfList: 'Das sind gerade alle in deiner Nähe.',
+  endOfFilteredList: 'Das sind alle, die zu deinen Filtern passen.',
   bands: {
     title: 'Entfernungen sind ungefähr',
     subtitle: 'Mit Absicht, damit dich niemand orten kann.',
@@ -66,8 +82,8 @@ export const pulse: typeof english = {
     reset: 'Zurücksetzen',
   },
   invisible: {
-    turnOn: 'Unsichtbar werden',
-    turnOff: 'Sichtbar werden',
+    off: { label: 'Sichtbar', action: 'Unsichtbar werden' },
+    on: { label: 'Unsichtbar', action: 'Sichtbar werden' },
     title: 'Du bist unsichtbar',
     message: 'Niemand sieht dich in Pulse oder Split.',
     endingTitle: 'Unsichtbar endet am {{date}}',
@@ -96,7 +112,6 @@ export const pulse: typeof english = {
     },
   },
   location: {
-    allow: 'Standort erlauben',
     openSettings: 'Einstellungen öffnen',
     privacyNote: 'Dein genauer Standort bleibt auf deinem Handy.',
     permissionRequired: {

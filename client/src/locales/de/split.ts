@@ -2,20 +2,24 @@ import type { split as english } from '../en/split';
 
 export const split: typeof english = {
   subtitle: 'Dreimal wählen, Spark freischalten',
+  filteredSubtitle: 'Dreimal wählen für einen Spark · Pulse-Filter aktiv',
   or: 'oder',
-  details: '{{band}} · {{score}} %',
-  counter: '{{count}}/{{total}}',
+  counter: 'Wählen · {{count}}/{{total}}',
   pick: '{{name}}, {{age}} wählen. {{band}}, {{score}} % Match. {{count}} von {{total}} Mal gewählt.',
   skip: 'Dieses Paar überspringen',
-  privacyNote: 'Deine Wahl ist privat. Niemand sieht sie.',
+  privacyNote: 'Niemand sieht deine Wahl',
   unlocked: '{{total}}/{{total}} · freigeschaltet',
+  unlockedTitle: 'Bereit für einen Spark',
+  verifiedOnly: 'Nur Verifizierte',
   showEarlier: 'Frühere anzeigen',
   unlockedToast: 'Du kannst {{name}} jetzt einen Spark senden',
+  verificationToast: 'Diese Person nimmt nur Sparks von Verifizierten an. Verifiziere dich, um deinen freizuschalten.',
   pickFailed: 'Diese Wahl wurde nicht gezählt. {{reason}}',
   offline: 'Deine Wahl wird gesendet, sobald du wieder online bist.',
   empty: {
     title: 'Für Split braucht es zwei',
-    message: 'Gerade sind keine zwei Leute in deiner Nähe. Schau etwas später noch einmal vorbei.',
+    message: 'In deiner Nähe stehen gerade keine zwei Leute zur Wahl. Schau später noch einmal vorbei.',
+    filteredMessage: 'Weniger als zwei Leute passen zu deinen Pulse-Filtern.',
     action: 'Neu suchen',
   },
   errors: {

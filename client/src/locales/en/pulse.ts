@@ -1,6 +1,5 @@
 export const pulse = {
   band: 'under {{band}} km',
-  bandLimit: 'Under {{band}} km',
   ringLabel: '{{band}} km',
   nameAndAge: '{{name}}, {{age}}',
   online: 'Online',
@@ -9,16 +8,33 @@ export const pulse = {
     default: 'Who’s around',
     searching: 'Looking around…',
     none: 'Quiet right now',
-    count_one: '{{count}} person nearby',
-    count_other: '{{count}} people nearby',
-    moreThan: '{{count}}+ people nearby',
+    count_one: '{{count}} person within {{band}} km',
+    count_other: '{{count}} people within {{band}} km',
+    roundedCount: '{{count}}+ people within {{band}} km',
     saved: 'Saved list',
   },
   radarBlip: '{{name}} on the radar, {{band}}',
-  empty: {
-    title: 'Nobody nearby right now',
-    message: 'People show up here as they arrive. Leave them a Moment to find.',
-    action: 'Share a Moment',
+  relations: { sparkReceived: 'Sparked you', sparkSent: 'Spark sent', chatOpen: 'Chatting' },
+  quiet: {
+    emptyTitle: 'Nobody nearby right now',
+    fewTitle: 'That’s everyone right now',
+    message: 'People show here for 2 hours after they open Nearlight, and so do you.',
+    invisibleMessage: 'People show here for 2 hours after they open Nearlight.',
+    shareMoment: 'Share a Moment',
+    alertsOff: 'When a match comes close. Keeps your area for 7 days and shows you to nobody.',
+    alertsOn: 'On for this area, until 7 days after your last visit',
+  },
+  dismissal: {
+    title: 'Not for me',
+    done: '{{name}} is hidden from Pulse and Split for {{dayCount}} days',
+    undo: 'Undo',
+    rowSubtitle: 'Bring back the people you hid',
+    clearTitle: 'Bring everyone back?',
+    clearMessage:
+      'People you marked “Not for me”, or whose Spark you declined, stay out of Pulse, Split and nearby alerts for {{dayCount}} days. You can end that now. They aren’t told, and blocked people stay blocked.',
+    clearAction: 'Bring everyone back',
+    cleared: 'Everyone can show up in Pulse again',
+    clearQueued: 'Everyone comes back once you’re online',
   },
   emptyFiltered: {
     title: 'Nobody fits these filters',
@@ -26,8 +42,8 @@ export const pulse = {
     action: 'Clear filters',
   },
   showMore: 'Show more people',
-  keepLooking: 'Keep looking',
   endOfList: 'That’s everyone nearby for now.',
+  endOfFilteredList: 'That’s everyone who fits your filters.',
   bands: {
     title: 'Distances are approximate',
     subtitle: 'On purpose, so that nobody can find you.',
@@ -62,8 +78,8 @@ export const pulse = {
     reset: 'Reset',
   },
   invisible: {
-    turnOn: 'Go invisible',
-    turnOff: 'Become visible',
+    off: { label: 'Visible', action: 'Go invisible' },
+    on: { label: 'Invisible', action: 'Become visible' },
     title: 'You’re invisible',
     message: 'You don’t appear in anyone’s Pulse or Split.',
     endingTitle: 'Invisible ends on {{date}}',
@@ -92,7 +108,6 @@ export const pulse = {
     },
   },
   location: {
-    allow: 'Allow location',
     openSettings: 'Open Settings',
     privacyNote: 'Your exact location never leaves your phone.',
     permissionRequired: {

@@ -1,5 +1,7 @@
 import { HEARTBEAT_INTERVAL_MS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationExplainer } from '../../components/pulse/LocationExplainer';
 import { PulseHero } from '../../components/pulse/PulseHero';
 import { PulseList } from '../../components/pulse/PulseList';
@@ -11,6 +13,7 @@ import { pulseList } from '../../services/pulse/pulseList';
 
 export function PulseScreen() {
   const { t } = useTranslation();
+  const statusBarHeight = useSafeAreaInsets().top;
   const cards = usePulseCards();
   const problem = useLocationProblem(cards.length > 0);
   usePagedList(pulseList, usePulseQuery(), { maxAgeMs: HEARTBEAT_INTERVAL_MS });
@@ -18,6 +21,8 @@ export function PulseScreen() {
   return (
     <Screen hasTopInset={false}>
       <LightStatusBar />
+      {/* The list starts below the status bar, so that its sticky toolbar stops there. */}
+      <View className="bg-heroTop" style={{ height: statusBarHeight }} />
       {problem === null ? (
         <PulseList cards={cards} />
       ) : (

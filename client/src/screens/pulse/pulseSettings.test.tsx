@@ -46,7 +46,7 @@ describe('filters', () => {
     await waitFor(() => expect(network.getRequests('refreshPulse').at(-1).filters).toMatchObject({ minAge: 19 }));
   });
 
-  it('applies the minimum match on the device alone', async () => {
+  it('applies the minimum match at once, and sends it with the next search', async () => {
     await createNeighbour('Mira');
     await createNeighbour('Jonas', 15);
     const { network } = await openPulse({ tier: 'plus' });
@@ -57,7 +57,7 @@ describe('filters', () => {
     await pressButton('Show people');
 
     expect(listCardNames()).toEqual(['Mira']);
-    expect(network.getRequests('refreshPulse')).toHaveLength(1);
+    await waitFor(() => expect(network.getRequests('refreshPulse').at(-1).filters.minMatch).toBe(90));
   });
 
   it('ignores saved advanced filters after the subscription has ended', async () => {

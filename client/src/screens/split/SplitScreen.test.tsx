@@ -13,11 +13,12 @@ import { pressButton } from '../../../test/steps';
 import { splitPairList } from '../../services/split/splitPairs';
 import { useLocationStore } from '../../stores/pulse/locationStore';
 
-async function openSplit(names = ['Jonas', 'Amara']) {
+async function openSplit(names = ['Jonas', 'Amara'], neighbourOptions = {}) {
   const position = createRandomPosition();
   const neighbours = await createNearbyUsers(names.length, (index) => ({
     cell: getCellId(position),
-    profile: { displayName: names[index] },
+    ...neighbourOptions,
+    profile: { displayName: names[index], ...neighbourOptions.profile },
   }));
   const user = await createUser();
   const app = await renderApp({ user, position });
@@ -49,6 +50,15 @@ it('acceptance 5: the third pick unlocks the Spark, which uses the allowance', a
   expect(await screen.findByText('3/3 · unlocked')).toBeOnTheScreen();
   fireEvent.press(await screen.findByText('Spark'));
   await waitFor(async () => expect(await getWallet(user.id)).toMatchObject({ dailyUsed: 1 }));
+});
+
+it('announces no unlock for a user who accepts only verified senders', async () => {
+  await openSplit(['Jonas', 'Amara'], { tier: 'pro', profile: { verifiedOnlySparks: true } });
+
+  for (let index = 0; index < 3; index++) await pickUser('Jonas');
+
+  expect(await screen.findByText(/Get verified to unlock yours/)).toBeOnTheScreen();
+  expect(screen.queryByText('3/3 · unlocked')).toBeNull();
 });
 
 it('shows the next pair without waiting for the network', async () => {

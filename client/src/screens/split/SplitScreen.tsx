@@ -1,7 +1,5 @@
-import { HEARTBEAT_INTERVAL_MS } from '@nearlight/common';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { countActiveFilters } from '../../components/pulse/countActiveFilters';
 import { LocationExplainer } from '../../components/pulse/LocationExplainer';
 import {
   EmptyState,
@@ -16,26 +14,23 @@ import {
 import { SplitPairSkeleton, SplitPairView } from '../../components/split/SplitPairView';
 import { UnlockedList } from '../../components/split/UnlockedList';
 import { getErrorText } from '../../core/errorText';
-import { usePulseQuery } from '../../hooks/pulse/usePulse';
+import { usePulseFilters } from '../../hooks/pulse/usePulse';
 import { useIsOffline } from '../../hooks/shared/useDevice';
-import { usePagedList } from '../../hooks/shared/usePagedList';
-import { PREFETCH_PAIR_COUNT, splitPairList } from '../../services/split/splitPairs';
+import { useSplitPairs } from '../../hooks/split/useSplitPairs';
+import { NO_BREAK_SPACE } from '../../locales/format';
+import { splitPairList } from '../../services/split/splitPairs';
 import { splitUnlockList } from '../../services/split/splitUnlocks';
 import { useLocationStore } from '../../stores/pulse/locationStore';
+import { clearPulseFilters } from '../../stores/pulse/pulseStore';
 
 function CurrentPair() {
   const { t } = useTranslation();
-  usePagedList(splitPairList, usePulseQuery(), { maxAgeMs: HEARTBEAT_INTERVAL_MS });
   const isOffline = useIsOffline();
-  const { items: pairs, syncedAt, isRefreshing, hasMore, error, loadMoreError } = splitPairList.useStore();
-  const [pair] = pairs;
+  const isFiltered = countActiveFilters(usePulseFilters()) > 0;
+  const { pair, syncedAt, isRefreshing, hasMore, error, loadMoreError } = useSplitPairs();
   const loadError = error ?? loadMoreError;
   const isWaiting = syncedAt === null || isRefreshing || hasMore;
   const isCompact = splitUnlockList.useStore(({ items }) => items.length > 0);
-
-  useEffect(() => {
-    if (pairs.length <= PREFETCH_PAIR_COUNT) void splitPairList.loadMore();
-  }, [pairs]);
 
   if (pair !== undefined) {
     return (
@@ -55,8 +50,12 @@ function CurrentPair() {
       isCompact={isCompact}
       illustration="split"
       title={t('split.empty.title')}
-      message={t('split.empty.message')}
-      action={{ label: t('split.empty.action'), icon: 'refresh', onPress: splitPairList.retry }}
+      message={t(isFiltered ? 'split.empty.filteredMessage' : 'split.empty.message')}
+      action={
+        isFiltered
+          ? { label: t('pulse.emptyFiltered.action'), onPress: clearPulseFilters }
+          : { label: t('split.empty.action'), icon: 'refresh', onPress: splitPairList.retry }
+      }
     />
   );
 }
@@ -64,7 +63,9 @@ function CurrentPair() {
 export function SplitScreen() {
   const { t } = useTranslation();
   const problem = useLocationStore((state) => state.problem);
-  const header = <LargeHeader title={t('core.tabs.Split')} subtitle={t('split.subtitle')} />;
+  const filterCount = countActiveFilters(usePulseFilters());
+  const subtitle = filterCount > 0 ? t('split.filteredSubtitle') : t('split.subtitle');
+  const header = <LargeHeader title={t('core.tabs.Split')} subtitle={subtitle} />;
 
   if (problem !== null) {
     return (
@@ -77,12 +78,11 @@ export function SplitScreen() {
     <ScrollScreen hasTabBar header={header}>
       <CurrentPair />
       <UnlockedList />
-      <View className="flex-row items-center justify-center gap-1.5">
-        <Icon name="lock-closed" size={12} color="textMuted" />
-        <Text variant="footnote" color="textMuted" className="shrink">
-          {t('split.privacyNote')}
-        </Text>
-      </View>
+      <Text variant="footnote" color="textMuted" className="text-center">
+        <Icon isInline name="lock-closed" size={12} color="textMuted" />
+        {NO_BREAK_SPACE}
+        {t('split.privacyNote')}
+      </Text>
     </ScrollScreen>
   );
 }

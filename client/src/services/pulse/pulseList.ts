@@ -107,5 +107,9 @@ export function startPulseFeedListener(userId: string): Unsubscribe {
     // The server deletes an expired feed. The saved copy stays, marked as stale, until the next refresh.
     subscribeToDocument(`pulseFeeds/${userId}`, pulseFeedSchema, (feed) => feed && storeFeed(feed)),
     subscribeToResume(pulseList.invalidate),
+    pulseList.useStore.subscribe(({ query, isRefreshing, error }, previousState) => {
+      const hasSucceeded = previousState.isRefreshing && !isRefreshing && error === null;
+      if (hasSucceeded && query !== undefined) usePulseStore.setState({ loadedFilters: query.filters });
+    }),
   ]);
 }

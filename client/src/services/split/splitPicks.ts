@@ -8,7 +8,7 @@ import { createOutbox } from '../../core/outbox';
 import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
 import { useSplitStore } from '../../stores/split/splitStore';
-import { removeSplitPair, splitPairList } from './splitPairs';
+import { removeSplitPair, removeSplitPairsOf } from './splitPairs';
 import { splitUnlockList } from './splitUnlocks';
 
 /** Long enough to see the counter rise. */
@@ -38,8 +38,11 @@ export const splitPickOutbox = createOutbox({
   getOrderKey: ({ pickedId }) => pickedId,
 
   async send({ id, payload }) {
-    const { count } = await callApi('recordSplitPick', payload, { requestId: id });
-    if (count >= SPLIT_UNLOCK_PICK_COUNT) await announceUnlock(payload.pickedId);
+    const { count, isUnlocked } = await callApi('recordSplitPick', payload, { requestId: id });
+    if (count < SPLIT_UNLOCK_PICK_COUNT) return;
+    removeSplitPairsOf([payload.pickedId], payload.pairId);
+    if (isUnlocked) await announceUnlock(payload.pickedId);
+    else showToast(i18n.t('split.verificationToast'), { icon: 'shield-checkmark-outline' });
   },
 
   onRejected({ id, payload }, rejection) {
@@ -47,7 +50,7 @@ export const splitPickOutbox = createOutbox({
     changePickCount(payload.pickedId, -1);
     if (rejection.reason === 'userUnavailable') {
       // An invisible user leaves Split, and stays available elsewhere.
-      splitPairList.removeItems(({ cards }) => cards.some(({ userId }) => userId === payload.pickedId));
+      removeSplitPairsOf([payload.pickedId]);
       checkAvailability(payload.pickedId);
     }
     showToast(i18n.t('split.pickFailed', { reason: getRejectionText(rejection) }), { tone: 'error' });
@@ -63,6 +66,7 @@ export function recordPick(pairId: string, pickedId: string): void {
   if (useSplitStore.getState().pickedId !== null) return;
   useSplitStore.setState({ pickedId });
   changePickCount(pickedId, 1);
+  if (useSplitStore.getState().pickCounts[pickedId] === SPLIT_UNLOCK_PICK_COUNT) removeSplitPairsOf([pickedId], pairId);
   playHaptic('impact');
   splitPickOutbox.enqueue({ pairId, pickedId }, pairId);
   setTimeout(() => removeSplitPair(pairId), PICK_FEEDBACK_MS);

@@ -8,25 +8,26 @@ import {
 import * as z from 'zod';
 import { createAccountStore } from '../../core/accountStore';
 
-export interface PulseSettings {
+interface PulseState {
   filters: PulseFilters;
-  /** The lowest match to show, in percent. It is applied on the device and never sent. */
+  /** The saved field of `filters.minMatch`, which it overrides. */
   matchThreshold: number;
-}
-
-export const DEFAULT_PULSE_SETTINGS: PulseSettings = { filters: DEFAULT_PULSE_FILTERS, matchThreshold: 0 };
-
-interface PulseState extends PulseSettings {
   /** The newest version of the first page, from a response or from the listener. */
   feed: PulseFeed | null;
+  /** The filters of the latest search that succeeded since launch. */
+  loadedFilters: PulseFilters | null;
 }
 
 export const usePulseStore = createAccountStore<PulseState>({
   name: 'pulse',
-  initialState: { ...DEFAULT_PULSE_SETTINGS, feed: null },
+  initialState: { filters: DEFAULT_PULSE_FILTERS, matchThreshold: 0, feed: null, loadedFilters: null },
   schema: z.object({ filters: pulseFiltersSchema, matchThreshold: countSchema }),
 });
 
-export function updatePulseSettings(settings: PulseSettings): void {
-  usePulseStore.setState(settings);
+export function updatePulseFilters(filters: PulseFilters): void {
+  usePulseStore.setState({ filters, matchThreshold: filters.minMatch });
+}
+
+export function clearPulseFilters(): void {
+  updatePulseFilters(DEFAULT_PULSE_FILTERS);
 }

@@ -5,9 +5,12 @@ import { ScrollView, View } from 'react-native';
 import { useIsOffline } from '../../../hooks/shared/useDevice';
 import { useSparkStatus } from '../../../hooks/sparks/useSparkFlow';
 import { useProfileCardStore } from '../../../stores/profile/profileCardStore';
+import type { SparkStatus } from '../../../stores/sparks/sparkStatus';
 import type { SparkTarget } from '../../../stores/sparks/sparkTarget';
 import { SafetyButton } from '../../moderation/SafetyButton';
 import { MomentQuote } from '../../moments/MomentQuote';
+import { ProfileMoments } from '../../moments/ProfileMoments';
+import { DismissButton } from '../../pulse/DismissButton';
 import {
   BackButton,
   ExpandableText,
@@ -28,6 +31,14 @@ import { ProfileReply } from './ProfileReply';
 import { ProfileTraits } from './ProfileTraits';
 
 const HEADER_BUTTON_HEIGHT = 44;
+const DISMISSIBLE_STATUS_KINDS: SparkStatus['kind'][] = [
+  'available',
+  'sending',
+  'queued',
+  'pending',
+  'cooldown',
+  'verificationRequired',
+];
 /** A longer bio is set in smaller type. */
 const MAX_LARGE_BIO_LENGTH = 120;
 
@@ -42,6 +53,7 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   const isSelf = status.kind === 'self';
+  const canDismiss = DISMISSIBLE_STATUS_KINDS.includes(status.kind);
   const chatId = status.kind === 'chatOpen' ? status.chatId : undefined;
   // At this scroll offset the cover has left the space behind the header's buttons.
   const collapseOffset = coverHeight - topInset - HEADER_BUTTON_HEIGHT;
@@ -49,7 +61,10 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
   const receivedMessage = status.kind === 'received' ? status.spark.message : null;
 
   return (
-    <Screen hasTopInset={false} footer={<SparkFooter target={target} />}>
+    <Screen
+      hasTopInset={false}
+      footer={<SparkFooter target={target} leading={canDismiss && <DismissButton card={card} />} />}
+    >
       {!isCollapsed && <LightStatusBar />}
       <View
         className={`absolute inset-x-0 top-0 z-10 flex-row items-center gap-3 border-b px-5 pb-2 ${isCollapsed ? 'border-border bg-background' : 'border-transparent'}`}
@@ -78,11 +93,18 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
             />
           )}
           {receivedMessage !== null && <UltraMessageCard label={t('sparks.action.ultra')} message={receivedMessage} />}
-          {momentId && source === 'moment' && (
-            <MomentQuote momentId={momentId} label={t('profileDetail.openedMoment')} />
+          {momentId && isSelf && <MomentQuote momentId={momentId} label={t('profileDetail.openedMoment')} />}
+          {momentId && !isSelf && source !== 'moment' && (
+            <SparkMoment momentId={momentId} otherUserId={userId} variant="card" />
           )}
-          {momentId && source !== 'moment' && <SparkMoment momentId={momentId} otherUserId={userId} variant="card" />}
           {momentId && !isSelf && <ProfileReply momentId={momentId} senderId={userId} />}
+          {!isSelf && (
+            <ProfileMoments
+              userId={userId}
+              openedMomentId={source === 'moment' ? momentId : null}
+              exceptMomentId={source === 'moment' ? null : momentId}
+            />
+          )}
           <ProfileTraits card={card} />
           {!isSelf && <MatchRow card={card} band={band} />}
         </View>

@@ -21,6 +21,7 @@ export function ProfileIdentity({ card, band, accessory }: ProfileIdentityProps)
     <DetailLine
       variant="label"
       phrases={[
+        card.gender && t(`profile.genders.${card.gender}`),
         band && t('pulse.band', { band }),
         card.intentions.map((id) => t(`profile.intentions.${id}`)).join(', '),
       ]}
