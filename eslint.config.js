@@ -1,6 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
+const hermesRestrictions = require('./dev/eslint/hermesRestrictions');
 const noImportCycle = require('./dev/eslint/noImportCycle');
 
 const WORKSPACES = ['common', 'server', 'client', 'admin', 'dev', 'e2e', 'bench'];
@@ -49,6 +50,11 @@ const CLIENT_LAYER_ZONES = CLIENT_LAYERS.slice(1).map((directories, index) => ({
   message: `Imports run one way: ${CLIENT_LAYERS.map(([directory]) => directory).join(', ')}.`,
 }));
 
+const NAMED_ZOD_IMPORT = {
+  selector: 'ImportDeclaration[source.value="zod"] > ImportSpecifier[imported.name="z"]',
+  message: "Use import * as z from 'zod'. One named import of z puts all of zod into the functions bundle.",
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '{client,dev}/{ios,android}/', 'test-results/', 'screenshots/']),
   expoConfig,
@@ -62,13 +68,7 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'ImportDeclaration[source.value="zod"] > ImportSpecifier[imported.name="z"]',
-          message: "Use import * as z from 'zod'. One named import of z puts all of zod into the functions bundle.",
-        },
-      ],
+      'no-restricted-syntax': ['error', NAMED_ZOD_IMPORT],
     },
   },
   { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
@@ -85,6 +85,15 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: CLIENT_LAYER_ZONES }],
       'local/no-import-cycle': 'error',
+    },
+  },
+  {
+    files: ['client/index.ts', 'client/{src,modules}/**', 'common/src/**', 'dev/client/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...hermesRestrictions.globals],
+      'no-restricted-properties': ['error', ...hermesRestrictions.properties],
+      'no-restricted-syntax': ['error', NAMED_ZOD_IMPORT, ...hermesRestrictions.syntax],
     },
   },
   ...['common', 'server', 'client', 'admin'].map(createImportBoundary),
