@@ -20,6 +20,7 @@ Object.assign(globalThis.expo.modules, {
 
 it('boots the production entry to the Welcome screen', async () => {
   Object.assign(process.env, {
+    EXPO_PUBLIC_APP_STORE_ID: '1000000000',
     EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-production-entry',
     EXPO_PUBLIC_FUNCTIONS_URL: 'https://functions.nearlight.example',

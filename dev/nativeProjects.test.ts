@@ -102,6 +102,7 @@ describe('the release check', () => {
   beforeEach(() => {
     projectRoot = mkdtempSync(path.join(tmpdir(), 'nearlight-release-'));
     Object.assign(process.env, {
+      EXPO_PUBLIC_APP_STORE_ID: '1000000000',
       EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
       EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-release',
       EXPO_PUBLIC_FUNCTIONS_URL: 'https://functions.nearlight.example',

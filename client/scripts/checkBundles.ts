@@ -4,7 +4,8 @@ import * as z from 'zod';
 
 const BUNDLE_DIRECTORY = path.resolve(__dirname, '../dist/_expo/static/js');
 const MAX_BUNDLE_MEGABYTES = 7;
-const FIRST_PARTY_SOURCE_PATTERN = /^\/?(client\/(index\.ts|global\.css|src\/|modules\/|assets\/)|common\/src\/)/;
+const FIRST_PARTY_SOURCE_PATTERN =
+  /^\/?(client\/(index\.ts|global\.css|package\.json|src\/|modules\/|assets\/)|common\/src\/)/;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 

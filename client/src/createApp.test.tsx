@@ -1,6 +1,11 @@
+import { APP_VERSION_HEADER } from '@nearlight/common';
+import { createUsersWithChat } from '@nearlight/server/test/messages';
 import { createUser } from '@nearlight/server/test/users';
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { openConversation, sendTypedText, waitForMessages } from '../test/chat';
 import { renderApp } from '../test/renderApp';
+import { pressButton } from '../test/steps';
 import { callApi } from './core/callApi';
 import { useSessionStore } from './stores/account/sessionStore';
 
@@ -22,4 +27,32 @@ it('retries a call with the same requestId after its response is lost', async ()
 
   const [firstRequest, retriedRequest] = network.getRequests('checkProfileText');
   expect(retriedRequest).toEqual(firstRequest);
+});
+
+describe("below the server's minimum version", () => {
+  async function sendFromOutdatedApp(text: string) {
+    const { sender, chatId } = await createUsersWithChat();
+    const app = await openConversation(sender, chatId);
+    const restoreVersion = app.network.replaceHeader('sendMessage', APP_VERSION_HEADER, '0.9.0');
+    await sendTypedText(text);
+    await screen.findByRole('heading', { name: 'Update Nearlight' });
+    return { app, chatId, restoreVersion };
+  }
+
+  it("opens the app's store page", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await sendFromOutdatedApp('Hello');
+
+    await pressButton(/^Open (the App Store|Google Play)$/);
+
+    expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/apps\.apple\.com\/app\/id\d+$|play\.google\.com/));
+  });
+
+  it('keeps an unsent message, and sends it after the update', async () => {
+    const { app, chatId, restoreVersion } = await sendFromOutdatedApp('Still here');
+
+    await app.restart(restoreVersion);
+
+    await waitForMessages(chatId, [{ body: 'Still here' }]);
+  });
 });

@@ -7,9 +7,11 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { TapShield, ToastHost } from './components/shared';
+import { useAppVersionStore } from './core/appVersion';
 import { useAppFonts } from './hooks/shared/useAppFonts';
 import { RootNavigator } from './root/RootNavigator';
 import { RecoveryScreen } from './screens/core/RecoveryScreen';
+import { UpdateRequiredScreen } from './screens/core/UpdateRequiredScreen';
 import { setServices, type Services } from './services/services';
 import { startApp } from './root/startApp';
 import { useAuthStore } from './core/authStore';
@@ -17,6 +19,7 @@ import { useAuthStore } from './core/authStore';
 function App() {
   const isRestored = useAuthStore((state) => state.isRestored);
   const userId = useAuthStore((state) => state.userId);
+  const isUpdateRequired = useAppVersionStore((state) => state.isUpdateRequired);
   const isReady = useAppFonts() && isRestored;
 
   useEffect(() => startApp(), []);
@@ -29,7 +32,7 @@ function App() {
       <KeyboardProvider>
         <StatusBar style="auto" />
         <ErrorBoundary FallbackComponent={RecoveryScreen} resetKeys={[userId]}>
-          {isReady && <RootNavigator />}
+          {isReady && (isUpdateRequired ? <UpdateRequiredScreen /> : <RootNavigator />)}
         </ErrorBoundary>
         <ToastHost />
         <TapShield />

@@ -11,14 +11,14 @@ function getFunctionName({ url }: Exchange): string {
 /** Puts a recording proxy in front of each emulator. */
 export async function startNetwork() {
   const exchanges: Exchange[] = [];
-  const interceptors = new Map<string, () => Fault | undefined | Promise<undefined>>();
+  const interceptors = new Map<string, (exchange: Exchange) => Fault | undefined | Promise<undefined>>();
 
   function selectFault(exchange: Exchange) {
     if (!device.getState().isConnected) return 'dropRequest';
     // removeListeners needs the channel open.
     if (exchange.url.includes('TYPE=terminate')) return 'dropRequest';
     exchanges.push(exchange);
-    return interceptors.get(getFunctionName(exchange))?.();
+    return interceptors.get(getFunctionName(exchange))?.(exchange);
   }
 
   const proxies = await Promise.all(
@@ -43,6 +43,13 @@ export async function startNetwork() {
     failRequests(name: EndpointName, fault: Fault = 'dropRequest', count = Infinity): () => void {
       let remainingCount = count;
       interceptors.set(name, () => (remainingCount-- > 0 ? fault : undefined));
+      return () => void interceptors.delete(name);
+    },
+
+    /** Replaces the header's value in the function's calls that have the header, until the result is called. */
+    replaceHeader(name: EndpointName, headerName: string, value: string): () => void {
+      const key = headerName.toLowerCase();
+      interceptors.set(name, ({ headers }) => void (headers[key] &&= value));
       return () => void interceptors.delete(name);
     },
 

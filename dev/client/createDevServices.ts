@@ -42,6 +42,7 @@ export function connectToEmulators(
   const config = {
     firebase: { apiKey: 'demo-api-key', projectId: PROJECT_ID },
     functionsUrl: getFunctionsUrl(host, ports.functions),
+    appStoreId: '1000000000',
     operatorName: 'Nearlight Demo Ltd',
     supportEmail: 'support@nearlight.example',
   };

@@ -1,3 +1,4 @@
+import { APP_VERSION_HEADER } from '@nearlight/common';
 import { PORTS } from '@nearlight/dev/devApi';
 import { createSignInToken } from '@nearlight/dev/server/signIn';
 import { createUsersWithChat, sendText } from '@nearlight/server/test/messages';
@@ -29,4 +30,17 @@ test('the recovery screen', async ({ openApp }) => {
 
   await app.page.getByText('Something went wrong').waitFor();
   await app.captureScreen('recovery');
+});
+
+test('an app below the minimum version', async ({ openApp }) => {
+  const app = await openApp();
+  await app.page.route('**/api/*', (route) =>
+    route.continue({ headers: { ...route.request().headers(), [APP_VERSION_HEADER.toLowerCase()]: '0.9.0' } }),
+  );
+  const token = await createSignInToken((await createUser()).id);
+
+  await app.page.evaluate((customToken) => nearlight.signInWithToken(customToken), token);
+
+  await app.page.getByRole('heading', { name: 'Update Nearlight' }).waitFor();
+  await app.captureScreen('update-required', { hasVariants: true });
 });

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  APP_VERSION_HEADER,
   endpoints,
   errorDetailsSchema,
   getEndpointPath,
@@ -25,6 +26,7 @@ export interface RequestOptions {
   /** The server executes a request once per requestId, which makes every retry safe. */
   requestId: string;
   idToken: string | null;
+  appVersion?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
   /** How often a network failure or `serviceUnavailable` is retried at once. */
@@ -71,6 +73,7 @@ export async function sendApiRequest<Name extends EndpointName>(
   {
     requestId,
     idToken,
+    appVersion,
     signal,
     timeoutMs = DEFAULT_TIMEOUT_MS,
     retryCount = DEFAULT_RETRY_COUNT,
@@ -84,7 +87,10 @@ export async function sendApiRequest<Name extends EndpointName>(
       { data: { ...request, requestId } },
       {
         baseURL: functionsUrl,
-        headers: idToken ? { Authorization: `Bearer ${idToken}` } : {},
+        headers: {
+          Authorization: idToken === null ? undefined : `Bearer ${idToken}`,
+          [APP_VERSION_HEADER]: appVersion,
+        },
         signal,
         timeout: timeoutMs,
         'axios-retry': { retries: retryCount },

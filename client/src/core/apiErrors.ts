@@ -14,7 +14,10 @@ export function hasErrorReason(error: unknown, ...reasons: ErrorReason[]): error
   return error instanceof ApiError && reasons.includes(error.reason);
 }
 
-/** True when the same request can succeed later without any change. */
+/** True when the same request can succeed later without any change to it, if need be from an updated app. */
 export function isTransientError(error: unknown): boolean {
-  return error instanceof NetworkError || hasErrorReason(error, 'serviceUnavailable', 'rateLimited', 'unauthenticated');
+  return (
+    error instanceof NetworkError ||
+    hasErrorReason(error, 'serviceUnavailable', 'rateLimited', 'unauthenticated', 'appUpdateRequired')
+  );
 }

@@ -2,11 +2,12 @@ import type { ApiRequest, ApiResponse, EndpointName } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
 import { sendApiRequest, type RequestOptions } from './apiClient';
 import { hasErrorReason, NetworkError, SessionEndedError } from './apiErrors';
+import { APP_VERSION, useAppVersionStore } from './appVersion';
 import { useAuthStore } from './authStore';
 import { getBackend } from './backend';
 import { syncClock } from './clock';
 
-export type CallOptions = Partial<Omit<RequestOptions, 'idToken' | 'signal' | 'onServerTime'>>;
+export type CallOptions = Partial<Omit<RequestOptions, 'idToken' | 'appVersion' | 'signal' | 'onServerTime'>>;
 
 async function getIdToken(userId: string | null, forceRefresh: boolean): Promise<string | null> {
   if (userId === null) return null;
@@ -38,6 +39,7 @@ export async function callApi<Name extends EndpointName>(
       ...options,
       requestId,
       idToken,
+      appVersion: APP_VERSION,
       signal,
       onServerTime: syncClock,
     });
@@ -46,6 +48,7 @@ export async function callApi<Name extends EndpointName>(
   try {
     return await sendRequest(false);
   } catch (error) {
+    if (hasErrorReason(error, 'appUpdateRequired')) useAppVersionStore.setState({ isUpdateRequired: true });
     // A wrong device clock makes Firebase reuse an expired token.
     if (userId !== null && hasErrorReason(error, 'unauthenticated')) return sendRequest(true);
     throw error;

@@ -2,13 +2,16 @@ import * as z from 'zod';
 
 export interface Config {
   firebase: { apiKey: string; projectId: string };
-  /** The URL to which a callable function's name is appended. */
+  /** The URL to which getEndpointPath(name) is appended. */
   functionsUrl: string;
+  /** The app's numeric Apple ID in App Store Connect. */
+  appStoreId: string;
   operatorName: string;
   supportEmail: string;
 }
 
 const environmentSchema = z.object({
+  EXPO_PUBLIC_APP_STORE_ID: z.string().regex(/^\d+$/),
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
   EXPO_PUBLIC_FUNCTIONS_URL: z.url({ protocol: /^https$/ }),
@@ -22,6 +25,7 @@ const environmentSchema = z.object({
 export function readConfig(): Config {
   // Expo inlines a variable only where it is written out as process.env.NAME.
   const { data: environment, error } = environmentSchema.safeParse({
+    EXPO_PUBLIC_APP_STORE_ID: process.env.EXPO_PUBLIC_APP_STORE_ID,
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
@@ -37,6 +41,7 @@ export function readConfig(): Config {
       projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     },
     functionsUrl: environment.EXPO_PUBLIC_FUNCTIONS_URL,
+    appStoreId: environment.EXPO_PUBLIC_APP_STORE_ID,
     operatorName: environment.EXPO_PUBLIC_OPERATOR_NAME,
     supportEmail: environment.EXPO_PUBLIC_SUPPORT_EMAIL,
   };

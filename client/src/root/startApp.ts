@@ -1,4 +1,5 @@
 import { areas } from '../areas';
+import { useAppVersionStore } from '../core/appVersion';
 import { startClock } from '../core/clock';
 import { startDeviceListeners, subscribeToResume } from '../core/deviceStore';
 import { combineSubscriptions, type Unsubscribe } from '../core/subscriptions';
@@ -13,6 +14,7 @@ function startAreaListeners(userId: string): Unsubscribe {
 
 /** Starts everything that runs outside React. The result stops it, and leaves the saved state on the device. */
 export function startApp(): Unsubscribe {
+  useAppVersionStore.setState({ isUpdateRequired: false });
   return combineSubscriptions([
     startDeviceListeners(),
     startClock(),

@@ -7,6 +7,15 @@ export const core: typeof english = {
     body: 'Nearlight ist ins Stocken geraten. Bei einem Neustart bleiben deine Chats und ungesendeten Nachrichten erhalten.',
     restart: 'Nearlight neu starten',
   },
+  update: {
+    title: 'Aktualisiere Nearlight',
+    body: 'Diese Version funktioniert nicht mehr. Deine Chats bleiben erhalten, und Ungesendetes geht nach dem Update raus.',
+    signedOutBody: 'Diese Version funktioniert nicht mehr. Hol dir die neueste, um dich anzumelden.',
+    openAppStore: 'App Store öffnen',
+    openGooglePlay: 'Google Play öffnen',
+    storeUnavailable: 'Der Store ließ sich nicht öffnen. Such dort nach Nearlight.',
+    installedVersion: 'Du hast Version {{version}}',
+  },
   accountLoading: {
     label: 'Dein Konto wird geladen',
     title: 'Nearlight ist nicht erreichbar',

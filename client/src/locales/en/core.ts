@@ -5,6 +5,15 @@ export const core = {
     body: 'Nearlight hit a snag. A restart keeps your chats and anything waiting to send.',
     restart: 'Restart Nearlight',
   },
+  update: {
+    title: 'Update Nearlight',
+    body: 'This version no longer works. Your chats are safe, and anything waiting to send goes out after the update.',
+    signedOutBody: 'This version no longer works. Get the latest one to sign in.',
+    openAppStore: 'Open the App Store',
+    openGooglePlay: 'Open Google Play',
+    storeUnavailable: 'The store didn’t open. Search for Nearlight in your app store.',
+    installedVersion: 'You have version {{version}}',
+  },
   accountLoading: {
     label: 'Loading your account',
     title: 'We can’t reach Nearlight',

@@ -15,6 +15,7 @@ import {
   OfflineScene,
   PasskeyScene,
   ShieldScene,
+  UpdateScene,
 } from './statusScenes';
 
 /** Each scene is drawn in a 240 × 180 view box, around the centre (120, 90). */
@@ -34,6 +35,7 @@ const SCENES = {
   passkey: PasskeyScene,
   hourglass: HourglassScene,
   birthday: BirthdayScene,
+  update: UpdateScene,
 };
 
 export type IllustrationName = keyof typeof SCENES;

@@ -154,3 +154,20 @@ export function BirthdayScene() {
     </>
   );
 }
+
+export function UpdateScene() {
+  const colors = useColors();
+  const getFill = useGradientFill();
+  return (
+    <>
+      <G transform="rotate(-6 112 86)">
+        <Rect x={66} y={40} width={92} height={92} rx={26} fill={getFill('plum')} />
+        <Circle cx={112} cy={86} r={30} fill="none" stroke={colors.onHero} strokeOpacity={0.35} strokeWidth={2} />
+        <Sparkle x={112} y={86} size={38} fill={colors.onHero} />
+      </G>
+      <Circle cx={160} cy={120} r={29} fill={colors.surfaceRaised} />
+      <Circle cx={160} cy={120} r={25} fill={getFill('teal')} />
+      <Glyph path="M160 132V109M150 118 160 108 170 118" width={5} />
+    </>
+  );
+}
