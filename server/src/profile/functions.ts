@@ -20,5 +20,5 @@ export const profileFunctions: FunctionDefinition[] = [
     rateLimit: PROFILE_EDIT_RATE_LIMIT,
   }),
   defineCallable('updatePaidSettings', { handle: updatePaidSettings, rateLimit: PROFILE_EDIT_RATE_LIMIT }),
-  defineCallable('getProfileCards', { handle: getProfileCards }),
+  defineCallable('getProfileCards', { handle: getProfileCards, callsPerMinute: 120 }),
 ];

@@ -2,6 +2,7 @@ import { idSchema, mediaKindSchema, type ApiResponse, type ExportCursor, type Ex
 import { toByteArray } from 'base64-js';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import * as z from 'zod';
+import { hasErrorReason } from '../../core/apiErrors';
 import { useAuthStore } from '../../core/authStore';
 import { callApi } from '../../core/callApi';
 import { createFileName } from '../../stores/media/mediaCacheStore';
@@ -40,13 +41,24 @@ function addFile(zip: Zip, path: string, bytes: Uint8Array): void {
   entry.push(bytes, true);
 }
 
+/** Waits out the rate limit, which an account with many small files can reach. */
+async function fetchMediaFile(mediaId: string): Promise<ApiResponse<'exportMediaFile'>> {
+  try {
+    return await callApi('exportMediaFile', { mediaId });
+  } catch (error) {
+    if (!hasErrorReason(error, 'rateLimited')) throw error;
+    await new Promise((resolve) => setTimeout(resolve, error.details.retryAfterMs));
+    return callApi('exportMediaFile', { mediaId });
+  }
+}
+
 /** Returns the file's path in the archive, or null when the server does not hand the file out. */
 async function addMediaFile(
   zip: Zip,
   { id, kind }: z.infer<typeof mediaRecordsSchema>[number],
 ): Promise<string | null> {
   if (kind === 'verification') return null;
-  const { base64 } = await callApi('exportMediaFile', { mediaId: id });
+  const { base64 } = await fetchMediaFile(id);
   if (base64 === null) return null;
   const path = `media/${createFileName(id, kind)}`;
   addFile(zip, path, toByteArray(base64));
