@@ -53,19 +53,17 @@ test('list', async ({ openApp }) => {
 
 test('loading, error and unsupported', async ({ openApp }) => {
   const { page, navigate, holdRequests, failRequests, captureScreen } = await openApp({ user: await createUser() });
-  const stopHolding = await holdRequests('listPasskeys');
-  await navigate('Passkeys');
-  await captureScreen('loading');
-  await stopHolding();
-
-  await page.getByRole('button', { name: 'Back' }).click();
   const stopFailing = await failRequests('listPasskeys');
   await navigate('Passkeys');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen('error');
 
   await stopFailing();
+  const stopHolding = await holdRequests('listPasskeys');
   await page.getByRole('button', { name: 'Try again' }).click();
+  await captureScreen('loading');
+
+  await stopHolding();
   await expect(page.getByText(/can’t create passkeys/)).toBeVisible();
   await captureScreen('unsupported');
 });

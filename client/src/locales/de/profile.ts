@@ -30,11 +30,10 @@ export const profile: typeof english = {
     noGender: 'Keine Angabe',
     genderNote: 'Steht in deinem Profil.',
     noGenderNote:
-      'Eine Angabe steht in deinem Profil. Ohne sie passt Dating nur mit Menschen, die für alle offen sind.',
+      'Eine Angabe steht in deinem Profil. Ohne sie passt du beim Dating nur zu Menschen, die für alle offen sind.',
     groups: { woman: 'Frauen', man: 'Männer', nonBinary: 'Nichtbinäre' },
     everyone: 'Alle',
-    datingGendersNote:
-      'Wird nie angezeigt. Wir blenden damit nur Dating aus, wenn zwei Menschen nicht zueinander passen.',
+    datingGendersNote: 'Wird nie angezeigt. Wir nutzen es nur, damit Dating für beide Seiten passt.',
   },
   setup: {
     skip: 'Überspringen',
@@ -49,14 +48,14 @@ export const profile: typeof english = {
       title: 'Wie sollen dich andere nennen?',
       subtitle: 'Ein Vorname oder Spitzname genügt.',
       placeholderName: 'Du',
-      avatarBody: 'Deine Initiale, deine Farbe, deine Interessen. Nie ein Foto.',
+      avatarBody: 'Eine Initiale und eine Farbe. Nie ein Foto.',
     },
     bio: {
       title: 'Was sollte man über dich wissen?',
       subtitle: 'Ohne Fotos sprechen deine Worte für dich.',
       startersTitle: 'Tipp einen Anfang an und schreib weiter',
       starters: {
-        sunday: 'Mein idealer Sonntag:',
+        sunday: 'Mein idealer Sonntag ist',
         topic: 'Stundenlang reden kann ich über',
         place: 'Meinem Besuch zeige ich',
       },
@@ -71,7 +70,7 @@ export const profile: typeof english = {
     },
     dating: {
       title: 'Zwei Fragen zum Dating',
-      subtitle: 'Beide sind freiwillig. Wählst du Dating ab, löschen wir die Antworten.',
+      subtitle: 'Freiwillig, und wieder gelöscht, wenn du Dating abwählst.',
     },
     languages: {
       title: 'Welche Sprachen sprichst du?',

@@ -28,10 +28,11 @@ export const profile = {
     promptSubtitle: 'Both are optional. You can change them in Edit profile.',
     noGender: 'Rather not say',
     genderNote: 'Shown on your profile.',
-    noGenderNote: 'If you say, it’s shown on your profile. If not, Dating fits only with people open to everyone.',
+    noGenderNote:
+      'Shown on your profile if you give it. Without it, you’re a Dating match only for people who’d date everyone.',
     groups: { woman: 'Women', man: 'Men', nonBinary: 'Non-binary people' },
     everyone: 'Everyone',
-    datingGendersNote: 'Never shown. We use it only to hide Dating between two people who wouldn’t date each other.',
+    datingGendersNote: 'Never shown. We use it only so that Dating matches fit both ways.',
   },
   setup: {
     skip: 'Skip',
@@ -46,16 +47,16 @@ export const profile = {
       title: 'What should people call you?',
       subtitle: 'A first name or a nickname is plenty.',
       placeholderName: 'You',
-      avatarBody: 'Your initial, your colour, your interests. No photo, ever.',
+      avatarBody: 'An initial and a colour. No photo, ever.',
     },
     bio: {
       title: 'What’s worth knowing about you?',
       subtitle: 'With no photos, your words do the talking.',
       startersTitle: 'Stuck? Tap one and finish it',
       starters: {
-        sunday: 'My ideal Sunday:',
+        sunday: 'My ideal Sunday is',
         topic: 'I could talk for hours about',
-        place: 'The spot I’d show a visitor:',
+        place: 'The spot I’d show a visitor is',
       },
     },
     interests: {

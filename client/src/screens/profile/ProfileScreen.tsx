@@ -30,8 +30,8 @@ export function ProfileScreen() {
           />
         )}
         <VerificationCard />
-        <OwnProfileCard profile={profile} />
         <StoreLink />
+        <OwnProfileCard profile={profile} />
         <RowGroup>
           <ListRow
             icon="log-out-outline"

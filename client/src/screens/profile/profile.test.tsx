@@ -132,7 +132,7 @@ describe('setup', () => {
 
     await pressButton(/My ideal Sunday/);
 
-    expect(screen.getByLabelText('About you').props.value).toBe('Cold lakes.\nMy ideal Sunday: ');
+    expect(screen.getByLabelText('About you').props.value).toBe('Cold lakes.\nMy ideal Sunday is ');
   });
 
   it('omits a starter that was not continued', async () => {
@@ -301,6 +301,17 @@ describe('a user who chose Dating before its questions existed', () => {
 
     await screen.findAllByText('Profile saved');
     expect(await getProfile(user.id)).toMatchObject({ gender: 'woman', datingGenders: ['man'] });
+  });
+
+  it('gets a Pulse that follows the answers', async () => {
+    const { network } = await renderPrompt();
+    await screen.findByText('Nobody nearby right now');
+    const searchCount = network.getRequests('refreshPulse').length;
+
+    pickOptions('Men');
+    await pressButton('Save');
+
+    await waitFor(() => expect(network.getRequests('refreshPulse')).toHaveLength(searchCount + 1));
   });
 
   it('is not asked again after skipping them', async () => {

@@ -1,7 +1,7 @@
 import { INTEREST_COUNT_LIMITS } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { moveSetupStep, updateSetupDraft, useProfileSetupStore } from '../../../stores/profile/profileSetupStore';
-import { Button, Card } from '../../shared';
+import { Button } from '../../shared';
 import { DatingQuestions } from '../DatingQuestions';
 import { IntentionPicker } from '../IntentionPicker';
 import { InterestPicker } from '../InterestPicker';
@@ -59,9 +59,7 @@ export function DatingStep() {
         />
       }
     >
-      <Card>
-        <DatingQuestions answers={draft} onChange={updateSetupDraft} />
-      </Card>
+      <DatingQuestions answers={draft} onChange={updateSetupDraft} />
     </SetupStepScreen>
   );
 }
