@@ -112,7 +112,7 @@ export async function createFilledAccount() {
   await createSpark(user, sparkRecipient, { ultra: true, message: OWN_TEXT });
   await createSpark(sparkSender, user, { ultra: true, message: OTHER_TEXT });
   await fillDiscovery(user, sparkRecipient);
-  await callFunction('dismissUser', user, { userId: blockedUser.id });
+  await callFunction('dismissUser', user, { userId: partner.id });
   await callFunction('dismissUser', blockedUser, { userId: user.id });
   const chatId = await fillChat(user, partner);
   await fillModeration(user, partner, chatId);

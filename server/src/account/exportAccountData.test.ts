@@ -55,6 +55,15 @@ it('holds the dating answers', async () => {
   expect(sections.profile).toMatchObject([answers]);
 });
 
+it('lists a dismissed user', async () => {
+  const [user, dismissedUser] = await Promise.all([createUser(), createUser()]);
+  await callFunction('dismissUser', user, { userId: dismissedUser.id });
+
+  const { sections } = await exportPage(user);
+
+  expect(sections.dismissals).toEqual([{ userId: dismissedUser.id, dismissedUntil: expect.any(String) }]);
+});
+
 it('lists messages oldest first across pages', async () => {
   const { sender, chatId } = await createUsersWithChat();
   const message = await sendText(sender, chatId);

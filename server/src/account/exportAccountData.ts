@@ -46,10 +46,10 @@ export async function exportAccountData(
 
   for (const [sectionIndex, section] of EXPORT_SECTIONS.entries()) {
     if (cursor !== null && sectionIndex < cursor.sectionIndex) continue;
-    const { name, otherUserField } = section;
+    const { name, otherUserField, listRecords = (document) => [document] } = section;
     const sectionCursor = sectionIndex === cursor?.sectionIndex ? cursor : null;
     const { docs } = await createSectionQuery(context, section, sectionCursor).limit(remainingCount).get();
-    const records = docs.map((snapshot) => formatTimestamps(snapshot.data()));
+    const records = docs.flatMap((snapshot) => listRecords(snapshot.data())).map(formatTimestamps);
     sections[name] = otherUserField ? await omitUnavailableUsers(context, records, otherUserField) : records;
 
     remainingCount -= docs.length;

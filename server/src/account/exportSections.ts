@@ -1,5 +1,5 @@
 import type { Message } from '@nearlight/common';
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import type { DocumentData, Firestore, Query } from 'firebase-admin/firestore';
 import { getPasskeys } from '../auth/passkeys/collections';
 import { getPurchases } from '../billing/collections';
 import { getChatSummaries } from '../chat/collections';
@@ -9,6 +9,7 @@ import { getMoments, getReplies } from '../moments/collections';
 import { getNotifications, getPushTokens } from '../notifications/collections';
 import { getProfiles } from '../profile/collections';
 import { getPresences } from '../pulse/collections';
+import { dismissalsSchema, getDismissals } from '../pulse/dismissals';
 import { getSparks, getWallets } from '../sparks/collections';
 import { getSplitPicks } from '../split/collections';
 import { getVerifications } from '../verification/collections';
@@ -20,6 +21,8 @@ export interface ExportSection {
   isCollectionGroup?: boolean;
   /** Sorts by createdAt instead of by document id, which needs a composite index. */
   isChronological?: boolean;
+  /** For a document that holds several records. */
+  listRecords?: (document: DocumentData) => DocumentData[];
   /** A record is exported only while the user in this field is available to the caller. */
   otherUserField?: string;
 }
@@ -46,6 +49,14 @@ function defineSection<Model>(
 
 const MESSAGE_FIELDS: (keyof Message)[] = ['id', 'chatId', 'kind', 'body', 'plan', 'quotedMessageId', 'createdAt'];
 
+/** Omits the entries that only mirror a Spark cooldown, which the other user caused. */
+function listDismissals(document: DocumentData): DocumentData[] {
+  const { entries } = dismissalsSchema.pick({ entries: true }).parse(document);
+  return entries
+    .filter(({ dismissedUntil }) => dismissedUntil > 0)
+    .map(({ userId, dismissedUntil }) => ({ userId, dismissedUntil }));
+}
+
 /** What the user wrote or did. Nothing here shows another user's text, cell, picks, reports or blocks. */
 // prettier-ignore
 export const EXPORT_SECTIONS: ExportSection[] = [
@@ -70,6 +81,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('moments', getMoments, 'authorId', ['id', 'text', 'cell', 'createdAt', 'expiresAt']),
   defineSection('momentReplies', getReplies, 'senderId', ['momentId', 'recipientId', 'text', 'createdAt'], 'recipientId'),
   defineSection('splitPicks', getSplitPicks, 'pickerId', ['pickedId', 'count', 'pickedAt'], 'pickedId'),
+  { ...defineSection('dismissals', getDismissals, 'viewerId', ['entries']), listRecords: listDismissals, otherUserField: 'userId' },
   defineSection('chats', getChatSummaries, null, ['chatId', 'otherUserId', 'updatedAt']),
   {
     name: 'sentMessages',

@@ -20,7 +20,7 @@ const entrySchema = z.object({
 
 type DismissalEntry = z.infer<typeof entrySchema>;
 
-const dismissalsSchema = z.object({
+export const dismissalsSchema = z.object({
   viewerId: idSchema,
   /** Oldest first. */
   entries: z.array(entrySchema),

@@ -46,6 +46,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Bilder im Chat verfallen 24 Stunden nach dem ersten Ansehen, ungeöffnet nach 30 Tagen. Bilder von Pro-Mitgliedern bleiben im Chat.',
           'Die Nachrichten eines beendeten Chats bleiben 28 Tage gespeichert, für beide unsichtbar, damit er noch gemeldet werden kann.',
           'Mitteilungen werden nach 30 Tagen gelöscht.',
+          'Wählst du „Nichts für mich“ oder lehnst einen Spark ab, speichern wir 30 Tage lang, dass du diese Person nicht sehen möchtest.',
           'Ein aufgelöstes Match verfällt nach 30 Tagen. Eine Blockierung gilt, bis du sie aufhebst oder dein Konto löschst.',
           'Die Kopie eines Inhalts in einer Meldung wird 30 Tage nach deren Abschluss gelöscht, und binnen 30 Tagen, wenn die Person, von der er stammt, ihr Konto löscht.',
           'Geht es um den Schutz von Kindern, kann die Moderation die Beweise sichern. Sie bleiben dann gespeichert, bis die Sicherung aufgehoben wird, auch wenn die gemeldete oder die meldende Person ihr Konto löscht.',

@@ -43,6 +43,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
           'Chat images expire 24 hours after they are first viewed, or after 30 days if never viewed. Images sent by a Pro member stay with the chat.',
           'The messages of an ended chat are kept for 28 days, hidden from both members, so that the chat can still be reported.',
           'Notifications are deleted after 30 days.',
+          'When you choose “Not for me” or decline a Spark, we store for 30 days that you don’t want to see that member.',
           'An unmatch lapses after 30 days. A block lasts until you lift it or delete your account.',
           'The copy of content in a report is deleted 30 days after the report is resolved, and within 30 days of its author deleting their account.',
           'In a child-safety case, a moderator can put the evidence on hold. It is then kept until the hold is lifted, even if the reported member or the reporter deletes their account.',
