@@ -15,7 +15,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'Dein Standort',
         paragraphs: [
-          'Dein Handy rechnet seine Position in ein etwa 2,4 km breites Kartenfeld um und sendet nur dieses Feld, und nur bei geöffneter App. Wir speichern dein letztes Feld und das Feld jedes Moments, den du teilst.',
+          'Dein Handy rechnet seine Position in ein etwa 2,4 km breites Kartenfeld um und sendet nur dieses Feld, und nur bei geöffneter App. Dein letztes Feld speichern wir 2 Stunden, mit Hinweisen auf Menschen in der Nähe 7 Tage, dazu das Feld jedes Moments, den du teilst.',
           'Andere sehen eine grobe Entfernung wie „unter 5 km“. Wer die eigene Position fälscht, könnte dein Feld ermitteln, aber nichts Genaueres. Zwei Stunden nach deiner letzten Nutzung erscheinst du nicht mehr in der Nähe.',
         ],
       },
@@ -40,7 +40,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'Wie lange wir es speichern',
         bullets: [
-          'Anmeldecodes gelten 10 Minuten.',
+          'Anmeldecodes gelten 10 Minuten. Die Reihenfolge einer Suche in Pulse bleibt 15 Minuten gespeichert.',
           'Bilder und Gesichtsscans zur Verifizierung werden einmal geprüft und binnen 10 Minuten gelöscht. Nur das Ergebnis bleibt.',
           'Moments und ihre Antworten werden nach 7 Tagen gelöscht.',
           'Bilder im Chat verfallen 24 Stunden nach dem ersten Ansehen, ungeöffnet nach 30 Tagen. Bilder von Pro-Mitgliedern bleiben im Chat.',

@@ -12,7 +12,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'Your location',
         paragraphs: [
-          'Your phone turns its position into a map square about 2.4 km wide, and sends only that square, only while the app is open. We keep your latest square, and the square of each Moment you post.',
+          'Your phone turns its position into a map square about 2.4 km wide, and sends only that square, only while the app is open. We keep your latest square for 2 hours, or for 7 days if nearby alerts are on, and the square of each Moment you post.',
           'Others see a distance band such as “under 5 km”. Someone who fakes their own position could work out your square, but nothing finer. Two hours after you last used the app, you no longer appear nearby.',
         ],
       },
@@ -37,7 +37,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'How long we keep it',
         bullets: [
-          'Sign-in codes work for 10 minutes.',
+          'Sign-in codes work for 10 minutes. The order of a Pulse search is kept for 15 minutes.',
           'Verification images and face scans are checked once and deleted within 10 minutes. Only the result is kept.',
           'Moments and their replies are deleted after 7 days.',
           'Chat images expire 24 hours after they are first viewed, or after 30 days if never viewed. Images sent by a Pro member stay with the chat.',
