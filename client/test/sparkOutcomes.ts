@@ -141,7 +141,7 @@ export function describeSparkOutcomes(path: SparkPath): void {
     expect(await getWallet(sender.id)).toMatchObject({ dailyUsed: 0 });
   });
 
-  it('Moment gone since: sends the Spark without it', async () => {
+  it('Moment deleted since: sends the Spark without it', async () => {
     const { sender } = await sendDuring(({ moment }) => getMoments(database).doc(moment.id).delete());
 
     await screen.findByText(/^Spark sent to Mira .* The Moment has gone/);
@@ -158,6 +158,16 @@ export function describeSparkOutcomes(path: SparkPath): void {
 
     await screen.findByText('Spark sent to Mira · 4 left today');
     expect(await listSentSparks(sender)).toHaveLength(1);
+  });
+
+  it('offline with none left: opens the Store instead of promising delivery', async () => {
+    const { app, activateControl } = await startScenario({ wallet: { dailyUsed: 5 } });
+    await app.goOffline();
+
+    activateControl();
+
+    await screen.findByRole('heading', { name: 'Store' });
+    expect(screen.queryByText(/goes out when you’re back online/)).toBeNull();
   });
 
   it('offline: reports a later rejection', async () => {

@@ -4,8 +4,9 @@ import { combineSubscriptions } from '../core/subscriptions';
 import { Stack } from '../navigation/navigators';
 import { ProfileDetailScreen } from '../screens/sparks/ProfileDetailScreen';
 import { SparksScreen } from '../screens/sparks/SparksScreen';
+import { declineOutbox } from '../services/sparks/declineSpark';
 import { receivedSparkList, sentSparkList } from '../services/sparks/sparkLists';
-import { sparkOutbox } from '../services/sparks/sparkOutbox';
+import { sparkOutbox, startRejectedSparkCleanup } from '../services/sparks/sparkOutbox';
 import { startSparkPresenter } from '../services/sparks/sparkPresenter';
 import type { Area } from './area';
 
@@ -30,5 +31,7 @@ export const sparksArea: Area = {
       sentSparkList.start(),
       startSparkPresenter(),
       sparkOutbox.start(),
+      declineOutbox.start(),
+      startRejectedSparkCleanup(),
     ]),
 };

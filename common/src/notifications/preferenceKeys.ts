@@ -1,5 +1,5 @@
 import type { Preferences } from '../account/preferences';
-import type { NotificationKind } from './notification';
+import { hasActor, type ActorNotificationKind, type NotificationKind } from './notification';
 
 export const NOTIFICATION_PREFERENCE_KEYS = {
   sparkReceived: 'notifySparkReceived',
@@ -7,8 +7,8 @@ export const NOTIFICATION_PREFERENCE_KEYS = {
   message: 'notifyMessage',
   momentReply: 'notifyMomentReply',
   nearby: 'notifyNearby',
-} as const satisfies Record<NotificationKind, keyof Preferences>;
+} as const satisfies Record<ActorNotificationKind, keyof Preferences>;
 
 export function isKindEnabled(preferences: Preferences, kind: NotificationKind): boolean {
-  return preferences[NOTIFICATION_PREFERENCE_KEYS[kind]] === true;
+  return !hasActor(kind) || preferences[NOTIFICATION_PREFERENCE_KEYS[kind]] === true;
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { countSchema, idSchema } from '../api/primitives';
-import { notificationSchema, type NotificationKind } from './notification';
+import { notificationSchema, type AppNotification } from './notification';
 
 /** The id of the notification category that has the Spark button. */
 export const SPARK_CATEGORY_ID = 'spark';
@@ -35,6 +35,6 @@ export const pushMessageSchema = z.object({
 
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-export function hasSparkAction(kind: NotificationKind): boolean {
+export function hasSparkAction(kind: AppNotification['kind']): boolean {
   return kind === 'momentReply' || kind === 'nearby';
 }

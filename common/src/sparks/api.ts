@@ -27,7 +27,7 @@ export const sparksEndpoints = {
         sparkId: idSchema,
         balance: sparkBalanceSchema,
         /** True when the request named a Moment that no longer exists. The Spark is sent without it. */
-        isMomentGone: z.boolean(),
+        isMomentUnavailable: z.boolean(),
       }),
       z.object({ outcome: z.literal('alreadyPending') }),
       /** The recipient's own Spark was pending, and this request accepted it. */

@@ -25,6 +25,7 @@ const KIND_TITLES: Record<NotificationKind, string> = {
   message: 'New message',
   momentReply: 'Moment reply',
   nearby: 'Nearby profile',
+  momentHidden: 'Moment hidden',
 };
 
 export function PushSection({ fakes: { push }, closeMenu }: DevMenuSectionProps) {

@@ -1,4 +1,4 @@
-import { getAreaId, NOTIFICATION_PREFERENCE_KEYS, type NotificationKind } from '@nearlight/common';
+import { getAreaId, hasActor, NOTIFICATION_PREFERENCE_KEYS, type NotificationKind } from '@nearlight/common';
 import { getPreferencesReference } from '@nearlight/server/src/account/collections';
 import { getPairReference } from '@nearlight/server/src/sparks/collections';
 import { createChat } from '@nearlight/server/test/chats';
@@ -20,6 +20,11 @@ async function findUnrelatedUser({ demoUsers }: DemoCity, userId: string): Promi
 /** Turns `kind` on for the user, and has a demo user cause a notification of that kind. */
 export async function emitNotification(city: DemoCity, userId: string, kind: NotificationKind): Promise<void> {
   const recipient = { id: userId };
+  if (!hasActor(kind)) {
+    const moment = await seedMoment(recipient, { cell: city.centreCell, moderationState: 'hidden' });
+    await createNotification(recipient, { kind, actorId: userId, momentId: moment.id });
+    return;
+  }
   const { user: actor, band } = await findUnrelatedUser(city, userId);
   await getPreferencesReference(database, userId).set({ [NOTIFICATION_PREFERENCE_KEYS[kind]]: true }, { merge: true });
 

@@ -1,4 +1,12 @@
-import { isKindEnabled, preferencesSchema, type AppNotification, type PushMessage } from '@nearlight/common';
+import {
+  hasActor,
+  isKindEnabled,
+  isolateText,
+  MAX_BADGE_COUNT,
+  preferencesSchema,
+  type AppNotification,
+  type PushMessage,
+} from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { getPreferencesReference, getUsers } from '../account/collections';
@@ -7,14 +15,22 @@ import type { ServerContext } from '../core/context';
 import { getAvailableAccounts } from '../profile/availableAccounts';
 import { getSparks } from '../sparks/collections';
 import { getNotifications } from './collections';
-import { PUSH_TEXTS } from './pushText';
+import { APP_NAME, PUSH_TEXTS } from './pushText';
 
-const MAX_BADGE_COUNT = 99;
+async function isUltraSpark({ database }: ServerContext, transaction: Transaction, { kind, sparkId }: AppNotification) {
+  if (kind !== 'sparkReceived' || sparkId === null) return false;
+  return (await transaction.get(getSparks(database).doc(sparkId))).data()?.ultra === true;
+}
 
-async function getTextKey({ database }: ServerContext, transaction: Transaction, { kind, sparkId }: AppNotification) {
-  if (kind !== 'sparkReceived' || sparkId === null) return kind;
-  const spark = (await transaction.get(getSparks(database).doc(sparkId))).data();
-  return spark?.ultra ? 'ultraSparkReceived' : kind;
+/** Returns undefined when the actor is unavailable. */
+async function readTitle(
+  context: ServerContext,
+  transaction: Transaction,
+  recipientId: string,
+  { kind, actorId }: AppNotification,
+): Promise<string | undefined> {
+  if (!hasActor(kind)) return APP_NAME;
+  return (await getAvailableAccounts(context, transaction, recipientId, [actorId])).get(actorId)?.profile.displayName;
 }
 
 /**
@@ -33,21 +49,21 @@ export async function preparePush(
   // A moderator's Restore writes an old notification again, after its receipt may have been purged.
   if (notification.createdAt <= context.now - PUSH_LIFETIME_MS) return null;
   const { kind, actorId, chatId, momentId, createdAt } = notification;
+  if (kind === 'unknown') return null;
 
-  const [recipient, storedPreferences, actors, textKey, unseen] = await Promise.all([
+  const [recipient, storedPreferences, title, isUltra, unseen] = await Promise.all([
     transaction.get(getUsers(context.database).doc(recipientId)),
     transaction.get(getPreferencesReference(context.database, recipientId)),
-    getAvailableAccounts(context, transaction, recipientId, [actorId]),
-    getTextKey(context, transaction, notification),
+    readTitle(context, transaction, recipientId, notification),
+    isUltraSpark(context, transaction, notification),
     transaction.get(notifications.where('seen', '==', false).limit(MAX_BADGE_COUNT).count()),
   ]);
   const preferences = storedPreferences.data() ?? preferencesSchema.parse({});
-  const actor = actors.get(actorId);
-  if (recipient.data()?.status !== 'active' || actor === undefined || !isKindEnabled(preferences, kind)) return null;
+  if (recipient.data()?.status !== 'active' || title === undefined || !isKindEnabled(preferences, kind)) return null;
 
   return {
-    title: actor.profile.displayName,
-    body: PUSH_TEXTS[preferences.locale][textKey],
+    title: isolateText(title),
+    body: PUSH_TEXTS[preferences.locale][isUltra ? 'ultraSparkReceived' : kind],
     badgeCount: unseen.data().count,
     data: {
       pushId: createNameBasedUuid(`${notificationId}_${createdAt}`, recipientId),

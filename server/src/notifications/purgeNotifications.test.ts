@@ -1,7 +1,8 @@
+import { NOTIFICATION_LIFETIME_MS } from '@nearlight/common';
 import { createPublicContext } from '../../test/context';
 import { createNotification, listNotifications, listPushTokens, registerDevice } from '../../test/notifications';
 import { createUser } from '../../test/users';
-import { NOTIFICATION_LIFETIME_MS, purgeNotifications, PUSH_TOKEN_LIFETIME_MS } from './purgeNotifications';
+import { purgeNotifications, PUSH_TOKEN_LIFETIME_MS } from './purgeNotifications';
 
 const now = Date.UTC(2027, 0, 10);
 

@@ -1,9 +1,7 @@
-import { DAY_MS } from '@nearlight/common';
+import { DAY_MS, NOTIFICATION_LIFETIME_MS } from '@nearlight/common';
 import { deleteInBatches } from '../core/batches';
 import type { ServerContext } from '../core/context';
 import { getAllNotifications, getNearbyAlerts, getPushReceipts, getPushTokens } from './collections';
-
-export const NOTIFICATION_LIFETIME_MS = 30 * DAY_MS;
 
 // FCM itself expires a token after 270 days without a connection.
 export const PUSH_TOKEN_LIFETIME_MS = 270 * DAY_MS;

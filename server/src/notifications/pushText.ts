@@ -1,5 +1,8 @@
 import type { Locale, NotificationKind } from '@nearlight/common';
 
+/** The title of a push without an actor. */
+export const APP_NAME = 'Nearlight';
+
 /** The line under the actor's name. It never holds a location, a score or anything that a user wrote. */
 export const PUSH_TEXTS: Record<Locale, Record<NotificationKind | 'ultraSparkReceived', string>> = {
   en: {
@@ -9,6 +12,7 @@ export const PUSH_TEXTS: Record<Locale, Record<NotificationKind | 'ultraSparkRec
     message: 'Sent you a message',
     momentReply: 'Replied to your Moment',
     nearby: 'Is on Pulse and shares your interests',
+    momentHidden: 'A moderator hid one of your Moments',
   },
   de: {
     sparkReceived: 'Hat dir einen Spark geschickt',
@@ -17,5 +21,6 @@ export const PUSH_TEXTS: Record<Locale, Record<NotificationKind | 'ultraSparkRec
     message: 'Hat dir geschrieben',
     momentReply: 'Hat auf deinen Moment geantwortet',
     nearby: 'Ist auf Pulse und teilt deine Interessen',
+    momentHidden: 'Die Moderation hat einen deiner Moments ausgeblendet',
   },
 };

@@ -1,10 +1,11 @@
-import type { AppNotification } from '@nearlight/common';
+import type { AppNotification, NotificationKind } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getNotifications } from './collections';
 
-type NotificationInput = Pick<AppNotification, 'kind' | 'actorId'> &
-  Partial<Pick<AppNotification, 'band' | 'sparkId' | 'chatId' | 'momentId'>>;
+type NotificationInput = { kind: NotificationKind; actorId: string } & Partial<
+  Pick<AppNotification, 'band' | 'sparkId' | 'chatId' | 'momentId'>
+>;
 
 /** A later notification about the same subject replaces the earlier one, so a chat has one for all its messages. */
 export function getNotificationId({ kind, actorId, sparkId, chatId, momentId }: NotificationInput): string {

@@ -210,7 +210,10 @@ describe('a Moment', () => {
     const [sender, recipient] = await createPair();
     const { id: momentId } = await createTestMoment(recipient);
 
-    expect(await callSendSpark(sender, recipient, { momentId })).toMatchObject({ outcome: 'sent', isMomentGone: true });
+    expect(await callSendSpark(sender, recipient, { momentId })).toMatchObject({
+      outcome: 'sent',
+      isMomentUnavailable: true,
+    });
     expect(await listSentSparks(sender)).toMatchObject([{ momentId: null }]);
   });
 });

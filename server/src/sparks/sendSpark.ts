@@ -26,7 +26,7 @@ function createSentResponse({ user, now }: RequestContext, request: Request, spa
     outcome: 'sent',
     sparkId: spark.id,
     balance: getSparkBalance(wallet, user, now),
-    isMomentGone: request.momentId !== spark.momentId,
+    isMomentUnavailable: request.momentId !== spark.momentId,
   };
 }
 

@@ -1,15 +1,24 @@
+import { hasSparkAction } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { NotificationListItem } from '../../hooks/notifications/useNotificationSections';
 import { notificationList } from '../../services/notifications/notificationList';
+import { notifiedSparkList } from '../../services/sparks/sparkLists';
 import { ScreenList, SectionTitle, useTabBarInset, ListNotice } from '../shared';
+import { SparkExplainer } from '../sparks/SparkExplainer';
 import { NotificationPrompt } from './NotificationPrompt';
 import { NotificationRow } from './NotificationRow';
+
+function loadMore(): void {
+  notificationList.loadMore();
+  notifiedSparkList.loadMore();
+}
 
 export function NotificationList({ items }: { items: NotificationListItem[] }) {
   const { t } = useTranslation();
   // Leaves room for the toast that follows a Spark from the last row.
   const paddingBottom = useTabBarInset();
+  const hasSparkButton = items.some((item) => item.type === 'notification' && hasSparkAction(item.notification.kind));
 
   function renderItem({ item }: { item: NotificationListItem }) {
     switch (item.type) {
@@ -31,9 +40,14 @@ export function NotificationList({ items }: { items: NotificationListItem[] }) {
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
-      onEndReached={notificationList.loadMore}
+      onEndReached={loadMore}
       contentContainerStyle={{ paddingBottom }}
-      ListHeaderComponent={<ListNotice list={notificationList} className="mx-5 mb-2 mt-1" />}
+      ListHeaderComponent={
+        <>
+          <ListNotice list={notificationList} className="mx-5 mb-2 mt-1" />
+          {hasSparkButton && <SparkExplainer className="mx-5 mb-2 mt-1" />}
+        </>
+      }
     />
   );
 }

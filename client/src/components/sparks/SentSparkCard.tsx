@@ -5,12 +5,11 @@ import { useProfileCard } from '../../hooks/profile/useProfileCards';
 import { useNow } from '../../hooks/shared/useNow';
 import { formatDuration, formatRelativeTime } from '../../locales/format';
 import { openConversation } from '../../navigation/openConversation';
-import { Button, Card, type Tone } from '../shared';
+import { Button, Card } from '../shared';
 import { SparkCardHeader } from './SparkCardHeader';
-import { SparkMoment } from './SparkMoment';
+import { SparkOpening } from './SparkOpening';
+import { SPARK_STATE_TONES } from './sparkStateTones';
 import { UltraMessage } from './UltraMessage';
-
-const STATE_TONES: Partial<Record<Spark['state'], Tone>> = { pending: 'primary', accepted: 'info' };
 
 export const SentSparkCard = memo(function SentSparkCard({ spark }: { spark: Spark }) {
   const { t } = useTranslation();
@@ -27,14 +26,15 @@ export const SentSparkCard = memo(function SentSparkCard({ spark }: { spark: Spa
     <Card className="gap-3">
       <SparkCardHeader
         target={{ userId, band, momentId, source: 'pulse' }}
-        card={card ?? undefined}
         isUltra={spark.ultra}
         details={[time]}
-        tag={{ tone: STATE_TONES[state], label: t(`sparks.inbox.states.${state}`) }}
+        tag={{ tone: SPARK_STATE_TONES[state], label: t(`sparks.inbox.states.${state}`) }}
         reportContext={{ chatId: chatId ?? undefined }}
       />
       {state === 'pending' && <UltraMessage message={spark.message} />}
-      {state === 'pending' && momentId !== null && <SparkMoment momentId={momentId} otherUserId={userId} />}
+      {state === 'pending' && card && (
+        <SparkOpening userId={userId} momentId={momentId} name={card.displayName} direction="sent" />
+      )}
       {chatId !== null && (
         <Button
           label={t('sparks.action.openChat')}

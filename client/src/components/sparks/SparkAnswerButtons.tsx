@@ -1,41 +1,44 @@
-import { useState } from 'react';
+import type { Spark } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWaitingSpark } from '../../hooks/sparks/useSparks';
-import { answerSpark, type SparkAnswer } from '../../services/sparks/answerSpark';
-import { Button } from '../shared';
+import { useAction } from '../../hooks/shared/useAction';
+import { acceptSpark } from '../../services/sparks/acceptSpark';
+import { declineSpark } from '../../services/sparks/declineSpark';
+import { Button, Text } from '../shared';
 
 interface SparkAnswerButtonsProps {
-  sparkId: string | null;
+  spark: Spark;
   size?: 'small' | 'large';
+  /** Follows the buttons, in their row if it fits. */
+  caption?: string;
 }
 
-/** Accept and Decline for a received Spark. Renders nothing once the Spark is no longer waiting. */
-export function SparkAnswerButtons({ sparkId, size = 'small' }: SparkAnswerButtonsProps) {
+export function SparkAnswerButtons({ spark, size = 'small', caption }: SparkAnswerButtonsProps) {
   const { t } = useTranslation();
-  const spark = useWaitingSpark(sparkId);
-  const [activeAnswer, setActiveAnswer] = useState<SparkAnswer | null>(null);
-  if (spark === undefined) return null;
-
-  const renderButton = (answer: SparkAnswer) => (
-    <Button
-      label={t(`sparks.action.${answer}`)}
-      size={size}
-      variant={answer === 'accept' ? 'primary' : 'secondary'}
-      isLoading={activeAnswer === answer}
-      isDisabled={activeAnswer !== null && activeAnswer !== answer}
-      className={size === 'large' ? 'grow' : ''}
-      onPress={() => {
-        setActiveAnswer(answer);
-        void answerSpark(spark, answer).then(() => setActiveAnswer(null));
-      }}
-    />
-  );
+  const accept = useAction(() => acceptSpark(spark));
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {renderButton('accept')}
-      {renderButton('decline')}
+    <View className="mt-0.5 flex-row flex-wrap items-center gap-2">
+      <Button
+        label={t('sparks.action.accept')}
+        size={size}
+        isLoading={accept.isPending}
+        className="grow-[3]"
+        onPress={accept.run}
+      />
+      <Button
+        label={t('sparks.action.decline')}
+        size={size}
+        variant="secondary"
+        isDisabled={accept.isPending}
+        className="grow"
+        onPress={() => declineSpark(spark)}
+      />
+      {caption !== undefined && (
+        <Text variant="caption" color="textMuted" className="pl-1">
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }

@@ -19,7 +19,10 @@ export function SparkButton({ target }: { target: SparkTarget }) {
     case 'verificationRequired':
       return <Tag size="large" icon="shield-checkmark-outline" label={t('sparks.tag.verifiedOnly')} />;
     case 'cooldown': {
-      const label = t('sparks.tag.cooldown', { duration: formatDuration(status.endsAt - now) });
+      const label =
+        status.endsAt === Infinity
+          ? t('sparks.tag.indefiniteCooldown')
+          : t('sparks.tag.cooldown', { duration: formatDuration(status.endsAt - now) });
       return <Tag size="large" icon="hourglass-outline" label={label} />;
     }
     case 'available':

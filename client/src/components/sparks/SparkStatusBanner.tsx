@@ -2,8 +2,8 @@ import { selectSparkPayment } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/shared/useNow';
 import { useSparkBalance } from '../../hooks/sparks/useSparks';
-import { formatDuration } from '../../locales/format';
-import { getRecipientName, getSparkRejectionText } from '../../services/sparks/sparkPresenter';
+import { getCooldownText, getRecipientName, getSparkRejectionText } from '../../services/sparks/sparkPresenter';
+import { discardSpark } from '../../services/sparks/submitSpark';
 import { isBalanceRejection, type SparkStatus } from '../../stores/sparks/sparkStatus';
 import { Banner } from '../shared';
 import type { BannerProps } from '../shared/Banner';
@@ -38,8 +38,8 @@ export function SparkStatusBanner({ userId, status }: { userId: string; status: 
         return {
           variant: 'offline',
           icon: 'hourglass-outline',
-          title: t('sparks.status.cooldownTitle'),
-          message: t('sparks.status.cooldownMessage', { duration: formatDuration(status.endsAt - now) }),
+          title: t(`sparks.cooldown.titles.${status.cause ?? 'unknown'}`),
+          message: getCooldownText(status.endsAt - now),
         };
       case 'verificationRequired':
         return {
@@ -48,7 +48,10 @@ export function SparkStatusBanner({ userId, status }: { userId: string; status: 
           message: t('sparks.status.verificationMessage'),
         };
       case 'rejected':
-        return getRejectionProps(status);
+        return {
+          ...getRejectionProps(status),
+          action: { label: t('sparks.action.discard'), onPress: () => discardSpark(userId) },
+        };
       default:
         return null;
     }

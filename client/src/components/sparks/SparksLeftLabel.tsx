@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { useIsSparkExplained } from '../../hooks/sparks/useIsSparkExplained';
 import { useSparkBalance } from '../../hooks/sparks/useSparks';
 import { openStore } from '../../navigation/openStore';
 import { Icon, Text } from '../shared';
 
-/** The number of Sparks that the user can send now, from the allowance and the pack. Opens the Store. */
+/**
+ * The number of Sparks that the user can send now, from the allowance and the pack. Opens the Store.
+ * It is absent until the user has been told what a Spark is.
+ */
 export function SparksLeftLabel() {
   const { t } = useTranslation();
   const balance = useSparkBalance();
-  if (balance === null) return null;
+  const isSparkExplained = useIsSparkExplained();
+  if (balance === null || !isSparkExplained) return null;
   const count = balance.dailyRemaining === null ? null : balance.dailyRemaining + balance.packBalance;
 
   return (

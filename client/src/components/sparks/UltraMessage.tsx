@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card, QuoteLabel, Text } from '../shared';
+import { Card, ExpandableText, QuoteLabel } from '../shared';
 
 export function UltraMessage({ message }: { message: string | null }) {
   const { t } = useTranslation();
-  return message === null ? null : <Text variant="quote">{t('shared.quote', { text: message })}</Text>;
+  return message === null ? null : <ExpandableText variant="quote" text={t('shared.quote', { text: message })} />;
 }
 
 interface UltraMessageCardProps {

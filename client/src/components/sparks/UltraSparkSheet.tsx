@@ -6,12 +6,14 @@ import { getRejectionText } from '../../core/errorText';
 import { useIsOffline } from '../../hooks/shared/useDevice';
 import { useSparkStatus } from '../../hooks/sparks/useSparkFlow';
 import { useSparkBalance } from '../../hooks/sparks/useSparks';
+import { getServices } from '../../services/services';
 import { getRecipientName } from '../../services/sparks/sparkPresenter';
 import { discardSpark, submitSpark } from '../../services/sparks/submitSpark';
 import { closeUltraSheet, useSparkOverlayStore } from '../../stores/sparks/sparkOverlayStore';
 import { setUltraDraft, useSparksStore } from '../../stores/sparks/sparksStore';
 import type { SparkTarget } from '../../stores/sparks/sparkTarget';
 import { Button, IconTile, OfflineBanner, Sheet, Text, TextField } from '../shared';
+import { UltraSparkPrice } from './UltraSparkPrice';
 
 function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
   const { t } = useTranslation();
@@ -22,6 +24,7 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const isStoreUnreachable = useIsOffline() && ultraBalance === 0;
+  const { billing } = getServices();
   const name = getRecipientName(userId);
   const textError = validateText(message, 'ultraMessage');
   const rejection = status.kind === 'rejected' && status.rejection.field === 'ultraMessage' ? status.rejection : null;
@@ -33,7 +36,7 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
 
   function changeMessage(text: string) {
     setUltraDraft(userId, text);
-    discardSpark(userId);
+    if (status.kind === 'rejected' && status.isUltra) discardSpark(userId);
   }
 
   function submitMessage() {
@@ -51,6 +54,7 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
           label={t(ultraBalance > 0 ? 'sparks.ultra.send' : 'sparks.ultra.continueToStore')}
           icon="star"
           variant="premium"
+          isLocked={ultraBalance === 0}
           isDisabled={isStoreUnreachable}
           isLoading={status.kind === 'sending'}
           onPress={submitMessage}
@@ -59,9 +63,18 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
     >
       <View className="flex-row items-center gap-3">
         <IconTile icon="star" tone="premium" />
-        <Text variant="caption" color="textMuted" className="flex-1">
-          {t('sparks.ultra.explanation')}
-        </Text>
+        <View className="flex-1 gap-0.5">
+          {ultraBalance === 0 && billing !== null ? (
+            <UltraSparkPrice billing={billing} />
+          ) : (
+            <Text variant="label" weight="bold" color="onPremiumContainer">
+              {t('sparks.balance.ultraLeft', { count: ultraBalance })}
+            </Text>
+          )}
+          <Text variant="caption" color="textMuted">
+            {t('sparks.ultra.explanation')}
+          </Text>
+        </View>
       </View>
       {isStoreUnreachable && <OfflineBanner />}
       <TextField
@@ -74,7 +87,6 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
         value={message}
         editable={status.kind !== 'sending'}
         characterLimit={TEXT_LIMITS.ultraMessage.maximum}
-        hint={t('sparks.balance.ultraLeft', { count: ultraBalance })}
         error={error && getRejectionText(error)}
         onChangeText={changeMessage}
       />

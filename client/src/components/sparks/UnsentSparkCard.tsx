@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { OutboxEntry } from '../../core/outboxProcessor';
-import { useProfileCard } from '../../hooks/profile/useProfileCards';
 import { useNowSelector } from '../../hooks/shared/useNow';
 import { useSparkStatus } from '../../hooks/sparks/useSparkFlow';
 import { formatRelativeTime } from '../../locales/format';
@@ -17,7 +16,6 @@ import { UltraMessage } from './UltraMessage';
 export function UnsentSparkCard({ entry }: { entry: OutboxEntry<OutgoingSpark> }) {
   const { t } = useTranslation();
   const { target, ultraMessage } = entry.payload;
-  const { card } = useProfileCard(target.userId);
   const status = useSparkStatus(target.userId);
   const time = useNowSelector((now) => formatRelativeTime(entry.createdAt, now));
   const isRejected = entry.rejection !== null;
@@ -26,23 +24,25 @@ export function UnsentSparkCard({ entry }: { entry: OutboxEntry<OutgoingSpark> }
     <Card className="gap-3">
       <SparkCardHeader
         target={target}
-        card={card ?? undefined}
         isUltra={ultraMessage !== null}
         details={[time]}
         tag={{ tone: isRejected ? 'danger' : 'neutral', label: t(`sparks.inbox.${isRejected ? 'notSent' : 'queued'}`) }}
       />
       <UltraMessage message={ultraMessage} />
       <SparkStatusBanner userId={target.userId} status={status} />
-      {isRejected && (
-        <View className="flex-row flex-wrap gap-2">
-          {status.kind === 'rejected' && <SparkButton target={target} />}
-          <Button
-            label={t('sparks.action.discard')}
-            size="small"
-            variant="secondary"
-            onPress={() => discardSpark(target.userId)}
-          />
+      {status.kind === 'rejected' && (
+        <View className="flex-row">
+          <SparkButton target={target} />
         </View>
+      )}
+      {isRejected && status.kind !== 'rejected' && (
+        <Button
+          label={t('sparks.action.discard')}
+          size="small"
+          variant="secondary"
+          className="self-start"
+          onPress={() => discardSpark(target.userId)}
+        />
       )}
     </Card>
   );

@@ -8,7 +8,7 @@ import { useRefreshOnFocus } from '../shared/useRefreshOnFocus';
 
 export type LookupStatus = 'loading' | 'available' | 'unavailable' | 'error';
 
-function useLookup<Value extends { expiresAt: number }>(lookup: MomentLookup<Value>, key: string | null) {
+export function useLookup<Value>(lookup: MomentLookup<Value>, key: string | null) {
   const { useStore, requestValue } = lookup;
   const value = useStore(({ entries }) => (key === null ? null : entries[key]?.value));
   const hasFailed = useStore(({ failedKeys }) => key !== null && failedKeys.includes(key));

@@ -2,11 +2,8 @@ import type { AppNotification } from '@nearlight/common';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/shallow';
-import {
-  markAllNotificationsSeen,
-  getUnseenIds,
-  notificationList,
-} from '../../services/notifications/notificationList';
+import { markAllNotificationsSeen, isUnseen, notificationList } from '../../services/notifications/notificationList';
+import { notifiedSparkList, receivedSparkList } from '../../services/sparks/sparkLists';
 import { useNotificationStore } from '../../stores/notifications/notificationStore';
 import { useIsForeground } from '../shared/useDevice';
 
@@ -30,17 +27,26 @@ function createSection(name: SectionName, notifications: AppNotification[]): Not
   ];
 }
 
-export function useUnseenIds(): string[] {
-  const seenUntil = useNotificationStore((state) => state.seenUntil);
-  return notificationList.useStore(useShallow(({ items }) => getUnseenIds(items, seenUntil)));
+/** Omits a reply that came with a pending Spark, whose card shows it. */
+function useListedNotifications(): AppNotification[] {
+  const sparks = receivedSparkList.useStore(({ items }) => items);
+  const isShownBySpark = ({ kind, actorId, momentId }: AppNotification) =>
+    kind === 'momentReply' && sparks.some((spark) => spark.fromId === actorId && spark.momentId === momentId);
+  return notificationList.useStore(useShallow(({ items }) => items.filter((item) => !isShownBySpark(item))));
 }
 
 /** Marks what is on screen as seen. Those notifications stay under "New" until the screen closes. */
 export function useNotificationSections(): NotificationListItem[] {
-  const notifications = notificationList.useStore(({ items }) => items);
-  const unseenIds = useUnseenIds();
+  const notifications = useListedNotifications();
+  const seenUntil = useNotificationStore((state) => state.seenUntil);
+  const unseenIds = notificationList.useStore(
+    useShallow(({ items }) => items.filter((item) => isUnseen(item, seenUntil)).map(({ id }) => id)),
+  );
   const [newIds, setNewIds] = useState(new Set(unseenIds));
   if (unseenIds.some((id) => !newIds.has(id))) setNewIds(new Set([...newIds, ...unseenIds]));
+
+  const hasSparkNotification = notifications.some(({ kind }) => kind === 'sparkReceived');
+  useEffect(() => (hasSparkNotification ? notifiedSparkList.start() : undefined), [hasSparkNotification]);
 
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();

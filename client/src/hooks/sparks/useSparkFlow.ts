@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../constants/icons';
 import { openConversation } from '../../navigation/openConversation';
 import { openStoreForSpark } from '../../navigation/openStore';
-import { receivedSparkList, sentSparkList } from '../../services/sparks/sparkLists';
+import { sentSparkList } from '../../services/sparks/sparkLists';
 import { findOutgoingSpark, sparkOutbox } from '../../services/sparks/sparkOutbox';
 import { resubmitSpark, submitSpark } from '../../services/sparks/submitSpark';
 import { openUltraSheet } from '../../stores/sparks/sparkOverlayStore';
@@ -15,7 +15,7 @@ import { useOpenChatId } from '../chat/useOpenChatId';
 import { useCachedCards } from '../profile/useProfileCards';
 import { useIsOffline } from '../shared/useDevice';
 import { useNow } from '../shared/useNow';
-import { useSparkBalance } from './useSparks';
+import { useSparkBalance, useWaitingSpark } from './useSparks';
 
 export function useSparkStatus(userId: string): SparkStatus {
   const user = useUser();
@@ -25,7 +25,7 @@ export function useSparkStatus(userId: string): SparkStatus {
     card: useCachedCards([userId])[userId],
     chatId: useOpenChatId(userId),
     lastSentSpark: sentSparkList.useStore(({ items }) => items.find(({ toId }) => toId === userId)),
-    receivedSpark: receivedSparkList.useStore(({ items }) => items.find(({ fromId }) => fromId === userId)),
+    receivedSpark: useWaitingSpark(({ fromId }) => fromId === userId),
     serverResponse: useSparksStore(({ serverResponses }) => serverResponses[userId]),
     outboxEntry: sparkOutbox.useStore(({ entries }) => findOutgoingSpark(entries, userId)),
     isOffline: useIsOffline(),
@@ -39,6 +39,7 @@ export interface SparkAction {
   variant?: 'primary' | 'success';
   isDisabled?: boolean;
   isLoading?: boolean;
+  isLocked?: boolean;
   onPress: () => void;
 }
 
@@ -57,7 +58,7 @@ export function useSparkFlow(target: SparkTarget): { status: SparkStatus; action
     const icon = isUltra ? 'star' : 'flash';
     if (isBalanceRejection(rejection) && balance !== null && selectSparkPayment(balance, isUltra) === null) {
       const label = t(isUltra ? 'sparks.action.getUltra' : 'sparks.action.getSparks');
-      return { label, icon, onPress: () => openStoreForSpark(target.userId, isUltra) };
+      return { label, icon, isLocked: true, onPress: () => openStoreForSpark(target.userId, isUltra) };
     }
     const label = t(isUltra ? 'sparks.action.finishUltra' : 'sparks.action.finish');
     return { label, icon, onPress: () => resubmitSpark(target.userId) };

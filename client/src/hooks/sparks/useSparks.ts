@@ -1,12 +1,13 @@
-import { getSparkBalance, type Spark, type SparkBalance } from '@nearlight/common';
+import { getEffectiveSparkState, getSparkBalance, type Spark, type SparkBalance } from '@nearlight/common';
 import { useShallow } from 'zustand/shallow';
 import type { OutboxEntry } from '../../core/outboxProcessor';
-import { receivedSparkList, sentSparkList } from '../../services/sparks/sparkLists';
+import { declineOutbox, selectIsDeclined } from '../../services/sparks/declineSpark';
+import { notifiedSparkList, receivedSparkList, sentSparkList } from '../../services/sparks/sparkLists';
 import { sparkOutbox } from '../../services/sparks/sparkOutbox';
 import { useSessionStore } from '../../stores/account/sessionStore';
 import { isPendingSpark } from '../../stores/sparks/sparkStatus';
 import type { OutgoingSpark } from '../../stores/sparks/sparkTarget';
-import { useNow } from '../shared/useNow';
+import { useNow, useNowSelector } from '../shared/useNow';
 
 /** Returns null until the wallet has loaded. */
 export function useSparkBalance(): SparkBalance | null {
@@ -29,13 +30,23 @@ export function useUnsentSparks(): OutboxEntry<OutgoingSpark>[] {
 /** The received Sparks that wait for an answer, Ultra first. */
 export function useWaitingSparks(): Spark[] {
   const now = useNow();
-  return receivedSparkList.useStore(({ items }) => items).filter((spark) => isPendingSpark(spark, now));
+  const declines = declineOutbox.useStore();
+  const sparks = receivedSparkList.useStore(({ items }) => items);
+  return sparks.filter((spark) => isPendingSpark(spark, now) && !selectIsDeclined(declines, spark.id));
 }
 
-/** Returns undefined once the Spark has been answered or has expired. */
-export function useWaitingSpark(sparkId: string | null): Spark | undefined {
-  const now = useNow();
-  return receivedSparkList.useStore(({ items }) =>
-    items.find((spark) => spark.id === sparkId && isPendingSpark(spark, now)),
-  );
+/** Returns the first waiting Spark that matches. The component renders only when that Spark changes. */
+export function useWaitingSpark(isMatch: (spark: Spark) => boolean): Spark | undefined {
+  const spark = receivedSparkList.useStore(({ items }) => items.find(isMatch));
+  const isPending = useNowSelector((now) => isPendingSpark(spark, now));
+  const isDeclined = declineOutbox.useStore((state) => spark !== undefined && selectIsDeclined(state, spark.id));
+  return isPending && !isDeclined ? spark : undefined;
+}
+
+/** Returns the state of a Spark in notifiedSparkList, or null. A decline counts from the tap on. */
+export function useReceivedSparkState(sparkId: string | null): Spark['state'] | null {
+  const spark = notifiedSparkList.useStore(({ items }) => items.find(({ id }) => id === sparkId));
+  const state = useNowSelector((now) => (spark === undefined ? null : getEffectiveSparkState(spark, now)));
+  const isDeclined = declineOutbox.useStore((outbox) => sparkId !== null && selectIsDeclined(outbox, sparkId));
+  return isDeclined ? 'declined' : state;
 }

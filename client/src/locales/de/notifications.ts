@@ -5,7 +5,6 @@ export const notifications: typeof english = {
   sections: { new: 'Neu', earlier: 'Früher' },
   headlines: {
     sparkReceived: 'hat dir einen Spark geschickt',
-    ultraSparkReceived: 'hat dir einen Ultra Spark geschickt',
     sparkAccepted: 'hat deinen Spark angenommen',
     message: 'hat dir geschrieben',
     momentReply: 'hat auf deinen Moment geantwortet',
@@ -16,9 +15,12 @@ export const notifications: typeof english = {
   unknownActor: 'Jemand',
   viewProfile: 'Zum Profil',
   viewProfileOf: 'Profil von {{name}} ansehen',
-  replyGone: 'Dieser Moment ist vorbei, und mit ihm die Antwort.',
-  replyUnloaded: 'Die Antwort erscheint, sobald du online bist.',
-  expiresIn: 'Noch {{duration}} gültig',
+  replyUnavailable: 'Diese Antwort ist nicht mehr verfügbar.',
+  replyLoadError: 'Die Antwort konnte nicht geladen werden.',
+  system: {
+    momentHidden: 'Die Moderation hat einen deiner Moments ausgeblendet',
+    unknown: 'Es gibt Neues, das diese Version nicht anzeigen kann. Aktualisiere Nearlight, um es zu sehen.',
+  },
   empty: {
     title: 'Noch ist es ruhig',
     message: 'Hier landen Sparks, Nachrichten und Antworten auf deine Moments.',
@@ -57,6 +59,7 @@ export const notifications: typeof english = {
     message: 'Nachrichten',
     momentReply: 'Antworten auf Moments',
     nearby: 'Hinweise aus der Nähe',
+    momentHidden: 'Moderation',
   },
   sparkAction: 'Spark',
   openRejected: {

@@ -4,7 +4,6 @@ export const notifications = {
   /** Each follows the actor's name. */
   headlines: {
     sparkReceived: 'sent you a Spark',
-    ultraSparkReceived: 'sent you an Ultra Spark',
     sparkAccepted: 'accepted your Spark',
     message: 'sent you a message',
     momentReply: 'replied to your Moment',
@@ -15,9 +14,12 @@ export const notifications = {
   unknownActor: 'Someone',
   viewProfile: 'View profile',
   viewProfileOf: 'View {{name}}’s profile',
-  replyGone: 'This Moment has ended, and the reply went with it.',
-  replyUnloaded: 'The reply will show once you’re connected.',
-  expiresIn: 'Expires in {{duration}}',
+  replyUnavailable: 'This reply is no longer available.',
+  replyLoadError: 'The reply couldn’t be loaded.',
+  system: {
+    momentHidden: 'A moderator hid one of your Moments',
+    unknown: 'There’s news that this version can’t show. Update Nearlight to see it.',
+  },
   empty: {
     title: 'All quiet for now',
     message: 'Sparks, messages and replies to your Moments land here.',
@@ -55,6 +57,7 @@ export const notifications = {
     message: 'Messages',
     momentReply: 'Moment replies',
     nearby: 'Nearby alerts',
+    momentHidden: 'Moderation',
   },
   sparkAction: 'Spark',
   openRejected: {

@@ -1,4 +1,4 @@
-import { isKindEnabled, NEARBY_ALERTS_PER_DAY, type NotificationKind } from '@nearlight/common';
+import { isKindEnabled, NEARBY_ALERTS_PER_DAY, type ActorNotificationKind } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { KIND_ICONS } from '../../components/notifications/kindIcons';
 import { PushOffBanner } from '../../components/notifications/PushOffBanner';
@@ -6,13 +6,13 @@ import { RowGroup, ScrollScreen, StackHeader, SwitchRow } from '../../components
 import { setNotificationKindEnabled } from '../../services/notifications/setNotificationKindEnabled';
 import { useSessionStore } from '../../stores/account/sessionStore';
 
-const PUSH_KINDS: NotificationKind[] = ['sparkReceived', 'sparkAccepted', 'message', 'momentReply'];
+const PUSH_KINDS: ActorNotificationKind[] = ['sparkReceived', 'sparkAccepted', 'message', 'momentReply'];
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const preferences = useSessionStore((state) => state.preferences);
 
-  const renderSwitch = (kind: NotificationKind) => (
+  const renderSwitch = (kind: ActorNotificationKind) => (
     <SwitchRow
       key={kind}
       icon={KIND_ICONS[kind]}

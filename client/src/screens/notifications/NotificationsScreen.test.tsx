@@ -1,13 +1,19 @@
 import { getPreferencesReference, getUsers } from '@nearlight/server/src/account/collections';
-import { callFunction } from '@nearlight/server/test/context';
+import { getReplies, getReplyId } from '@nearlight/server/src/moments/collections';
+import { writeNotification } from '@nearlight/server/src/notifications/writeNotification';
+import { createChat } from '@nearlight/server/test/chats';
+import { callFunction, createPublicContext } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
+import { sendText } from '@nearlight/server/test/messages';
 import { createNotification, createReplyNotification, listNotifications } from '@nearlight/server/test/notifications';
 import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
 import { chatList } from '../../services/chat/chatList';
+import { NOTIFICATION_PAGE_SIZE } from '../../services/notifications/notificationList';
 
 const REPLY_QUOTE = '“I have a spare racket. Saturday?”';
 
@@ -88,14 +94,108 @@ it('shows the saved notifications offline, and stores that they were seen on rec
   await waitFor(async () => expect(await listNotifications(user)).toMatchObject([{ seen: true }]));
 });
 
-it('says that a reply has gone with its Moment', async () => {
+it("removes a deleted Moment's reply from the list and the badge", async () => {
   const [user, mira] = await createUsers();
-  await callFunction('deleteMoment', user, { momentId: (await createReplyNotification(user, mira)).id });
+  const moment = await createReplyNotification(user, mira);
+  await renderApp({ user });
+  await screen.findByRole('button', { name: 'Notifications, 1 new' });
+
+  await callFunction('deleteMoment', user, { momentId: moment.id });
+  await pressButton('Notifications');
+
+  await screen.findByText('All quiet for now');
+});
+
+it("names a reply's Moment", async () => {
+  const [user, mira] = await createUsers();
+  const moment = await createReplyNotification(user, mira);
 
   await openNotifications(user);
 
-  await screen.findByText('This Moment has ended, and the reply went with it.');
-  expect(screen.queryByText(REPLY_QUOTE)).not.toBeOnTheScreen();
+  expect(await screen.findByText(moment.text)).toBeOnTheScreen();
+});
+
+it('offers no Spark for a hidden reply', async () => {
+  const [user, mira] = await createUsers();
+  const { id: momentId } = await createReplyNotification(user, mira);
+  await getReplies(database)
+    .doc(getReplyId({ momentId, senderId: mira.id }))
+    .update({ moderationState: 'hidden' });
+
+  await openNotifications(user);
+
+  await screen.findByText('This reply is no longer available.');
+  expect(screen.queryByRole('button', { name: 'Spark' })).toBeNull();
+});
+
+it('shows a reply that came with a Spark once, on the card of that Spark', async () => {
+  const [user, mira] = await createUsers();
+  await createSpark(mira, user, { momentId: (await createReplyNotification(user, mira)).id });
+
+  await openNotifications(user);
+
+  await screen.findByText('I have a spare racket. Saturday?');
+  expect(screen.queryByText(REPLY_QUOTE)).toBeNull();
+});
+
+it("shows a declined Spark's state, and opens its sender's profile", async () => {
+  const [user, mira] = await createUsers();
+  await callFunction('declineSpark', user, { sparkId: await createSpark(mira, user) });
+  await openNotifications(user);
+
+  await pressButton(/^Mira sent you a Spark, Declined/);
+
+  await waitForRoute('ProfileDetail');
+});
+
+it('lists a notification of an unknown kind beside the others', async () => {
+  const [user, mira] = await createUsers();
+  await createReplyNotification(user, mira);
+  await createNotification(user, { kind: 'eventInvitation', actorId: mira.id });
+
+  await openNotifications(user);
+
+  await screen.findByText(/Update Nearlight to see it/);
+  await screen.findByText(REPLY_QUOTE);
+});
+
+it('opens the own Moments from the notification of a hidden Moment', async () => {
+  const user = await createUser();
+  await createNotification(user, { kind: 'momentHidden', actorId: user.id, momentId: randomUUID() });
+  await openNotifications(user);
+
+  await pressButton(/A moderator hid one of your Moments/);
+
+  await waitForRoute('OwnMoments');
+});
+
+describe('the badge', () => {
+  it('leaves a Spark to the Sparks button and a message to the Chats tab', async () => {
+    const [[user, mira], theo] = await Promise.all([createUsers(), createUser()]);
+    await createSpark(mira, user);
+    await sendText(theo, await createChat(user, theo));
+    await createNotification(user, { kind: 'nearby', actorId: mira.id, band: 5 });
+
+    await renderApp({ user });
+
+    await screen.findByRole('button', { name: 'Sparks, 1 new' });
+    await screen.findByRole('button', { name: 'Notifications, 1 new' });
+  });
+
+  it('counts and clears the unseen notifications beyond the first page', async () => {
+    const [user, mira] = await createUsers();
+    await database.runTransaction(async (transaction) => {
+      for (let index = 0; index < NOTIFICATION_PAGE_SIZE + 5; index++) {
+        const input = { kind: 'sparkAccepted', actorId: mira.id, chatId: randomUUID() } as const;
+        writeNotification(createPublicContext(), transaction, user.id, input);
+      }
+    });
+    await renderApp({ user });
+
+    await pressButton('Notifications, 55 new');
+
+    await waitFor(async () => expect((await listNotifications(user)).filter(({ seen }) => !seen)).toEqual([]));
+  });
 });
 
 it('omits a suspended user', async () => {

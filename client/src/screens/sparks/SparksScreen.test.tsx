@@ -1,16 +1,20 @@
 import { MINUTE_MS, SPARK_LIFETIME_MS } from '@nearlight/common';
 import { getProfiles } from '@nearlight/server/src/profile/collections';
 import { getSparks } from '@nearlight/server/src/sparks/collections';
+import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
-import { seedMoment } from '@nearlight/server/test/moments';
+import { seedMoment, seedReply } from '@nearlight/server/test/moments';
 import { createSpark, getSpark } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
+import { declineOutbox } from '../../services/sparks/declineSpark';
 import { receivedSparkList, sentSparkList, SPARK_PAGE_SIZE } from '../../services/sparks/sparkLists';
+import { sparkOutbox } from '../../services/sparks/sparkOutbox';
+import { submitSpark } from '../../services/sparks/submitSpark';
 
 describe('the inbox', () => {
   const createSender = (displayName: string) => createUser({ profile: { displayName }, wallet: { ultraBalance: 1 } });
@@ -60,14 +64,87 @@ describe('the inbox', () => {
     expect(screen.queryByText(moment.text)).toBeNull();
   });
 
-  it('removes a declined Spark', async () => {
-    const user = await createUser();
-    await createSpark(await createSender('Theo'), user);
+  it("shows the user's reply on the Spark that answers it", async () => {
+    const [user, tom] = await Promise.all([createUser(), createSender('Tom')]);
+    const moment = await seedMoment(tom);
+    const reply = await seedReply(moment, user);
+    await createSpark(tom, user, { momentId: moment.id });
+
     await openInbox(user, 'Sparks, 1 new');
 
-    await pressButton('Decline');
+    await screen.findByText('Tom answered your reply');
+    expect(screen.getByText(moment.text)).toBeOnTheScreen();
+    expect(screen.getByText(reply.text)).toBeOnTheScreen();
+  });
+
+  it("shows the sender's bio, intention, shared interests and score", async () => {
+    const profile = { bio: 'Lasagne for six.', intentions: ['chat'], interests: ['hiking', 'books', 'coffee'] };
+    const [user, sender] = await Promise.all([createUser({ profile }), createUser({ profile })]);
+    await createSpark(sender, user, { band: 1 });
+
+    await openInbox(user, 'Sparks, 1 new');
+
+    await screen.findByText('Lasagne for six.');
+    expect(screen.getByText('Hiking')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^View .* profile$/ }).props.accessibilityHint).toMatch(/Chat, .*100/);
+  });
+
+  describe('Decline', () => {
+    async function pressDecline() {
+      const user = await createUser();
+      const sparkId = await createSpark(await createSender('Theo'), user);
+      const app = await openInbox(user, 'Sparks, 1 new');
+      await screen.findByText(/^Theo, /);
+      await pressButton('Decline');
+      return { app, sparkId };
+    }
+
+    it('removes the Spark and names its sender before the server is told', async () => {
+      const { app } = await pressDecline();
+
+      await screen.findByText('No Sparks waiting');
+      expect(screen.getByText('Declined Theo’s Spark')).toBeOnTheScreen();
+      expect(app.network.getRequests('declineSpark')).toEqual([]);
+    });
+
+    it('is taken back by Undo', async () => {
+      await pressDecline();
+
+      await pressButton('Undo');
+
+      await screen.findByRole('button', { name: 'Accept' });
+      expect(declineOutbox.useStore.getState().entries).toEqual([]);
+    });
+
+    it('reaches the server after Undo has passed, across a restart too', async () => {
+      const { app, sparkId } = await pressDecline();
+
+      await app.restart();
+
+      await waitFor(async () => expect(await getSpark(sparkId)).toMatchObject({ state: 'declined' }));
+    });
+  });
+
+  it('drops a rejected Spark once a chat with its recipient opens', async () => {
+    const [user, theo] = await Promise.all([createUser({ wallet: { dailyUsed: 5 } }), createSender('Theo')]);
+    await renderApp({ user });
+    act(() => submitSpark({ userId: theo.id, source: 'pulse', band: 1 }));
+    await waitForRoute('Store');
+
+    await createChat(user, theo);
+
+    await waitFor(() => expect(sparkOutbox.useStore.getState().entries).toEqual([]));
+  });
+
+  it('explains a Spark on the first visit only', async () => {
+    await openInbox(await createUser());
+    await screen.findByText('A Spark says “I’d like to talk”');
+
+    await pressButton('Back');
+    await pressButton('Sparks');
 
     await screen.findByText('No Sparks waiting');
+    expect(screen.queryByText('A Spark says “I’d like to talk”')).toBeNull();
   });
 
   it('omits the Spark of a hidden profile when the listener delivers it again', async () => {

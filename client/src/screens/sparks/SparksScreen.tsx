@@ -16,6 +16,7 @@ import {
 } from '../../components/shared';
 import { ReceivedSparkCard } from '../../components/sparks/ReceivedSparkCard';
 import { SentSparkCard } from '../../components/sparks/SentSparkCard';
+import { SparkExplainer } from '../../components/sparks/SparkExplainer';
 import { SparksLeftLabel } from '../../components/sparks/SparksLeftLabel';
 import { UnsentSparkCard } from '../../components/sparks/UnsentSparkCard';
 import type { OutboxEntry } from '../../core/outboxProcessor';
@@ -54,7 +55,7 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
           value={listName}
           onChange={setListName}
           options={[
-            { value: 'received', label: t('sparks.inbox.received'), badgeCount: waitingSparks.length },
+            { value: 'received', label: t('sparks.inbox.received', { count: waitingSparks.length }) },
             {
               value: 'sent',
               label: t('sparks.inbox.sent'),
@@ -72,6 +73,7 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
         contentContainerStyle={{ paddingBottom: bottomInset }}
+        ListHeaderComponent={<SparkExplainer className="mx-5 my-1.5" />}
         ListEmptyComponent={
           <ListPlaceholder
             list={list}

@@ -78,6 +78,18 @@ it('ignores a response whose data is not a push of this app', () => {
   expect(onSpark).not.toHaveBeenCalled();
 });
 
+it('passes on a tapped push of a later version with kind=unknown', () => {
+  const onOpen = jest.fn();
+  mocked.getLastNotificationResponse.mockReturnValue({
+    actionIdentifier: Notifications.DEFAULT_ACTION_IDENTIFIER,
+    notification: createNotification({ ...data, kind: 'eventInvitation' }),
+  });
+
+  expoPush.onAction('open', onOpen);
+
+  expect(onOpen.mock.calls).toEqual([[{ ...data, kind: 'unknown' }]]);
+});
+
 it.each([true, false])('sets shouldShowBanner to the result of the listener, %s', async (isShown) => {
   expoPush.onReceive(() => isShown);
   const [{ handleNotification }] = mocked.setNotificationHandler.mock.calls[0];

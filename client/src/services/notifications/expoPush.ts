@@ -11,7 +11,7 @@ const ACTION_IDENTIFIERS: Record<PushAction, string> = {
   spark: 'spark',
 };
 
-/** Returns undefined for a push that this version of the app does not know. */
+/** Returns undefined for a notification that is not a push of this app. */
 function parsePushData(notification: Notifications.Notification): PushData | undefined {
   return pushDataSchema.safeParse(notification.request.content.data).data;
 }

@@ -1,6 +1,7 @@
-import { notificationSchema, type AppNotification } from '@nearlight/common';
-import { collection, doc, orderBy, query, updateDoc, type FirestoreError } from 'firebase/firestore';
+import { hasActor, MAX_BADGE_COUNT, notificationSchema, type AppNotification } from '@nearlight/common';
+import { collection, doc, orderBy, query, updateDoc, where, type FirestoreError } from 'firebase/firestore';
 import { getUserId } from '../../core/authStore';
+import { isUserAvailable, useAvailabilityStore } from '../../core/availability';
 import { getBackend } from '../../core/backend';
 import { selectIsOffline, useDeviceStore } from '../../core/deviceStore';
 import { createLiveList } from '../../core/liveList';
@@ -14,6 +15,10 @@ function getNotificationCollection(userId: string) {
   return collection(getBackend().firestore, 'users', userId, 'notifications');
 }
 
+function getActorIds({ kind, actorId }: AppNotification): string[] {
+  return hasActor(kind) ? [actorId] : [];
+}
+
 /** Newest first. */
 export const notificationList = createLiveList({
   name: 'notificationList',
@@ -21,39 +26,55 @@ export const notificationList = createLiveList({
   pageSize: NOTIFICATION_PAGE_SIZE,
   savedCount: NOTIFICATION_PAGE_SIZE,
   createQuery: (userId) => query(getNotificationCollection(userId), orderBy('createdAt', 'desc')),
-  getUserIds: ({ actorId }) => [actorId],
+  getUserIds: getActorIds,
+});
+
+/**
+ * The notifications with seen=false, also beyond the loaded pages of notificationList. It has no getUserIds, with which
+ * each notification that is seen would cause an availability request; selectUnseenNotifications filters instead.
+ */
+export const unseenNotificationList = createLiveList({
+  name: 'unseenNotificationList',
+  itemSchema: notificationSchema,
+  pageSize: MAX_BADGE_COUNT,
+  savedCount: MAX_BADGE_COUNT,
+  createQuery: (userId) => query(getNotificationCollection(userId), where('seen', '==', false)),
   onSnapshot(notifications) {
     writeSeenFlags(({ createdAt }) => createdAt <= useNotificationStore.getState().seenUntil);
     // With the cards in the cache, the screen opens complete, offline too.
-    const actorIds = notifications.filter(({ seen }) => !seen).map(({ actorId }) => actorId);
-    requestProfileCards(actorIds.filter((actorId) => !getCachedCard(actorId)));
+    requestProfileCards(notifications.flatMap(getActorIds).filter((actorId) => !getCachedCard(actorId)));
   },
 });
 
-export function getUnseenIds(
-  notifications = notificationList.useStore.getState().items,
-  seenUntil = useNotificationStore.getState().seenUntil,
-): string[] {
-  return notifications.filter(({ seen, createdAt }) => !seen && createdAt > seenUntil).map(({ id }) => id);
+export function isUnseen({ seen, createdAt }: AppNotification, seenUntil: number): boolean {
+  return !seen && createdAt > seenUntil;
+}
+
+export function selectUnseenNotifications(
+  { items } = unseenNotificationList.useStore.getState(),
+  { seenUntil } = useNotificationStore.getState(),
+  availability = useAvailabilityStore.getState(),
+): AppNotification[] {
+  return items.filter(
+    (item) => isUnseen(item, seenUntil) && getActorIds(item).every((id) => isUserAvailable(id, availability)),
+  );
 }
 
 /** Offline it writes nothing: a queued write could mark a later notification that has the same id. */
 export function writeSeenFlags(predicate: (notification: AppNotification) => boolean): void {
   if (selectIsOffline(useDeviceStore.getState())) return;
-  for (const notification of notificationList.useStore.getState().items) {
-    if (notification.seen || !predicate(notification)) continue;
-    const reference = doc(getNotificationCollection(getUserId()), notification.id);
-    updateDoc(reference, { seen: true }).catch((error: FirestoreError) => {
+  for (const { id } of unseenNotificationList.useStore.getState().items.filter(predicate)) {
+    updateDoc(doc(getNotificationCollection(getUserId()), id), { seen: true }).catch((error: FirestoreError) => {
       // A write is denied when a block has just deleted the notification, which leaves nothing to mark.
       if (error.code !== 'permission-denied') logError('Could not mark a notification as seen.', error);
     });
   }
 }
 
+/** Marks the listed notifications as seen, and the older ones that are not loaded. */
 export function markAllNotificationsSeen(): void {
-  const { seenUntil } = useNotificationStore.getState();
-  const newestCreatedAt = notificationList.useStore.getState().items[0]?.createdAt ?? 0;
-  if (newestCreatedAt <= seenUntil) return;
-  useNotificationStore.setState({ seenUntil: newestCreatedAt });
-  writeSeenFlags(() => true);
+  const seenUntil = notificationList.useStore.getState().items[0]?.createdAt ?? 0;
+  if (seenUntil <= useNotificationStore.getState().seenUntil) return;
+  useNotificationStore.setState({ seenUntil });
+  writeSeenFlags(({ createdAt }) => createdAt <= seenUntil);
 }

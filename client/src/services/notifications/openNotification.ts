@@ -14,7 +14,9 @@ export function openNotification(subject: NotificationSubject): void {
   const { kind, actorId, momentId } = subject;
   // An accepted Spark is no longer in the inbox.
   const chatId = kind === 'sparkReceived' ? findChatId(actorId) : subject.chatId;
-  if (kind === 'sparkReceived' && !chatId) openScreen('Sparks', undefined, 'Chats');
+  if (kind === 'unknown') openScreen('Notifications', undefined);
+  else if (kind === 'momentHidden') openScreen('OwnMoments', undefined, 'Moments');
+  else if (kind === 'sparkReceived' && !chatId) openScreen('Sparks', undefined, 'Chats');
   else if (kind === 'momentReply' && momentId) openScreen('OwnMoment', { momentId }, 'Moments');
   else if (chatId) openScreen('Conversation', { chatId }, 'Chats');
   else openActorProfile(subject);

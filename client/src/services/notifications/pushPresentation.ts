@@ -2,18 +2,22 @@ import type { AppNotification, PushData } from '@nearlight/common';
 import { useAuthStore } from '../../core/authStore';
 import { isUserBlocked, useAvailabilityStore } from '../../core/availability';
 import { useDeviceStore } from '../../core/deviceStore';
-import { logError } from '../../core/logError';
 import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useNotificationStore } from '../../stores/notifications/notificationStore';
 import { chatList, findChatId } from '../chat/chatList';
 import { getServices } from '../services';
-import { writeSeenFlags, getUnseenIds, notificationList } from './notificationList';
+import { notificationList, unseenNotificationList, writeSeenFlags } from './notificationList';
+
+function getForegroundRoute() {
+  return navigationRef.isReady() && useDeviceStore.getState().isForeground
+    ? navigationRef.getCurrentRoute()
+    : undefined;
+}
 
 /** True when the screen in the foreground already shows what the notification is about. */
 function isSubjectOnScreen({ kind, actorId, chatId, momentId }: AppNotification | PushData): boolean {
-  if (!navigationRef.isReady() || !useDeviceStore.getState().isForeground) return false;
-  const route = navigationRef.getCurrentRoute();
+  const route = getForegroundRoute();
   switch (route?.name) {
     case 'Conversation':
       // A Spark that was accepted elsewhere has become this chat.
@@ -22,6 +26,8 @@ function isSubjectOnScreen({ kind, actorId, chatId, momentId }: AppNotification 
       return route.params.userId === actorId && (kind === 'sparkReceived' || kind === 'nearby');
     case 'OwnMoment':
       return route.params.momentId === momentId && kind === 'momentReply';
+    case 'OwnMoments':
+      return kind === 'momentHidden';
     case 'Sparks':
       return kind === 'sparkReceived';
     default:
@@ -29,43 +35,32 @@ function isSubjectOnScreen({ kind, actorId, chatId, momentId }: AppNotification 
   }
 }
 
+/** True when the push's notification is known to have been seen, or its actor to have become unavailable since. */
+export function isPushWithdrawn({ notificationId, actorId, createdAt }: PushData): boolean {
+  const notification = notificationList.useStore.getState().items.find(({ id }) => id === notificationId);
+  // A later message of a chat replaces the notification, so a seen one can be older than the push.
+  const isSeen = notification?.seen === true && notification.createdAt >= createdAt;
+  const markedAt = useAvailabilityStore.getState().marks[actorId]?.markedAt ?? 0;
+  return isSeen || isUserBlocked(actorId) || createdAt <= Math.max(markedAt, useNotificationStore.getState().seenUntil);
+}
+
 function shouldShowBanner(data: PushData): boolean {
-  const markedAt = useAvailabilityStore.getState().marks[data.actorId]?.markedAt ?? 0;
-  const wasBlockedSince = isUserBlocked(data.actorId) || markedAt >= data.createdAt;
-  return data.recipientId === useAuthStore.getState().userId && !wasBlockedSince && !isSubjectOnScreen(data);
+  const isListOnScreen = getForegroundRoute()?.name === 'Notifications';
+  const isForOpenAccount = data.recipientId === useAuthStore.getState().userId;
+  return isForOpenAccount && !isListOnScreen && !isSubjectOnScreen(data) && !isPushWithdrawn(data);
 }
 
 export function startPushBanners(): Unsubscribe {
   return getServices().push.onReceive(shouldShowBanner);
 }
 
-/** Sets the app icon's badge, and removes from the system's list each push that has been seen or withdrawn. */
-async function updateSystemNotifications(previousUnseenIds: string[], unseenIds: string[]): Promise<void> {
-  const { push } = getServices();
-  const clearedIds = previousUnseenIds.filter((id) => !unseenIds.includes(id));
-  await push.setBadgeCount(unseenIds.length);
-  if (clearedIds.length > 0) await push.dismiss(({ notificationId }) => clearedIds.includes(notificationId));
-}
-
-/** Runs while the navigator of an active account is mounted. */
+/** Marks a notification as seen while its subject is on screen. Needs the navigator of an active account. */
 export function startSeenTracking(): Unsubscribe {
   const markOpenSubjectSeen = () => writeSeenFlags(isSubjectOnScreen);
-  let unseenIds = getUnseenIds();
-
-  function handleNotificationChange() {
-    markOpenSubjectSeen();
-    const previousUnseenIds = unseenIds;
-    unseenIds = getUnseenIds();
-    updateSystemNotifications(previousUnseenIds, unseenIds).catch((error: unknown) =>
-      logError('Could not update the system notifications.', error),
-    );
-  }
-
   return combineSubscriptions([
     navigationRef.addListener('state', markOpenSubjectSeen),
     useDeviceStore.subscribe(markOpenSubjectSeen),
     chatList.useStore.subscribe(markOpenSubjectSeen),
-    useNotificationStore.subscribe(handleNotificationChange),
-    notificationList.useStore.subscribe(handleNotificationChange),
+    unseenNotificationList.useStore.subscribe(markOpenSubjectSeen),
   ]);
 }

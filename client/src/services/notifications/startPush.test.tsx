@@ -1,5 +1,8 @@
+import { getNotifications } from '@nearlight/server/src/notifications/collections';
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
+import { createTestPushMessage } from '@nearlight/server/test/createTestPushMessage';
+import { database } from '@nearlight/server/test/database';
 import { sendText } from '@nearlight/server/test/messages';
 import { createReplyNotification, listNotifications, listPushTokens } from '@nearlight/server/test/notifications';
 import { createSpark } from '@nearlight/server/test/sparks';
@@ -157,6 +160,33 @@ describe('the system’s notifications', () => {
     await callFunction('blockUser', mira, { userId: user.id });
 
     await waitFor(() => expect(getPushState(app)).toMatchObject({ presented: [], badgeCount: 0 }));
+  });
+
+  it.each([
+    ['seen on another device', (reference) => reference.update({ seen: true })],
+    ['withdrawn', (reference) => reference.delete()],
+  ])('lose a push that was %s while the app was stopped', async (_, changeNotification) => {
+    const [user, mira] = await Promise.all([createUser(), createUser()]);
+    const app = await renderAppWithPushes(user);
+
+    await app.restart(async () => {
+      await createReplyNotification(user, mira);
+      const { data } = await waitForPush(app, 'momentReply');
+      await changeNotification(getNotifications(database, user.id).doc(data.notificationId));
+    });
+
+    await waitFor(() => expect(getPushState(app).presented).toEqual([]));
+  });
+
+  it('get no push while Notifications is open', async () => {
+    const user = await createUser();
+    const app = await renderAppWithPushes(user);
+    await app.navigate('Notifications');
+    const message = createTestPushMessage('momentReply');
+
+    app.fakes.push.deliverPush({ ...message, data: { ...message.data, recipientId: user.id, createdAt: Date.now() } });
+
+    expect(getPushState(app)).toMatchObject({ banner: null, presented: [] });
   });
 
   it('have their channels named in the app’s language', async () => {

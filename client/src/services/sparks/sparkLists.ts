@@ -1,6 +1,7 @@
-import { sparkSchema } from '@nearlight/common';
+import { NOTIFICATION_LIFETIME_MS, sparkSchema } from '@nearlight/common';
 import { collection, orderBy, query, where, type QueryConstraint } from 'firebase/firestore';
 import { getBackend } from '../../core/backend';
+import { getNow } from '../../core/clock';
 import { createLiveList } from '../../core/liveList';
 
 export const SPARK_PAGE_SIZE = 100;
@@ -28,3 +29,15 @@ export const sentSparkList = createLiveList({
   createQuery: (userId) => querySparks(userId, where('fromId', '==', userId)),
   getUserIds: ({ toId }) => [toId],
 });
+
+/** The received Sparks of every state that can still have a notification, newest first. It runs only with that screen. */
+export const notifiedSparkList = createLiveList({
+  ...sparkOptions,
+  name: 'notifiedSparkList',
+  createQuery: (userId) =>
+    querySparks(userId, where('toId', '==', userId), where('createdAt', '>', getNow() - NOTIFICATION_LIFETIME_MS)),
+});
+
+export function removeReceivedSpark(sparkId: string): void {
+  receivedSparkList.removeItems(({ id }) => id === sparkId);
+}

@@ -1,11 +1,15 @@
 import { SECOND_MS, type ErrorReason } from '@nearlight/common';
-import { NetworkError } from '../../core/apiErrors';
+import { isTransientError, NetworkError } from '../../core/apiErrors';
 import { callApi } from '../../core/callApi';
 import { getNow } from '../../core/clock';
+import { useDeviceStore } from '../../core/deviceStore';
 import { createOutbox } from '../../core/outbox';
 import type { OutboxEntry } from '../../core/outboxProcessor';
+import type { Unsubscribe } from '../../core/subscriptions';
 import { publishSparkOutcome } from '../../stores/sparks/sparkOutcomeStore';
 import { outgoingSparkSchema, type OutgoingSpark } from '../../stores/sparks/sparkTarget';
+import { chatList, findChatId } from '../chat/chatList';
+import { requireSparkBalance } from './requireSparkBalance';
 import { storeSparkRejection, storeSparkResponse } from './storeSparkResult';
 
 const IMMEDIATE_WINDOW_MS = 15 * SECOND_MS;
@@ -15,6 +19,22 @@ const FINAL_REASONS: ErrorReason[] = ['sparkToSelf', 'sparkCooldown', 'verificat
 
 function isImmediateEntry({ payload, failedAttemptCount, createdAt }: OutboxEntry<OutgoingSpark>): boolean {
   return !payload.isQueuedOffline && failedAttemptCount === 0 && getNow() - createdAt < IMMEDIATE_WINDOW_MS;
+}
+
+/** Returns the Sparks that wait to be sent, except the entry `exceptId`. */
+export function getQueuedSparks(exceptId?: string): OutgoingSpark[] {
+  const { entries } = sparkOutbox.useStore.getState();
+  return entries.filter(({ id, rejection }) => id !== exceptId && rejection === null).map(({ payload }) => payload);
+}
+
+/** Throws instead of promising the delivery of a Spark that the saved wallet cannot pay for. */
+function publishDelay({ id, payload: spark }: OutboxEntry<OutgoingSpark>, error: unknown): void {
+  if (error instanceof NetworkError) {
+    requireSparkBalance(spark, getQueuedSparks(id));
+    publishSparkOutcome({ kind: 'queued', spark, isImmediate: true });
+  } else if (isTransientError(error)) {
+    publishSparkOutcome({ kind: 'delayed', spark, isImmediate: true });
+  }
 }
 
 /** Holds at most one entry for each recipient. A rejected entry waits in the inbox until it is resent or removed. */
@@ -28,13 +48,14 @@ export const sparkOutbox = createOutbox<OutgoingSpark>({
     const spark = entry.payload;
     const { target, ultraMessage } = spark;
     const { userId: toId, ...origin } = target;
+    if (isImmediateEntry(entry) && !useDeviceStore.getState().hasNetwork)
+      requireSparkBalance(spark, getQueuedSparks(entry.id));
     try {
       const response = await callApi('sendSpark', { toId, ...origin, ultraMessage }, { requestId: entry.id });
       storeSparkResponse(spark, response);
       publishSparkOutcome({ kind: 'delivered', spark, response, isImmediate: isImmediateEntry(entry) });
     } catch (error) {
-      if (error instanceof NetworkError && isImmediateEntry(entry))
-        publishSparkOutcome({ kind: 'queued', spark, isImmediate: true });
+      if (isImmediateEntry(entry)) publishDelay(entry, error);
       throw error;
     }
   },
@@ -51,4 +72,16 @@ export const sparkOutbox = createOutbox<OutgoingSpark>({
 
 export function findOutgoingSpark(entries: OutboxEntry<OutgoingSpark>[], userId: string | undefined) {
   return entries.find(({ payload }) => payload.target.userId === userId);
+}
+
+/** Removes a rejected Spark once its recipient has a chat. Its Ultra message becomes that chat's draft. */
+export function startRejectedSparkCleanup(): Unsubscribe {
+  return chatList.useStore.subscribe((chats) => {
+    for (const { id, payload, rejection } of sparkOutbox.useStore.getState().entries) {
+      const chatId = findChatId(payload.target.userId, chats);
+      if (rejection === null || chatId === null) continue;
+      sparkOutbox.remove(id);
+      storeSparkResponse(payload, { outcome: 'chatOpen', chatId });
+    }
+  });
 }

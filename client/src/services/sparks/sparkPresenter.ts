@@ -31,9 +31,16 @@ function getRemainingText({ dailyRemaining, packBalance, ultraBalance }: SparkBa
   return packBalance > 0 ? i18n.t('sparks.toast.packLeft', { count: packBalance }) : i18n.t('sparks.toast.noneLeft');
 }
 
+/** `remainingMs` is Infinity for an indefinite cooldown. */
+export function getCooldownText(remainingMs: number): string {
+  return remainingMs === Infinity
+    ? i18n.t('sparks.cooldown.indefinite')
+    : i18n.t('sparks.cooldown.timed', { duration: formatDuration(remainingMs) });
+}
+
 export function getSparkRejectionText(rejection: ErrorDetails): string {
-  return rejection.reason === 'sparkCooldown' && rejection.retryAfterMs !== undefined
-    ? i18n.t('sparks.status.cooldownMessage', { duration: formatDuration(rejection.retryAfterMs) })
+  return rejection.reason === 'sparkCooldown'
+    ? getCooldownText(rejection.retryAfterMs ?? Infinity)
     : getRejectionText(rejection);
 }
 
@@ -49,7 +56,7 @@ function presentDelivery({ spark, response, isImmediate }: SparkOutcome & { kind
       const parts = [
         i18n.t(isUltra ? 'sparks.toast.ultraSent' : 'sparks.toast.sent', { name }),
         getRemainingText(response.balance, isUltra),
-        response.isMomentGone && i18n.t('sparks.toast.momentGone'),
+        response.isMomentUnavailable && i18n.t('sparks.toast.momentUnavailable'),
       ];
       playBurst(isUltra ? 'ultra' : 'sent');
       return showToast(parts.filter(Boolean).join(' · '), { icon: isUltra ? 'star' : 'flash' });
@@ -92,7 +99,10 @@ async function presentOutcome(outcome: SparkOutcome): Promise<void> {
   const name = getRecipientName(userId);
   if (outcome.kind === 'delivered') presentDelivery(outcome, name);
   else if (outcome.kind === 'rejected') presentRejection(outcome, name);
-  else showToast(i18n.t('sparks.toast.queued', { name }), { icon: 'cloud-offline' });
+  else
+    showToast(i18n.t(`sparks.toast.${outcome.kind}`, { name }), {
+      icon: outcome.kind === 'queued' ? 'cloud-offline' : 'time',
+    });
 }
 
 /** Turns each outcome of a Spark into a toast or a navigation. */

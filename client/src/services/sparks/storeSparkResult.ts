@@ -20,7 +20,7 @@ export function storeSparkResponse(
     case 'sent':
       storeStatus(userId, { kind: 'pending', isUltra: ultraMessage !== null, expiresAt: null });
       setUltraDraft(userId, undefined);
-      if (response.isMomentGone) previewLookup.removeValues(({ id }) => id === momentId);
+      if (response.isMomentUnavailable) previewLookup.removeValues(({ id }) => id === momentId);
       return;
     case 'alreadyPending':
       return storeStatus(userId, { kind: 'pending', isUltra: false, expiresAt: null });
@@ -40,7 +40,8 @@ export function storeSparkRejection(
 ): void {
   if (reason === 'userUnavailable') markUserUnavailable(userId);
   if (reason === 'verificationRequired') requestProfileCards([userId], 0);
-  if (reason === 'sparkCooldown' && retryAfterMs !== undefined) {
-    storeStatus(userId, { kind: 'cooldown', endsAt: getNow() + retryAfterMs }, retryAfterMs);
+  if (reason === 'sparkCooldown') {
+    // The recipient can lift an indefinite cooldown at any time, so that one is kept for the default duration.
+    storeStatus(userId, { kind: 'cooldown', endsAt: getNow() + (retryAfterMs ?? Infinity), cause: null }, retryAfterMs);
   }
 }

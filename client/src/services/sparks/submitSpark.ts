@@ -7,7 +7,8 @@ import { useSessionStore } from '../../stores/account/sessionStore';
 import { requestProfileCards } from '../../stores/profile/profileCardStore';
 import { publishSparkOutcome } from '../../stores/sparks/sparkOutcomeStore';
 import type { SparkTarget } from '../../stores/sparks/sparkTarget';
-import { findOutgoingSpark, sparkOutbox } from './sparkOutbox';
+import { isSparkAffordable } from './requireSparkBalance';
+import { findOutgoingSpark, getQueuedSparks, sparkOutbox } from './sparkOutbox';
 
 interface SubmitOptions {
   /** Makes it an Ultra Spark. */
@@ -38,7 +39,9 @@ export function submitSpark(
   if (earlierEntry !== undefined) sparkOutbox.remove(earlierEntry.id);
 
   // Not isServerReachable: Firestore is still reconnecting when a push's action resumes the app.
-  const isQueuedOffline = !useDeviceStore.getState().hasNetwork;
+  const { hasNetwork } = useDeviceStore.getState();
+  // The outbox rejects an unaffordable Spark at once, which opens the Store.
+  const isQueuedOffline = !hasNetwork && isSparkAffordable({ target, ultraMessage }, getQueuedSparks());
   playHaptic('impact');
   requestProfileCards([target.userId]);
   const spark = { target, ultraMessage, isQueuedOffline };

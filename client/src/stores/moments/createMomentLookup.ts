@@ -35,7 +35,7 @@ function clearValues<Value>(entries: LookupState<Value>['entries'], shouldClear:
 }
 
 /** Creates a saved cache of expiring content by key. The lookups of one render share one request. */
-export function createMomentLookup<Value extends { expiresAt: number }>(options: LookupOptions<Value>) {
+export function createMomentLookup<Value>(options: LookupOptions<Value>) {
   const { name, valueSchema, getKey, getAuthorId, fetchValues } = options;
   const entriesSchema = z.record(z.string(), z.object({ value: valueSchema.nullable(), fetchedAt: timestampSchema }));
   const useStore = createAccountStore<LookupState<Value>>({
@@ -90,4 +90,4 @@ export function createMomentLookup<Value extends { expiresAt: number }>(options:
   };
 }
 
-export type MomentLookup<Value extends { expiresAt: number }> = ReturnType<typeof createMomentLookup<Value>>;
+export type MomentLookup<Value> = ReturnType<typeof createMomentLookup<Value>>;

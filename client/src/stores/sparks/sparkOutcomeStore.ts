@@ -3,7 +3,9 @@ import { createAccountStore } from '../../core/accountStore';
 import type { OutgoingSpark } from './sparkTarget';
 
 type SparkResult =
+  /** `queued` follows a missing connection, and `delayed` a response that says to try later. */
   | { kind: 'queued' }
+  | { kind: 'delayed' }
   | { kind: 'delivered'; response: ApiResponse<'sendSpark'> }
   | { kind: 'rejected'; rejection: ErrorDetails };
 

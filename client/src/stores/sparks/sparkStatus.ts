@@ -14,7 +14,8 @@ export type SparkStatus =
   | { kind: 'received'; spark: Spark }
   | { kind: 'pending'; isUltra: boolean; expiresAt: number | null }
   | { kind: 'chatOpen'; chatId: string }
-  | { kind: 'cooldown'; endsAt: number }
+  /** endsAt is Infinity after the second decline. `cause` is null when only the server knows the Spark. */
+  | { kind: 'cooldown'; endsAt: number; cause: 'declined' | 'expired' | null }
   | { kind: 'rejected'; rejection: ErrorDetails; isUltra: boolean };
 
 /** The status that a sendSpark response implies. It applies until the Firestore listeners report the same. */
@@ -45,14 +46,18 @@ export function isPendingSpark(spark: Spark | undefined, now: number): spark is 
   return spark !== undefined && getEffectiveSparkState(spark, now) === 'pending';
 }
 
-function getCooldownEnd(spark: Spark | undefined): number {
-  return spark?.state === 'declined' && spark.answeredAt !== null ? spark.answeredAt + SPARK_COOLDOWN_MS : 0;
+function getCooldown(spark: Spark | undefined, now: number): Extract<SparkStatus, { kind: 'cooldown' }> | null {
+  if (spark === undefined || spark.cooldown === 'lifted') return null;
+  const cause = getEffectiveSparkState(spark, now);
+  if (cause !== 'declined' && cause !== 'expired') return null;
+  const endsAt = spark.cooldown === 'indefinite' ? Infinity : (spark.answeredAt ?? spark.expiresAt) + SPARK_COOLDOWN_MS;
+  return endsAt > now ? { kind: 'cooldown', endsAt, cause } : null;
 }
 
 /** The checks are in order of precedence. */
 export function getSparkStatus(input: SparkStatusInput): SparkStatus {
   const { card, chatId, lastSentSpark, receivedSpark, serverResponse, outboxEntry, now } = input;
-  const cooldownEndsAt = getCooldownEnd(lastSentSpark);
+  const cooldown = getCooldown(lastSentSpark, now);
 
   if (input.isSelf) return { kind: 'self' };
   if (card === null) return { kind: 'unavailable' };
@@ -64,7 +69,7 @@ export function getSparkStatus(input: SparkStatusInput): SparkStatus {
     return { kind: input.isOffline || outboxEntry.failedAttemptCount > 0 ? 'queued' : 'sending' };
   }
   if (isPendingSpark(receivedSpark, now)) return { kind: 'received', spark: receivedSpark };
-  if (cooldownEndsAt > now) return { kind: 'cooldown', endsAt: cooldownEndsAt };
+  if (cooldown !== null) return cooldown;
   if (serverResponse !== undefined && serverResponse.expiresAt > now) return serverResponse.status;
   if (card?.requiresVerification && !input.isViewerVerified) return { kind: 'verificationRequired' };
   if (outboxEntry?.rejection) {

@@ -7,12 +7,16 @@ interface SparksState {
   serverResponses: Record<string, ServerResponse | undefined>;
   /** The unsent Ultra message, by user id. */
   ultraDrafts: Record<string, string | undefined>;
+  wasExplainerShown: boolean;
 }
 
 export const useSparksStore = createAccountStore<SparksState>({
   name: 'sparks',
-  initialState: { serverResponses: {}, ultraDrafts: {} },
-  schema: z.object({ ultraDrafts: z.record(z.string(), z.string().optional()) }),
+  initialState: { serverResponses: {}, ultraDrafts: {}, wasExplainerShown: false },
+  schema: z.object({
+    ultraDrafts: z.record(z.string(), z.string().optional()),
+    wasExplainerShown: z.boolean().default(false),
+  }),
   removeUser: ({ serverResponses }, userId) => ({ serverResponses: { ...serverResponses, [userId]: undefined } }),
 });
 
