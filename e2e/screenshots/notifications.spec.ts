@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type User } from '@nearlight/common';
 import { getUsers } from '@nearlight/server/src/account/collections';
+import { getReplies, getReplyId } from '@nearlight/server/src/moments/collections';
 import { getNotifications } from '@nearlight/server/src/notifications/collections';
 import { getProfiles } from '@nearlight/server/src/profile/collections';
 import { createChat } from '@nearlight/server/test/chats';
@@ -36,12 +37,13 @@ test('every kind', async ({ openApp }) => {
   await createReplyNotification(user, await createNamedUser('Tomás'), { now: now - 2 * MINUTE_MS });
   const noor = await createNamedUser('Noor');
   await createNotification(user, { kind: 'nearby', actorId: noor.id, band: 5 }, now - 20 * MINUTE_MS);
-  await createSpark(await createNamedUser('Kenji'), user, {}, { now: now - HOUR_MS });
+  const kenji = await createUser({ profile: { displayName: 'Kenji', bio: 'I fix bikes for the price of a story.' } });
+  await createSpark(kenji, user, { band: 5 }, { now: now - HOUR_MS });
   await seedEarlierNotification(user, 'sparkAccepted', 'Mira', DAY_MS);
   await seedEarlierNotification(user, 'message', 'Maximiliane Charlotte von Berg', 2 * DAY_MS);
 
   const app = await openApp({ user, pushPermission: 'granted' });
-  await pressButton(app, 'Notifications, 3 new');
+  await pressButton(app, 'Notifications, 2 new');
   await captureWhenVisible(app, /spare racket/, 'list', { hasVariants: true });
   await app.page.getByText('Earlier').evaluate((element) => element.scrollIntoView());
   await app.captureScreen('list-earlier');
@@ -58,8 +60,29 @@ test('an Ultra Spark, and a reply that is loading or cannot load', async ({ open
   await createSpark(priya, user, { band: 1, ultraMessage: 'You had me at the bench. Is it the one by the canal?' });
   const app = await openApp({ user, pushPermission: 'granted' });
   await app.failRequests('getMomentReplies');
-  await pressButton(app, 'Notifications, 2 new');
-  await captureWhenVisible(app, /^The reply will show/, 'ultra-and-reply-failed');
+  await pressButton(app, 'Notifications, 1 new');
+  await captureWhenVisible(app, /^The reply couldn’t/, 'ultra-and-reply-failed');
+});
+
+test('answered Sparks, a hidden reply, a hidden Moment and an unknown kind', async ({ openApp }) => {
+  const user = await createViewer();
+  const [elif, noor, theo, tomas] = await Promise.all(
+    ['Elif', 'Noor', 'Theo', 'Tomás'].map((name) => createNamedUser(name)),
+  );
+  await createSpark(noor, user, {}, { now: Date.now() - 4 * DAY_MS });
+  await callFunction('acceptSpark', user, { sparkId: await createSpark(theo, user) });
+  await callFunction('declineSpark', user, { sparkId: await createSpark(elif, user) });
+  const { id: momentId } = await createReplyNotification(user, tomas);
+  await getReplies(database)
+    .doc(getReplyId({ momentId, senderId: tomas.id }))
+    .update({ moderationState: 'hidden' });
+  await createNotification(user, { kind: 'momentHidden', actorId: user.id, momentId });
+  await createNotification(user, { kind: 'eventInvitation', actorId: user.id });
+  await createSpark(user, await createUser());
+  const app = await openApp({ user, pushPermission: 'granted' });
+  await pressButton(app, 'Notifications, 3 new');
+  await expect(app.page.getByText('This reply is no longer available.')).toBeVisible();
+  await captureWhenVisible(app, 'Declined', 'states', { hasVariants: true });
 });
 
 test('loading', async ({ openApp }) => {
@@ -85,7 +108,7 @@ test('empty, the offers and the settings', async ({ openApp }) => {
   await app.captureScreen('empty');
 });
 
-test('the permission offer, refused', async ({ openApp }) => {
+test('the permission offer, rejected', async ({ openApp }) => {
   const user = await createViewer();
   await createSpark(user, await createNamedUser('Mira'));
   const app = await openApp({ user, pushPermission: 'requestable' });
@@ -179,7 +202,7 @@ test.describe('the Spark action', () => {
     await captureWhenVisible(app, 'Get Sparks', 'spark-none-left');
   });
 
-  test('queued, and refused later', async ({ openApp }) => {
+  test('queued, and rejected later', async ({ openApp }) => {
     const scenario = await runSparkAction(openApp, {}, async ({ app }) => {
       await pressButton(app, 'Dismiss');
       await pressButton(app, 'Notifications, 1 new');
@@ -189,7 +212,7 @@ test.describe('the Spark action', () => {
     await captureWhenVisible(scenario.app, 'Spark queued', 'spark-queued');
     await requireVerification(scenario);
     await scenario.app.goOnline();
-    await captureWhenVisible(scenario.app, /wasn’t sent/, 'spark-refused-later');
+    await captureWhenVisible(scenario.app, /wasn’t sent/, 'spark-rejected-later');
   });
 
   test('another account', async ({ openApp }) => {

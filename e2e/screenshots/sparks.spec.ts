@@ -1,10 +1,11 @@
-import { DAY_MS, HOUR_MS } from '@nearlight/common';
+import { DAY_MS, getCellId, HOUR_MS } from '@nearlight/common';
 import { getMoments } from '@nearlight/server/src/moments/collections';
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
-import { seedMoment } from '@nearlight/server/test/moments';
+import { seedMoment, seedReply } from '@nearlight/server/test/moments';
+import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createSpark } from '@nearlight/server/test/sparks';
 import { createUser, type UserOptions } from '@nearlight/server/test/users';
 import path from 'node:path';
@@ -104,11 +105,71 @@ test('Ultra Spark', async ({ openApp }) => {
 test('states that arrive while the profile is open', async ({ openApp }) => {
   const { app, viewer, mira } = await openMomentProfile(openApp, {}, { wallet: { ultraBalance: 1 } });
   const sentId = await createSpark(viewer, mira, {}, { now: Date.now() - 5 * HOUR_MS });
-  await captureWhenVisible(app, /3 days left/, 'already-pending');
+  await captureWhenVisible(app, /2 days left/, 'already-pending');
   await callFunction('declineSpark', mira, { sparkId: sentId });
-  await captureWhenVisible(app, 'Not this time', 'cooldown', { hasVariants: true });
+  await captureWhenVisible(app, 'Your Spark was declined', 'cooldown', { hasVariants: true });
   await createSpark(mira, viewer, { ultraMessage: 'I was too quick. Still up for that swim?' });
   await captureWhenVisible(app, 'Mira sent you a Spark', 'received', { hasVariants: true });
+});
+
+test('the cooldowns after an expiry and a second decline', async ({ openApp }) => {
+  const { app, viewer, mira } = await openMomentProfile(openApp);
+  const declineSparkAt = async (now: number) =>
+    callFunction('declineSpark', mira, { sparkId: await createSpark(viewer, mira, {}, { now }) }, { now });
+  await declineSparkAt(Date.now() - 30 * DAY_MS);
+  await createSpark(viewer, mira, {}, { now: Date.now() - 4 * DAY_MS });
+  await captureWhenVisible(app, 'Your Spark went unanswered', 'cooldown-expired');
+  await declineSparkAt(Date.now() + 7 * DAY_MS);
+  await captureWhenVisible(app, /only after they send you a Spark/, 'cooldown-indefinite');
+});
+
+test('the price of an Ultra Spark', async ({ openApp }) => {
+  const { app } = await openMomentProfile(openApp);
+  await pressButton(app, 'Ultra Spark');
+  await captureWhenVisible(app, /for one Ultra Spark/, 'ultra-price', { hasVariants: true });
+});
+
+test('the server responds with 503', async ({ openApp }) => {
+  const { app } = await openMomentProfile(openApp);
+  await app.page.route('**/sendSpark', (route) =>
+    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await pressButton(app, 'Send Spark');
+  await captureWhenVisible(app, /^Nearlight is busy/, 'delayed');
+});
+
+test('a reply with a Spark', async ({ openApp }) => {
+  const position = createRandomPosition();
+  await seedMoment(await createMira(), { cell: getCellId(position) });
+  const app = await openApp({ user: await createViewer(), position });
+  await app.page.getByRole('tab', { name: 'Moments' }).click();
+  await pressButton(app, 'Reply to Mira');
+  await app.page.getByRole('textbox', { name: 'Your reply' }).fill(ULTRA_MESSAGE);
+  await app.page.getByRole('switch', { name: 'Send a Spark with it' }).click();
+  await captureWhenVisible(app, 'Send reply and Spark', 'reply-with-spark', { hasVariants: true });
+});
+
+test('a Spark that answers a reply, and Undo', async ({ openApp }) => {
+  const viewer = await createViewer();
+  const [tom, jonas, elif] = await Promise.all([
+    createSparkSender('Tom', 'New here. Looking for someone who also thinks that hills are the point.'),
+    createSparkSender('Maximiliane Sonnenschein-Weiss', 'I have made lasagne for six again. There is one of me.'),
+    createSparkSender('Elif'),
+  ]);
+  const moment = await seedMoment(tom, { text: 'Easy 8 km run tonight at 7 from the harbour. Anyone?' });
+  await seedReply(moment, viewer, { text: 'I can only do 7:30. Meet at the lighthouse?' });
+  await createSpark(jonas, viewer, { band: 5 }, { now: Date.now() - 35 * HOUR_MS });
+  await createSpark(tom, viewer, { band: 5, momentId: moment.id });
+  await createSpark(elif, viewer);
+  await createSpark(viewer, await createMira());
+  const app = await openApp({ user: viewer });
+  await extendToastDuration(app);
+  await pressButton(app, 'Sparks, 3 new');
+  await expect(app.page.getByText(/^Elif, /)).toBeVisible();
+  await app.page.getByRole('button', { name: 'Decline' }).first().click();
+  await captureWhenVisible(app, 'Tom answered your reply', 'inbox-reply-and-undo', { hasVariants: true });
+  await app.page.getByText('36 h left').scrollIntoViewIfNeeded();
+  await app.captureScreen('inbox-long-name', { hasVariants: true });
 });
 
 test('crossed Sparks', async ({ openApp }) => {
@@ -147,7 +208,7 @@ test('Moment gone since', async ({ openApp }) => {
   await captureWhenVisible(app, /The Moment has gone/, 'moment-gone');
 });
 
-test('offline, and a later refusal', async ({ openApp }) => {
+test('offline, and a later rejection', async ({ openApp }) => {
   const { app, viewer } = await openMomentProfile(openApp);
   await app.goOffline();
   await pressButton(app, 'Send Spark');
@@ -157,7 +218,7 @@ test('offline, and a later refusal', async ({ openApp }) => {
   await captureWhenVisible(app, 'Queued', 'inbox-offline');
   await database.doc(`wallets/${viewer.id}`).update({ dailyUsed: 5 });
   await app.goOnline();
-  await captureWhenVisible(app, /wasn’t sent/, 'refused-later', { hasVariants: true });
+  await captureWhenVisible(app, /wasn’t sent/, 'rejected-later', { hasVariants: true });
 });
 
 test('signing out with a queued Spark', async ({ openApp }) => {

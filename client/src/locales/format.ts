@@ -59,9 +59,14 @@ export function formatPlanDay(timestamp: number, now: number): string {
   return formatDate(timestamp, { weekday: 'short', day: 'numeric', month: 'short' });
 }
 
-/** "40 s", "5 min", "3 h" or "2 days". Days are rounded to the nearest, so that a new 7-day wait reads "7 days". */
+/** A part of a day counts only from its last hour on, so that a new 7-day period is 7 days and 37 hours are 1. */
+export function countDays(durationMs: number): number {
+  return Math.floor((durationMs + HOUR_MS) / DAY_MS);
+}
+
+/** "40 s", "5 min", "37 h" or "2 days". */
 export function formatDuration(durationMs: number): string {
-  if (durationMs >= DAY_MS) return i18n.t('core.time.days', { count: Math.round(durationMs / DAY_MS) });
+  if (countDays(durationMs) >= 2) return i18n.t('core.time.days', { count: countDays(durationMs) });
   if (durationMs >= HOUR_MS) return i18n.t('core.time.hours', { count: Math.floor(durationMs / HOUR_MS) });
   if (durationMs >= MINUTE_MS) return i18n.t('core.time.minutes', { count: Math.floor(durationMs / MINUTE_MS) });
   return i18n.t('core.time.seconds', { count: Math.max(1, Math.floor(durationMs / SECOND_MS)) });

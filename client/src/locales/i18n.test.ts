@@ -32,6 +32,13 @@ it.each([-MINUTE_MS, MINUTE_MS])('formats a duration of 7 days and %i ms as "7 d
   expect(formatDuration(7 * DAY_MS + offsetMs)).toBe('7 days');
 });
 
+it.each([
+  [37, '37 h'],
+  [61, '2 days'],
+])('formats %i hours as %j, without rounding up', (hourCount, expectedText) => {
+  expect(formatDuration(hourCount * HOUR_MS)).toBe(expectedText);
+});
+
 it('joins a list in the current language', async () => {
   await i18n.changeLanguage('de');
 

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS, type FeedMoment } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasErrorReason } from '../../core/apiErrors';
@@ -9,9 +10,13 @@ import { showToast } from '../../core/toastStore';
 import { useUser } from '../../hooks/account/useSession';
 import { useAction } from '../../hooks/shared/useAction';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
-import { sendReplyDraft } from '../../services/moments/momentActions';
+import { useSparkStatus } from '../../hooks/sparks/useSparkFlow';
+import { formatDuration } from '../../locales/format';
+import { sendReplyDraft } from '../../services/moments/sendReplyDraft';
+import { submitSpark } from '../../services/sparks/submitSpark';
 import { setReplyDraft, useMomentDraftStore } from '../../stores/moments/momentsStore';
 import { Avatar, Banner, Button, Sheet, Text, TextField } from '../shared';
+import { SparkSwitch } from '../sparks/SparkSwitch';
 
 interface ReplySheetProps {
   moment: FeedMoment;
@@ -26,11 +31,16 @@ export function ReplySheet({ moment, onClose }: ReplySheetProps) {
   // On a short phone, a longer quote would push the field behind the keyboard.
   const quoteLineCount = useWindowSize().isShort ? 1 : 3;
   const { verified } = useUser();
+  const sparkStatus = useSparkStatus(moment.authorId);
+  const [isSparkSwitchOn, setIsSparkSwitchOn] = useState(false);
+  const canSpark = sparkStatus.kind === 'available' || sparkStatus.kind === 'rejected';
+  const hasSpark = canSpark && isSparkSwitchOn;
   const send = useAction(async () => {
-    await sendReplyDraft(moment.id);
+    const isDraftStored = await sendReplyDraft(moment);
     onClose();
     playHaptic('success');
-    showToast(t('moments.reply.sent', { name }), { icon: 'chatbubble' });
+    showToast(isDraftStored ? t('moments.reply.sent', { name }) : t('errors.replyAlreadySent'), { icon: 'chatbubble' });
+    if (hasSpark) submitSpark({ userId: moment.authorId, source: 'moment', band: moment.band, momentId: moment.id });
   });
   const needsVerification =
     !verified && (moment.author.requiresVerification || hasErrorReason(send.error, 'verificationRequired'));
@@ -42,7 +52,11 @@ export function ReplySheet({ moment, onClose }: ReplySheetProps) {
 
   function getErrorMessage() {
     if (send.error === null) return null;
-    return hasErrorReason(send.error, 'sparkCooldown') ? t('moments.reply.cooldown') : getErrorText(send.error);
+    if (!hasErrorReason(send.error, 'sparkCooldown')) return getErrorText(send.error);
+    const { retryAfterMs } = send.error.details;
+    return retryAfterMs === undefined
+      ? t('moments.reply.indefiniteCooldown', { name })
+      : t('moments.reply.cooldown', { name, duration: formatDuration(retryAfterMs) });
   }
 
   return (
@@ -57,7 +71,7 @@ export function ReplySheet({ moment, onClose }: ReplySheetProps) {
         ) : (
           <Button
             icon="paper-plane"
-            label={t('moments.reply.send')}
+            label={t(hasSpark ? 'sparks.reply.send' : 'moments.reply.send')}
             isLoading={send.isPending}
             isDisabled={text.trim() === '' || hasErrorReason(send.error, 'momentUnavailable')}
             onPress={send.run}
@@ -93,6 +107,9 @@ export function ReplySheet({ moment, onClose }: ReplySheetProps) {
             setReplyDraft(moment.id, newText);
           }}
         />
+      )}
+      {canSpark && !needsVerification && (
+        <SparkSwitch recipientName={name} isOn={isSparkSwitchOn} onChange={setIsSparkSwitchOn} />
       )}
     </Sheet>
   );

@@ -3,11 +3,11 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNowSelector } from '../../hooks/shared/useNow';
+import { countDays } from '../../locales/format';
 import { Icon, Text } from '../shared';
 
 function formatTimeLeft(t: TFunction, remainingMs: number): string {
-  // A part of a day counts only from its last hour on, so that a new Moment reads "7 days left" and 37 hours "1 day".
-  if (remainingMs >= DAY_MS) return t('moments.timeLeft.days', { count: Math.floor((remainingMs + HOUR_MS) / DAY_MS) });
+  if (remainingMs >= DAY_MS) return t('moments.timeLeft.days', { count: countDays(remainingMs) });
   if (remainingMs >= HOUR_MS) return t('moments.timeLeft.hours', { count: Math.floor(remainingMs / HOUR_MS) });
   return t('moments.timeLeft.minutes', { count: Math.max(1, Math.floor(remainingMs / MINUTE_MS)) });
 }

@@ -43,7 +43,7 @@ export const moments: typeof english = {
     subtitle: 'Privat. Nur diese Person sieht sie.',
     label: 'Deine Antwort',
     placeholder: 'Was hat dich neugierig gemacht?',
-    hint: 'Du kannst einmal antworten. Vielleicht folgt ein Spark.',
+    hint: 'Pro Moment kannst du einmal antworten.',
     send: 'Antwort senden',
     sent: 'Antwort an {{name}} gesendet',
     done: 'Beantwortet',
@@ -51,7 +51,8 @@ export const moments: typeof english = {
     verifiedOnlyTitle: 'Nur für verifizierte Mitglieder',
     verifiedOnlyMessage: '{{name}} nimmt Antworten und Sparks nur von verifizierten Mitgliedern an.',
     getVerified: 'Jetzt verifizieren',
-    cooldown: 'In ein paar Tagen kannst du dieser Person wieder antworten.',
+    cooldown: '{{name}} hat deinen Spark abgelehnt. Noch {{duration}}, bis du wieder antworten kannst.',
+    indefiniteCooldown: 'Du kannst erst wieder antworten, wenn {{name}} dir einen Spark sendet.',
   },
   own: {
     listTitle: 'Deine Moments',
@@ -81,7 +82,7 @@ export const moments: typeof english = {
   quote: {
     theirReply: 'Antwort an dich',
     unavailable: 'Dieser Moment ist nicht mehr verfügbar.',
-    error: 'Dieser Moment wird geladen, sobald du wieder online bist.',
+    error: 'Dieser Moment konnte nicht geladen werden.',
   },
   errors: {
     momentUnavailable: 'Dieser Moment ist nicht mehr verfügbar.',

@@ -41,7 +41,7 @@ export const moments = {
     subtitle: 'Private. Only they will see it.',
     label: 'Your reply',
     placeholder: 'Say what caught your eye…',
-    hint: 'One reply each. A Spark may follow.',
+    hint: 'You can reply once to each Moment.',
     send: 'Send reply',
     sent: 'Reply sent to {{name}}',
     done: 'Replied',
@@ -49,7 +49,8 @@ export const moments = {
     verifiedOnlyTitle: 'Verified members only',
     verifiedOnlyMessage: '{{name}} takes replies and Sparks from verified members only.',
     getVerified: 'Get verified',
-    cooldown: 'You can reply to this person again in a few days.',
+    cooldown: '{{name}} declined your Spark. {{duration}} until you can reply again.',
+    indefiniteCooldown: 'You can reply again only after {{name}} sends you a Spark.',
   },
   own: {
     listTitle: 'Your Moments',
@@ -79,7 +80,7 @@ export const moments = {
   quote: {
     theirReply: 'Their reply',
     unavailable: 'This Moment is no longer available.',
-    error: 'This Moment will load when you’re back online.',
+    error: 'This Moment couldn’t be loaded.',
   },
   errors: {
     momentUnavailable: 'This Moment is no longer available.',

@@ -28,6 +28,42 @@ describe('replying', () => {
     expect(screen.queryByRole('button', { name: 'Reply to Mira' })).toBeNull();
   });
 
+  it('sends a Spark with the reply when its switch is on', async () => {
+    const moment = await seedMoment(author, { cell });
+    await openMoments();
+    await pressButton('Reply to Mira');
+    fireEvent.changeText(screen.getByLabelText('Your reply'), 'Count me in.');
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Send a Spark with it' }));
+    await pressButton('Send reply and Spark');
+
+    await screen.findByText(/^Spark sent to Mira/);
+    expect(await listSentSparks(viewer)).toMatchObject([{ toId: author.id, momentId: moment.id }]);
+  });
+
+  it('shows the reply when its response is lost', async () => {
+    await seedMoment(author, { cell });
+    const app = await openMoments();
+    app.network.failRequests('replyToMoment', 'dropResponse');
+
+    await sendReply('Count me in.');
+
+    await screen.findByText('Reply sent to Mira');
+    expect(screen.getByText('Count me in.')).toBeOnTheScreen();
+  });
+
+  it('shows the stored reply when another text is sent after it', async () => {
+    const moment = await seedMoment(author, { cell });
+    await openMoments();
+    await screen.findByText(moment.text);
+    await seedReply(moment, viewer, { text: 'Count me in.' });
+
+    await sendReply('And my dog.');
+
+    await screen.findByText('You’ve already replied to this Moment.');
+    expect(screen.getByText('Count me in.')).toBeOnTheScreen();
+  });
+
   it('explains that the Moment was deleted meanwhile, and removes it from the feed', async () => {
     const moment = await seedMoment(author, { cell });
     await openMoments();
@@ -63,6 +99,16 @@ describe("the member's own Moment", () => {
     await pressButton('Show 1 reply');
 
     expect(await screen.findByText('Count me in.')).toBeOnTheScreen();
+  });
+
+  it('reads "About your Moment" on a replier\'s profile', async () => {
+    const moment = await seedMoment(viewer, { cell });
+    await seedReply(moment, author);
+    await (await renderApp({ user: viewer, position })).navigate('OwnMoment', { momentId: moment.id });
+
+    await pressButton('View profile');
+
+    expect(await screen.findByText('About your Moment')).toBeOnTheScreen();
   });
 
   it('loads a Moment that was opened offline when the connection returns', async () => {

@@ -1,8 +1,7 @@
 import { getPreferencesReference, getUsers } from '@nearlight/server/src/account/collections';
 import { getReplies, getReplyId } from '@nearlight/server/src/moments/collections';
-import { writeNotification } from '@nearlight/server/src/notifications/writeNotification';
 import { createChat } from '@nearlight/server/test/chats';
-import { callFunction, createPublicContext } from '@nearlight/server/test/context';
+import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import { sendText } from '@nearlight/server/test/messages';
 import { createNotification, createReplyNotification, listNotifications } from '@nearlight/server/test/notifications';
@@ -184,12 +183,10 @@ describe('the badge', () => {
 
   it('counts and clears the unseen notifications beyond the first page', async () => {
     const [user, mira] = await createUsers();
-    await database.runTransaction(async (transaction) => {
-      for (let index = 0; index < NOTIFICATION_PAGE_SIZE + 5; index++) {
-        const input = { kind: 'sparkAccepted', actorId: mira.id, chatId: randomUUID() } as const;
-        writeNotification(createPublicContext(), transaction, user.id, input);
-      }
-    });
+    const chatIds = Array.from({ length: NOTIFICATION_PAGE_SIZE + 5 }, () => randomUUID());
+    await Promise.all(
+      chatIds.map((chatId) => createNotification(user, { kind: 'sparkAccepted', actorId: mira.id, chatId })),
+    );
     await renderApp({ user });
 
     await pressButton('Notifications, 55 new');

@@ -10,9 +10,11 @@ import {
   ListNotice,
   ListPlaceholder,
 } from '../../components/shared';
+import { MOMENT_ICON } from '../../constants/icons';
 import { useNotificationSections } from '../../hooks/notifications/useNotificationSections';
 import type { ScreenProps } from '../../navigation/routes';
 import { notificationList } from '../../services/notifications/notificationList';
+import { openMomentComposer } from '../../stores/moments/momentSheetStore';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { t } = useTranslation();
@@ -43,8 +45,8 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
             message={t('notifications.empty.message')}
             action={{
               label: t('notifications.empty.action'),
-              icon: 'sparkles',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Moments' }),
+              icon: MOMENT_ICON,
+              onPress: openMomentComposer,
             }}
           />
         </ListPlaceholder>

@@ -136,6 +136,20 @@ describe('the inbox', () => {
     await waitFor(() => expect(sparkOutbox.useStore.getState().entries).toEqual([]));
   });
 
+  it('offers an Ultra Spark, with its price, after a Spark was rejected', async () => {
+    const [user, theo] = await Promise.all([createUser({ wallet: { dailyUsed: 5 } }), createSender('Theo')]);
+    const app = await renderApp({ user });
+    await app.navigate('ProfileDetail', { userId: theo.id, source: 'pulse', band: 1 });
+    await pressButton('Send Spark');
+    await waitForRoute('Store');
+    await pressButton('Close');
+    await screen.findByRole('button', { name: 'Get Sparks' });
+
+    await pressButton('Ultra Spark');
+
+    expect(await screen.findByText(/\d.* for one Ultra Spark$/)).toBeOnTheScreen();
+  });
+
   it('explains a Spark on the first visit only', async () => {
     await openInbox(await createUser());
     await screen.findByText('A Spark says “I’d like to talk”');

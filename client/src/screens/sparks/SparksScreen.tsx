@@ -19,19 +19,16 @@ import { SentSparkCard } from '../../components/sparks/SentSparkCard';
 import { SparkExplainer } from '../../components/sparks/SparkExplainer';
 import { SparksLeftLabel } from '../../components/sparks/SparksLeftLabel';
 import { UnsentSparkCard } from '../../components/sparks/UnsentSparkCard';
+import { MOMENT_ICON } from '../../constants/icons';
 import type { OutboxEntry } from '../../core/outboxProcessor';
 import { useUnsentSparks, useWaitingSparks } from '../../hooks/sparks/useSparks';
 import type { ScreenProps } from '../../navigation/routes';
 import { receivedSparkList, sentSparkList } from '../../services/sparks/sparkLists';
+import { openMomentComposer } from '../../stores/moments/momentSheetStore';
 import type { OutgoingSpark } from '../../stores/sparks/sparkTarget';
 
 type SparkListName = 'received' | 'sent';
 type Row = Spark | OutboxEntry<OutgoingSpark>;
-
-const EMPTY_ACTIONS = {
-  received: { tab: 'Moments', icon: 'sparkles' },
-  sent: { tab: 'Pulse', icon: undefined },
-} as const;
 
 function renderRow(row: Row, listName: SparkListName) {
   if ('payload' in row) return <UnsentSparkCard entry={row} />;
@@ -89,8 +86,9 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
               message={t(`sparks.inbox.empty.${listName}.message`)}
               action={{
                 label: t(`sparks.inbox.empty.${listName}.action`),
-                icon: EMPTY_ACTIONS[listName].icon,
-                onPress: () => navigation.popTo('Tabs', { screen: EMPTY_ACTIONS[listName].tab }),
+                ...(listName === 'received'
+                  ? { icon: MOMENT_ICON, onPress: openMomentComposer }
+                  : { onPress: () => navigation.popTo('Tabs', { screen: 'Pulse' }) }),
               }}
             />
           </ListPlaceholder>

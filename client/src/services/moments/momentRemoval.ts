@@ -2,6 +2,7 @@ import { isUnexpired } from '@nearlight/common';
 import { getNow, useClockStore } from '../../core/clock';
 import type { Unsubscribe } from '../../core/subscriptions';
 import { previewLookup, replyLookup } from '../../stores/moments/momentLookups';
+import { openingLookup } from '../../stores/sparks/openingLookup';
 import { momentFeed, userMomentList } from './momentFeed';
 import { ownMomentList, replyList } from './ownMoments';
 
@@ -15,6 +16,7 @@ export function removeMoments(shouldRemove: (moment: { id: string; expiresAt: nu
   previewLookup.removeValues(shouldRemove);
   replyList.removeItems(shouldRemoveReply);
   replyLookup.removeValues(shouldRemoveReply);
+  openingLookup.removeValues(({ moment }) => shouldRemove(moment));
 }
 
 function removeExpiredMoments(): void {

@@ -8,5 +8,7 @@ export function openMomentProfile(card: ProfileCard, band: DistanceBand | null, 
   const { id, authorId, text, createdAt, expiresAt } = moment;
   previewLookup.seedValue({ id, authorId, text, createdAt, expiresAt });
   if (!getCachedCard(card.userId)) storeProfileCards([card]);
-  navigationRef.navigate('ProfileDetail', { userId: card.userId, band, source: 'moment', momentId: id });
+  // source=moment would present the viewer's own Moment as the replier's.
+  const source = card.userId === authorId ? 'moment' : 'notification';
+  navigationRef.navigate('ProfileDetail', { userId: card.userId, band, source, momentId: id });
 }
