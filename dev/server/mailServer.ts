@@ -15,9 +15,10 @@ export interface MailServer {
  * Starts an SMTP server that accepts any credentials, and keeps each mail in memory instead of relaying it.
  * It rejects an address under the reserved domain .invalid.
  */
-export async function startMailServer(port = PORTS.smtp): Promise<MailServer> {
+export async function startMailServer(port = PORTS.smtp, { usesTls = false } = {}): Promise<MailServer> {
   let mails: Mail[] = [];
   const smtpServer = new SMTPServer({
+    secure: usesTls,
     authOptional: true,
     allowInsecureAuth: true,
     disabledCommands: ['STARTTLS'],
