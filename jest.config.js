@@ -20,6 +20,8 @@ function createNodeProject(workspace) {
     modulePathIgnorePatterns: [`<rootDir>/${workspace}/dist`],
     testEnvironment: '<rootDir>/dev/jest/nodeEnvironment.js',
     transform: { '\\.tsx?$': ESBUILD_TRANSFORMER },
+    // Each lookup of a global is slow in Jest's sandbox, and the grid's geometry makes millions.
+    sandboxInjectedGlobals: ['Math', 'Number'],
   };
 }
 

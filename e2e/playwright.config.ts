@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import emulatorEnvironment from '../dev/emulatorEnvironment';
 import { findChromium } from './support/findChromium';
 
@@ -8,8 +9,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: '../test-results/playwright',
   reporter: [['list'], ['json', { outputFile: '../test-results/playwright.json' }]],
-  // The Functions emulator serves one call at a time.
-  workers: 1,
+  workers: availableParallelism() >= 4 ? 2 : 1,
   timeout: 120_000,
   expect: { timeout: 30_000 },
   use: {
@@ -26,7 +26,9 @@ export default defineConfig({
     },
   },
   projects: [
+    // moderation.spec.ts expects the moderation queue to itself, so no other flow files a report.
     { name: 'flows', testIgnore: '**/e2e/screenshots/**' },
-    { name: 'screenshots', testDir: './screenshots' },
+    // Several of these files use the queue.
+    { name: 'screenshots', testDir: './screenshots', workers: 1 },
   ],
 });

@@ -1,6 +1,9 @@
-const { require: requireTypeScript } = require('tsx/cjs/api');
+const { register } = require('tsx/cjs/api');
 const XMLHttpRequest = require('xhr2');
 const NodeEnvironment = require('./nodeEnvironment');
+
+// The namespace is part of the key in tsx's compile cache. Its `require` would take a new one in each process.
+const { require: requireTypeScript } = register({ namespace: 'outsideSandbox' });
 
 /** jest-expo has no network. This environment hands the sandbox Node's, and a way to load server modules. */
 module.exports = class PhoneEnvironment extends NodeEnvironment {

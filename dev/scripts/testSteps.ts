@@ -11,6 +11,8 @@ interface Counts {
 export interface Step {
   name: string;
   command: string[];
+  /** Takes only the CPU time that the other steps leave, so that it cannot make a test time out. */
+  hasLowPriority?: boolean;
   /** The JSON report that the command writes. A step without one counts as one test. */
   report?: { filePath: string; schema: z.ZodType<Counts> };
 }
@@ -21,16 +23,15 @@ export interface StepResult extends Counts {
 
 export const REPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'test-results');
 
+/** Fixes the positions of the phone tests. */
+const JEST_SEED = 1;
+
 const jestReportSchema = z
   .object({ numPassedTests: z.number(), numFailedTests: z.number(), numRuntimeErrorTestSuites: z.number() })
   .transform((report) => ({
     passedCount: report.numPassedTests,
     failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
   }));
-
-const jestFilesSchema = z.object({
-  testResults: z.array(z.object({ name: z.string(), assertionResults: z.array(z.object({ fullName: z.string() })) })),
-});
 
 const playwrightReportSchema = z
   .object({ stats: z.object({ expected: z.number(), unexpected: z.number() }) })
@@ -43,35 +44,28 @@ export const BROWSER_STEP: Step = {
 };
 
 export function createScriptStep(name: string): Step {
-  return { name, command: ['npm', 'run', '--silent', name] };
-}
-
-function getJestReportPath(name: string): string {
-  return path.join(REPORT_DIRECTORY, `jest-${name}.json`);
+  return { name, command: ['npm', 'run', '--silent', name], hasLowPriority: true };
 }
 
 export function createJestStep(name: string, projects: string[], options: string[]): Step {
-  const filePath = getJestReportPath(name);
+  const filePath = path.join(REPORT_DIRECTORY, `jest-${name}.json`);
   return {
     name: `${name} tests`,
-    command: ['jest', '--json', `--outputFile=${filePath}`, ...options, '--selectProjects', ...projects],
+    command: [
+      'jest',
+      '--json',
+      `--outputFile=${filePath}`,
+      `--seed=${JEST_SEED}`,
+      ...options,
+      '--selectProjects',
+      ...projects,
+    ],
     report: { filePath, schema: jestReportSchema },
   };
 }
 
 function readReport<Report>(filePath: string, schema: z.ZodType<Report>): Report | null {
   return existsSync(filePath) ? schema.parse(JSON.parse(readFileSync(filePath, 'utf8'))) : null;
-}
-
-/** Returns the files of a finished Jest step that have `pattern` in a test's title or in their source. */
-export function findTestFiles(stepName: string, pattern: RegExp): string[] {
-  const files = readReport(getJestReportPath(stepName), jestFilesSchema)?.testResults ?? [];
-  return files
-    .filter(
-      ({ name, assertionResults }) =>
-        assertionResults.some(({ fullName }) => pattern.test(fullName)) || pattern.test(readFileSync(name, 'utf8')),
-    )
-    .map(({ name }) => name);
 }
 
 function readCounts({ report }: Step, hasPassed: boolean): Counts {
@@ -82,7 +76,7 @@ function readCounts({ report }: Step, hasPassed: boolean): Counts {
 }
 
 export async function runStep(step: Step): Promise<StepResult> {
-  const [command = '', ...commandArguments] = step.command;
+  const [command = '', ...commandArguments] = step.hasLowPriority ? ['nice', ...step.command] : step.command;
   const startTime = Date.now();
   console.log(`Running ${step.name}`);
   // Without a terminal the runners print whole lines, so concurrent steps do not overwrite each other's output.
