@@ -1,4 +1,5 @@
-import { getCellId, SAFETY_LIST_PAGE_SIZE } from '@nearlight/common';
+import { getCellId, MAX_QUERY_LIMIT, SAFETY_LIST_PAGE_SIZE } from '@nearlight/common';
+import { getAuditLog } from '@nearlight/server/src/moderation/collections';
 import { revokeModeratorRole } from '@nearlight/server/src/moderation/moderator/moderatorRole';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
@@ -14,6 +15,7 @@ import {
 import { seedMoment } from '@nearlight/server/test/moments';
 import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createUser, getUser } from '@nearlight/server/test/users';
+import { randomUUID } from 'node:crypto';
 import { expect } from './support/fixtures';
 import { createEmailAddress, enterSignInCode, getAccountId, signInAsModerator, test } from './support/openAdmin';
 import { WEBSITE_URL } from './support/website';
@@ -96,6 +98,39 @@ test('the audit log lists a decision', async ({ page }) => {
   await page.getByRole('link', { name: 'Audit log' }).click();
 
   await expect(page.getByText('Within the rules')).toBeVisible();
+});
+
+test("the audit log continues past the rules' limit on a query", async ({ page }) => {
+  const review = await reportAndReview(await createUser(), { targetType: 'user', targetId: (await createUser()).id });
+  await callAsModerator('dismissReview', await createModerator('Kim'), { review, reason: 'The oldest decision' });
+  const oldestEntry = (await getAuditLog(database).get()).docs[0].data();
+  const batch = database.batch();
+  for (let index = 1; index <= MAX_QUERY_LIMIT; index += 1) {
+    const entry = { ...oldestEntry, id: randomUUID(), reason: 'Newer', createdAt: oldestEntry.createdAt + index };
+    batch.set(getAuditLog(database).doc(entry.id), entry);
+  }
+  await batch.commit();
+  await signInAsModerator(page);
+
+  await page.getByRole('link', { name: 'Audit log' }).click();
+  // A page has 50 entries.
+  for (let count = 50; count <= MAX_QUERY_LIMIT; count += 50) {
+    await page.getByRole('button', { name: 'Show older' }).click();
+  }
+
+  await expect(page.getByText('The oldest decision')).toBeVisible();
+});
+
+test("a hold is listed with the member's held evidence", async ({ page }) => {
+  const author = await createUser({ profile: { displayName: 'Viktor' } });
+  await fileReport(await createUser(), { targetType: 'user', targetId: author.id });
+  await callAsModerator('placeHold', await createModerator('Kim'), { userId: author.id, reason: 'Investigation' });
+  await signInAsModerator(page);
+
+  await page.getByRole('link', { name: 'Holds' }).click();
+  await page.getByRole('link', { name: 'Viktor' }).last().click();
+
+  await expect(page.getByRole('heading', { name: /^Held report/ })).toBeVisible();
 });
 
 test('markup in a name, a bio and a note stays text', async ({ page }) => {
