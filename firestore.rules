@@ -3,7 +3,7 @@ rules_version = '2';
 // A path without a rule is server-only. Clients write only the harmless fields named here, on their own documents.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // Only the sign-in functions issue custom tokens, so a session from any other provider is refused.
+    // Only the sign-in functions issue custom tokens, so a session from any other provider is denied.
     function isSignedIn() {
       return request.auth != null && request.auth.token.firebase.sign_in_provider == 'custom';
     }

@@ -10,7 +10,7 @@ import { emulatePhone, PHONES, type PhoneName } from './phones';
 import { capturePage, waitUntilSettled, writeScreenshot } from './screenshots';
 import { applyTextLayout, resetTextLayout } from './textLayout';
 
-// WebAuthn refuses an IP address as the relying party.
+// WebAuthn rejects an IP address as the relying party.
 const APP_URL = `http://localhost:${PORTS.webExport}`;
 
 export interface AppOptions {

@@ -40,7 +40,7 @@ function listMutations(value: unknown): unknown[] {
   return [...EDGE_CASE_VALUES, ...partMutations];
 }
 
-/** Returns the reason of the refusal, or `accepted`. An error that is not an ApiError is rethrown. */
+/** Returns the reason of the rejection, or `accepted`. An error that is not an ApiError is rethrown. */
 async function getOutcome(call: Promise<unknown>): Promise<string> {
   try {
     await call;
@@ -78,28 +78,28 @@ it('only sign-in and unregisterPushToken work without a session', () => {
 });
 
 describe.each(ENDPOINT_NAMES.filter((name) => !PUBLIC_NAMES.includes(name)))('%s', (name) => {
-  it('refuses a signed-out caller', async () => {
+  it('rejects a signed-out caller', async () => {
     expect(await getOutcome(callFunction(name, null, {}))).toBe('unauthenticated');
   });
 
-  it('refuses a session that did not come from a custom token', async () => {
+  it('rejects a session that did not come from a custom token', async () => {
     const call = callFunction(name, { id: randomUUID() }, {}, { signInProvider: 'anonymous' });
 
     expect(await getOutcome(call)).toBe('unauthenticated');
   });
 
-  it('refuses a deleted caller', async () => {
+  it('rejects a deleted caller', async () => {
     expect(await sendData(name, await createUser({ status: 'deleted' }), {})).toBe('accountDeleted');
   });
 
   if (!OPEN_TO_SUSPENDED_NAMES.includes(name)) {
-    it('refuses a suspended caller', async () => {
+    it('rejects a suspended caller', async () => {
       expect(await sendData(name, await createUser({ status: 'suspended' }), {})).toBe('accountSuspended');
     });
   }
 });
 
-it.each(ENDPOINT_NAMES)('%s answers malformed and oversized input with a typed error', async (name) => {
+it.each(ENDPOINT_NAMES)('%s rejects malformed and oversized input with a typed error', async (name) => {
   const { owner, moderator, requests } = await createSampleRequests();
   const ordinaryCaller = name === 'submitBirthDate' ? await createOnboardingUser() : owner;
   const caller = name in moderatorEndpoints ? moderator : ordinaryCaller;

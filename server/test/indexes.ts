@@ -1,7 +1,7 @@
 import { Query } from 'firebase-admin/firestore';
 import indexConfig from '../../firestore.indexes.json';
 
-// The emulator runs any query, while Firestore refuses one without its index. This module applies Firestore's rule.
+// The emulator runs any query, while Firestore rejects one without its index. This module applies Firestore's rule.
 
 interface FieldReference {
   field: { fieldPath: string };

@@ -13,7 +13,7 @@ beforeEach(async () => {
   await recordUseAt(600);
 });
 
-it('refuses a use past the limit and names the delay', async () => {
+it('rejects a use past the limit and names the delay', async () => {
   await expect(recordUseAt(900)).rejects.toMatchObject({ reason: 'rateLimited', details: { retryAfterMs: 100 } });
 });
 

@@ -12,7 +12,7 @@ export const pulseFunctions: FunctionDefinition[] = [
   defineCallable('refreshPulse', { handle: refreshPulse }),
   defineCallable('getPulsePage', { handle: getPulsePage }),
   defineCallable('endPresence', { handle: endPresence }),
-  defineCallable('checkDiscoverable', { handle: checkDiscoverable }),
+  defineCallable('checkDiscoverable', { handle: checkDiscoverable, callsPerMinute: 60 }),
   defineCallable('dismissUser', { handle: dismissUser }),
   defineCallable('undoDismissal', { handle: undoDismissal }),
   defineCallable('clearDismissals', { handle: clearDismissals }),

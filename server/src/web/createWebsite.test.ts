@@ -74,6 +74,6 @@ it.each([
   expect((await fetchPath(requestPath)).headers.get('location')).toBe(location);
 });
 
-it.each(['/unknown', '/assets/unknown.js', '/assets/..%2Findex.html'])('answers 404 for %s', async (requestPath) => {
+it.each(['/unknown', '/assets/unknown.js', '/assets/..%2Findex.html'])('returns 404 for %s', async (requestPath) => {
   expect((await fetchPath(requestPath)).status).toBe(404);
 });

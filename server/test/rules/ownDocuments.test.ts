@@ -94,13 +94,13 @@ it.each([
   ['wallets', { dailyUsed: 0 }],
   ['wallets', { packBalance: 99 }],
   ['wallets', { ultraBalance: 99 }],
-])('refuses the owner of a document in %s the server-only write %j', async (collection, fields) => {
+])('denies the owner of a document in %s the server-only write %j', async (collection, fields) => {
   const owner = await createUser();
   await assertFails(connectAs(owner).doc(`${collection}/${owner.id}`).update(fields));
 });
 
 it.each(['users', 'profiles', 'wallets', 'pulseFeeds', 'purchases', 'blocks'])(
-  'refuses to list all %s',
+  'denies a list of all %s',
   async (collection) => {
     await assertFails(
       connectAs(await createUser())
@@ -121,11 +121,11 @@ describe('preferences', () => {
     await assertSucceeds(writePreferences({ locale: 'de', notifyNearby: true }));
   });
 
-  it.each([{ locale: 'xx' }, { notifyMessage: 'yes' }, { tier: 'pro' }])('refuse %j', async (fields) => {
+  it.each([{ locale: 'xx' }, { notifyMessage: 'yes' }, { tier: 'pro' }])('deny %j', async (fields) => {
     await assertFails(writePreferences(fields));
   });
 
-  it('refuse valid fields from another user', async () => {
+  it('deny valid fields from another user', async () => {
     const owner = await createUser();
     await assertFails(
       connectAs(await createUser())
@@ -141,7 +141,7 @@ describe('a notification', () => {
     await assertSucceeds(connectAs(owner).doc(path).update({ seen: true }));
   });
 
-  it('refuses a change to another field', async () => {
+  it('denies a change to another field', async () => {
     const { owner, path } = await createOwnedDocument('users/{owner}/notifications/notification');
     await assertFails(connectAs(owner).doc(path).update({ seen: true, kind: 'nearby' }));
   });

@@ -63,7 +63,7 @@ it('lists the Sparks that name the user as a reader', async () => {
   );
 });
 
-it('refuses a Spark once its readers are removed', async () => {
+it('denies a Spark once its readers are removed', async () => {
   await database.doc('sparks/spark').update({ readerIds: [] });
   await assertFails(connectAs(recipient).doc('sparks/spark').get());
 });
@@ -72,11 +72,11 @@ it('lists the messages of an open chat', async () => {
   await assertSucceeds(connectAs(recipient).collection(`${chatPath}/messages`).limit(1).get());
 });
 
-it('refuses the messages of a closed chat', async () => {
+it('denies the messages of a closed chat', async () => {
   await database.doc(chatPath).update({ state: 'closed' });
   await assertFails(connectAs(recipient).collection(`${chatPath}/messages`).limit(1).get());
 });
 
-it('refuses a message written directly', async () => {
+it('denies a message written directly', async () => {
   await assertFails(connectAs(sender).doc(`${chatPath}/messages/forged`).set({ senderId: sender.id, body: 'Hello' }));
 });
