@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { existsSync } from 'node:fs';
 import { version } from './package.json';
 
 const APP_ID = 'app.nearlight';
@@ -108,11 +109,13 @@ export const baseConfig: ExpoConfig = {
   ],
 };
 
+// FCM issues no push token without it. `expo export` does not need it, and warns about a path that does not exist.
+const googleServicesFile = existsSync(`${__dirname}/google-services.json`) ? './google-services.json' : undefined;
+
 const releaseConfig: ExpoConfig = {
   ...baseConfig,
   ios: { ...baseConfig.ios, associatedDomains: [`webcredentials:${process.env.EXPO_PUBLIC_PASSKEY_DOMAIN}`] },
-  // FCM issues no push token without it.
-  android: { ...baseConfig.android, googleServicesFile: './google-services.json' },
+  android: { ...baseConfig.android, googleServicesFile },
   plugins: [
     ...(baseConfig.plugins ?? []),
     `${PLUGIN_DIRECTORY}/withoutDevClient`,

@@ -88,7 +88,7 @@ describe('the release check', () => {
   let projectRoot: string;
 
   function runCheck(platform: 'ios' | 'android') {
-    const config = withReleaseCheck({ android: { googleServicesFile: './google-services.json' } });
+    const config = withReleaseCheck({});
     return config.mods[platform].dangerous({ ...config, modRequest: { projectRoot } });
   }
 
@@ -126,7 +126,7 @@ describe('the release check', () => {
   });
 
   it('fails without google-services.json', async () => {
-    await expect(runCheck('android')).rejects.toThrow('google-services.json');
+    await expect(runCheck('android')).rejects.toThrow('google-services.json is missing');
   });
 
   it('fails on the google-services.json of another project', async () => {

@@ -1,5 +1,5 @@
 const { withDangerousMod } = require('expo/config-plugins');
-const { readFileSync } = require('node:fs');
+const { existsSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const { require: requireTypeScript } = require('tsx/cjs/api');
 
@@ -9,8 +9,11 @@ function checkSettings() {
   return readConfig().firebase.projectId;
 }
 
-/** With the file of another project, the app runs but receives no push. Expo itself fails on a missing file. */
+/** Without the file of the right project, the app builds and runs, but receives no push on Android. */
 function checkGoogleServicesFile(filePath, expectedProjectId) {
+  if (!existsSync(filePath)) {
+    throw new Error(`${filePath} is missing. Download it from the Android app's settings in the Firebase console.`);
+  }
   const projectId = JSON.parse(readFileSync(filePath, 'utf8')).project_info?.project_id;
   if (projectId !== expectedProjectId) {
     throw new Error(`${filePath} has project_id=${projectId}; expected ${expectedProjectId}.`);
@@ -29,7 +32,7 @@ module.exports = function withReleaseCheck(config) {
   }
 
   function checkAndroid(modConfig) {
-    const filePath = path.resolve(modConfig.modRequest.projectRoot, modConfig.android.googleServicesFile);
+    const filePath = path.resolve(modConfig.modRequest.projectRoot, 'google-services.json');
     checkGoogleServicesFile(filePath, checkSettings());
     return modConfig;
   }

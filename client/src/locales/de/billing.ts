@@ -52,7 +52,7 @@ export const billing: typeof english = {
   downgrade: {
     title: 'Zu Plus wechseln?',
     message: 'Du behältst Pro bis zum {{date}}. Dann beginnt Plus mit {{sparkCount}} Sparks pro Tag.',
-    endingTitle: 'Endet mit Pro',
+    endingTitle: 'Das entfällt',
     invisibleTitle: 'Du bist dann nicht mehr unsichtbar',
     invisibleMessage: 'Ab dem {{date}} sehen dich Leute in der Nähe wieder in Pulse.',
     confirm: 'Zu Plus wechseln',

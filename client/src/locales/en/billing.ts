@@ -50,7 +50,7 @@ export const billing = {
   downgrade: {
     title: 'Switch to Plus?',
     message: 'You keep Pro until {{date}}. Then Plus starts with {{sparkCount}} Sparks a day.',
-    endingTitle: 'Ends with Pro',
+    endingTitle: 'What you lose',
     invisibleTitle: 'Invisible will switch off',
     invisibleMessage: 'From {{date}}, people nearby can see you in Pulse again.',
     confirm: 'Switch to Plus',

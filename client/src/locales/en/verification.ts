@@ -2,7 +2,7 @@ export const verification = {
   title: 'Verification',
   intro: {
     title: 'Show that you’re real',
-    message: 'A short selfie earns you the verified badge. No person ever sees the pictures.',
+    message: 'A short selfie earns you the badge. No person ever sees the pictures.',
     poses: {
       title: 'Turn your head as asked',
       selfie: 'Four pictures, about 15 seconds',
