@@ -71,10 +71,10 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('preferences', (database, userId) => getPreferencesReference(database, userId).parent, null, [
     'locale', 'notifySparkReceived', 'notifySparkAccepted', 'notifyMessage', 'notifyMomentReply', 'notifyNearby',
   ]),
-  defineSection('verification', getVerifications, 'userId', ['failure', 'retryTimes']),
+  defineSection('verification', getVerifications, 'userId', ['failure', 'hasDepthCheckFailed', 'retryTimes']),
   defineSection('location', getPresences, 'userId', ['cell', 'updatedAt']),
   defineSection('wallet', getWallets, 'userId', ['dailyUsed', 'dailyResetAt', 'packBalance', 'ultraBalance']),
-  defineSection('purchases', getPurchases, 'userId', ['productId', 'store', 'storeTxId', 'grantedAt', 'expiresAt', 'isRevoked', 'isTest']),
+  defineSection('purchases', getPurchases, 'userId', ['productId', 'nextProductId', 'store', 'storeTxId', 'grantedAt', 'expiresAt', 'isRevoked', 'isTest']),
   // Without `state`: a cancelled Spark would reveal a block.
   defineSection('sentSparks', getSparks, 'fromId', ['toId', 'ultra', 'message', 'createdAt'], 'toId'),
   defineSection('receivedSparks', getSparks, 'toId', ['fromId', 'ultra', 'createdAt'], 'fromId'),
