@@ -14,9 +14,11 @@ import { getPulseFeeds, getPulseSearches, type PulseSearch } from './collections
 import { commitUnlessChanged } from './commitUnlessChanged';
 import { createNearbyCard } from './nearbyCards';
 import { removeCardFromAllFeeds } from './removeCard';
+import { getRegionId } from './searchIndex/regions';
 
 const SEARCHES_PER_QUERY = 5;
 export const MAX_FEEDS_EXAMINED = 30;
+const MAX_QUEUED_ARRIVAL_COUNT = 3;
 
 type SearchSnapshot = QueryDocumentSnapshot<PulseSearch>;
 
@@ -80,11 +82,8 @@ async function removeCardsIfHidden(context: RequestContext): Promise<void> {
   if (accounts.get(userId)?.settings.invisible !== false) await removeCardFromAllFeeds(context, userId);
 }
 
-/**
- * Adds the caller's card to the nearby feeds that are not full, latest first. It stops at the first conflict, so that a
- * crowd causes no fan-out. The other viewers find the caller at their next refresh.
- */
-export async function addCardToFeeds(context: RequestContext, account: Account, cell: string): Promise<void> {
+/** Stops at the first conflict, which shows that another request is adding to the same feeds. */
+async function addToOpenFeeds(context: RequestContext, account: Account, cell: string): Promise<void> {
   const query = getPulseSearches(context.database)
     .where('openAreaIds', 'array-contains', getAreaId(cell))
     .where('refreshedAt', '>', context.now - PULSE_FEED_LIFETIME_MS)
@@ -101,4 +100,27 @@ export async function addCardToFeeds(context: RequestContext, account: Account, 
     if (lastSnapshot === undefined || results.includes('conflict')) break;
   }
   if (hasAddedCard) await removeCardsIfHidden(context);
+}
+
+/** By region id: the arrivals that this process is adding to feeds, one after another. */
+const arrivalQueues = new Map<string, Promise<void>[]>();
+
+/**
+ * Adds the caller's card to the nearby feeds that are not full, latest first. Concurrent arrivals would only conflict,
+ * so they take turns, and those of a crowd are dropped. A viewer finds every user at their next refresh.
+ */
+export async function addCardToFeeds(context: RequestContext, account: Account, cell: string): Promise<void> {
+  const regionId = getRegionId(cell);
+  const queue = arrivalQueues.get(regionId) ?? [];
+  if (queue.length >= MAX_QUEUED_ARRIVAL_COUNT) return;
+
+  const addition = Promise.allSettled(queue).then(() => addToOpenFeeds(context, account, cell));
+  queue.push(addition);
+  arrivalQueues.set(regionId, queue);
+  try {
+    await addition;
+  } finally {
+    queue.splice(queue.indexOf(addition), 1);
+    if (queue.length === 0) arrivalQueues.delete(regionId);
+  }
 }

@@ -68,6 +68,15 @@ it.each(['refreshPulse', 'getSplitPairs'] as const)(
   },
 );
 
+it('two simultaneous arrivals both reach the feed', async () => {
+  await refreshFeed();
+  const users = [user, await createUser()];
+
+  await Promise.all(users.map((arrival) => callFunction('sendHeartbeat', arrival, { cell: HOME_CELL })));
+
+  expect((await getPulseFeed(viewer.id)).userIds.toSorted()).toEqual(users.map(({ id }) => id).toSorted());
+});
+
 it('the next search finds every user of a concurrent crowd', async () => {
   await refreshFeed();
   const users = await Promise.all(Array.from({ length: 10 }, () => createUser()));
