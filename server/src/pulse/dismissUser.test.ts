@@ -1,10 +1,12 @@
 import { DAY_MS, DISMISSAL_DURATION_MS, SPARK_COOLDOWN_MS } from '@nearlight/common';
+import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { createNearbyUsers, getPulseFeed, HOME_CELL } from '../../test/presence';
 import { createSpark } from '../../test/sparks';
 import { getDismissals } from './dismissals';
+import { migrateDeclines } from './migrateDeclines';
 import { purgePulseData } from './purgePulseData';
 
 let viewer, user;
@@ -91,5 +93,25 @@ describe("after the viewer has declined the user's Spark", () => {
 
   it('the sender finds the viewer again when the cooldown has ended', async () => {
     expect(await isFound(user, viewer, SPARK_COOLDOWN_MS)).toBe(true);
+  });
+});
+
+describe('migrateDeclines, for a Spark that was declined under 1.1.0', () => {
+  beforeEach(async () => {
+    const sparkId = await createSpark(user, viewer);
+    await callFunction('declineSpark', viewer, { sparkId });
+    await database.doc(`sparks/${sparkId}`).update({ cooldown: FieldValue.delete() });
+    await database.recursiveDelete(getDismissals(database));
+    await migrateDeclines(createPublicContext());
+  });
+
+  it("removes the two users from each other's Pulse", async () => {
+    expect([await isFound(viewer, user), await isFound(user, viewer)]).toEqual([false, false]);
+  });
+
+  it('does not repeat a dismissal that the user has undone', async () => {
+    await callFunction('clearDismissals', viewer, {});
+    await migrateDeclines(createPublicContext());
+    expect(await isFound(viewer, user)).toBe(true);
   });
 });

@@ -6,15 +6,14 @@ import { openCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { prepareCardRemoval } from './removeCard';
 
-/** Beyond it the oldest entry is dropped. An entry has about 130 bytes, and every search reads the document. */
+/** Beyond it the oldest entry is dropped. An entry has about 120 bytes, and every search reads the document. */
 export const MAX_DISMISSAL_COUNT = 3000;
 
 const entrySchema = z.object({
   userId: idSchema,
   /** The end of a dismissal by "Not for me" or by a decline, else 0. */
   dismissedUntil: timestampSchema,
-  /** The period in which the viewer cannot spark the user, else 0 to 0. It mirrors the cooldown in `pairs`. */
-  waitFrom: timestampSchema,
+  /** The end of the viewer's Spark cooldown for the user, else 0. It mirrors the cooldown in `pairs`. */
   waitUntil: timestampSchema,
 });
 
@@ -38,8 +37,8 @@ function getExpiryTime({ dismissedUntil, waitUntil }: DismissalEntry): number {
   return Math.max(dismissedUntil, waitUntil);
 }
 
-function isActiveEntry({ dismissedUntil, waitFrom, waitUntil }: DismissalEntry, now: number): boolean {
-  return now < dismissedUntil || (waitFrom <= now && now < waitUntil);
+function isActiveEntry(entry: DismissalEntry, now: number): boolean {
+  return getExpiryTime(entry) > now;
 }
 
 async function readEntries(database: Firestore, transaction: Transaction, viewerId: string): Promise<DismissalEntry[]> {
@@ -53,7 +52,7 @@ function writeEntries(
   allEntries: DismissalEntry[],
 ): void {
   const reference = getDismissals(database).doc(viewerId);
-  const entries = allEntries.filter((entry) => getExpiryTime(entry) > now).slice(-MAX_DISMISSAL_COUNT);
+  const entries = allEntries.filter((entry) => isActiveEntry(entry, now)).slice(-MAX_DISMISSAL_COUNT);
   if (entries.length === 0) {
     transaction.delete(reference);
     return;
@@ -71,10 +70,9 @@ export async function readDismissedIds(
   return new Set(entries.filter((entry) => isActiveEntry(entry, now)).map((entry) => entry.userId));
 }
 
-/** An absent field keeps its value, and null ends the dismissal or the wait. A wait starts at waitFrom, or at once. */
+/** An absent field keeps its value, and null ends the dismissal or the cooldown. */
 export interface DismissalChange {
   dismissedUntil?: number | null;
-  waitFrom?: number;
   waitUntil?: number | null;
 }
 
@@ -84,17 +82,16 @@ export async function prepareDismissalChange(
   transaction: Transaction,
   viewerId: string,
   userId: string,
-  { dismissedUntil, waitFrom = 0, waitUntil }: DismissalChange,
+  { dismissedUntil, waitUntil }: DismissalChange,
 ): Promise<() => void> {
   const entries = await readEntries(context.database, transaction, viewerId);
   const entry = {
     userId,
     dismissedUntil: 0,
-    waitFrom: 0,
     waitUntil: 0,
     ...entries.find((other) => other.userId === userId),
     ...(dismissedUntil !== undefined && { dismissedUntil: dismissedUntil ?? 0 }),
-    ...(waitUntil !== undefined && { waitFrom, waitUntil: waitUntil ?? 0 }),
+    ...(waitUntil !== undefined && { waitUntil: waitUntil ?? 0 }),
   };
   const isActive = isActiveEntry(entry, context.now);
   const removeCard = isActive ? await prepareCardRemoval(context, transaction, viewerId, userId) : null;

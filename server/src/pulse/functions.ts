@@ -2,6 +2,7 @@ import { defineCallable } from '../core/callable';
 import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { checkDiscoverable } from './checkDiscoverable';
 import { clearDismissals, dismissUser, undoDismissal } from './dismissUser';
+import { migrateDeclines } from './migrateDeclines';
 import { getPulsePage } from './paging';
 import { purgePulseData } from './purgePulseData';
 import { refreshPulse } from './refreshPulse';
@@ -16,5 +17,6 @@ export const pulseFunctions: FunctionDefinition[] = [
   defineCallable('dismissUser', { handle: dismissUser }),
   defineCallable('undoDismissal', { handle: undoDismissal }),
   defineCallable('clearDismissals', { handle: clearDismissals }),
+  defineJob('migrateDeclines', { intervalMinutes: 15, run: migrateDeclines }),
   defineJob('purgePulseData', { intervalMinutes: 15, run: purgePulseData }),
 ];

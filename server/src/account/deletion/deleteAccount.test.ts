@@ -26,6 +26,7 @@ const COLLECTIONS_WITHOUT_USER_DATA = {
   accountDeletions: 'Exists only during a deletion.',
   emailRestrictions: 'Exists only after a deletion, and holds no user id.',
   mediaObjects: 'Bytes only. A test below counts them.',
+  migrations: 'A completion time only.',
   pushReceipts: 'An expiry time only.',
   signInCodes: 'Expires after 10 minutes.',
   signInMailCounts: 'A total for each hour.',
