@@ -1,13 +1,17 @@
-import { DAY_MS } from '@nearlight/common';
-import { createRandomPosition } from '@nearlight/server/test/positions';
+import { DAY_MS, getCellId, HOUR_MS } from '@nearlight/common';
+import { createChat } from '@nearlight/server/test/chats';
+import { seedMoment } from '@nearlight/server/test/moments';
+import { createRandomPosition, offsetPosition } from '@nearlight/server/test/positions';
+import { seedNearbyUsers } from '@nearlight/server/test/presence';
+import { createSpark } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';
-import { createNeighbourhood, VIEWER_PROFILE } from '../support/neighbourhood';
+import { createNeighbourhood, NEIGHBOURS, VIEWER_PROFILE } from '../support/neighbourhood';
 
 async function createScene(viewerOptions = {}) {
   const position = createRandomPosition();
-  await createNeighbourhood(position);
-  return { position, user: await createUser({ profile: VIEWER_PROFILE, ...viewerOptions }) };
+  const neighbours = await createNeighbourhood(position);
+  return { position, neighbours, user: await createUser({ profile: VIEWER_PROFILE, ...viewerOptions }) };
 }
 
 function findCard(page) {
@@ -39,6 +43,80 @@ test('Plus: radar, list and filters', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Show people' }).click();
   await expect(page.getByText('Nobody fits these filters')).toBeVisible();
   await captureScreen('empty-filtered');
+});
+
+test('state tags and Not for me', async ({ openApp }) => {
+  const scene = await createScene({ tier: 'plus' });
+  const [jonas, amara, , priya] = scene.neighbours;
+  await Promise.all([createSpark(jonas, scene.user), createSpark(scene.user, amara), createChat(scene.user, priya)]);
+  const { page, captureScreen, navigate } = await openApp(scene);
+  await expect(page.getByText('Sparked you')).toBeVisible();
+  await captureScreen('tags', { hasVariants: true });
+
+  await findCard(page).click();
+  await page.getByRole('button', { name: 'Not for me' }).click();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureScreen('dismissed');
+
+  await page.getByText('Chatting').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen('tags-handled');
+
+  await navigate('Settings');
+  await page.getByRole('button', { name: 'Not for me' }).click();
+  await captureScreen('bring-back', { hasVariants: true });
+});
+
+test('a city', async ({ openApp }) => {
+  const scene = await createScene();
+  await seedNearbyUsers(200, (index) => ({
+    cell: getCellId(offsetPosition(scene.position, 0, index % 22)),
+    profile: NEIGHBOURS[index % NEIGHBOURS.length].profile,
+  }));
+  const { page, captureScreen } = await openApp(scene);
+  await expect(page.getByText('200+ people within 25 km')).toBeVisible();
+  await captureScreen('city', { hasVariants: true });
+});
+
+for (const [name, cardCount] of [
+  ['quiet', 0],
+  ['quiet-few', 1],
+] as const) {
+  test(name, async ({ openApp }) => {
+    const position = createRandomPosition();
+    await createNeighbourhood(position, NEIGHBOURS.slice(0, cardCount));
+    for (const [displayName, hourCount, text] of [
+      ['Tom', 3, 'Easy 8 km run tonight at 7 from the harbour. Anyone?'],
+      ['Ada', 50, 'The library has a new poetry shelf and nobody to argue about it with.'],
+    ] as const) {
+      const cell = getCellId(offsetPosition(position, 0, 3));
+      const createdAt = Date.now() - hourCount * HOUR_MS;
+      await seedMoment(await createUser({ profile: { displayName } }), { cell, text, createdAt });
+    }
+    const { page, captureScreen } = await openApp({ position, user: await createUser({ profile: VIEWER_PROFILE }) });
+    await expect(page.getByText('Posted nearby this week')).toBeVisible();
+    await captureScreen(name, { hasVariants: true });
+  });
+}
+
+test('a profile and its match', async ({ openApp }) => {
+  const scene = await createScene({ tier: 'plus' });
+  const text = 'Sunrise swim tomorrow, then cinnamon buns. Brave enough?';
+  await seedMoment(scene.neighbours[2], { cell: getCellId(scene.position), text });
+  const { page, captureScreen } = await openApp(scene);
+  await findCard(page).click();
+  await expect(page.getByText(text)).toBeVisible();
+  await captureScreen('profile', { hasVariants: true });
+
+  await page.getByRole('button', { name: 'How you two match' }).click();
+  await captureScreen('profile-match', { hasVariants: true });
+
+  await page.getByText('Interests', { exact: true }).hover();
+  await page.mouse.down();
+  await page.mouse.move(70, 830, { steps: 8 });
+  await page.mouse.up();
+  await expect(page.getByText('Worked out live, never stored')).toBeHidden();
+  await page.getByRole('button', { name: 'How you two match' }).scrollIntoViewIfNeeded();
+  await captureScreen('profile-end');
 });
 
 test('Free: locked filters, offline and locked settings', async ({ openApp }) => {

@@ -30,8 +30,6 @@ test('from the first pair to the unlock', async ({ openApp }) => {
   await expect(page.getByText('3/3 · unlocked')).toBeVisible();
   await expect(page.getByText('You can now Spark Jonas')).toBeHidden();
   await captureScreen('unlocked', { hasVariants: true });
-  await app.goOffline();
-  await captureScreen('offline');
 });
 
 test('a gold frame and a long name', async ({ openApp }) => {
@@ -41,13 +39,42 @@ test('a gold frame and a long name', async ({ openApp }) => {
   await captureScreen('gold-long-name', { hasVariants: true });
 });
 
+test('an unlock below the next pair', async ({ openApp }) => {
+  const scene = await createScene(['Noor', 'Priya']);
+  await seedSplitUnlocks(scene.user, 1);
+  const { page, navigate, captureScreen, goOffline } = await openApp(scene);
+  await navigate('Tabs', { screen: 'Split' });
+  await expect(page.getByRole('button', { name: /^Pick Noor/ })).toBeVisible();
+  await captureScreen('pair-and-unlock');
+  await goOffline();
+  await captureScreen('offline');
+});
+
+test('a verified-only user, and filters', async ({ openApp }) => {
+  const scene = await createScene(['Noor']);
+  const profile = { displayName: 'Elif', bio: 'Ask me about bread.', verifiedOnlySparks: true };
+  await createNeighbourhood(scene.position, [{ distanceKm: 3, age: 31, tier: 'pro', profile }]);
+  const { page, navigate, captureScreen } = await openApp(scene);
+  await navigate('Tabs', { screen: 'Split' });
+  await expect(page.getByText('Verified only')).toBeVisible();
+  await captureScreen('verified-only');
+
+  await navigate('Tabs', { screen: 'Pulse' });
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('radio', { name: '1 km' }).click();
+  await page.getByRole('button', { name: 'Show people' }).click();
+  await navigate('Tabs', { screen: 'Split' });
+  await expect(page.getByText('Fewer than two people fit your Pulse filters.')).toBeVisible();
+  await captureScreen('empty-filtered');
+});
+
 test('more unlocks than one page', async ({ openApp }) => {
   const scene = await createScene([]);
   await seedSplitUnlocks(scene.user, MAX_CARDS_PER_REQUEST + 1);
   const { page, navigate, captureScreen } = await openApp(scene);
   await navigate('Tabs', { screen: 'Split' });
   await page.getByRole('button', { name: 'Show earlier picks' }).waitFor();
-  await page.getByText('Your picks are private').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page.getByText('Nobody sees your picks').evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen('unlocks-paging');
 });
 

@@ -1,17 +1,20 @@
-import { getCellId, MAX_CARDS_PER_REQUEST } from '@nearlight/common';
+import { DEFAULT_PULSE_FILTERS, getCellId, MAX_CARDS_PER_REQUEST } from '@nearlight/common';
 import { getUsers } from '@nearlight/server/src/account/collections';
 import { getSplitPickReference } from '@nearlight/server/src/split/collections';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
 import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createNearbyUsers } from '@nearlight/server/test/presence';
+import { createSpark } from '@nearlight/server/test/sparks';
 import { seedSplitUnlocks } from '@nearlight/server/test/split';
 import { createUser, getWallet } from '@nearlight/server/test/users';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
 import { splitPairList } from '../../services/split/splitPairs';
+import { pulseList } from '../../services/pulse/pulseList';
 import { useLocationStore } from '../../stores/pulse/locationStore';
+import { updatePulseFilters } from '../../stores/pulse/pulseStore';
 
 async function openSplit(names = ['Jonas', 'Amara'], neighbourOptions = {}) {
   const position = createRandomPosition();
@@ -52,6 +55,16 @@ it('acceptance 5: the third pick unlocks the Spark, which uses the allowance', a
   await waitFor(async () => expect(await getWallet(user.id)).toMatchObject({ dailyUsed: 1 }));
 });
 
+it('sends the band that the card showed with the Spark', async () => {
+  const { network } = await openSplit();
+  for (let index = 0; index < 3; index++) await pickUser('Jonas');
+  act(() => pulseList.removeItems(() => true));
+
+  fireEvent.press(await screen.findByText('Spark'));
+
+  await waitFor(() => expect(network.getRequests('sendSpark')).toMatchObject([{ source: 'split', band: 1 }]));
+});
+
 it('announces no unlock for a user who accepts only verified senders', async () => {
   await openSplit(['Jonas', 'Amara'], { tier: 'pro', profile: { verifiedOnlySparks: true } });
 
@@ -59,6 +72,24 @@ it('announces no unlock for a user who accepts only verified senders', async () 
 
   expect(await screen.findByText(/Get verified to unlock yours/)).toBeOnTheScreen();
   expect(screen.queryByText('3/3 · unlocked')).toBeNull();
+});
+
+it('applies the filters of Pulse', async () => {
+  await openSplit();
+  await findCard('Jonas');
+
+  act(() => updatePulseFilters({ ...DEFAULT_PULSE_FILTERS, intentions: ['dating'] }));
+
+  expect(await screen.findByText('Fewer than two people fit your Pulse filters.')).toBeOnTheScreen();
+});
+
+it('drops the loaded pairs of a user who is sent a Spark', async () => {
+  const { user, neighbours } = await openSplit();
+  await findCard('Jonas');
+
+  await createSpark(user, neighbours[0]);
+
+  expect(await screen.findByText('Split takes two')).toBeOnTheScreen();
 });
 
 it('shows the next pair without waiting for the network', async () => {

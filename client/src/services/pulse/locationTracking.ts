@@ -1,4 +1,5 @@
-import { getCellId, SECOND_MS, type Position } from '@nearlight/common';
+import { getCellId, MIN_CELL_CHANGE_INTERVAL_MS, SECOND_MS, type Position } from '@nearlight/common';
+import { getNow } from '../../core/clock';
 import { subscribeToResume, useDeviceStore } from '../../core/deviceStore';
 import { logError } from '../../core/logError';
 import type { Permission } from '../../core/permission';
@@ -26,14 +27,34 @@ export async function updateLocation(): Promise<void> {
   currentAttempt = new AbortController();
   const { signal } = currentAttempt;
   const { locationSource } = getServices();
+  let changeTimer: ReturnType<typeof setTimeout> | undefined;
 
   function storeResult(cell: string | null, problem: LocationProblem | null) {
     clearTimeout(timeout);
     if (!signal.aborted) useLocationStore.setState({ cell, problem, isLocating: false });
   }
-  const storePosition = (position: Position) => storeResult(getCellId(position), null);
+
+  /** Delays a change that follows another too closely, so that a user on a train stays below the server's limit. */
+  function storeCell(cell: string) {
+    clearTimeout(changeTimer);
+    if (signal.aborted) return;
+    const { heldCell } = useLocationStore.getState();
+    if (heldCell?.cell !== cell) {
+      const now = getNow();
+      if (heldCell !== null && heldCell.until > now) {
+        changeTimer = setTimeout(() => storeCell(cell), heldCell.until - now);
+        return storeResult(heldCell.cell, null);
+      }
+      useLocationStore.setState({
+        heldCell: { cell, until: heldCell === null ? now : now + MIN_CELL_CHANGE_INTERVAL_MS },
+      });
+    }
+    storeResult(cell, null);
+  }
+
+  const storePosition = (position: Position) => storeCell(getCellId(position));
   const timeout = setTimeout(() => storeResult(null, 'noFix'), FIX_TIMEOUT_MS);
-  signal.addEventListener('abort', () => clearTimeout(timeout));
+  signal.addEventListener('abort', () => [timeout, changeTimer].forEach(clearTimeout));
   useLocationStore.setState({ isLocating: true });
 
   try {
