@@ -28,9 +28,13 @@ const COLLECTIONS_WITHOUT_USER_DATA = {
   mediaObjects: 'Bytes only. A test below counts them.',
   migrations: 'A completion time only.',
   pushReceipts: 'An expiry time only.',
+  queueAlerts: 'A time only.',
   signInCodes: 'Expires after 10 minutes.',
   signInMailCounts: 'A total for each hour.',
 };
+
+/** These hold user data only during a moderator's action. The hold and reinstatement tests cover their erasure. */
+const MODERATOR_ACTION_COLLECTIONS = ['evidenceHolds', 'heldContent', 'pairBackups'];
 
 function runJobAfter(delayMs, overrides = {}) {
   return continueAccountDeletions(createPublicContext({ now: Date.now() + delayMs, ...overrides }));
@@ -59,7 +63,9 @@ describe('an account with data in every collection', () => {
 
   // A new collection fails this test until createFilledAccount fills it, and the tests below until a step deletes it.
   it('covers every collection that the server declares', async () => {
-    const expectedCollections = listDeclaredCollections().filter((id) => !(id in COLLECTIONS_WITHOUT_USER_DATA));
+    const expectedCollections = listDeclaredCollections().filter(
+      (id) => !(id in COLLECTIONS_WITHOUT_USER_DATA) && !MODERATOR_ACTION_COLLECTIONS.includes(id),
+    );
 
     expect(await findTraces(account)).toEqual(expectedCollections);
   });
