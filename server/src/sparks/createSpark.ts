@@ -44,6 +44,7 @@ async function checkSource(
     if (pick === undefined || pick.count < SPLIT_UNLOCK_PICK_COUNT) {
       throw new ApiError('sparkSplitLocked', `source=split needs ${SPLIT_UNLOCK_PICK_COUNT} picks of user ${toId}.`);
     }
+    return band ?? pick.band ?? null;
   }
   // A push carries no band, so its Spark action sends none.
   if (source === 'notification') return band ?? getNotifiedBand(context, transaction, toId, momentId);

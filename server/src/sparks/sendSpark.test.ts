@@ -69,7 +69,7 @@ describe('a sent Spark', () => {
 });
 
 describe('the allowance', () => {
-  it('pays first, and the response has the balance that is left', async () => {
+  it('is spent before packBalance', async () => {
     const [sender, recipient] = await createPair({ wallet: { dailyUsed: 1, packBalance: 2 } });
 
     expect(await callSendSpark(sender, recipient)).toMatchObject({ balance: { dailyRemaining: 3, packBalance: 2 } });
@@ -169,6 +169,7 @@ describe('source=split', () => {
       pickerId: sender.id,
       pickedId: recipient.id,
       count,
+      band: 10,
       pickedAt: Date.now(),
     });
     return [sender, recipient] as const;
@@ -180,6 +181,12 @@ describe('source=split', () => {
     await expectRejectionWithoutCharge(sender, 'sparkSplitLocked', () =>
       callSendSpark(sender, recipient, { source: 'split' }),
     );
+  });
+
+  it("takes the pick's band when the request has none", async () => {
+    const [sender, recipient] = await createPickedPair(3);
+
+    expect(await getSpark(await createSpark(sender, recipient, { source: 'split' }))).toMatchObject({ band: 10 });
   });
 
   it('uses the allowance after three picks', async () => {

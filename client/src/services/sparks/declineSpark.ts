@@ -7,14 +7,15 @@ import type { OutboxState } from '../../core/outboxProcessor';
 import { hideToast, showToast, useToastStore } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
 import { getCachedCard } from '../../stores/profile/profileCardStore';
+import { removeDismissedUser } from '../pulse/dismissals';
 import { removeReceivedSpark } from './sparkLists';
 
-export const UNDO_DURATION_MS = 5 * SECOND_MS;
+const UNDO_DURATION_MS = 5 * SECOND_MS;
 
 /** The margin lets a press on Undo in the toast's last frame take effect. */
 const SEND_DELAY_MS = UNDO_DURATION_MS + SECOND_MS / 2;
 
-const declineSchema = z.object({ sparkId: idSchema });
+const declineSchema = z.object({ sparkId: idSchema, fromId: idSchema });
 
 export function selectIsDeclined({ entries }: OutboxState<z.infer<typeof declineSchema>>, sparkId: string): boolean {
   return entries.some(({ payload }) => payload.sparkId === sparkId);
@@ -26,12 +27,13 @@ export const declineOutbox = createOutbox<z.infer<typeof declineSchema>>({
   payloadSchema: declineSchema,
   getOrderKey: ({ sparkId }) => sparkId,
 
-  async send({ id, payload, createdAt }): Promise<void> {
+  async send({ id, payload: { sparkId, fromId }, createdAt }): Promise<void> {
     const delayMs = Math.min(createdAt + SEND_DELAY_MS - getNow(), SEND_DELAY_MS);
     await new Promise((resolve) => setTimeout(resolve, delayMs));
     if (!declineOutbox.useStore.getState().entries.some((entry) => entry.id === id)) return; // Undone.
-    await callApi('declineSpark', payload, { requestId: id });
-    removeReceivedSpark(payload.sparkId);
+    await callApi('declineSpark', { sparkId }, { requestId: id });
+    removeReceivedSpark(sparkId);
+    removeDismissedUser(fromId);
   },
 
   // The Spark has expired, been accepted on another device, or lost its sender, which its listener shows.
@@ -43,7 +45,7 @@ export const declineOutbox = createOutbox<z.infer<typeof declineSchema>>({
 /** Takes the Spark out of the inbox at once, and offers Undo. */
 export function declineSpark({ id: sparkId, fromId }: Spark): void {
   if (selectIsDeclined(declineOutbox.useStore.getState(), sparkId)) return;
-  const entryId = declineOutbox.enqueue({ sparkId });
+  const entryId = declineOutbox.enqueue({ sparkId, fromId });
   const name = getCachedCard(fromId)?.displayName;
   const action = { label: i18n.t('sparks.action.undo'), onPress: () => declineOutbox.remove(entryId) };
   showToast(name === undefined ? i18n.t('sparks.toast.declinedUnnamed') : i18n.t('sparks.toast.declined', { name }), {
