@@ -41,8 +41,9 @@ const createSparkSender = (displayName: string, bio = '') =>
 
 async function openMomentProfile(openApp, viewerOptions: UserOptions = {}, authorOptions: UserOptions = {}) {
   const [viewer, mira] = await Promise.all([createViewer(viewerOptions), createMira(authorOptions)]);
-  const moment = await seedMoment(mira);
-  const app: App = await openApp({ user: viewer });
+  const position = createRandomPosition();
+  const moment = await seedMoment(mira, { cell: getCellId(position) });
+  const app: App = await openApp({ user: viewer, position });
   await extendToastDuration(app);
   await app.navigate('ProfileDetail', { userId: mira.id, band: 1, source: 'moment', momentId: moment.id });
   await expect(app.page.getByText(moment.text)).toBeVisible();
@@ -168,8 +169,9 @@ test('a Spark that answers a reply, and Undo', async ({ openApp }) => {
   await expect(app.page.getByText(/^Elif, /)).toBeVisible();
   await app.page.getByRole('button', { name: 'Decline' }).first().click();
   await captureWhenVisible(app, 'Tom answered your reply', 'inbox-reply-and-undo', { hasVariants: true });
-  await app.page.getByText('36 h left').scrollIntoViewIfNeeded();
-  await app.captureScreen('inbox-long-name', { hasVariants: true });
+  await app.page.getByRole('button', { name: 'Decline' }).first().click();
+  await expect(app.page.getByText('Declined Tom’s Spark')).toBeVisible();
+  await captureWhenVisible(app, '36 h left', 'inbox-long-name', { hasVariants: true });
 });
 
 test('crossed Sparks', async ({ openApp }) => {

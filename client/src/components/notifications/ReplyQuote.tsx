@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MOMENT_ICON } from '../../constants/icons';
 import { useMomentPreview, type LookupStatus } from '../../hooks/moments/useMomentPreview';
-import { ExpandableText, Icon, Skeleton, SkeletonGroup, Text } from '../shared';
+import { Icon, Skeleton, SkeletonGroup, Text } from '../shared';
 
 interface ReplyQuoteProps {
   momentId: string;
@@ -10,7 +10,7 @@ interface ReplyQuoteProps {
   text: string | undefined;
 }
 
-/** A reply to the user's Moment, under the first line of that Moment. */
+/** A reply to the user's Moment, under the start of that Moment. */
 export function ReplyQuote({ momentId, status, text }: ReplyQuoteProps) {
   const { t } = useTranslation();
   const { moment } = useMomentPreview(momentId);
@@ -35,12 +35,14 @@ export function ReplyQuote({ momentId, status, text }: ReplyQuoteProps) {
       {moment !== null && (
         <View className="flex-row items-center gap-1.5 rounded-xl bg-surfaceMuted px-2.5 py-1.5">
           <Icon isInline name={MOMENT_ICON} size={13} color="onSecondaryContainer" />
-          <Text variant="caption" color="textMuted" numberOfLines={1} className="flex-1">
+          <Text variant="caption" color="textMuted" numberOfLines={2} className="flex-1">
             {moment.text}
           </Text>
         </View>
       )}
-      <ExpandableText variant="excerpt" text={t('shared.quote', { text })} lineCount={5} />
+      <Text variant="excerpt" numberOfLines={8}>
+        {t('shared.quote', { text })}
+      </Text>
     </View>
   );
 }

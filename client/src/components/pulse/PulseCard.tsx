@@ -1,7 +1,6 @@
-import { getSharedIds } from '@nearlight/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../hooks/account/useSession';
+import { useIntentionLabel } from '../../hooks/pulse/useIntentionLabel';
 import type { ScoredCard } from '../../hooks/pulse/usePulse';
 import { openSafetySheet } from '../../stores/moderation/safetySheetStore';
 import { Card, Text, TopInterests, UserHeader } from '../shared';
@@ -19,8 +18,8 @@ interface PulseCardProps extends ScoredCard {
 
 export const PulseCard = memo(function PulseCard({ card, score, isGold, relation, isOnline }: PulseCardProps) {
   const { t } = useTranslation();
-  const [intention] = [...getSharedIds(card.intentions, useProfile().intentions), ...card.intentions];
-  const details = [t('pulse.band', { band: card.band }), intention && t(`profile.intentions.${intention}`)];
+  const intentionLabel = useIntentionLabel(card.intentions);
+  const details = [t('pulse.band', { band: card.band }), intentionLabel];
   const tag = relation === null ? undefined : { ...RELATION_TAGS[relation], label: t(`pulse.relations.${relation}`) };
   const labelParts = [
     t('pulse.nameAndAge', { name: card.displayName, age: card.age }),

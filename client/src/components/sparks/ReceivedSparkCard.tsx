@@ -1,8 +1,8 @@
-import { getSharedIds, type Spark } from '@nearlight/common';
+import type { Spark } from '@nearlight/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../hooks/account/useSession';
 import { useProfileCard } from '../../hooks/profile/useProfileCards';
+import { useIntentionLabel } from '../../hooks/pulse/useIntentionLabel';
 import { useMatchScore } from '../../hooks/pulse/useMatchScore';
 import { useNowSelector } from '../../hooks/shared/useNow';
 import { formatDuration } from '../../locales/format';
@@ -27,8 +27,7 @@ export const ReceivedSparkCard = memo(function ReceivedSparkCard({ spark, hasHea
   const { card } = useProfileCard(userId);
   const match = useMatchScore(card ?? NO_TRAITS, band);
   const duration = useNowSelector((now) => formatDuration(spark.expiresAt - now));
-  const intentions = card?.intentions ?? [];
-  const [intention] = [...getSharedIds(intentions, useProfile().intentions), ...intentions];
+  const intentionLabel = useIntentionLabel(card?.intentions ?? []);
   const name = card?.displayName ?? t('notifications.unknownActor');
 
   return (
@@ -38,7 +37,7 @@ export const ReceivedSparkCard = memo(function ReceivedSparkCard({ spark, hasHea
       <SparkCardHeader
         target={{ userId, band, momentId, source: 'notification' }}
         isUltra={ultra}
-        details={[band && t('pulse.band', { band }), intention && t(`profile.intentions.${intention}`)]}
+        details={[band && t('pulse.band', { band }), intentionLabel]}
         match={card ? match : undefined}
         reportContext={{ content: { type: 'spark', id } }}
       />

@@ -141,7 +141,7 @@ export const sparks: typeof english = {
   },
   reply: {
     withSpark: 'Spark mitsenden',
-    explanation: 'Sobald {{name}} annimmt, öffnet sich euer Chat.',
+    explanation: 'Sagt {{name}} Ja, öffnet sich ein Chat.',
     noneLeft: 'Heute ist keiner mehr übrig, daher öffnet sich der Store.',
     send: 'Mit Spark senden',
   },

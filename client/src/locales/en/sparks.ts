@@ -132,7 +132,7 @@ export const sparks = {
   },
   reply: {
     withSpark: 'Send a Spark with it',
-    explanation: 'A chat opens as soon as {{name}} accepts.',
+    explanation: 'A chat opens if {{name}} accepts.',
     noneLeft: 'None left today, so the Store opens.',
     send: 'Send reply and Spark',
   },

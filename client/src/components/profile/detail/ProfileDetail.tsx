@@ -94,9 +94,7 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
           )}
           {receivedMessage !== null && <UltraMessageCard label={t('sparks.action.ultra')} message={receivedMessage} />}
           {momentId && isSelf && <MomentQuote momentId={momentId} label={t('profileDetail.openedMoment')} />}
-          {momentId && !isSelf && source !== 'moment' && (
-            <SparkMoment momentId={momentId} otherUserId={userId} variant="card" />
-          )}
+          {momentId && !isSelf && source !== 'moment' && <SparkMoment momentId={momentId} otherUserId={userId} />}
           {momentId && !isSelf && <ProfileReply momentId={momentId} senderId={userId} />}
           {!isSelf && (
             <ProfileMoments
