@@ -2,7 +2,7 @@ import { DAY_MS, getCellId, HOUR_MS } from '@nearlight/common';
 import { createChat } from '@nearlight/server/test/chats';
 import { seedMoment } from '@nearlight/server/test/moments';
 import { createRandomPosition, offsetPosition } from '@nearlight/server/test/positions';
-import { seedNearbyUsers } from '@nearlight/server/test/presence';
+import { seedNearbyUsers } from '@nearlight/server/test/seedNearbyUsers';
 import { createSpark } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';

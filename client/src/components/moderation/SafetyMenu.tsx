@@ -47,7 +47,7 @@ export function SafetyMenu({ target: { content, chatId }, name, onChoose }: Safe
       />
       {chatId !== undefined && (
         <ListRow
-          icon="flash-off-outline"
+          icon="person-remove-outline"
           title={t('moderation.menu.unmatch')}
           subtitle={t('moderation.menu.unmatchHint')}
           onPress={() => onChoose('unmatch')}

@@ -32,7 +32,7 @@ function OpenSafetySheet({ target, knownName }: { target: SafetyTarget; knownNam
     if (chatId === undefined) return;
     await unmatchUser(target, chatId);
     closeSafetySheet();
-    showToast(t('moderation.unmatch.done', { name }), { icon: 'flash-off' });
+    showToast(t('moderation.unmatch.done', { name }), { icon: 'person-remove' });
   });
 
   function confirmBlock() {

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useNowSelector } from '../../hooks/shared/useNow';
 import { formatRelativeTime } from '../../locales/format';
 import { BandSheet } from '../pulse/BandSheet';
-import { Avatar, Text, VerifiedBadge, type AvatarUser } from '../shared';
+import { Avatar, Text, UserName, type AvatarUser } from '../shared';
 
 interface BylineProps {
   user: AvatarUser & { verified: boolean };
@@ -28,12 +28,7 @@ export function Byline({ user, name = user.displayName, band, createdAt, onPress
     <>
       <Avatar user={user} size={40} />
       {/* The bottom padding is the space of the second line, which is a sibling so that the band can be a button. */}
-      <View className="flex-1 flex-row items-center gap-1 self-start pb-5">
-        <Text weight="bold" numberOfLines={1} className="shrink">
-          {name}
-        </Text>
-        {user.verified && <VerifiedBadge />}
-      </View>
+      <UserName user={{ displayName: name, verified: user.verified }} className="flex-1 self-start pb-5" />
     </>
   );
 

@@ -11,7 +11,7 @@ import { momentFeed } from '../../services/moments/momentFeed';
 import { openMomentProfile } from '../../services/moments/openMomentProfile';
 import { selectCurrentCell, useLocationStore } from '../../stores/pulse/locationStore';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Card, SectionTitle, UserHeader } from '../shared';
+import { Card, Text, UserHeader } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
 import { MomentText, ReplyButton } from './MomentBody';
 
@@ -34,7 +34,7 @@ const PostedMomentCard = memo(function PostedMomentCard({ moment }: { moment: Fe
       <View className="-mr-2 flex-row items-center">
         <View className="flex-1 flex-row flex-wrap items-center gap-2">
           <ReplyButton moment={moment} />
-          <SparkButton target={{ userId, band, source: 'moment', momentId: id }} />
+          <SparkButton variant="secondary" target={{ userId, band, source: 'moment', momentId: id }} />
         </View>
         <SafetyButton name={displayName} target={{ userId, content: { type: 'moment', id } }} />
       </View>
@@ -56,7 +56,9 @@ export function PostedNearby({ exceptUserIds }: { exceptUserIds: string[] }) {
   if (latestMoments.length === 0) return null;
   return (
     <View className="gap-3">
-      <SectionTitle title={t('moments.postedNearby')} />
+      <Text role="heading" variant="strong" className="mt-1">
+        {t('moments.postedNearby')}
+      </Text>
       {latestMoments.map((moment) => (
         <PostedMomentCard key={moment.id} moment={moment} />
       ))}

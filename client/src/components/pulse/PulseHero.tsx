@@ -14,7 +14,7 @@ export function PulseHero({ subtitle, children }: { subtitle: string; children?:
   return (
     <View className="overflow-hidden rounded-b-[28px] border-b border-border" style={{ paddingTop }}>
       <HeroBackground glowPosition={children ? 1 : 1.6} />
-      <View className={`z-10 ${children ? '-mb-3' : 'mb-2'}`}>
+      <View className={`z-10 ${children ? '-mb-1.5' : 'mb-2'}`}>
         <LargeHeader
           isOnHero
           title={t('core.tabs.Pulse')}

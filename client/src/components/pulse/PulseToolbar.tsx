@@ -3,21 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
 import { usePulseFilters } from '../../hooks/pulse/usePulse';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Chip, SheetPresence } from '../shared';
 import { SparksLeftLabel } from '../sparks/SparksLeftLabel';
 import { countActiveFilters } from './countActiveFilters';
 import { FilterSheet } from './FilterSheet';
 
-function VisibilityChip() {
+function VisibilityChip({ hasIcon }: { hasIcon: boolean }) {
   const { t } = useTranslation();
   const { value: isInvisible, isLocked, setValue } = usePaidSetting('invisible');
+  const icon = isInvisible ? 'eye-off' : 'eye-outline';
   const stateKey = isInvisible ? 'on' : 'off';
 
   return (
     <Chip
       role="button"
       size="small"
-      icon={isInvisible ? 'eye-off' : 'eye-outline'}
+      icon={hasIcon ? icon : undefined}
       label={t(`pulse.invisible.${stateKey}.label`)}
       accessibilityLabel={t(`pulse.invisible.${stateKey}.action`)}
       isSelected={isInvisible}
@@ -30,6 +32,7 @@ function VisibilityChip() {
 export function PulseToolbar() {
   const { t } = useTranslation();
   const filters = usePulseFilters();
+  const { isNarrow } = useWindowSize();
   const [isEditing, setIsEditing] = useState(false);
   const count = countActiveFilters(filters);
 
@@ -39,12 +42,12 @@ export function PulseToolbar() {
         <Chip
           role="button"
           size="small"
-          icon="options-outline"
+          icon={isNarrow ? undefined : 'options-outline'}
           label={count === 0 ? t('pulse.filters.title') : t('pulse.filters.titleWithCount', { count })}
           isSelected={count > 0}
           onPress={() => setIsEditing(true)}
         />
-        <VisibilityChip />
+        <VisibilityChip hasIcon={!isNarrow} />
       </View>
       <SparksLeftLabel />
       <SheetPresence>

@@ -20,11 +20,11 @@ function NearbyAlertSwitch() {
   const isEnabled = useSessionStore(({ preferences }) => isKindEnabled(preferences, 'nearby'));
 
   return (
-    <RowGroup>
+    <RowGroup footnote={t('pulse.quiet.alertsNote')}>
       <SwitchRow
         icon="notifications-outline"
         title={t('notifications.kinds.nearby')}
-        subtitle={t(isEnabled ? 'pulse.quiet.alertsOn' : 'pulse.quiet.alertsOff')}
+        subtitle={t('pulse.quiet.alertsSubtitle')}
         value={isEnabled}
         onValueChange={(value) => setNotificationKindEnabled('nearby', value)}
       />

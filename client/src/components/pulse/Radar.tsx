@@ -13,8 +13,8 @@ import { calculateRadarLayout, type RadarBounds } from './radarLayout';
 const MAX_RADAR_RADIUS = 210;
 const MIN_RADAR_HEIGHT = 100;
 const SIDE_MARGIN = 12;
-/** The height of the title and subtitle above the radar. */
-const HEADER_HEIGHT = 55;
+/** The height of the title and subtitle, with the gap below them. */
+const HEADER_HEIGHT = 61;
 const TOUCH_TARGET_SIZE = 44;
 /** The hero extends this far below the radar's centre. */
 const BASE_HEIGHT = TOUCH_TARGET_SIZE / 2;

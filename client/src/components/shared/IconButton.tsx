@@ -54,7 +54,7 @@ export function IconButton({
         shieldTap(event);
         onPress();
       }}
-      className={`items-center justify-center active:opacity-60 ${size === 'large' ? 'min-h-14 w-14 rounded-button' : 'h-11 w-11 rounded-full'} ${containerClassName} ${isDisabled ? 'opacity-45' : ''} ${className}`}
+      className={`items-center justify-center active:opacity-60 ${size === 'large' ? 'min-h-14 w-12 rounded-button' : 'h-11 w-11 rounded-full'} ${containerClassName} ${isDisabled ? 'opacity-45' : ''} ${className}`}
     >
       <Icon name={icon} size={size === 'large' ? 24 : 21} color={color} />
       <CountBadge count={badgeCount} className="absolute -right-1 -top-1" />

@@ -7,9 +7,9 @@ import { TONES } from './tones';
 const TAG_TONES = { ...TONES, solid: { containerClassName: 'bg-primary', color: 'onPrimary' } } as const;
 
 const SIZES = {
-  tiny: { className: 'gap-0.5 px-2 py-0.5', iconSize: 11, textVariant: 'footnote' },
+  tiny: { className: 'gap-0.5 px-1.5 py-0.5', iconSize: 11, textVariant: 'tag' },
   small: { className: 'gap-1 px-2.5 py-1', iconSize: 12, textVariant: 'footnote' },
-  large: { className: 'gap-1.5 px-3 py-2', iconSize: 15, textVariant: 'caption' },
+  large: { className: 'gap-1.5 px-3 py-1.5', iconSize: 15, textVariant: 'caption' },
 } as const;
 
 export interface TagProps {

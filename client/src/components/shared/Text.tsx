@@ -21,6 +21,7 @@ export const TEXT_STYLES = {
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 18 },
   footnote: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 16 },
+  tag: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, lineHeight: 15 },
   overline: {
     fontFamily: FONT_FAMILIES.bold,
     fontSize: 12,

@@ -34,7 +34,7 @@ export function UserHeader(props: UserHeaderProps) {
   const hasTwoRows = match !== undefined && (action ? isNarrow : isVeryNarrow);
   const scoreDisc = match && <ScoreDisc {...match} />;
   const tagPill = tag && <Tag {...tag} size="tiny" />;
-  const avatar = <Avatar user={user} size={46} isOnline={isOnline} badge={avatarBadge} />;
+  const avatar = <Avatar user={user} size={44} isOnline={isOnline} badge={avatarBadge} />;
 
   const content = hasTwoRows ? (
     <>
@@ -51,10 +51,10 @@ export function UserHeader(props: UserHeaderProps) {
       </View>
     </>
   ) : (
-    <View className={`flex-row items-center gap-3 ${action ? 'pr-9' : ''}`}>
+    <View className={`flex-row items-center gap-2.5 ${action ? 'pr-9' : ''}`}>
       {avatar}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
+      <View className="flex-1 gap-px">
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
           <UserName user={user} className="shrink" />
           {tagPill}
         </View>
@@ -85,7 +85,7 @@ export function UserHeader(props: UserHeaderProps) {
           {content}
         </Pressable>
       )}
-      {action ? <View className="absolute -right-2.5 top-px">{action}</View> : null}
+      {action ? <View className="absolute -right-2.5 top-0">{action}</View> : null}
     </View>
   );
 }

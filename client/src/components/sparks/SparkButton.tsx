@@ -6,7 +6,7 @@ import type { SparkTarget } from '../../stores/sparks/sparkTarget';
 import { Button, Tag } from '../shared';
 
 /** The pill for a list row. It shows a tag with the reason when no Spark can be sent. */
-export function SparkButton({ target }: { target: SparkTarget }) {
+export function SparkButton({ target, variant }: { target: SparkTarget; variant?: 'secondary' }) {
   const { t } = useTranslation();
   const { status, action } = useSparkFlow(target);
   const now = useNow();
@@ -26,7 +26,7 @@ export function SparkButton({ target }: { target: SparkTarget }) {
       return <Tag size="large" icon="hourglass-outline" label={label} />;
     }
     case 'available':
-      return <Button size="small" {...action} label={t('sparks.action.sendShort')} />;
+      return <Button size="small" {...action} variant={variant} label={t('sparks.action.sendShort')} />;
     default:
       return <Button size="small" {...action} />;
   }

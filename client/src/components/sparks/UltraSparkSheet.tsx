@@ -12,7 +12,7 @@ import { discardSpark, submitSpark } from '../../services/sparks/submitSpark';
 import { closeUltraSheet, useSparkOverlayStore } from '../../stores/sparks/sparkOverlayStore';
 import { setUltraDraft, useSparksStore } from '../../stores/sparks/sparksStore';
 import type { SparkTarget } from '../../stores/sparks/sparkTarget';
-import { Button, IconTile, OfflineBanner, Sheet, Text, TextField } from '../shared';
+import { Button, IconTile, OfflineBanner, Sheet, SheetPresence, Text, TextField } from '../shared';
 import { UltraSparkPrice } from './UltraSparkPrice';
 
 function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
@@ -96,5 +96,5 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
 
 export function UltraSparkSheet() {
   const target = useSparkOverlayStore((state) => state.ultraTarget);
-  return target && <OpenUltraSparkSheet key={target.userId} target={target} />;
+  return <SheetPresence>{target && <OpenUltraSparkSheet key={target.userId} target={target} />}</SheetPresence>;
 }

@@ -1,16 +1,18 @@
 import { SPLIT_UNLOCK_PICK_COUNT } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Icon, Text } from '../shared';
 
 /** The foot of a Split card, with one bolt per pick. The card around it is the button. */
 export function PickPill({ count, isPicked }: { count: number; isPicked: boolean }) {
   const { t } = useTranslation();
+  const { isSmallPhone } = useWindowSize();
   const color = isPicked ? 'onPrimary' : 'onPrimaryContainer';
 
   return (
     <View
-      className={`min-h-11 flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-[22px] px-1.5 py-1 ${isPicked ? 'bg-primary' : 'bg-primaryContainer'}`}
+      className={`min-h-11 flex-row items-center justify-center gap-1.5 rounded-full px-1.5 py-1 ${isPicked ? 'bg-primary' : 'bg-primaryContainer'}`}
     >
       <View className="flex-row">
         {Array.from({ length: SPLIT_UNLOCK_PICK_COUNT }, (_, index) => (
@@ -18,7 +20,7 @@ export function PickPill({ count, isPicked }: { count: number; isPicked: boolean
         ))}
       </View>
       <Text variant="caption" weight="bold" color={color}>
-        {t('split.counter', { count, total: SPLIT_UNLOCK_PICK_COUNT })}
+        {t(isSmallPhone ? 'split.shortCounter' : 'split.counter', { count, total: SPLIT_UNLOCK_PICK_COUNT })}
       </Text>
     </View>
   );

@@ -14,10 +14,12 @@ const MAX_LARGE_NAME_LENGTH = 6;
 interface SplitCardProps {
   card: NearbyCard;
   layout: SplitLayout;
+  /** The corner of the safety button, away from the divider. */
+  outerEdge: 'left' | 'right';
   onPick: () => void;
 }
 
-export function SplitCard({ card, layout, onPick }: SplitCardProps) {
+export function SplitCard({ card, layout, outerEdge, onPick }: SplitCardProps) {
   const { t } = useTranslation();
   const { isStacked, coverHeight, avatarSize, bioLineCount, interestCount } = layout;
   const { score, isGold } = useMatchScore(card, card.band);
@@ -78,7 +80,7 @@ export function SplitCard({ card, layout, onPick }: SplitCardProps) {
           </View>
         </View>
       </Card>
-      <View className="absolute right-0 top-0">
+      <View className="absolute top-0" style={{ [outerEdge]: 0 }}>
         <SafetyButton target={{ userId }} name={name} variant="onCover" />
       </View>
     </View>

@@ -32,8 +32,14 @@ function PairDivider({ layout: { isStacked, coverHeight } }: { layout: SplitLayo
 export function SplitPairView({ pair }: { pair: SplitPair }) {
   const { t } = useTranslation();
   const layout = useSplitLayout();
-  const [firstCard, secondCard] = pair.cards.map((card) => (
-    <SplitCard key={card.userId} card={card} layout={layout} onPick={() => recordPick(pair.id, card.userId)} />
+  const [firstCard, secondCard] = pair.cards.map((card, index) => (
+    <SplitCard
+      key={card.userId}
+      card={card}
+      layout={layout}
+      outerEdge={index === 0 && !layout.isStacked ? 'left' : 'right'}
+      onPick={() => recordPick(pair.id, card.userId)}
+    />
   ));
 
   return (

@@ -8,6 +8,7 @@ import { splitUnlockList } from '../../services/split/splitUnlocks';
 import { SafetyButton } from '../moderation/SafetyButton';
 import { Avatar, Card, Entrance, ListFooter, SectionTitle, Text, UserName } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
+import { SparkExplainer } from '../sparks/SparkExplainer';
 
 /** With less room for the avatar and the name, the Spark button wraps below them. */
 const MIN_IDENTITY_WIDTH = 144;
@@ -49,6 +50,7 @@ export function UnlockedList() {
   return (
     <>
       {cards.length > 0 && <SectionTitle title={t('split.unlockedTitle')} className="mt-2" />}
+      {cards.length > 0 && <SparkExplainer />}
       {cards.map((card) => (
         <Entrance key={card.userId}>
           <UnlockedRow card={card} band={card.band ?? getSavedBand(card.userId)} />

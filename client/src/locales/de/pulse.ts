@@ -23,8 +23,8 @@ export const pulse: typeof english = {
     message: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen. Du auch.',
     invisibleMessage: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen.',
     shareMoment: 'Moment teilen',
-    alertsOff: 'Wenn ein Match in die Nähe kommt. Speichert deine Gegend 7 Tage und zeigt dich niemandem.',
-    alertsOn: 'Aktiv für diese Gegend, bis 7 Tage nach deinem letzten Besuch',
+    alertsSubtitle: 'Wenn ein Match in die Nähe kommt',
+    alertsNote: 'Speichert deine Gegend 7 Tage. Niemand sieht sie.',
   },
   dismissal: {
     title: 'Nichts für mich',

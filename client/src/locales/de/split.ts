@@ -4,6 +4,7 @@ export const split: typeof english = {
   subtitle: 'Dreimal wählen, Spark freischalten',
   filteredSubtitle: 'Dreimal wählen für einen Spark · Pulse-Filter aktiv',
   or: 'oder',
+  shortCounter: '{{count}}/{{total}}',
   counter: 'Wählen · {{count}}/{{total}}',
   pick: '{{name}}, {{age}} wählen. {{band}}, {{score}} % Match. {{count}} von {{total}} Mal gewählt.',
   skip: 'Dieses Paar überspringen',
@@ -17,7 +18,7 @@ export const split: typeof english = {
   pickFailed: 'Diese Wahl wurde nicht gezählt. {{reason}}',
   offline: 'Deine Wahl wird gesendet, sobald du wieder online bist.',
   empty: {
-    title: 'Für Split braucht es zwei',
+    title: 'Split braucht zwei',
     message: 'In deiner Nähe stehen gerade keine zwei Leute zur Wahl. Schau später noch einmal vorbei.',
     filteredMessage: 'Weniger als zwei Leute passen zu deinen Pulse-Filtern.',
     action: 'Neu suchen',

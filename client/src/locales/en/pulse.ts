@@ -21,8 +21,8 @@ export const pulse = {
     message: 'People show here for 2 hours after they open Nearlight, and so do you.',
     invisibleMessage: 'People show here for 2 hours after they open Nearlight.',
     shareMoment: 'Share a Moment',
-    alertsOff: 'When a match comes close. Keeps your area for 7 days and shows you to nobody.',
-    alertsOn: 'On for this area, until 7 days after your last visit',
+    alertsSubtitle: 'When a match comes close',
+    alertsNote: 'Keeps your area for 7 days. Nobody sees it.',
   },
   dismissal: {
     title: 'Not for me',

@@ -2,6 +2,7 @@ export const split = {
   subtitle: 'Pick someone three times to unlock a Spark',
   filteredSubtitle: 'Three picks unlock a Spark · Pulse filters on',
   or: 'or',
+  shortCounter: '{{count}}/{{total}}',
   counter: 'Pick · {{count}}/{{total}}',
   pick: 'Pick {{name}}, {{age}}. {{band}}, {{score}}% match. Picked {{count}} of {{total}} times.',
   skip: 'Skip this pair',

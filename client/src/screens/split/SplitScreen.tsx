@@ -63,6 +63,9 @@ function CurrentPair() {
 export function SplitScreen() {
   const { t } = useTranslation();
   const problem = useLocationStore((state) => state.problem);
+  const isEmpty = splitPairList.useStore(
+    ({ items, syncedAt, hasMore }) => items.length === 0 && syncedAt !== null && !hasMore,
+  );
   const filterCount = countActiveFilters(usePulseFilters());
   const subtitle = filterCount > 0 ? t('split.filteredSubtitle') : t('split.subtitle');
   const header = <LargeHeader title={t('core.tabs.Split')} subtitle={subtitle} />;
@@ -74,10 +77,12 @@ export function SplitScreen() {
       </Screen>
     );
   }
+  const currentPair = <CurrentPair key="pair" />;
+  const unlockedList = <UnlockedList key="unlocks" />;
   return (
     <ScrollScreen hasTabBar header={header}>
-      <CurrentPair />
-      <UnlockedList />
+      {/* Without a pair the unlocks come first, since the empty state would push them off a small screen. */}
+      {isEmpty ? [unlockedList, currentPair] : [currentPair, unlockedList]}
       <Text variant="footnote" color="textMuted" className="text-center">
         <Icon isInline name="lock-closed" size={12} color="textMuted" />
         {NO_BREAK_SPACE}
