@@ -58,7 +58,7 @@ const selfieSubjectSchema = z.enum(['cooperative', 'stillPhoto', 'blurred', 'noF
 export type SelfieSubject = z.infer<typeof selfieSubjectSchema>;
 export const softwareCredentialSchema = z.object({ credentialId: z.string(), privateKey: z.string() });
 
-const mediaStoreModeSchema = z.enum(['normal', 'slow', 'refusing']);
+const mediaStoreModeSchema = z.enum(['normal', 'slow', 'failing']);
 
 export type MediaStoreMode = z.infer<typeof mediaStoreModeSchema>;
 

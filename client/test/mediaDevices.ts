@@ -1,6 +1,7 @@
 import { readVoiceFixture, renderImage } from '@nearlight/server/test/media';
 import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 
 /** The state of the simulated photo library, microphone and speaker, behind the mocks of Expo's modules. */
 export const mediaDevices = {
@@ -79,7 +80,7 @@ export function createAudioPlayer({ keepAudioSessionActive = false } = {}) {
     play: () => (state.isPlaying = true),
     pause() {
       state.isPlaying = false;
-      setIsAudioActive(keepAudioSessionActive);
+      if (Platform.OS === 'ios') setIsAudioActive(keepAudioSessionActive);
     },
     addListener: (_eventName, listener) => (state.emitStatus = listener),
     removeAllListeners() {},

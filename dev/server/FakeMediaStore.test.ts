@@ -53,10 +53,10 @@ describe.each([
   });
 });
 
-it('FakeMediaStore refuses with a transient error in its refusing mode', async () => {
-  const mediaStore = new FakeMediaStore(path.join(directory, 'refusing'));
+it('FakeMediaStore rejects with a transient error in its failing mode', async () => {
+  const mediaStore = new FakeMediaStore(path.join(directory, 'failing'));
 
-  await mediaStore.setMode('refusing');
+  await mediaStore.setMode('failing');
 
   await expect(mediaStore.put(randomUUID(), Buffer.of(1))).rejects.toMatchObject({ reason: 'serviceUnavailable' });
 });

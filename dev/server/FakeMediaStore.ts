@@ -39,7 +39,7 @@ export class FakeMediaStore implements MediaStore {
   private async applyMode(): Promise<void> {
     const mode = (await this.readFile(MODE_FILE_NAME))?.toString();
     if (mode === 'slow') await setTimeout(SLOW_DELAY_MS);
-    if (mode === 'refusing') throw new ApiError('serviceUnavailable', 'FakeMediaStore has mode=refusing.');
+    if (mode === 'failing') throw new ApiError('serviceUnavailable', 'FakeMediaStore has mode=failing.');
   }
 
   private async writeFile(name: string, bytes: Buffer): Promise<void> {

@@ -190,8 +190,8 @@ test('quotes, likes, links and a plan', async ({ openApp }) => {
   const { kim, tom } = await createRunners();
   const chatId = await createChat(tom, kim);
   const quotedMessageId = randomUUID();
-  await seedTexts(chatId, kim, 3);
   await seedMessages(chatId, [
+    ...['Hello, hill person', 'I’m in for tomorrow', 'Is 7:30 too late?'].map((body) => ({ senderId: kim.id, body })),
     { id: quotedMessageId, senderId: tom.id, body: '7:30 works. Flat route or the cliffs?' },
     { senderId: kim.id, body: 'Cliffs, obviously', quotedMessageId, likedById: tom.id },
     { senderId: tom.id, body: 'Route: https://trails.example/cliff-loop' },

@@ -25,7 +25,9 @@ export function formatDate(timestamp: number, options: Intl.DateTimeFormatOption
   let formatter = formatters.get(key);
   if (!formatter) {
     const deviceLocale = getLocales().find(({ languageCode }) => languageCode === locale);
-    formatter = new Intl.DateTimeFormat(deviceLocale?.languageTag ?? locale, { ...options, hourCycle });
+    // Without its leading zero, 3:00 could be mistaken for the afternoon.
+    const hour = options.hour && hourCycle === 'h23' ? '2-digit' : options.hour;
+    formatter = new Intl.DateTimeFormat(deviceLocale?.languageTag ?? locale, { ...options, hour, hourCycle });
     formatters.set(key, formatter);
   }
   return formatter.format(timestamp);

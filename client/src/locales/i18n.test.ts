@@ -2,7 +2,7 @@ import { ApiError, DAY_MS, errorReasonSchema, HOUR_MS, MINUTE_MS } from '@nearli
 import { getErrorText } from '../core/errorText';
 import { de } from './de';
 import { en } from './en';
-import { formatDuration, formatList, formatRelativeTime } from './format';
+import { formatClockTime, formatDuration, formatList, formatRelativeTime } from './format';
 import { i18n } from './i18n';
 
 afterEach(() => i18n.changeLanguage('en'));
@@ -80,4 +80,15 @@ it('has no German text with a period directly after a duration or a relative tim
 
 it.each(['דנה', 'ليلى'])('isolates the right-to-left name %s in a sentence', (name) => {
   expect(i18n.t('moderation.menu.block', { name, lng: 'en' })).toBe(`Block \u200e\u2068${name}\u2069`);
+});
+
+it.each([
+  ['en', true, /^18:05$/],
+  ['en', false, /^6:05\sPM$/],
+  ['de', false, /^0?6:05\s\S/],
+])('in %s with uses24hourClock=%s formats 18:05 as %s', async (locale, uses24hourClock, expectedPattern) => {
+  await i18n.changeLanguage(locale);
+  jest.spyOn(jest.requireMock('expo-localization'), 'getCalendars').mockReturnValueOnce([{ uses24hourClock }]);
+
+  expect(formatClockTime(new Date(2027, 0, 10, 18, 5).getTime())).toMatch(expectedPattern);
 });

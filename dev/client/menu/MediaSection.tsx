@@ -7,7 +7,7 @@ import type { DevMenuSectionProps } from './sectionProps';
 const MODES: { mode: MediaStoreMode; title: string }[] = [
   { mode: 'normal', title: 'Make it work normally' },
   { mode: 'slow', title: 'Make it slow' },
-  { mode: 'refusing', title: 'Make it refuse' },
+  { mode: 'failing', title: 'Make it fail' },
 ];
 
 export function MediaSection({ closeMenu }: DevMenuSectionProps) {

@@ -51,7 +51,7 @@ describe('images', () => {
     expect(await sendImage(sender, chatId)).toMatchObject({ mediaExpiresAt: null });
   });
 
-  it('are published as pending and queued for a moderator when doubtful', async () => {
+  it('are published as pending and queued for a moderator when flagged', async () => {
     const { sender, chatId } = await createUsersWithUnlockedChat();
 
     const message = await sendImage(sender, chatId, await createJpeg(PENDING_IMAGE_WIDTH));
@@ -70,7 +70,7 @@ describe('voice messages', () => {
     expect(mediaDetails).toEqual({ durationMs: expect.closeTo(3000, -2), waveform: [10, 90] });
   });
 
-  it('are refused when Pro has expired since the upload', async () => {
+  it('are rejected when Pro has expired since the upload', async () => {
     const { sender, chatId } = await createUsersWithChat(PRO);
     const mediaKey = await uploadBytes(sender, 'voice', readVoiceFixture());
 
@@ -82,7 +82,7 @@ describe('voice messages', () => {
 });
 
 describe('a media key', () => {
-  function expectRefusal(sender, chatId, mediaKey) {
+  function expectRejection(sender, chatId, mediaKey) {
     const result = callFunction('sendMessage', sender, { chatId, kind: 'image', mediaKey });
     return expect(result).rejects.toMatchObject({ reason: 'mediaUnavailable' });
   }
@@ -90,18 +90,18 @@ describe('a media key', () => {
   it('works only for its uploader', async () => {
     const { sender, recipient, chatId } = await createUsersWithUnlockedChat();
 
-    await expectRefusal(sender, chatId, await uploadBytes(recipient, 'image', await createJpeg()));
+    await expectRejection(sender, chatId, await uploadBytes(recipient, 'image', await createJpeg()));
   });
 
   it('works only for the kind that it was uploaded as', async () => {
     const { sender, chatId } = await createUsersWithUnlockedChat();
 
-    await expectRefusal(sender, chatId, await uploadBytes(sender, 'verification', await createJpeg()));
+    await expectRejection(sender, chatId, await uploadBytes(sender, 'verification', await createJpeg()));
   });
 
   it('works for one message', async () => {
     const { sender, chatId } = await createUsersWithUnlockedChat();
 
-    await expectRefusal(sender, chatId, (await sendImage(sender, chatId)).mediaKey);
+    await expectRejection(sender, chatId, (await sendImage(sender, chatId)).mediaKey);
   });
 });

@@ -30,10 +30,15 @@ export const ChatRow = memo(function ChatRow({ summary, card: cachedCard }: Chat
   const name = card === null ? t('chat.paused.title') : card?.displayName;
   const hasUnread = unreadCount > 0;
   const time = useNowSelector((now) => formatTimeOrDay(updatedAt, now));
-  const { text, icon, color = hasUnread ? 'text' : 'textMuted', awaitsAnswer } = useChatPreview(summary, hasUnread);
-  const isOwnTurn = awaitsAnswer === true && card !== null && !summary.isPaused;
+  const { text, icon, color = hasUnread ? 'text' : 'textMuted', awaitsReply } = useChatPreview(summary, hasUnread);
+  const isOwnTurn = awaitsReply === true && card !== null && !summary.isPaused;
   const { isNarrow } = useWindowSize();
   const turnTag = <Tag size="tiny" tone="primary" label={t('chat.list.yourTurn')} />;
+  const timeText = (
+    <Text variant="footnote" weight={hasUnread ? 'bold' : 'medium'} color={hasUnread ? 'primary' : 'textMuted'}>
+      {time}
+    </Text>
+  );
   const labelParts = [
     name,
     card?.online && t('chat.header.online'),
@@ -61,7 +66,7 @@ export const ChatRow = memo(function ChatRow({ summary, card: cachedCard }: Chat
           <View className="flex-row items-center gap-1.5">
             <View className="flex-1 flex-row items-center gap-1.5">
               {name !== undefined ? (
-                <Text variant="strong" numberOfLines={1} className="shrink">
+                <Text variant="strong" numberOfLines={isNarrow ? 2 : 1} className="shrink">
                   {name}
                 </Text>
               ) : (
@@ -69,9 +74,7 @@ export const ChatRow = memo(function ChatRow({ summary, card: cachedCard }: Chat
               )}
               {card?.verified && <VerifiedBadge />}
             </View>
-            <Text variant="footnote" weight={hasUnread ? 'bold' : 'medium'} color={hasUnread ? 'primary' : 'textMuted'}>
-              {time}
-            </Text>
+            {!isNarrow && timeText}
           </View>
           <View className="flex-row items-center gap-1.5">
             {icon !== undefined && <Icon name={icon} size={15} color={color} />}
@@ -87,7 +90,13 @@ export const ChatRow = memo(function ChatRow({ summary, card: cachedCard }: Chat
             {isOwnTurn && !isNarrow && turnTag}
             <CountBadge count={unreadCount} />
           </View>
-          {isOwnTurn && isNarrow && <View className="flex-row">{turnTag}</View>}
+          {/* On their own line, the time and the tag leave the whole width to the name and the preview. */}
+          {isNarrow && (
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              {timeText}
+              {isOwnTurn && turnTag}
+            </View>
+          )}
         </View>
       </Card>
     </View>

@@ -99,7 +99,7 @@ function UltraSparkQuote({ sparkId, card }: { sparkId: string; card: ProfileCard
 /** Rendered above the first message of a conversation. */
 export function ConversationOpening({ chat, card }: { chat: Chat; card: ProfileCard }) {
   return (
-    <View className="gap-3.5 px-4 pb-2 pt-3">
+    <View className="gap-3.5 px-4 pb-2.5 pt-3">
       <OpeningCard card={card} />
       <UltraSparkQuote sparkId={chat.sparkId} card={card} />
       {chat.momentId !== null && <MomentBubble momentId={chat.momentId} card={card} />}

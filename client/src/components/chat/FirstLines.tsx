@@ -5,6 +5,7 @@ import { useProfile } from '../../hooks/account/useSession';
 import { useConversationScope } from '../../hooks/chat/useConversationScope';
 import { useProfileCard } from '../../hooks/profile/useProfileCards';
 import { messageOutbox } from '../../services/chat/messageOutbox';
+import { useConversationStore } from '../../stores/chat/conversationStore';
 import { Chip, Text } from '../shared';
 
 const LINE_COUNT = 3;
@@ -17,8 +18,10 @@ export function FirstLines({ chat, onSelect }: { chat: Chat; onSelect: (line: st
   const hasQueuedMessage = messageOutbox.useStore(({ entries }) =>
     entries.some(({ payload }) => payload.chatId === chat.id),
   );
-  const hasTexts = Object.values(chat.textCounts).some((count) => count > 0);
-  if (!card || hasQueuedMessage || hasTexts) return null;
+  const hasMessages = useConversationStore(({ conversations }) =>
+    conversations[chat.id]?.messages.some(({ momentId }) => momentId === null),
+  );
+  if (!card || hasQueuedMessage || hasMessages) return null;
 
   const interests = [...new Set([...getSharedIds(profile.interests, card.interests), ...card.interests])];
   const lines = interests.slice(0, LINE_COUNT).map((interest) => t(`chat.firstLines.byInterest.${interest}`));

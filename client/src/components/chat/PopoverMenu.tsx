@@ -1,8 +1,17 @@
 import { SHADOWS } from '@nearlight/common';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, View, type LayoutChangeEvent } from 'react-native';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+} from 'react-native';
 import type { Menu, MenuAction } from '../../hooks/chat/useConversationScope';
+import { useColors } from '../../hooks/shared/useColors';
 import { Entrance, Icon, Text, useBottomInset } from '../shared';
 import { shieldTap } from '../shared/TapShield';
 
@@ -33,17 +42,24 @@ function MenuItem({ action: { label, icon, hint, isLocked }, onPress }: { action
   );
 }
 
-interface VerticalBounds {
-  y: number;
-  height: number;
+/** Below the anchor if the menu fits there, else above it, and always inside the parent. */
+function calculateTop(anchor: LayoutRectangle, parentHeight: number, menuHeight: number): number {
+  const topBelowAnchor = anchor.y + anchor.height + GAP;
+  const fitsBelow = topBelowAnchor + menuHeight <= parentHeight;
+  return Math.max(GAP, fitsBelow ? topBelowAnchor : anchor.y - GAP - menuHeight);
 }
 
-/** Below the anchor if the menu fits there, else above it, and always inside the parent. */
-function calculateTop(anchor: VerticalBounds, parent: VerticalBounds, menuHeight: number): number {
-  const anchorTop = anchor.y - parent.y;
-  const topBelowAnchor = anchorTop + anchor.height + GAP;
-  const fitsBelow = topBelowAnchor + menuHeight <= parent.height;
-  return Math.max(GAP, fitsBelow ? topBelowAnchor : anchorTop - GAP - menuHeight);
+/** Dims everything but `bounds`, with a shadow that is as large as the window. */
+function AnchorScrim({ bounds: { x, y, width, height } }: { bounds: LayoutRectangle }) {
+  const { scrim } = useColors();
+  const spreadDistance = useWindowDimensions().height;
+  const boxShadow = `0 0 0 ${spreadDistance}px ${scrim}`;
+  return (
+    <View
+      className="pointer-events-none absolute rounded-[22px] opacity-40"
+      style={{ left: x, top: y, width, height, boxShadow }}
+    />
+  );
 }
 
 /** Covers its parent. Unlike a Modal, it leaves the keyboard open. */
@@ -51,7 +67,7 @@ export function PopoverMenu({ menu: { label, actions, anchor, side }, onClose }:
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const parentRef = useRef<View>(null);
-  const [top, setTop] = useState<number | null>(null);
+  const [position, setPosition] = useState<{ anchorBounds: LayoutRectangle; top: number } | null>(null);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -63,12 +79,12 @@ export function PopoverMenu({ menu: { label, actions, anchor, side }, onClose }:
   }, [onClose]);
 
   function positionMenu({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    parentRef.current?.measureInWindow((_x, parentY, _width, parentHeight) => {
-      const parent = { y: parentY, height: parentHeight - bottomInset };
-      anchor?.measureInWindow((_anchorX, y, _anchorWidth, height) =>
-        setTop(calculateTop({ y, height }, parent, layout.height)),
-      );
-    });
+    parentRef.current?.measureInWindow((parentX, parentY, _parentWidth, parentHeight) =>
+      anchor?.measureInWindow((x, y, width, height) => {
+        const anchorBounds = { x: x - parentX, y: y - parentY, width, height };
+        setPosition({ anchorBounds, top: calculateTop(anchorBounds, parentHeight - bottomInset, layout.height) });
+      }),
+    );
   }
 
   function runAction(action: MenuAction) {
@@ -79,10 +95,11 @@ export function PopoverMenu({ menu: { label, actions, anchor, side }, onClose }:
   return (
     <View ref={parentRef} accessibilityViewIsModal onAccessibilityEscape={onClose} className="absolute inset-0 z-20">
       <Pressable role="button" aria-label={t('shared.close')} onPress={onClose} className="flex-1" />
+      {position !== null && <AnchorScrim bounds={position.anchorBounds} />}
       <View
         onLayout={positionMenu}
         className={`absolute min-w-[210px] max-w-[85%] ${side === 'left' ? 'left-4' : 'right-4'}`}
-        style={{ top: top ?? 0, opacity: top === null ? 0 : 1 }}
+        style={{ top: position?.top ?? 0, opacity: position === null ? 0 : 1 }}
       >
         <Entrance>
           <View className="rounded-[18px] border border-border/70 bg-surface" style={{ boxShadow: SHADOWS.floating }}>

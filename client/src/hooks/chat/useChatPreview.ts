@@ -7,7 +7,7 @@ import { selectDraft, useDraftStore } from '../../stores/chat/draftStore';
 interface ChatPreview extends MessagePreview {
   color?: ColorToken;
   /** The other user wrote last, and the signed-in user has read it and not begun a reply. */
-  awaitsAnswer?: boolean;
+  awaitsReply?: boolean;
 }
 
 /** Returns the second line of a chat's row: an unread message, else what is unsent, else the last message. */
@@ -36,6 +36,6 @@ export function useChatPreview(summary: ChatSummary, hasUnread: boolean): ChatPr
 
   const { text, icon } = getMessagePreview(lastMessage);
   if (lastMessage.isHidden || lastMessage.kind === 'planResponse') return { text, icon };
-  if (lastMessage.senderId === otherUserId) return { text, icon, awaitsAnswer: !hasUnread };
+  if (lastMessage.senderId === otherUserId) return { text, icon, awaitsReply: !hasUnread };
   return { text: t('chat.list.ownPreview', { preview: text }), icon };
 }

@@ -144,7 +144,7 @@ export const chat: typeof english = {
     'Diese Person ist nicht verfügbar. Wenn etwas nicht in Ordnung war, kannst du es unter „Hilfe und Sicherheit“ melden.',
   endedAction: 'Zurück zu den Chats',
   errors: {
-    chatPaused: 'Nicht gesendet, weil dieser Chat pausiert ist.',
+    chatPaused: 'Nicht gesendet, weil dieser Chat pausiert war.',
     messageUnavailable: 'Diese Nachricht ist nicht mehr verfügbar.',
     planTimeInvalid: 'Wähle eine Zeit zwischen jetzt und in einem Jahr.',
     planChanged: 'Das Treffen hat sich geändert oder ist vorbei. Deine Antwort wurde nicht gesendet.',

@@ -140,7 +140,7 @@ export const chat = {
   endedMessage: 'This person isn’t available. If something was wrong, you can still report it under Help and safety.',
   endedAction: 'Back to Chats',
   errors: {
-    chatPaused: 'Not sent, because this chat is paused.',
+    chatPaused: 'Not sent, because this chat was paused.',
     messageUnavailable: 'That message is no longer available.',
     planTimeInvalid: 'Choose a time between now and a year from now.',
     planChanged: 'This plan has changed or is over, so your answer wasn’t sent.',

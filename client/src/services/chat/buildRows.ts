@@ -70,7 +70,7 @@ export function buildRows(
     if (isEntry(item)) return { key: item.id, item, isOwn: true, isRead: false, startsUnread: false };
     const isOwn = item.senderId === userId;
     const isRead = isOwn && item.sequence <= readSequence;
-    const startsUnread = item.sequence === firstUnreadSequence;
+    const startsUnread = item.sequence === firstUnreadSequence && item.sequence > 1;
     return { key: isOwn ? item.requestId : item.id, item, isOwn, isRead, startsUnread };
   });
 

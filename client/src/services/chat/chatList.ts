@@ -61,7 +61,7 @@ export function findChatId(userId: string, { items } = chatList.useStore.getStat
   return items.find(({ otherUserId }) => otherUserId === userId)?.chatId ?? null;
 }
 
-/** Reports the open chat of `userId` with `otherUserId`, or undefined when there is none. */
+/** Passes `onSummary` the open chat of `userId` with `otherUserId`, or undefined when there is none. */
 export function subscribeToChatSummary(
   userId: string,
   otherUserId: string,

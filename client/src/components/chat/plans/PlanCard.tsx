@@ -1,7 +1,7 @@
 import { getAllowedPlanResponses, hasPlanEnded, SHADOWS, type MeetingPlan, type Message } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type TextStyle } from 'react-native';
 import type { IconName } from '../../../constants/icons';
 import { playHaptic } from '../../../core/haptics';
 import { useConversationScope } from '../../../hooks/chat/useConversationScope';
@@ -12,6 +12,9 @@ import { sendPlanResponse } from '../../../services/chat/composerActions';
 import { sharePlan } from '../../../services/chat/sharePlan';
 import { Button, Icon, QuoteLabel, Tag, Text } from '../../shared';
 import { createAccessibilityActions, getBubbleClassName, useBubbleMenu, type BubbleOwner } from '../Bubble';
+
+/** The serif font's default 1 reads as I. */
+const TIME_STYLE: TextStyle = { fontVariant: ['lining-nums'] };
 
 function PlanLink({ icon, label, onPress }: { icon?: IconName; label: string; onPress: () => void }) {
   return (
@@ -72,15 +75,17 @@ export function PlanCard({ place, plan, message, isOwn, actions }: PlanCardProps
   const { anchorRef, openMenu } = useBubbleMenu({ isOwn, actions });
   const now = useNow();
   const hasEnded = hasPlanEnded(plan, now);
-  const isCalledOff = plan.state === 'declined' || plan.state === 'cancelled';
+  const isInactive = plan.state === 'declined' || plan.state === 'cancelled';
   const responses = isPaused ? [] : getAllowedPlanResponses(plan, isOwn, now);
-  const titleColor = isCalledOff ? 'textMuted' : 'text';
+  const titleColor = isInactive ? 'textMuted' : 'text';
 
   function renderControls(planMessage: Message) {
     if (!responses.includes('accepted')) {
       return (
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
-          <PlanStatus plan={plan} hasEnded={hasEnded} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className={`max-w-full pt-2.5 ${isInactive || hasEnded ? '' : 'pb-2.5'}`}>
+            <PlanStatus plan={plan} hasEnded={hasEnded} />
+          </View>
           {responses.includes('cancelled') && (
             <PlanLink
               label={t('chat.plan.cancel')}
@@ -119,15 +124,15 @@ export function PlanCard({ place, plan, message, isOwn, actions }: PlanCardProps
         <QuoteLabel
           icon="calendar"
           label={t('chat.plan.name')}
-          color={isCalledOff ? 'textMuted' : 'onSecondaryContainer'}
+          color={isInactive ? 'textMuted' : 'onSecondaryContainer'}
         />
-        <Text variant="heading" color={titleColor} className={isCalledOff ? 'line-through' : ''}>
+        <Text variant="heading" color={titleColor} className={isInactive ? 'line-through' : ''} style={TIME_STYLE}>
           {`${formatPlanDay(plan.startsAt, now)}, ${formatClockTime(plan.startsAt)}`}
         </Text>
         <Text color="textMuted">{place}</Text>
       </Pressable>
       {message !== undefined && renderControls(message)}
-      {message !== undefined && !isCalledOff && !hasEnded && <SafetyLinks startsAt={plan.startsAt} place={place} />}
+      {message !== undefined && !isInactive && !hasEnded && <SafetyLinks startsAt={plan.startsAt} place={place} />}
     </View>
   );
 }
