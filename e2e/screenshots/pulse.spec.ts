@@ -8,6 +8,8 @@ import { createUser } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';
 import { createNeighbourhood, NEIGHBOURS, VIEWER_PROFILE } from '../support/neighbourhood';
 
+const CITY_NAMES = ['Ada', 'Ben', 'Cleo', 'Dario', 'Elif', 'Finn', 'Greta', 'Hugo', 'Ines', 'Lars', 'Rosa'];
+
 async function createScene(viewerOptions = {}) {
   const position = createRandomPosition();
   const neighbours = await createNeighbourhood(position);
@@ -70,7 +72,7 @@ test('a city', async ({ openApp }) => {
   const scene = await createScene();
   await seedNearbyUsers(200, (index) => ({
     cell: getCellId(offsetPosition(scene.position, 0, index % 22)),
-    profile: NEIGHBOURS[index % NEIGHBOURS.length].profile,
+    profile: { ...NEIGHBOURS[index % NEIGHBOURS.length].profile, displayName: CITY_NAMES[index % CITY_NAMES.length] },
   }));
   const { page, captureScreen } = await openApp(scene);
   await expect(page.getByText('200+ people within 25 km')).toBeVisible();

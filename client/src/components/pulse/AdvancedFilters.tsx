@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '../../hooks/account/useSession';
 import { LanguagePicker } from '../profile/LanguagePicker';
+import { PLAN_ICONS } from '../billing/PlanEmblem';
 import { toggleItem } from '../profile/toggleItem';
 import { Button, Card, Chip, IconTile, RowGroup, SectionTitle, SwitchRow, Tag, Text } from '../shared';
 import { FilterSection } from './FilterSection';
@@ -116,7 +117,7 @@ export function LockedFilters({ onUnlock }: { onUnlock: () => void }) {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile icon="diamond" tone="premium" size={40} />
+        <IconTile icon={PLAN_ICONS.plus} tone="premium" size={40} />
         <Text variant="strong" className="flex-1">
           {t('pulse.filters.lockedTitle')}
         </Text>

@@ -37,7 +37,7 @@ export function PulseToolbar() {
   const count = countActiveFilters(filters);
 
   return (
-    <View className="flex-row items-center gap-2 bg-background px-5 py-2">
+    <View className="min-h-[60px] flex-row items-center gap-2 bg-background px-5 py-2">
       <View className="flex-1 flex-row flex-wrap gap-2">
         <Chip
           role="button"

@@ -41,7 +41,7 @@ export function QuietPulse({ cards, hasFailed }: { cards: ScoredCard[]; hasFaile
   const hasCards = cards.length > 0;
 
   return (
-    <View className={`gap-3 ${hasCards ? 'pt-3' : ''}`}>
+    <View className={`gap-3 ${hasCards ? 'pt-2' : ''}`}>
       {hasFailed && !hasCards && <ListNotice list={pulseList} className="mx-5" />}
       <RadarMessage
         title={t(hasCards ? 'pulse.quiet.fewTitle' : 'pulse.quiet.emptyTitle')}

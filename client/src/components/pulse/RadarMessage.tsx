@@ -10,7 +10,7 @@ interface RadarMessageProps {
 /** An empty or error state. The radar above it is its illustration. */
 export function RadarMessage({ title, message, action }: RadarMessageProps) {
   return (
-    <View className="items-center gap-1.5 px-5">
+    <View className="items-center gap-1.5 px-5 pt-1">
       <Text role="heading" variant="heading" className="text-center">
         {title}
       </Text>

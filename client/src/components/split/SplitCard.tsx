@@ -8,9 +8,6 @@ import { Avatar, Card, ProfileCover, ScoreDisc, Tag, Text, TopInterests, UserNam
 import { PickPill } from './PickPill';
 import type { SplitLayout } from './useSplitLayout';
 
-/** A longer name is set in smaller type. */
-const MAX_LARGE_NAME_LENGTH = 6;
-
 interface SplitCardProps {
   card: NearbyCard;
   layout: SplitLayout;
@@ -21,7 +18,7 @@ interface SplitCardProps {
 
 export function SplitCard({ card, layout, outerEdge, onPick }: SplitCardProps) {
   const { t } = useTranslation();
-  const { isStacked, coverHeight, avatarSize, bioLineCount, interestCount } = layout;
+  const { isStacked, coverHeight, avatarSize, bioLineCount, interestCount, maxLargeNameLength } = layout;
   const { score, isGold } = useMatchScore(card, card.band);
   const count = useSplitStore((state) => state.pickCounts[card.userId] ?? 0);
   const isPicked = useSplitStore((state) => state.pickedId === card.userId);
@@ -57,7 +54,7 @@ export function SplitCard({ card, layout, outerEdge, onPick }: SplitCardProps) {
               <ScoreDisc score={score} isGold={isGold} />
             </View>
           </View>
-          <UserName user={card} variant={countCharacters(name) > MAX_LARGE_NAME_LENGTH ? 'excerpt' : 'heading'} />
+          <UserName user={card} variant={countCharacters(name) > maxLargeNameLength ? 'excerpt' : 'heading'} />
           <Text variant="caption" color="textMuted">
             {band}
           </Text>

@@ -32,7 +32,7 @@ export function useChatPreview(summary: ChatSummary, hasUnread: boolean): ChatPr
     const preview = draft.recording ? t('media.voice.name') : draft.text.trim();
     return { text: t('chat.list.draft', { preview }), icon: 'create-outline' };
   }
-  if (lastMessage === null) return { text: t('chat.list.sayHello'), icon: 'flash', color: 'primary' };
+  if (lastMessage === null) return { text: t('chat.list.sayHello'), icon: 'hand-right', color: 'primary' };
 
   const { text, icon } = getMessagePreview(lastMessage);
   if (lastMessage.isHidden || lastMessage.kind === 'planResponse') return { text, icon };

@@ -5,6 +5,6 @@ import { useIsOffline } from '../shared/useDevice';
 export function useLocationProblem(hasSavedList: boolean): LocationProblem | null {
   const problem = useLocationStore((state) => state.problem);
   const isOffline = useIsOffline();
-  // Without a network a phone often gets no fix either, and the saved list is the more useful answer.
+  // Without a network a phone often gets no fix either, and the saved list is more useful than the explainer.
   return isOffline && problem === 'noFix' && hasSavedList ? null : problem;
 }

@@ -1,5 +1,5 @@
 export const split = {
-  subtitle: 'Pick someone three times to unlock a Spark',
+  subtitle: 'Pick someone three times to unlock\u00A0a\u00A0Spark',
   filteredSubtitle: 'Three picks unlock a Spark · Pulse filters on',
   or: 'or',
   shortCounter: '{{count}}/{{total}}',
