@@ -53,7 +53,7 @@ describe('getCellId', () => {
 });
 
 describe('cellIdSchema', () => {
-  it.each(['', '52.52,13.40', 'r1c', 'r01c1', 'r-1c1', 'r9999c0', 'r0c3', 'r10c1.5'])('refuses %j', (cell) => {
+  it.each(['', '52.52,13.40', 'r1c', 'r01c1', 'r-1c1', 'r9999c0', 'r0c3', 'r10c1.5'])('rejects %j', (cell) => {
     expect(cellIdSchema.safeParse(cell).success).toBe(false);
   });
 });

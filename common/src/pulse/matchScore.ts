@@ -1,5 +1,6 @@
 import type { DistanceBand } from './grid';
 
+/** No list has an id twice: profileInputSchema rejects that. */
 export interface MatchTraits {
   interests: readonly string[];
   intentions: readonly string[];
@@ -21,16 +22,20 @@ export function getSharedIds<Id extends string>(ids: readonly Id[], otherIds: re
   return ids.filter((id) => otherIds.includes(id));
 }
 
-function removeDuplicates(ids: readonly string[]): string[] {
-  return ids.filter((id, index) => ids.indexOf(id) === index);
+/** Allocates nothing, since a search scores every user in range. */
+function countSharedIds(ids: readonly string[], otherIds: readonly string[]): number {
+  let count = 0;
+  for (const id of ids) if (otherIds.includes(id)) count++;
+  return count;
 }
 
-/** Uses no Set, which is slower for lists this short. A search calls it twice for every user in range. */
 function calculateJaccardIndex(ids: readonly string[], otherIds: readonly string[]): MatchPart {
-  const uniqueIds = removeDuplicates(ids);
-  const sharedCount = getSharedIds(uniqueIds, otherIds).length;
-  const unionSize = uniqueIds.length + removeDuplicates(otherIds).length - sharedCount;
-  return { numerator: sharedCount, denominator: Math.max(1, unionSize) };
+  const sharedCount = countSharedIds(ids, otherIds);
+  return { numerator: sharedCount, denominator: Math.max(1, ids.length + otherIds.length - sharedCount) };
+}
+
+function scalePart({ numerator, denominator }: MatchPart, commonDenominator: number): number {
+  return numerator * (commonDenominator / denominator);
 }
 
 /** Returns the four parts of the score, each a fraction from 0 to 1. */
@@ -38,7 +43,7 @@ export function calculateMatchParts(viewer: MatchTraits, target: MatchTraits, ba
   return {
     interests: calculateJaccardIndex(viewer.interests, target.interests),
     intentions: calculateJaccardIndex(viewer.intentions, target.intentions),
-    language: { numerator: Math.min(1, getSharedIds(viewer.languages, target.languages).length), denominator: 1 },
+    language: { numerator: Math.min(1, countSharedIds(viewer.languages, target.languages)), denominator: 1 },
     proximity: { numerator: band === null ? 0 : PROXIMITY_QUARTERS[band], denominator: 4 },
   };
 }
@@ -47,8 +52,10 @@ export function calculateMatchParts(viewer: MatchTraits, target: MatchTraits, ba
 export function calculateMatchScore(viewer: MatchTraits, target: MatchTraits, band: DistanceBand | null): number {
   const { interests, intentions, language, proximity } = calculateMatchParts(viewer, target, band);
   const commonDenominator = interests.denominator * intentions.denominator * proximity.denominator;
-  const scalePart = ({ numerator, denominator }: MatchPart) => numerator * (commonDenominator / denominator);
   const weightedSum =
-    35 * scalePart(interests) + 25 * scalePart(intentions) + 15 * scalePart(language) + 25 * scalePart(proximity);
+    35 * scalePart(interests, commonDenominator) +
+    25 * scalePart(intentions, commonDenominator) +
+    15 * scalePart(language, commonDenominator) +
+    25 * scalePart(proximity, commonDenominator);
   return Math.floor(weightedSum / commonDenominator);
 }

@@ -17,8 +17,14 @@ const CELLS_PER_AREA_SIDE = 5;
 
 export const AREA_ROW_COUNT = Math.ceil(ROW_COUNT / CELLS_PER_AREA_SIDE);
 
-function getRowCandidates(row: number, longitude: number, columnRadius: number): string[] {
+/** A row with fewer columns is within about 150 km of a pole. */
+const POLAR_ROW_COLUMN_COUNT = 400;
+
+function getRowCandidates(row: number, longitude: number, band: DistanceBand): string[] {
   const columnCount = getColumnCount(row);
+  // Near a pole a row is a small circle, and its part within range can be as long as the range's circumference.
+  const radiusKm = columnCount < POLAR_ROW_COLUMN_COUNT ? Math.PI * band : band;
+  const columnRadius = Math.ceil(radiusKm / CELL_SIZE_KM) + 2;
   const firstColumn = getColumnIndex(longitude, columnCount) - columnRadius;
   return Array.from({ length: Math.min(columnCount, 2 * columnRadius + 1) }, (_, index) =>
     formatCellId(row, (((firstColumn + index) % columnCount) + columnCount) % columnCount),
@@ -30,13 +36,11 @@ export function getCellIdsInBand(cellId: string, band: DistanceBand): string[] {
   const { row: centreRow } = parseCellId(cellId);
   const { longitude } = getCellCentre(cellId);
   const rowRadius = Math.ceil(band / CELL_SIZE_KM);
-  // Near a pole a row is a small circle, and its part within range can be as long as the range's circumference.
-  const columnRadius = Math.ceil((Math.PI * band) / CELL_SIZE_KM) + 1;
   const lastRow = Math.min(ROW_COUNT - 1, centreRow + rowRadius);
   const candidateIds: string[] = [];
 
   for (let row = Math.max(0, centreRow - rowRadius); row <= lastRow; row++) {
-    candidateIds.push(...getRowCandidates(row, longitude, columnRadius));
+    candidateIds.push(...getRowCandidates(row, longitude, band));
   }
   return candidateIds.filter((candidateId) => getDistanceBand(cellId, candidateId) === band);
 }

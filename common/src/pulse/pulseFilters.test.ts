@@ -26,7 +26,7 @@ describe('matchesFilters', () => {
 });
 
 describe('pulseFiltersSchema', () => {
-  it.each([{ minAge: 17 }, { minAge: 40, maxAge: 30 }, { maxBand: 2 }])('refuses %j', (filters) => {
+  it.each([{ minAge: 17 }, { minAge: 40, maxAge: 30 }, { maxBand: 2 }])('rejects %j', (filters) => {
     expect(pulseFiltersSchema.safeParse(filters).success).toBe(false);
   });
 });

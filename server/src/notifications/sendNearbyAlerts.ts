@@ -52,7 +52,8 @@ async function findSubscribers(
   { user, profile }: Account,
   cell: string,
 ): Promise<Candidate[]> {
-  const { entries } = await readIndex(context, 'subscribed', cell, ALERT_BAND);
+  const { entries, mergeBlocks } = await readIndex(context, 'subscribed', cell, ALERT_BAND);
+  await mergeBlocks();
   const matches = entries.filter((entry) => isAlertMatch(entry, profile));
   const filters = { ...DEFAULT_PULSE_FILTERS, maxBand: ALERT_BAND } as const;
   const criteria = { viewer: createViewer(user, profile), cell, filters };

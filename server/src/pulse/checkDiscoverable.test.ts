@@ -29,7 +29,7 @@ describe('for the users of a served Split pair', () => {
   });
 
   it.each([
-    ['gone invisible', () => callFunction('updatePaidSettings', user, { invisible: true })],
+    ['become invisible', () => callFunction('updatePaidSettings', user, { invisible: true })],
     ['left the range', () => callFunction('sendHeartbeat', user, { cell: FAR_CELL })],
     ['signed out', () => callFunction('endPresence', user, {})],
     ['blocked the caller', () => callFunction('blockUser', user, { userId: viewer.id })],

@@ -88,7 +88,7 @@ describe('getPulsePage', () => {
 
     it.each([
       ['has left the range', (user) => callFunction('sendHeartbeat', user, { cell: FAR_CELL })],
-      ['has gone invisible', (user) => callFunction('updatePaidSettings', user, { invisible: true })],
+      ['has become invisible', (user) => callFunction('updatePaidSettings', user, { invisible: true })],
       ['has blocked the viewer', (user) => callFunction('blockUser', user, { userId: viewer.id })],
       ['was dismissed', (user) => callFunction('dismissUser', viewer, { userId: user.id })],
     ])('omits a user of the second page who %s', async (_, changeUser) => {

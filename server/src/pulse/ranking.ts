@@ -53,8 +53,11 @@ export function findCandidates(
 
   for (const entry of entries) {
     const { userId, cell, activeAt } = entry;
-    if (!bandsByCell.has(cell)) bandsByCell.set(cell, getDistanceBand(criteria.cell, cell));
-    const band = bandsByCell.get(cell) ?? null;
+    let band = bandsByCell.get(cell);
+    if (band === undefined) {
+      band = getDistanceBand(criteria.cell, cell);
+      bandsByCell.set(cell, band);
+    }
     if (band === null || entry.invisibleUntil > now || excludedIds.has(userId)) continue;
     const score = scoreTarget(criteria, entry, band);
     if (score !== null) candidates.push({ userId, band, activeAt, score });

@@ -136,7 +136,7 @@ describe('getSplitPairs', () => {
   it.each([
     ['moved out of range', (user) => createPresence(user, 'r100c100')],
     ['been away for hours', (user) => createPresence(user, HOME_CELL, { updatedAt: Date.now() - 3 * HOUR_MS })],
-    ['gone invisible', (user) => callFunction('updatePaidSettings', user, { invisible: true })],
+    ['become invisible', (user) => callFunction('updatePaidSettings', user, { invisible: true })],
     ['blocked the viewer', (user) => callFunction('blockUser', user, { userId: viewer.id })],
   ])('does not bring back a picked user who has %s', async (_, changeUser) => {
     const [pickedUser] = await createNearbyUsers(2, () => ({ tier: 'pro' }));
@@ -194,7 +194,7 @@ describe('recordSplitPick', () => {
     await expect(recordPick(pairs[0], pickedUser.id)).rejects.toMatchObject({ reason: 'userUnavailable' });
   });
 
-  it('does not count a pick of a user who has since gone invisible', async () => {
+  it('does not count a pick of a user who has since become invisible', async () => {
     await callFunction('updatePaidSettings', pickedUser, { invisible: true });
     await expect(recordPick(pairs[0], pickedUser.id)).rejects.toMatchObject({ reason: 'userUnavailable' });
   });

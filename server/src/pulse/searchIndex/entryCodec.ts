@@ -69,8 +69,9 @@ class ByteReader {
   }
 
   readList<Value>(dictionary: Value[]): Value[] {
-    const values: Value[] = [];
-    for (let count = this.readInteger(); count > 0; count--) values.push(this.readValue(dictionary));
+    // An array that grows by push reserves 17 elements, which would triple the memory of an entry.
+    const values = new Array<Value>(this.readInteger());
+    for (let index = 0; index < values.length; index++) values[index] = this.readValue(dictionary);
     return values;
   }
 }

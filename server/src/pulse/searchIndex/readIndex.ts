@@ -1,10 +1,10 @@
 import type { DistanceBand } from '@nearlight/common';
 import type { ServerContext } from '../../core/context';
 import { backfillRegion } from './backfillRegion';
-import { unpackEntries } from './entryCodec';
 import { containsBackfill, getRegionBlocks } from './indexBlocks';
 import { selectLatestEntries, type IndexEntry, type IndexName } from './indexEntry';
 import { mergeAfterRead } from './mergeBlocks';
+import { readBlockEntries } from './readBlockEntries';
 import { getNearbyRegionIds } from './regions';
 
 export interface IndexView {
@@ -17,7 +17,7 @@ export interface IndexView {
 async function readRegion(context: ServerContext, indexName: IndexName, regionId: string) {
   const region = getRegionBlocks(context.database, indexName, regionId);
   const { docs } = await region.get();
-  const entryLists = docs.map((snapshot) => unpackEntries(snapshot.data().entries));
+  const entryLists = docs.map(readBlockEntries);
   if (!containsBackfill(docs)) entryLists.push(await backfillRegion(context, indexName, regionId));
   return { region, docs, entryLists };
 }
