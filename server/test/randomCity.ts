@@ -17,6 +17,9 @@ import { offsetPosition } from './positions';
 /** One user in 100 speaks it. */
 export const RARE_LANGUAGE = 'fi';
 
+/** As YYYY-MM-DD, in the time zone that createUser gives. */
+const CURRENT_DATE = new Date().toLocaleDateString('sv', { timeZone: 'Europe/Berlin' });
+
 const languagesArbitrary = fc.oneof(
   { weight: 99, arbitrary: fc.subarray(['en', 'de', 'tr', 'es'] as const, { minLength: 1, maxLength: 2 }) },
   { weight: 1, arbitrary: fc.subarray([RARE_LANGUAGE] as const, { minLength: 1 }) },
@@ -86,7 +89,7 @@ export function scoreByBruteForce(viewer: Resident, target: Resident, filters: P
 
   const intentions = target.profile.intentions.filter((intention) => !(isMismatch && intention === 'dating'));
   const score = calculateMatchScore(viewer.profile, { ...target.profile, intentions }, band);
-  const age = calculateAge(target.birthDate, new Date().toLocaleDateString('sv', { timeZone: 'Europe/Berlin' }));
+  const age = calculateAge(target.birthDate, CURRENT_DATE);
   const isMatch =
     band <= (filters.maxBand ?? 25) &&
     (filters.intentions?.some((intention) => intentions.includes(intention)) ?? true) &&
