@@ -60,7 +60,9 @@ export const test = appTest.extend({
     });
     const finishListeners = recordListeners(page.context());
     await use(page);
+    // The SDK in the open page throws when the emulator reports listeners that it did not remove itself.
+    const problemsOfTest = [...problems];
     await finishListeners();
-    expect(problems).toEqual([]);
+    expect(problemsOfTest).toEqual([]);
   },
 });
