@@ -43,7 +43,7 @@ describe("below the server's minimum version", () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await sendFromOutdatedApp('Hello');
 
-    await pressButton(/^Open (the App Store|Google Play)$/);
+    await pressButton(/^Open (App Store|Google Play)$/);
 
     expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/apps\.apple\.com\/app\/id\d+$|play\.google\.com/));
   });

@@ -9,7 +9,7 @@ export const core = {
     title: 'Update Nearlight',
     body: 'This version no longer works. Your chats are safe, and anything waiting to send goes out after the update.',
     signedOutBody: 'This version no longer works. Get the latest one to sign in.',
-    openAppStore: 'Open the App Store',
+    openAppStore: 'Open App Store',
     openGooglePlay: 'Open Google Play',
     storeUnavailable: 'The store didn’t open. Search for Nearlight in your app store.',
     installedVersion: 'You have version {{version}}',
