@@ -61,11 +61,7 @@ export function ConversationHeader({ chatId, otherUserId, card, isPaused }: Conv
         <ProfileLink card={card} />
       )}
       {otherUserId !== undefined && (
-        <SafetyButton
-          target={{ userId: otherUserId, chatId }}
-          name={card?.displayName ?? t('moderation.unknownName')}
-          variant="muted"
-        />
+        <SafetyButton target={{ userId: otherUserId, chatId }} name={card?.displayName} variant="muted" />
       )}
     </View>
   );

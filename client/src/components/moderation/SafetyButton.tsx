@@ -4,7 +4,8 @@ import { IconButton, type IconButtonProps } from '../shared/IconButton';
 
 interface SafetyButtonProps extends Pick<IconButtonProps, 'variant' | 'className'> {
   target: SafetyTarget;
-  name: string;
+  /** Undefined for a user without a card, as in a paused chat. */
+  name: string | undefined;
 }
 
 /** The "…" button that opens the report and block sheet. */
@@ -13,7 +14,7 @@ export function SafetyButton({ target, name, variant = 'plain', className }: Saf
   return (
     <IconButton
       icon="ellipsis-horizontal"
-      label={t('moderation.openMenu', { name })}
+      label={t('moderation.openMenu', { name: name ?? t('moderation.unknownName') })}
       variant={variant}
       className={className}
       onPress={() => openSafetySheet(target, name)}

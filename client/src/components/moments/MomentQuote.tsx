@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MOMENT_ICON } from '../../constants/icons';
 import { useMomentPreview } from '../../hooks/moments/useMomentPreview';
 import { Card, QuoteLabel, Skeleton, SkeletonGroup, Text } from '../shared';
 
@@ -13,7 +14,13 @@ interface MomentQuoteProps {
   className?: string;
 }
 
-export function MomentQuote({ momentId, label, variant = 'card', numberOfLines, className = '' }: MomentQuoteProps) {
+export function MomentQuote({
+  momentId,
+  label,
+  variant = 'card',
+  numberOfLines = 8,
+  className = '',
+}: MomentQuoteProps) {
   const { t } = useTranslation();
   const { status, moment } = useMomentPreview(momentId);
   const isInset = variant === 'inset';
@@ -21,7 +28,7 @@ export function MomentQuote({ momentId, label, variant = 'card', numberOfLines, 
 
   const content = (
     <>
-      <QuoteLabel icon="sparkles" label={label} color={labelColor} />
+      <QuoteLabel icon={MOMENT_ICON} label={label} color={labelColor} />
       {moment !== null && (
         <Text variant={isInset ? 'body' : 'quote'} weight="serif" numberOfLines={numberOfLines}>
           {moment.text}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { openMomentProfile } from '../../services/moments/openMomentProfile';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Button, Card, Text } from '../shared';
+import { Button, Card, ExpandableText } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
 import { Byline } from './Byline';
 
@@ -26,9 +26,7 @@ export function ReplyCard({ reply, moment }: { reply: ReceivedReply; moment: Mom
           />
         }
       />
-      <Text weight="serif" variant="strong">
-        {reply.text}
-      </Text>
+      <ExpandableText text={reply.text} weight="serif" variant="strong" />
       <View className="mt-1 flex-row flex-wrap items-center gap-2">
         <SparkButton target={{ userId: sender.userId, source: 'moment', band, momentId: moment.id }} />
         <Button size="small" variant="secondary" label={t('moments.own.viewProfile')} onPress={openProfile} />

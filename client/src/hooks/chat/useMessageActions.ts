@@ -19,7 +19,7 @@ export function createCopyAction(text: string): MenuAction {
 /** Returns what a long press and a screen reader offer for a stored message. */
 export function useMessageActions(message: Message, isOwn: boolean, isLiked: boolean): MenuAction[] {
   const { t } = useTranslation();
-  const { address, isPaused } = useConversationScope();
+  const { address, otherUserName, isPaused } = useConversationScope();
   const { id, chatId, body, senderId } = message;
 
   const like: MenuAction = {
@@ -38,7 +38,11 @@ export function useMessageActions(message: Message, isOwn: boolean, isLiked: boo
   const report: MenuAction = {
     label: t('chat.message.report'),
     icon: 'flag-outline',
-    onPress: () => openSafetySheet({ userId: senderId, chatId, content: { type: 'message', id } }),
+    onPress: () =>
+      openSafetySheet(
+        { userId: senderId, chatId, content: { type: 'message', id } },
+        isPaused ? undefined : otherUserName,
+      ),
   };
 
   return [

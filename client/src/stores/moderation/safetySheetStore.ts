@@ -1,6 +1,5 @@
 import type { TargetType } from '@nearlight/common';
 import { createAccountStore } from '../../core/accountStore';
-import { getCachedCard } from '../profile/profileCardStore';
 
 export interface SafetyTarget {
   userId: string;
@@ -21,7 +20,7 @@ export const useSafetySheetStore = createAccountStore<SafetySheetState>({
   initialState: { target: null, name: undefined },
 });
 
-export function openSafetySheet(target: SafetyTarget, name = getCachedCard(target.userId)?.displayName): void {
+export function openSafetySheet(target: SafetyTarget, name: string | undefined): void {
   useSafetySheetStore.setState({ target, name });
 }
 

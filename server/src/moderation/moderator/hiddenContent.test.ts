@@ -4,6 +4,7 @@ import { callFunction } from '../../../test/context';
 import { database } from '../../../test/database';
 import { createUsersWithChat, getChatSummary, listMessages, sendText } from '../../../test/messages';
 import { callAsModerator, createModerator, reportAndReview, seedNotifiedReply } from '../../../test/moderation';
+import { seedMoment } from '../../../test/moments';
 import { listNotifications } from '../../../test/notifications';
 import { createUser } from '../../../test/users';
 import { getProfiles } from '../../profile/collections';
@@ -160,5 +161,29 @@ describe('a hidden reply', () => {
     await callAsModerator('hideContent', moderator, { review, reason });
 
     expect(await listMessages(chatId)).toMatchObject([{ moderationState: 'hidden', body: null }]);
+  });
+});
+
+describe('a hidden Moment', () => {
+  async function createHiddenMoment() {
+    const author = await createUser();
+    const { id: targetId } = await seedMoment(author);
+    const review = await reportAndReview(await createUser(), { targetType: 'moment', targetId });
+    await callAsModerator('hideContent', moderator, { review, reason });
+    return { author, review };
+  }
+
+  it('notifies its author', async () => {
+    const { author, review } = await createHiddenMoment();
+
+    expect(await listNotifications(author)).toMatchObject([{ kind: 'momentHidden', momentId: review.targetId }]);
+  });
+
+  it('loses that notification when it is restored', async () => {
+    const { author, review } = await createHiddenMoment();
+
+    await restoreContent(review);
+
+    expect(await listNotifications(author)).toEqual([]);
   });
 });

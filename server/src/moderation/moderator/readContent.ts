@@ -22,15 +22,21 @@ interface Content extends ContentBody, Pick<HiddenContent, 'kind'> {
   update: (moderationState: ModerationState, body: ContentBody) => void;
 }
 
-async function readMoment({ database }: ServerContext, transaction: Transaction, id: string): Promise<Content | null> {
-  const snapshot = await transaction.get(getMoments(database).doc(id));
+async function readMoment(context: ServerContext, transaction: Transaction, id: string): Promise<Content | null> {
+  const snapshot = await transaction.get(getMoments(context.database).doc(id));
   const moment = snapshot.data();
   if (moment === undefined) return null;
+  const { authorId } = moment;
+  const notification = { kind: 'momentHidden', actorId: authorId, momentId: id } as const;
   return {
     ...moment,
     kind: 'text',
     mediaKey: null,
-    update: (moderationState) => transaction.update(snapshot.ref, { moderationState }),
+    update(moderationState) {
+      transaction.update(snapshot.ref, { moderationState });
+      if (moderationState === 'hidden') writeNotification(context, transaction, authorId, notification);
+      else transaction.delete(getNotifications(context.database, authorId).doc(getNotificationId(notification)));
+    },
   };
 }
 
