@@ -103,12 +103,13 @@ export function EvidenceSections({ group, user }: EvidenceSectionsProps) {
   if (target.targetType === 'user') return <UserEvidence group={group} user={user} />;
 
   // Content cannot be edited, so the oldest copy stands for all. A report's copy of media outlasts the original.
-  const content =
-    reports[0]?.evidence?.entries[0] ??
-    (flag && { ...flag, kind: flag.mediaKey ? ('image' as const) : ('text' as const) });
+  const flagEntries = flag ? [{ ...flag, kind: flag.mediaKey ? ('image' as const) : ('text' as const) }] : [];
+  const entries = reports[0]?.evidence?.entries ?? flagEntries;
   return (
-    <Section title={TARGET_TYPES[target.targetType].label} note={content && formatDateTime(content.createdAt)}>
-      {content && <ContentBody content={content} textClassName="font-serif text-[21px] font-normal leading-snug" />}
+    <Section title={TARGET_TYPES[target.targetType].label} note={entries[0] && formatDateTime(entries[0].createdAt)}>
+      {entries.map((entry, index) => (
+        <ContentBody key={index} content={entry} textClassName="font-serif text-[21px] font-normal leading-snug" />
+      ))}
     </Section>
   );
 }

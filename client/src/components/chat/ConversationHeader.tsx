@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, BackButton, Text, useTopInset, VerifiedBadge } from '../shared';
+import { Avatar, BackButton, Text, UserName, useTopInset } from '../shared';
 import { PausedAvatar } from './PausedAvatar';
 
 function ProfileLink({ card }: { card: ProfileCard }) {
@@ -18,12 +18,7 @@ function ProfileLink({ card }: { card: ProfileCard }) {
     >
       <Avatar user={card} size={44} isOnline={card.online} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
-            {card.displayName}
-          </Text>
-          {card.verified && <VerifiedBadge />}
-        </View>
+        <UserName user={{ displayName: card.displayName, verified: card.verified }} numberOfLines={2} />
         <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {t(card.online ? 'chat.header.online' : 'chat.header.viewProfile')}
         </Text>

@@ -3,10 +3,18 @@ import { createChat } from '../../../test/chats';
 import { callFunction } from '../../../test/context';
 import { database } from '../../../test/database';
 import { createUsersWithChat, getChatSummary, listMessages, sendText } from '../../../test/messages';
-import { callAsModerator, createModerator, reportAndReview, seedNotifiedReply } from '../../../test/moderation';
+import {
+  callAsModerator,
+  createModerator,
+  listReports,
+  reportAndReview,
+  seedNotifiedReply,
+} from '../../../test/moderation';
 import { seedMoment } from '../../../test/moments';
 import { listNotifications } from '../../../test/notifications';
+import { createSpark } from '../../../test/sparks';
 import { createUser } from '../../../test/users';
+import { getReplies } from '../../moments/collections';
 import { getProfiles } from '../../profile/collections';
 
 const reason = 'Harassment';
@@ -185,5 +193,28 @@ describe('a hidden Moment', () => {
     await restoreContent(review);
 
     expect(await listNotifications(author)).toEqual([]);
+  });
+});
+
+describe('the reply that a reported Spark shows', () => {
+  async function reportSparkWithReply() {
+    const [author, sender] = await Promise.all([createUser(), createUser()]);
+    const reply = await seedNotifiedReply(author, sender);
+    const sparkId = await createSpark(sender, author);
+    return { reply, review: await reportAndReview(author, { targetType: 'spark', targetId: sparkId }) };
+  }
+
+  it('is in the evidence', async () => {
+    const { reply } = await reportSparkWithReply();
+
+    expect(await listReports()).toMatchObject([{ evidence: { entries: [{ text: reply.text }] } }]);
+  });
+
+  it('is hidden with the Spark', async () => {
+    const { reply, review } = await reportSparkWithReply();
+
+    await callAsModerator('hideContent', moderator, { review, reason });
+
+    expect((await getReplies(database).doc(reply.id).get()).data().moderationState).toBe('hidden');
   });
 });

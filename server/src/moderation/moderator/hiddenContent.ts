@@ -3,10 +3,22 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { getMessages } from '../../chat/collections';
 import type { ServerContext } from '../../core/context';
 import { getReplies } from '../../moments/collections';
-import { getPairReference } from '../../sparks/collections';
+import { getPairReference, getSparks } from '../../sparks/collections';
 import { getHiddenContent } from '../collections';
 import { EVIDENCE_RETENTION_MS } from '../retention';
+import { findSparkReply } from '../sparkReply';
 import { readContent } from './readContent';
+
+async function findReplyTargets(
+  context: ServerContext,
+  transaction: Transaction,
+  target: ModerationTarget,
+): Promise<ModerationTarget[]> {
+  if (target.targetType !== 'spark') return [];
+  const spark = (await transaction.get(getSparks(context.database).doc(target.targetId))).data();
+  const reply = spark && (await findSparkReply(context, spark));
+  return reply ? [{ ...target, targetType: 'momentReply', targetId: reply.id, parentId: reply.momentId }] : [];
+}
 
 /** A reply becomes the first message of a chat under the same id. Returns the one of the two that `target` is not. */
 async function findCopies(
@@ -71,8 +83,10 @@ export async function prepareHiding(
   transaction: Transaction,
   targets: ModerationTarget[],
 ): Promise<() => void> {
-  const copies = await Promise.all(targets.map((target) => findCopies(context, transaction, target)));
-  const targetsByKey = new Map([...targets, ...copies.flat()].map((target) => [formatTargetKey(target), target]));
+  const sparkReplies = await Promise.all(targets.map((target) => findReplyTargets(context, transaction, target)));
+  const originals = [...targets, ...sparkReplies.flat()];
+  const copies = await Promise.all(originals.map((target) => findCopies(context, transaction, target)));
+  const targetsByKey = new Map([...originals, ...copies.flat()].map((target) => [formatTargetKey(target), target]));
   const writes = await Promise.all(
     [...targetsByKey.values()].map((target) => prepareTargetHiding(context, transaction, target)),
   );

@@ -12,6 +12,7 @@ import { getChats, getMessages } from '../../chat/collections';
 import type { RequestContext } from '../../core/context';
 import { getMoments, getReplies } from '../../moments/collections';
 import { getSparks } from '../../sparks/collections';
+import { findSparkReply } from '../sparkReply';
 import { createMessageEntries } from './messageEvidence';
 
 const EVIDENCE_MESSAGE_COUNT = 20;
@@ -83,10 +84,14 @@ const READERS: Record<ReportRequest['targetType'], ContentReader> = {
     return { authorId: reply.senderId, parentId: reply.momentId, entries };
   },
 
-  async spark({ database, userId }, { targetId }) {
+  async spark(context, { targetId }) {
+    const { database, userId } = context;
     const spark = (await getSparks(database).doc(targetId).get()).data();
     if (spark?.toId !== userId) return 'absent';
-    return { authorId: spark.fromId, parentId: null, entries: [createTextEntry(spark.message, spark.createdAt)] };
+    const reply = await findSparkReply(context, spark);
+    const entries = reply === undefined ? [] : [createTextEntry(reply.text, reply.createdAt)];
+    if (spark.message !== null || reply === undefined) entries.push(createTextEntry(spark.message, spark.createdAt));
+    return { authorId: spark.fromId, parentId: null, entries };
   },
 
   async message(context, { targetId, chatId }) {
