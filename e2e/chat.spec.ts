@@ -1,5 +1,5 @@
+import { DAY_MS } from '@nearlight/common';
 import { createUsersWithChat, getChatSummary, seedTexts, sendText } from '@nearlight/server/test/messages';
-import { addDays, format } from 'date-fns';
 import { chooseAttachment, openMessageMenu, sendTypedText } from './support/chat';
 import { expect, test } from './support/fixtures';
 
@@ -9,10 +9,11 @@ test('one member proposes a plan, and the other accepts it and tells a friend', 
   const { sender: tom, recipient: sam, chatId } = await createUsersWithChat(TOM);
   const [tomApp, samApp] = [await openApp({ user: tom }), await openApp({ user: sam })];
   for (const app of [tomApp, samApp]) await app.navigate('Conversation', { chatId });
-  const day = addDays(Date.now(), 5);
+  const day = new Date(Date.now() + 5 * DAY_MS);
+  const weekday = day.toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
 
   await chooseAttachment(tomApp.page, 'Plan to meet');
-  await tomApp.page.getByLabel('Day').fill(format(day, 'yyyy-MM-dd'));
+  await tomApp.page.getByLabel('Day').fill(day.toISOString().slice(0, 10));
   await tomApp.page.getByLabel('Time').fill('11:30');
   await tomApp.page.getByRole('textbox', { name: 'Place' }).fill('Lighthouse steps');
   await tomApp.page.getByRole('button', { name: 'Send plan' }).click();
@@ -25,7 +26,7 @@ test('one member proposes a plan, and the other accepts it and tells a friend', 
     return dialog.message();
   });
   await samApp.page.getByRole('button', { name: 'Tell a friend' }).click();
-  expect(await sharedText).toMatch(new RegExp(`Tom, \\d\\d.*${format(day, 'EEEE')}.*11:30.*Lighthouse steps`, 's'));
+  expect(await sharedText).toMatch(new RegExp(`Tom, \\d\\d.*${weekday}.*11:30.*Lighthouse steps`, 's'));
 });
 
 test('a like and a quoted reply reach the other member', async ({ openApp }) => {

@@ -12,8 +12,7 @@ import {
 } from 'react-native';
 import type { Menu, MenuAction } from '../../hooks/chat/useConversationScope';
 import { useColors } from '../../hooks/shared/useColors';
-import { Entrance, Icon, Text, useBottomInset } from '../shared';
-import { shieldTap } from '../shared/TapShield';
+import { Entrance, Icon, shieldTap, Text, useBottomInset } from '../shared';
 
 const GAP = 8;
 

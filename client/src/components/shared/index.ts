@@ -1,5 +1,4 @@
 export { Avatar, ULTRA_BADGE, type AvatarUser } from './Avatar';
-export { BackgroundFade } from './BackgroundFade';
 export { Banner } from './Banner';
 export { useBottomBarLayout } from './bottomBars';
 export { Button, type ButtonProps } from './Button';
