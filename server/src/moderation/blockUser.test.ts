@@ -146,6 +146,22 @@ describe('unblockUser', () => {
     await expect(createSpark(mira, sam)).resolves.toBeDefined();
   });
 
+  it("gives the blocked user no cooldown at their cancelled Spark's expiresAt", async () => {
+    await createSpark(mira, sam);
+    await block(sam, mira);
+    await unblock(sam, mira);
+
+    await expect(createSpark(mira, sam, {}, { now: Date.now() + SPARK_LIFETIME_MS })).resolves.toBeDefined();
+  });
+
+  it("omits the recipient from the blocker's Pulse during the cooldown of their cancelled Spark", async () => {
+    await createSpark(sam, mira);
+    await block(sam, mira);
+    await unblock(sam, mira);
+
+    expect((await callFunction('refreshPulse', sam, { cell: HOME_CELL })).userIds).toEqual([]);
+  });
+
   it('does not reopen the chat', async () => {
     const chatId = await createChat(sam, mira);
     await block(sam, mira);

@@ -1,10 +1,13 @@
+import { SPARK_COOLDOWN_MS } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { closeChat } from '../chat/closeChat';
 import { getChats } from '../chat/collections';
 import type { ServerContext } from '../core/context';
 import { getNotifications } from '../notifications/collections';
+import { prepareDismissalChange } from '../pulse/dismissals';
 import { prepareCardRemoval } from '../pulse/removeCard';
 import { getPairReference, getSparks } from '../sparks/collections';
+import { applyCancellation } from '../sparks/cooldowns';
 import { getPairBackupReference } from './suspension/pairBackups';
 
 /** Reads what `ownerId` holds of `otherId`, and returns the function that removes it. */
@@ -51,6 +54,13 @@ export async function separateUsers(
     ? (await transaction.get(getSparks(context.database).doc(pair.pendingSparkId))).data()
     : undefined;
   const chat = pair?.chatId ? (await transaction.get(getChats(context.database).doc(pair.chatId))).data() : undefined;
+  const writeDismissal =
+    pendingSpark?.fromId === initiatorId
+      ? await prepareDismissalChange(context, transaction, initiatorId, targetId, {
+          waitUntil: pendingSpark.expiresAt + SPARK_COOLDOWN_MS,
+        })
+      : null;
+  writeDismissal?.();
   removeFromInitiator();
   removeFromTarget();
   transaction.delete(getPairBackupReference(context.database, initiatorId, targetId));
@@ -58,8 +68,6 @@ export async function separateUsers(
   if (pair === undefined) return;
   // A chat that a suspension has closed keeps its closedAt, since a new one would reveal the suspension.
   if (chat?.state === 'open') closeChat(context, transaction, chat.id, pair.userIds);
-  // Blocking and unblocking must not let a sender repeat a Spark, and its push, before the recipient can decline it.
-  const cooldown = pendingSpark?.fromId === initiatorId ? { [initiatorId]: pendingSpark.expiresAt } : {};
-  const cooldownEndsAt = { ...pair.cooldownEndsAt, ...cooldown };
-  transaction.update(pairReference, { pendingSparkId: null, chatId: null, cooldownEndsAt });
+  const separatedPair = pendingSpark === undefined ? pair : applyCancellation(pair, pendingSpark, initiatorId);
+  transaction.set(pairReference, { ...separatedPair, pendingSparkId: null, chatId: null });
 }

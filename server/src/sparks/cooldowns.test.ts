@@ -152,6 +152,14 @@ describe('Pulse', () => {
     expect(await isInPulse(sender, recipient)).toBe(false);
   });
 
+  it("shows the recipient to a declined sender who has accepted the recipient's Spark", async () => {
+    await createDeclinedSpark(0);
+
+    await callFunction('acceptSpark', sender, { sparkId: await createSpark(recipient, sender) });
+
+    expect(await isInPulse(sender, recipient)).toBe(true);
+  });
+
   it('omits the recipient of an expired Spark from its sender only', async () => {
     await createExpiredSpark(0);
     await expireSparks(createPublicContext());

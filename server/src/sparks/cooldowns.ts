@@ -54,6 +54,19 @@ export function applyExpiry(pair: Pair, { fromId, expiresAt }: SparkReference): 
   };
 }
 
+/**
+ * Returns `pair` after a block by `initiatorId` has cancelled the pending `spark`. A sender who blocks waits as long as
+ * after an expiry, or they could repeat a Spark before its decline. A blocked sender gets no cooldown, which would
+ * reveal the block.
+ */
+export function applyCancellation(pair: Pair, spark: SparkReference, initiatorId: string): Pair {
+  const { fromId, expiresAt } = spark;
+  if (fromId === initiatorId) {
+    return { ...applyExpiry(pair, spark), cooldownEndsAt: { ...pair.cooldownEndsAt, [fromId]: expiresAt } };
+  }
+  return { ...pair, pendingSparkId: null, unansweredSparkExpiresAt: omitUser(pair.unansweredSparkExpiresAt, fromId) };
+}
+
 /** What a sender's cooldown consists of, without their id. */
 export interface SenderCooldown {
   cooldownEndsAt: number;

@@ -57,7 +57,8 @@ export async function sendSpark(context: RequestContext, request: Request): Prom
     if (pendingSpark?.fromId === user.id) return { outcome: 'alreadyPending' };
     if (pendingSpark !== undefined) {
       const momentId = pendingSpark.momentId ?? request.momentId;
-      return { outcome: 'accepted', chatId: await acceptPendingSpark(context, transaction, pendingSpark, momentId) };
+      const chatId = await acceptPendingSpark(context, transaction, pendingSpark, pair, momentId);
+      return { outcome: 'accepted', chatId };
     }
 
     requireContactAllowed(context, recipient, getSparkCooldownEnd(pair, user.id, now));
