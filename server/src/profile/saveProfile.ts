@@ -1,8 +1,9 @@
-import { ApiError, type ParsedRequest } from '@nearlight/common';
+import { ApiError, hasDatingIntention, type ParsedRequest } from '@nearlight/common';
 import { getUsers } from '../account/collections';
 import { getCurrentUser } from '../account/getCurrentUser';
 import type { RequestContext } from '../core/context';
 import { moderateProfileChange, moderateProfileText } from '../moderation/moderateProfile';
+import { eraseSupersededEntries } from '../pulse/eraseSupersededEntries';
 import { syncPresenceWithAccount } from '../pulse/presence';
 import { applyProfileChanges } from './applyProfileChanges';
 import { getProfiles } from './collections';
@@ -21,7 +22,7 @@ export async function saveProfile(
   const { database, userId, now } = context;
   const profileReference = getProfiles(database).doc(userId);
 
-  await database.runTransaction(async (transaction) => {
+  const isDatingSwitchedOff = await database.runTransaction(async (transaction) => {
     const [user, profileSnapshot] = await Promise.all([
       getCurrentUser(context, transaction),
       transaction.get(profileReference),
@@ -41,6 +42,8 @@ export async function saveProfile(
     if (user.status === 'onboarding') {
       transaction.update(getUsers(database).doc(userId), { status: 'active', termsAcceptedAt: now });
     }
+    return storedProfile !== undefined && hasDatingIntention(storedProfile) && !hasDatingIntention(fields);
   });
   await syncPresenceWithAccount(context, userId);
+  if (isDatingSwitchedOff) await eraseSupersededEntries(context, userId);
 }

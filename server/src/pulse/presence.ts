@@ -5,7 +5,7 @@ import { getAge } from '../account/getAge';
 import type { ServerContext } from '../core/context';
 import { getProfiles } from '../profile/collections';
 import { createViewer } from '../profile/viewer';
-import { getPresences, type Presence } from './collections';
+import { getPresences, getPulseSearches, type Presence } from './collections';
 import { PRESENCE_LIFETIME_MS } from './searchIndex/indexEntry';
 import { mergeAfterWrite } from './searchIndex/mergeBlocks';
 import { writePresence } from './writePresence';
@@ -53,16 +53,18 @@ export async function updatePresence(
   await Promise.all(regions.map((region) => mergeAfterWrite(context, region)));
 }
 
-/** Call it after a change to the user's profile, settings or badge, so that searches need not wait for a heartbeat. */
+/** Call it after a change to the user's profile, settings or badge. It updates the copies in their presence and search. */
 export function syncPresenceWithAccount(context: ServerContext, userId: string): Promise<void> {
   const { database, now } = context;
   return updatePresence(context, userId, async (presence, transaction) => {
-    const [userSnapshot, profileSnapshot] = await Promise.all([
+    const [userSnapshot, profileSnapshot, searchSnapshot] = await Promise.all([
       transaction.get(getUsers(database).doc(userId)),
       transaction.get(getProfiles(database).doc(userId)),
+      transaction.get(getPulseSearches(database).doc(userId)),
     ]);
     const [user, profile] = [userSnapshot.data(), profileSnapshot.data()];
     if (user === undefined || profile === undefined) return presence;
+    if (searchSnapshot.exists) transaction.update(searchSnapshot.ref, { viewer: createViewer(user, profile) });
     const fields = copyAccountFields(user, profile, now);
     // A user who becomes visible again is announced by their next heartbeat.
     return { ...presence, ...fields, isAnnounced: presence.isAnnounced && fields.invisibleUntil === 0 };

@@ -1,26 +1,17 @@
 import { processEachDocument } from '../core/batches';
 import type { ServerContext } from '../core/context';
 import { getPresences, getPulseFeeds, getPulseSearches } from './collections';
+import { eraseSupersededEntries } from './eraseSupersededEntries';
 import { updatePresence } from './presence';
 import { removeCardFromAllFeeds } from './removeCard';
-import { getRegionBlocks } from './searchIndex/indexBlocks';
-import { INDEX_NAMES } from './searchIndex/indexEntry';
-import { mergeRegion } from './searchIndex/mergeBlocks';
-import { getRegionId } from './searchIndex/regions';
 
 const SEARCH_ID_FIELDS = ['rankedIds', 'servedIds', 'excludedIds'] as const;
 
-/** purgeIndex erases the departures in regions that the user had left, and what remains if a concurrent merge wins. */
 async function erasePresence(context: ServerContext, userId: string): Promise<void> {
-  const reference = getPresences(context.database).doc(userId);
   await updatePresence(context, userId, async (presence) => ({ ...presence, withdrawsAt: 0 }));
-  const cell = (await reference.get()).data()?.cell;
-  if (cell) {
-    const regions = INDEX_NAMES.map((indexName) => getRegionBlocks(context.database, indexName, getRegionId(cell)));
-    await Promise.all(regions.map((region) => mergeRegion(context, region)));
-  }
+  await eraseSupersededEntries(context, userId);
   // Last, since its cell tells a repeated run which region to merge.
-  await reference.delete();
+  await getPresences(context.database).doc(userId).delete();
 }
 
 /** Deletes a suspended or deleted user's card from all feeds, and their feed, search, index entries and presence. */
