@@ -144,6 +144,12 @@ it('grants a promo code that was redeemed in the Play Store to the user who sync
   expect(await getWallet(user.id)).toMatchObject({ packBalance: 5 });
 });
 
+it('rejects a consumed promo code whose purchase record has been erased', async () => {
+  addPack({ purchaseType: 1, consumptionState: 1, obfuscatedExternalAccountId: undefined });
+
+  await expect(syncPack()).rejects.toMatchObject({ reason: 'purchaseOtherAccount' });
+});
+
 describe('a refunded pack that was consumed, and still reads as paid', () => {
   beforeEach(async () => {
     addPack({ consumptionState: 1 });

@@ -23,19 +23,26 @@ function getRecordedOwnerId({ storePurchase: { accountId }, previousPurchase }: 
   return accountId === null || accountId === previousPurchase.storeAccountId ? previousPurchase.userId : accountId;
 }
 
+/**
+ * A Google Play token proves possession of the purchase, while an App Store transaction id can be guessed. Consumed
+ * Sparks have been granted, although the deletion of that account has erased their record.
+ */
+function isClaimableWithoutOwner({ store, kind, storePurchase }: OwnershipRequest): boolean {
+  return store === 'googlePlay' && (kind === 'subscription' || storePurchase.needsAcknowledgement);
+}
+
 /** Returns the user to whom the purchase is granted, or null when no account can receive it. */
 export async function resolveOwnerId(
   context: ServerContext,
   transaction: Transaction,
   request: OwnershipRequest,
 ): Promise<string | null> {
-  const { callerId, store, kind } = request;
+  const { callerId, kind } = request;
   const ownerId = getRecordedOwnerId(request);
   const isOwnerDeleted = ownerId !== null && (await isAccountDeleted(context, transaction, ownerId));
   if (callerId === null || callerId === ownerId) return isOwnerDeleted ? null : ownerId;
 
-  // A Google Play token proves possession of the purchase. An App Store transaction id can be guessed.
-  const isClaimable = ownerId === null ? store === 'googlePlay' : isOwnerDeleted && kind === 'subscription';
+  const isClaimable = ownerId === null ? isClaimableWithoutOwner(request) : isOwnerDeleted && kind === 'subscription';
   if (!isClaimable) throw new ApiError('purchaseOtherAccount', `The purchase was not made by user ${callerId}.`);
   return (await isAccountDeleted(context, transaction, callerId)) ? null : callerId;
 }
