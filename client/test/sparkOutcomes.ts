@@ -133,7 +133,7 @@ export function describeSparkOutcomes(path: SparkPath): void {
     ['blocked', ({ sender, recipient }) => callFunction('blockUser', recipient, { userId: sender.id })],
     ['suspended', ({ recipient }) => getUsers(database).doc(recipient.id).update({ status: 'suspended' })],
     ['deleted', ({ recipient }) => callFunction('deleteAccount', recipient, { confirmation: 'DELETE' })],
-  ])('%s since: gives the shared answer and costs nothing', async (_, change) => {
+  ])('%s since: shows the userUnavailable text and costs nothing', async (_, change) => {
     const { sender } = await sendDuring(change);
 
     await screen.findByRole('alert');
@@ -170,7 +170,7 @@ export function describeSparkOutcomes(path: SparkPath): void {
     expect(screen.queryByText(/goes out when you’re back online/)).toBeNull();
   });
 
-  it('offline: reports a later rejection', async () => {
+  it('offline: shows a later rejection', async () => {
     const { app, sender, recipient, activateControl } = await startScenario();
     await app.goOffline();
     activateControl();

@@ -175,7 +175,7 @@ test.describe('the Spark action', () => {
     ['cooldown', /until you can send another/, declineEarlierSpark],
     ['verified-only', /from verified members only/, requireVerification],
     ['unavailable', /isn't available/, ({ tomas }) => getUsers(database).doc(tomas.id).update({ status: 'suspended' })],
-    ['moment-gone', /The Moment has gone/, ({ user, momentId }) => callFunction('deleteMoment', user, { momentId })],
+    ['moment-deleted', /The Moment has gone/, ({ user, momentId }) => callFunction('deleteMoment', user, { momentId })],
   ];
 
   for (const [name, expectedText, change] of OUTCOMES) {

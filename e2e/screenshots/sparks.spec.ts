@@ -203,11 +203,11 @@ test('unavailable since', async ({ openApp }) => {
   await captureWhenVisible(app, 'Go back', 'unavailable');
 });
 
-test('Moment gone since', async ({ openApp }) => {
+test('Moment deleted since', async ({ openApp }) => {
   const { app, moment } = await openMomentProfile(openApp);
   await getMoments(database).doc(moment.id).delete();
   await pressButton(app, 'Send Spark');
-  await captureWhenVisible(app, /The Moment has gone/, 'moment-gone');
+  await captureWhenVisible(app, /The Moment has gone/, 'moment-deleted');
 });
 
 test('offline, and a later rejection', async ({ openApp }) => {

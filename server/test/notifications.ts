@@ -68,7 +68,7 @@ export async function listPushTokens(user: Pick<User, 'id'>): Promise<string[]> 
   return docs.map((snapshot) => snapshot.data().token);
 }
 
-/** A PushSender that records each push, and answers with `getResult`. */
+/** A PushSender that records each push, and returns the result of `getResult`. */
 export function createRecordingPushSender(getResult: (device: DevicePushToken) => PushResult = () => 'sent') {
   const pushes: (PushMessage & { token: string })[] = [];
   const pushSender: PushSender = {

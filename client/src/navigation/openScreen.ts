@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { shallow } from 'zustand/shallow';
+import { closeAllSheets } from '../core/sheetStore';
 import { navigationRef } from './navigationRef';
 import type { RootRoutes, TabRoutes } from './routes';
 
@@ -13,6 +14,7 @@ export function openScreen<Name extends keyof RootRoutes>(
   parentTab?: keyof TabRoutes,
 ): void {
   if (!navigationRef.isReady()) return;
+  closeAllSheets();
   const routes = navigationRef.getRootState()?.routes ?? [];
   const index = routes.findLastIndex((route) => route.name === name && shallow(route.params, params));
 

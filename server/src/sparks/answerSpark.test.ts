@@ -110,7 +110,7 @@ describe.each(['acceptSpark', 'declineSpark'] as const)('%s', (name) => {
     await expect(callFunction(name, recipient, { sparkId })).rejects.toMatchObject({ reason: 'sparkNotPending' });
   });
 
-  it('reports a sender who has blocked the caller as unavailable', async () => {
+  it('throws userUnavailable for a sender who has blocked the caller', async () => {
     const { sender, recipient, sparkId } = await createPendingSpark();
     await callFunction('blockUser', sender, { userId: recipient.id });
 

@@ -20,7 +20,7 @@ export interface Push {
   onTokenChange(listener: (device: DevicePushToken) => void): Unsubscribe;
   /** Receives pushes while the app is in the foreground. The listener returns whether to show the banner. */
   onReceive(listener: (data: PushData) => boolean): Unsubscribe;
-  /** Also reports the action that launched the app. The same action can be reported more than once. */
+  /** Also emits the action that launched the app. The same action can be emitted more than once. */
   onAction(action: PushAction, listener: (data: PushData) => void): Unsubscribe;
   /** Removes the matching notifications from the system's list. */
   dismiss(predicate: (data: PushData) => boolean): Promise<void>;

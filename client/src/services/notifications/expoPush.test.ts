@@ -53,7 +53,7 @@ it.each([
   expect(await expoPush.getPermission()).toBe(expected);
 });
 
-it('reports the action that launched the app to its listener only, and clears it', () => {
+it('emits the action that launched the app to its listener only, and clears it', () => {
   mocked.getLastNotificationResponse.mockReturnValue({
     actionIdentifier: 'spark',
     notification: createNotification(data),

@@ -84,7 +84,7 @@ function configurePush(): void {
 }
 
 export function startPushRegistration(): Unsubscribe {
-  let reportedToken: string | null = null;
+  let lastEmittedToken: string | null = null;
   registeredToken = null;
   configurePush();
   i18n.on('languageChanged', configurePush);
@@ -93,9 +93,9 @@ export function startPushRegistration(): Unsubscribe {
     useAuthStore.subscribe(updatePushRegistration),
     subscribeToResume(updatePushRegistration),
     getServices().push.onTokenChange(({ token }) => {
-      // The system also reports the token after each `register`, which would otherwise loop.
-      if (token !== reportedToken) updatePushRegistration();
-      reportedToken = token;
+      // The system also emits the token after each `register`, which would otherwise loop.
+      if (token !== lastEmittedToken) updatePushRegistration();
+      lastEmittedToken = token;
     }),
     () => i18n.off('languageChanged', configurePush),
   ]);

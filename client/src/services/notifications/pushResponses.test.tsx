@@ -2,6 +2,7 @@ import { DAY_MS, type User } from '@nearlight/common';
 import { getWallets } from '@nearlight/server/src/sparks/collections';
 import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
+import { createTestPushMessage } from '@nearlight/server/test/createTestPushMessage';
 import { database } from '@nearlight/server/test/database';
 import { sendText } from '@nearlight/server/test/messages';
 import { seedReply } from '@nearlight/server/test/moments';
@@ -13,6 +14,7 @@ import { allowPushes, getStackRouteNames, renderAppWithPushes, waitForPush } fro
 import { describeSparkOutcomes } from '../../../test/sparkOutcomes';
 import { pressButton, waitForRoute } from '../../../test/steps';
 import { useDeviceStore } from '../../core/deviceStore';
+import { openMomentComposer } from '../../stores/moments/momentSheetStore';
 import { useProfileCardStore } from '../../stores/profile/profileCardStore';
 import { signOut } from '../account/signOut';
 
@@ -88,7 +90,7 @@ describe('delivery of the Spark action', () => {
     expect(await screen.findByRole('heading', { name: 'Store' })).toBeOnTheScreen();
   });
 
-  it('reports the Spark as queued when the network carries no request', async () => {
+  it('shows the Spark as queued when the network carries no request', async () => {
     const { app, data } = await receiveReplyPush();
     app.network.failRequests('sendSpark');
 
@@ -111,7 +113,7 @@ describe('delivery of the Spark action', () => {
     expect(await listSentSparks(user)).toHaveLength(1);
   });
 
-  it('reports at a cold start that the other user has blocked since', async () => {
+  it('shows at a cold start that the other user has blocked since', async () => {
     const { app, user, mira } = await startScenario();
 
     await app.restart(async () => {
@@ -206,4 +208,26 @@ it('opens a tapped conversation above the open one', async () => {
 
   await screen.findByText('Tea or coffee?');
   expect(getStackRouteNames()).toEqual(['Pulse', 'Conversation', 'Conversation']);
+});
+
+it('closes an open sheet, which would cover the screen of a tapped push', async () => {
+  const { app, user, mira } = await startScenario();
+  await createSpark(mira, user);
+  const { data } = await waitForPush(app, 'sparkReceived');
+  act(openMomentComposer);
+  await screen.findByLabelText('Your Moment');
+
+  act(() => app.fakes.push.respond('open', data));
+
+  await waitForRoute('Sparks');
+  expect(screen.queryByLabelText('Your Moment')).toBeNull();
+});
+
+it('opens Notifications for a tapped push with kind=unknown', async () => {
+  const { app, user } = await startScenario();
+  const { data } = createTestPushMessage('nearby');
+
+  act(() => app.fakes.push.respond('open', { ...data, kind: 'unknown', recipientId: user.id }));
+
+  await waitForRoute('Notifications');
 });

@@ -13,7 +13,7 @@ export interface PushResponse {
 }
 
 interface PushState {
-  /** Null until the system has reported it. */
+  /** Null until it has been read from the system. */
   permission: Permission | null;
   /** The last tap or action, until the session and the navigator are ready for it. */
   pendingResponse: PushResponse | null;

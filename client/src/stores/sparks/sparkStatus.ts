@@ -18,7 +18,7 @@ export type SparkStatus =
   | { kind: 'cooldown'; endsAt: number; cause: 'declined' | 'expired' | null }
   | { kind: 'rejected'; rejection: ErrorDetails; isUltra: boolean };
 
-/** The status that a sendSpark response implies. It applies until the Firestore listeners report the same. */
+/** The status that a sendSpark response implies. It applies until the Firestore listeners deliver the same. */
 export interface ServerResponse {
   status: SparkStatus;
   expiresAt: number;

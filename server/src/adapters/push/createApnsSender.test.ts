@@ -68,7 +68,7 @@ it.each([
   { status: 410, reason: 'Unregistered' },
   { status: 410, reason: 'ExpiredToken' },
   { status: 400, reason: 'BadDeviceToken' },
-])('reports the token as expired after $reason', async (response) => {
+])('returns tokenExpired after $reason', async (response) => {
   apns.queuedResponses.push(response);
 
   expect(await sender.send(device, message)).toBe('tokenExpired');

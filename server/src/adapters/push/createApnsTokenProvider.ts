@@ -8,7 +8,7 @@ export interface ApnsCredentials {
   privateKey: string;
 }
 
-// APNs refuses a provider token older than 60 minutes, and one that is renewed within 20 minutes.
+// APNs rejects a provider token older than 60 minutes, and one that is renewed within 20 minutes.
 const TOKEN_REUSE_MS = 40 * MINUTE_MS;
 
 async function signProviderToken({ teamId, keyId, privateKey }: ApnsCredentials, now: number): Promise<string> {

@@ -47,7 +47,7 @@ it('omits the category for a kind without a Spark action', async () => {
   expect(fcm.requests[0]?.payload).not.toHaveProperty('message.data.categoryId');
 });
 
-it('reports the token as expired after UNREGISTERED', async () => {
+it('returns tokenExpired after UNREGISTERED', async () => {
   fcm.queuedResponses.push({ code: 404, status: 'NOT_FOUND', errorCode: 'UNREGISTERED' });
 
   expect(await sender.send(device, message)).toBe('tokenExpired');
