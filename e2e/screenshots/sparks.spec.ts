@@ -46,16 +46,18 @@ async function openMomentProfile(openApp, viewerOptions: UserOptions = {}, autho
   const app: App = await openApp({ user: viewer, position });
   await extendToastDuration(app);
   await app.navigate('ProfileDetail', { userId: mira.id, band: 1, source: 'moment', momentId: moment.id });
-  await expect(app.page.getByText(moment.text)).toBeVisible();
+  await expect(app.page.getByText('From the Moment you opened')).toBeVisible();
   return { app, viewer, mira, moment };
 }
 
 test('profile, sending and sent', async ({ openApp }) => {
   const { app } = await openMomentProfile(openApp, { tier: 'plus' });
   await app.captureScreen('profile', { hasVariants: true });
-  await app.page.getByText('Languages', { exact: true }).evaluate((element) => element.scrollIntoView());
+  await app.page.getByText('Speaks', { exact: true }).evaluate((element) => element.scrollIntoView());
   await app.captureScreen('profile-scrolled');
-  await app.page.getByText('Mira, 29').evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await app.page
+    .getByRole('heading', { name: /^Mira, 29/ })
+    .evaluate((element) => element.scrollIntoView({ block: 'end' }));
 
   await pressButton(app, 'Send Spark');
   await captureWhenVisible(app, /^Spark sent to Mira/, 'sent', { hasVariants: true });

@@ -53,7 +53,7 @@ function OpenUltraSparkSheet({ target }: { target: SparkTarget }) {
         <Button
           label={t(ultraBalance > 0 ? 'sparks.ultra.send' : 'sparks.ultra.continueToStore')}
           icon="star"
-          variant="premium"
+          variant={ultraBalance > 0 ? 'premium' : 'premiumSoft'}
           isLocked={ultraBalance === 0}
           isDisabled={isStoreUnreachable}
           isLoading={status.kind === 'sending'}

@@ -36,7 +36,7 @@ export function useSparkStatus(userId: string): SparkStatus {
 export interface SparkAction {
   label: string;
   icon: IconName;
-  variant?: 'primary' | 'success';
+  variant?: 'primary' | 'secondary' | 'success';
   isDisabled?: boolean;
   isLoading?: boolean;
   isLocked?: boolean;
@@ -58,7 +58,13 @@ export function useSparkFlow(target: SparkTarget): { status: SparkStatus; action
     const icon = isUltra ? 'star' : 'flash';
     if (isBalanceRejection(rejection) && balance !== null && selectSparkPayment(balance, isUltra) === null) {
       const label = t(isUltra ? 'sparks.action.getUltra' : 'sparks.action.getSparks');
-      return { label, icon, isLocked: true, onPress: () => openStoreForSpark(target.userId, isUltra) };
+      return {
+        label,
+        icon,
+        variant: 'secondary',
+        isLocked: true,
+        onPress: () => openStoreForSpark(target.userId, isUltra),
+      };
     }
     const label = t(isUltra ? 'sparks.action.finishUltra' : 'sparks.action.finish');
     return { label, icon, onPress: () => resubmitSpark(target.userId) };

@@ -149,7 +149,7 @@ describe('Profile detail', () => {
 
     await openProfile(user, other);
 
-    await screen.findByText('Not this time');
+    await screen.findByText('Your Spark was declined');
     expect(screen.getByRole('button', { name: 'Send Spark' })).toBeDisabled();
   });
 
