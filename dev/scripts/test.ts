@@ -65,7 +65,7 @@ runScript(async () => {
   mkdirSync(REPORT_DIRECTORY);
   // Compilers and React allocate many short-lived objects, which a larger young generation collects less often.
   process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
-  // In a run of minutes, the Firestore emulator's optimizing compiler and default collector cost more than they save.
+  // The JVM's optimizing compiler and default collector keep background threads of the Firestore emulator busy.
   process.env.JAVA_TOOL_OPTIONS ??= '-XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
   const backend = startEmptyBackend();
