@@ -43,7 +43,11 @@ export function MomentFeed() {
   const scrollOffsetRef = useRef(0);
   // A quiet Pulse may have loaded the feed already, and the first visit must not show that older copy.
   useEffect(() => momentFeed.invalidate(), []);
-  usePagedList(momentFeed, cell, { shouldKeepItems: () => scrollOffsetRef.current > MAX_AUTO_REFRESH_OFFSET });
+  // At the top, a refresh costs about as many reads as verifying the items.
+  usePagedList(momentFeed, cell, {
+    maxAgeMs: 0,
+    shouldKeepItems: () => scrollOffsetRef.current > MAX_AUTO_REFRESH_OFFSET,
+  });
 
   const renderMoment = useCallback(
     ({ item }: { item: FeedMoment }) => (
