@@ -1,5 +1,5 @@
 import type { FeedMoment } from '@nearlight/common';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import { MOMENT_ICON } from '../../constants/icons';
@@ -41,8 +41,6 @@ export function MomentFeed() {
   const pull = useAction(() => Promise.all([cell && momentFeed.refresh(cell), ownMomentList.refresh(null)]));
   const [deletionMomentId, setDeletionMomentId] = useState<string | null>(null);
   const scrollOffsetRef = useRef(0);
-  // A quiet Pulse may have loaded the feed already, and the first visit must not show that older copy.
-  useEffect(() => momentFeed.invalidate(), []);
   // At the top, a refresh costs about as many reads as verifying the items.
   usePagedList(momentFeed, cell, {
     maxAgeMs: 0,
