@@ -254,7 +254,7 @@ describe('without a location', () => {
     expect(openSettings).toHaveBeenCalled();
   });
 
-  it('locks Pulse and clears the cell when permission is revoked later', async () => {
+  it('locks Pulse and schedules the withdrawal of the cell when permission is revoked later', async () => {
     const app = await openPulse();
     await waitUntilLoaded();
 
@@ -263,7 +263,9 @@ describe('without a location', () => {
     app.moveToForeground();
 
     expect(await screen.findByText('Location access is off')).toBeOnTheScreen();
-    await waitFor(async () => expect(await getPresence(app.user.id)).toMatchObject({ cell: null }));
+    await waitFor(async () =>
+      expect(await getPresence(app.user.id)).toMatchObject({ withdrawsAt: expect.any(Number) }),
+    );
   });
 
   it.each([
