@@ -4,6 +4,7 @@ import { getHiddenContent } from '../collections';
 import { updatePausedChats } from '../pauseChats';
 import type { ModeratorContext } from './defineModeratorCallable';
 import { findReportedMessages, prepareHiding } from './hiddenContent';
+import { prepareRestoration } from './prepareRestoration';
 import { readContent } from './readContent';
 import { readReview } from './readReview';
 import { createAlreadyResolvedError, runAction } from './runAction';
@@ -54,9 +55,8 @@ export async function restoreContent(
     if (hiddenContent === undefined || hiddenContent.authorId === context.userId) {
       throw createAlreadyResolvedError(`Target ${reference.id} is not hidden`);
     }
-    const content = await readContent(context, transaction, hiddenContent);
-    if (content?.moderationState === 'hidden') content.update('ok', hiddenContent);
-    transaction.delete(reference);
+    const restoreTargets = await prepareRestoration(context, transaction, hiddenContent);
+    restoreTargets();
     return { action: 'restore', target: hiddenContent, resolvedItemCount: 0 };
   });
   if (targetKey.targetType === 'user') await updatePausedChats(context, targetKey.targetId);

@@ -170,6 +170,16 @@ describe('a hidden reply', () => {
 
     expect(await listMessages(chatId)).toMatchObject([{ moderationState: 'hidden', body: null }]);
   });
+
+  it('is also restored as the first message of a chat', async () => {
+    const { author, sender, reply, review } = await createReportedReply();
+    const chatId = await createChat(author, sender, reply.momentId, reply);
+    await callAsModerator('hideContent', moderator, { review, reason });
+
+    await restoreContent(review);
+
+    expect(await listMessages(chatId)).toMatchObject([{ moderationState: 'ok', body: reply.text }]);
+  });
 });
 
 describe('a hidden Moment', () => {
