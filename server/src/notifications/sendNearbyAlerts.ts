@@ -23,7 +23,7 @@ import { createViewer, type Viewer } from '../profile/viewer';
 import { readDismissedIds } from '../pulse/dismissals';
 import { findCandidates, rankCandidates, type Candidate } from '../pulse/ranking';
 import { readIndex } from '../pulse/searchIndex/readIndex';
-import { getPairReference } from '../sparks/collections';
+import { formatPairId, getPairReference, isInContact } from '../sparks/collections';
 import { getSparkCooldownEnd } from '../sparks/cooldowns';
 import { getNearbyAlerts } from './collections';
 import { readAcceptsNearbyAlerts } from './nearbySubscription';
@@ -61,8 +61,8 @@ async function findSubscribers(
   return rankCandidates(candidates, MAX_SUBSCRIBERS_EXAMINED, user.id, context.now);
 }
 
-function getAlertId({ database, userId }: RequestContext, recipientId: string): string {
-  return getPairReference(database, userId, recipientId).id;
+function getAlertId({ userId }: RequestContext, recipientId: string): string {
+  return formatPairId(userId, recipientId);
 }
 
 async function excludeAlertedPairs(context: RequestContext, transaction: Transaction, candidates: Candidate[]) {
@@ -97,10 +97,10 @@ async function readDueAlert(
   const recipient = accounts.get(recipientId);
   const pair = pairSnapshot.data();
   // Between two users who are in contact, an alert would let one track the other's movements.
-  const isInContact = Boolean(pair?.chatId ?? pair?.pendingSparkId);
+  if (isInContact(pair)) return null;
   const hasCooldown = [userId, recipientId].some((senderId) => getSparkCooldownEnd(pair, senderId, now) > now);
 
-  if (recipient === undefined || !acceptsAlerts || isInContact || hasCooldown || dismissedIds.has(userId)) return null;
+  if (recipient === undefined || !acceptsAlerts || hasCooldown || dismissedIds.has(userId)) return null;
   return isAlertMatch(recipient.profile, actor.profile) ? { recipientId, band, rateLimitUsage } : null;
 }
 

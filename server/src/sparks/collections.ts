@@ -13,7 +13,7 @@ const pairSchema = z.object({
   cooldownEndsAt: z.record(z.string(), timestampSchema),
   /** By sender id: the number of declined Sparks. From MAX_DECLINE_COUNT on, the cooldown has no end. */
   declineCounts: z.record(z.string(), countSchema).default({}),
-  /** By sender id: expiresAt of their last Spark, unless it was answered. A cooldown for Sparks starts then. */
+  /** By sender id: expiresAt of their last Spark, unless it was accepted or declined. A cooldown for Sparks starts then. */
   unansweredSparkExpiresAt: z.record(z.string(), timestampSchema).default({}),
 });
 
@@ -27,8 +27,18 @@ export function getPairs(database: Firestore) {
   return openCollection(database, 'pairs', pairSchema);
 }
 
+/** The id of a document about two users. It does not depend on the order of the arguments. */
+export function formatPairId(userIdA: string, userIdB: string): string {
+  return [userIdA, userIdB].sort().join('_');
+}
+
+/** True while the two users have an open chat or a pending Spark. */
+export function isInContact(pair: Pair | undefined): boolean {
+  return Boolean(pair?.chatId ?? pair?.pendingSparkId);
+}
+
 export function getPairReference(database: Firestore, userIdA: string, userIdB: string) {
-  return getPairs(database).doc([userIdA, userIdB].sort().join('_'));
+  return getPairs(database).doc(formatPairId(userIdA, userIdB));
 }
 
 export function getSparks(database: Firestore) {

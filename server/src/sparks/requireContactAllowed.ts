@@ -1,6 +1,7 @@
 import { ApiError } from '@nearlight/common';
 import type { RequestContext } from '../core/context';
 import type { Account } from '../profile/availableAccounts';
+import { requiresVerification } from '../profile/createProfileCard';
 
 /** Throws when a cooldown or the recipient's verified-only setting rejects a Spark or Moment reply from the caller. */
 export function requireContactAllowed({ user, now }: RequestContext, recipient: Account, cooldownEndsAt: number): void {
@@ -11,7 +12,7 @@ export function requireContactAllowed({ user, now }: RequestContext, recipient: 
       cooldownEndsAt === Infinity ? {} : { retryAfterMs: cooldownEndsAt - now },
     );
   }
-  if (recipient.settings.verifiedOnlySparks && !user.verified) {
+  if (requiresVerification(recipient, user)) {
     throw new ApiError('verificationRequired', `User ${recipient.user.id} accepts only verified senders.`);
   }
 }

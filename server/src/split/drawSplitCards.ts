@@ -6,7 +6,7 @@ import type { RequestContext } from '../core/context';
 import { fillWithCards, loadNearbyCards } from '../pulse/nearbyCards';
 import type { Candidate } from '../pulse/ranking';
 import type { SearchResult } from '../pulse/runSearch';
-import { getPairReference, getPairs } from '../sparks/collections';
+import { formatPairId, getPairs, isInContact } from '../sparks/collections';
 import { getSplitPickReference, getSplitPicks } from './collections';
 import type { SplitState } from './splitState';
 
@@ -32,7 +32,7 @@ async function readUnhandledCandidates(
   candidates: Candidate[],
 ) {
   const getPickId = (candidate: Candidate) => getSplitPickReference(database, userId, candidate.userId).id;
-  const getPairId = (candidate: Candidate) => getPairReference(database, userId, candidate.userId).id;
+  const getPairId = (candidate: Candidate) => formatPairId(userId, candidate.userId);
   const [picks, pairs] = await Promise.all([
     getDocumentsById(transaction, getSplitPicks(database), candidates.map(getPickId)),
     getDocumentsById(transaction, getPairs(database), candidates.map(getPairId)),
@@ -40,8 +40,7 @@ async function readUnhandledCandidates(
   return candidates.flatMap((candidate) => {
     const pick = picks.get(getPickId(candidate));
     const pair = pairs.get(getPairId(candidate));
-    const isInContact = Boolean(pair?.chatId ?? pair?.pendingSparkId);
-    return isInContact || (pick?.count ?? 0) >= SPLIT_UNLOCK_PICK_COUNT ? [] : [{ candidate, pick }];
+    return isInContact(pair) || (pick?.count ?? 0) >= SPLIT_UNLOCK_PICK_COUNT ? [] : [{ candidate, pick }];
   });
 }
 

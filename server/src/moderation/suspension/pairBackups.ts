@@ -2,6 +2,7 @@ import { chatSummarySchema, idSchema, notificationSchema, sparkSchema } from '@n
 import type { Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { openCollection } from '../../core/collections';
+import { formatPairId } from '../../sparks/collections';
 
 /** What a suspension removed between two users. The keys of each record are the owners' ids. */
 const pairBackupSchema = z.object({
@@ -25,5 +26,5 @@ export function getPairBackups(database: Firestore) {
 }
 
 export function getPairBackupReference(database: Firestore, userIdA: string, userIdB: string) {
-  return getPairBackups(database).doc([userIdA, userIdB].sort().join('_'));
+  return getPairBackups(database).doc(formatPairId(userIdA, userIdB));
 }
