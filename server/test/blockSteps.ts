@@ -12,8 +12,10 @@ beforeEach(async () => {
   [sam, mira] = await Promise.all([createNearbyUser(), createNearbyUser({ profile: { displayName: 'Mira' } })]);
 });
 
-export const block = (blocker: User, blocked: User) => callFunction('blockUser', blocker, { userId: blocked.id });
-export const unblock = (blocker: User, blocked: User) => callFunction('unblockUser', blocker, { userId: blocked.id });
+export const callBlockUser = (blocker: User, blocked: User) =>
+  callFunction('blockUser', blocker, { userId: blocked.id });
+export const callUnblockUser = (blocker: User, blocked: User) =>
+  callFunction('unblockUser', blocker, { userId: blocked.id });
 
 /** Returns whether Sam gets Mira's card, and whether Mira gets Sam's. */
 export async function getVisibility(now = Date.now()) {

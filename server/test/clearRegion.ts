@@ -9,7 +9,7 @@ import { database } from './database';
 
 /**
  * Deletes the presences and Moments within 25 km. In a shared database they would appear in a later test that starts
- * nearby, and slow every later "in" query, which the emulator answers by scanning the collection.
+ * nearby, and slow every later "in" query, which the emulator executes by scanning the collection.
  */
 export async function clearRegion(position: Position): Promise<void> {
   const areaIds = getNearbyAreaIds(getCellId(position));

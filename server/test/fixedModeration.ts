@@ -1,7 +1,7 @@
 import type { ModerationResult } from '../src/moderation/moderateText';
 
 export const BLOCKED_WORD = 'blockedword';
-export const PENDING_WORD = 'doubtfulword';
+export const PENDING_WORD = 'flaggedword';
 
 export function moderateTextByFixedRules(text: string): ModerationResult {
   if (text.toLowerCase().includes(BLOCKED_WORD)) return 'blocked';

@@ -54,7 +54,7 @@ function encodeCoseKey(publicKey: KeyObject): Uint8Array {
   return isoCBOR.encode(new Map<number, CborValue>([[1, 2], [3, -7], [-1, 1], [-2, xBytes], [-3, yBytes]]));
 }
 
-/** Answers a registration as a platform authenticator does. `overrides` makes the response deviate. */
+/** Responds to a registration as a platform authenticator does. `overrides` makes the response deviate. */
 export function createCredential(
   requestOptions: PasskeySignInOptions,
   overrides: ResponseOverrides = {},
@@ -85,7 +85,7 @@ export function createCredential(
   };
 }
 
-/** Answers a sign-in with `credential`. */
+/** Responds to a sign-in with `credential`. */
 export function createAssertion(
   requestOptions: PasskeySignInOptions,
   { credentialId, privateKey }: SoftwareCredential,

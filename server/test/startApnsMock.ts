@@ -9,7 +9,7 @@ export type ApnsMockResponse = { status: number; reason: string } | 'connectionR
 
 /**
  * A loopback HTTP/2 server that follows Apple's "Sending notification requests to APNs" and "Handling notification
- * responses from APNs". It verifies the provider token, then answers with the next of `queuedResponses`, else 200.
+ * responses from APNs". It verifies the provider token, then responds with the next of `queuedResponses`, else 200.
  */
 export async function startApnsMock() {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });

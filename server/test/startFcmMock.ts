@@ -14,7 +14,7 @@ export interface FcmMockResponse {
 
 /**
  * A loopback server that follows the FCM HTTP v1 reference (projects.messages.send and its error codes), and a
- * firebase-admin app whose HTTP agent connects only to it. It answers with the next of `queuedResponses`, else 200.
+ * firebase-admin app whose HTTP agent connects only to it. It responds with the next of `queuedResponses`, else 200.
  */
 export async function startFcmMock() {
   const requests: { path?: string; authorization?: string; payload: unknown }[] = [];

@@ -16,7 +16,7 @@ import type { DevMenuSectionProps } from './sectionProps';
 const PERMISSION_OPTIONS: { value: Permission; label: string }[] = [
   { value: 'requestable', label: 'Not asked' },
   { value: 'granted', label: 'Allowed' },
-  { value: 'denied', label: 'Refused' },
+  { value: 'denied', label: 'Denied' },
 ];
 
 const KIND_TITLES: Record<NotificationKind, string> = {

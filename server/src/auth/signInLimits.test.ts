@@ -84,33 +84,33 @@ it('rejects the 201st verification in an hour from one IP address', async () => 
   await expect(verifyCode(EMAIL, '000000')).rejects.toMatchObject({ reason: 'rateLimited', details: { limit: 200 } });
 });
 
-describe('a stranger', () => {
+describe('another requester', () => {
   const owner = { requesterId: randomUUID() };
-  const stranger = { requesterId: randomUUID() };
+  const otherRequester = { requesterId: randomUUID() };
 
   it('cannot invalidate a code by guessing', async () => {
     const code = await requestCode(EMAIL, owner);
-    await exhaustAttempts(code, stranger);
+    await exhaustAttempts(code, otherRequester);
 
     await expect(verifyCode(EMAIL, code, { ...owner, ipAddress: '192.0.2.99' })).resolves.toEqual(expect.any(String));
   });
 
   it('cannot invalidate a code by requesting another', async () => {
     const code = await requestCode(EMAIL, owner);
-    await requestCode(EMAIL, stranger);
+    await requestCode(EMAIL, otherRequester);
 
     await expect(verifyCode(EMAIL, code, owner)).resolves.toEqual(expect.any(String));
   });
 
   it('cannot lock the owner out by reaching WRONG_GUESS_LIMIT', async () => {
     for (let index = 0; index < 4; index++) {
-      const code = await requestCode(EMAIL, stranger);
-      await exhaustAttempts(code, stranger);
+      const code = await requestCode(EMAIL, otherRequester);
+      await exhaustAttempts(code, otherRequester);
       await exhaustAttempts(code, { requesterId: randomUUID() });
     }
     const code = await requestCode(EMAIL, owner);
 
-    expect(await exhaustAttempts(code, stranger)).toBe(0);
+    expect(await exhaustAttempts(code, otherRequester)).toBe(0);
     await expect(verifyCode(EMAIL, code, owner)).resolves.toEqual(expect.any(String));
   });
 
@@ -118,9 +118,9 @@ describe('a stranger', () => {
     let guessCount = 0;
     for (let index = 0; index < DAILY_MAIL_LIMIT.limit; index++) {
       const now = Date.now() + index * HOUR_MS;
-      const code = await requestCode(EMAIL, { ...stranger, now });
+      const code = await requestCode(EMAIL, { ...otherRequester, now });
       guessCount += await exhaustAttempts(code, { requesterId: randomUUID(), now });
-      guessCount += await exhaustAttempts(code, { ...stranger, now });
+      guessCount += await exhaustAttempts(code, { ...otherRequester, now });
     }
 
     expect(guessCount).toBeLessThanOrEqual(DAILY_MAIL_LIMIT.limit + WRONG_GUESS_LIMIT.limit);

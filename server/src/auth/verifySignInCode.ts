@@ -55,7 +55,7 @@ async function redeemCode(
   ]);
   const storedCode = snapshot.data();
 
-  // The requester has a counter of their own, so that a stranger's guesses cannot invalidate the code.
+  // The requester has a counter of their own, so that another caller's guesses cannot invalidate the code.
   const isRequester = storedCode.requesterHash === requesterHash;
   const counterField = isRequester ? 'failedAttemptCount' : 'foreignAttemptCount';
   const limit = getAttemptLimit(isRequester, isRateLimitReached(guessUsage));

@@ -83,11 +83,11 @@ describe('the app version', () => {
 
 it('limits the calls of a plain route by network', async () => {
   jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-  const download = (address: string) =>
+  const requestDownload = (address: string) =>
     sendRequest(getEndpointPath('downloadMedia'), { headers: { 'X-Forwarded-For': address } });
-  for (let count = 0; count < DEFAULT_CALLS_PER_MINUTE; count += 1) await download('192.0.2.1');
+  for (let count = 0; count < DEFAULT_CALLS_PER_MINUTE; count += 1) await requestDownload('192.0.2.1');
 
-  const responses = [await download('192.0.2.1'), await download('192.0.2.2')];
+  const responses = [await requestDownload('192.0.2.1'), await requestDownload('192.0.2.2')];
 
   expect(responses.map(({ status }) => status)).toEqual([429, 404]);
 });

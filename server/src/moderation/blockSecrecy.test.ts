@@ -98,7 +98,7 @@ describe.each(Object.entries(CAUSES))('after %s', (_cause, makeUnavailable) => {
     await expect(callFunction(name, sam, { sparkId })).rejects.toMatchObject({ reason: 'userUnavailable' });
   });
 
-  it('an answered Spark is no longer readable', async () => {
+  it('an accepted Spark is no longer readable', async () => {
     const sparkId = await createSpark(mira, sam);
     await callFunction('acceptSpark', sam, { sparkId });
 

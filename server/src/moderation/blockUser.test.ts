@@ -1,6 +1,6 @@
 import { MAX_BLOCK_COUNT, SPARK_COOLDOWN_MS, SPARK_LIFETIME_MS } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
-import { block, getVisibility, listBlocks, mira, sam, unblock } from '../../test/blockSteps';
+import { callBlockUser, callUnblockUser, getVisibility, listBlocks, mira, sam } from '../../test/blockSteps';
 import { createChat } from '../../test/chats';
 import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
@@ -20,7 +20,7 @@ describe.each(['blockUser', 'unmatchUser'] as const)('%s', (name) => {
     chatId = await createChat(sam, mira);
   });
 
-  const separateUsers = () => (name === 'blockUser' ? block(sam, mira) : callFunction(name, sam, { chatId }));
+  const separateUsers = () => (name === 'blockUser' ? callBlockUser(sam, mira) : callFunction(name, sam, { chatId }));
 
   it('hides each user’s card from the other', async () => {
     await separateUsers();
@@ -69,34 +69,34 @@ describe('blockUser', () => {
   it('cancels a pending Spark and makes it unreadable', async () => {
     await callFunction('sendSpark', mira, { toId: sam.id, source: 'pulse' });
 
-    await block(sam, mira);
+    await callBlockUser(sam, mira);
 
     const { docs } = await getSparks(database).get();
     expect(docs.map((snapshot) => snapshot.data())).toMatchObject([{ state: 'cancelled', readerIds: [] }]);
   });
 
   it('stores the name for the blocked list', async () => {
-    await block(sam, mira);
+    await callBlockUser(sam, mira);
 
     expect(await listBlocks(sam)).toMatchObject([{ blockedId: mira.id, blockedName: 'Mira' }]);
   });
 
   it('does not reveal the name of a user who is hidden from the caller', async () => {
-    await block(mira, sam);
+    await callBlockUser(mira, sam);
 
-    await block(sam, mira);
+    await callBlockUser(sam, mira);
 
     expect(await listBlocks(sam)).toMatchObject([{ blockedName: null }]);
   });
 
   it('creates no hiddenUsers document for a deleted user', async () => {
-    await block(sam, await createUser({ status: 'deleted' }));
+    await callBlockUser(sam, await createUser({ status: 'deleted' }));
 
     expect((await getHiddenUsers(database).get()).size).toBe(0);
   });
 
   it('rejects the caller’s own id', async () => {
-    await expect(block(sam, sam)).rejects.toMatchObject({ reason: 'invalidRequest' });
+    await expect(callBlockUser(sam, sam)).rejects.toMatchObject({ reason: 'invalidRequest' });
   });
 
   it('rejects a block past the limit, and names the limit', async () => {
@@ -111,7 +111,7 @@ describe('blockUser', () => {
     }
     await batch.commit();
 
-    await expect(block(sam, mira)).rejects.toMatchObject({
+    await expect(callBlockUser(sam, mira)).rejects.toMatchObject({
       reason: 'blockLimitReached',
       details: { limit: MAX_BLOCK_COUNT },
     });
@@ -120,9 +120,9 @@ describe('blockUser', () => {
 
 describe('unblockUser', () => {
   it('makes the users visible to each other again', async () => {
-    await block(sam, mira);
+    await callBlockUser(sam, mira);
 
-    await unblock(sam, mira);
+    await callUnblockUser(sam, mira);
 
     expect(await getVisibility()).toEqual([true, true]);
     expect(await listBlocks(sam)).toEqual([]);
@@ -130,8 +130,8 @@ describe('unblockUser', () => {
 
   it('does not let the blocker repeat their own cancelled Spark sooner than an expired one', async () => {
     await createSpark(sam, mira);
-    await block(sam, mira);
-    await unblock(sam, mira);
+    await callBlockUser(sam, mira);
+    await callUnblockUser(sam, mira);
 
     await expect(createSpark(sam, mira)).rejects.toMatchObject({ reason: 'sparkCooldown' });
     const now = Date.now() + SPARK_LIFETIME_MS + SPARK_COOLDOWN_MS;
@@ -140,50 +140,50 @@ describe('unblockUser', () => {
 
   it('gives the blocked user no cooldown, which would reveal the block', async () => {
     await createSpark(mira, sam);
-    await block(sam, mira);
-    await unblock(sam, mira);
+    await callBlockUser(sam, mira);
+    await callUnblockUser(sam, mira);
 
     await expect(createSpark(mira, sam)).resolves.toBeDefined();
   });
 
   it("gives the blocked user no cooldown at their cancelled Spark's expiresAt", async () => {
     await createSpark(mira, sam);
-    await block(sam, mira);
-    await unblock(sam, mira);
+    await callBlockUser(sam, mira);
+    await callUnblockUser(sam, mira);
 
     await expect(createSpark(mira, sam, {}, { now: Date.now() + SPARK_LIFETIME_MS })).resolves.toBeDefined();
   });
 
   it("omits the recipient from the blocker's Pulse during the cooldown of their cancelled Spark", async () => {
     await createSpark(sam, mira);
-    await block(sam, mira);
-    await unblock(sam, mira);
+    await callBlockUser(sam, mira);
+    await callUnblockUser(sam, mira);
 
     expect((await callFunction('refreshPulse', sam, { cell: HOME_CELL })).userIds).toEqual([]);
   });
 
   it('does not reopen the chat', async () => {
     const chatId = await createChat(sam, mira);
-    await block(sam, mira);
+    await callBlockUser(sam, mira);
 
-    await unblock(sam, mira);
+    await callUnblockUser(sam, mira);
 
     expect((await getChats(database).doc(chatId).get()).data()?.state).toBe('closed');
   });
 
   it('leaves the other user’s block in force', async () => {
-    await block(sam, mira);
-    await block(mira, sam);
+    await callBlockUser(sam, mira);
+    await callBlockUser(mira, sam);
 
-    await unblock(sam, mira);
+    await callUnblockUser(sam, mira);
 
     expect(await getVisibility()).toEqual([false, false]);
   });
 
   it('does not let the blocked user lift the block', async () => {
-    await block(sam, mira);
+    await callBlockUser(sam, mira);
 
-    await unblock(mira, sam);
+    await callUnblockUser(mira, sam);
 
     expect(await getVisibility()).toEqual([false, false]);
   });

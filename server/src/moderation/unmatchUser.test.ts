@@ -1,5 +1,5 @@
 import { UNMATCH_DURATION_MS, type User } from '@nearlight/common';
-import { block, getVisibility, listBlocks, mira, sam } from '../../test/blockSteps';
+import { callBlockUser, getVisibility, listBlocks, mira, sam } from '../../test/blockSteps';
 import { createChat } from '../../test/chats';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
@@ -56,7 +56,7 @@ describe('purgeExpiredUnmatches', () => {
 
   it('keeps a block between the same users', async () => {
     await unmatchAt(now, mira);
-    await block(mira, sam);
+    await callBlockUser(mira, sam);
 
     await purgeExpiredUnmatches(createPublicContext({ now: now + UNMATCH_DURATION_MS }));
 

@@ -44,32 +44,32 @@ describe('createMoment', () => {
     expect(moment.text).toBe(FAMILY_EMOJI.repeat(280));
   });
 
-  it('refuses 281 family emoji and names the limit', async () => {
+  it('rejects 281 family emoji and names the limit', async () => {
     await expect(postMoment(await createUser(), FAMILY_EMOJI.repeat(281))).rejects.toMatchObject({
       reason: 'textTooLong',
       details: { limit: 280 },
     });
   });
 
-  it('refuses blocked text and stores nothing', async () => {
+  it('rejects blocked text and stores nothing', async () => {
     await expect(postMoment(await createUser(), BLOCKED_WORD)).rejects.toMatchObject({ reason: 'contentBlocked' });
     expect(await countMoments()).toBe(0);
   });
 
-  it('queues doubtful text for a moderator', async () => {
+  it('queues flagged text for a moderator', async () => {
     const { moment } = await postMoment(await createUser(), PENDING_WORD);
 
     const { docs } = await getPendingContent(database).get();
     expect(docs.map((snapshot) => snapshot.data())).toMatchObject([{ targetType: 'moment', targetId: moment.id }]);
   });
 
-  it('refuses an author whose profile is hidden', async () => {
+  it('rejects an author whose profile is hidden', async () => {
     const author = await createUser({ profile: { moderationState: 'hidden' } });
 
     await expect(postMoment(author)).rejects.toMatchObject({ reason: 'authorProfileHidden' });
   });
 
-  it('refuses the 21st Moment of a day', async () => {
+  it('rejects the 21st Moment of a day', async () => {
     const author = await createUser();
     for (let index = 0; index < MOMENTS_PER_DAY; index++) await postMoment(author);
 

@@ -22,14 +22,14 @@ async function isFound(searcher, target, elapsedMs = 0) {
   return (await callFunction('refreshPulse', searcher, { cell: HOME_CELL }, options)).userIds.includes(target.id);
 }
 
-function dismiss() {
+function callDismissUser() {
   return callFunction('dismissUser', viewer, { userId: user.id });
 }
 
 describe('dismissUser', () => {
   it("removes the card from the caller's feed", async () => {
     await callFunction('refreshPulse', viewer, { cell: HOME_CELL });
-    await dismiss();
+    await callDismissUser();
     expect(await getPulseFeed(viewer.id)).toMatchObject({ cards: [], userIds: [] });
   });
 
@@ -37,12 +37,12 @@ describe('dismissUser', () => {
     [DISMISSAL_DURATION_MS - DAY_MS, false],
     [DISMISSAL_DURATION_MS, true],
   ])('after %d ms, a search finds the user: %p', async (elapsedMs, isExpected) => {
-    await dismiss();
+    await callDismissUser();
     expect(await isFound(viewer, user, elapsedMs)).toBe(isExpected);
   });
 
   it("leaves the caller in the other user's Pulse", async () => {
-    await dismiss();
+    await callDismissUser();
     expect(await isFound(user, viewer)).toBe(true);
   });
 
@@ -57,21 +57,21 @@ describe('dismissUser', () => {
   });
 
   it('is erased once it has expired', async () => {
-    await dismiss();
+    await callDismissUser();
     await purgePulseData(createPublicContext({ now: Date.now() + DISMISSAL_DURATION_MS }));
     expect((await getDismissals(database).get()).empty).toBe(true);
   });
 });
 
 it('undoDismissal restores a user who was dismissed twice', async () => {
-  await dismiss();
-  await dismiss();
+  await callDismissUser();
+  await callDismissUser();
   await callFunction('undoDismissal', viewer, { userId: user.id });
   expect(await isFound(viewer, user)).toBe(true);
 });
 
 it('clearDismissals restores a dismissed user', async () => {
-  await dismiss();
+  await callDismissUser();
   await callFunction('clearDismissals', viewer, {});
   expect(await isFound(viewer, user)).toBe(true);
 });

@@ -4,7 +4,7 @@ import { getPairReference, getSparks } from './collections';
 import { applyExpiry } from './cooldowns';
 import { prepareCooldownDismissal } from './prepareCooldownDismissal';
 
-/** A transaction for each Spark keeps an answer that commits after the job's query, and lets the others expire. */
+/** A transaction for each Spark keeps an accept or decline that commits after the job's query, and lets the others expire. */
 function expireSpark(context: ServerContext, sparkId: string): Promise<void> {
   const { database } = context;
   return database.runTransaction(async (transaction) => {
