@@ -29,11 +29,7 @@ const COMPILE_STEP: Step = {
   command: ['jest', 'client/src/createApp.test', '--testNamePattern=^$', '--selectProjects', 'ios'],
 };
 
-const WEB_EXPORT_STEP: Step = {
-  name: 'web export',
-  command: ['tsx', 'e2e/support/exportWeb.ts'],
-  hasLowPriority: true,
-};
+const WEB_EXPORT_STEP: Step = { name: 'web export', command: ['tsx', 'e2e/support/exportWeb.ts'] };
 
 async function startEmptyBackend(): Promise<void> {
   await ensureTestBackend();
