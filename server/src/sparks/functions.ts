@@ -1,8 +1,8 @@
 import { defineCallable } from '../core/callable';
 import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
-import { acceptSpark, declineSpark } from './answerSpark';
 import { expireSparks } from './expireSparks';
 import { getSparkOpenings } from './getSparkOpenings';
+import { acceptSpark, declineSpark } from './respondToSpark';
 import { sendSpark } from './sendSpark';
 
 export const sparksFunctions: FunctionDefinition[] = [

@@ -11,12 +11,12 @@ import type { RequestContext } from '../core/context';
 import { checkText } from '../moderation/checkText';
 import { getAvailableAccounts } from '../profile/availableAccounts';
 import { getProfiles } from '../profile/collections';
-import { acceptPendingSpark } from './answerSpark';
 import { readWallet } from './chargeWallet';
 import { getSparkCooldownEnd } from './cooldowns';
 import { createSpark } from './createSpark';
 import { readSparkPair } from './readSparkPair';
 import { requireContactAllowed } from './requireContactAllowed';
+import { acceptPendingSpark } from './respondToSpark';
 
 type Request = ParsedRequest<'sendSpark'>;
 type Response = ApiResponse<'sendSpark'>;

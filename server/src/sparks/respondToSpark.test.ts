@@ -10,8 +10,8 @@ import { getUsers } from '../account/collections';
 import { getChats } from '../chat/collections';
 import { getNotifications } from '../notifications/collections';
 import { getProfiles } from '../profile/collections';
-import { acceptSpark } from './answerSpark';
 import { expireSparks } from './expireSparks';
+import { acceptSpark } from './respondToSpark';
 
 async function createPendingSpark(now = Date.now()) {
   const [sender, recipient] = await Promise.all([createUser(), createUser()]);
@@ -132,18 +132,18 @@ describe('expireSparks', () => {
     ]);
   });
 
-  it('expires the other Sparks when one is answered after its query', async () => {
-    const [answered, ignored] = [await createPendingSpark(), await createPendingSpark()];
+  it('expires the other Sparks when one is accepted after its query', async () => {
+    const [accepted, ignored] = [await createPendingSpark(), await createPendingSpark()];
     const runQuery = Query.prototype.get;
     jest.spyOn(Query.prototype, 'get').mockImplementationOnce(async function (this: Query) {
       const snapshot = await runQuery.call(this);
-      await callFunction('acceptSpark', answered.recipient, { sparkId: answered.sparkId });
+      await callFunction('acceptSpark', accepted.recipient, { sparkId: accepted.sparkId });
       return snapshot;
     });
 
     await expireSparks(createPublicContext({ now: Date.now() + SPARK_LIFETIME_MS }));
 
-    expect([await getSpark(answered.sparkId), await getSpark(ignored.sparkId)]).toMatchObject([
+    expect([await getSpark(accepted.sparkId), await getSpark(ignored.sparkId)]).toMatchObject([
       { state: 'accepted' },
       { state: 'expired' },
     ]);
