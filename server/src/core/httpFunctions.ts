@@ -18,8 +18,8 @@ import { checkBodySize, checkDataSize, REQUEST_LIMITS } from './requestSize';
 type RequestHandler = (request: Request, response: Response) => void | Promise<void>;
 
 const RUNTIME_OPTIONS: Record<HttpFunctionName, HttpsOptions> = {
-  // deleteAccount needs the timeout.
-  api: { memory: '256MiB', maxInstances: 6, timeoutSeconds: 300 },
+  // deleteAccount needs the timeout. A search holds its regions' index in memory, which limits the concurrency.
+  api: { memory: '256MiB', maxInstances: 6, concurrency: 24, timeoutSeconds: 300 },
   // The image model is loaded once, and each call holds several copies of a file and its pixels.
   media: { memory: '1GiB', maxInstances: 3, concurrency: 8 },
   // The face model keeps state between the steps of one detection, so an instance runs one check at a time.
