@@ -6,9 +6,11 @@ import { expect, test } from './support/fixtures';
 
 /** Clicks the same point twice, whatever is there the second time. */
 async function tapTwice(button: Locator): Promise<void> {
+  const page = button.page();
+  // An earlier tap's timer runs on the real clock, and would remove the next shield early.
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
   await button.click({ trial: true });
   const { x, y, width, height } = await button.boundingBox();
-  const page = button.page();
   // The page's timers follow this clock, so a slow machine cannot lengthen the gap.
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
   await page.mouse.click(x + width / 2, y + height / 2);
