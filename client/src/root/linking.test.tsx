@@ -1,9 +1,10 @@
 import { createUser } from '@nearlight/server/test/users';
-import { act } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { getStackRouteNames } from '../../test/push';
 import { renderApp } from '../../test/renderApp';
 import { waitForRoute } from '../../test/steps';
+import { openMomentComposer } from '../stores/moments/momentSheetStore';
 
 function setLaunchUrl(url: string | null) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
@@ -33,6 +34,18 @@ it('opens the launch link only after sign-in', async () => {
   await app.signIn(await createUser());
 
   await waitForRoute('Notifications');
+});
+
+it('closes an open sheet when a link opens a screen', async () => {
+  await renderApp({ user: await createUser() });
+  act(openMomentComposer);
+  await screen.findByText('New Moment');
+  const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
+
+  act(() => handleUrl({ url: 'nearlight://sparks' }));
+
+  await waitForRoute('Sparks');
+  await waitFor(() => expect(screen.queryByText('New Moment')).toBeNull());
 });
 
 if (Platform.OS === 'android') {

@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { closeAllSheets } from '../core/sheetStore';
 import type { RootRoutes } from '../navigation/routes';
 
 /**
@@ -11,6 +12,13 @@ export const linking: LinkingOptions<RootRoutes> = {
   enabled: Platform.OS !== 'web',
   prefixes: ['nearlight://'],
   filter: (url) => !url.includes('?'),
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      closeAllSheets();
+      listener(url);
+    });
+    return () => subscription.remove();
+  },
   config: {
     initialRouteName: 'Tabs',
     screens: {
