@@ -1,4 +1,5 @@
 import { SHADOWS } from '@nearlight/common';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -64,9 +65,13 @@ function AnchorScrim({ bounds: { x, y, width, height } }: { bounds: LayoutRectan
 /** Covers its parent. Unlike a Modal, it leaves the keyboard open. */
 export function PopoverMenu({ menu: { label, actions, anchor, side }, onClose }: { menu: Menu; onClose: () => void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const parentRef = useRef<View>(null);
   const [position, setPosition] = useState<{ anchorBounds: LayoutRectangle; top: number } | null>(null);
+
+  // Below a screen that a push has opened, the menu would consume Android's back button.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

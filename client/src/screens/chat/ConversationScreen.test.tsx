@@ -11,7 +11,7 @@ import {
 import { createUser } from '@nearlight/server/test/users';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
+import { chooseAttachment, openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
 import * as rowFrameModule from '../../components/chat/RowFrame';
@@ -70,6 +70,34 @@ describe('sending', () => {
     await app.goOnline();
 
     await waitForMessages(chatId, [{ body: 'Written offline' }]);
+  });
+
+  it('keeps a plan form that was filled in offline while the chat loads', async () => {
+    const { sender, recipient, chatId } = await createUsersWithChat({}, MIRA);
+    await sendText(recipient, chatId, 'Shall we meet?');
+    const app = await renderApp({ user: sender });
+    await app.navigate('Tabs', { screen: 'Chats' });
+    await screen.findByRole('button', { name: /^Mira, / });
+    await app.goOffline();
+    await pressButton(/^Mira, /);
+    await chooseAttachment('Plan to meet');
+    fireEvent.changeText(await screen.findByLabelText('Place'), 'The lighthouse');
+
+    await app.goOnline();
+
+    await screen.findByText('You and Mira sparked', { includeHiddenElements: true });
+    expect(screen.getByLabelText('Place')).toHaveDisplayValue('The lighthouse');
+  });
+
+  it('closes its menu when another screen opens', async () => {
+    const { sender, chatId } = await createUsersWithChat();
+    const app = await openConversation(sender, chatId);
+    await pressButton('Add a plan, image or voice message');
+    await screen.findByRole('menuitem', { name: 'Plan to meet' });
+
+    await app.navigate('Notifications');
+
+    expect(screen.queryByRole('menuitem', { name: 'Plan to meet', includeHiddenElements: true })).toBeNull();
   });
 
   it('never sends a queued message that was deleted offline', async () => {

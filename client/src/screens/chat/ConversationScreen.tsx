@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -48,7 +48,10 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const isPaused = !hasEnded && (conversation.isPaused || isOwnProfileHidden);
   // The cached card can be older than the pause.
   const card = hasEnded || (isPaused && !isOwnProfileHidden) ? null : cachedCard;
-  const isReady = !hasEnded && error === null && (isOffline || (isLoaded && (card !== null || isPaused)));
+  // Once shown, the composer stays mounted while the chat loads after a reconnect, which keeps its input and sheets.
+  const [wasShown, setWasShown] = useState(false);
+  if (!wasShown && (isOffline || (isLoaded && (card !== null || isPaused)))) setWasShown(true);
+  const isReady = wasShown && !hasEnded && error === null;
 
   useFocusEffect(useCallback(() => stopPlayback, []));
 
@@ -81,7 +84,15 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
             isPaused={isPaused}
           >
             <ConversationBanner chat={chat} />
-            <MessageList chat={chat} card={card} messages={messages} list={messageList} isLoaded={isLoaded} />
+            {/* The key makes a list that was opened offline scroll to its first unread message once it has loaded. */}
+            <MessageList
+              key={String(isLoaded)}
+              chat={chat}
+              card={card}
+              messages={messages}
+              list={messageList}
+              isLoaded={isLoaded}
+            />
             {isPaused ? <PausedNotice /> : <Composer chat={chat} />}
           </ConversationProvider>
         ) : (
