@@ -26,7 +26,9 @@ export function SparkButton({ target, variant }: { target: SparkTarget; variant?
       return <Tag size="large" icon="hourglass-outline" label={label} />;
     }
     case 'available':
-      return <Button size="small" {...action} variant={variant} label={t('sparks.action.sendShort')} />;
+      return (
+        <Button size="small" {...action} variant={variant ?? action.variant} label={t('sparks.action.sendShort')} />
+      );
     default:
       return <Button size="small" {...action} />;
   }

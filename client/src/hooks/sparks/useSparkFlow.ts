@@ -48,6 +48,7 @@ export function useSparkFlow(target: SparkTarget): { status: SparkStatus; action
   const { t } = useTranslation();
   const status = useSparkStatus(target.userId);
   const balance = useSparkBalance();
+  const isUnaffordable = (isUltra: boolean) => balance !== null && selectSparkPayment(balance, isUltra) === null;
   const send = { icon: 'flash', onPress: () => submitSpark(target) } as const;
   const disabled = { ...send, variant: 'success', isDisabled: true } as const;
 
@@ -56,7 +57,7 @@ export function useSparkFlow(target: SparkTarget): { status: SparkStatus; action
       return { label: t('sparks.action.edit'), icon: 'pencil', onPress: () => openUltraSheet(target) };
     }
     const icon = isUltra ? 'star' : 'flash';
-    if (isBalanceRejection(rejection) && balance !== null && selectSparkPayment(balance, isUltra) === null) {
+    if (isBalanceRejection(rejection) && isUnaffordable(isUltra)) {
       const label = t(isUltra ? 'sparks.action.getUltra' : 'sparks.action.getSparks');
       return {
         label,
@@ -73,7 +74,11 @@ export function useSparkFlow(target: SparkTarget): { status: SparkStatus; action
   function getAction(): SparkAction {
     switch (status.kind) {
       case 'available':
-        return { ...send, label: t('sparks.action.send') };
+        return {
+          ...send,
+          ...(isUnaffordable(false) && { variant: 'secondary', isLocked: true }),
+          label: t('sparks.action.send'),
+        };
       case 'received':
         return { ...send, label: t('sparks.action.sendBack') };
       case 'sending':

@@ -7,7 +7,7 @@ import { database } from '@nearlight/server/test/database';
 import { seedMoment, seedReply } from '@nearlight/server/test/moments';
 import { createSpark, getSpark } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
@@ -116,6 +116,16 @@ describe('the inbox', () => {
       expect(declineOutbox.useStore.getState().entries).toEqual([]);
     });
 
+    it('is taken back by a Spark to its sender', async () => {
+      const { app, sparkId } = await pressDecline();
+      const { fromId } = await getSpark(sparkId);
+      await app.goOffline();
+
+      act(() => submitSpark({ userId: fromId, source: 'pulse', band: 1 }));
+
+      expect(declineOutbox.useStore.getState().entries).toEqual([]);
+    });
+
     it('reaches the server after Undo has passed, across a restart too', async () => {
       const { app, sparkId } = await pressDecline();
 
@@ -134,6 +144,16 @@ describe('the inbox', () => {
     await createChat(user, theo);
 
     await waitFor(() => expect(sparkOutbox.useStore.getState().entries).toEqual([]));
+  });
+
+  it('shows a lock on Send Spark when no Spark is left', async () => {
+    const [user, theo] = await Promise.all([createUser({ wallet: { dailyUsed: 5 } }), createSender('Theo')]);
+    const app = await renderApp({ user });
+
+    await app.navigate('ProfileDetail', { userId: theo.id, source: 'pulse', band: 1 });
+
+    const button = await screen.findByRole('button', { name: 'Send Spark' });
+    await waitFor(() => expect(within(button).UNSAFE_queryAllByProps({ name: 'lock-closed' })).not.toEqual([]));
   });
 
   it('offers an Ultra Spark, with its price, after a Spark was rejected', async () => {

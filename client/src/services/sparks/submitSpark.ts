@@ -7,6 +7,7 @@ import { useSessionStore } from '../../stores/account/sessionStore';
 import { requestProfileCards } from '../../stores/profile/profileCardStore';
 import { publishSparkOutcome } from '../../stores/sparks/sparkOutcomeStore';
 import type { SparkTarget } from '../../stores/sparks/sparkTarget';
+import { declineOutbox } from './declineSpark';
 import { isSparkAffordable } from './requireSparkBalance';
 import { findOutgoingSpark, getQueuedSparks, sparkOutbox } from './sparkOutbox';
 
@@ -37,6 +38,8 @@ export function submitSpark(
   const earlierEntry = findOutgoingSpark(sparkOutbox.useStore.getState().entries, target.userId);
   if (earlierEntry?.rejection === null) return;
   if (earlierEntry !== undefined) sparkOutbox.remove(earlierEntry.id);
+  // A Spark reverses a decline that is still queued, and so accepts the received Spark at no cost.
+  declineOutbox.removeMatching(({ fromId }) => fromId === target.userId);
 
   // Not isServerReachable: Firestore is still reconnecting when a push's action resumes the app.
   const { hasNetwork } = useDeviceStore.getState();
