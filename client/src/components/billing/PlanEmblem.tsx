@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { GradientFill, Icon } from '../shared';
 
-export const PLAN_ICONS = { plus: 'sparkles', pro: 'diamond' } as const;
+export const PLAN_ICONS = { plus: 'rocket', pro: 'diamond' } as const;
 
 interface PlanEmblemProps {
   icon: IconName;

@@ -13,6 +13,7 @@ import { selectCurrentCell, useLocationStore } from '../../stores/pulse/location
 import { SafetyButton } from '../moderation/SafetyButton';
 import { Card, Text, UserHeader } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
+import { SparkExplainer } from '../sparks/SparkExplainer';
 import { MomentText, ReplyButton } from './MomentBody';
 
 const MAX_AUTHOR_COUNT = 20;
@@ -59,6 +60,7 @@ export function PostedNearby({ exceptUserIds }: { exceptUserIds: string[] }) {
       <Text role="heading" variant="strong" className="mt-1">
         {t('moments.postedNearby')}
       </Text>
+      <SparkExplainer />
       {latestMoments.map((moment) => (
         <PostedMomentCard key={moment.id} moment={moment} />
       ))}
