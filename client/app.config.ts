@@ -94,7 +94,7 @@ export const baseConfig: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        // Never requested. expo-location links Core Motion, so App Store Connect refuses a build without this text.
+        // Never requested. expo-location links Core Motion, so App Store Connect rejects a build without this text.
         motionUsagePermission: PERMISSION_TEXTS.en.NSMotionUsageDescription,
       },
     ],

@@ -40,7 +40,6 @@ export function PulseListEnd({ cards }: { cards: ScoredCard[] }) {
   const hasFailed = isOffline || error !== null;
   const isQuiet = isSearchLoaded && !isFiltered && !hasMore && cards.length < MIN_BUSY_CARD_COUNT;
 
-  // QuietPulse stays through a failed refresh, since it can hold an open reply sheet.
   if (isQuiet) return <QuietPulse cards={cards} hasFailed={hasFailed} />;
   if (hasCards && (hasFailed || !isSearchLoaded)) return null;
   if (hasFailed) {

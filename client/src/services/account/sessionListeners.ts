@@ -50,25 +50,25 @@ export function startUserListener(userId: string): Unsubscribe {
   ]);
 }
 
-function reportLocale(): void {
+function syncLocale(): void {
   if (useSessionStore.getState().preferences.locale !== getLocale()) updatePreferences({ locale: getLocale() });
 }
 
-async function reportTimeZone(): Promise<void> {
+async function syncTimeZone(): Promise<void> {
   const timeZone = getTimeZone();
   if (useSessionStore.getState().user?.timeZone === timeZone) return;
   try {
     await callApi('updateTimeZone', { timeZone });
   } catch (error) {
-    // The next resume reports it again.
+    // The next resume retries.
     logUnexpectedError('updateTimeZone failed.', error);
   }
 }
 
 /** Keeps the session store current for an active account, and the server informed of its language and time zone. */
 export function startActiveSessionListeners(userId: string): Unsubscribe {
-  void reportTimeZone();
-  i18n.on('languageChanged', reportLocale);
+  void syncTimeZone();
+  i18n.on('languageChanged', syncLocale);
   let hasPreferences = false;
 
   return combineSubscriptions([
@@ -79,11 +79,11 @@ export function startActiveSessionListeners(userId: string): Unsubscribe {
       const preferences = preferencesSchema.parse(Object.assign({}, storedPreferences, ...queuedChanges));
       useSessionStore.setState({ preferences });
       // Only once: two devices with different languages would otherwise overwrite each other without end.
-      if (!hasPreferences) reportLocale();
+      if (!hasPreferences) syncLocale();
       hasPreferences = true;
     }),
     preferencesOutbox.start(),
-    subscribeToResume(() => void reportTimeZone()),
-    () => i18n.off('languageChanged', reportLocale),
+    subscribeToResume(() => void syncTimeZone()),
+    () => i18n.off('languageChanged', syncLocale),
   ]);
 }

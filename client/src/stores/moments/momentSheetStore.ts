@@ -3,7 +3,7 @@ import { createAccountStore } from '../../core/accountStore';
 
 type MomentSheet = { kind: 'composer' } | { kind: 'reply'; moment: FeedMoment };
 
-/** Outside the lists, so that a sheet and its text stay open when the row that opened it goes. */
+/** Outside the lists, so that a sheet and its text stay open when the row that opened it is removed. */
 export const useMomentSheetStore = createAccountStore<{ sheet: MomentSheet | null }>({
   name: 'momentSheet',
   initialState: { sheet: null },
