@@ -12,11 +12,11 @@ export const auth: typeof english = {
   },
   email: {
     title: 'Wie lautet deine Mailadresse?',
-    subtitle: 'Ob neu oder zurück: Wir schicken dir einen Code. Ganz ohne Passwort.',
+    subtitle: 'Ob neu oder schon dabei: Wir schicken dir einen Code. Ganz ohne Passwort.',
     label: 'E-Mail-Adresse',
     placeholder: 'du@example.com',
     invalid: 'Das sieht nicht nach einer E-Mail-Adresse aus. Prüfe sie auf Tippfehler.',
-    note: 'Wir nutzen sie nur für die Anmeldung. Kein Mitglied sieht sie.',
+    note: 'Wir nutzen sie für die Anmeldung. Kein Mitglied sieht sie.',
     send: 'Code senden',
   },
   code: {

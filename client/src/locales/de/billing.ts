@@ -109,7 +109,7 @@ export const billing: typeof english = {
     pendingTitle: 'Kauf ausstehend',
     pendingMessage: 'Du hast {{product}} bezahlt. Wir versuchen weiter, den Kauf deinem Konto gutzuschreiben.',
     retry: 'Erneut',
-    delayedTitle: 'Warten auf deine Zahlung',
+    delayedTitle: 'Deine Zahlung steht noch aus',
     delayedMessage: 'Du erhältst {{product}}, sobald der Store die Zahlung bestätigt.',
     cancelledTitle: 'Kauf abgebrochen',
     cancelledMessage: 'Dir wurde nichts berechnet.',

@@ -146,7 +146,7 @@ export const chat: typeof english = {
   errors: {
     chatPaused: 'Nicht gesendet, weil dieser Chat pausiert war.',
     messageUnavailable: 'Diese Nachricht ist nicht mehr verfügbar.',
-    planTimeInvalid: 'Wähle eine Zeit zwischen jetzt und in einem Jahr.',
+    planTimeInvalid: 'Wähle einen Zeitpunkt in den nächsten 12 Monaten.',
     planChanged: 'Das Treffen hat sich geändert oder ist vorbei. Deine Antwort wurde nicht gesendet.',
     imagesLocked: 'Bilder gibt es, sobald ihr beide 3 Nachrichten geschrieben habt.',
   },

@@ -57,9 +57,8 @@ export const moments: typeof english = {
   own: {
     listTitle: 'Deine Moments',
     title: 'Dein Moment',
-    emptyTitle: 'Gerade nichts von dir',
+    emptyTitle: 'Gerade keine Moments',
     emptyMessage: 'Hier findest du deine Moments 7 Tage lang, zusammen mit den Antworten.',
-    backToFeed: 'Zurück zu Moments',
     replies: 'Antworten',
     replyCount_one: '{{count}} Antwort',
     replyCount_other: '{{count}} Antworten',
@@ -71,7 +70,7 @@ export const moments: typeof english = {
     moreReplies: 'Ältere Antworten anzeigen',
     viewProfile: 'Profil ansehen',
     hiddenTitle: 'Von der Moderation ausgeblendet',
-    hiddenMessage: 'Er verstößt gegen die Community-Regeln und ist für niemanden sonst sichtbar.',
+    hiddenMessage: 'Er verstößt gegen die Nutzungsbedingungen und ist für niemanden sonst sichtbar.',
     unavailableTitle: 'Dieser Moment ist vorbei',
     unavailableMessage: 'Moments und ihre Antworten verschwinden nach 7 Tagen oder wenn du sie löschst.',
     delete: 'Moment löschen',
@@ -86,7 +85,8 @@ export const moments: typeof english = {
   },
   errors: {
     momentUnavailable: 'Dieser Moment ist nicht mehr verfügbar.',
-    authorProfileHidden: 'Dein Profil ist ausgeblendet. Bearbeite es, um wieder zu posten und zu antworten.',
+    authorProfileHidden:
+      'Dein Profil ist ausgeblendet. Sobald die Moderation es freigibt, kannst du wieder posten und antworten.',
     replyToOwnMoment: 'Auf deinen eigenen Moment kannst du nicht antworten.',
     replyAlreadySent: 'Du hast auf diesen Moment schon geantwortet.',
   },

@@ -28,7 +28,8 @@ export const notifications: typeof english = {
   },
   nearbyOffer: {
     title: 'Erfahre, wer in der Nähe zu dir passt',
-    message: 'Ein Hinweis, wenn jemand mit deinen Interessen unter 5\u00A0km entfernt ist. Höchstens {{limit}} am Tag.',
+    message:
+      'Wir sagen Bescheid, wenn jemand mit deinen Interessen unter 5\u00A0km entfernt ist, höchstens {{limit}}-mal am Tag. Dafür speichern wir deine Gegend nach jedem Besuch 7 Tage. Niemand sieht sie.',
     accept: 'Einschalten',
     decline: 'Nein, danke',
     accepted: 'Hinweise aus der Nähe sind an',
@@ -51,7 +52,7 @@ export const notifications: typeof english = {
       'Dein Sperrbildschirm zeigt einen Namen, nie eine Nachricht oder Entfernung. In der App siehst du immer alles.',
     nearbyGroup: 'In deiner Umgebung',
     nearbyFootnote:
-      'Jemand im Umkreis von 5\u00A0km, der eine Absicht und zwei Interessen mit dir teilt. Höchstens {{limit}}-mal am Tag und einmal im Monat pro Person.',
+      'Jemand im Umkreis von 5\u00A0km, der dasselbe sucht wie du und zwei Interessen mit dir teilt. Höchstens {{limit}}-mal am Tag und einmal im Monat pro Person. Dafür speichern wir deine Gegend nach jedem Besuch 7 Tage. Niemand sieht sie.',
   },
   kinds: {
     sparkReceived: 'Neue Sparks',

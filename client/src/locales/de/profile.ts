@@ -5,7 +5,7 @@ export const profile: typeof english = {
   ...profileCatalog,
   genders: { woman: 'Frau', man: 'Mann', nonBinary: 'Nichtbinär' },
   intentionDescriptions: {
-    friendship: 'Menschen für den ganz normalen Alltag',
+    friendship: 'Menschen, mit denen du den Alltag teilst',
     dating: 'Offen für etwas Romantisches',
     activityPartner: 'Begleitung für Sport, Konzert oder Spiel',
     chat: 'Ein gutes Gespräch, ganz ohne Pläne',

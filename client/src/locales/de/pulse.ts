@@ -23,7 +23,7 @@ export const pulse: typeof english = {
     message: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen. Du auch.',
     invisibleMessage: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen.',
     shareMoment: 'Moment teilen',
-    alertsSubtitle: 'Wenn ein Match in die Nähe kommt',
+    alertsSubtitle: 'Wenn jemand Passendes nah ist',
     alertsNote: 'Speichert deine Gegend 7 Tage. Niemand sieht sie.',
   },
   dismissal: {
@@ -86,7 +86,7 @@ export const pulse: typeof english = {
     on: { label: 'Unsichtbar', action: 'Sichtbar werden' },
     title: 'Du bist unsichtbar',
     message: 'Niemand sieht dich in Pulse oder Split.',
-    endingTitle: 'Unsichtbar endet am {{date}}',
+    endingTitle: 'Nur noch unsichtbar bis {{date}}',
     endingMessage: 'Dein Pro-Abo läuft aus.',
     endingAction: 'Pro behalten',
   },

@@ -9,7 +9,7 @@ export const shared: typeof english = {
   loading: 'Wird geladen',
   verified: 'Verifiziert',
   openProfile: 'Profil von {{name}} ansehen',
-  matchScore: '{{score}} % Übereinstimmung',
+  matchScore: '{{score}} % Match',
   labelWithCount: '{{label}}, {{count}} neu',
   errorTitle: 'Das hat nicht geklappt',
   offlineTitle: 'Du bist offline',

@@ -73,7 +73,7 @@ export const sparks: typeof english = {
     receivedTitle: '{{name}} hat dir einen Spark geschickt',
     receivedMessage: 'Annehmen kostet nichts und öffnet euren Chat.',
     verificationTitle: 'Nur für Verifizierte',
-    verificationMessage: 'Diese Person nimmt nur Sparks von verifizierten Profilen an.',
+    verificationMessage: 'Diese Person nimmt nur Sparks von verifizierten Mitgliedern an.',
     rejectedTitle: 'Dein Spark wurde nicht gesendet',
     readyTitle: 'Dein Spark ist startklar',
     selfTitle: 'Das bist du',
@@ -154,6 +154,7 @@ export const sparks: typeof english = {
     verificationRequired: 'Diese Person nimmt nur Sparks von verifizierten Mitgliedern an.',
     sparkSplitLocked: 'Wähle diese Person dreimal, um einen Spark freizuschalten.',
     sparkNotPending: 'Dieser Spark wartet nicht mehr auf eine Antwort.',
-    senderProfileHidden: 'Dein Profil ist ausgeblendet. Bearbeite es, um wieder Sparks und Nachrichten zu senden.',
+    senderProfileHidden:
+      'Dein Profil ist ausgeblendet. Sobald die Moderation es freigibt, kannst du wieder Sparks und Nachrichten senden.',
   },
 };

@@ -14,7 +14,7 @@ export const auth = {
     label: 'E-mail address',
     placeholder: 'you@example.com',
     invalid: 'That doesn’t look like an e-mail address. Check it for typos.',
-    note: 'We use it only to sign you in. No member ever sees it.',
+    note: 'We use it to sign you in. No member ever sees it.',
     send: 'Send code',
   },
   code: {

@@ -80,7 +80,7 @@ export const billing = {
     'Payment is charged to your {{store}} account. A plan renews at the same price and term unless you cancel it in your store settings at least 24 hours before it ends. Deleting the app or your account does not cancel it.',
   sections: { pack: 'Spark packs', ultra: 'Ultra Sparks', account: 'Your plan' },
   sectionNotes: {
-    pack: 'Used once your daily Sparks run out. They never expire.',
+    pack: 'For when your daily Sparks run out. They never expire.',
     ultra: 'An Ultra Spark carries your message and stays at the top of their inbox.',
   },
   owned: 'You have {{count}}',

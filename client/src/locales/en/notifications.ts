@@ -27,7 +27,8 @@ export const notifications = {
   },
   nearbyOffer: {
     title: 'Know when your kind of person is near',
-    message: 'Get an alert when someone who shares your interests turns up within 5\u00A0km. At most {{limit}} a day.',
+    message:
+      'Get an alert when someone who shares your interests turns up within 5\u00A0km, at most {{limit}} a day. For this we keep your rough area for 7 days after each visit. Nobody sees it.',
     accept: 'Turn on alerts',
     decline: 'No thanks',
     accepted: 'Nearby alerts are on',
@@ -49,7 +50,7 @@ export const notifications = {
     pushFootnote: 'Your lock screen shows a name, never a message or a distance. You always see these in the app too.',
     nearbyGroup: 'Around you',
     nearbyFootnote:
-      'Someone within 5\u00A0km who shares an intention and two interests with you. At most {{limit}} a day, and once a month per person.',
+      'Someone within 5\u00A0km who is here for the same thing and shares two of your interests. At most {{limit}} a day, and once a month per person. For this we keep your rough area for 7 days after each visit. Nobody sees it.',
   },
   kinds: {
     sparkReceived: 'New Sparks',

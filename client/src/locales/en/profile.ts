@@ -16,7 +16,7 @@ export const profile = {
     bio: 'About you',
     bioPlaceholder: 'A few lines that sound like you',
     interests: 'Interests',
-    intentions: 'Looking for',
+    intentions: 'Here for',
     languages: 'Languages',
     gender: 'Your gender',
     datingGenders: 'Who you’d date',

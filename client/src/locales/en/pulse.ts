@@ -21,7 +21,7 @@ export const pulse = {
     message: 'People show here for 2 hours after they open Nearlight, and so do you.',
     invisibleMessage: 'People show here for 2 hours after they open Nearlight.',
     shareMoment: 'Share a Moment',
-    alertsSubtitle: 'When a match comes close',
+    alertsSubtitle: 'When someone like you is near',
     alertsNote: 'Keeps your area for 7 days. Nobody sees it.',
   },
   dismissal: {

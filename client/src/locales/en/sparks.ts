@@ -27,7 +27,7 @@ export const sparks = {
     unavailable: 'Not available',
     verifiedOnly: 'Verified members only',
     cooldown: '{{duration}} to wait',
-    indefiniteCooldown: 'Up to them now',
+    indefiniteCooldown: 'Can’t Spark again',
   },
   explainer: {
     title: 'A Spark says “I’d like to talk”',
@@ -41,7 +41,7 @@ export const sparks = {
       unknown: 'No Spark to this person for now',
     },
     timed: '{{duration}} until you can send another Spark.',
-    indefinite: 'You can spark them again only after they send you a Spark.',
+    indefinite: 'You can Spark them again only after they send you a Spark.',
   },
   toast: {
     sent: 'Spark sent to {{name}}',
@@ -70,7 +70,7 @@ export const sparks = {
     receivedTitle: '{{name}} sent you a Spark',
     receivedMessage: 'Accepting is free and opens your chat.',
     verificationTitle: 'Verified members only',
-    verificationMessage: 'This member takes Sparks only from verified profiles.',
+    verificationMessage: 'This person takes Sparks only from verified members.',
     rejectedTitle: 'Your Spark hasn’t been sent',
     readyTitle: 'Your Spark is ready to go',
     selfTitle: 'This is you',
@@ -145,6 +145,6 @@ export const sparks = {
     verificationRequired: 'This person takes Sparks from verified members only.',
     sparkSplitLocked: 'Pick this person three times to unlock a Spark.',
     sparkNotPending: 'This Spark is no longer waiting for an answer.',
-    senderProfileHidden: 'Your profile is hidden. Edit it to send Sparks and messages again.',
+    senderProfileHidden: 'Your profile is hidden. Sparks and messages work again once a moderator has approved it.',
   },
 };

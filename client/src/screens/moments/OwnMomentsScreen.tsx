@@ -14,11 +14,12 @@ import {
   ListPlaceholder,
   SheetPresence,
 } from '../../components/shared';
+import { MOMENT_ICON } from '../../constants/icons';
 import { usePagedList } from '../../hooks/shared/usePagedList';
-import type { ScreenProps } from '../../navigation/routes';
 import { ownMomentList } from '../../services/moments/ownMoments';
+import { openMomentComposer } from '../../stores/moments/momentSheetStore';
 
-export function OwnMomentsScreen({ navigation }: ScreenProps<'OwnMoments'>) {
+export function OwnMomentsScreen() {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   usePagedList(ownMomentList, null);
@@ -44,7 +45,7 @@ export function OwnMomentsScreen({ navigation }: ScreenProps<'OwnMoments'>) {
               illustration="moments"
               title={t('moments.own.emptyTitle')}
               message={t('moments.own.emptyMessage')}
-              action={{ label: t('moments.own.backToFeed'), onPress: navigation.goBack }}
+              action={{ label: t('moments.feed.emptyAction'), icon: MOMENT_ICON, onPress: openMomentComposer }}
             />
           </ListPlaceholder>
         }

@@ -144,7 +144,7 @@ describe("the member's own Moment", () => {
     await pressButton('Delete Moment');
     fireEvent.press(screen.getByText('Delete Moment'));
 
-    expect(await screen.findByText('Nothing of yours is up')).toBeOnTheScreen();
+    expect(await screen.findByText('No Moments right now')).toBeOnTheScreen();
     expect((await callFunction('listOwnMoments', viewer, {})).moments).toEqual([]);
   });
 });

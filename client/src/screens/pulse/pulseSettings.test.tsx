@@ -91,7 +91,7 @@ describe('Plus and Pro', () => {
 
     fireEvent.press(await findCard('Mira'));
 
-    expect(await screen.findByText(/takes Sparks only from verified profiles/)).toBeOnTheScreen();
+    expect(await screen.findByText(/takes Sparks only from verified members/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send Spark' })).toBeDisabled();
   });
 

@@ -89,7 +89,7 @@ describe('Profile detail', () => {
     await openProfile(...(await createUsers({}, { tier: 'pro', profile: { verifiedOnlySparks: true } })));
 
     expect(screen.getByRole('button', { name: 'Send Spark' })).toBeDisabled();
-    expect(screen.getByText('This member takes Sparks only from verified profiles.')).toBeOnTheScreen();
+    expect(screen.getByText('This person takes Sparks only from verified members.')).toBeOnTheScreen();
   });
 
   it('offers the open chat instead of a Spark', async () => {
