@@ -5,11 +5,12 @@ import { ReplySheet } from './ReplySheet';
 
 export function MomentSheets() {
   const sheet = useMomentSheetStore((state) => state.sheet);
+  const closeSheet = () => closeMomentSheet(sheet);
   return (
     <>
-      <SheetPresence>{sheet?.kind === 'composer' && <ComposerSheet onClose={closeMomentSheet} />}</SheetPresence>
+      <SheetPresence>{sheet?.kind === 'composer' && <ComposerSheet onClose={closeSheet} />}</SheetPresence>
       <SheetPresence>
-        {sheet?.kind === 'reply' && <ReplySheet moment={sheet.moment} onClose={closeMomentSheet} />}
+        {sheet?.kind === 'reply' && <ReplySheet moment={sheet.moment} onClose={closeSheet} />}
       </SheetPresence>
     </>
   );

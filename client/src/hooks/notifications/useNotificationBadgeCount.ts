@@ -1,6 +1,11 @@
 import type { AppNotification } from '@nearlight/common';
 import { useAvailabilityStore } from '../../core/availability';
-import { selectUnseenNotifications, unseenNotificationList } from '../../services/notifications/notificationList';
+import {
+  isShownBySpark,
+  selectUnseenNotifications,
+  unseenNotificationList,
+} from '../../services/notifications/notificationList';
+import { receivedSparkList } from '../../services/sparks/sparkLists';
 import { useNotificationStore } from '../../stores/notifications/notificationStore';
 
 /** The Sparks button and the Chats tab count these, and one event raises one badge. */
@@ -12,5 +17,8 @@ export function useNotificationBadgeCount(): number {
     useNotificationStore(),
     useAvailabilityStore(),
   );
-  return unseenNotifications.filter(({ kind }) => !KINDS_WITH_OWN_BADGE.includes(kind)).length;
+  const sparks = receivedSparkList.useStore(({ items }) => items);
+  return unseenNotifications.filter(
+    (item) => !KINDS_WITH_OWN_BADGE.includes(item.kind) && !isShownBySpark(item, sparks),
+  ).length;
 }

@@ -2,7 +2,12 @@ import type { AppNotification } from '@nearlight/common';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/shallow';
-import { markAllNotificationsSeen, isUnseen, notificationList } from '../../services/notifications/notificationList';
+import {
+  markAllNotificationsSeen,
+  isUnseen,
+  notificationList,
+  isShownBySpark,
+} from '../../services/notifications/notificationList';
 import { notifiedSparkList, receivedSparkList } from '../../services/sparks/sparkLists';
 import { useNotificationStore } from '../../stores/notifications/notificationStore';
 import { useIsForeground } from '../shared/useDevice';
@@ -27,12 +32,9 @@ function createSection(name: SectionName, notifications: AppNotification[]): Not
   ];
 }
 
-/** Omits a reply that came with a pending Spark, whose card shows it. */
 function useListedNotifications(): AppNotification[] {
   const sparks = receivedSparkList.useStore(({ items }) => items);
-  const isShownBySpark = ({ kind, actorId, momentId }: AppNotification) =>
-    kind === 'momentReply' && sparks.some((spark) => spark.fromId === actorId && spark.momentId === momentId);
-  return notificationList.useStore(useShallow(({ items }) => items.filter((item) => !isShownBySpark(item))));
+  return notificationList.useStore(useShallow(({ items }) => items.filter((item) => !isShownBySpark(item, sparks))));
 }
 
 /** Marks what is on screen as seen. Those notifications stay under "New" until the screen closes. */

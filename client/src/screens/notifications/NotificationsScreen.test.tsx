@@ -12,7 +12,7 @@ import { randomUUID } from 'node:crypto';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
 import { chatList } from '../../services/chat/chatList';
-import { NOTIFICATION_PAGE_SIZE } from '../../services/notifications/notificationList';
+import { NOTIFICATION_PAGE_SIZE, unseenNotificationList } from '../../services/notifications/notificationList';
 
 const REPLY_QUOTE = '“I have a spare racket. Saturday?”';
 
@@ -135,6 +135,17 @@ it('shows a reply that came with a Spark once, on the card of that Spark', async
 
   await screen.findByText('I have a spare racket. Saturday?');
   expect(screen.queryByText(REPLY_QUOTE)).toBeNull();
+});
+
+it('raises only the Sparks badge for a reply that came with a Spark', async () => {
+  const [user, mira] = await createUsers();
+  await createSpark(mira, user, { momentId: (await createReplyNotification(user, mira)).id });
+
+  await renderApp({ user });
+
+  await screen.findByRole('button', { name: 'Sparks, 1 new' });
+  await waitFor(() => expect(unseenNotificationList.useStore.getState().items).toHaveLength(2));
+  expect(screen.getByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
 });
 
 it("shows a declined Spark's state, and opens its sender's profile", async () => {

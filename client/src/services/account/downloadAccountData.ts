@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { hasErrorReason } from '../../core/apiErrors';
 import { useAuthStore } from '../../core/authStore';
 import { callApi } from '../../core/callApi';
+import { getNow } from '../../core/clock';
 import { createFileName } from '../../stores/media/mediaCacheStore';
 import { getServices } from '../services';
 
@@ -81,7 +82,7 @@ export async function downloadAccountData(onProgress: (progress: ExportProgress)
     onProgress({ completedCount: media.length, totalCount: mediaRecords.length });
     media.push({ ...record, file: await addMediaFile(zip, record) });
   }
-  const json = JSON.stringify({ exportedAt: new Date().toISOString(), ...sections, media }, null, 2);
+  const json = JSON.stringify({ exportedAt: new Date(getNow()).toISOString(), ...sections, media }, null, 2);
   addFile(zip, 'nearlight-data.json', strToU8(json));
   zip.end();
   await archive.share();

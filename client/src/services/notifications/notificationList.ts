@@ -1,4 +1,4 @@
-import { hasActor, MAX_BADGE_COUNT, notificationSchema, type AppNotification } from '@nearlight/common';
+import { hasActor, MAX_BADGE_COUNT, notificationSchema, type AppNotification, type Spark } from '@nearlight/common';
 import { collection, doc, orderBy, query, updateDoc, where, type FirestoreError } from 'firebase/firestore';
 import { getUserId } from '../../core/authStore';
 import { isUserAvailable, useAvailabilityStore } from '../../core/availability';
@@ -45,6 +45,11 @@ export const unseenNotificationList = createLiveList({
     requestProfileCards(notifications.flatMap(getActorIds).filter((actorId) => !getCachedCard(actorId)));
   },
 });
+
+/** True for a reply that came with one of the pending `sparks`, whose card shows it. */
+export function isShownBySpark({ kind, actorId, momentId }: AppNotification, sparks: Spark[]): boolean {
+  return kind === 'momentReply' && sparks.some((spark) => spark.fromId === actorId && spark.momentId === momentId);
+}
 
 export function isUnseen({ seen, createdAt }: AppNotification, seenUntil: number): boolean {
   return !seen && createdAt > seenUntil;

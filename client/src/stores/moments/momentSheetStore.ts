@@ -17,6 +17,7 @@ export function openMomentComposer(): void {
   openMomentSheet({ kind: 'composer' });
 }
 
-export function closeMomentSheet(): void {
-  useMomentSheetStore.setState({ sheet: null });
+/** A request can finish after its sheet was closed, and must not close one that was opened since. */
+export function closeMomentSheet(sheet: MomentSheet | null): void {
+  if (useMomentSheetStore.getState().sheet === sheet) useMomentSheetStore.setState({ sheet: null });
 }
