@@ -186,7 +186,11 @@ test.describe('the Spark action', () => {
   }
 
   test('the banner, and sent', async ({ openApp }) => {
-    const { app } = await runSparkAction(openApp, {}, ({ app }) => app.captureScreen('push-banner'));
+    const { app } = await runSparkAction(openApp, {}, async ({ app }) => {
+      // On Pulse, axe would measure the light text under the banner against the banner's white.
+      await app.navigate('Tabs', { screen: 'Chats' });
+      await app.captureScreen('push-banner');
+    });
     await captureWhenVisible(app, /4 left today/, 'spark-sent');
   });
 
@@ -216,7 +220,10 @@ test.describe('the Spark action', () => {
   });
 
   test('another account', async ({ openApp }) => {
-    const { app } = await runSparkAction(openApp, {}, async ({ app }) => app.signIn(await createUser()));
+    const { app } = await runSparkAction(openApp, {}, async ({ app }) => {
+      await app.signIn(await createUser());
+      await expect(app.page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+    });
     await captureWhenVisible(app, /for another account/, 'spark-wrong-account');
   });
 
