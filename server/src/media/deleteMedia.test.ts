@@ -37,7 +37,7 @@ describe('purgeExpiredMedia', () => {
 
   it('deletes an image 24 h after its first view', async () => {
     const { sender, recipient, chatId } = await createUsersWithUnlockedChat();
-    await callFunction('getMediaUrl', recipient, { key: (await sendImage(sender, chatId)).mediaKey });
+    await callFunction('markImageViewed', recipient, { key: (await sendImage(sender, chatId)).mediaKey });
 
     await runCleanupAfter(DAY_MS);
 
