@@ -6,6 +6,7 @@ import { createUser } from '@nearlight/server/test/users';
 import { expect, test } from '../support/fixtures';
 import { createNeighbourhood, NEIGHBOURS } from '../support/neighbourhood';
 import type { App } from '../support/openApp';
+import { DENIED_COLLECTION_ID } from '../support/recordListeners';
 import { captureWhenVisible } from '../support/steps';
 
 /** Redirects the queries of `collectionId` to a collection that the rules deny, which fails their listeners. */
@@ -13,7 +14,7 @@ function denyQueries({ page }: App, collectionId: string) {
   const encodeField = (id: string) => encodeURIComponent(`"collectionId":"${id}"`);
   return page.route(/\/Listen\/channel/, (route) =>
     route.continue({
-      postData: route.request().postData()?.replaceAll(encodeField(collectionId), encodeField('denied')),
+      postData: route.request().postData()?.replaceAll(encodeField(collectionId), encodeField(DENIED_COLLECTION_ID)),
     }),
   );
 }

@@ -61,7 +61,7 @@ test('feed, reply and offline', async ({ openApp }) => {
   const position = createRandomPosition();
   await seedFeed(position);
   const { page, press, captureScreen, goOffline } = await openMoments(openApp, { position });
-  await expect(page.getByText(FEED[0].text)).toBeVisible();
+  await expect(page.getByTestId('moment-feed').getByText(FEED[0].text)).toBeVisible();
   await captureScreen('feed', { hasVariants: true });
 
   await page
@@ -78,7 +78,7 @@ test('feed, reply and offline', async ({ openApp }) => {
   await captureScreen('reply', { hasVariants: true });
 
   await press('Send reply');
-  await expect(page.getByText('Replied')).toBeVisible();
+  await expect(page.getByTestId('moment-feed').getByText('Replied')).toBeVisible();
   await captureScreen('replied');
 
   await goOffline();
