@@ -8,7 +8,7 @@ export const chat: typeof english = {
     emptyTitle: 'Noch keine Chats',
     emptyMessage: 'Sobald ein Spark angenommen wird, beginnt hier euer Gespräch.',
     emptyAction: 'Wer ist in der Nähe?',
-    sayHello: 'Es hat gefunkt. Sag Hallo!',
+    sayHello: 'Gefunkt! Sag Hallo.',
     yourTurn: 'Du bist dran',
     ownPreview: 'Du: {{preview}}',
     draft: 'Entwurf: {{preview}}',

@@ -77,7 +77,7 @@ export const profile: typeof english = {
       subtitle: 'Wähle jede, in der du gern schreibst.',
     },
     location: {
-      title: 'Sieh, wer in der Nähe ist',
+      title: 'Sieh, wer nah ist',
       subtitle: 'Nearlight braucht deinen ungefähren Standort.',
       skip: 'Ohne Standort weiter',
       denied:

@@ -18,7 +18,7 @@ export const pulse: typeof english = {
   radarBlip: '{{name}} auf dem Radar, {{band}}',
   relations: { sparkReceived: 'Spark für dich', sparkSent: 'Spark gesendet', chatOpen: 'Im Chat' },
   quiet: {
-    emptyTitle: 'Gerade niemand in der Nähe',
+    emptyTitle: 'Gerade niemand in\u00A0der\u00A0Nähe',
     fewTitle: 'Das sind gerade alle',
     message: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen. Du auch.',
     invisibleMessage: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen.',

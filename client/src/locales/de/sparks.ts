@@ -33,7 +33,7 @@ export const sparks: typeof english = {
     indefiniteCooldown: 'Kein Spark möglich',
   },
   explainer: {
-    title: 'Ein Spark heißt „Lass uns reden“',
+    title: 'Spark heißt „Lass uns reden“',
     message: 'Nimmt die Person ihn an, öffnet sich ein Chat.',
     allowance: 'Heute kannst du {{count}} senden.',
   },
