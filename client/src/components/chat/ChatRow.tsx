@@ -66,7 +66,7 @@ export const ChatRow = memo(function ChatRow({ summary, card: cachedCard }: Chat
           <View className="flex-row items-center gap-1.5">
             <View className="flex-1 flex-row items-center gap-1.5">
               {name !== undefined ? (
-                <Text variant="strong" numberOfLines={isNarrow ? 2 : 1} className="shrink">
+                <Text variant="strong" numberOfLines={2} className="shrink">
                   {name}
                 </Text>
               ) : (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BlockedUser } from '../../hooks/moderation/useBlockedUsers';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { formatDate } from '../../locales/format';
 import { Avatar, Button, Card, Text } from '../shared';
 
@@ -11,12 +12,14 @@ interface BlockedUserRowProps {
 
 export function BlockedUserRow({ blockedUser, onUnblock }: BlockedUserRowProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowSize();
   const { userId, blockedAt } = blockedUser;
   const name = blockedUser.name ?? t('moderation.blockedList.unknownName');
 
   return (
-    <Card className="mx-5 mb-3 flex-row flex-wrap items-center justify-end gap-3">
-      <View className="shrink grow flex-row items-center gap-3">
+    <Card className="mx-5 mb-3 flex-row flex-wrap items-center gap-3">
+      {/* A long name wraps beside the button. In a narrow window, the button wraps instead and fills its row. */}
+      <View className={`shrink grow-[100] flex-row items-center gap-3 ${isNarrow ? '' : 'basis-0'}`}>
         <Avatar user={{ userId, displayName: name }} size={44} />
         <View className="shrink">
           <Text weight="semibold">{name}</Text>
@@ -31,6 +34,7 @@ export function BlockedUserRow({ blockedUser, onUnblock }: BlockedUserRowProps) 
           variant="secondary"
           label={t('moderation.blockedList.unblock')}
           accessibilityLabel={t('moderation.blockedList.unblockName', { name })}
+          className="grow"
           onPress={() => onUnblock(blockedUser)}
         />
       )}

@@ -16,17 +16,15 @@ export function NearbyAlertOffer({ className = '' }: { className?: string }) {
 
   return (
     <Card className={`gap-3 ${className}`}>
-      <View className="flex-row gap-3">
+      <View className="flex-row items-center gap-3">
         <IconTile icon="radio-outline" tone="info" size={46} />
-        <View className="flex-1 gap-1">
-          <Text role="heading" weight="bold">
-            {t('notifications.nearbyOffer.title')}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {t('notifications.nearbyOffer.message', { limit: NEARBY_ALERTS_PER_DAY })}
-          </Text>
-        </View>
+        <Text role="heading" weight="bold" className="flex-1">
+          {t('notifications.nearbyOffer.title')}
+        </Text>
       </View>
+      <Text variant="caption" color="textMuted">
+        {t('notifications.nearbyOffer.message', { limit: NEARBY_ALERTS_PER_DAY })}
+      </Text>
       <View className="flex-row flex-wrap justify-end gap-2">
         <Button
           size="small"

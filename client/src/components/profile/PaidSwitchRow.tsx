@@ -25,7 +25,11 @@ export function PaidSwitchRow({ setting }: { setting: keyof typeof ICONS }) {
     subtitle: t(`pulse.settings.${setting}.subtitle`),
   };
 
-  if (isLocked) return <ListRow {...content} trailing={<TierTag feature={setting} />} onPress={() => setValue(true)} />;
+  if (isLocked) {
+    return (
+      <ListRow {...content} indicator={<TierTag feature={setting} />} trailing={null} onPress={() => setValue(true)} />
+    );
+  }
   return (
     <SwitchRow
       {...content}

@@ -3,6 +3,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { playHaptic } from '../../core/haptics';
 import { useColors } from '../../hooks/shared/useColors';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Card } from './Card';
 import { SectionTitle } from './headers';
 import { Icon } from './Icon';
@@ -20,22 +21,28 @@ interface RowContentProps {
   tone?: Tone;
   /** Replaces the icon, with an avatar for example. */
   leading?: ReactNode;
+  /** A switch or a tag after the text. In a narrow window it follows the title, and the subtitle extends below it. */
+  indicator?: ReactNode;
 }
 
-function RowContent({ title, subtitle, icon, tone, leading, value }: RowContentProps & { value?: string }) {
+function RowContent({ title, subtitle, icon, tone, leading, indicator, value }: RowContentProps & { value?: string }) {
+  const { isNarrow } = useWindowSize();
   return (
     <>
       {leading ?? (icon !== undefined && <IconTile icon={icon} tone={tone} size={36} />)}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'} className="shrink">
-            {title}
-          </Text>
-          {value !== undefined && (
-            <Text variant="caption" color="textMuted" className="shrink">
-              {value}
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'} className="shrink">
+              {title}
             </Text>
-          )}
+            {value !== undefined && (
+              <Text variant="caption" color="textMuted" className="shrink">
+                {value}
+              </Text>
+            )}
+          </View>
+          {isNarrow && indicator}
         </View>
         {subtitle !== undefined && (
           <Text variant="caption" color="textMuted">
@@ -43,6 +50,7 @@ function RowContent({ title, subtitle, icon, tone, leading, value }: RowContentP
           </Text>
         )}
       </View>
+      {!isNarrow && indicator}
     </>
   );
 }
@@ -104,8 +112,7 @@ export function SwitchRow({ value, onValueChange, isDisabled = false, ...content
       onPress={toggleValue}
       className={`active:opacity-60 ${ROW_CLASS_NAME}`}
     >
-      <RowContent {...contentProps} />
-      <SwitchTrack isOn={value} />
+      <RowContent {...contentProps} indicator={<SwitchTrack isOn={value} />} />
     </Pressable>
   );
 }

@@ -35,7 +35,7 @@ export function SparkAnswerButtons({ spark, size = 'small', caption }: SparkAnsw
         onPress={() => declineSpark(spark)}
       />
       {caption !== undefined && (
-        <Text variant="caption" color="textMuted" className="pl-1">
+        <Text variant="caption" color="textMuted">
           {caption}
         </Text>
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { usePendingDismissalIds } from '../../hooks/pulse/usePendingDismissalIds';
 import { usePagedList } from '../../hooks/shared/usePagedList';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { getSavedBand } from '../../services/pulse/pulseList';
 import { splitUnlockList } from '../../services/split/splitUnlocks';
 import { SafetyButton } from '../moderation/SafetyButton';
@@ -16,26 +17,31 @@ const MIN_IDENTITY_WIDTH = 144;
 function UnlockedRow({ card, band }: { card: ProfileCard; band: DistanceBand | null }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowSize();
   const { userId, displayName } = card;
+  const sparkButton = <SparkButton target={{ userId, source: 'split', band }} />;
 
   return (
-    <Card hasPadding={false} tint={card.colour} className="flex-row items-center py-2 pl-2.5">
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
-        <View
-          className="shrink grow flex-row items-center gap-2.5"
-          style={{ flexBasis: MIN_IDENTITY_WIDTH * fontScale }}
-        >
-          <Avatar user={card} size={42} />
-          <View className="flex-1">
-            <UserName user={{ displayName, verified: card.verified }} />
-            <Text variant="caption" color="textMuted">
-              {t('split.unlocked', { total: SPLIT_UNLOCK_PICK_COUNT })}
-            </Text>
+    <Card hasPadding={false} tint={card.colour} className="gap-2 py-2 pl-2.5">
+      <View className="flex-row items-center">
+        <View className="flex-1 flex-row flex-wrap items-center justify-end gap-2">
+          <View
+            className="shrink grow flex-row items-center gap-2.5"
+            style={{ flexBasis: MIN_IDENTITY_WIDTH * fontScale }}
+          >
+            <Avatar user={card} size={42} />
+            <View className="flex-1">
+              <UserName user={{ displayName, verified: card.verified }} />
+              <Text variant="caption" color="textMuted">
+                {t('split.unlocked', { total: SPLIT_UNLOCK_PICK_COUNT })}
+              </Text>
+            </View>
           </View>
+          {!isNarrow && sparkButton}
         </View>
-        <SparkButton target={{ userId, source: 'split', band }} />
+        <SafetyButton target={{ userId }} name={displayName} />
       </View>
-      <SafetyButton target={{ userId }} name={displayName} />
+      {isNarrow && <View className="pb-0.5 pr-2.5">{sparkButton}</View>}
     </Card>
   );
 }

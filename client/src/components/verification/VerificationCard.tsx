@@ -33,7 +33,7 @@ export function VerificationCard() {
         onPress={() => navigation.navigate('Verification')}
       />
       {status === 'failed' && (
-        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 px-3.5 pb-3">
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 px-3.5 pb-3">
           <RetryControls size="small" />
         </View>
       )}

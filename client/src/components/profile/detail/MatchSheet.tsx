@@ -40,7 +40,7 @@ export function MatchSheet({ card, band, isVisible, onClose }: MatchSheetProps) 
           <View key={name} className="gap-1.5">
             <View className="flex-row flex-wrap justify-between gap-x-3">
               <Text variant="label">{t(`profileDetail.match.parts.${name}`)}</Text>
-              <Text variant="label" weight="medium" color="textMuted" className="shrink">
+              <Text variant="label" weight="medium" color="textMuted" className="shrink grow text-right">
                 {descriptions[name]}
               </Text>
             </View>
