@@ -21,7 +21,8 @@ async function checkOut(billing: Billing, productId: ProductId, accountId: strin
   const subscription = isSubscriptionProduct(productId) ? await billing.getSubscription() : null;
   if (subscription !== null) {
     const { user } = useSessionStore.getState();
-    const wasFree = user === null || getEffectiveTier(user, getNow()) === 'free';
+    const wasGranted = usePurchaseStore.getState().grantedStoreTxIds.includes(subscription.storeTxId);
+    const wasFree = !wasGranted && (user === null || getEffectiveTier(user, getNow()) === 'free');
     const status = await syncTransaction(subscription).catch((error: unknown) => {
       // A transaction that the store has forgotten is no plan to protect.
       if (!hasErrorReason(error, 'purchaseNotFound')) throw error;

@@ -25,6 +25,11 @@ type UnsyncedPurchase = z.infer<typeof unsyncedPurchaseSchema>;
 /** Syncs `transaction` with the server, and only then finishes it at the store. */
 export async function syncTransaction(transaction: StoreTransaction) {
   const { status } = await callApi('syncPurchase', transaction);
+  if (status === 'granted') {
+    usePurchaseStore.setState(({ grantedStoreTxIds }) => ({
+      grantedStoreTxIds: [...grantedStoreTxIds, transaction.storeTxId],
+    }));
+  }
   if (status !== 'paymentPending') {
     // The store reports an unfinished transaction again, and a second sync grants nothing.
     await getServices()

@@ -25,11 +25,19 @@ const savedStateSchema = z.object({
 export interface PurchaseState extends z.infer<typeof savedStateSchema> {
   progress: PurchaseProgress;
   isStoreOpen: boolean;
+  /** The transactions granted since the launch. The user document can report their plan later than the response. */
+  grantedStoreTxIds: string[];
 }
 
 export const usePurchaseStore = createAccountStore<PurchaseState>({
   name: 'purchase',
-  initialState: { delayedPurchases: [], requestedSwitch: null, progress: { status: 'idle' }, isStoreOpen: false },
+  initialState: {
+    delayedPurchases: [],
+    requestedSwitch: null,
+    progress: { status: 'idle' },
+    isStoreOpen: false,
+    grantedStoreTxIds: [],
+  },
   schema: savedStateSchema,
 });
 
