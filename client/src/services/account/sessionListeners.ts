@@ -6,7 +6,12 @@ import { logError, logUnexpectedError } from '../../core/logError';
 import { combineSubscriptions, subscribeToDocument, type Unsubscribe } from '../../core/subscriptions';
 import { getTimeZone } from '../../core/timeZone';
 import { getLocale, i18n } from '../../locales/i18n';
-import { getPreferencesPath, preferencesOutbox, updatePreferences } from '../../stores/account/preferencesOutbox';
+import {
+  getPreferencesPath,
+  preferencesOutbox,
+  updatePreferences,
+  storePreferences,
+} from '../../stores/account/preferencesOutbox';
 import { useSessionStore } from '../../stores/account/sessionStore';
 import { getServices } from '../services';
 import { signOut } from './signOut';
@@ -75,9 +80,7 @@ export function startActiveSessionListeners(userId: string): Unsubscribe {
     subscribeToDocument(`profiles/${userId}`, profileSchema, (profile) => useSessionStore.setState({ profile })),
     subscribeToDocument(`wallets/${userId}`, walletSchema, (wallet) => useSessionStore.setState({ wallet })),
     subscribeToDocument(getPreferencesPath(userId), preferencesSchema, (storedPreferences) => {
-      const queuedChanges = preferencesOutbox.useStore.getState().entries.map(({ payload }) => payload);
-      const preferences = preferencesSchema.parse(Object.assign({}, storedPreferences, ...queuedChanges));
-      useSessionStore.setState({ preferences });
+      storePreferences(storedPreferences);
       // Only once: two devices with different languages would otherwise overwrite each other without end.
       if (!hasPreferences) syncLocale();
       hasPreferences = true;
