@@ -8,6 +8,7 @@ import {
   seedTexts,
   sendText,
 } from '@nearlight/server/test/messages';
+import { createRandomPosition } from '@nearlight/server/test/positions';
 import { createUser } from '@nearlight/server/test/users';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
@@ -177,6 +178,8 @@ describe('sending', () => {
 
     await act(signOut);
     endFailures();
+    // At the same position, the server would list the previous account in the next one's Pulse.
+    app.fakes.locationSource.setState({ position: createRandomPosition() });
     await app.signIn(await createUser());
 
     fireEvent.press(await screen.findByRole('tab', { name: 'Chats' }));
