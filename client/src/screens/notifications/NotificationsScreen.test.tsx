@@ -7,7 +7,7 @@ import { sendText } from '@nearlight/server/test/messages';
 import { createNotification, createReplyNotification, listNotifications } from '@nearlight/server/test/notifications';
 import { createSpark, listSentSparks } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
@@ -203,6 +203,19 @@ describe('the badge', () => {
     await pressButton('Notifications, 55 new');
 
     await waitFor(async () => expect((await listNotifications(user)).filter(({ seen }) => !seen)).toEqual([]));
+  });
+
+  it('is cleared on the server although one notification was deleted before its snapshot arrived', async () => {
+    const [user, mira] = await createUsers();
+    await createNotification(user, { kind: 'nearby', actorId: mira.id, band: 5 });
+    await renderApp({ user });
+    await screen.findByRole('button', { name: 'Notifications, 1 new' });
+    const { useStore } = unseenNotificationList;
+    act(() => useStore.setState(({ items }) => ({ items: [...items, { ...items[0], id: 'deleted' }] })));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Notifications, 2 new' }));
+
+    await waitFor(async () => expect(await listNotifications(user)).toMatchObject([{ seen: true }]));
   });
 });
 

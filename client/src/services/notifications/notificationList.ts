@@ -1,5 +1,5 @@
 import { hasActor, MAX_BADGE_COUNT, notificationSchema, type AppNotification, type Spark } from '@nearlight/common';
-import { collection, doc, orderBy, query, updateDoc, where, type FirestoreError } from 'firebase/firestore';
+import { collection, doc, orderBy, query, where, writeBatch, type FirestoreError } from 'firebase/firestore';
 import { getUserId } from '../../core/authStore';
 import { isUserAvailable, useAvailabilityStore } from '../../core/availability';
 import { getBackend } from '../../core/backend';
@@ -10,6 +10,9 @@ import { useNotificationStore } from '../../stores/notifications/notificationSto
 import { getCachedCard, requestProfileCards } from '../../stores/profile/profileCardStore';
 
 export const NOTIFICATION_PAGE_SIZE = 50;
+
+// Security rules may read 20 documents for one batch, and they read the user's document for each write.
+const SEEN_BATCH_SIZE = 20;
 
 function getNotificationCollection(userId: string) {
   return collection(getBackend().firestore, 'users', userId, 'notifications');
@@ -65,15 +68,21 @@ export function selectUnseenNotifications(
   );
 }
 
+/** The SDK evaluates the unseen query again after each commit, so one commit a notification would stall the screen. */
+function commitSeenBatch(notifications: AppNotification[]): void {
+  const batch = writeBatch(getBackend().firestore);
+  for (const { id } of notifications) batch.update(doc(getNotificationCollection(getUserId()), id), { seen: true });
+  batch.commit().catch((error: FirestoreError) => {
+    // A batch is denied when a block has just deleted one of its notifications. The next snapshot retries the others.
+    if (error.code !== 'permission-denied') logError('Could not mark notifications as seen.', error);
+  });
+}
+
 /** Offline it writes nothing: a queued write could mark a later notification that has the same id. */
 export function writeSeenFlags(predicate: (notification: AppNotification) => boolean): void {
   if (selectIsOffline(useDeviceStore.getState())) return;
-  for (const { id } of unseenNotificationList.useStore.getState().items.filter(predicate)) {
-    updateDoc(doc(getNotificationCollection(getUserId()), id), { seen: true }).catch((error: FirestoreError) => {
-      // A write is denied when a block has just deleted the notification, which leaves nothing to mark.
-      if (error.code !== 'permission-denied') logError('Could not mark a notification as seen.', error);
-    });
-  }
+  const notifications = unseenNotificationList.useStore.getState().items.filter(predicate);
+  while (notifications.length > 0) commitSeenBatch(notifications.splice(0, SEEN_BATCH_SIZE));
 }
 
 /** Marks the listed notifications as seen, and the older ones that are not loaded. */
