@@ -17,7 +17,7 @@ import { checkBodySize, checkDataSize, REQUEST_LIMITS } from './requestSize';
 
 type RequestHandler = (request: Request, response: Response) => void | Promise<void>;
 
-const RUNTIME_OPTIONS: Record<HttpFunctionName, HttpsOptions> = {
+export const RUNTIME_OPTIONS: Record<HttpFunctionName, HttpsOptions> = {
   // deleteAccount needs the timeout. A search holds its regions' index in memory, which limits the concurrency.
   api: { memory: '256MiB', maxInstances: 6, concurrency: 24, timeoutSeconds: 300 },
   // The image model is loaded once, and each call holds several copies of a file and its pixels.
