@@ -3,6 +3,7 @@ import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { checkDiscoverable } from './checkDiscoverable';
 import { clearDismissals, dismissUser, undoDismissal } from './dismissUser';
 import { migrateDeclines } from './migrateDeclines';
+import { migratePresences } from './migratePresences';
 import { getPulsePage } from './paging';
 import { purgePulseData } from './purgePulseData';
 import { refreshPulse } from './refreshPulse';
@@ -18,5 +19,6 @@ export const pulseFunctions: FunctionDefinition[] = [
   defineCallable('undoDismissal', { handle: undoDismissal }),
   defineCallable('clearDismissals', { handle: clearDismissals }),
   defineJob('migrateDeclines', { intervalMinutes: 15, run: migrateDeclines }),
+  defineJob('migratePresences', { intervalMinutes: 15, run: migratePresences }),
   defineJob('purgePulseData', { intervalMinutes: 15, run: purgePulseData }),
 ];

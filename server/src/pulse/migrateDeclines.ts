@@ -1,13 +1,10 @@
-import { DISMISSAL_DURATION_MS, timestampSchema, type Spark } from '@nearlight/common';
-import * as z from 'zod';
+import { DISMISSAL_DURATION_MS, type Spark } from '@nearlight/common';
 import { processEachDocument } from '../core/batches';
-import { openCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { getPairReference, getSparks } from '../sparks/collections';
 import { prepareCooldownDismissal } from '../sparks/prepareCooldownDismissal';
 import { prepareDismissalChange } from './dismissals';
-
-const migrationSchema = z.object({ completedAt: timestampSchema });
+import { runMigrationOnce } from './runMigrationOnce';
 
 async function writeDismissals(context: ServerContext, spark: Spark): Promise<void> {
   const { database, now } = context;
@@ -26,13 +23,10 @@ async function writeDismissals(context: ServerContext, spark: Spark): Promise<vo
 }
 
 /** Writes, once, the dismissals of the Sparks that were declined under 1.1.0. Such a Spark has no `cooldown` field. */
-export async function migrateDeclines(context: ServerContext): Promise<void> {
-  const { database, now } = context;
-  const reference = openCollection(database, 'migrations', migrationSchema).doc('declines');
-  if ((await reference.get()).exists) return;
-
-  await processEachDocument(getSparks(database).where('state', '==', 'declined'), async (snapshot) => {
-    if (snapshot.get('cooldown') === undefined) await writeDismissals(context, snapshot.data());
-  });
-  await reference.set({ completedAt: now });
+export function migrateDeclines(context: ServerContext): Promise<void> {
+  return runMigrationOnce(context, 'declines', () =>
+    processEachDocument(getSparks(context.database).where('state', '==', 'declined'), async (snapshot) => {
+      if (snapshot.get('cooldown') === undefined) await writeDismissals(context, snapshot.data());
+    }),
+  );
 }

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS, PULSE_PAGE_SIZE } from '@nearlight/common';
+import { FieldValue } from 'firebase-admin/firestore';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
 import { createNearbyUser, FAR_CELL, getCellInBand, getPresence, getPulseFeed, HOME_CELL } from '../../test/presence';
@@ -6,6 +7,7 @@ import { findCollectionsContaining } from '../../test/scanDatabase';
 import { seedNearbyUsers } from '../../test/seedNearbyUsers';
 import { createUser } from '../../test/users';
 import { MAX_FEEDS_EXAMINED } from './addCardToFeeds';
+import { migratePresences } from './migratePresences';
 import { MIN_VISIBILITY_AFTER_SEARCH_MS } from './prepareVisit';
 import { purgePulseData } from './purgePulseData';
 import { EARLY_DEPARTURE_RATE_LIMIT } from './rateLimits';
@@ -241,6 +243,21 @@ describe('purgePulseData', () => {
     expect((await getPulseFeed(viewer.id)) !== undefined).toBe(hasFeed);
     expect((await getPresence(viewer.id)) !== undefined).toBe(hasPresence);
   });
+
+  it.each([
+    [false, false],
+    [true, true],
+  ])(
+    'with notifyNearby=%p, keeps a presence without acceptsNearbyAlerts past two hours: %p',
+    async (notifyNearby, isKept) => {
+      const user = await createArrival();
+      await database.doc(`users/${user.id}/preferences/app`).set({ notifyNearby }, { merge: true });
+      await database.doc(`presence/${user.id}`).update({ acceptsNearbyAlerts: FieldValue.delete() });
+      await migratePresences(createPublicContext());
+      await purgePulseData(createPublicContext({ now: Date.now() + 2 * HOUR_MS + MINUTE_MS }));
+      expect((await getPresence(user.id)) !== undefined).toBe(isKept);
+    },
+  );
 
   it('erases the index entries of a user who has been away for two hours', async () => {
     const user = await createArrival();
