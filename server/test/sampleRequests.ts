@@ -93,6 +93,7 @@ export async function createSampleRequests(): Promise<{ owner: User; moderator: 
     createMoment: { cell, text: 'Hello' },
     deleteMoment: { momentId },
     listMoments: { cell, cursor: { expiresAt: moment.expiresAt, tieBreaker: 0.5 } },
+    listPulseMoments: { cell },
     listUserMoments: { userId: neighbour.id, cell, cursor: { expiresAt: moment.expiresAt, tieBreaker: 0.5 } },
     listOwnMoments: {},
     getMomentPreviews: { momentIds: [momentId] },

@@ -40,6 +40,11 @@ export const momentsEndpoints = {
     request: z.object({ cell: cellIdSchema, cursor: momentsCursorSchema.nullable() }),
     response: momentsPageSchema,
   },
+  /** For a quiet Pulse: the latest Moment of each other author in range, without the users whom Pulse omits. */
+  listPulseMoments: {
+    request: z.object({ cell: cellIdSchema }),
+    response: z.object({ moments: z.array(feedMomentSchema) }),
+  },
   /** The Moments of `userId` within range of `cell`, without bands. An unavailable user has none. */
   listUserMoments: {
     request: z.object({ userId: idSchema, cell: cellIdSchema, cursor: momentsCursorSchema.nullable() }),

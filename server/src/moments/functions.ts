@@ -4,7 +4,7 @@ import { defineJob, type FunctionDefinition } from '../core/functionDefinition';
 import { createMoment } from './createMoment';
 import { deleteMoment, purgeMoments } from './deleteMoments';
 import { getMomentPreviews } from './getMomentPreviews';
-import { listMoments, listUserMoments } from './listMoments';
+import { listMoments, listPulseMoments, listUserMoments } from './listMoments';
 import { listOwnMoments } from './listOwnMoments';
 import { getMomentReplies, listMomentReplies } from './receivedReplies';
 import { replyToMoment } from './replyToMoment';
@@ -16,6 +16,7 @@ export const momentsFunctions: FunctionDefinition[] = [
     handle: listMoments,
     rateLimit: { name: 'listMoments', limit: 60, windowMs: MINUTE_MS },
   }),
+  defineCallable('listPulseMoments', { handle: listPulseMoments, callsPerMinute: 60 }),
   defineCallable('listUserMoments', { handle: listUserMoments, callsPerMinute: 60 }),
   defineCallable('listOwnMoments', {
     handle: listOwnMoments,

@@ -1,4 +1,12 @@
-import { DAY_MS, getAreaId, getCellCentre, getCellId, HOUR_MS, MOMENTS_PAGE_SIZE } from '@nearlight/common';
+import {
+  DAY_MS,
+  getAreaId,
+  getCellCentre,
+  getCellId,
+  HOUR_MS,
+  MOMENTS_PAGE_SIZE,
+  SPARK_LIFETIME_MS,
+} from '@nearlight/common';
 import { movePosition } from '@nearlight/common/test/positions';
 import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
@@ -10,6 +18,7 @@ import {
   seedReply,
   storeMoments,
 } from '../../test/moments';
+import { createSpark } from '../../test/sparks';
 import { createUser } from '../../test/users';
 import { getRateLimits } from '../core/rateLimit';
 import { CELL_CHANGE_RATE_LIMIT } from '../pulse/rateLimits';
@@ -106,6 +115,20 @@ describe('listMoments', () => {
     expect(await listIds(viewer)).toEqual([moment.id]);
   });
 
+  it("keeps Dating on the card of the viewer's own Moment", async () => {
+    const user = await createUser({ profile: { intentions: ['dating'], gender: 'woman', datingGenders: ['man'] } });
+    await seedMoment(user);
+
+    expect((await listPage(user)).moments[0].author.intentions).toEqual(['dating']);
+  });
+
+  it('lists the Moment of a dismissed author', async () => {
+    const moment = await seedMoment(author);
+    await callFunction('dismissUser', viewer, { userId: author.id });
+
+    expect(await listIds(viewer)).toEqual([moment.id]);
+  });
+
   it("includes the viewer's own reply and no other", async () => {
     const moment = await seedMoment(author);
     await seedReply(moment, viewer, { text: 'Count me in.' });
@@ -163,6 +186,53 @@ describe('listMoments', () => {
       reason: 'rateLimited',
       details: { limit },
     });
+  });
+});
+
+describe('listPulseMoments', () => {
+  async function listPulseIds(caller = viewer) {
+    return (await callFunction('listPulseMoments', caller, { cell: MOMENT_CELL })).moments.map(({ id }) => id);
+  }
+
+  async function declineSpark(sender, recipient) {
+    await callFunction('declineSpark', recipient, { sparkId: await createSpark(sender, recipient) });
+  }
+
+  it('lists the latest Moment of each other author', async () => {
+    await seedMoment(author, { createdAt: Date.now() - HOUR_MS });
+    const latest = await seedMoment(author);
+    await seedMoment(viewer);
+
+    expect(await listPulseIds()).toEqual([latest.id]);
+  });
+
+  it.each([
+    ['was dismissed by the viewer', () => callFunction('dismissUser', viewer, { userId: author.id })],
+    ['was declined by the viewer', () => declineSpark(author, viewer)],
+    ["has declined the viewer's Spark", () => declineSpark(viewer, author)],
+    [
+      "has let the viewer's Spark expire",
+      () => createSpark(viewer, author, {}, { now: Date.now() - SPARK_LIFETIME_MS }),
+    ],
+    ['has blocked the viewer', () => callFunction('blockUser', author, { userId: viewer.id })],
+  ])('omits an author who %s', async (_, excludeAuthor) => {
+    await seedMoment(author);
+    await excludeAuthor();
+
+    expect(await listPulseIds()).toEqual([]);
+  });
+
+  it('omits an author whose only intention is Dating and who does not fit the viewer', async () => {
+    const caller = await createUser({ profile: { intentions: ['dating', 'chat'], gender: 'woman' } });
+    await seedMoment(await createUser({ profile: { intentions: ['dating'], datingGenders: ['man'] } }));
+
+    expect(await listPulseIds(caller)).toEqual([]);
+  });
+
+  it('lists an invisible author, whose omission would reveal the setting', async () => {
+    const moment = await seedMoment(await createUser({ tier: 'pro', profile: { invisible: true } }));
+
+    expect(await listPulseIds()).toEqual([moment.id]);
   });
 });
 

@@ -1,4 +1,5 @@
 import {
+  canDiscoverEachOther,
   MAX_PAGE_MOMENTS_PER_AUTHOR,
   MOMENTS_PAGE_SIZE,
   USER_MOMENTS_PAGE_SIZE,
@@ -10,7 +11,8 @@ import type { RequestContext } from '../core/context';
 import { runReadOnlyTransaction } from '../core/transactions';
 import { getHiddenUserIds } from '../moderation/hiddenUsers';
 import { getAvailableAccounts } from '../profile/availableAccounts';
-import { readViewer } from '../profile/viewer';
+import { readViewer, type Viewer } from '../profile/viewer';
+import { readExclusions } from '../pulse/exclusions';
 import { getReplies } from './collections';
 import { enforceCellChangeLimit } from './enforceCellChangeLimit';
 import { createMomentPreview, createOfflineCard } from './projections';
@@ -30,11 +32,13 @@ async function readViewerReplies(
   return new Map(replies.map(({ momentId, text }) => [momentId, text]));
 }
 
-async function readPage(context: RequestContext, transaction: Transaction, scan: Scan): Promise<MomentsPage> {
-  const [viewer, { matches, nextCursor }] = await Promise.all([
-    readViewer(context, transaction),
-    scanMoments(context, transaction, scan),
-  ]);
+async function readPage(
+  context: RequestContext,
+  transaction: Transaction,
+  viewer: Viewer,
+  scan: Scan,
+): Promise<MomentsPage> {
+  const { matches, nextCursor } = await scanMoments(context, transaction, scan);
   const viewerReplies = await readViewerReplies(
     context,
     transaction,
@@ -54,17 +58,43 @@ export async function listMoments(
   request: ParsedRequest<'listMoments'>,
 ): Promise<MomentsPage> {
   const [page] = await Promise.all([
-    runReadOnlyTransaction(context.database, async (transaction) =>
-      readPage(context, transaction, {
+    runReadOnlyTransaction(context.database, async (transaction) => {
+      const [viewer, excludedIds] = await Promise.all([
+        readViewer(context, transaction),
+        getHiddenUserIds(context, transaction, context.userId),
+      ]);
+      return readPage(context, transaction, viewer, {
         ...request,
         pageSize: MOMENTS_PAGE_SIZE,
         maxCountPerAuthor: MAX_PAGE_MOMENTS_PER_AUTHOR,
-        hiddenUserIds: await getHiddenUserIds(context, transaction, context.userId),
-      }),
-    ),
+        excludedIds,
+      });
+    }),
     enforceCellChangeLimit(context, request.cell),
   ]);
   return page;
+}
+
+/** Unlike a search it lists an invisible author, whose absence here and presence in the feed would reveal the setting. */
+export async function listPulseMoments(
+  context: RequestContext,
+  { cell }: ParsedRequest<'listPulseMoments'>,
+): Promise<ApiResponse<'listPulseMoments'>> {
+  await enforceCellChangeLimit(context, cell);
+  return runReadOnlyTransaction(context.database, async (transaction) => {
+    const [viewer, { excludedIds }] = await Promise.all([
+      readViewer(context, transaction),
+      readExclusions(context, transaction),
+    ]);
+    return readPage(context, transaction, viewer, {
+      cell,
+      cursor: null,
+      pageSize: MOMENTS_PAGE_SIZE,
+      maxCountPerAuthor: 1,
+      excludedIds,
+      shouldListAuthor: ({ profile }) => canDiscoverEachOther(viewer, profile),
+    });
+  });
 }
 
 export async function listUserMoments(
@@ -73,12 +103,15 @@ export async function listUserMoments(
 ): Promise<MomentsPage> {
   await enforceCellChangeLimit(context, cell);
   return runReadOnlyTransaction(context.database, async (transaction) => {
+    const [viewer, authors] = await Promise.all([
+      readViewer(context, transaction),
+      getAvailableAccounts(context, transaction, context.userId, [authorId]),
+    ]);
     // Without this check, a cursor would tell a block from a deletion.
-    const authors = await getAvailableAccounts(context, transaction, context.userId, [authorId]);
     if (authors.size === 0) return { moments: [], nextCursor: null };
     const pageSize = USER_MOMENTS_PAGE_SIZE;
-    const scan = { cell, cursor, authorId, pageSize, maxCountPerAuthor: pageSize, hiddenUserIds: new Set<string>() };
-    const { moments, nextCursor } = await readPage(context, transaction, scan);
+    const scan = { cell, cursor, authorId, pageSize, maxCountPerAuthor: pageSize, excludedIds: new Set<string>() };
+    const { moments, nextCursor } = await readPage(context, transaction, viewer, scan);
     return { moments: moments.map((moment) => ({ ...moment, band: null })), nextCursor };
   });
 }

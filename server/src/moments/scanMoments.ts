@@ -19,7 +19,9 @@ export interface Scan {
   cursor: MomentsCursor | null;
   pageSize: number;
   maxCountPerAuthor: number;
-  hiddenUserIds: Set<string>;
+  excludedIds: Set<string>;
+  /** Omits the authors that it rejects. */
+  shouldListAuthor?: (author: Account) => boolean;
   /** Restricts the scan to one author. */
   authorId?: string;
 }
@@ -37,7 +39,7 @@ export async function scanMoments(
   scan: Scan,
 ): Promise<{ matches: MomentMatch[]; nextCursor: MomentsCursor | null }> {
   const { database, now } = context;
-  const { cell, pageSize, maxCountPerAuthor, hiddenUserIds, authorId } = scan;
+  const { cell, pageSize, maxCountPerAuthor, excludedIds, shouldListAuthor = () => true, authorId } = scan;
   const nearbyMoments = getMoments(database).where('areaId', 'in', getNearbyAreaIds(cell));
   const moments = authorId === undefined ? nearbyMoments : nearbyMoments.where('authorId', '==', authorId);
   // The areas cover about 1.6 times the range, so one batch usually fills a page.
@@ -47,7 +49,7 @@ export async function scanMoments(
   let nextCursor = scan.cursor;
 
   function getBand(moment: Moment): DistanceBand | null {
-    const isListable = isPublished(moment, now) && !hiddenUserIds.has(moment.authorId);
+    const isListable = isPublished(moment, now) && !excludedIds.has(moment.authorId);
     return isListable ? getDistanceBand(cell, moment.cell) : null;
   }
 
@@ -72,7 +74,8 @@ export async function scanMoments(
       if (!authorsById.has(moment.authorId)) await readNextAuthors(batch.slice(index));
       const author = authorsById.get(moment.authorId);
       const listedCount = matches.filter((match) => match.author === author).length;
-      if (author !== undefined && listedCount < maxCountPerAuthor) matches.push({ moment, band, author });
+      if (author !== undefined && shouldListAuthor(author) && listedCount < maxCountPerAuthor)
+        matches.push({ moment, band, author });
     }
     if (batch.length < batchSize) return { matches, nextCursor: null };
     if (matches.length === pageSize) break;

@@ -56,7 +56,7 @@ async function findSubscribers(
   await mergeBlocks();
   const matches = entries.filter((entry) => isAlertMatch(entry, profile));
   const filters = { ...DEFAULT_PULSE_FILTERS, maxBand: ALERT_BAND } as const;
-  const criteria = { viewer: createViewer(user, profile), cell, filters };
+  const criteria = { viewerId: user.id, viewer: createViewer(user, profile), cell, filters };
   const candidates = findCandidates(matches, criteria, new Set([user.id]), context.now);
   return rankCandidates(candidates, MAX_SUBSCRIBERS_EXAMINED, user.id, context.now);
 }

@@ -6,6 +6,7 @@ import type { Viewer } from './viewer';
 const ONLINE_WINDOW_MINUTES = 5;
 
 interface CardOptions {
+  viewerId: string;
   viewer: Viewer;
   /** Null shows no online dot. */
   lastActiveAt: number | null;
@@ -22,22 +23,24 @@ export function requiresVerification({ settings }: Account, viewer: Pick<Viewer,
 }
 
 /** The only form in which a user reaches another user's client. */
-export function createProfileCard(account: Account, { viewer, lastActiveAt, now }: CardOptions): ProfileCard {
+export function createProfileCard(account: Account, { viewerId, viewer, lastActiveAt, now }: CardOptions): ProfileCard {
   const { user, profile, settings } = account;
   const age = getAge(user, now);
   if (age === null) throw new Error(`Active user ${user.id} has birthDate=null.`);
+  // Dating fit and verifiedOnlySparks apply between two users.
+  const isOwnCard = user.id === viewerId;
   return {
     userId: user.id,
     displayName: profile.displayName,
     bio: profile.bio,
     interests: profile.interests,
-    intentions: getVisibleIntentions(viewer, profile),
+    intentions: isOwnCard ? profile.intentions : getVisibleIntentions(viewer, profile),
     languages: profile.languages,
     gender: profile.gender,
     colour: settings.colour,
     age,
     verified: user.verified,
     online: !settings.appearOffline && lastActiveAt !== null && isOnline(lastActiveAt, now),
-    requiresVerification: requiresVerification(account, viewer),
+    requiresVerification: !isOwnCard && requiresVerification(account, viewer),
   };
 }

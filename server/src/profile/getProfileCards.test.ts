@@ -72,6 +72,20 @@ it('removes Dating from the card of a user who does not fit the viewer', async (
   expect(await getCard(viewer, target)).toMatchObject({ intentions: ['chat'] });
 });
 
+describe("the caller's own card", () => {
+  it('keeps Dating when their datingGenders exclude their own gender', async () => {
+    const user = await createUser({ profile: { intentions: ['dating'], gender: 'woman', datingGenders: ['man'] } });
+
+    expect(await getCard(user, user)).toMatchObject({ intentions: ['dating'] });
+  });
+
+  it('does not require verification', async () => {
+    const user = await createUser({ tier: 'pro', profile: { verifiedOnlySparks: true } });
+
+    expect(await getCard(user, user)).toMatchObject({ requiresVerification: false });
+  });
+});
+
 describe('the online dot', () => {
   const MINUTE_START = Date.parse('2027-01-10T12:00Z');
 

@@ -39,7 +39,7 @@ export async function readProfileCards(
   return Promise.all(
     includedAccounts.map(async (account) => {
       const lastActiveAt = await readLastActiveTime(context, transaction, account, presences.get(account.user.id));
-      return createProfileCard(account, { viewer, lastActiveAt, now });
+      return createProfileCard(account, { viewerId: userId, viewer, lastActiveAt, now });
     }),
   );
 }

@@ -4,11 +4,11 @@ import type { RequestContext } from '../core/context';
 import { runReadOnlyTransaction } from '../core/transactions';
 import { readSplitState } from '../split/splitState';
 import { getPresences, getPulseSearches } from './collections';
+import { readExclusions } from './exclusions';
 import { loadNearbyCards } from './nearbyCards';
 import { isSearchCurrent } from './paging';
 import { isPresenceFresh } from './presence';
 import { findCandidates } from './ranking';
-import { readExclusions } from './runSearch';
 import { readIndex } from './searchIndex/readIndex';
 
 async function readServedIds(context: RequestContext, transaction: Transaction): Promise<Set<string>> {
@@ -40,7 +40,7 @@ export function checkDiscoverable(
     const requestedIds = new Set(userIds.filter((id) => servedIds.has(id)));
     if (requestedIds.size === 0 || !presence?.cell || !isPresenceFresh(presence, now)) return { userIds: [] };
 
-    const criteria = { viewer: presence, cell: presence.cell, filters: DEFAULT_PULSE_FILTERS };
+    const criteria = { viewerId: userId, viewer: presence, cell: presence.cell, filters: DEFAULT_PULSE_FILTERS };
     const { entries } = await readIndex(context, 'present', criteria.cell, criteria.filters.maxBand);
     const requestedEntries = entries.filter((entry) => requestedIds.has(entry.userId));
     const cards = await loadNearbyCards(

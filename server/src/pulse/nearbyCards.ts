@@ -13,7 +13,8 @@ export function createNearbyCard(
   criteria: SearchCriteria,
   now: number,
 ): NearbyCard | null {
-  const card = { ...createProfileCard(account, { viewer: criteria.viewer, lastActiveAt: activeAt, now }), band };
+  const { viewerId, viewer } = criteria;
+  const card = { ...createProfileCard(account, { viewerId, viewer, lastActiveAt: activeAt, now }), band };
   const target = { ...createViewer(account.user, account.profile), age: card.age };
   return account.settings.invisible || scoreTarget(criteria, target, band) === null ? null : card;
 }

@@ -13,6 +13,7 @@ import type { Viewer } from '../profile/viewer';
 import type { IndexEntry } from './searchIndex/indexEntry';
 
 export interface SearchCriteria {
+  viewerId: string;
   viewer: Viewer;
   cell: string;
   filters: PulseFilters;

@@ -32,7 +32,6 @@ export function refreshPulse(
       const search = {
         ...criteria,
         id: requestId,
-        viewerId: userId,
         refreshedAt: now,
         rankedIds: ranking.map((candidate) => candidate.userId),
         hasUnrankedUsers: candidates.length > ranking.length,

@@ -3,9 +3,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { requireFeature } from '../billing/requireFeature';
 import type { RequestContext } from '../core/context';
 import { readRateLimitUsage, recordRateLimitUse, requireWithinRateLimit, type RateLimit } from '../core/rateLimit';
-import { getHiddenUserIds } from '../moderation/hiddenUsers';
 import { createViewer } from '../profile/viewer';
-import { readDismissedIds } from './dismissals';
+import { readExclusions } from './exclusions';
 import { prepareVisit, writeVisit } from './prepareVisit';
 import { findCandidates, type Candidate, type SearchCriteria } from './ranking';
 import { readIndex } from './searchIndex/readIndex';
@@ -19,16 +18,6 @@ export interface SearchResult {
 
 interface SearchOptions extends Pick<SearchCriteria, 'cell' | 'filters'> {
   rateLimit: RateLimit;
-}
-
-/** Returns the users whom the caller must not discover: `dismissedIds`, those hidden by a block, and the caller. */
-export async function readExclusions(context: RequestContext, transaction: Transaction) {
-  const { userId } = context;
-  const [hiddenUserIds, dismissedIds] = await Promise.all([
-    getHiddenUserIds(context, transaction, userId),
-    readDismissedIds(context, transaction, userId),
-  ]);
-  return { dismissedIds, excludedIds: new Set([userId, ...hiddenUserIds, ...dismissedIds]) };
 }
 
 /**
@@ -52,7 +41,7 @@ export async function runSearch<Response>(
     ]);
     requireWithinRateLimit(context, usage);
 
-    const criteria = { viewer: createViewer(user, visit.profile), cell, filters };
+    const criteria = { viewerId: user.id, viewer: createViewer(user, visit.profile), cell, filters };
     const candidates = findCandidates(index.entries, criteria, excludedIds, now);
     const response = await serveResult(transaction, { criteria, candidates, dismissedIds });
     recordRateLimitUse(context, transaction, usage);

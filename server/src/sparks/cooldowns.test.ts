@@ -167,6 +167,34 @@ describe('Pulse', () => {
     expect([await isInPulse(sender, recipient), await isInPulse(recipient, sender)]).toEqual([false, true]);
   });
 
+  it('omits the recipient of an expired Spark before expireSparks has run', async () => {
+    await createExpiredSpark(0);
+
+    expect([await isInPulse(sender, recipient), await isInPulse(recipient, sender)]).toEqual([false, true]);
+  });
+
+  it('shows the recipient until the Spark expires', async () => {
+    await createExpiredSpark(-10 * MINUTE_MS);
+
+    expect(await isInPulse(sender, recipient)).toBe(true);
+  });
+
+  it('omits the recipient of an expired Spark who sparked back before expireSparks ran', async () => {
+    await createExpiredSpark(0);
+    await createSpark(recipient, sender);
+    await expireSparks(createPublicContext());
+
+    expect(await isInPulse(sender, recipient)).toBe(false);
+  });
+
+  it('shows the recipient of an expired Spark once a chat has opened', async () => {
+    await createExpiredSpark(0);
+
+    await callFunction('acceptSpark', sender, { sparkId: await createSpark(recipient, sender) });
+
+    expect(await isInPulse(sender, recipient)).toBe(true);
+  });
+
   it("omits the recipient after a second decline until the recipient's Spark", async () => {
     await createDeclinedSpark(100 * DAY_MS);
     await createDeclinedSpark(90 * DAY_MS);

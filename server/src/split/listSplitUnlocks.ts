@@ -11,7 +11,7 @@ import type { Account } from '../profile/availableAccounts';
 import { requiresVerification } from '../profile/createProfileCard';
 import { readProfileCards } from '../profile/getProfileCards';
 import type { Viewer } from '../profile/viewer';
-import { readDismissedIds } from '../pulse/dismissals';
+import { readExclusions } from '../pulse/exclusions';
 import { getSplitPicks } from './collections';
 
 function isUnlockShown(account: Account, viewer: Viewer): boolean {
@@ -31,13 +31,13 @@ export function listSplitUnlocks(
     .limit(MAX_CARDS_PER_REQUEST);
 
   return runReadOnlyTransaction(database, async (transaction) => {
-    const [{ docs }, dismissedIds] = await Promise.all([
+    const [{ docs }, { excludedIds }] = await Promise.all([
       transaction.get(cursor === null ? query : query.startAfter(cursor)),
-      readDismissedIds(context, transaction, userId),
+      readExclusions(context, transaction),
     ]);
     const picks = docs.map((snapshot) => snapshot.data());
     const bandsByUserId = new Map(picks.map(({ pickedId, band }) => [pickedId, band]));
-    const pickedIds = [...bandsByUserId.keys()].filter((id) => !dismissedIds.has(id));
+    const pickedIds = [...bandsByUserId.keys()].filter((id) => !excludedIds.has(id));
     const cards = await readProfileCards(context, transaction, pickedIds, isUnlockShown);
     return {
       cards: cards.map((card) => ({ ...card, band: bandsByUserId.get(card.userId) ?? null })),

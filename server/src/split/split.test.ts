@@ -1,4 +1,10 @@
-import { HOUR_MS, MAX_CARDS_PER_REQUEST, SPLIT_BATCH_PAIR_COUNT, type SplitPair } from '@nearlight/common';
+import {
+  HOUR_MS,
+  MAX_CARDS_PER_REQUEST,
+  SPARK_LIFETIME_MS,
+  SPLIT_BATCH_PAIR_COUNT,
+  type SplitPair,
+} from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
 import { createChat } from '../../test/chats';
 import { callFunction } from '../../test/context';
@@ -278,6 +284,11 @@ describe('listSplitUnlocks', () => {
 
   it('omits a dismissed user', async () => {
     await callFunction('dismissUser', viewer, { userId: pickedUser.id });
+    expect(await listUnlockedIds()).toEqual([]);
+  });
+
+  it("omits the recipient of the viewer's Spark from its expiry on", async () => {
+    await createSpark(viewer, pickedUser, {}, { now: Date.now() - SPARK_LIFETIME_MS });
     expect(await listUnlockedIds()).toEqual([]);
   });
 
