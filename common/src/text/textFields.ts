@@ -27,13 +27,22 @@ const MAX_BYTES_PER_CHARACTER = 40;
 // Control characters that are not white space, unpaired surrogates, and the overrides that reorder surrounding text.
 const UNSAFE_CHARACTERS = /(?![\t-\r\u0085])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
 
-/** Returns `text` as it is stored. Text without a visible character becomes the empty string. */
-export function normalizeText(text: string, field: TextField): string {
+function convertToStoredText(text: string, isMultiline: boolean): string {
   // normalize() takes quadratic time in a run of marks, so runs are limited before it. They are limited again after
   // the decomposition, in which one mark or letter can become several marks.
   const decomposedText = limitCombiningMarks(text.replace(UNSAFE_CHARACTERS, '')).normalize('NFD');
   const normalizedText = collapseBlankLines(limitCombiningMarks(decomposedText).normalize('NFC'));
-  return TEXT_LIMITS[field].isMultiline ? normalizedText : normalizedText.replace(/\s+/g, ' ');
+  return isMultiline ? normalizedText : normalizedText.replace(/\s+/g, ' ');
+}
+
+/** Returns `text` as it is stored. Text without a visible character becomes the empty string. */
+export function normalizeText(text: string, field: TextField): string {
+  return convertToStoredText(text, TEXT_LIMITS[field].isMultiline);
+}
+
+/** Returns the count that validateText compares with a field's maximum. */
+export function countStoredCharacters(text: string, isMultiline: boolean): number {
+  return countCharacters(convertToStoredText(text, isMultiline));
 }
 
 function findErrorReason(normalizedText: string, field: TextField): TextError['reason'] | null {

@@ -23,10 +23,7 @@ function MenuItem({ action: { label, icon, hint, isLocked }, onPress }: { action
       role="menuitem"
       aria-label={label}
       accessibilityHint={hint}
-      onPress={(event) => {
-        shieldTap(event);
-        onPress();
-      }}
+      onPress={shieldTap(onPress)}
       className="-mt-px min-h-12 flex-row items-center gap-4 border-t border-border/70 px-4 py-2 active:bg-surfaceMuted"
     >
       <View className="shrink grow">

@@ -1,6 +1,8 @@
 import { Pressable, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
+import { useIosAnnouncement } from '../../hooks/shared/useIosAnnouncement';
 import { Icon } from './Icon';
+import { shieldTap } from './TapShield';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
@@ -23,6 +25,7 @@ export interface BannerProps {
 export function Banner({ title, message, variant = 'info', icon, action, className = '' }: BannerProps) {
   const { tone, defaultIcon } = VARIANTS[variant];
   const { containerClassName, color } = TONES[tone];
+  useIosAnnouncement(variant === 'error' ? [title, message].filter(Boolean).join('\n') : null);
 
   return (
     <View
@@ -48,7 +51,7 @@ export function Banner({ title, message, variant = 'info', icon, action, classNa
             role="button"
             aria-label={action.label}
             hitSlop={6}
-            onPress={() => action.onPress()}
+            onPress={shieldTap(action.onPress)}
             className="min-h-8 max-w-full justify-center rounded-full bg-surface px-3 py-1 active:opacity-60"
           >
             <Text variant="caption" weight="bold" color={color} className="text-center">

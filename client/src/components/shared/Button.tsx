@@ -71,10 +71,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       hitSlop={isLarge ? 0 : 4}
-      onPress={(event) => {
-        shieldTap(event);
-        onPress();
-      }}
+      onPress={shieldTap(onPress)}
       className={`flex-row items-center justify-center active:opacity-75 ${SIZE_CLASS_NAMES[size]} ${containerClassName} ${isDimmed ? 'opacity-45' : ''} ${className}`}
       style={hasShadow ? { boxShadow: SHADOWS.button } : undefined}
     >

@@ -2,6 +2,7 @@ import { CARD_TINT_OPACITY, PROFILE_COLOUR_GRADIENTS, SHADOWS, type ProfileColou
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { GradientFill } from './GradientFill';
+import { shieldTap } from './TapShield';
 
 const VARIANTS = {
   raised: { containerClassName: 'border-transparent bg-surface', style: { boxShadow: SHADOWS.card } },
@@ -59,7 +60,7 @@ export function Card({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={shieldTap(onPress)}
       onLongPress={secondaryAction?.onPress}
       accessibilityActions={secondaryAction && [{ name: 'secondary', label: secondaryAction.label }]}
       onAccessibilityAction={secondaryAction?.onPress}

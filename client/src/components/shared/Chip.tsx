@@ -2,6 +2,7 @@ import { Pressable } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { playHaptic } from '../../core/haptics';
 import { Icon } from './Icon';
+import { shieldTap } from './TapShield';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -40,7 +41,8 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={size === 'small' ? 4 : 0}
-      onPress={handlePress}
+      // A checkbox or radio stays in place, and a second tap on it is intended.
+      onPress={role === 'button' ? shieldTap(handlePress) : handlePress}
       className={`max-w-full flex-row items-center gap-1.5 rounded-full border py-1 active:opacity-70 ${size === 'small' ? 'min-h-9 px-3' : 'min-h-11 px-[15px]'} ${stateClassName}`}
     >
       {icon !== undefined && <Icon name={icon} size={17} color={color} />}

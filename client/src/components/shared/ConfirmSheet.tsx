@@ -37,7 +37,12 @@ export function ConfirmSheet({
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel ?? t('shared.cancel')} variant="ghost" onPress={sheetProps.onClose} />
+          <Button
+            label={cancelLabel ?? t('shared.cancel')}
+            variant="ghost"
+            isDisabled={isLoading}
+            onPress={sheetProps.onClose}
+          />
         </>
       }
     >

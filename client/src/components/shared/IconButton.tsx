@@ -50,10 +50,7 @@ export function IconButton({
       role="button"
       aria-label={badgeCount > 0 ? t('shared.labelWithCount', { label, count: badgeCount }) : label}
       disabled={isDisabled}
-      onPress={(event) => {
-        shieldTap(event);
-        onPress();
-      }}
+      onPress={shieldTap(onPress)}
       className={`items-center justify-center active:opacity-60 ${size === 'large' ? 'min-h-14 w-12 rounded-button' : 'h-11 w-11 rounded-full'} ${containerClassName} ${isDisabled ? 'opacity-45' : ''} ${className}`}
     >
       <Icon name={icon} size={size === 'large' ? 24 : 21} color={color} />

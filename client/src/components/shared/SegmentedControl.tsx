@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { playHaptic } from '../../core/haptics';
 import { CountBadge } from './CountBadge';
@@ -10,6 +11,8 @@ interface SegmentedControlProps<Value extends string> {
 }
 
 export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>) {
+  const { t } = useTranslation();
+
   function selectOption(optionValue: Value) {
     playHaptic('selection');
     onChange(optionValue);
@@ -18,12 +21,13 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
   return (
     <View role="tablist" className="flex-row rounded-full bg-surfaceMuted p-1">
       {options.map((option) => {
+        const { label, badgeCount = 0 } = option;
         const isSelected = option.value === value;
         return (
           <Pressable
             key={option.value}
             role="tab"
-            aria-label={option.label}
+            aria-label={badgeCount > 0 ? t('shared.labelWithCount', { label, count: badgeCount }) : label}
             aria-selected={isSelected}
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => selectOption(option.value)}
@@ -35,9 +39,9 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
               color={isSelected ? 'text' : 'textMuted'}
               className="shrink text-center"
             >
-              {option.label}
+              {label}
             </Text>
-            <CountBadge count={option.badgeCount ?? 0} />
+            <CountBadge count={badgeCount} />
           </Pressable>
         );
       })}

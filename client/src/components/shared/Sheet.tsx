@@ -8,7 +8,7 @@ import { BackgroundFade } from './BackgroundFade';
 import { IconButton } from './IconButton';
 import { useBottomInset, useTopInset } from './insets';
 import { SheetPresence, useIsSheetClosing } from './SheetPresence';
-import { TapShield } from './TapShield';
+import { shieldTap, TapShield } from './TapShield';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useSheetMotion } from './useSheetMotion';
@@ -67,7 +67,7 @@ function SheetModal({ sheetId, children, footer, ...headerProps }: OpenSheetProp
       {/* On Android a modal is a window of its own, outside any other root view. */}
       <GestureHandlerRootView aria-hidden={isClosing} style={[styles.root, isClosing && styles.inert]}>
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimStyle]}>
-          <Pressable tabIndex={-1} onPress={() => onClose()} className="flex-1 bg-scrim/60" />
+          <Pressable tabIndex={-1} onPress={shieldTap(onClose)} className="flex-1 bg-scrim/60" />
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"

@@ -7,11 +7,16 @@ const SHIELD_SIZE = 48;
 
 const useTapStore = create<{ position: { left: number; top: number } | null }>(() => ({ position: null }));
 
-/** Call it from a press handler. A press from a screen reader or a keyboard has no position. */
-export function shieldTap(event: GestureResponderEvent | undefined): void {
-  const { pageX, pageY } = event?.nativeEvent ?? {};
-  if (pageX && pageY)
-    useTapStore.setState({ position: { left: pageX - SHIELD_SIZE / 2, top: pageY - SHIELD_SIZE / 2 } });
+/** Returns a press handler that puts the TapShield on the pressed point, then calls `onPress`. */
+export function shieldTap(onPress: () => void): (event?: GestureResponderEvent) => void {
+  return (event) => {
+    // A press from a screen reader or a keyboard has no position.
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    if (pageX && pageY) {
+      useTapStore.setState({ position: { left: pageX - SHIELD_SIZE / 2, top: pageY - SHIELD_SIZE / 2 } });
+    }
+    onPress();
+  };
 }
 
 /**

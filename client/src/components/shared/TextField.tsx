@@ -1,4 +1,4 @@
-import { countCharacters } from '@nearlight/common';
+import { countStoredCharacters } from '@nearlight/common';
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import type { IconName } from '../../constants/icons';
@@ -47,7 +47,7 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize, lineHeight } = TEXT_STYLES[textVariant];
-  const characterCount = characterLimit === undefined ? 0 : countCharacters(value.trim());
+  const characterCount = characterLimit === undefined ? 0 : countStoredCharacters(value, multiline);
   const isOverLimit = characterLimit !== undefined && characterCount > characterLimit;
   const validBorderClassName = isFocused ? 'border-primary' : 'border-border';
 

@@ -23,15 +23,6 @@ function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
   const { action } = toast;
   const isError = toast.tone === 'error';
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(
-      hideToast,
-      toast.durationMs ?? BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS,
-    );
-    return () => clearTimeout(timeout);
-  }, [toast]);
-
   return (
     <View
       className={`absolute inset-x-5 ${action ? '' : 'pointer-events-none'}`}
@@ -57,11 +48,10 @@ function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
               <Pressable
                 role="button"
                 hitSlop={14}
-                onPress={(event) => {
-                  shieldTap(event);
+                onPress={shieldTap(() => {
                   hideToast();
                   action.onPress();
-                }}
+                })}
                 className="active:opacity-60"
               >
                 <Text variant="label" weight="bold" color="heroAccent">
@@ -80,5 +70,17 @@ function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
 export function ToastHost({ sheetId }: { sheetId?: string }) {
   const toast = useToastStore((state) => state.toast);
   const isOnTop = useSheetStore(({ sheetIds }) => sheetIds.at(-1) === sheetId);
+
+  // Only the app's host runs this, so that neither repeats when the toast moves into or out of a sheet.
+  useEffect(() => {
+    if (toast === null || sheetId !== undefined) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      hideToast,
+      toast.durationMs ?? BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, sheetId]);
+
   return toast !== null && isOnTop ? <ToastView toast={toast} edge={sheetId === undefined ? 'bottom' : 'top'} /> : null;
 }

@@ -6,6 +6,7 @@ import { Avatar, type AvatarUser } from './Avatar';
 import { DetailLine } from './DetailLine';
 import { ScoreDisc } from './ScoreDisc';
 import { Tag, type TagProps } from './Tag';
+import { shieldTap } from './TapShield';
 import { UserName, type NamedUser } from './UserName';
 
 interface UserHeaderProps {
@@ -79,7 +80,7 @@ export function UserHeader(props: UserHeaderProps) {
           role="button"
           aria-label={accessibilityLabel ?? t('shared.openProfile', { name: user.displayName })}
           accessibilityHint={hintParts.filter(Boolean).join(', ')}
-          onPress={() => onPress()}
+          onPress={shieldTap(onPress)}
           className="active:opacity-70"
         >
           {content}

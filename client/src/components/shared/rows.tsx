@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { playHaptic } from '../../core/haptics';
@@ -9,6 +9,7 @@ import { SectionTitle } from './headers';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { SwitchTrack } from './SwitchTrack';
+import { shieldTap } from './TapShield';
 import { Text } from './Text';
 import type { Tone } from './tones';
 
@@ -82,7 +83,7 @@ export function ListRow({ onPress, value, trailing, isLoading = false, ...conten
       accessibilityHint={contentProps.subtitle}
       aria-busy={isLoading}
       disabled={isLoading}
-      onPress={() => onPress()}
+      onPress={shieldTap(onPress)}
       className={`active:opacity-60 ${ROW_CLASS_NAME}`}
     >
       {content}
@@ -161,7 +162,7 @@ export function RowGroup({ children, title, footnote }: RowGroupProps) {
       {title !== undefined && <SectionTitle title={title} className="mt-2" />}
       <Card hasPadding={false} className="py-0.5">
         {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
+          <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <View className="mx-3.5 h-px bg-border/60" />}
             {row}
           </Fragment>

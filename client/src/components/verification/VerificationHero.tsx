@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIosAnnouncement } from '../../hooks/shared/useIosAnnouncement';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { HeroBackground, Text } from '../shared';
 import { CaptureRing } from './CaptureRing';
@@ -19,6 +20,7 @@ interface VerificationHeroProps {
 export function VerificationHero({ title, message, progress, renderContent }: VerificationHeroProps) {
   const { isShort } = useWindowSize();
   const size = isShort ? COMPACT_RING_SIZE : RING_SIZE;
+  useIosAnnouncement(title);
 
   return (
     <View

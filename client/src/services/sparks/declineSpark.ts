@@ -4,7 +4,7 @@ import { callApi } from '../../core/callApi';
 import { getNow } from '../../core/clock';
 import { createOutbox } from '../../core/outbox';
 import type { OutboxState } from '../../core/outboxProcessor';
-import { hideToast, showToast, useToastStore } from '../../core/toastStore';
+import { showToast } from '../../core/toastStore';
 import { i18n } from '../../locales/i18n';
 import { getCachedCard } from '../../stores/profile/profileCardStore';
 import { removeDismissedUser } from '../pulse/dismissals';
@@ -52,6 +52,4 @@ export function declineSpark({ id: sparkId, fromId }: Spark): void {
     action,
     durationMs: UNDO_DURATION_MS,
   });
-  // The toast's own timer restarts when a sheet opens or closes, and Undo must not outlast SEND_DELAY_MS.
-  setTimeout(() => useToastStore.getState().toast?.action === action && hideToast(), UNDO_DURATION_MS);
 }
