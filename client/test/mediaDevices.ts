@@ -47,7 +47,7 @@ export function manipulateImage(uri: string, size?: object) {
         width,
         height,
         release() {},
-        async saveAsync({ format }: { format: 'jpeg' | 'png' }) {
+        async saveAsync({ format }: { format: 'jpeg' | 'png' | 'webp' }) {
           return { uri: writeTemporaryFile((await renderImage(source, size, format)).bytes), width, height };
         },
       };

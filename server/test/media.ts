@@ -68,7 +68,7 @@ export async function createGeotaggedJpeg(width: number, height: number): Promis
 export async function renderImage(
   image: Uint8Array,
   size?: { width?: number; height?: number },
-  format: 'jpeg' | 'png' = 'jpeg',
+  format: 'jpeg' | 'png' | 'webp' = 'jpeg',
 ) {
   const pipeline = sharp(Buffer.from(image)).autoOrient().resize(size).toFormat(format);
   const { data, info } = await pipeline.toBuffer({ resolveWithObject: true });
@@ -84,6 +84,16 @@ export async function inspectImage(image: Uint8Array) {
 export function createTransparentPng(): Promise<Buffer> {
   return sharp({ create: { width: 64, height: 64, channels: 4, background: 'black' } })
     .extend({ top: 64, bottom: 64, left: 64, right: 64, background: 'transparent' })
+    .png()
+    .toBuffer();
+}
+
+/** Has an alpha channel, and noise that no PNG of 1,200 pixels holds within MAX_MEDIA_BYTE_COUNT. */
+export function createNoisyPng(borderColour: 'transparent' | 'white'): Promise<Buffer> {
+  const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;
+  return sharp({ create: { width: 1000, height: 1000, channels: 3, background: 'black', noise } })
+    .ensureAlpha()
+    .extend({ top: 100, bottom: 100, left: 100, right: 100, background: borderColour })
     .png()
     .toBuffer();
 }
