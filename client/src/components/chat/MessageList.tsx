@@ -1,27 +1,23 @@
 import { SHADOWS, type Chat, type Message, type ProfileCard } from '@nearlight/common';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, Platform, View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
-import type { List } from '../../core/listStore';
 import { useHasFeature, useUser } from '../../hooks/account/useSession';
 import { useConversationScope } from '../../hooks/chat/useConversationScope';
 import { useFirstUnreadSequence } from '../../hooks/chat/useFirstUnreadSequence';
-import { useMarkRead } from '../../hooks/chat/useMarkRead';
-import { useScrollToMessage } from '../../hooks/chat/useScrollToMessage';
-import { FOLLOW_DISTANCE, useVisibleSequence } from '../../hooks/chat/useVisibleSequence';
+import { useMessageScroll } from '../../hooks/chat/useMessageScroll';
+import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useColors } from '../../hooks/shared/useColors';
 import { useIsOffline } from '../../hooks/shared/useDevice';
 import { buildRows, isEntry, type Row } from '../../services/chat/buildRows';
+import type { ChatMessageList } from '../../services/chat/messageList';
 import { messageOutbox } from '../../services/chat/messageOutbox';
-import { getReadSequence } from '../../services/chat/readOutbox';
-import { useChatReadStore } from '../../stores/chat/chatReadStore';
 import { IconButton, ListNotice, Text } from '../shared';
 import { ConversationOpening } from './ConversationOpening';
 import { MessageRow } from './MessageRow';
 import { QueuedMessageRow } from './QueuedMessageRow';
 
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
 // In the inverted list, flex-end puts a short conversation at the top.
 const CONTENT_STYLE = { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: 4 } as const;
 
@@ -29,7 +25,7 @@ interface MessageListProps {
   chat: Chat | undefined;
   card: ProfileCard | null;
   messages: Message[];
-  list: List;
+  list: ChatMessageList;
   /** False offline, for a conversation that this device has not opened before. */
   isLoaded: boolean;
 }
@@ -50,47 +46,46 @@ function ListStart({ chat, card, messages, isLoaded }: MessageListProps) {
   );
 }
 
-export function MessageList(props: MessageListProps) {
-  const { messages, list } = props;
+/** `firstUnreadSequence` is undefined until it is known. */
+function MessageRange({
+  firstUnreadSequence,
+  ...props
+}: MessageListProps & { firstUnreadSequence: number | null | undefined }) {
+  const { messages: storedMessages, list } = props;
   const { t } = useTranslation();
   const { id: userId } = useUser();
   const { chatId } = useConversationScope().address;
   const showsReceipts = useHasFeature('readReceipts');
-  const isOffline = useIsOffline();
-  const listRef = useRef<FlatList<Row>>(null);
+  const unreadCount = useUnreadMessageCount(chatId);
+  const hasFailed = list.useStore(({ error }) => error !== null);
+  const [firstSequence, lastSequence] = list.useStore(useShallow((state) => [state.firstSequence, state.lastSequence]));
   const entries = messageOutbox.useStore(
     useShallow((state) => state.entries.filter(({ payload }) => payload.chatId === chatId)),
   );
-  const firstUnreadSequence = useFirstUnreadSequence(messages, list);
-  const rows = useMemo(
-    () => buildRows(messages, entries, userId, firstUnreadSequence),
-    [messages, entries, userId, firstUnreadSequence],
+  const messages = useMemo(
+    () => storedMessages.filter(({ sequence }) => sequence >= firstSequence && sequence <= lastSequence),
+    [storedMessages, firstSequence, lastSequence],
   );
-  const hasFailed = list.useStore(({ error }) => error !== null);
-  const canLoadMore = list.useStore(({ hasMore }) => hasMore) && !hasFailed && !isOffline;
-  const { isScrolling, scrollToMessage, handleScrollToIndexFailed } = useScrollToMessage({
-    listRef,
+  const newestSequence = storedMessages.at(-1)?.sequence ?? 0;
+  const hasNewer = newestSequence > lastSequence;
+  const rows = useMemo(
+    () => buildRows(messages, hasNewer ? [] : entries, userId, firstUnreadSequence),
+    [messages, hasNewer, entries, userId, firstUnreadSequence],
+  );
+  const { listProps, isAtNewest, isScrolledUp, scrollToMessage, scrollToNewest } = useMessageScroll({
+    list,
+    messages,
     rows,
-    loadMore: canLoadMore ? list.loadMore : null,
+    newestSequence,
+    firstUnreadSequence,
   });
-  const { visibleSequence, isAtEnd, isScrolledUp, listProps } = useVisibleSequence(messages.at(-1)?.sequence ?? 0);
 
-  const [hasOpened, setHasOpened] = useState(false);
-  if (!hasOpened && firstUnreadSequence !== undefined) {
-    setHasOpened(true);
-    scrollToMessage(firstUnreadSequence);
-  }
-  useMarkRead(chatId, hasOpened && !isScrolling ? visibleSequence : 0);
-  const readSequence = useChatReadStore(() => getReadSequence(chatId) ?? Infinity);
-  const unreadCount = messages.filter(
-    ({ senderId, sequence }) => senderId !== userId && sequence > readSequence,
-  ).length;
-
-  const scrollToEnd = () => listRef.current?.scrollToOffset({ offset: 0 });
   const newestEntryId = entries.findLast(({ rejection }) => rejection === null)?.id;
+  const shownEntryIdRef = useRef(newestEntryId);
   useEffect(() => {
-    if (newestEntryId !== undefined) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [newestEntryId]);
+    if (newestEntryId !== undefined && newestEntryId !== shownEntryIdRef.current) scrollToNewest();
+    shownEntryIdRef.current = newestEntryId;
+  });
 
   function renderRow({ key: _key, item, ...row }: Row) {
     if (isEntry(item)) {
@@ -112,30 +107,35 @@ export function MessageList(props: MessageListProps) {
       {hasFailed && <ListNotice list={list} className="m-3" />}
       <FlatList
         {...listProps}
-        ref={listRef}
         inverted
         testID="message-list"
         data={rows}
         renderItem={({ item }) => renderRow(item)}
-        ListFooterComponent={<ListStart {...props} />}
+        ListFooterComponent={<ListStart {...props} messages={messages} />}
         contentContainerStyle={CONTENT_STYLE}
         initialNumToRender={16}
-        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        windowSize={7}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         keyboardShouldPersistTaps="handled"
         onEndReached={list.loadMore}
-        onScrollToIndexFailed={handleScrollToIndexFailed}
       />
-      {(isScrolledUp || (!isAtEnd && unreadCount > 0)) && (
+      {(isScrolledUp || (!isAtNewest && unreadCount > 0)) && (
         <View className="absolute bottom-3 right-4 rounded-full" style={{ boxShadow: SHADOWS.floating }}>
           <IconButton
             icon="chevron-down"
             label={t('chat.scrollToNewest')}
             badgeCount={unreadCount}
-            onPress={scrollToEnd}
+            onPress={scrollToNewest}
           />
         </View>
       )}
     </View>
   );
+}
+
+export function MessageList(props: MessageListProps) {
+  const firstUnreadSequence = useFirstUnreadSequence(props.messages, props.list);
+  const anchor = props.list.useStore((state) => state.anchor);
+  // Another anchor replaces all rows, so the scroll position and the measurements start anew.
+  return <MessageRange key={anchor} {...props} firstUnreadSequence={firstUnreadSequence} />;
 }

@@ -2,17 +2,10 @@ import type { Message } from '@nearlight/common';
 import { useState } from 'react';
 import type { List } from '../../core/listStore';
 import { unreadChatList } from '../../services/chat/chatList';
+import { findFirstUnreadSequence } from '../../services/chat/findFirstUnreadSequence';
 import { getReadSequence } from '../../services/chat/readOutbox';
 import { useIsOffline } from '../shared/useDevice';
 import { useConversationScope } from './useConversationScope';
-
-function findFirstUnreadSequence(messages: Message[], readSequence: number, otherUserId: string): number | null {
-  // The first unread message can be older than the loaded ones.
-  if ((messages[0]?.sequence ?? 0) > readSequence + 1) return readSequence + 1;
-  return (
-    messages.find(({ senderId, sequence }) => senderId === otherUserId && sequence > readSequence)?.sequence ?? null
-  );
-}
 
 /**
  * Returns the sequence of the first message that was unread when the conversation opened, or null without one. It is

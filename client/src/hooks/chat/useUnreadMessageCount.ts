@@ -12,12 +12,13 @@ export function useUnreadCount(summary: ChatSummary): number {
   );
 }
 
-/** The total for the tab's badge. */
-export function useUnreadMessageCount(): number {
+/** Counts the unread messages of the chat `chatId`, or by default of all chats. */
+export function useUnreadMessageCount(chatId?: string): number {
   const summaries = unreadChatList.useStore(({ items }) => items);
   const readSequences = useChatReadStore((state) => state.readSequences);
   return useConversationStore(({ conversations }) =>
     summaries
+      .filter((summary) => chatId === undefined || summary.chatId === chatId)
       .map((summary) =>
         countUnreadMessages(summary, readSequences[summary.chatId], conversations[summary.chatId]?.messages),
       )
