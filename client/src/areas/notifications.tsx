@@ -1,10 +1,9 @@
 import { PushEffects } from '../components/notifications/PushEffects';
 import { PushPermissionSheet } from '../components/notifications/PushPermissionSheet';
-import { combineSubscriptions } from '../core/subscriptions';
 import { Stack } from '../navigation/navigators';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
-import { notificationList, unseenNotificationList } from '../services/notifications/notificationList';
+import { startNotificationLists } from '../services/notifications/notificationList';
 import { updatePushRegistration } from '../services/notifications/pushRegistration';
 import type { Area } from './area';
 
@@ -25,6 +24,6 @@ export const notificationsArea: Area = {
   ),
   startListeners() {
     updatePushRegistration();
-    return combineSubscriptions([notificationList.start(), unseenNotificationList.start()]);
+    return startNotificationLists();
   },
 };

@@ -60,8 +60,10 @@ export async function trackAvailability<Response>(
 /** Resolves to the cards of the available users, and marks the others. */
 export async function fetchAvailableCards(userIds: string[]): Promise<ProfileCard[]> {
   const getCardIds = (response: { cards: ProfileCard[] }) => response.cards.map(({ userId }) => userId);
+  // A user who returns during the request does so through another response, which can be newer than this one.
+  const availableIdsAtRequest = userIds.filter((userId) => isUserAvailable(userId));
   const { cards } = await trackAvailability(() => callApi('getProfileCards', { userIds }), getCardIds);
-  for (const userId of userIds) {
+  for (const userId of availableIdsAtRequest) {
     if (isUserAvailable(userId) && !getCardIds({ cards }).includes(userId)) markUserUnavailable(userId);
   }
   return cards.filter(({ userId }) => isUserAvailable(userId));

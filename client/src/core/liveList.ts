@@ -4,6 +4,7 @@ import { checkAvailability, isUserAvailable, isUserBlocked, useAvailabilityStore
 import { getNow } from './clock';
 import { startPolling, subscribeToResume } from './deviceStore';
 import { createListStore, EMPTY_LIST_STATE, type ListOptions, type ListState } from './listStore';
+import { isSameJson } from './pagedList';
 import { startPageListeners } from './pageListeners';
 import { combineSubscriptions, logListenerError, type Unsubscribe } from './subscriptions';
 
@@ -22,6 +23,8 @@ export function createLiveList<Item>(options: LiveListOptions<Item>) {
   const { itemSchema, pageSize, createQuery, getUserIds = () => [], isListedWhileUnavailable, onSnapshot } = options;
   const useStore = createListStore<Item, ListState<Item>>(options, EMPTY_LIST_STATE);
   let unfilteredItems: Item[] = [];
+  /** The items of removeItems that the listener still reports. */
+  let removedItems: Item[] = [];
   let listeners: ReturnType<typeof startPageListeners> | undefined;
 
   function filterItems(): Item[] {
@@ -36,7 +39,9 @@ export function createLiveList<Item>(options: LiveListOptions<Item>) {
     userIds.filter((userId) => !isUserAvailable(userId)).forEach(checkAvailability);
   }
 
-  function storeSnapshot(items: Item[], hasMore: boolean): void {
+  function storeSnapshot(snapshotItems: Item[], hasMore: boolean): void {
+    removedItems = removedItems.filter((removedItem) => snapshotItems.some((item) => isSameJson(item, removedItem)));
+    const items = snapshotItems.filter((item) => !removedItems.some((removedItem) => isSameJson(item, removedItem)));
     const previousItems = unfilteredItems;
     unfilteredItems = items;
     useStore.setState({ ...EMPTY_LIST_STATE, items: filterItems(), hasMore, syncedAt: getNow() });
@@ -81,14 +86,16 @@ export function createLiveList<Item>(options: LiveListOptions<Item>) {
     listeners?.addNextPage();
   }
 
-  /** Shows a change that the server has confirmed, before the listener reports it. */
+  /** Shows a change that the server has confirmed, before the listener reports it. An older snapshot does not undo it. */
   function removeItems(shouldRemove: (item: Item) => boolean): void {
+    removedItems.push(...unfilteredItems.filter(shouldRemove));
     unfilteredItems = unfilteredItems.filter((item) => !shouldRemove(item));
     useStore.setState({ items: filterItems() });
   }
 
   function start(): Unsubscribe {
     unfilteredItems = useStore.getState().items;
+    removedItems = [];
     refresh();
     return combineSubscriptions([
       () => listeners?.stop(),

@@ -3,7 +3,7 @@ import type { StoreBillingModule } from '../../../modules/store-billing';
 import { usePurchaseStore } from '../../stores/billing/purchaseStore';
 import { setServices, type Services } from '../services';
 import { createStoreBilling } from './createStoreBilling';
-import { refreshDelayedPurchases } from './delayedPurchases';
+import { addDelayedPurchase, refreshDelayedPurchases } from './delayedPurchases';
 
 it.each([
   ['keeps an App Store approval of the last day', DAY_MS / 2, 1],
@@ -15,4 +15,15 @@ it.each([
   await refreshDelayedPurchases();
 
   expect(usePurchaseStore.getState().delayedPurchases).toHaveLength(expectedCount);
+});
+
+it('keeps a purchase that was delayed while the store was listing the unpaid ones', async () => {
+  const getUnpaidProductIds = jest.fn().mockResolvedValueOnce([]).mockResolvedValue(['pro_1_month']);
+  setServices({ billing: { getUnpaidProductIds } });
+
+  const refresh = refreshDelayedPurchases();
+  addDelayedPurchase('pro_1_month');
+  await refresh;
+
+  expect(usePurchaseStore.getState().delayedPurchases).toMatchObject([{ productId: 'pro_1_month' }]);
 });

@@ -27,9 +27,12 @@ export function addDelayedPurchase(productId: ProductId): void {
 /** Makes the saved list match the store's, which also has the payments from before a sign-out or a reinstall. */
 export async function refreshDelayedPurchases(): Promise<void> {
   const { userId } = useAuthStore.getState();
+  const purchasesAtRequest = usePurchaseStore.getState().delayedPurchases;
   try {
     const unpaidProductIds = await getServices().billing?.getUnpaidProductIds();
     if (useAuthStore.getState().userId !== userId) return;
+    // The end of the payment sheet is also a resume, so this request can overlap the purchase's result.
+    if (usePurchaseStore.getState().delayedPurchases !== purchasesAtRequest) return refreshDelayedPurchases();
     const now = getNow();
     usePurchaseStore.setState(({ delayedPurchases }) => ({
       delayedPurchases:

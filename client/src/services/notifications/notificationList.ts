@@ -6,6 +6,7 @@ import { getBackend } from '../../core/backend';
 import { selectIsOffline, useDeviceStore } from '../../core/deviceStore';
 import { createLiveList } from '../../core/liveList';
 import { logError } from '../../core/logError';
+import { combineSubscriptions, type Unsubscribe } from '../../core/subscriptions';
 import { useNotificationStore } from '../../stores/notifications/notificationStore';
 import { getCachedCard, requestProfileCards } from '../../stores/profile/profileCardStore';
 
@@ -43,7 +44,7 @@ export const unseenNotificationList = createLiveList({
   savedCount: MAX_BADGE_COUNT,
   createQuery: (userId) => query(getNotificationCollection(userId), where('seen', '==', false)),
   onSnapshot(notifications) {
-    writeSeenFlags(({ createdAt }) => createdAt <= useNotificationStore.getState().seenUntil);
+    writePendingSeenFlags();
     // With the cards in the cache, the screen opens complete, offline too.
     requestProfileCards(notifications.flatMap(getActorIds).filter((actorId) => !getCachedCard(actorId)));
   },
@@ -85,10 +86,25 @@ export function writeSeenFlags(predicate: (notification: AppNotification) => boo
   while (notifications.length > 0) commitSeenBatch(notifications.splice(0, SEEN_BATCH_SIZE));
 }
 
+function writePendingSeenFlags(): void {
+  writeSeenFlags(({ createdAt }) => createdAt <= useNotificationStore.getState().seenUntil);
+}
+
+export function startNotificationLists(): Unsubscribe {
+  return combineSubscriptions([
+    notificationList.start(),
+    unseenNotificationList.start(),
+    // After a reconnect, the list's snapshot can arrive while the device still counts as offline.
+    useDeviceStore.subscribe((state, previousState) => {
+      if (selectIsOffline(previousState) && !selectIsOffline(state)) writePendingSeenFlags();
+    }),
+  ]);
+}
+
 /** Marks the listed notifications as seen, and the older ones that are not loaded. */
 export function markAllNotificationsSeen(): void {
   const seenUntil = notificationList.useStore.getState().items[0]?.createdAt ?? 0;
   if (seenUntil <= useNotificationStore.getState().seenUntil) return;
   useNotificationStore.setState({ seenUntil });
-  writeSeenFlags(({ createdAt }) => createdAt <= seenUntil);
+  writePendingSeenFlags();
 }
