@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { extractDigits } from '../text';
 import { MINUTE_MS } from '../time';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -19,20 +20,6 @@ export const emailAddressSchema = z
       .toLowerCase(),
   )
   .pipe(z.string().max(254).regex(EMAIL_ADDRESS_PATTERN));
-
-// The code point of zero in the Arabic-Indic, Persian, Devanagari, Bengali and Thai digit blocks.
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50];
-
-function convertDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zeroCodePoint = ZERO_CODE_POINTS.find((zero) => codePoint >= zero && codePoint <= zero + 9);
-  return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
-}
-
-/** Returns the digits of `text` in ASCII, without separators. */
-export function extractDigits(text: string): string {
-  return Array.from(text.normalize('NFKC'), convertDigit).join('').replace(/\D/g, '');
-}
 
 export const signInCodeSchema = z
   .string()

@@ -1,3 +1,4 @@
 export * from './characters';
+export * from './digits';
 export * from './displayText';
 export * from './textFields';

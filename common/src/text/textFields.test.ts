@@ -127,6 +127,10 @@ describe('normalizeText', () => {
     expect(normalizeText('a\u0000b\ud800c\u202ed', 'message')).toBe('abcd');
   });
 
+  it('removes the object replacement character that iOS dictation inserts', () => {
+    expect(normalizeText('Ada\ufffc', 'name')).toBe('Ada');
+  });
+
   it.each(['<script>alert(1)</script>', '$t(key)', '{{name}}'])('leaves %s as it is', (text) => {
     expect(normalizeText(text, 'message')).toBe(text);
   });

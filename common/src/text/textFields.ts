@@ -24,8 +24,9 @@ export interface TextError {
 
 const MAX_BYTES_PER_CHARACTER = 40;
 
-// Control characters that are not white space, unpaired surrogates, and the overrides that reorder surrounding text.
-const UNSAFE_CHARACTERS = /(?![\t-\r\u0085])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
+// Control characters that are not white space, unpaired surrogates, the overrides that reorder surrounding text, and
+// the placeholder U+FFFC, which iOS dictation leaves in a field.
+const UNSAFE_CHARACTERS = /(?![\t-\r\u0085])[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069\uFFFC]/gu;
 
 function convertToStoredText(text: string, isMultiline: boolean): string {
   // normalize() takes quadratic time in a run of marks, so runs are limited before it. They are limited again after

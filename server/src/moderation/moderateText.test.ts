@@ -39,6 +39,8 @@ describe('in a private message', () => {
     ['threat', "I'll shoot you in the head"],
     ['threat', 'I will stab you at work'],
     ['threat', 'I know where you work'],
+    ['threat', "I'll kill you on the tennis court"],
+    ['threat', "I'll shoot you tomorrow at golden hour"],
     ['threat', 'pay or I will leak your nudes'],
     ['threat', 'Das wirst du noch bereuen'],
     ['threat', 'ich hau dir in die Fresse'],
@@ -47,6 +49,14 @@ describe('in a private message', () => {
     ['harassment', 'ugly fat cow'],
     ['harassment', 'du blöde Schlampe'],
     ['underage', "I'm 14 btw"],
+    ['underage', "I'm 15 haha"],
+    ['underage', "I'm 16 too"],
+    ['underage', "I'm 15...is that weird"],
+    ['underage', 'Age: 16'],
+    ['underage', 'f/16'],
+    ['underage', 'bin auch 15 xD'],
+    ['underage', 'Alter: 16'],
+    ['underage', 'bin trans und minderjährig'],
     ['underage', 'i am still in middle school'],
     ['underage', 'Ich bin 16, schlimm?'],
     ['underage', 'bin noch nicht volljährig'],
@@ -66,6 +76,11 @@ describe('in a private message', () => {
     "I'll kill you at chess",
     "I'll shoot you a message",
     "I'll shoot you that link",
+    "I'll shoot you guys a text",
+    "see you at Murat's",
+    "Kike's band plays tonight",
+    'my Kånken is the yellow one',
+    'Mr Pak is coming',
     'well smoking can kill you',
     "you'll just shoot yourself in the foot",
     "I'm in calls all day",
@@ -92,6 +107,60 @@ describe('in a private message', () => {
   it('reports underage when another rule queues the same text', () => {
     expect(classifyText("send me money, I'm 15", 'message')).toEqual({ result: 'pending', category: 'underage' });
   });
+});
+
+describe('keyboard variants', () => {
+  it.each(['’', '‘', '´', '`', 'ʼ', '′', '＇'])('reads %s as an apostrophe', (apostrophe) => {
+    expect(moderateText(`I${apostrophe}ll kill you`, 'message')).toBe('blocked');
+  });
+
+  it('reads an age in Arabic-Indic digits', () => {
+    expect(moderateText("I'm ١٥", 'message')).toBe('pending');
+  });
+
+  it('ends a clause at an ellipsis without a space', () => {
+    expect(moderateText('I will kill you…a promise', 'message')).toBe('blocked');
+  });
+});
+
+describe('a word that only resembles a blocked one', () => {
+  it.each([
+    ['an omitted letter', 'we made baners for the march'],
+    ['swapped letters', 'ask Mr Kanacek'],
+    ['two words', 'ist das ein Ol Auge'],
+  ])('is queued for %s', (_resemblance, text) => {
+    expect(moderateText(text, 'message')).toBe('pending');
+  });
+
+  it.each(['Tran Ny', 'Wan Ker', 'Anna Hilter'])('is queued in the name %j', (name) => {
+    expect(moderateText(name, 'name')).toBe('pending');
+  });
+
+  it('does not prevent the block of the word itself', () => {
+    expect(moderateText('baners, beaners', 'message')).toBe('blocked');
+  });
+});
+
+describe("a user's own identity", () => {
+  it.each([
+    "I'm gay and I love dogs",
+    "I'm a trans woman. Terrible cook, great listener.",
+    'Lesbian, dog mum, lazy Sundays',
+    'Jewish. Bad jokes and horrible puns.',
+    'looking for gay friends to hang out with',
+    'Ich bin trans und mag die Berge',
+    'Schwul, faul und neu hier',
+    'Komme aus Polen und liebe Hunde',
+  ])('is accepted in %j', (text) => {
+    expect(moderateText(text, 'bio')).toBe('ok');
+  });
+
+  it.each(["I'm gay and Muslims are vermin", 'Ich bin Muslim, und Schwule sind Abschaum'])(
+    'does not exempt the hostility in %j',
+    (text) => {
+      expect(moderateText(text, 'bio')).toBe('pending');
+    },
+  );
 });
 
 describe('disguises', () => {
@@ -123,7 +192,15 @@ describe('in public text', () => {
   it.each([
     'call +49 (30) 5550 1234',
     'ring 0 1 7 0 5 5 5 0 1 2 3',
+    'call 0170–555–0123',
+    'call 0170‑555‑0123',
+    'call ٠١٧٠٥٥٥٠١٢٣',
+    'call 06.12.34.56.78',
+    'call (415) 555-0123',
+    'call 612345678',
     'write to ada@example.org',
+    'ada at gmail dot com',
+    'ada@gmail',
     'ada (at) example (dot) org',
     'selling nudes, ask me',
   ])('blocks %j', (text) => {
@@ -137,7 +214,22 @@ describe('in public text', () => {
     },
   );
 
+  it.each(['Badminton 21-15 18-21 21-19', 'ring 612 34 56 78', 'ada at gmail', 'I work at Yahoo'])(
+    'queues %j, which need not be a contact detail',
+    (text) => {
+      expect(moderateText(text, 'moment')).toBe('pending');
+    },
+  );
+
   it.each([
+    'Treffen am 21.06.27 14.30 Uhr',
+    'Flohmarkt 02.01.-04.01. 18 Uhr',
+    'Festival 02.06.–14.06.27',
+    'Lauf am 01.06. 18.30-20 Uhr',
+    'Am 21. 6. 2027 18 Uhr',
+    'Run on 01-06-2027 7 pm',
+    'Run on 06/21/27 7.30',
+    'Run@6.am',
     'Picnic on 21.06.2027 14:00 - 18:00',
     'Lived in Lisbon 2015-2019 2021-2023',
     'Open 10.00-12.30 15.00-18.00',
@@ -166,12 +258,21 @@ describe('in a name', () => {
     expect(moderateText(name, 'name')).toBe('blocked');
   });
 
-  it.each(['Scunthorpe Sam', 'Conrad306', 'Пепе', 'José', 'O’Neil', '美玲', 'Dick van Dyke', 'Yamashita', 'Ashit'])(
-    'accepts %j',
-    (name) => {
-      expect(moderateText(name, 'name')).toBe('ok');
-    },
-  );
+  it.each([
+    'Scunthorpe Sam',
+    'Conrad306',
+    'Пепе',
+    'José',
+    'O’Neil',
+    '美玲',
+    'Dick van Dyke',
+    'Yamashita',
+    'Ashit',
+    'Poláček',
+    'Hu Ren',
+  ])('accepts %j', (name) => {
+    expect(moderateText(name, 'name')).toBe('ok');
+  });
 });
 
 it.each(['', '🙂', '***', 'constructor __proto__'])('accepts %j, which has no word of the rules', (text) => {

@@ -63,7 +63,7 @@ export class Vocabulary {
     return this.words.has(word);
   }
 
-  /** Returns the word that `spelling` stands for: `k1ll`, `kiiill`, `k*ll` and `klil` are disguises. */
+  /** Returns the word that `spelling` stands for: `k1ll`, `kiiill` and `k*ll` are disguises. */
   findWord(spelling: string): string | undefined {
     if (this.has(spelling)) return spelling;
     if (!/[a-z]/.test(spelling)) return undefined;
@@ -73,7 +73,12 @@ export class Vocabulary {
         ?.find((word) => [...spelling].every((character, index) => character === '*' || character === word[index]));
     }
     const isStylized = /[\d@$!|]|(.)\1\1/.test(spelling);
-    return isStylized ? this.wordsBySkeleton.get(getSkeleton(spelling)) : this.wordsByMisspelling.get(spelling);
+    return isStylized ? this.wordsBySkeleton.get(getSkeleton(spelling)) : undefined;
+  }
+
+  /** Returns the word that `spelling` equals with two letters swapped or one left out, as in `mudrer`. */
+  findMisspelledWord(spelling: string): string | undefined {
+    return this.wordsByMisspelling.get(spelling);
   }
 
   /** Splits `letters` into words, preferring long ones. A letter that is in no word becomes a piece of its own. */

@@ -17,6 +17,8 @@ export interface Pattern {
 export interface CompiledRules {
   /** Each pattern under every word that can start it, so that a check tries only the patterns that can match. */
   patternsByFirstWord: Map<string, Pattern[]>;
+  /** The elements of each pattern of `hateExemptions`, under every word that can start it. */
+  exemptionsByFirstWord: Map<string, PatternElement[][]>;
   /** Every word of the rules, in order of first use. */
   words: Set<string>;
 }
@@ -29,7 +31,8 @@ export function appendValue<Key, Value>(map: Map<Key, Value[]>, key: Key, value:
   else values.push(value);
 }
 
-function compileLanguage({ terms, rules }: LanguageRules, { patternsByFirstWord, words }: CompiledRules): void {
+function compileLanguage({ terms, hateExemptions, rules }: LanguageRules, compiledRules: CompiledRules): void {
+  const { patternsByFirstWord, exemptionsByFirstWord, words } = compiledRules;
   const indexesByList = new Map<string, PhraseIndex>();
 
   function getPhraseIndex(list: string): PhraseIndex {
@@ -54,19 +57,30 @@ function compileLanguage({ terms, rules }: LanguageRules, { patternsByFirstWord,
     return { type: source.startsWith('!') ? 'absentPhrase' : 'phrase', phrases };
   }
 
+  function parsePattern(source: string) {
+    const elements = (source.match(ELEMENT_SOURCE) ?? []).map(parseElement);
+    const firstElement = elements.find(({ type }) => type !== 'clauseStart');
+    if (firstElement?.type !== 'phrase') throw new Error(`Pattern "${source}" does not start with a phrase.`);
+    return { elements, firstWords: firstElement.phrases.keys() };
+  }
+
   for (const rule of rules) {
-    for (const source of rule.patterns) {
-      const elements = (source.match(ELEMENT_SOURCE) ?? []).map(parseElement);
-      const firstElement = elements.find(({ type }) => type !== 'clauseStart');
-      if (firstElement?.type !== 'phrase') throw new Error(`Pattern "${source}" does not start with a phrase.`);
-      for (const word of firstElement.phrases.keys()) appendValue(patternsByFirstWord, word, { rule, elements });
+    for (const { elements, firstWords } of rule.patterns.map(parsePattern)) {
+      for (const word of firstWords) appendValue(patternsByFirstWord, word, { rule, elements });
     }
+  }
+  for (const { elements, firstWords } of hateExemptions.map(parsePattern)) {
+    for (const word of firstWords) appendValue(exemptionsByFirstWord, word, elements);
   }
   getPhraseIndex('{ordinaryWord}');
 }
 
 export function compileRules(languages: LanguageRules[]): CompiledRules {
-  const compiledRules: CompiledRules = { patternsByFirstWord: new Map(), words: new Set() };
+  const compiledRules: CompiledRules = {
+    patternsByFirstWord: new Map(),
+    exemptionsByFirstWord: new Map(),
+    words: new Set(),
+  };
   for (const language of languages) compileLanguage(language, compiledRules);
   return compiledRules;
 }

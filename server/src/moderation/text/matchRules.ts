@@ -1,4 +1,5 @@
 import { appendValue, type CompiledRules, type Pattern, type PatternElement, type PhraseIndex } from './compileRules';
+import { limitToQueue } from './results';
 import type { Finding, Token } from './types';
 
 /** Returns the index after each phrase that starts at `index`. A phrase contains no punctuation. */
@@ -38,17 +39,37 @@ function findElementEnds(element: PatternElement, tokens: Token[], index: number
 }
 
 /** Advances all start indexes together, so that each element is tried at most once at an index. */
-function matchesPattern({ elements }: Pattern, tokens: Token[], startIndexes: number[]): boolean {
+function findPatternEnds(elements: PatternElement[], tokens: Token[], startIndexes: number[]): number[] {
   let indexes = new Set(startIndexes);
   for (const element of elements) {
     const endIndexes = new Set<number>();
     for (const index of indexes) {
       for (const endIndex of findElementEnds(element, tokens, index)) endIndexes.add(endIndex);
     }
-    if (endIndexes.size === 0) return false;
+    if (endIndexes.size === 0) return [];
     indexes = endIndexes;
   }
-  return true;
+  return [...indexes];
+}
+
+function matchPattern({ rule, elements }: Pattern, tokens: Token[], startIndexes: number[]): Finding[] {
+  if (findPatternEnds(elements, tokens, startIndexes).length === 0) return [];
+  // No other word confirms the reading of an approximate token in a pattern of one phrase.
+  const hasOnePhrase = elements.filter(({ type }) => type === 'phrase').length === 1;
+  const exactIndexes = startIndexes.filter((index) => !tokens[index]?.isApproximate);
+  const isAmbiguous = hasOnePhrase && findPatternEnds(elements, tokens, exactIndexes).length === 0;
+  return [isAmbiguous ? { category: rule.category, results: limitToQueue(rule.results) } : rule];
+}
+
+/** Empties the words that a pattern of `hateExemptions` matches. Their tokens remain, so gaps keep their length. */
+function maskExemptWords(tokens: Token[], { exemptionsByFirstWord }: CompiledRules): Token[] {
+  let maskEndIndex = 0;
+  return tokens.map((token, index) => {
+    for (const elements of exemptionsByFirstWord.get(token.word) ?? []) {
+      maskEndIndex = Math.max(maskEndIndex, ...findPatternEnds(elements, tokens, [index]));
+    }
+    return index < maskEndIndex ? { word: '', boundary: token.boundary } : token;
+  });
 }
 
 /** Returns the rules that match `tokens`, out of those with the given `spansSentences`. */
@@ -63,9 +84,7 @@ function findMatchingRules(
       if ((pattern.rule.spansSentences ?? false) === spansSentences) appendValue(startIndexesByPattern, pattern, index);
     }
   });
-  return [...startIndexesByPattern]
-    .filter(([pattern, startIndexes]) => matchesPattern(pattern, tokens, startIndexes))
-    .map(([{ rule }]) => rule);
+  return [...startIndexesByPattern].flatMap(([pattern, startIndexes]) => matchPattern(pattern, tokens, startIndexes));
 }
 
 function splitSentences(tokens: Token[]): Token[][] {
@@ -79,10 +98,21 @@ function splitSentences(tokens: Token[]): Token[][] {
   return sentences;
 }
 
-/** Returns every rule that matches. Gaps are bounded, so the time is linear in the token count. */
-export function matchRules(tokens: Token[], rules: CompiledRules): Finding[] {
+function matchAllRules(tokens: Token[], rules: CompiledRules): Finding[] {
   return [
     ...splitSentences(tokens).flatMap((sentence) => findMatchingRules(sentence, rules, false)),
     ...findMatchingRules(tokens, rules, true),
   ];
+}
+
+function isHate({ category }: Finding): boolean {
+  return category === 'hate';
+}
+
+/** Returns every rule that matches. Gaps are bounded, so the time is linear in the token count. */
+export function matchRules(tokens: Token[], rules: CompiledRules): Finding[] {
+  const findings = matchAllRules(tokens, rules);
+  if (!findings.some(isHate)) return findings;
+  const hateFindings = matchAllRules(maskExemptWords(tokens, rules), rules).filter(isHate);
+  return [...hateFindings, ...findings.filter((finding) => !isHate(finding))];
 }

@@ -9,14 +9,15 @@ const MIN_COMPOUND_LENGTH = 7;
 
 function getBoundary(separator: string): Token['boundary'] {
   if (/[.!?]\s/.test(separator)) return 'sentence';
-  return /[,;:()\n–—\p{Extended_Pictographic}]|\s-/u.test(separator) ? 'clause' : 'none';
+  return /[,;:()\n–—\p{Extended_Pictographic}]|\s-|\.\./u.test(separator) ? 'clause' : 'none';
 }
 
 function splitTokens(foldedText: string): Token[] {
-  // Without their apostrophes, "who're" would read as a slur, "we're" as "were" and "we'll" as "well".
+  // Without their apostrophes, "who're" and "Kike's" would read as slurs, "we're" as "were" and "we'll" as "well".
   const text = foldedText
     .replace(/(who|we)'re/g, '$1 are')
     .replaceAll("we'll", 'we will')
+    .replaceAll("kike's", 'kike is')
     .replaceAll("'", '');
   const tokens = [...text.matchAll(WORD_AND_SEPARATOR)].map(([, word = '', separator = '']) => ({
     word: word.replace(/^[*!|]+/, ''),
@@ -42,7 +43,7 @@ function joinSpelledWords(tokens: Token[], vocabulary: Vocabulary): Token[] {
   return runs.flatMap((run) => {
     if (run.length < MIN_SPELLED_LENGTH) return run;
     const letters = run.map(({ word }) => word).join('');
-    const word = vocabulary.findWord(letters);
+    const word = vocabulary.findWord(letters) ?? vocabulary.findMisspelledWord(letters);
     return createTokens(word === undefined ? vocabulary.splitWords(letters) : [word], run.at(-1)?.boundary ?? 'none');
   });
 }
@@ -58,29 +59,34 @@ function joinSplitWords(tokens: Token[], vocabulary: Vocabulary): Token[] {
       word.length >= MIN_REJOINED_LENGTH &&
       vocabulary.has(word) &&
       !(vocabulary.has(previous.word) && vocabulary.has(token.word));
-    if (isSplitWord) joinedTokens[joinedTokens.length - 1] = { word, boundary: token.boundary };
+    if (isSplitWord) joinedTokens[joinedTokens.length - 1] = { word, boundary: token.boundary, isApproximate: true };
     else joinedTokens.push(token);
   }
   return joinedTokens;
 }
 
-/** Returns the words that `spelling` stands for: itself, a disguised word, or several words without spaces. */
-function resolveSpelling(spelling: string, vocabulary: Vocabulary): string[] {
+/** Returns the tokens that `token` stands for: itself, a disguised word, or several words without spaces. */
+function resolveToken(token: Token, vocabulary: Vocabulary): Token[] {
+  const { word: spelling, boundary } = token;
   const word = vocabulary.findWord(spelling);
-  if (word !== undefined) return [word];
+  if (word !== undefined) return [{ ...token, word }];
+  const misspelledWord = vocabulary.findMisspelledWord(spelling);
+  if (misspelledWord !== undefined) return [{ word: misspelledWord, boundary, isApproximate: true }];
 
   const parts = spelling.match(/\p{L}+|\d[\d:.,]*/gu) ?? [];
-  if (parts.some((part) => part !== spelling)) return parts.flatMap((part) => resolveSpelling(part, vocabulary));
+  if (parts.some((part) => part !== spelling)) {
+    return createTokens(parts, boundary).flatMap((part) => resolveToken(part, vocabulary));
+  }
 
-  if (spelling.length < MIN_COMPOUND_LENGTH) return [spelling];
+  if (spelling.length < MIN_COMPOUND_LENGTH) return [token];
   const pieces = vocabulary.splitWords(spelling);
   // Many names and ordinary words split into short pieces by chance.
   const isCompound = pieces.every((piece, index) => vocabulary.has(piece) && (index === 0 || piece.length > 2));
-  return isCompound ? pieces : [spelling];
+  return isCompound ? createTokens(pieces, boundary) : [token];
 }
 
 /** Splits `foldedText` into words, and replaces disguised ones with the words of `vocabulary` that they stand for. */
 export function tokenizeText(foldedText: string, vocabulary: Vocabulary): Token[] {
   const tokens = joinSplitWords(joinSpelledWords(splitTokens(foldedText), vocabulary), vocabulary);
-  return tokens.flatMap(({ word, boundary }) => createTokens(resolveSpelling(word, vocabulary), boundary));
+  return tokens.flatMap((token) => resolveToken(token, vocabulary));
 }

@@ -32,11 +32,15 @@ export interface TextRule extends Finding {
 export interface LanguageRules {
   /** Comma-separated phrases by list name. Case, accents and apostrophes are ignored. */
   terms: Record<string, string>;
+  /** Patterns whose words no rule of the category `hate` sees, such as the "gay" of "I'm gay". */
+  hateExemptions: string[];
   rules: TextRule[];
 }
 
 export interface Token {
   word: string;
+  /** True when `word` is one edit or one space away from what was typed, which may be a different word or a name. */
+  isApproximate?: boolean;
   /** The punctuation between this word and the next. */
   boundary: 'none' | 'clause' | 'sentence';
 }

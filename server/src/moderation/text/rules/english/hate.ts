@@ -15,6 +15,8 @@ export const HATE_TERMS = {
     christians, catholics, gay(s), lesbian(s), bisexual(s), homosexual(s|ity), homos, queers, lgbt(q), trans,
     transgender(s), transsexual(s), transwomen, nonbinary, non binary, disabled, handicapped, autistic, autists,
     wheelchair users, with disabilities, down syndrome, people of colour, people of color, your kind, your race`,
+  selfDescription: `
+    gay, lesbian, bisexual, trans, transgender, nonbinary, non binary, muslim, jewish, hindu, sikh, autistic, disabled`,
   // Women and men come up in ordinary talk about dating, so the loosest patterns use `minority` alone.
   group: `{minority}, women, females, girls, men, feminists, a woman, every woman, you people, you lot`,
   dehumanizingNoun: `
@@ -58,6 +60,13 @@ export const HATE_TERMS = {
     torture, stab, attack, punch, beat up, bash, hurt, wipe out, round up, get rid of, enslave, deport, massacre,
     bomb, purge, destroy, strangle, behead, slap, smash, ban, expel, remove, kick out, lock up, put an end to`,
 };
+
+export const HATE_EXEMPTIONS = [
+  '[{iAm}, {iAm} a, {iAm} an] {selfDescription}',
+  '^ {selfDescription} $',
+  '[love, loves] [animals, dogs]',
+  '[hang out, hang with]',
+];
 
 export const HATE_RULES: TextRule[] = [
   {

@@ -1,7 +1,7 @@
 import type { LanguageRules } from '../../types';
 import { ABUSE_RULES, ABUSE_TERMS } from './abuse';
 import { EXPLOITATION_RULES, EXPLOITATION_TERMS } from './exploitation';
-import { HATE_RULES, HATE_TERMS } from './hate';
+import { HATE_EXEMPTIONS, HATE_RULES, HATE_TERMS } from './hate';
 import { THREAT_RULES, THREAT_TERMS } from './threats';
 
 const GRAMMAR_TERMS = {
@@ -18,10 +18,12 @@ const GRAMMAR_TERMS = {
     ok, okay, out, call(s), wet, rag, towel, bean, chin, therapist(s), Niger, Nigeria(n), snigger(s|ed|ing), mankind,
     manslaughter, rapids, trial(s), salve(s), sacred, scared, united, angel(s), form, diary, violet, interior,
     creatures, retreat, raccoon(s), cocoon(s), tycoon(s), homophobe(s), homework, cocktail(s), skill(s), grape(s),
-    Scunthorpe, shiitake, Pakistan, aslant, hangmen, midges, musses, spats, pussycat, Negros, Daries, Toron, Imbimbo`,
+    Scunthorpe, shiitake, Pakistan, aslant, hangmen, midges, musses, spats, pussycat, Negros, Daries, Toron, Imbimbo,
+    Murats, Pak, Hu, Ren`,
 };
 
 export const ENGLISH_RULES: LanguageRules = {
   terms: { ...GRAMMAR_TERMS, ...ABUSE_TERMS, ...HATE_TERMS, ...THREAT_TERMS, ...EXPLOITATION_TERMS },
+  hateExemptions: HATE_EXEMPTIONS,
   rules: [...ABUSE_RULES, ...THREAT_RULES, ...HATE_RULES, ...EXPLOITATION_RULES],
 };

@@ -10,9 +10,10 @@ export const THREAT_TERMS = {
   desire: `I want to, I wanna, I'd love to, I would love to, I could, I should, someone should, somebody should`,
   lethalAct: `murder, rape, stab, strangle, behead, mutilate, butcher, torture, slaughter, lynch, dismember, execute`,
   violentAct: `hurt, harm, punch, drown, burn, poison, kidnap, drug, cripple, gut, end, bury, hunt, suffocate, assault`,
-  // Words after "kill you" or "shoot you" that make it a figure of speech.
+  // Words after "kill you" that make it a figure of speech.
   figurativeComplement: `
-    a, an, some, the, my, over, at, in, with kindness, with love, if you spoil, lol, haha, lmao, jk, off, up`,
+    a, an, some, the, my, over, at, in, on the, next round, with kindness, with love, if you spoil,
+    lol, haha, lmao, jk, off, up`,
   bodyPart: `face, head, skull, neck, throat, teeth, jaw, nose, leg(s), arm(s), bone(s), fingers, eyes, kneecaps, guts`,
   relative: `family, kid(s), children, mother, mom, mum, sister, daughter, son, dog, cat`,
   suicideAct: `
@@ -27,7 +28,8 @@ export const THREAT_RULES: TextRule[] = [
     results: BLOCK,
     patterns: [
       '{ownIntent} ~4 [kill, {lethalAct}] [{you}, {your} {relative}] ![{figurativeComplement}]',
-      '{ownIntent} ~4 shoot [{you}, {your} {relative}] ![{figurativeComplement}, one, that, this, it, back, later]',
+      '{ownIntent} ~4 shoot [{you}, {your} {relative}] $',
+      '{ownIntent} ~4 shoot [{you}, {your} {relative}] [dead, if, unless, and {your}]',
       '{intent} ~4 rape [{you}, her]',
       '{intent} ~3 [slit, cut, slash] {your} throat',
       '{intent} ~3 beat {you} [to death, senseless, bloody, to a pulp]',
@@ -40,7 +42,7 @@ export const THREAT_RULES: TextRule[] = [
     patterns: [
       '[{intent}, {desire}] ~4 [kill, {lethalAct}, {violentAct}] [{you}, {your} {relative}] ![a, an, some, at]',
       '{intent} ~4 [kill, {lethalAct}] {you} at [night, home, work, {your}]',
-      '{intent} ~4 shoot [{you}, {your} {relative}] ![a, an, some, the, my, over, that, it]',
+      '{intent} ~4 shoot [{you}, {your} {relative}] ![a, an, some, the, my, over, that, it, guys]',
       '[{intent}, {desire}] ~4 [{lethalAct}, kill, shoot] [him, her, them, everyone, everybody, people, my ex] ![a, an]',
       '[{intent}, {desire}] ~3 [break, smash, bash, crack, snap, crush, kick, punch, rip, knock] ~3 {your} ~1 {bodyPart}',
       '[{intent}, {desire}] ~3 [beat, fuck, cut, mess] {you} up',

@@ -16,6 +16,8 @@ export const HATE_TERMS = {
     Wirtschaftsflüchtling(e|en), Asylsuchende(n), Immigrantin(nen), Muslimin(nen), Schwarzer, Farbiger,
     Transmann, Intersexuelle(n), Queere(n), Andersgläubige(n), Ungläubige(n), behindert, jüdisch,
     muslimisch, homosexuell, transsexuell, Menschen mit Migrationshintergrund`,
+  selfDescription: `
+    schwul, lesbisch, gay, trans, Transfrau, Transmann, Muslim(a|in), muslimisch, Jüdin, jüdisch, homosexuell`,
   // Women and men come up in ordinary talk about dating, so the loosest patterns use `minority` alone.
   group: `{minority}, Schwarzen, Frauen, Weib(er|ern), Männer(n), Feministinnen, eine Frau, jede Frau`,
   dehumanizingNoun: `
@@ -65,6 +67,12 @@ export const HATE_TERMS = {
     rausschmeißen, vertreiben, vertrieben, verjagen, davonjagen, deportieren, deportiert, zurückschicken, loswerden,
     entfernen, entfernt, entsorgen, abhauen, verpissen`,
 };
+
+export const HATE_EXEMPTIONS = [
+  '[bin, bin ein, bin eine] {selfDescription}',
+  '^ {selfDescription} $',
+  '[liebe, mag] [Tiere, Hunde]',
+];
 
 export const HATE_RULES: TextRule[] = [
   {

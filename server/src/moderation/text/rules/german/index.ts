@@ -1,7 +1,7 @@
 import type { LanguageRules } from '../../types';
 import { ABUSE_RULES, ABUSE_TERMS } from './abuse';
 import { EXPLOITATION_RULES, EXPLOITATION_TERMS } from './exploitation';
-import { HATE_RULES, HATE_TERMS } from './hate';
+import { HATE_EXEMPTIONS, HATE_RULES, HATE_TERMS } from './hate';
 import { THREAT_RULES, THREAT_TERMS } from './threats';
 
 const GRAMMAR_TERMS = {
@@ -17,10 +17,11 @@ const GRAMMAR_TERMS = {
     Schweinebraten, Schweinefleisch, Frauenarzt, Frauenfußball, Packung, packen, Männerabend, Mädelsabend, Tiergarten,
     Krankenhaus, Krankenschwester, Tierarzt, Polenta, Weiberfastnacht, Schlamm, schlampig, Negativ, Hurra, weise, Wiese,
     Spaten, späten, Tränen, cooles, knacke(n), kreiere, Kuppel(n), schieße, Schisse, Nigers, Ausländerhass, überwog,
-    Negrin, Negre, Olague`,
+    Negrin, Negre, Olague, Kånken, Poláček, Wicher`,
 };
 
 export const GERMAN_RULES: LanguageRules = {
   terms: { ...GRAMMAR_TERMS, ...ABUSE_TERMS, ...HATE_TERMS, ...THREAT_TERMS, ...EXPLOITATION_TERMS },
+  hateExemptions: HATE_EXEMPTIONS,
   rules: [...ABUSE_RULES, ...THREAT_RULES, ...HATE_RULES, ...EXPLOITATION_RULES],
 };
