@@ -1,9 +1,15 @@
 import { Platform } from 'react-native';
 
-// A phone keeps the layout of a covered screen. In a browser the stack navigator sets display: none, so FlashList
-// measures every row as 0 and loses its scroll position. This rule hides such a screen and keeps its layout.
+const PHONE_RULES = [
+  // A phone keeps the layout of a covered screen. In a browser the stack navigator sets display: none, so a list
+  // measures every row as 0 and loses its scroll position.
+  '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }',
+  // On a phone, a double tap selects no text outside an input.
+  'body { user-select: none; }',
+];
+
 if (Platform.OS === 'web') {
   const style = document.createElement('style');
-  style.textContent = '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';
+  style.textContent = PHONE_RULES.join('\n');
   document.head.append(style);
 }
