@@ -6,6 +6,7 @@ import { hashEmailAddress } from '../src/auth/emailIdentity';
 import { getMessages } from '../src/chat/collections';
 import type { PublicRequestContext } from '../src/core/context';
 import { getModerators } from '../src/moderation/collections';
+import { getInheritedBlockReference } from '../src/moderation/inheritedBlocks';
 import { getNearbyAlerts } from '../src/notifications/collections';
 import { getSplitPickReference } from '../src/split/collections';
 import { createChat } from './chats';
@@ -91,6 +92,12 @@ async function fillModeration(user: User, partner: User, chatId: string): Promis
   await getModerators(database).doc(user.id).set({ name: OWN_TEXT, createdAt: Date.now() });
 }
 
+/** Stores the server's half of a block that `successor` has inherited from an erased account. */
+async function seedInheritedBlock({ id: blockerId }: User, { id: successorId }: User): Promise<void> {
+  const blockedId = randomUUID();
+  await getInheritedBlockReference(database, blockerId, blockedId).set({ blockerId, blockedId, successorId });
+}
+
 /** Creates an account with data in every collection that can refer to a user, in both roles where there are two. */
 export async function createFilledAccount() {
   const [user, partner, sparkSender, sparkRecipient, blocker, blockedUser] = await Promise.all([
@@ -119,6 +126,7 @@ export async function createFilledAccount() {
   await fillChat(user, blocker);
   await callFunction('blockUser', blocker, { userId: user.id });
   await callFunction('blockUser', user, { userId: blockedUser.id });
+  await Promise.all([seedInheritedBlock(blocker, user), seedInheritedBlock(user, blockedUser)]);
 
   await registerPasskey(user);
   await callFunction('startPasskeyRegistration', user, {});

@@ -9,6 +9,7 @@ export const UNMATCH_DURATION_MS = 30 * DAY_MS;
 /** blocks/{blockerId}_{blockedId}. Read by the blocker. */
 export const blockSchema = z.object({
   blockerId: idSchema,
+  /** It never changes, even if the block passes to a later account of the same address. */
   blockedId: idSchema,
   /** The name at the time of the block. Null once the user is suspended or deleted, or has hidden from the blocker. */
   blockedName: storedNameSchema.nullable(),

@@ -17,7 +17,7 @@ const accountDeletionSchema = z.object({
   nextRunAt: timestampSchema,
   /** For the next account of the address, like `unmatches`. */
   sparkUsage: sparkUsageSchema.default({ dailyUsed: 0, dailyResetAt: 0 }),
-  /** The unmatches by other users that were active at the deletion. */
+  /** The unmatches by other users that were active at the deletion, or that followed it. */
   unmatches: z.array(z.object({ initiatorId: idSchema, expiresAt: timestampSchema })).default([]),
 });
 

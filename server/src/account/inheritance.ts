@@ -1,11 +1,10 @@
-import type { Block } from '@nearlight/common';
 import { FieldValue, type DocumentReference, type Transaction } from 'firebase-admin/firestore';
 import { getEmailAccounts } from '../auth/collections';
 import { processEachDocument } from '../core/batches';
 import type { ServerContext } from '../core/context';
-import { getBlockReference, getBlocks } from '../moderation/collections';
 import { readPages } from '../moderation/hiddenUserPages';
 import { prepareMutualHiding } from '../moderation/hiddenUsers';
+import { inheritBlocks } from '../moderation/inheritedBlocks';
 import { getPairReference, getPairs, getWallets, type Pair } from '../sparks/collections';
 import { createPairWithCooldown, getSenderCooldown } from '../sparks/cooldowns';
 import { prepareCooldownDismissal } from '../sparks/prepareCooldownDismissal';
@@ -86,31 +85,14 @@ async function moveCooldowns(context: ServerContext, formerUserId: string, userI
   }
 }
 
-/** The block keeps its date and gets no name, so the blocker's list looks the same afterwards. */
-function moveBlock(context: ServerContext, reference: DocumentReference<Block>, userId: string): Promise<void> {
-  return context.database.runTransaction(async (transaction) => {
-    const block = (await transaction.get(reference)).data();
-    if (block === undefined) return;
-    const { blockerId } = block;
-    const hideUsers = await prepareMutualHiding(context, transaction, {
-      initiatorId: blockerId,
-      targetId: userId,
-      expiresAt: null,
-    });
-    hideUsers();
-    transaction.delete(reference);
-    transaction.set(getBlockReference(context.database, blockerId, userId), {
-      ...block,
-      blockedId: userId,
-      blockedName: null,
-    });
-  });
-}
-
-async function moveBlocks(context: ServerContext, formerUserId: string, userId: string): Promise<void> {
-  const { docs } = await getBlocks(context.database).where('blockedId', '==', formerUserId).get();
-  // One at a time, because each transaction writes the hiddenUsers page of userId.
-  for (const { ref } of docs) await moveBlock(context, ref, userId);
+/** Stores an unmatch of the deleted `userId`, for the next account of its address. Writes only. */
+export function addInheritedUnmatch(
+  { database }: ServerContext,
+  transaction: Transaction,
+  userId: string,
+  unmatch: AccountDeletion['unmatches'][number],
+): void {
+  transaction.update(getAccountDeletions(database).doc(userId), { unmatches: FieldValue.arrayUnion(unmatch) });
 }
 
 async function moveUnmatches(context: ServerContext, formerUserId: string, userId: string): Promise<void> {
@@ -137,7 +119,7 @@ export async function inheritFromFormerAccounts(context: ServerContext, userId: 
   if ((await getUsers(database).doc(userId).get()).data()?.termsAcceptedAt !== null) return;
   const { docs } = await getEmailAccounts(database).where('userId', '==', userId).get();
   for (const formerUserId of docs.flatMap((snapshot) => snapshot.data().formerUserIds)) {
-    await moveBlocks(context, formerUserId, userId);
+    await inheritBlocks(context, formerUserId, userId);
     await moveUnmatches(context, formerUserId, userId);
     await moveCooldowns(context, formerUserId, userId);
   }

@@ -66,7 +66,13 @@ export function writePage(
   });
 }
 
-/** Reads the first page of `ownerId`, and returns the function that adds `entry` to it. */
+function isSameEntry(first: HiddenUserEntry, second: HiddenUserEntry): boolean {
+  return (
+    first.userId === second.userId && first.initiatorId === second.initiatorId && first.expiresAt === second.expiresAt
+  );
+}
+
+/** Reads the first page of `ownerId`, and returns the function that adds `entry` unless it is there. */
 export async function prepareEntryInsertion(
   database: Firestore,
   transaction: Transaction,
@@ -74,7 +80,7 @@ export async function prepareEntryInsertion(
   entry: HiddenUserEntry,
 ): Promise<() => void> {
   const firstPage = (await transaction.get(getHiddenUsers(database).doc(ownerId))).data();
-  const entries = [...(firstPage?.entries ?? []), entry];
+  const entries = [...(firstPage?.entries ?? []).filter((storedEntry) => !isSameEntry(storedEntry, entry)), entry];
   let overflowPageCount = firstPage?.overflowPageCount ?? 0;
 
   return () => {

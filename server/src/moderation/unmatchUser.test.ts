@@ -1,8 +1,10 @@
 import { UNMATCH_DURATION_MS, type User } from '@nearlight/common';
-import { callBlockUser, getVisibility, listBlocks, mira, sam } from '../../test/blockSteps';
+import { callBlockUser, callUnblockUser, getVisibility, listBlocks, mira, sam } from '../../test/blockSteps';
 import { createChat } from '../../test/chats';
 import { callFunction, createPublicContext } from '../../test/context';
 import { database } from '../../test/database';
+import { getChatSummary } from '../../test/messages';
+import { callAsModerator, createModerator } from '../../test/moderation';
 import { createUser } from '../../test/users';
 import { getHiddenUsers } from './hiddenUserPages';
 import { purgeExpiredUnmatches } from './hiddenUsers';
@@ -20,6 +22,35 @@ describe('unmatchUser', () => {
     await callFunction('unmatchUser', sam, { chatId: await createChat(sam, mira) });
 
     expect(await listBlocks(sam)).toEqual([]);
+  });
+
+  it('keeps a chat closed that a suspension had closed first', async () => {
+    const [chatId, moderator] = await Promise.all([createChat(sam, mira), createModerator()]);
+    await callAsModerator('suspendUser', moderator, { userId: mira.id, reason: 'Spam' });
+
+    await callFunction('unmatchUser', sam, { chatId });
+
+    await callAsModerator('reinstateUser', moderator, { userId: mira.id, reason: 'Appeal upheld' });
+    expect(await getChatSummary(sam, chatId)).toBeUndefined();
+  });
+
+  it("outlasts the other user's earlier block", async () => {
+    const chatId = await createChat(sam, mira);
+    await callBlockUser(mira, sam);
+
+    await callFunction('unmatchUser', sam, { chatId });
+
+    await callUnblockUser(mira, sam);
+    expect(await getVisibility()).toEqual([false, false]);
+  });
+
+  it('stores one entry when it is repeated', async () => {
+    const chatId = await createChat(sam, mira);
+    await callFunction('unmatchUser', sam, { chatId });
+
+    await callFunction('unmatchUser', sam, { chatId });
+
+    expect((await getHiddenUsers(database).doc(mira.id).get()).data().entries).toHaveLength(1);
   });
 
   it('rejects a user outside the chat', async () => {

@@ -11,6 +11,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'emailAccounts',
   'emailRestrictions',
   'hiddenUsers',
+  'inheritedBlocks',
   'media',
   'mediaObjects',
   'migrations',

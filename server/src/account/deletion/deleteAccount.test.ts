@@ -80,6 +80,7 @@ describe('an account with data in every collection', () => {
       'chats',
       'emailAccounts',
       'hiddenContent',
+      'inheritedBlocks',
       'media',
       'messages',
       'pairs',

@@ -8,6 +8,7 @@ import { purgeUnusedUploads } from '../../media/deleteMedia';
 import { getBlocks } from '../../moderation/collections';
 import { eraseBlockedNames } from '../../moderation/eraseBlockedNames';
 import { deleteHiddenUserEntries } from '../../moderation/hiddenUsers';
+import { getInheritedBlocks } from '../../moderation/inheritedBlocks';
 import { eraseModerationRecords } from '../../moderation/reports/purgeEvidence';
 import { getPairBackups } from '../../moderation/suspension/pairBackups';
 import { getMoments, getReplies } from '../../moments/collections';
@@ -59,6 +60,7 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
   eraseDismissals,
   eraseFromSearches,
   deleteMatches(getBlocks, 'blockerId'),
+  deleteMatches(getInheritedBlocks, 'blockerId'),
   eraseBlockedNames,
   deleteHiddenUserEntries,
   deleteMatches(getPurchases, 'userId'),
@@ -73,6 +75,7 @@ export const IMMEDIATE_STEPS: DeletionStep[] = [
 /** Run after REPORTING_PERIOD_MS, so that deleting an account neither prevents a report nor ends a cooldown. */
 export const DEFERRED_STEPS: DeletionStep[] = [
   deleteMatches(getPairs, 'userIds', 'array-contains'),
+  deleteMatches(getInheritedBlocks, 'successorId'),
   purgeUserChats,
   eraseModerationRecords,
 ];

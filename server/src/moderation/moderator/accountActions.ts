@@ -2,8 +2,9 @@ import { ApiError, type AccountStatus, type ParsedRequest, type User } from '@ne
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
 import { isUnderage } from '../../account/getAge';
+import { readLatestAccount } from '../../account/readLatestAccount';
 import { readMailboxOfUser } from '../../auth/mailbox';
-import { getSuccessorUserId, liftStoredSuspensions } from '../../auth/restrictions';
+import { liftStoredSuspensions } from '../../auth/restrictions';
 import { runReadOnlyTransaction } from '../../core/transactions';
 import { applyReinstatement, applySuspension } from '../suspension/applySuspension';
 import type { ModeratorContext } from './defineModeratorCallable';
@@ -11,17 +12,19 @@ import { prepareHiding } from './hiddenContent';
 import { readReview } from './readReview';
 import { createAlreadyResolvedError, createUserTarget, runAction } from './runAction';
 
-/** Follows a deleted account to the one that its e-mail address has started since, so that a suspension applies. */
-async function readCurrentAccount(context: ModeratorContext, transaction: Transaction, userId: string): Promise<User> {
-  const currentUserId = await getSuccessorUserId(context, transaction, userId);
-  const user = (await transaction.get(getUsers(context.database).doc(currentUserId))).data();
+async function requireLatestAccount(
+  context: ModeratorContext,
+  transaction: Transaction,
+  userId: string,
+): Promise<User> {
+  const user = await readLatestAccount(context, transaction, userId);
   if (user === undefined) throw new ApiError('userUnavailable', `User ${userId} does not exist.`);
   return user;
 }
 
 function listMailboxUsers(context: ModeratorContext, userId: string): Promise<User[]> {
   return runReadOnlyTransaction(context.database, async (transaction) => {
-    const user = await readCurrentAccount(context, transaction, userId);
+    const user = await requireLatestAccount(context, transaction, userId);
     return (await readMailboxOfUser(context, transaction, user)).users;
   });
 }
@@ -51,7 +54,7 @@ export async function suspendUser(
   { userId, review, reason }: ParsedRequest<'suspendUser'>,
 ): Promise<void> {
   await runAction(context, reason, async (transaction) => {
-    const user = await readCurrentAccount(context, transaction, userId);
+    const user = await requireLatestAccount(context, transaction, userId);
     const { users } = await readMailboxOfUser(context, transaction, user);
     if (review === undefined) {
       if (user.suspensionReason !== null) throw createAlreadyResolvedError(`User ${userId} is already suspended`);
@@ -77,7 +80,7 @@ export async function reinstateUser(
   { userId, reason }: ParsedRequest<'reinstateUser'>,
 ): Promise<void> {
   await runAction(context, reason, async (transaction) => {
-    const user = await readCurrentAccount(context, transaction, userId);
+    const user = await requireLatestAccount(context, transaction, userId);
     if (user.suspensionReason === null) throw createAlreadyResolvedError(`User ${userId} is not suspended`);
     const mailbox = await readMailboxOfUser(context, transaction, user);
     for (const suspendedUser of mailbox.users.filter(({ suspensionReason }) => suspensionReason !== null)) {

@@ -8,9 +8,9 @@ import {
 import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
 import { getAge } from '../../account/getAge';
+import { readLatestAccount } from '../../account/readLatestAccount';
 import { createEmailIdentity } from '../../auth/emailIdentity';
 import { readMailbox } from '../../auth/mailbox';
-import { getSuccessorUserId } from '../../auth/restrictions';
 import { getDocumentsById } from '../../core/collections';
 import type { ServerContext } from '../../core/context';
 import { runReadOnlyTransaction } from '../../core/transactions';
@@ -34,8 +34,7 @@ async function readModeratedUsers(
   /** The suspension of a deleted account is stored on the account that its address has started since. */
   async function readSuspensionReason(user: User): Promise<string | null> {
     if (user.status !== 'deleted') return user.suspensionReason;
-    const currentUserId = await getSuccessorUserId(context, transaction, user.id);
-    return (await transaction.get(getUsers(database).doc(currentUserId))).data()?.suspensionReason ?? null;
+    return (await readLatestAccount(context, transaction, user.id))?.suspensionReason ?? null;
   }
 
   return Promise.all(
