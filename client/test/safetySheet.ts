@@ -41,5 +41,9 @@ async function listDocuments(collection: string, field: string, userId: string) 
   return (await database.collection(collection).where(field, '==', userId).get()).docs.map((doc) => doc.data());
 }
 
-export const listReports = (user) => listDocuments('reports', 'reporterId', user.id);
+export async function listReports(reporter) {
+  const { docs } = await database.collection('filedReports').where('reporterId', '==', reporter.id).get();
+  return Promise.all(docs.map(async ({ id }) => (await database.doc(`reports/${id}`).get()).data()));
+}
+
 export const listBlocks = (user) => listDocuments('blocks', 'blockerId', user.id);

@@ -4,6 +4,7 @@ export * from './moderationCategory';
 export * from './moderationState';
 export * from './moderatorAction';
 export * from './moderatorApi';
+export * from './profileText';
 export * from './queue';
 export * from './report';
 export * from './reportApi';

@@ -49,6 +49,8 @@ const contentCopySchema = moderationTargetSchema.extend({
 export const hiddenContentSchema = contentCopySchema.extend({
   /** The state of a reply's notification, which hiding deletes. Null when there was none. */
   isNotificationSeen: z.boolean().nullable().default(null),
+  /** On a reply or its copy: the Spark with which it was hidden, and with which it is restored. */
+  sparkId: idSchema.nullable().default(null),
   expiresAt: timestampSchema,
 });
 

@@ -19,7 +19,7 @@ export type TargetType = z.infer<typeof targetTypeSchema>;
 export const moderationTargetSchema = z.object({
   targetType: targetTypeSchema,
   targetId: idSchema,
-  /** The chat of a message or of a user reported from it, or the Moment of a reply. */
+  /** The chat of a message or of a user reported from it. Never a reply's Moment, whose author is its reporter. */
   parentId: idSchema.nullable(),
   /** The user who wrote the content. For targetType=user it equals targetId. */
   authorId: idSchema,
@@ -64,8 +64,8 @@ const queueItemSchema = moderationTargetSchema.extend({ isUnderage: z.boolean(),
 /** reports/{reportId}. Read by moderators. */
 export const reportSchema = queueItemSchema.extend({
   id: idSchema,
-  /** Null after the reporter's account is erased. */
-  reporterId: idSchema.nullable(),
+  /** Tells the reporters of one target apart, and names none. Null after the reporter's account is erased. */
+  reporterAlias: idSchema.nullable().default(null),
   reason: reportReasonSchema,
   note: storedTextSchema.nullable(),
   state: z.enum(['open', 'actioned', 'dismissed']),

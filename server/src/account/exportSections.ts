@@ -4,7 +4,8 @@ import { getPasskeys } from '../auth/passkeys/collections';
 import { getPurchases } from '../billing/collections';
 import { getChatSummaries } from '../chat/collections';
 import { getMedia } from '../media/collections';
-import { getBlocks, getReports } from '../moderation/collections';
+import { getBlocks } from '../moderation/collections';
+import { getFiledReports } from '../moderation/reports/filedReports';
 import { getMoments, getReplies } from '../moments/collections';
 import { getNotifications, getPushTokens } from '../notifications/collections';
 import { getProfiles } from '../profile/collections';
@@ -99,8 +100,7 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   defineSection('media', getMedia, 'uploaderId', ['id', 'kind', 'measurements', 'chatId', 'messageId', 'createdAt', 'expiresAt']),
   defineSection('notifications', getNotifications, null, ['kind', 'actorId', 'seen', 'createdAt']),
   defineSection('devices', getPushTokens, 'userId', ['platform', 'updatedAt']),
-  // targetType would tell a block from a deletion, and state would reveal a moderator's decision.
-  defineSection('reports', getReports, 'reporterId', ['reason', 'note', 'createdAt']),
+  defineSection('reports', getFiledReports, 'reporterId', ['reason', 'note', 'createdAt']),
   defineSection('passkeys', getPasskeys, 'userId', ['providerName', 'createdAt', 'lastUsedAt']),
   defineSection('blocks', getBlocks, 'blockerId', ['blockedId', 'createdAt']),
 ];

@@ -34,6 +34,10 @@ async function listBlocks() {
   return (await getBlocks(database).where('blockerId', '==', sam.id).get()).docs.map((snapshot) => snapshot.data());
 }
 
+async function exportReports() {
+  return (await callFunction('exportAccountData', sam, { cursor: null })).sections.reports;
+}
+
 describe.each(Object.entries(CAUSES))('after %s', (_cause, makeUnavailable) => {
   const createNamelessBlock = () => ({
     blockerId: sam.id,
@@ -151,5 +155,22 @@ describe.each(Object.entries(CAUSES))('after %s', (_cause, makeUnavailable) => {
     const { sections } = await callFunction('exportAccountData', sam, { cursor: null });
 
     expect(sections).toMatchObject({ sentSparks: [], momentReplies: [], splitPicks: [] });
+  });
+
+  it('the data export keeps an earlier report', async () => {
+    await fileReport(sam, { targetType: 'user', targetId: mira.id, note: 'Rude' });
+    const reportsBefore = await exportReports();
+
+    await makeUnavailable();
+
+    expect(await exportReports()).toEqual(reportsBefore);
+  });
+
+  it('the data export holds a new report', async () => {
+    await makeUnavailable();
+
+    await fileReport(sam, { targetType: 'user', targetId: mira.id, reason: 'spam', note: 'Rude' });
+
+    expect(await exportReports()).toEqual([{ reason: 'spam', note: 'Rude', createdAt: expect.any(String) }]);
   });
 });

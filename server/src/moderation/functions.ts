@@ -10,6 +10,7 @@ import { getEvidenceUrl, getModeratedUsers, listSuspendedUsers } from './moderat
 import { createReport } from './reports/createReport';
 import { copyContentForHolds } from './reports/heldContent';
 import { listEndedConversations } from './reports/listEndedConversations';
+import { migrateReporters } from './reports/migrateReporters';
 import { purgeExpiredEvidence } from './reports/purgeEvidence';
 import { sendQueueAlerts } from './sendQueueAlerts';
 import { unblockUser } from './unblockUser';
@@ -31,6 +32,7 @@ export const moderationFunctions: FunctionDefinition[] = [
   defineModeratorCallable('getModeratedUsers', getModeratedUsers),
   defineModeratorCallable('listSuspendedUsers', listSuspendedUsers),
   defineModeratorCallable('getEvidenceUrl', getEvidenceUrl),
+  defineJob('migrateReporters', { intervalMinutes: 5, run: migrateReporters }),
   defineJob('sendQueueAlerts', { intervalMinutes: 10, run: sendQueueAlerts }),
   defineJob('copyContentForHolds', { intervalMinutes: 10, run: copyContentForHolds }),
   defineJob('purgeExpiredEvidence', { intervalMinutes: 60, run: purgeExpiredEvidence }),

@@ -1,14 +1,8 @@
-import type { Profile } from '@nearlight/common';
+import { formatProfileText, type Profile, type ProfileText } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../core/context';
 import { checkText } from './checkText';
 import { queuePendingContent } from './pendingContent';
-
-type ProfileText = Pick<Profile, 'displayName' | 'bio'>;
-
-export function formatProfileText({ displayName, bio }: ProfileText): string {
-  return `${displayName}\n${bio}`;
-}
 
 /** Returns the state to publish the text with, or throws `contentBlocked`. */
 export function moderateProfileText(

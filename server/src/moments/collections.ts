@@ -26,6 +26,7 @@ const momentSchema = momentPreviewSchema.extend({
 export type Moment = z.infer<typeof momentSchema>;
 
 const momentReplySchema = z.object({
+  /** Not the document id, from which a moderator could work out the Moment and thus the reply's reporter. */
   id: idSchema,
   momentId: idSchema,
   senderId: idSchema,
@@ -51,6 +52,11 @@ export function getReplies(database: Firestore) {
   return openCollection(database, 'momentReplies', momentReplySchema);
 }
 
+export function queryReplyById(database: Firestore, id: string) {
+  return getReplies(database).where('id', '==', id).limit(1);
+}
+
+/** Returns the document id, which limits a sender to one reply per Moment. Up to 2.0.0, it was also the `id` field. */
 export function getReplyId({ momentId, senderId }: ReplyKey): string {
   return createNameBasedUuid(senderId, momentId);
 }

@@ -22,7 +22,7 @@ export function deleteContent<Content extends Moment | MomentReply>(
       });
     }
     if (snapshot.get('moderationState') !== 'pending') return;
-    batch.delete(getPendingContent(query.firestore).doc(formatTargetKey({ targetType, targetId: snapshot.id })));
+    batch.delete(getPendingContent(query.firestore).doc(formatTargetKey({ targetType, targetId: snapshot.get('id') })));
   });
 }
 

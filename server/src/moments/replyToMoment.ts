@@ -8,6 +8,7 @@ import {
   type ParsedRequest,
 } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 import type { RequestContext } from '../core/context';
 import { readRateLimitUsage, recordRateLimitUse } from '../core/rateLimit';
 import { checkText } from '../moderation/checkText';
@@ -51,13 +52,12 @@ function requireMomentInRange({ now }: RequestContext, moment: Moment, presence:
 
 function storeReply(context: RequestContext, transaction: Transaction, reply: MomentReply): void {
   const { id, momentId, senderId, recipientId, text, band, moderationState } = reply;
-  transaction.create(getReplies(context.database).doc(id), reply);
+  transaction.create(getReplies(context.database).doc(getReplyId(reply)), reply);
   writeNotification(context, transaction, recipientId, { kind: 'momentReply', actorId: senderId, momentId, band });
   if (moderationState === 'pending') {
     queuePendingContent(context, transaction, {
       targetType: 'momentReply',
       targetId: id,
-      parentId: momentId,
       authorId: senderId,
       text,
     });
@@ -70,26 +70,26 @@ export async function replyToMoment(
 ): Promise<ApiResponse<'replyToMoment'>> {
   const { database, userId: senderId, now } = context;
   const moderationState = checkText(context, text, 'message', 'text');
-  const id = getReplyId({ momentId, senderId });
 
   await database.runTransaction(async (transaction) => {
     const { moment, author } = await requireAvailableMoment(context, transaction, momentId);
     const [existingReply, pair, presence, rateLimitUsage, sender] = await Promise.all([
-      transaction.get(getReplies(database).doc(id)),
+      transaction.get(getReplies(database).doc(getReplyId({ momentId, senderId }))),
       transaction.get(getPairReference(database, senderId, moment.authorId)),
       transaction.get(getPresences(database).doc(senderId)),
       readRateLimitUsage(context, transaction, REPLY_RATE_LIMIT, senderId),
       requireAuthorAccount(context, transaction),
     ]);
     if (existingReply.data()?.text === text) return; // Retried request.
-    if (existingReply.exists) throw new ApiError('replyAlreadySent', `Reply ${id} exists with another text.`);
+    if (existingReply.exists)
+      throw new ApiError('replyAlreadySent', `Reply ${existingReply.id} exists with another text.`);
     if (author.user.id === senderId) throw new ApiError('replyToOwnMoment', `User ${senderId} is the Moment's author.`);
     const band = requireMomentInRange(context, moment, presence.data());
     requireContactAllowed(context, author, getReplyCooldownEnd(pair.data(), senderId));
     recordRateLimitUse(context, transaction, rateLimitUsage);
 
     storeReply(context, transaction, {
-      id,
+      id: randomUUID(),
       momentId,
       senderId,
       recipientId: moment.authorId,

@@ -1,10 +1,10 @@
 import { DISMISSAL_DURATION_MS, type Spark } from '@nearlight/common';
 import { processEachDocument } from '../core/batches';
 import type { ServerContext } from '../core/context';
+import { runMigrationOnce } from '../core/runMigrationOnce';
 import { getPairReference, getSparks } from '../sparks/collections';
 import { prepareCooldownDismissal } from '../sparks/prepareCooldownDismissal';
 import { prepareDismissalChange } from './dismissals';
-import { runMigrationOnce } from './runMigrationOnce';
 
 async function writeDismissals(context: ServerContext, spark: Spark): Promise<void> {
   const { database, now } = context;

@@ -10,6 +10,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'dismissals',
   'emailAccounts',
   'emailRestrictions',
+  'filedReports',
   'hiddenUsers',
   'inheritedBlocks',
   'media',

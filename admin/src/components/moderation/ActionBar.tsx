@@ -30,6 +30,7 @@ export function ActionBar({ group, userName }: { group: QueueGroup; userName: st
     openAction({
       action: 'hide',
       subject: hasReportedMessages(group) ? 'what was reported' : `this ${isRewrite ? 'rewrite' : noun}`,
+      consequence: isRewrite ? 'The rewrite is rejected, and the member can write another.' : undefined,
       note: targetType === 'user' ? 'A hidden profile’s chats pause until you approve a rewrite.' : undefined,
       hasScopeChoice: hasReportedMessages(group),
       submit: (reason, requestId, scope) => callApi('hideContent', { review, scope, reason }, requestId),

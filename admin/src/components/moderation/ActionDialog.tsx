@@ -19,6 +19,8 @@ export interface ActionRequest {
   action: ModeratorAction;
   /** Follows the action's verb in the title. */
   subject: string;
+  /** Replaces the action's usual consequence. */
+  consequence?: string;
   note?: string;
   /** Asks whether to hide the profile, the reported messages or both. */
   hasScopeChoice?: boolean;
@@ -80,7 +82,7 @@ export function ActionDialog({ request, onComplete, onClose }: ActionDialogProps
           </h2>
         </div>
         <p className="text-textMuted">
-          {consequence} {note}
+          {request.consequence ?? consequence} {note}
         </p>
         {hasScopeChoice && <HideScopeField value={scope} onChange={setScope} />}
 

@@ -1,4 +1,4 @@
-import type { ModeratedUser, QueueGroup, Report } from '@nearlight/common';
+import { parseProfileText, type ModeratedUser, type QueueGroup, type Report } from '@nearlight/common';
 import { TARGET_TYPES } from '../../constants/labels';
 import { formatCount, formatDateTime } from '../../services/format';
 import { Section } from '../shared/layout';
@@ -52,9 +52,8 @@ function getProfileNote(flag: QueueGroup['flag']): string {
 }
 
 function UserEvidence({ group: { reports, flag }, user }: EvidenceSectionsProps) {
-  const [flaggedName = '', ...flaggedBioLines] = flag?.text.split('\n') ?? [];
   const profiles = removeDuplicates([
-    ...(flag ? [{ displayName: flaggedName, bio: flaggedBioLines.join('\n') }] : []),
+    ...(flag ? [parseProfileText(flag.text)] : []),
     ...reports.flatMap(({ evidence }) => evidence?.profile ?? []),
   ]);
   const currentProfile = user?.displayName ? { displayName: user.displayName, bio: user.bio ?? '' } : undefined;

@@ -7,8 +7,8 @@ import { EventRow } from './EventRow';
 
 export function ReportsSection({ group: { reports, flag } }: { group: QueueGroup }) {
   // Reporters are numbered, not named: that tells one persistent reporter from many, and protects them.
-  const reporterIds = [...new Set(reports.map(({ reporterId }) => reporterId))];
-  const note = `${formatCount(reports.length, 'report')} from ${formatCount(reporterIds.length, 'member')}`;
+  const reporterAliases = [...new Set(reports.map(({ reporterAlias }) => reporterAlias))];
+  const note = `${formatCount(reports.length, 'report')} from ${formatCount(reporterAliases.length, 'member')}`;
 
   return (
     <Section title="Why it’s here" note={reports.length > 1 ? note : undefined}>
@@ -31,13 +31,13 @@ export function ReportsSection({ group: { reports, flag } }: { group: QueueGroup
             timestamp={flag.createdAt}
           />
         )}
-        {reports.map(({ id, reason, reporterId, isUnderage, note: reporterNote, createdAt }) => (
+        {reports.map(({ id, reason, reporterAlias, isUnderage, note: reporterNote, createdAt }) => (
           <EventRow
             key={id}
             icon={IoFlag}
             tone={isUnderage ? 'urgent' : 'primary'}
             title={REASON_LABELS[reason]}
-            source={`Reported by ${reporterIds.length > 1 ? `member ${reporterIds.indexOf(reporterId) + 1}` : 'a member'}`}
+            source={`Reported by ${reporterAliases.length > 1 ? `member ${reporterAliases.indexOf(reporterAlias) + 1}` : 'a member'}`}
             timestamp={createdAt}
             text={reporterNote}
           />

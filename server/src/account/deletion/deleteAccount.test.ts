@@ -79,6 +79,7 @@ describe('an account with data in every collection', () => {
       'blocks',
       'chats',
       'emailAccounts',
+      'filedReports',
       'hiddenContent',
       'inheritedBlocks',
       'media',

@@ -2,9 +2,10 @@ import { formatTargetKey, type ParsedRequest } from '@nearlight/common';
 import { removeCardFromAllFeeds } from '../../pulse/removeCard';
 import { getHiddenContent } from '../collections';
 import { updatePausedChats } from '../pauseChats';
+import { copyContentForHold } from '../reports/heldContent';
 import type { ModeratorContext } from './defineModeratorCallable';
 import { findReportedMessages, prepareHiding } from './hiddenContent';
-import { prepareRestoration } from './prepareRestoration';
+import { prepareRestoration, readHiddenRecords } from './prepareRestoration';
 import { readContent } from './readContent';
 import { readReview } from './readReview';
 import { createAlreadyResolvedError, runAction } from './runAction';
@@ -30,6 +31,8 @@ export async function hideContent(
   { review, scope, reason }: ParsedRequest<'hideContent'>,
 ): Promise<void> {
   const hidesTarget = scope !== 'messages';
+  // A rejected rewrite gets no record in hiddenContent, so a hold must copy its flag first.
+  if (review.targetType === 'user') await copyContentForHold(context, review.targetId);
   await runAction(context, reason, async (transaction) => {
     // A flag is about the target's own text, so it stays open when only messages are hidden.
     const { target, reports, resolveItems } = await readReview(context, transaction, review, hidesTarget);
@@ -47,17 +50,16 @@ export async function restoreContent(
   context: ModeratorContext,
   { reason, ...targetKey }: ParsedRequest<'restoreContent'>,
 ): Promise<void> {
-  const reference = getHiddenContent(context.database).doc(formatTargetKey(targetKey));
-
   await runAction(context, reason, async (transaction) => {
-    const hiddenContent = (await transaction.get(reference)).data();
+    const records = await readHiddenRecords(context, transaction, targetKey);
+    const [target] = records;
     // A record about the moderator counts as absent, as in readReview.
-    if (hiddenContent === undefined || hiddenContent.authorId === context.userId) {
-      throw createAlreadyResolvedError(`Target ${reference.id} is not hidden`);
+    if (target === undefined || target.authorId === context.userId) {
+      throw createAlreadyResolvedError(`Target ${formatTargetKey(targetKey)} is not hidden`);
     }
-    const restoreTargets = await prepareRestoration(context, transaction, hiddenContent);
-    restoreTargets();
-    return { action: 'restore', target: hiddenContent, resolvedItemCount: 0 };
+    const writes = await Promise.all(records.map((record) => prepareRestoration(context, transaction, record)));
+    for (const restoreRecord of writes) restoreRecord();
+    return { action: 'restore', target, resolvedItemCount: 0 };
   });
   if (targetKey.targetType === 'user') await updatePausedChats(context, targetKey.targetId);
 }

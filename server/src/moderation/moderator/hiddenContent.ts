@@ -2,37 +2,10 @@ import { formatTargetKey, type ModerationTarget, type Report } from '@nearlight/
 import type { Transaction } from 'firebase-admin/firestore';
 import { getMessages } from '../../chat/collections';
 import type { ServerContext } from '../../core/context';
-import { getReplies } from '../../moments/collections';
-import { getPairReference, getSparks } from '../../sparks/collections';
 import { getHiddenContent } from '../collections';
 import { EVIDENCE_RETENTION_MS } from '../retention';
-import { findSparkReply } from '../sparkReply';
+import { findLinkedTargets, type LinkedTarget } from './linkedContent';
 import { readContent } from './readContent';
-
-async function findReplyTargets(
-  context: ServerContext,
-  transaction: Transaction,
-  target: ModerationTarget,
-): Promise<ModerationTarget[]> {
-  if (target.targetType !== 'spark') return [];
-  const spark = (await transaction.get(getSparks(context.database).doc(target.targetId))).data();
-  const reply = spark && (await findSparkReply(context, spark));
-  return reply ? [{ ...target, targetType: 'momentReply', targetId: reply.id, parentId: reply.momentId }] : [];
-}
-
-/** A reply becomes the first message of a chat under the same id. Returns the one of the two that `target` is not. */
-async function findCopies(
-  { database }: ServerContext,
-  transaction: Transaction,
-  target: ModerationTarget,
-): Promise<ModerationTarget[]> {
-  if (target.targetType !== 'message' && target.targetType !== 'momentReply') return [];
-  const reply = (await transaction.get(getReplies(database).doc(target.targetId))).data();
-  if (reply === undefined) return [];
-  if (target.targetType === 'message') return [{ ...target, targetType: 'momentReply', parentId: reply.momentId }];
-  const pair = (await transaction.get(getPairReference(database, reply.senderId, reply.recipientId))).data();
-  return pair?.chatId ? [{ ...target, targetType: 'message', parentId: pair.chatId }] : [];
-}
 
 /** Returns the reported user's messages in the evidence of `reports`. An entry has the message's time, and no id. */
 export async function findReportedMessages(
@@ -55,14 +28,13 @@ export async function findReportedMessages(
 async function prepareTargetHiding(
   context: ServerContext,
   transaction: Transaction,
-  { targetType, targetId, parentId, authorId }: ModerationTarget,
+  { sparkId, ...target }: LinkedTarget,
 ): Promise<() => void> {
   const { database, now } = context;
-  const target = { targetType, targetId, parentId, authorId };
   const content = await readContent(context, transaction, target);
   return () => {
-    // Hiding a hidden profile rejects its rewrite. Other hidden content has no body left to keep.
-    if (content === null || (content.moderationState === 'hidden' && targetType !== 'user')) return;
+    // The first record stays, so that a restoration returns what was published, and never a profile's rewrite.
+    if (content === null || content.moderationState === 'hidden') return;
     const { kind, text, mediaKey, isNotificationSeen = null, expiresAt = Infinity } = content;
     content.update('hidden', { text: null, mediaKey: null });
     transaction.set(getHiddenContent(database).doc(formatTargetKey(target)), {
@@ -71,6 +43,7 @@ async function prepareTargetHiding(
       text,
       mediaKey,
       isNotificationSeen,
+      sparkId: sparkId ?? null,
       createdAt: now,
       expiresAt: Math.min(expiresAt, now + EVIDENCE_RETENTION_MS),
     });
@@ -83,10 +56,8 @@ export async function prepareHiding(
   transaction: Transaction,
   targets: ModerationTarget[],
 ): Promise<() => void> {
-  const sparkReplies = await Promise.all(targets.map((target) => findReplyTargets(context, transaction, target)));
-  const originals = [...targets, ...sparkReplies.flat()];
-  const copies = await Promise.all(originals.map((target) => findCopies(context, transaction, target)));
-  const targetsByKey = new Map([...originals, ...copies.flat()].map((target) => [formatTargetKey(target), target]));
+  const linkedTargets = await Promise.all(targets.map((target) => findLinkedTargets(context, transaction, target)));
+  const targetsByKey = new Map(linkedTargets.flat().map((target) => [formatTargetKey(target), target]));
   const writes = await Promise.all(
     [...targetsByKey.values()].map((target) => prepareTargetHiding(context, transaction, target)),
   );

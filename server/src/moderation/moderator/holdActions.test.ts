@@ -7,6 +7,7 @@ import { PENDING_IMAGE_WIDTH } from '../../../test/fixedImageModeration';
 import { createJpeg, sendImage } from '../../../test/media';
 import { createUsersWithUnlockedChat, sendText } from '../../../test/messages';
 import { callAsModerator, createModerator, fileReport, listReports } from '../../../test/moderation';
+import { findCollectionsContaining } from '../../../test/scanDatabase';
 import { continueAccountDeletions } from '../../account/deletion/deleteAccount';
 import { getHeldContent } from '../collections';
 import { copyContentForHolds } from '../reports/heldContent';
@@ -82,6 +83,22 @@ describe('a hold', () => {
     expect(await listHeldContent()).toContainEqual(expect.objectContaining({ text: PENDING_WORD }));
   });
 
+  it('keeps the rewrite of a hidden profile that a moderator rejects', async () => {
+    const { offender } = await createHeldCase();
+    const hideProfile = () => {
+      const review = { targetType: 'user', targetId: offender.id, reviewedUntil: Date.now() } as const;
+      return callAsModerator('hideContent', moderator, { review, reason });
+    };
+    await hideProfile();
+    await callFunction('saveProfile', offender, { bio: 'A rejected bio.' });
+
+    await hideProfile();
+
+    expect(await listHeldContent()).toContainEqual(
+      expect.objectContaining({ text: expect.stringContaining('A rejected bio.') }),
+    );
+  });
+
   it('cannot be placed by a member', async () => {
     const { offender, reporter } = await createHeldCase();
 
@@ -109,6 +126,16 @@ describe('liftHold', () => {
 
     await liftHold(offender);
 
-    expect(await listReports()).toMatchObject([{ reporterId: null, note: null }]);
+    expect(await listReports()).toMatchObject([{ reporterAlias: null, note: null }]);
+  });
+
+  it("erases an erased reporter's id together with an erased offender's records", async () => {
+    const { offender, reporter } = await createHeldCase();
+    await eraseAccount(reporter);
+    await eraseAccount(offender);
+
+    await liftHold(offender);
+
+    expect(await findCollectionsContaining([reporter.id])).toEqual([]);
   });
 });

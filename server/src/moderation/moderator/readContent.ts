@@ -1,15 +1,20 @@
-import { type HiddenContent, type ModerationState, type ModerationTarget } from '@nearlight/common';
+import {
+  formatProfileText,
+  parseProfileText,
+  type HiddenContent,
+  type ModerationState,
+  type ModerationTarget,
+} from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getChats, getChatSummaries, getMessages } from '../../chat/collections';
 import { createLastMessage } from '../../chat/writeMessage';
 import type { ServerContext } from '../../core/context';
-import { getMoments, getReplies } from '../../moments/collections';
+import { getMoments, queryReplyById } from '../../moments/collections';
 import { getNotifications } from '../../notifications/collections';
 import { getNotificationId, writeNotification } from '../../notifications/writeNotification';
 import { getAvailableAccounts } from '../../profile/availableAccounts';
 import { getProfiles } from '../../profile/collections';
 import { getSparks } from '../../sparks/collections';
-import { formatProfileText } from '../moderateProfile';
 
 type ContentBody = Pick<HiddenContent, 'text' | 'mediaKey'> & Partial<Pick<HiddenContent, 'isNotificationSeen'>>;
 
@@ -18,7 +23,7 @@ interface Content extends ContentBody, Pick<HiddenContent, 'kind'> {
   moderationState: ModerationState;
   /** The expiry of a Moment or reply. */
   expiresAt?: number;
-  /** `body` matters only where users read the document itself. The server filters the other kinds by state. */
+  /** A Spark and a message store `body`, since users read their documents. A profile takes it when it is published. */
   update: (moderationState: ModerationState, body: ContentBody) => void;
 }
 
@@ -41,9 +46,9 @@ async function readMoment(context: ServerContext, transaction: Transaction, id: 
 }
 
 async function readReply(context: ServerContext, transaction: Transaction, id: string): Promise<Content | null> {
-  const snapshot = await transaction.get(getReplies(context.database).doc(id));
+  const [snapshot] = (await transaction.get(queryReplyById(context.database, id))).docs;
+  if (snapshot === undefined) return null;
   const reply = snapshot.data();
-  if (reply === undefined) return null;
   const { senderId, recipientId, momentId, band, createdAt } = reply;
   const notification = { kind: 'momentReply', actorId: senderId, momentId, band } as const;
   const [notificationSnapshot, availableSenders] = await Promise.all([
@@ -74,7 +79,10 @@ async function readProfile({ database }: ServerContext, transaction: Transaction
     text: formatProfileText(profile),
     mediaKey: null,
     moderationState: profile.moderationState,
-    update: (moderationState) => transaction.update(snapshot.ref, { moderationState, isRewritePending: false }),
+    update(moderationState, { text }) {
+      const publishedFields = text === null ? {} : { ...parseProfileText(text), isRewritePending: false };
+      transaction.update(snapshot.ref, { moderationState, ...publishedFields });
+    },
   };
 }
 

@@ -6,6 +6,7 @@ import {
   type Review,
 } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
+import { getProfiles } from '../../profile/collections';
 import { getReports } from '../collections';
 import { getPendingContent } from '../pendingContent';
 import { EVIDENCE_RETENTION_MS } from '../retention';
@@ -44,12 +45,16 @@ export async function readReview(
 
   const target = flag ?? reports[0]?.data();
   if (target === undefined) throw createAlreadyResolvedError(`Target ${formatTargetKey(review)} has no open item`);
+  const rewrittenProfile = flag?.isRewrite
+    ? await transaction.get(getProfiles(database).doc(flag.targetId))
+    : undefined;
 
   function resolveItems(state: 'actioned' | 'dismissed'): number {
     for (const { ref } of reports) {
       transaction.update(ref, { state, resolvedAt: now, evidenceExpiresAt: now + EVIDENCE_RETENTION_MS });
     }
     if (flag !== undefined) transaction.delete(flagSnapshot.ref);
+    if (rewrittenProfile?.exists) transaction.update(rewrittenProfile.ref, { isRewritePending: false });
     return reports.length + Number(flag !== undefined);
   }
 

@@ -10,7 +10,7 @@ import { getUsers } from '../../account/collections';
 import { isInChat } from '../../chat/chatAccess';
 import { getChats, getMessages } from '../../chat/collections';
 import type { RequestContext } from '../../core/context';
-import { getMoments, getReplies } from '../../moments/collections';
+import { getMoments, queryReplyById } from '../../moments/collections';
 import { getSparks } from '../../sparks/collections';
 import { findSparkReply } from '../sparkReply';
 import { createMessageEntries } from './messageEvidence';
@@ -22,6 +22,11 @@ const MAX_CONVERSATION_ENTRY_BYTE_COUNT = 40_000;
 type ReportRequest = ParsedRequest<'createReport'>;
 
 /** The entries still name the original media. */
+export interface CollectedEvidence {
+  target: ModerationTarget;
+  entries: EvidenceEntry[];
+}
+
 interface ReportedContent extends Pick<ModerationTarget, 'parentId' | 'authorId'> {
   entries: EvidenceEntry[];
 }
@@ -78,10 +83,10 @@ const READERS: Record<ReportRequest['targetType'], ContentReader> = {
   },
 
   async momentReply({ database, userId }, { targetId }) {
-    const reply = (await getReplies(database).doc(targetId).get()).data();
+    const reply = (await queryReplyById(database, targetId).get()).docs[0]?.data();
     if (reply?.recipientId !== userId) return 'absent';
     const entries = [createTextEntry(reply.text, reply.createdAt)];
-    return { authorId: reply.senderId, parentId: reply.momentId, entries };
+    return { authorId: reply.senderId, parentId: null, entries };
   },
 
   async spark(context, { targetId }) {
@@ -113,7 +118,7 @@ const READERS: Record<ReportRequest['targetType'], ContentReader> = {
 export async function collectEvidence(
   context: RequestContext,
   request: ReportRequest,
-): Promise<{ target: ModerationTarget; entries: EvidenceEntry[] } | null> {
+): Promise<CollectedEvidence | null> {
   const { targetType, targetId } = request;
   const content = await READERS[targetType](context, request);
   if (content === 'absent') {

@@ -38,7 +38,6 @@ describe('evidence', () => {
 
     expect(await listReports()).toMatchObject([
       {
-        reporterId: reporter.id,
         authorId: author.id,
         reason: 'spam',
         note: 'Scam',

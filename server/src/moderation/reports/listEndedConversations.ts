@@ -9,7 +9,7 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { getChats, getMessages } from '../../chat/collections';
 import { createLastMessage } from '../../chat/writeMessage';
 import type { RequestContext } from '../../core/context';
-import { getReports } from '../collections';
+import { getFiledReports } from './filedReports';
 
 type Request = ParsedRequest<'listEndedConversations'>;
 
@@ -49,14 +49,17 @@ async function addDetails(context: RequestContext, chats: EndedChat[]): Promise<
   if (chats.length === 0) return [];
   const { database, userId } = context;
   const chatIds = chats.map(({ chatId }) => chatId);
-  const { docs } = await getReports(database).where('reporterId', '==', userId).where('parentId', 'in', chatIds).get();
+  const { docs } = await getFiledReports(database)
+    .where('reporterId', '==', userId)
+    .where('chatId', 'in', chatIds)
+    .get();
   const reports = docs.map((snapshot) => snapshot.data());
   return Promise.all(
     chats.map(async (chat) => ({
       ...chat,
       lastOwnMessage: await readLastOwnMessage(context, chat.chatId),
       // An earlier report lacks the messages that followed it, which must stay reportable.
-      isReported: reports.some(({ parentId, createdAt }) => parentId === chat.chatId && createdAt >= chat.endedAt),
+      isReported: reports.some(({ chatId, createdAt }) => chatId === chat.chatId && createdAt >= chat.endedAt),
     })),
   );
 }

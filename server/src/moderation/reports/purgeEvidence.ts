@@ -1,12 +1,13 @@
 import type { EvidenceEntry, Report } from '@nearlight/common';
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { getUsers } from '../../account/collections';
 import { deleteInBatches, processEachDocument, writeInBatches } from '../../core/batches';
 import type { ServerContext } from '../../core/context';
 import { purgeMedia } from '../../media/deleteMedia';
 import { getAuditLog, getHiddenContent, getModerators, getReports } from '../collections';
 import { getPendingContent } from '../pendingContent';
+import { getFiledReports, purgeFiledReportDetails } from './filedReports';
 import { hasHold } from './heldContent';
+import { moveReporterIds } from './migrateReporters';
 
 /** Comes before the report's own update, so that an interrupted run leaves no copy without a reference. */
 async function purgeMediaCopies(context: ServerContext, entries: EvidenceEntry[] = []): Promise<void> {
@@ -18,6 +19,7 @@ async function purgeMediaCopies(context: ServerContext, entries: EvidenceEntry[]
 export async function purgeExpiredEvidence(context: ServerContext): Promise<void> {
   const { database, now } = context;
   await deleteInBatches(getHiddenContent(database).where('expiresAt', '<=', now));
+  await purgeFiledReportDetails(context);
   await processEachDocument(getReports(database).where('evidenceExpiresAt', '<=', now), async (snapshot) => {
     if (await hasHold(context, snapshot.data().authorId)) return;
     await purgeMediaCopies(context, snapshot.data().evidence?.entries);
@@ -38,31 +40,43 @@ async function eraseRecordsOfAuthor(context: ServerContext, userId: string): Pro
   await deleteInBatches(getAuditLog(database).where('authorId', '==', userId));
 }
 
-async function eraseReporter(context: ServerContext, snapshot: QueryDocumentSnapshot<Report>): Promise<void> {
-  const { authorId, evidence } = snapshot.data();
-  if (await hasHold(context, authorId)) return;
+async function removeReporterContent(context: ServerContext, { id, evidence }: Report): Promise<void> {
   const reporterEntries = evidence?.entries.filter(({ isByAuthor }) => !isByAuthor);
   await purgeMediaCopies(context, reporterEntries);
   // A quote in the author's message can repeat the reporter's text.
   const authorEntries = evidence?.entries
     .filter(({ isByAuthor }) => isByAuthor)
     .map((entry) => ({ ...entry, quote: null }));
-  await snapshot.ref.update({
-    reporterId: null,
-    note: null,
-    evidence: evidence && { ...evidence, entries: authorEntries },
-  });
+  await getReports(context.database)
+    .doc(id)
+    .update({
+      reporterAlias: null,
+      note: null,
+      evidence: evidence && { ...evidence, entries: authorEntries },
+    });
 }
 
-/** Completes the erasures that a lifted hold on `authorId` had suspended: the author's own, and each reporter's. */
+/** The filed report goes last, since it is the only link from the reporter to the report. */
+async function eraseReporter(context: ServerContext, reportId: string): Promise<void> {
+  const { database } = context;
+  const report = (await getReports(database).doc(reportId).get()).data();
+  if (report !== undefined) {
+    if (await hasHold(context, report.authorId)) return;
+    await removeReporterContent(context, report);
+  }
+  await getFiledReports(database).doc(reportId).delete();
+}
+
+/** Completes the erasures that a lifted hold on `authorId` had suspended: each reporter's, and the author's own. */
 export async function finishDeferredErasures(context: ServerContext, authorId: string): Promise<void> {
   const { database } = context;
   const isErased = async (userId: string) => !(await getUsers(database).doc(userId).get()).exists;
-  if (await isErased(authorId)) return eraseRecordsOfAuthor(context, authorId);
-  await processEachDocument(getReports(database).where('authorId', '==', authorId), async (snapshot) => {
-    const { reporterId } = snapshot.data();
-    if (reporterId !== null && (await isErased(reporterId))) await eraseReporter(context, snapshot);
+  await moveReporterIds(context);
+  await processEachDocument(getReports(database).where('authorId', '==', authorId), async ({ id }) => {
+    const filedReport = (await getFiledReports(database).doc(id).get()).data();
+    if (filedReport !== undefined && (await isErased(filedReport.reporterId))) await eraseReporter(context, id);
   });
+  if (await isErased(authorId)) await eraseRecordsOfAuthor(context, authorId);
 }
 
 /**
@@ -71,9 +85,11 @@ export async function finishDeferredErasures(context: ServerContext, authorId: s
  */
 export async function eraseModerationRecords(context: ServerContext, userId: string): Promise<void> {
   const { database } = context;
+  // An erasure runs once, so it must not miss a report that migrateReporters has yet to reach.
+  await moveReporterIds(context);
   await eraseRecordsOfAuthor(context, userId);
-  await processEachDocument(getReports(database).where('reporterId', '==', userId), (snapshot) =>
-    eraseReporter(context, snapshot),
+  await processEachDocument(getFiledReports(database).where('reporterId', '==', userId), ({ id }) =>
+    eraseReporter(context, id),
   );
   await writeInBatches(getAuditLog(database).where('moderatorId', '==', userId), (batch, { ref }) =>
     batch.update(ref, { moderatorId: null, moderatorName: null }),

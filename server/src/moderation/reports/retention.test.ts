@@ -12,6 +12,7 @@ import {
   listReports,
   reportAndReview,
 } from '../../../test/moderation';
+import { findCollectionsContaining } from '../../../test/scanDatabase';
 import { purgeEndedChats } from '../../chat/purgeChats';
 import { eraseModerationRecords, purgeExpiredEvidence } from './purgeEvidence';
 
@@ -91,6 +92,31 @@ describe('purgeExpiredEvidence', () => {
   });
 });
 
+describe("the reporter's own record of a report", () => {
+  async function createFiledReport() {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    await fileReport(recipient, { targetType: 'conversation', targetId: chatId, note: 'He is called Max' });
+    return { author: sender, reporter: recipient, chatId };
+  }
+
+  it('keeps its note for the reporting period', async () => {
+    const { reporter } = await createFiledReport();
+
+    await purgeExpiredEvidence(createContextAfter(27));
+
+    const { sections } = await callFunction('exportAccountData', reporter, { cursor: null });
+    expect(sections.reports).toMatchObject([{ note: 'He is called Max' }]);
+  });
+
+  it('holds nothing about the reported user afterwards', async () => {
+    const { author, chatId } = await createFiledReport();
+
+    await purgeExpiredEvidence(createContextAfter(28));
+
+    expect(await findCollectionsContaining([author.id, chatId, 'He is called Max'])).not.toContain('filedReports');
+  });
+});
+
 describe('eraseModerationRecords', () => {
   it('deletes every record about an author', async () => {
     const { sender } = await createHiddenImage();
@@ -107,7 +133,7 @@ describe('eraseModerationRecords', () => {
     await eraseModerationRecords(createPublicContext(), recipient.id);
 
     const [report] = await listReports();
-    expect(report).toMatchObject({ reporterId: null, note: null, state: 'open' });
+    expect(report).toMatchObject({ reporterAlias: null, note: null, state: 'open' });
     expect(report.evidence.entries.map(({ isByAuthor }) => isByAuthor)).toEqual(Array(5).fill(true));
   });
 

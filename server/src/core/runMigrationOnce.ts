@@ -1,7 +1,7 @@
 import { timestampSchema } from '@nearlight/common';
 import * as z from 'zod';
-import { openCollection } from '../core/collections';
-import type { ServerContext } from '../core/context';
+import { openCollection } from './collections';
+import type { ServerContext } from './context';
 
 const migrationSchema = z.object({ completedAt: timestampSchema });
 
