@@ -95,6 +95,7 @@ export async function openApp(context: BrowserContext, options: AppOptions) {
     await captureAtFontScale(`${name}.large-text`, 1.5);
 
     await emulatePhone(page, session, 'small');
+    await captureAtFontScale(`${name}.small-large-text`, 1.5);
     await page.evaluate(() => nearlight.selectLanguage('de'));
     await captureAtFontScale(`${name}.small-de`, 1);
     await emulatePhone(page, session, phone);
@@ -118,7 +119,7 @@ export async function openApp(context: BrowserContext, options: AppOptions) {
     /** Leaves calls of the function pending, to show a loading state, until the result is called. */
     holdRequests: (name: EndpointName) => interceptRequests(name, () => {}),
 
-    /** `hasVariants` adds the screen at 1.5× text, and on the small phone in German. */
+    /** `hasVariants` adds the screen at 1.5× text on both phones, and on the small phone in German. */
     async captureScreen(name: string, { hasVariants = false } = {}): Promise<void> {
       await capturePage(page, name);
       if (hasVariants) await captureVariants(name);
