@@ -83,7 +83,7 @@ test('a failed check', async ({ openApp }) => {
 
   await restoreUploads();
   await press('Send again');
-  await waitForHeading('The turns didn’t match');
+  await waitForHeading('Your head turns didn’t match');
   await captureScreen('failed', { hasVariants: true });
 });
 

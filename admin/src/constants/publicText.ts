@@ -19,9 +19,9 @@ const english = {
     summary: 'Delete your Nearlight account and its data here, without the app.',
     heading: 'This can’t be undone',
     consequences: [
-      'You disappear for everyone at once, and your chats end.',
+      'Nobody can find or reach you any more, and your chats end.',
       'Your profile, Moments, messages and media are erased within 30 days.',
-      'We can recognise your address for 28 days, so others’ blocks apply to a new account too. A suspension or age block stays until it ends.',
+      'For 28 days we can recognise your e-mail address, so a new account can’t reach people who blocked you. A suspension or age block stays until it ends.',
     ],
     subscriptionTitle: 'This doesn’t cancel a subscription',
     subscriptionMessage: 'If you have Plus or Pro, cancel it in your App Store or Google Play settings first.',
@@ -53,9 +53,9 @@ const german: typeof english = {
     summary: 'Hier löschst du dein Nearlight-Konto und seine Daten, auch ohne die App.',
     heading: 'Das ist endgültig',
     consequences: [
-      'Du verschwindest sofort für alle, und deine Chats enden.',
+      'Niemand kann dich mehr finden oder erreichen, und deine Chats enden.',
       'Profil, Moments, Nachrichten und Medien werden binnen 30 Tagen gelöscht.',
-      '28 Tage lang erkennen wir deine Adresse wieder, Blockierungen gelten also auch für ein neues Konto. Eine Konto- oder Alterssperre bleibt bis zu ihrem Ende.',
+      '28 Tage lang erkennen wir deine E-Mail-Adresse wieder. Wer dich blockiert hat, bleibt auch für ein neues Konto unerreichbar. Eine Konto- oder Alterssperre bleibt bis zu ihrem Ende.',
     ],
     subscriptionTitle: 'Ein Abo wird dadurch nicht gekündigt',
     subscriptionMessage: 'Wenn du Plus oder Pro hast, kündige es zuerst im App Store oder bei Google Play.',

@@ -1,6 +1,6 @@
 import { PRODUCTS, type ProductId } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { getProductName } from '../../locales/productName';
 import type { StoreFeature } from '../../navigation/routes';
@@ -8,7 +8,7 @@ import { findOutgoingSpark, sparkOutbox } from '../../services/sparks/sparkOutbo
 import { getRecipientName } from '../../services/sparks/sparkPresenter';
 import { resubmitSpark } from '../../services/sparks/submitSpark';
 import { paidSwitchSchema } from '../../stores/billing/purchaseStore';
-import { Button, Entrance, HeroBackground, ScrollScreen, Text } from '../shared';
+import { Button, Entrance, HeroBackground, Screen, Text } from '../shared';
 import { PlanBenefits } from './PlanBenefits';
 import { PLAN_ICONS, PlanEmblem } from './PlanEmblem';
 import { SwitchConfirmation } from './SwitchConfirmation';
@@ -54,37 +54,40 @@ export function PurchaseSuccess({ productId, isScheduled, feature, sparkRecipien
   );
 
   return (
-    <ScrollScreen footer={footer} contentClassName="px-5">
-      <View className="grow items-center justify-center gap-2 overflow-hidden rounded-card border border-onHero/10 bg-hero px-[18px] py-5">
+    <Screen footer={footer}>
+      {/* The text scrolls inside the card, since the footer's light fade would smear across a dark card. */}
+      <View className="mx-5 mb-5 flex-1 overflow-hidden rounded-card border border-onHero/10 bg-hero">
         <HeroBackground glowPosition={0.35} />
-        <Entrance effect="pop">
-          <PlanEmblem
-            icon={product.kind === 'subscription' ? PLAN_ICONS[product.tier] : ONE_TIME_ICONS[product.kind]}
-            size={96}
-            ringGap={isShort ? 10 : 16}
-          />
-        </Entrance>
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant={isShort ? 'title' : 'display'}
-          // The title of a one-time product starts with a figure, and the serif 1 reads as I.
-          weight={product.kind === 'subscription' ? undefined : 'bold'}
-          color="onHero"
-          className="mt-3 text-center"
-        >
-          {t(`billing.success.${textName}.title`, { product: getProductName(productId) })}
-        </Text>
-        <Text color="onHeroMuted" className="text-center">
-          {t(`billing.success.${textName}.message`)}
-        </Text>
-        {product.kind === 'subscription' && !isScheduled && (
-          <View className="mt-3 gap-3 self-stretch">
-            {paidSwitch !== undefined && <SwitchConfirmation paidSwitch={paidSwitch} />}
-            <PlanBenefits tier={product.tier} />
-          </View>
-        )}
+        <ScrollView tabIndex={0} contentContainerClassName="grow items-center justify-center gap-2 px-[18px] py-5">
+          <Entrance effect="pop">
+            <PlanEmblem
+              icon={product.kind === 'subscription' ? PLAN_ICONS[product.tier] : ONE_TIME_ICONS[product.kind]}
+              size={isShort ? 56 : 96}
+              ringGap={isShort ? 8 : 16}
+            />
+          </Entrance>
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant={isShort ? 'title' : 'display'}
+            // The title of a one-time product starts with a figure, and the serif 1 reads as I.
+            weight={product.kind === 'subscription' ? undefined : 'bold'}
+            color="onHero"
+            className="mt-3 text-center"
+          >
+            {t(`billing.success.${textName}.title`, { product: getProductName(productId) })}
+          </Text>
+          <Text color="onHeroMuted" className="text-center">
+            {t(`billing.success.${textName}.message`)}
+          </Text>
+          {product.kind === 'subscription' && !isScheduled && (
+            <View className="mt-3 gap-3 self-stretch">
+              {paidSwitch !== undefined && <SwitchConfirmation paidSwitch={paidSwitch} />}
+              <PlanBenefits tier={product.tier} />
+            </View>
+          )}
+        </ScrollView>
       </View>
-    </ScrollScreen>
+    </Screen>
   );
 }

@@ -44,7 +44,7 @@ function SparkTile({ productId, storeProduct: { displayPrice, price, currencyCod
         </Text>
       </View>
       <View className={isNarrow ? 'flex-1' : 'mb-2 items-center'}>
-        <Text variant="caption" weight="semibold">
+        <Text variant="caption" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
           {t(`billing.packNames.${productId}`)}
         </Text>
         {!isNarrow && (

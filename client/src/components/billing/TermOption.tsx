@@ -17,7 +17,8 @@ interface TermOptionProps {
 export function TermOption({ offer, isSelected, badge, isRow, onSelect }: TermOptionProps) {
   const { t } = useTranslation();
   const term = t('billing.term', { count: offer.monthCount });
-  const monthlyPrice = t('billing.monthlyPrice', { price: formatPrice(offer.monthlyPrice, offer.currencyCode) });
+  const price = formatPrice(offer.monthlyPrice, offer.currencyCode);
+  const monthlyPrice = t('billing.monthlyPrice', { price });
 
   function handlePress() {
     playHaptic('selection');
@@ -36,7 +37,7 @@ export function TermOption({ offer, isSelected, badge, isRow, onSelect }: TermOp
   );
   const monthlyPriceText = (
     <Text variant="footnote" color="onHeroMuted" className={isRow ? '' : 'text-center'}>
-      {monthlyPrice}
+      {isRow ? monthlyPrice : t('billing.shortMonthlyPrice', { price })}
     </Text>
   );
 

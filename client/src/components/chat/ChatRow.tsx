@@ -6,11 +6,12 @@ import { View } from 'react-native';
 import { useChatPreview } from '../../hooks/chat/useChatPreview';
 import { useIsOwnProfileHidden } from '../../hooks/chat/useIsOwnProfileHidden';
 import { useUnreadCount } from '../../hooks/chat/useUnreadMessageCount';
+import { useIsUserOnline } from '../../hooks/profile/useIsUserOnline';
 import { useNowSelector } from '../../hooks/shared/useNow';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { formatTimeOrDay } from '../../locales/format';
 import { openSafetySheet } from '../../stores/moderation/safetySheetStore';
-import { Avatar, Card, CountBadge, Icon, Skeleton, Tag, Text, VerifiedBadge } from '../shared';
+import { Avatar, Card, CountBadge, Icon, Skeleton, Tag, Text, UserName } from '../shared';
 import { PausedAvatar } from './PausedAvatar';
 
 interface ChatRowProps {
@@ -28,6 +29,7 @@ export const ChatRow = memo(function ChatRow({ summary, card: cachedCard }: Chat
   // The cached card can be older than the pause.
   const card = summary.isPaused && !isOwnProfileHidden ? null : cachedCard;
   const name = card === null ? t('chat.paused.title') : card?.displayName;
+  const isOnline = useIsUserOnline(card);
   const hasUnread = unreadCount > 0;
   const time = useNowSelector((now) => formatTimeOrDay(updatedAt, now));
   const { text, icon, color = hasUnread ? 'text' : 'textMuted', awaitsReply } = useChatPreview(summary, hasUnread);
@@ -41,7 +43,7 @@ export const ChatRow = memo(function ChatRow({ summary, card: cachedCard }: Chat
   );
   const labelParts = [
     name,
-    card?.online && t('chat.header.online'),
+    isOnline && t('chat.header.online'),
     hasUnread && t('chat.list.unread', { count: unreadCount }),
     text,
     isOwnTurn && t('chat.list.yourTurn'),
@@ -59,20 +61,17 @@ export const ChatRow = memo(function ChatRow({ summary, card: cachedCard }: Chat
         }}
         className="flex-row items-center gap-3"
       >
-        {card && <Avatar user={card} size={52} isOnline={card.online} />}
+        {card && <Avatar user={card} size={52} isOnline={isOnline} />}
         {card === null && <PausedAvatar size={52} />}
         {card === undefined && <Skeleton className="h-[52px] w-[52px]" />}
         <View className="flex-1 gap-1">
           <View className="flex-row items-center gap-1.5">
-            <View className="flex-1 flex-row items-center gap-1.5">
+            <View className="flex-1">
               {name !== undefined ? (
-                <Text variant="strong" numberOfLines={2} className="shrink">
-                  {name}
-                </Text>
+                <UserName user={{ displayName: name, verified: card?.verified }} />
               ) : (
                 <Skeleton className="my-1 h-3.5 w-24" />
               )}
-              {card?.verified && <VerifiedBadge />}
             </View>
             {!isNarrow && timeText}
           </View>

@@ -1,4 +1,4 @@
-import { areImagesUnlocked, IMAGE_UNLOCK_TEXT_COUNT, truncateCharacters, type Chat } from '@nearlight/common';
+import { areImagesUnlocked, IMAGE_UNLOCK_TEXT_COUNT, type Chat } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -9,8 +9,6 @@ import { useIsOffline } from '../../hooks/shared/useDevice';
 import { Icon, Text } from '../shared';
 import { TONES, type Tone } from '../shared/tones';
 
-/** Keeps the progress on one line at 320 points. */
-const MAX_NAME_LENGTH = 12;
 /** The strip never scrolls away, so it must leave the messages room at any text size. */
 const MAX_FONT_SCALE = 1.15;
 
@@ -41,16 +39,11 @@ function Strip({ tone, icon, title, message }: StripProps) {
   );
 }
 
-function shortenName(name: string): string {
-  const shortName = truncateCharacters(name, MAX_NAME_LENGTH);
-  return shortName === name ? name : `${shortName.trimEnd()}…`;
-}
-
 /** Shows the connection state, else the progress toward images. The keyboard leaves no room for either. */
 export function ConversationBanner({ chat }: { chat: Chat | undefined }) {
   const { t } = useTranslation();
   const { id: userId } = useUser();
-  const { address, otherUserName, isPaused } = useConversationScope();
+  const { address, isPaused } = useConversationScope();
   const isOffline = useIsOffline();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
@@ -70,7 +63,7 @@ export function ConversationBanner({ chat }: { chat: Chat | undefined }) {
   const required = IMAGE_UNLOCK_TEXT_COUNT;
   const ownCount = Math.min(chat.textCounts[userId] ?? 0, required);
   const otherCount = Math.min(chat.textCounts[address.recipientId] ?? 0, required);
-  const progress = t('chat.imageUnlock.progress', { required, name: shortenName(otherUserName), ownCount, otherCount });
+  const progress = t('chat.imageUnlock.progress', { required, ownCount, otherCount });
   return (
     <Strip
       tone="info"

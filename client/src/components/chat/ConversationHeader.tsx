@@ -2,26 +2,35 @@ import type { ProfileCard } from '@nearlight/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useIsUserOnline } from '../../hooks/profile/useIsUserOnline';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, BackButton, Text, UserName, useTopInset } from '../shared';
+import { Avatar, BackButton, isLongName, Text, UserName, useTopInset } from '../shared';
 import { PausedAvatar } from './PausedAvatar';
 
 function ProfileLink({ card }: { card: ProfileCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { displayName, verified } = card;
+  const isOnline = useIsUserOnline(card);
+  // A long name wraps into the room of the status line. The avatar's dot still shows the status.
+  const isCompact = useWindowSize().isNarrow && isLongName(displayName);
+
   return (
     <Pressable
       role="button"
-      aria-label={t('chat.header.openProfile', { name: card.displayName })}
+      aria-label={t('chat.header.openProfile', { name: displayName })}
       onPress={() => navigation.navigate('ProfileDetail', { userId: card.userId, source: 'pulse', band: null })}
       className="mr-1 flex-1 flex-row items-center gap-2.5 active:opacity-60"
     >
-      <Avatar user={card} size={44} isOnline={card.online} />
+      <Avatar user={card} size={isCompact ? 36 : 44} isOnline={isOnline} />
       <View className="flex-1">
-        <UserName user={{ displayName: card.displayName, verified: card.verified }} numberOfLines={2} />
-        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {t(card.online ? 'chat.header.online' : 'chat.header.viewProfile')}
-        </Text>
+        <UserName user={{ displayName, verified }} variant={isCompact ? 'label' : 'strong'} />
+        {!isCompact && (
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {t(isOnline ? 'chat.header.online' : 'chat.header.viewProfile')}
+          </Text>
+        )}
       </View>
     </Pressable>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useNowSelector } from '../../hooks/shared/useNow';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { formatRelativeTime } from '../../locales/format';
 import { BandSheet } from '../pulse/BandSheet';
 import { Avatar, Text, UserName, type AvatarUser } from '../shared';
@@ -23,6 +24,7 @@ export function Byline({ user, name = user.displayName, band, createdAt, onPress
   const { t } = useTranslation();
   const age = useNowSelector((now) => formatRelativeTime(createdAt, now));
   const [isExplainingBands, setIsExplainingBands] = useState(false);
+  const isStacked = useWindowSize().isExtremelyNarrow;
   const authorClassName = 'min-h-11 flex-row gap-2.5 pt-0.5';
   const author = (
     <>
@@ -48,13 +50,13 @@ export function Byline({ user, name = user.displayName, band, createdAt, onPress
             {author}
           </Pressable>
         )}
-        <View className="-mt-5 ml-[50px] flex-row self-start">
+        <View className={`-mt-5 ml-[50px] self-start ${isStacked ? '' : 'flex-row'}`}>
           {band !== null && (
             <Pressable
               role="button"
               accessibilityHint={t('pulse.bands.open')}
               onPress={() => setIsExplainingBands(true)}
-              className="pb-7 active:opacity-60"
+              className={`pb-7 active:opacity-60 ${isStacked ? 'z-10 -mb-7' : ''}`}
             >
               <Text variant="footnote" color="textMuted">
                 {t('pulse.band', { band })}
@@ -62,7 +64,7 @@ export function Byline({ user, name = user.displayName, band, createdAt, onPress
             </Pressable>
           )}
           <Text variant="footnote" color="textMuted" className="shrink pb-7">
-            {band === null ? age : `\u00a0· ${age}`}
+            {band === null || isStacked ? age : `\u00a0· ${age}`}
           </Text>
         </View>
       </View>

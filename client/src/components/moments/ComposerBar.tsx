@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useProfile } from '../../hooks/account/useSession';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { useMomentDraftStore } from '../../stores/moments/momentsStore';
 import { Avatar, Icon, Text } from '../shared';
 
@@ -8,6 +9,7 @@ import { Avatar, Icon, Text } from '../shared';
 export function ComposerBar({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const profile = useProfile();
+  const { isExtremelyNarrow } = useWindowSize();
   const draft = useMomentDraftStore((state) => state.momentText.trim());
 
   return (
@@ -17,7 +19,7 @@ export function ComposerBar({ onPress }: { onPress: () => void }) {
       onPress={() => onPress()}
       className="min-h-16 flex-row items-center gap-2.5 rounded-card bg-surfaceMuted px-3 py-2.5 active:opacity-75"
     >
-      <Avatar user={profile} size={40} />
+      {!isExtremelyNarrow && <Avatar user={profile} size={40} />}
       <View className="flex-1">
         {draft !== '' && (
           <Text variant="footnote" weight="bold" color="onPrimaryContainer">

@@ -45,7 +45,7 @@ export function NotificationList({ items }: { items: NotificationListItem[] }) {
       ListHeaderComponent={
         <>
           <ListNotice list={notificationList} className="mx-5 mb-2 mt-1" />
-          {hasSparkButton && <SparkExplainer className="mx-5 mb-2 mt-1" />}
+          {hasSparkButton && <SparkExplainer isInitiallyVisible className="mx-5 mb-2 mt-1" />}
         </>
       }
     />

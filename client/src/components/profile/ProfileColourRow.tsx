@@ -57,7 +57,7 @@ function ColourSheet({ initialColour, isLocked, onConfirm, onClose }: ColourShee
   const [colour, setColour] = useState(initialColour);
   const footer = (
     <Button
-      variant={isLocked ? 'premium' : 'primary'}
+      variant={isLocked ? 'premiumSoft' : 'primary'}
       isLocked={isLocked}
       label={t(isLocked ? 'pulse.settings.colour.unlock' : 'pulse.settings.colour.save')}
       onPress={() => onConfirm(colour)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NotificationsButton } from '../notifications/NotificationsButton';
-import { HeroBackground, LargeHeader, useTopInset } from '../shared';
+import { FontScaleLimit, HeroBackground, LargeHeader, useTopInset } from '../shared';
 import { SparksButton } from '../sparks/SparksButton';
 
 /** The dark top of the Pulse tab, below the status bar: the header, and the radar when it is given as a child. */
@@ -15,17 +15,19 @@ export function PulseHero({ subtitle, children }: { subtitle: string; children?:
     <View className="overflow-hidden rounded-b-[28px] border-b border-border" style={{ paddingTop }}>
       <HeroBackground glowPosition={children ? 1 : 1.6} />
       <View className={`z-10 ${children ? '-mb-1.5' : 'mb-2'}`}>
-        <LargeHeader
-          isOnHero
-          title={t('core.tabs.Pulse')}
-          subtitle={subtitle}
-          actions={
-            <>
-              <SparksButton variant="onHero" />
-              <NotificationsButton variant="onHero" />
-            </>
-          }
-        />
+        <FontScaleLimit>
+          <LargeHeader
+            isOnHero
+            title={t('core.tabs.Pulse')}
+            subtitle={subtitle}
+            actions={
+              <>
+                <SparksButton variant="onHero" />
+                <NotificationsButton variant="onHero" />
+              </>
+            }
+          />
+        </FontScaleLimit>
       </View>
       {children}
     </View>

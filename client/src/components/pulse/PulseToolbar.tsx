@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
 import { usePulseFilters } from '../../hooks/pulse/usePulse';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
-import { Chip, SheetPresence } from '../shared';
+import { Chip, FontScaleLimit, SheetPresence } from '../shared';
 import { SparksLeftLabel } from '../sparks/SparksLeftLabel';
 import { countActiveFilters } from './countActiveFilters';
 import { FilterSheet } from './FilterSheet';
@@ -38,18 +38,20 @@ export function PulseToolbar() {
 
   return (
     <View className="min-h-[60px] flex-row items-center gap-2 bg-background px-5 py-2">
-      <View className="flex-1 flex-row flex-wrap gap-2">
-        <Chip
-          role="button"
-          size="small"
-          icon={isNarrow ? undefined : 'options-outline'}
-          label={count === 0 ? t('pulse.filters.title') : t('pulse.filters.titleWithCount', { count })}
-          isSelected={count > 0}
-          onPress={() => setIsEditing(true)}
-        />
-        <VisibilityChip hasIcon={!isNarrow} />
-      </View>
-      <SparksLeftLabel />
+      <FontScaleLimit>
+        <View className="flex-1 flex-row flex-wrap gap-2">
+          <Chip
+            role="button"
+            size="small"
+            icon={isNarrow ? undefined : 'options-outline'}
+            label={count === 0 ? t('pulse.filters.title') : t('pulse.filters.titleWithCount', { count })}
+            isSelected={count > 0}
+            onPress={() => setIsEditing(true)}
+          />
+          <VisibilityChip hasIcon={!isNarrow} />
+        </View>
+        <SparksLeftLabel />
+      </FontScaleLimit>
       <SheetPresence>
         {isEditing && <FilterSheet initialFilters={filters} onClose={() => setIsEditing(false)} />}
       </SheetPresence>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useIsPulseStale, useIsSearchLoaded, usePulseFilters, type ScoredCard } from '../../hooks/pulse/usePulse';
 import { useIsOffline } from '../../hooks/shared/useDevice';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { pulseList } from '../../services/pulse/pulseList';
 import { usePulseStore } from '../../stores/pulse/pulseStore';
 import { countActiveFilters } from './countActiveFilters';
@@ -27,9 +28,10 @@ function useSubtitle(cardCount: number): string {
 
 /** The header, with the number of users in range, above the radar. */
 export function RadarHero({ cards }: { cards: ScoredCard[] }) {
-  return (
-    <PulseHero subtitle={useSubtitle(cards.length)}>
-      <Radar cards={cards} />
-    </PulseHero>
-  );
+  const { isVeryShort } = useWindowSize();
+  const isEmpty = useIsSearchLoaded() && cards.length === 0;
+  // An empty radar is only an illustration, which would push the next step off a very short screen.
+  const hasRadar = !(isEmpty && isVeryShort);
+
+  return <PulseHero subtitle={useSubtitle(cards.length)}>{hasRadar && <Radar cards={cards} />}</PulseHero>;
 }

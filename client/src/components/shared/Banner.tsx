@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { useIosAnnouncement } from '../../hooks/shared/useIosAnnouncement';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Icon } from './Icon';
 import { shieldTap } from './TapShield';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export interface BannerProps {
 export function Banner({ title, message, variant = 'info', icon, action, className = '' }: BannerProps) {
   const { tone, defaultIcon } = VARIANTS[variant];
   const { containerClassName, color } = TONES[tone];
+  const { isVeryNarrow } = useWindowSize();
   useIosAnnouncement(variant === 'error' ? [title, message].filter(Boolean).join('\n') : null);
 
   return (
@@ -33,7 +35,7 @@ export function Banner({ title, message, variant = 'info', icon, action, classNa
       aria-live="polite"
       className={`flex-row items-center gap-3 rounded-button px-3.5 py-3 ${containerClassName} ${className}`}
     >
-      <Icon name={icon ?? defaultIcon} size={22} color={color} />
+      {!isVeryNarrow && <Icon name={icon ?? defaultIcon} size={22} color={color} />}
       {/* The action moves below the text where the two do not fit on one line. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <View className="shrink">

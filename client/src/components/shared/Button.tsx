@@ -2,6 +2,7 @@ import { SHADOWS, type ColorToken } from '@nearlight/common';
 import { ActivityIndicator, Pressable } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { useColors } from '../../hooks/shared/useColors';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Icon } from './Icon';
 import { shieldTap } from './TapShield';
 import { Text } from './Text';
@@ -57,6 +58,7 @@ export function Button({
   className = '',
 }: ButtonProps) {
   const colors = useColors();
+  const { maxBarFontScale } = useWindowSize();
   const isGreyedOut = isDisabled && (variant === 'primary' || variant === 'danger');
   const { containerClassName, color } = isGreyedOut ? DISABLED_VARIANT : VARIANTS[variant];
   const isLarge = size === 'large';
@@ -77,7 +79,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
       {!isLoading && icon !== undefined && <Icon name={icon} size={isLarge ? 19 : 16} color={color} />}
-      <Text variant={isLarge ? 'strong' : 'label'} weight="bold" color={color} className="shrink text-center">
+      <Text
+        variant={isLarge ? 'strong' : 'label'}
+        weight="bold"
+        color={color}
+        maxFontSizeMultiplier={isLarge ? maxBarFontScale : undefined}
+        className="shrink text-center"
+      >
         {label}
       </Text>
       {isLocked && <Icon name="lock-closed" size={13} color={color} />}

@@ -1,7 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ColorToken } from '@nearlight/common';
+import { useContext } from 'react';
 import type { IconName } from '../../constants/icons';
 import { useColors } from '../../hooks/shared/useColors';
+import { MaxFontScaleContext } from './FontScaleLimit';
+
+const MAX_FONT_SCALE = 1.5;
 
 interface IconProps {
   name: IconName;
@@ -14,6 +18,7 @@ interface IconProps {
 /** Decorative: the surrounding control carries the label. */
 export function Icon({ name, size = 20, color = 'text', isInline = false }: IconProps) {
   const colors = useColors();
+  const maxFontScale = Math.min(MAX_FONT_SCALE, useContext(MaxFontScaleContext));
   return (
     <Ionicons
       aria-hidden
@@ -21,7 +26,7 @@ export function Icon({ name, size = 20, color = 'text', isInline = false }: Icon
       size={size}
       color={colors[color]}
       allowFontScaling={isInline}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={maxFontScale}
     />
   );
 }

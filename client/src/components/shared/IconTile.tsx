@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { IconName } from '../../constants/icons';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Icon } from './Icon';
 import { TONES, type Tone } from './tones';
 
@@ -9,8 +10,11 @@ interface IconTileProps {
   size?: number;
 }
 
+/** Decorative, so it is omitted where the text beside it needs the room. */
 export function IconTile({ icon, tone = 'primary', size = 40 }: IconTileProps) {
   const { containerClassName, color } = TONES[tone];
+  if (useWindowSize().isExtremelyNarrow) return null;
+
   return (
     <View
       className={`items-center justify-center ${containerClassName}`}

@@ -18,8 +18,7 @@ interface QuestionScreenProps {
 
 /** A screen that asks one thing, for sign-in and profile setup. */
 export function QuestionScreen({ header, title, subtitle, children, footer, illustration }: QuestionScreenProps) {
-  const isNarrow = useWindowSize().isSmallPhone;
-  const isCompact = useWindowSize().isShort;
+  const { isSmallPhone, isExtremelyNarrow, isShort } = useWindowSize();
 
   return (
     <ScrollScreen
@@ -29,17 +28,17 @@ export function QuestionScreen({ header, title, subtitle, children, footer, illu
       contentClassName="gap-5 px-5 pt-3"
     >
       <Entrance>
-        <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
+        <Text role="heading" variant={isSmallPhone ? 'title' : 'display'} maxFontSizeMultiplier={1.15}>
           {title}
         </Text>
-        <Text color="textMuted" className="mt-2">
+        <Text variant={isExtremelyNarrow ? 'caption' : 'body'} color="textMuted" className="mt-2">
           {subtitle}
         </Text>
       </Entrance>
       <Entrance index={1}>
         <View className="gap-4">{children}</View>
       </Entrance>
-      {illustration !== undefined && !isCompact && (
+      {illustration !== undefined && !isShort && (
         <View className="grow items-center justify-center">
           <Entrance index={2} effect="pop">
             <Illustration name={illustration} />

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } fro
 import { useIsScrolled } from '../../hooks/shared/useIsScrolled';
 import { BackgroundFade } from './BackgroundFade';
 import { useBottomBarLayout } from './bottomBars';
+import { FontScaleLimit } from './FontScaleLimit';
 import { HeaderDivider } from './HeaderDivider';
 import { useBottomInset, useTabBarInset, useTopInset } from './insets';
 import { StatusBarCover } from './StatusBarCover';
@@ -32,7 +33,7 @@ function ScreenFrame({ children, header, backdrop, hasTopInset = true }: Omit<Sc
   return (
     <View className="flex-1 overflow-hidden bg-background" style={{ paddingTop: hasTopInset ? topInset : 0 }}>
       {backdrop}
-      {header}
+      <FontScaleLimit>{header}</FontScaleLimit>
       {children}
     </View>
   );
@@ -44,7 +45,7 @@ function ScreenFooter({ children }: { children: ReactNode }) {
   return (
     <View onLayout={handleLayout} className="gap-2 bg-background px-5 pt-2" style={{ paddingBottom: bottomInset }}>
       <BackgroundFade />
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

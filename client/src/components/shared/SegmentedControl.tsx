@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { playHaptic } from '../../core/haptics';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { CountBadge } from './CountBadge';
 import { Text } from './Text';
 
@@ -12,6 +13,7 @@ interface SegmentedControlProps<Value extends string> {
 
 export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>) {
   const { t } = useTranslation();
+  const { maxBarFontScale } = useWindowSize();
 
   function selectOption(optionValue: Value) {
     playHaptic('selection');
@@ -37,6 +39,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
               variant="label"
               weight="bold"
               color={isSelected ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={maxBarFontScale}
               className="shrink text-center"
             >
               {label}

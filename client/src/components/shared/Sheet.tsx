@@ -4,7 +4,9 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { BackgroundFade } from './BackgroundFade';
+import { FontScaleLimit, MaxFontScaleContext } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { useBottomInset, useTopInset } from './insets';
 import { SheetPresence, useIsSheetClosing } from './SheetPresence';
@@ -13,6 +15,9 @@ import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useSheetMotion } from './useSheetMotion';
 import { useSheetPresentation } from './useSheetPresentation';
+
+/** In a narrow window, a longer title is set in smaller type. */
+const MAX_LARGE_TITLE_LENGTH = 28;
 
 export interface SheetProps {
   isVisible: boolean;
@@ -29,12 +34,13 @@ type OpenSheetProps = Omit<SheetProps, 'isVisible'>;
 
 function SheetHeader({ title, subtitle, onClose }: Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>) {
   const { t } = useTranslation();
+  const isTitleLong = useWindowSize().isNarrow && title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View className="px-5 pb-2 pt-2.5">
       <View className="mb-2.5 h-1 w-10 self-center rounded-full bg-borderStrong/50" />
       <View className="flex-row items-start gap-3">
         <View className="min-h-11 flex-1 justify-center gap-0.5">
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={isTitleLong ? 'excerpt' : 'heading'}>
             {title}
           </Text>
           {subtitle !== undefined && (
@@ -81,7 +87,9 @@ function SheetModal({ sheetId, children, footer, ...headerProps }: OpenSheetProp
                 className="shrink rounded-t-card border-t border-border bg-background"
                 style={{ paddingBottom: bottomInset }}
               >
-                <SheetHeader {...headerProps} />
+                <FontScaleLimit>
+                  <SheetHeader {...headerProps} />
+                </FontScaleLimit>
                 <GestureDetector gesture={scrollGesture} touchAction="pan-y">
                   <ScrollView
                     bounces={false}
@@ -91,13 +99,16 @@ function SheetModal({ sheetId, children, footer, ...headerProps }: OpenSheetProp
                     onScroll={handleScroll}
                     style={styles.content}
                   >
-                    <View className="gap-3 px-5 pb-3 pt-1">{children}</View>
+                    {/* A sheet can be rendered by a header or footer, whose limit must not apply to its content. */}
+                    <MaxFontScaleContext value={Infinity}>
+                      <View className="gap-3 px-5 pb-3 pt-1">{children}</View>
+                    </MaxFontScaleContext>
                   </ScrollView>
                 </GestureDetector>
                 {footer ? (
                   <View className="gap-2 px-5 pt-2">
                     <BackgroundFade height={12} />
-                    {footer}
+                    <FontScaleLimit>{footer}</FontScaleLimit>
                   </View>
                 ) : null}
               </View>

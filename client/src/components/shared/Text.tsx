@@ -1,6 +1,8 @@
 import type { ColorToken } from '@nearlight/common';
+import { useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from '../../hooks/shared/useColors';
+import { MaxFontScaleContext } from './FontScaleLimit';
 
 const FONT_FAMILIES = {
   serif: 'YoungSerif_400Regular',
@@ -40,18 +42,19 @@ export interface TextProps extends NativeTextProps {
   weight?: keyof typeof FONT_FAMILIES;
 }
 
-export function Text({ variant = 'body', color = 'text', weight, style, ...props }: TextProps) {
+export function Text({ variant = 'body', color = 'text', weight, style, maxFontSizeMultiplier, ...props }: TextProps) {
   const colors = useColors();
   const variantStyle = TEXT_STYLES[variant];
   const fontFamily = weight === undefined ? variantStyle.fontFamily : FONT_FAMILIES[weight];
   // Titles are large already; scaled further, single words no longer fit on a line.
-  const maxFontSizeMultiplier = variantStyle.fontSize > 20 ? 1.3 : 2;
+  const variantMaxFontScale = variantStyle.fontSize > 20 ? 1.3 : 2;
+  const maxFontScale = Math.min(maxFontSizeMultiplier ?? variantMaxFontScale, useContext(MaxFontScaleContext));
   // iOS does not scale a fixed line height. When rounding leaves the frame below it, the font shrinks to 4 points.
   const lineHeight = props.adjustsFontSizeToFit ? undefined : variantStyle.lineHeight;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontScale}
       style={[variantStyle, { fontFamily, lineHeight, color: colors[color] }, style]}
       {...props}
     />

@@ -6,6 +6,7 @@ import { useSheetStore } from '../../core/sheetStore';
 import { hideToast, useToastStore, type Toast } from '../../core/toastStore';
 import { useBottomBarHeight } from './bottomBars';
 import { Entrance } from './Entrance';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { useBottomInset, useTopInset } from './insets';
 import { shieldTap } from './TapShield';
@@ -82,5 +83,10 @@ export function ToastHost({ sheetId }: { sheetId?: string }) {
     return () => clearTimeout(timer);
   }, [toast, sheetId]);
 
-  return toast !== null && isOnTop ? <ToastView toast={toast} edge={sheetId === undefined ? 'bottom' : 'top'} /> : null;
+  if (toast === null || !isOnTop) return null;
+  return (
+    <FontScaleLimit>
+      <ToastView toast={toast} edge={sheetId === undefined ? 'bottom' : 'top'} />
+    </FontScaleLimit>
+  );
 }

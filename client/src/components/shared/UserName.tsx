@@ -10,7 +10,7 @@ export interface NamedUser {
   verified?: boolean;
 }
 
-interface UserNameProps extends Pick<TextProps, 'role' | 'className' | 'numberOfLines'> {
+interface UserNameProps extends Pick<TextProps, 'role' | 'className'> {
   user: NamedUser;
   variant?: TextVariant;
 }
@@ -18,12 +18,16 @@ interface UserNameProps extends Pick<TextProps, 'role' | 'className' | 'numberOf
 const MAX_FONT_SCALE = 1.3;
 const MAX_DISPLAY_NAME_LENGTH = 12;
 
-/** The variant for a name that is a screen's title. A long name is set in smaller type. */
-export function getNameVariant(displayName: string): TextVariant {
-  return countCharacters(displayName) > MAX_DISPLAY_NAME_LENGTH ? 'heading' : 'display';
+export function isLongName(displayName: string): boolean {
+  return countCharacters(displayName) > MAX_DISPLAY_NAME_LENGTH;
 }
 
-/** "Mira, 29" and the verified badge. A long name wraps, and is never truncated unless numberOfLines is set. */
+/** The variant for a name that is a screen's title. A long name is set in smaller type. */
+export function getNameVariant(displayName: string): TextVariant {
+  return isLongName(displayName) ? 'heading' : 'display';
+}
+
+/** "Mira, 29" and the verified badge. A long name wraps, and is never truncated. */
 export function UserName({ user, variant = 'strong', ...textProps }: UserNameProps) {
   const { t } = useTranslation();
   const { displayName: name, age = null, verified = false } = user;

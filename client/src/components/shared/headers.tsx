@@ -15,25 +15,32 @@ interface LargeHeaderProps {
 
 /** The header of a tab or a modal screen. */
 export function LargeHeader({ title, subtitle, actions, isOnHero = false }: LargeHeaderProps) {
+  const { isVeryNarrow } = useWindowSize();
+  const subtitleText = subtitle !== undefined && (
+    <Text variant="caption" color={isOnHero ? 'onHeroMuted' : 'textMuted'} maxFontSizeMultiplier={1.3}>
+      {subtitle}
+    </Text>
+  );
+
+  // With large text, the subtitle extends below the actions so that it does not wrap.
   return (
-    <View className="flex-row items-center gap-2 px-5 pb-3">
-      <View className="min-h-11 flex-1 justify-center">
-        <Text
-          role="heading"
-          variant="display"
-          color={isOnHero ? 'onHero' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color={isOnHero ? 'onHeroMuted' : 'textMuted'} maxFontSizeMultiplier={1.3}>
-            {subtitle}
+    <View className="px-5 pb-3">
+      <View className="flex-row items-center gap-2">
+        <View className="min-h-11 flex-1 justify-center">
+          <Text
+            role="heading"
+            variant="display"
+            color={isOnHero ? 'onHero' : 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {title}
           </Text>
-        )}
+          {!isVeryNarrow && subtitleText}
+        </View>
+        {actions}
       </View>
-      {actions}
+      {isVeryNarrow && subtitleText}
     </View>
   );
 }
@@ -53,13 +60,21 @@ interface StackHeaderProps {
 
 /** The header of a pushed screen. */
 export function StackHeader({ title, actions }: StackHeaderProps) {
-  const isNarrow = useWindowSize().isSmallPhone;
+  const { isSmallPhone } = useWindowSize();
+  // With a second line available, a single word would break instead of shrinking.
+  const lineCount = title?.includes(' ') ? 2 : 1;
+
   return (
     <View className="flex-row items-center gap-3 px-5 pb-3">
       <BackButton />
       <View className="flex-1">
         {title !== undefined && (
-          <Text role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={2} adjustsFontSizeToFit>
+          <Text
+            role="heading"
+            variant={isSmallPhone ? 'heading' : 'title'}
+            numberOfLines={lineCount}
+            adjustsFontSizeToFit
+          >
             {title}
           </Text>
         )}

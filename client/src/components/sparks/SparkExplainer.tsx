@@ -5,17 +5,24 @@ import { useSparkBalance } from '../../hooks/sparks/useSparks';
 import { useSparksStore } from '../../stores/sparks/sparksStore';
 import { Banner } from '../shared';
 
-/** Says what a Spark is. Only the first one that mounts renders, and it stays until it unmounts. */
-export function SparkExplainer({ className }: { className?: string }) {
+interface SparkExplainerProps {
+  /** True where it shows without scrolling. Only such an explainer counts as read. */
+  isInitiallyVisible?: boolean;
+  className?: string;
+}
+
+/** Says what a Spark is, until one has been read. The one that was read stays until it unmounts. */
+export function SparkExplainer({ isInitiallyVisible = false, className }: SparkExplainerProps) {
   const { t } = useTranslation();
-  const [isShown] = useState(!useIsSparkExplained());
+  const [isDue] = useState(!useIsSparkExplained());
+  const wasExplainerShown = useSparksStore((state) => state.wasExplainerShown);
   const count = useSparkBalance()?.dailyRemaining;
 
   useEffect(() => {
-    if (isShown) useSparksStore.setState({ wasExplainerShown: true });
-  }, [isShown]);
+    if (isDue && isInitiallyVisible) useSparksStore.setState({ wasExplainerShown: true });
+  }, [isDue, isInitiallyVisible]);
 
-  if (!isShown) return null;
+  if (!isDue || (wasExplainerShown && !isInitiallyVisible)) return null;
   const sentences = [t('sparks.explainer.message'), count ? t('sparks.explainer.allowance', { count }) : null];
   return (
     <Banner

@@ -1,5 +1,4 @@
 import { selectSparkPayment } from '@nearlight/common';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,12 +19,11 @@ import { SparkStatusBanner } from './SparkStatusBanner';
 /** The actions at the foot of a profile. `leading` precedes the buttons, in their row. */
 export function SparkFooter({ target, leading }: { target: SparkTarget; leading?: ReactNode }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { status, action } = useSparkFlow(target);
   const balance = useSparkBalance();
   const now = useNow();
   const isOffline = useIsOffline();
-  const { isNarrow } = useWindowSize();
+  const { isNarrow, isVeryNarrow } = useWindowSize();
 
   function getCaption(): string | null {
     if (status.kind === 'pending') {
@@ -61,12 +59,6 @@ export function SparkFooter({ target, leading }: { target: SparkTarget; leading?
               onPress: () => submitSpark(target),
             }
           : ultraAction;
-      case 'verificationRequired':
-        return {
-          label: t('sparks.action.verify'),
-          variant: 'secondary',
-          onPress: () => navigation.navigate('Verification'),
-        };
       default:
         return null;
     }
@@ -74,11 +66,11 @@ export function SparkFooter({ target, leading }: { target: SparkTarget; leading?
 
   const caption = getCaption();
   const secondaryAction = getSecondaryAction();
-  const hasShortLabel = isNarrow && (status.kind === 'available' || status.kind === 'verificationRequired');
+  const hasShortLabel = isNarrow && status.kind === 'available';
 
   return (
     <>
-      {status.kind === 'available' && <SparkExplainer />}
+      {status.kind === 'available' && <SparkExplainer isInitiallyVisible />}
       <SparkStatusBanner userId={target.userId} status={status} />
       {caption !== null && (
         <Text variant="caption" color="textMuted" className="text-center">
@@ -89,7 +81,9 @@ export function SparkFooter({ target, leading }: { target: SparkTarget; leading?
       {status.kind !== 'received' && status.kind !== 'self' && (
         <View className="flex-row flex-wrap gap-2.5">
           {leading}
-          {secondaryAction && <Button {...secondaryAction} className="grow" />}
+          {secondaryAction && (
+            <Button {...secondaryAction} icon={isVeryNarrow ? undefined : secondaryAction.icon} className="grow" />
+          )}
           <Button
             {...action}
             label={hasShortLabel ? t('sparks.action.sendShort') : action.label}

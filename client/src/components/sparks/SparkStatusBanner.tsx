@@ -1,4 +1,5 @@
 import { selectSparkPayment } from '@nearlight/common';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/shared/useNow';
 import { useSparkBalance } from '../../hooks/sparks/useSparks';
@@ -11,6 +12,7 @@ import type { BannerProps } from '../shared/Banner';
 /** Explains `status`. Renders nothing for a status that its button already explains. */
 export function SparkStatusBanner({ userId, status }: { userId: string; status: SparkStatus }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const now = useNow();
   const balance = useSparkBalance();
   const name = getRecipientName(userId);
@@ -46,6 +48,7 @@ export function SparkStatusBanner({ userId, status }: { userId: string; status: 
           icon: 'shield-checkmark-outline',
           title: t('sparks.status.verificationTitle'),
           message: t('sparks.status.verificationMessage'),
+          action: { label: t('sparks.action.verify'), onPress: () => navigation.navigate('Verification') },
         };
       case 'rejected':
         return {

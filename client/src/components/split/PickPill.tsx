@@ -7,12 +7,14 @@ import { Icon, Text } from '../shared';
 /** The foot of a Split card, with one bolt per pick. The card around it is the button. */
 export function PickPill({ count, isPicked }: { count: number; isPicked: boolean }) {
   const { t } = useTranslation();
-  const { isSmallPhone } = useWindowSize();
+  const { isSmallPhone, isVeryNarrow } = useWindowSize();
+  // With large text the cards are stacked, and have the window's width.
+  const isCompact = isSmallPhone && !isVeryNarrow;
   const color = isPicked ? 'onPrimary' : 'onPrimaryContainer';
 
   return (
     <View
-      className={`min-h-11 flex-row items-center justify-center gap-1.5 rounded-full px-1.5 py-1 ${isPicked ? 'bg-primary' : 'bg-primaryContainer'}`}
+      className={`flex-row items-center justify-center gap-1.5 rounded-full px-1.5 py-1 ${isSmallPhone ? 'min-h-9' : 'min-h-11'} ${isPicked ? 'bg-primary' : 'bg-primaryContainer'}`}
     >
       <View className="flex-row">
         {Array.from({ length: SPLIT_UNLOCK_PICK_COUNT }, (_, index) => (
@@ -20,7 +22,7 @@ export function PickPill({ count, isPicked }: { count: number; isPicked: boolean
         ))}
       </View>
       <Text variant="caption" weight="bold" color={color}>
-        {t(isSmallPhone ? 'split.shortCounter' : 'split.counter', { count, total: SPLIT_UNLOCK_PICK_COUNT })}
+        {t(isCompact ? 'split.shortCounter' : 'split.counter', { count, total: SPLIT_UNLOCK_PICK_COUNT })}
       </Text>
     </View>
   );

@@ -1,10 +1,12 @@
 import { countCharacters, SPLIT_UNLOCK_PICK_COUNT, type NearbyCard } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIntentionLabel } from '../../hooks/pulse/useIntentionLabel';
 import { useMatchScore } from '../../hooks/pulse/useMatchScore';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { useSplitStore } from '../../stores/split/splitStore';
 import { SafetyButton } from '../moderation/SafetyButton';
-import { Avatar, Card, ProfileCover, ScoreDisc, Tag, Text, TopInterests, UserName } from '../shared';
+import { Avatar, Card, DetailLine, ProfileCover, ScoreDisc, Tag, Text, TopInterests, UserName } from '../shared';
 import { PickPill } from './PickPill';
 import type { SplitLayout } from './useSplitLayout';
 
@@ -25,6 +27,8 @@ export function SplitCard({ card, layout, outerEdge, onPick }: SplitCardProps) {
   const { userId, displayName: name, age } = card;
   const band = t('pulse.band', { band: card.band });
   const intentions = card.intentions.map((id) => t(`profile.intentions.${id}`)).join(', ');
+  const { isShort } = useWindowSize();
+  const mainIntention = useIntentionLabel(card.intentions);
   const restriction = card.requiresVerification ? t('split.verifiedOnly') : null;
   const restingVariant = isGold ? 'gold' : 'raised';
   const hasFrame = isPicked || isGold;
@@ -55,18 +59,19 @@ export function SplitCard({ card, layout, outerEdge, onPick }: SplitCardProps) {
             </View>
           </View>
           <UserName user={card} variant={countCharacters(name) > maxLargeNameLength ? 'excerpt' : 'heading'} />
-          <Text variant="caption" color="textMuted">
-            {band}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {intentions}
-          </Text>
+          {isShort ? (
+            <DetailLine phrases={[band, mainIntention]} />
+          ) : (
+            <Text variant="caption" color="textMuted">
+              {`${band}\n${intentions}`}
+            </Text>
+          )}
           {card.bio !== '' && (
             <Text variant="excerpt" numberOfLines={bioLineCount} className="mt-2">
               {card.bio}
             </Text>
           )}
-          <TopInterests interests={card.interests} count={interestCount} className="mt-2.5" />
+          {interestCount > 0 && <TopInterests interests={card.interests} count={interestCount} className="mt-2.5" />}
           <View className="mt-3 grow items-stretch justify-end gap-1.5">
             {restriction !== null && (
               <View className="items-center">

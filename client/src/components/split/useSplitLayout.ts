@@ -10,7 +10,7 @@ const REGULAR_SIZES = {
 };
 const COMPACT_SIZES = {
   maxLargeNameLength: 0,
-  coverHeight: 66,
+  coverHeight: 60,
   avatarSize: 42,
   bioLineCount: 3,
   interestCount: 1,
@@ -18,13 +18,15 @@ const COMPACT_SIZES = {
 };
 
 const STACKED_SIZES = { ...COMPACT_SIZES, maxLargeNameLength: 12, interestCount: 3 };
+/** Leaves the top of the second card in view. */
+const SHORT_STACKED_SIZES = { ...STACKED_SIZES, coverHeight: 48, bioLineCount: 2, interestCount: 0 };
 
 /** A name above maxLargeNameLength is set in smaller type. */
 export type SplitLayout = typeof REGULAR_SIZES & { isStacked: boolean };
 
 /** With large text, half of the window is too narrow for a word, so the cards are stacked. */
 export function useSplitLayout(): SplitLayout {
-  const { isShort, isVeryNarrow } = useWindowSize();
-  if (isVeryNarrow) return { ...STACKED_SIZES, isStacked: true };
+  const { isShort, isVeryShort, isVeryNarrow } = useWindowSize();
+  if (isVeryNarrow) return { ...(isVeryShort ? SHORT_STACKED_SIZES : STACKED_SIZES), isStacked: true };
   return { ...(isShort ? COMPACT_SIZES : REGULAR_SIZES), isStacked: false };
 }

@@ -24,7 +24,7 @@ export const account: typeof english = {
     message:
       'Du musst mindestens 18 sein, deshalb können wir noch kein Konto für dich eröffnen. Melde dich gern wieder an, wenn es so weit ist.',
     provisionalMessage:
-      'Laut deinem App-Store oder einer früheren Anmeldung mit diesem Postfach bist du unter 18. Melde dich gern wieder an, wenn du volljährig bist.',
+      'Laut deinem App-Store oder einer früheren Anmeldung mit dieser E-Mail-Adresse bist du unter 18. Melde dich gern wieder an, wenn du volljährig bist.',
   },
   suspended: {
     title: 'Dein Konto ist gesperrt',
@@ -76,17 +76,17 @@ export const account: typeof english = {
     title: 'Meine Daten herunterladen',
     subtitle: 'Profil, Nachrichten, Medien',
     preparing: 'Deine Datei wird erstellt …',
-    progress: 'Medien laden: {{number, number}} von {{total, number}}',
+    progress: 'Medien werden geladen: {{number, number}} von {{total, number}}',
   },
   deletion: {
     title: 'Konto löschen',
     heading: 'Das ist endgültig',
     consequences: {
-      hidden: 'Du verschwindest sofort für alle, und deine Chats enden.',
+      hidden: 'Niemand kann dich mehr finden oder erreichen, und deine Chats enden.',
       erased: 'Profil, Moments, Nachrichten und Medien werden binnen 30 Tagen gelöscht.',
       balance: 'Übrige Sparks und Ultra Sparks verfallen.',
       retained:
-        '28 Tage lang erkennen wir deine Adresse wieder, Blockierungen gelten also auch für ein neues Konto. Eine Konto- oder Alterssperre bleibt bis zu ihrem Ende.',
+        '28 Tage lang erkennen wir deine E-Mail-Adresse wieder. Wer dich blockiert hat, bleibt auch für ein neues Konto unerreichbar. Eine Konto- oder Alterssperre bleibt bis zu ihrem Ende.',
     },
     readPrivacy: 'Was wir behalten und warum',
     subscriptionTitle: 'Ein Abo wird dadurch nicht gekündigt',

@@ -36,7 +36,7 @@ export const chat: typeof english = {
   },
   imageUnlock: {
     title: 'Bilder nach je {{required}} Nachrichten',
-    progress: 'Du {{ownCount}} von {{required}} · {{name}} {{otherCount}} von {{required}}',
+    progress: '{{ownCount}} von {{required}} gesendet · {{otherCount}} von {{required}} erhalten',
   },
   message: {
     fromYou: 'Von dir',
@@ -44,7 +44,7 @@ export const chat: typeof english = {
     removed: 'Von der Moderation entfernt',
     read: 'Gelesen',
     sending: 'Wird gesendet …',
-    waiting: 'Wartet auf Versand',
+    waiting: 'Noch nicht gesendet',
     retry: 'Wiederholen',
     edit: 'Bearbeiten',
     delete: 'Löschen',
@@ -108,7 +108,7 @@ export const chat: typeof english = {
       cancelled: '{{name}} hat das Treffen abgesagt',
     },
     responsePreviews: { accepted: 'Treffen zugesagt', declined: 'Treffen abgelehnt', cancelled: 'Treffen abgesagt' },
-    tellFriend: 'Bescheid geben',
+    tellFriend: 'Treffen teilen',
     safetyTips: 'Sicherheitstipps',
     safetyTipsHint: 'Woran du vor einem Treffen denken solltest',
     shareText: 'Ich treffe {{name}}, {{age}}, von Nearlight.\nWann: {{time}}\nWo: {{place}}',

@@ -51,7 +51,7 @@ export const core: typeof english = {
     textEmpty: 'Schreib zuerst etwas.',
     textTooShort: 'Verwende mindestens {{limit, number}} Zeichen.',
     textTooLong: 'Verwende höchstens {{limit, number}} Zeichen.',
-    textTooLarge: 'Der Text enthält zu viele gestapelte Zeichen. Bitte vereinfache ihn.',
+    textTooLarge: 'Der Text enthält zu viele Emojis oder Akzente. Entferne ein paar.',
     textWithoutLetter: 'Ein Name braucht mindestens einen Buchstaben.',
     textHasBadgeSymbol: 'Lass Häkchen und Schilde weg. Sie sehen aus wie das Abzeichen für verifizierte Profile.',
     contentBlocked: 'Dieser Inhalt kann nicht veröffentlicht werden',

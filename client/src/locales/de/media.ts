@@ -6,7 +6,7 @@ export const media: typeof english = {
     tapToView: 'Zum Ansehen tippen',
     expiresAfterViewing: 'Verschwindet 24 Stunden nach dem Öffnen',
     lasting: 'Bleibt in diesem Chat',
-    sensitiveTitle: 'Möglicherweise heikel',
+    sensitiveTitle: 'Vielleicht anstößig',
     sensitiveMessage: 'Unsere Prüfung war sich nicht sicher. Tippe, um das Bild trotzdem zu sehen.',
     loadFailed: 'Nicht geladen. Tippe für einen neuen Versuch',
     expired: 'Bild abgelaufen',

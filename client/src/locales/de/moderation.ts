@@ -67,7 +67,7 @@ export const moderation: typeof english = {
     title: 'Blockierte Personen',
     explanation: 'Ihr könnt euch weder sehen noch erreichen. Die Personen erfahren nichts davon.',
     unknownName: 'Nearlight-Mitglied',
-    queued: 'Auf diesem Handy verborgen. Wird abgeschlossen, sobald du online bist.',
+    queued: 'Auf diesem Handy verborgen. Die Blockierung gilt, sobald du online bist.',
     unblock: 'Freigeben',
     unblockName: '{{name}} freigeben',
     confirmTitle: '{{name}} freigeben?',

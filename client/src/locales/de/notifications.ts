@@ -40,10 +40,10 @@ export const notifications: typeof english = {
       'Wir sagen Bescheid, wenn jemand deinen Spark annimmt, antwortet oder schreibt. Dein Sperrbildschirm zeigt einen Namen, nie den Text oder einen Ort.',
     allow: 'Mitteilungen einschalten',
     notNow: 'Jetzt nicht',
-    offTitle: 'Push ist aus',
-    offMessage: 'Hier siehst du weiter alles.',
+    offTitle: 'Mitteilungen sind aus',
+    offMessage: 'In der App siehst du sie trotzdem.',
     turnOn: 'Erlauben',
-    openSettings: 'Ändern',
+    openSettings: 'Einstellungen',
   },
   settings: {
     title: 'Mitteilungen einstellen',

@@ -9,7 +9,7 @@ export const profileDetail: typeof english = {
   unavailableMessage: 'Das Profil kann gerade nicht angezeigt werden.',
   match: {
     levels: { rare: 'Seltenes Match', strong: 'Starkes Match', good: 'Einiges gemeinsam', low: 'Verschiedene Welten' },
-    parts: { interests: 'Interessen', intentions: 'Auf der Suche nach', language: 'Sprache', proximity: 'Entfernung' },
+    parts: { interests: 'Interessen', intentions: 'Absichten', language: 'Sprache', proximity: 'Entfernung' },
     shortLabel: 'Match',
     rowTitle: 'So passt ihr zusammen',
     subtitle: 'Was dich und {{name}} verbindet',

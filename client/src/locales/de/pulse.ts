@@ -23,8 +23,8 @@ export const pulse: typeof english = {
     message: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen. Du auch.',
     invisibleMessage: 'Wer Nearlight öffnet, ist hier 2 Stunden lang zu sehen.',
     shareMoment: 'Moment teilen',
-    alertsSubtitle: 'Wenn jemand Passendes nah ist',
-    alertsNote: 'Speichert deine Gegend 7 Tage. Niemand sieht sie.',
+    alertsSubtitle: 'Wenn jemand zu dir passt',
+    alertsNote: 'Dafür speichern wir deine Gegend 7 Tage. Niemand sieht sie.',
   },
   dismissal: {
     title: 'Nichts für mich',

@@ -34,8 +34,8 @@ export const sparks: typeof english = {
   },
   explainer: {
     title: 'Spark heißt „Lass uns reden“',
-    message: 'Nimmt die Person ihn an, öffnet sich ein Chat.',
-    allowance: 'Heute kannst du {{count}} senden.',
+    message: 'Bei einem Ja öffnet sich ein Chat.',
+    allowance: 'Heute hast du noch {{count}}.',
   },
   cooldown: {
     titles: {
@@ -67,7 +67,7 @@ export const sparks: typeof english = {
   },
   status: {
     pendingMessage: 'Bei einem Ja öffnet sich euer Chat.',
-    pendingMessageWithTime: 'Bei einem Ja öffnet sich euer Chat. Noch {{duration}} Zeit.',
+    pendingMessageWithTime: 'Bei einem Ja öffnet sich euer Chat.\nNoch {{duration}} Zeit.',
     queuedMessage: 'Er wird gesendet, sobald du online bist.',
     delayedMessage: 'Nearlight antwortet nicht. Wir versuchen es weiter.',
     receivedTitle: '{{name}} hat dir einen Spark geschickt',
@@ -141,8 +141,8 @@ export const sparks: typeof english = {
   },
   reply: {
     withSpark: 'Spark mitsenden',
-    explanation: 'Sagt {{name}} Ja, öffnet sich ein Chat.',
-    noneLeft: 'Heute ist keiner mehr übrig, daher öffnet sich der Store.',
+    explanation: 'Nimmt {{name}} an, öffnet sich ein Chat.',
+    noneLeft: 'Du hast heute keine Sparks mehr. Beim Senden öffnet sich der Store.',
     send: 'Mit Spark senden',
   },
   moment: { own: 'Zu deinem Moment', other: 'Zu diesem Moment', unknown: 'Zu einem Moment' },

@@ -1,13 +1,13 @@
 import type { split as english } from '../en/split';
 
 export const split: typeof english = {
-  subtitle: 'Dreimal wählen, Spark freischalten',
+  subtitle: 'Wähle jemanden dreimal für einen Spark',
   filteredSubtitle: 'Dreimal wählen für einen Spark · Pulse-Filter aktiv',
   or: 'oder',
   shortCounter: '{{count}}/{{total}}',
   counter: 'Wählen · {{count}}/{{total}}',
   pick: '{{name}}, {{age}} wählen. {{band}}, {{score}} % Match. {{count}} von {{total}} Mal gewählt.',
-  skip: 'Dieses Paar überspringen',
+  skip: 'Beide überspringen',
   privacyNote: 'Niemand sieht deine Wahl',
   unlocked: '{{total}}/{{total}} · freigeschaltet',
   unlockedTitle: 'Bereit für einen Spark',

@@ -22,7 +22,7 @@ export const account = {
     message:
       'You need to be 18 or over, so we can’t open an account for you yet. You’re welcome to sign in again once you are.',
     provisionalMessage:
-      'Your app store, or an earlier sign-up with this mailbox, says you’re under 18. You’re welcome to sign in again once you’re an adult.',
+      'Your app store, or an earlier sign-up with this e-mail address, says you’re under 18. You’re welcome to sign in again once you’re an adult.',
   },
   suspended: {
     title: 'Your account is suspended',
@@ -80,11 +80,11 @@ export const account = {
     title: 'Delete account',
     heading: 'This can’t be undone',
     consequences: {
-      hidden: 'You disappear for everyone at once, and your chats end.',
+      hidden: 'Nobody can find or reach you any more, and your chats end.',
       erased: 'Your profile, Moments, messages and media are erased within 30 days.',
       balance: 'Unused Sparks and Ultra Sparks are lost.',
       retained:
-        'We can recognise your address for 28 days, so others’ blocks apply to a new account too. A suspension or age block stays until it ends.',
+        'For 28 days we can recognise your e-mail address, so a new account can’t reach people who blocked you. A suspension or age block stays until it ends.',
     },
     readPrivacy: 'What we keep, and why',
     subscriptionTitle: 'This doesn’t cancel a subscription',

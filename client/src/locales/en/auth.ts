@@ -9,8 +9,8 @@ export const auth = {
     privacy: 'Privacy',
   },
   email: {
-    title: 'What’s your e-mail address?',
-    subtitle: 'New or returning, we’ll send you a code. No password to remember.',
+    title: 'Where can we send your code?',
+    subtitle: 'New or returning, you sign in with a code. No password to remember.',
     label: 'E-mail address',
     placeholder: 'you@example.com',
     invalid: 'That doesn’t look like an e-mail address. Check it for typos.',

@@ -21,7 +21,7 @@ export const billing = {
     filters: 'Filter by age, language and match',
     verifiedFilter: 'A filter for verified people',
     colours: 'Your own profile colour',
-    goldFrame: 'Gold frames on matches from {{score}}%',
+    goldFrame: 'Gold frames on {{score}}%+ matches',
     unlimitedSparks: 'Unlimited Sparks',
     invisible: 'Browse invisibly, appear offline',
     voice: 'Send voice messages',
@@ -37,7 +37,7 @@ export const billing = {
     features: {
       advancedFilters: 'Age, language, match and verified filters',
       profileColour: 'Profile colour',
-      goldFrame: 'Gold frames from {{score}}%',
+      goldFrame: 'Gold frames on {{score}}%+ matches',
       invisible: 'Browse invisibly',
       appearOffline: 'Appear offline',
       verifiedOnlySparks: 'Sparks from verified people only',
@@ -59,6 +59,7 @@ export const billing = {
   term_one: '{{count}} month',
   term_other: '{{count}} months',
   monthlyPrice: '{{price}}/month',
+  shortMonthlyPrice: '{{price}}/mo',
   unitPrice: '{{price}} each',
   saving: 'Save {{percent}}%',
   currentBadge: 'Current',
@@ -100,7 +101,7 @@ export const billing = {
   waitingSpark: {
     saved: 'Your Spark to {{name}} is saved.',
     ultraSaved: 'Your message to {{name}} is saved.',
-    reset: '{{duration}} until your Sparks refill.',
+    reset: 'You get new daily Sparks in {{duration}}.',
   },
   progress: {
     syncingTitle: 'Confirming your purchase…',

@@ -35,7 +35,7 @@ export const chat = {
   },
   imageUnlock: {
     title: 'Images unlock after {{required}} messages each',
-    progress: 'You {{ownCount}} of {{required}} · {{name}} {{otherCount}} of {{required}}',
+    progress: '{{ownCount}} of {{required}} sent · {{otherCount}} of {{required}} received',
   },
   message: {
     fromYou: 'From you',

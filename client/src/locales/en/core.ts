@@ -48,7 +48,7 @@ export const core = {
     textEmpty: 'Write something first.',
     textTooShort: 'Use at least {{limit, number}} characters.',
     textTooLong: 'Use at most {{limit, number}} characters.',
-    textTooLarge: 'That text has too many stacked symbols. Please simplify it.',
+    textTooLarge: 'That text has too many emoji or accents. Remove a few.',
     textWithoutLetter: 'A name needs at least one letter.',
     textHasBadgeSymbol: 'Leave out ticks and shields. They look like the verified badge.',
     contentBlocked: "This content can't be posted",

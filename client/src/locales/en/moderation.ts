@@ -63,7 +63,7 @@ export const moderation = {
     title: 'Blocked people',
     explanation: 'You and the people here can’t see or reach each other. They aren’t told.',
     unknownName: 'Nearlight member',
-    queued: 'Hidden on this phone. Finishes when you’re online.',
+    queued: 'Hidden on this phone. The block starts once you’re online.',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',
     confirmTitle: 'Unblock {{name}}?',
@@ -74,7 +74,7 @@ export const moderation = {
   },
   endedConversations: {
     title: 'Ended conversations',
-    rowHint: 'Report a chat that’s gone',
+    rowHint: 'Report a chat after it has ended',
     explanation: 'You can report a conversation for 28 days after it ends, whoever ended it.',
     footnote: 'To protect you both, we show no names and don’t say why a conversation ended.',
     endedOn: 'Ended {{date}}',

@@ -40,7 +40,7 @@ export const notifications = {
     allow: 'Turn on notifications',
     notNow: 'Not now',
     offTitle: 'Notifications are off',
-    offMessage: 'It’s all still in the app.',
+    offMessage: 'They still show in the app.',
     turnOn: 'Turn on',
     openSettings: 'Open Settings',
   },

@@ -29,7 +29,7 @@ export const profile = {
     noGender: 'Rather not say',
     genderNote: 'Shown on your profile.',
     noGenderNote:
-      'Shown on your profile if you give it. Without it, you’re a Dating match only for people who’d date everyone.',
+      'Your answer is shown on your profile. Without one, you match for Dating only with people open to every gender.',
     groups: { woman: 'Women', man: 'Men', nonBinary: 'Non-binary people' },
     everyone: 'Everyone',
     datingGendersNote: 'Never shown. We use it only so that Dating matches fit both ways.',

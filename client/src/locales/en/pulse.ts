@@ -22,7 +22,7 @@ export const pulse = {
     invisibleMessage: 'People show here for 2 hours after they open Nearlight.',
     shareMoment: 'Share a Moment',
     alertsSubtitle: 'When someone like you is near',
-    alertsNote: 'Keeps your area for 7 days. Nobody sees it.',
+    alertsNote: 'For alerts, we keep your rough area for 7 days. Nobody sees it.',
   },
   dismissal: {
     title: 'Not for me',

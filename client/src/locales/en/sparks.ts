@@ -26,7 +26,7 @@ export const sparks = {
   tag: {
     unavailable: 'Not available',
     verifiedOnly: 'Verified members only',
-    cooldown: '{{duration}} to wait',
+    cooldown: 'Spark again in {{duration}}',
     indefiniteCooldown: 'Can’t Spark again',
   },
   explainer: {
@@ -50,7 +50,7 @@ export const sparks = {
     packLeft: '{{count}} left in your pack',
     ultraLeft: '{{count}} left',
     noneLeft: 'That was your last one today',
-    momentUnavailable: 'The Moment has gone, so it isn’t attached',
+    momentUnavailable: 'The Moment has gone, so your Spark went without it',
     alreadyPending: 'Your Spark to {{name}} is already waiting',
     accepted: 'You both sent a Spark. Say hello!',
     chatOpen: 'You two already have a chat',
@@ -113,7 +113,7 @@ export const sparks = {
     empty: {
       received: {
         title: 'No Sparks waiting',
-        message: 'When someone sends you a Spark, it lands here. A Moment gives them a reason to.',
+        message: 'Sparks sent to you land here. A Moment gives people a reason to send one.',
         action: 'Share a Moment',
       },
       sent: {
@@ -133,7 +133,7 @@ export const sparks = {
   reply: {
     withSpark: 'Send a Spark with it',
     explanation: 'A chat opens if {{name}} accepts.',
-    noneLeft: 'None left today, so the Store opens.',
+    noneLeft: 'You have no Sparks left today. Sending opens the Store.',
     send: 'Send reply and Spark',
   },
   moment: { own: 'About your Moment', other: 'About their Moment', unknown: 'About a Moment' },

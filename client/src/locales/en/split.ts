@@ -17,7 +17,7 @@ export const split = {
   offline: 'Your picks are sent once you’re back online.',
   empty: {
     title: 'Split takes two',
-    message: 'There aren’t two people left to pick from nearby. Look again a little later.',
+    message: 'There’s no new pair nearby right now. Look again a little later.',
     filteredMessage: 'Fewer than two people fit your Pulse filters.',
     action: 'Look again',
   },

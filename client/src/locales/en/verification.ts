@@ -70,7 +70,7 @@ export const verification = {
     tooDark: { title: 'It was too dark', message: 'Face a window or a lamp, so that the light falls on you.' },
     blurred: { title: 'A picture was blurred', message: 'Wipe the lens, and hold still for a moment as you tap.' },
     wrongPose: {
-      title: 'The turns didn’t match',
+      title: 'Your head turns didn’t match',
       message: 'Follow the arrow, and turn your head rather than the phone.',
     },
     noDepthRelief: {
@@ -89,7 +89,7 @@ export const verification = {
     label: 'Try verification again',
     remaining_one: '{{count}} retry left',
     remaining_other: '{{count}} retries left',
-    delay: 'No retries left. The next is in {{duration}}.',
+    delay: 'No retries left. You can try again in {{duration}}.',
   },
   card: {
     none: { title: 'Get verified', subtitle: 'A short selfie, checked once' },

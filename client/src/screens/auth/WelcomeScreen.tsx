@@ -23,7 +23,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const paddingTop = useTopInset();
   const paddingBottom = useBottomInset();
   const handleLayout = useBottomBarLayout();
-  const isNarrow = useWindowSize().isSmallPhone;
+  const { isSmallPhone } = useWindowSize();
 
   // Returns to the code screen if the app was ended there.
   useEffect(() => {
@@ -46,13 +46,18 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
                 <Text variant="overline" color="heroAccent">
                   {t('auth.welcome.appName')}
                 </Text>
-                <Text role="heading" variant={isNarrow ? 'display' : 'hero'} color="onHero" maxFontSizeMultiplier={1.1}>
+                <Text
+                  role="heading"
+                  variant={isSmallPhone ? 'display' : 'hero'}
+                  color="onHero"
+                  maxFontSizeMultiplier={isSmallPhone ? 1 : 1.1}
+                >
                   {t('auth.welcome.title')}
                 </Text>
                 <Text color="onHeroMuted">{t('auth.welcome.body')}</Text>
               </View>
             </Entrance>
-            <View className={`gap-3 ${isNarrow ? 'mt-4' : 'mt-8'}`}>
+            <View className={`gap-3 ${isSmallPhone ? 'mt-4' : 'mt-8'}`}>
               <Button
                 label={t('auth.welcome.continueWithEmail')}
                 icon="mail-outline"

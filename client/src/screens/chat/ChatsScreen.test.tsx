@@ -2,6 +2,7 @@ import { createChat } from '@nearlight/server/test/chats';
 import { callFunction } from '@nearlight/server/test/context';
 import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
 import { createUsersWithChat, getChatSummary, seedTexts, sendText } from '@nearlight/server/test/messages';
+import { createNearbyUser } from '@nearlight/server/test/presence';
 import { createUser } from '@nearlight/server/test/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openConversation, sendTypedText, waitForMessages } from '../../../test/chat';
@@ -32,6 +33,17 @@ describe('the Chats tab', () => {
     await waitFor(async () => expect(await getChatSummary(recipient, chatId)).toMatchObject({ unreadCount: 0 }));
     await pressButton('Back');
     expect(await screen.findByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
+  });
+
+  it('shows nobody as online while the device is offline', async () => {
+    const user = await createUser();
+    await createChat(user, await createNearbyUser(MIRA));
+    const app = await openChatList(user);
+    await screen.findByRole('button', { name: /^Mira, Online/ });
+
+    await app.goOffline();
+
+    expect(await screen.findByRole('button', { name: /^Mira, You sparked/ })).toBeOnTheScreen();
   });
 
   it.each([

@@ -42,7 +42,7 @@ describe('sending', () => {
     await sendTypedText('Hello');
 
     await waitFor(() => expect(app.network.getRequests('sendMessage')).toHaveLength(3));
-    expect(await screen.findByText('You 1 of 3 · Mira 0 of 3')).toBeOnTheScreen();
+    expect(await screen.findByText('1 of 3 sent · 0 of 3 received')).toBeOnTheScreen();
     expect(screen.getAllByText('Hello')).toHaveLength(1);
     await waitForMessages(chatId, [{ body: 'Hello' }]);
   });

@@ -62,11 +62,11 @@ describe('images', () => {
 
     await screen.findByText('Images unlock once you’ve each sent 3 messages.');
     expect(screen.getByText('Images unlock after 3 messages each')).toBeOnTheScreen();
-    expect(screen.getByText('You 2 of 3 · Mira 2 of 3')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 3 sent · 2 of 3 received')).toBeOnTheScreen();
     expect(screen.queryByText('Send this image?')).not.toBeOnTheScreen();
 
     await sendTypedText('Third');
-    await screen.findByText('You 3 of 3 · Mira 2 of 3');
+    await screen.findByText('3 of 3 sent · 2 of 3 received');
     await sendText(recipient, chatId, 'Also third');
     await waitFor(() => expect(screen.queryByText('Images unlock after 3 messages each')).not.toBeOnTheScreen());
     await sendPickedImage(await createJpeg());

@@ -190,6 +190,18 @@ describe('a quiet Pulse', () => {
     expect(await screen.findByText('Run tonight at 7')).toBeOnTheScreen();
   });
 
+  it('explains a Spark on the first profile, although a nearby Moment has the explanation further down', async () => {
+    await createNeighbour('Mira');
+    await seedMoment(await createUser(), { cell: getCellId(position), text: 'Run tonight at 7' });
+    await openPulse();
+    await screen.findByText('Run tonight at 7');
+
+    fireEvent.press(await findCard('Mira'));
+
+    await screen.findByRole('button', { name: 'Send Spark' });
+    expect(screen.getByText('A Spark says “I’d like to talk”')).toBeOnTheScreen();
+  });
+
   it('turns nearby alerts on', async () => {
     await openPulse();
 

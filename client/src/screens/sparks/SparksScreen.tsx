@@ -70,7 +70,7 @@ export function SparksScreen({ navigation }: ScreenProps<'Sparks'>) {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View className="px-5 py-1.5">{renderRow(item, listName)}</View>}
         contentContainerStyle={{ paddingBottom: bottomInset }}
-        ListHeaderComponent={<SparkExplainer className="mx-5 my-1.5" />}
+        ListHeaderComponent={<SparkExplainer isInitiallyVisible className="mx-5 my-1.5" />}
         ListEmptyComponent={
           <ListPlaceholder
             list={list}

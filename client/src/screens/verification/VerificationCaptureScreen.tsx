@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import {
+  FontScaleLimit,
   HeroBackground,
   Icon,
   IconButton,
@@ -61,18 +62,21 @@ export function VerificationCaptureScreen({ navigation }: ScreenProps<'Verificat
             {pose !== null && <Preview {...previewProps} />}
             {step === 'depth' && <HeadFigure pose="front" size={ringSize * 0.56} color="heroAccent" />}
           </CaptureRing>
-          <View aria-live="polite" className="min-h-24 items-center gap-1.5">
-            <View className="flex-row items-center gap-3">
-              {step === 'left' && <Icon name="arrow-back-circle" size={32} color="heroAccent" />}
-              <Text role="heading" variant="title" color="onHero" className="shrink text-center">
-                {t(`verification.capture.${step}.title`)}
+          {/* The user reads this while posing, and cannot scroll. */}
+          <FontScaleLimit>
+            <View aria-live="polite" className="min-h-24 items-center gap-1.5">
+              <View className="flex-row items-center gap-3">
+                {step === 'left' && <Icon name="arrow-back-circle" size={32} color="heroAccent" />}
+                <Text role="heading" variant="title" color="onHero" className="shrink text-center">
+                  {t(`verification.capture.${step}.title`)}
+                </Text>
+                {step === 'right' && <Icon name="arrow-forward-circle" size={32} color="heroAccent" />}
+              </View>
+              <Text color="onHeroMuted" className="max-w-[290px] text-center">
+                {t(`verification.capture.${step}.message`)}
               </Text>
-              {step === 'right' && <Icon name="arrow-forward-circle" size={32} color="heroAccent" />}
             </View>
-            <Text color="onHeroMuted" className="max-w-[290px] text-center">
-              {t(`verification.capture.${step}.message`)}
-            </Text>
-          </View>
+          </FontScaleLimit>
         </View>
       </ScrollView>
       <View className="flex-row items-center justify-center gap-7 pt-2" style={{ paddingBottom: bottomInset + 8 }}>

@@ -35,7 +35,7 @@ async function takePictures() {
 it('acceptance 8: a retry on the profile makes the state pending and runs a new check', async () => {
   const app = await startCheck(({ fakes }) => fakes.selfieCamera.setState({ subject: 'stillPhoto' }));
   await takePictures();
-  await screen.findByRole('heading', { name: 'The turns didn’t match' });
+  await screen.findByRole('heading', { name: 'Your head turns didn’t match' });
   app.fakes.selfieCamera.setState({ subject: 'cooperative' });
   await pressButton('Back');
   await screen.findByText('Verification failed');
@@ -116,6 +116,6 @@ it('disables the retry after five retries in a day', async () => {
 
   await openProfileTab();
 
-  expect(await screen.findByText('No retries left. The next is in 3 h.')).toBeOnTheScreen();
+  expect(await screen.findByText('No retries left. You can try again in 3 h.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Try verification again' })).toBeDisabled();
 });

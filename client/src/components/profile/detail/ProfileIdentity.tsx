@@ -2,6 +2,7 @@ import type { DistanceBand, ProfileCard } from '@nearlight/common';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useIsUserOnline } from '../../../hooks/profile/useIsUserOnline';
 import { BandSheet } from '../../pulse/BandSheet';
 import { Avatar, DetailLine, getNameVariant, UserName, useProfileHeaderSize } from '../../shared';
 
@@ -16,6 +17,7 @@ interface ProfileIdentityProps {
 export function ProfileIdentity({ card, band, accessory }: ProfileIdentityProps) {
   const { t } = useTranslation();
   const { avatarSize } = useProfileHeaderSize();
+  const isOnline = useIsUserOnline(card);
   const [isBandSheetVisible, setIsBandSheetVisible] = useState(false);
   const detailLine = (
     <DetailLine
@@ -32,12 +34,12 @@ export function ProfileIdentity({ card, band, accessory }: ProfileIdentityProps)
     <View>
       <View className="mb-1 flex-row items-end justify-between gap-3" style={{ marginTop: -avatarSize / 2 - 2 }}>
         <View
-          accessible={card.online}
-          role={card.online ? 'img' : undefined}
-          aria-label={card.online ? t('pulse.online') : undefined}
+          accessible={isOnline}
+          role={isOnline ? 'img' : undefined}
+          aria-label={isOnline ? t('pulse.online') : undefined}
           className="-ml-1"
         >
-          <Avatar user={card} size={avatarSize} ring="background" isOnline={card.online} />
+          <Avatar user={card} size={avatarSize} ring="background" isOnline={isOnline} />
         </View>
         <View className="shrink" style={{ marginTop: avatarSize / 2 + 10 }}>
           {accessory}

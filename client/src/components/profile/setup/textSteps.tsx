@@ -81,13 +81,7 @@ export function BioStep() {
         <View className="items-start gap-2">
           <SectionTitle title={t('profile.setup.bio.startersTitle')} />
           {unusedStarters.map((starter) => (
-            <Chip
-              key={starter}
-              role="button"
-              icon="add"
-              label={`${starter} …`}
-              onPress={() => appendStarter(starter)}
-            />
+            <Chip key={starter} role="button" icon="add" label={`${starter}…`} onPress={() => appendStarter(starter)} />
           ))}
         </View>
       )}

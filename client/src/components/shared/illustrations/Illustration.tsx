@@ -3,6 +3,7 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 import { useColors } from '../../../hooks/shared/useColors';
+import { useWindowSize } from '../../../hooks/shared/useWindowSize';
 import { ChatsScene, MomentsScene, NotificationsScene, PulseScene, SparksScene, SplitScene } from './featureScenes';
 import { GradientIdContext, Sparkle } from './shapes';
 import {
@@ -40,10 +41,12 @@ const SCENES = {
 
 export type IllustrationName = keyof typeof SCENES;
 
+/** Omitted where it would push the text and the buttons off the screen. */
 export function Illustration({ name, width = 240 }: { name: IllustrationName; width?: number }) {
   const colors = useColors();
   const idPrefix = useId();
   const Scene = SCENES[name];
+  if (useWindowSize().isVeryShort) return null;
 
   return (
     <View aria-hidden>
