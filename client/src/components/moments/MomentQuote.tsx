@@ -1,17 +1,18 @@
+import type { MomentPreview } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { MOMENT_ICON } from '../../constants/icons';
-import { useMomentPreview } from '../../hooks/moments/useMomentPreview';
+import type { LookupStatus } from '../../hooks/moments/useMomentPreview';
 import { Card, QuoteLabel, Skeleton, SkeletonGroup, Text } from '../shared';
 
 interface MomentQuoteProps {
-  momentId: string;
+  status: LookupStatus;
+  moment: MomentPreview | null;
   /** The caption above the text, such as "From the Moment you opened". */
   label: string;
 }
 
-export function MomentQuote({ momentId, label }: MomentQuoteProps) {
+export function MomentQuote({ status, moment, label }: MomentQuoteProps) {
   const { t } = useTranslation();
-  const { status, moment } = useMomentPreview(momentId);
   const labelColor = status === 'unavailable' ? 'textMuted' : 'onSecondaryContainer';
 
   return (

@@ -2,12 +2,11 @@ import type { FeedMoment } from '@nearlight/common';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUser } from '../../hooks/account/useSession';
 import { useMatchScore } from '../../hooks/pulse/useMatchScore';
 import { useNowSelector } from '../../hooks/shared/useNow';
 import { usePagedList } from '../../hooks/shared/usePagedList';
 import { formatRelativeTime } from '../../locales/format';
-import { momentFeed } from '../../services/moments/momentFeed';
+import { pulseMomentList } from '../../services/moments/momentFeed';
 import { openMomentProfile } from '../../services/moments/openMomentProfile';
 import { selectCurrentCell, useLocationStore } from '../../stores/pulse/locationStore';
 import { SafetyButton } from '../moderation/SafetyButton';
@@ -15,8 +14,6 @@ import { Card, Text, UserHeader } from '../shared';
 import { SparkButton } from '../sparks/SparkButton';
 import { SparkExplainer } from '../sparks/SparkExplainer';
 import { MomentText, ReplyButton } from './MomentBody';
-
-const MAX_AUTHOR_COUNT = 20;
 
 const PostedMomentCard = memo(function PostedMomentCard({ moment }: { moment: FeedMoment }) {
   const { t } = useTranslation();
@@ -46,22 +43,19 @@ const PostedMomentCard = memo(function PostedMomentCard({ moment }: { moment: Fe
 /** The latest Moment of each other author in range, for a quiet Pulse. */
 export function PostedNearby({ exceptUserIds }: { exceptUserIds: string[] }) {
   const { t } = useTranslation();
-  const viewerId = useUser().id;
-  usePagedList(momentFeed, useLocationStore(selectCurrentCell) ?? undefined);
-  const moments = momentFeed.useStore(({ items }) => items);
-  const latestMoments = moments
-    .filter(({ authorId }) => authorId !== viewerId && !exceptUserIds.includes(authorId))
-    .filter((moment) => moment === moments.find(({ authorId }) => authorId === moment.authorId))
-    .slice(0, MAX_AUTHOR_COUNT);
+  usePagedList(pulseMomentList, useLocationStore(selectCurrentCell) ?? undefined);
+  const moments = pulseMomentList
+    .useStore(({ items }) => items)
+    .filter(({ authorId }) => !exceptUserIds.includes(authorId));
 
-  if (latestMoments.length === 0) return null;
+  if (moments.length === 0) return null;
   return (
     <View className="gap-3">
       <Text role="heading" variant="strong" className="mt-1">
         {t('moments.postedNearby')}
       </Text>
       <SparkExplainer />
-      {latestMoments.map((moment) => (
+      {moments.map((moment) => (
         <PostedMomentCard key={moment.id} moment={moment} />
       ))}
     </View>

@@ -5,7 +5,7 @@ import { MOMENT_ICON } from '../../constants/icons';
 import { useNowSelector } from '../../hooks/shared/useNow';
 import { usePagedList } from '../../hooks/shared/usePagedList';
 import { formatRelativeTime } from '../../locales/format';
-import { momentFeed, userMomentList } from '../../services/moments/momentFeed';
+import { momentFeed, pulseMomentList, userMomentList } from '../../services/moments/momentFeed';
 import { selectCurrentCell, useLocationStore } from '../../stores/pulse/locationStore';
 import { Card, ListFooter, QuoteLabel } from '../shared';
 import { MomentText, ReplyButton } from './MomentBody';
@@ -45,10 +45,11 @@ export function ProfileMoments({ userId, openedMomentId, exceptMomentId }: Profi
   usePagedList(userMomentList, cell === null ? undefined : { userId, cell }, { maxAgeMs: 0 });
   const { items, query, syncedAt, hasMore } = userMomentList.useStore();
   const feedMoments = momentFeed.useStore((state) => state.items).filter(({ authorId }) => authorId === userId);
+  const pulseMoments = pulseMomentList.useStore((state) => state.items);
   const isLoaded = query?.userId === userId && syncedAt !== null;
   const moments = isLoaded ? items : feedMoments;
   // The opened Moment can be beyond the loaded pages.
-  const openedMoment = [...moments, ...(isLoaded && !hasMore ? [] : feedMoments)].find(
+  const openedMoment = [...moments, ...(isLoaded && !hasMore ? [] : [...feedMoments, ...pulseMoments])].find(
     ({ id }) => id === openedMomentId,
   );
 

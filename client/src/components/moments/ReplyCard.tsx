@@ -28,7 +28,7 @@ export function ReplyCard({ reply, moment }: { reply: ReceivedReply; moment: Mom
       />
       <ExpandableText text={reply.text} weight="serif" variant="strong" />
       <View className="mt-1 flex-row flex-wrap items-center gap-2">
-        <SparkButton target={{ userId: sender.userId, source: 'moment', band, momentId: moment.id }} />
+        <SparkButton target={{ userId: sender.userId, source: 'notification', band, momentId: moment.id }} />
         <Button size="small" variant="secondary" label={t('moments.own.viewProfile')} onPress={openProfile} />
       </View>
     </Card>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { usePagedList } from '../../hooks/shared/usePagedList';
 import { replyList } from '../../services/moments/ownMoments';
 import { EmptyState, Entrance, ListFooter, ListPlaceholder, SectionTitle, Text } from '../shared';
+import { SparkExplainer } from '../sparks/SparkExplainer';
 import { formatReplyCount } from './RepliesSummary';
 import { ReplyCard } from './ReplyCard';
 
@@ -39,6 +40,7 @@ export function ReplyList({ moment }: { moment: MomentPreview & Partial<OwnMomen
           {t('moments.own.repliesHint')}
         </Text>
       </View>
+      {replies.length > 0 && <SparkExplainer />}
       {replies.map((reply, index) => (
         <Entrance key={reply.id} index={index}>
           <ReplyCard reply={reply} moment={moment} />

@@ -16,6 +16,7 @@ import { sendReplyDraft } from '../../services/moments/sendReplyDraft';
 import { submitSpark } from '../../services/sparks/submitSpark';
 import { setReplyDraft, useMomentDraftStore } from '../../stores/moments/momentsStore';
 import { Avatar, Banner, Button, Sheet, Text, TextField } from '../shared';
+import { SparkExplainer } from '../sparks/SparkExplainer';
 import { SparkSwitch } from '../sparks/SparkSwitch';
 
 interface ReplySheetProps {
@@ -111,6 +112,7 @@ export function ReplySheet({ moment, onClose }: ReplySheetProps) {
       {canSpark && !needsVerification && (
         <SparkSwitch recipientName={name} isOn={isSparkSwitchOn} onChange={setIsSparkSwitchOn} />
       )}
+      {hasSpark && !needsVerification && <SparkExplainer />}
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { isKindEnabled } from '@nearlight/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/shallow';
 import { MOMENT_ICON } from '../../constants/icons';
 import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
 import { usePendingDismissalIds } from '../../hooks/pulse/usePendingDismissalIds';
@@ -10,7 +9,6 @@ import { setNotificationKindEnabled } from '../../services/notifications/setNoti
 import { pulseList } from '../../services/pulse/pulseList';
 import { useSessionStore } from '../../stores/account/sessionStore';
 import { openMomentComposer } from '../../stores/moments/momentSheetStore';
-import { selectDismissedIds, useDismissalStore } from '../../stores/pulse/dismissalStore';
 import { PostedNearby } from '../moments/PostedNearby';
 import { Button, ListNotice, RowGroup, SwitchRow } from '../shared';
 import { RadarMessage } from './RadarMessage';
@@ -36,7 +34,6 @@ function NearbyAlertSwitch() {
 export function QuietPulse({ cards, hasFailed }: { cards: ScoredCard[]; hasFailed: boolean }) {
   const { t } = useTranslation();
   const isInvisible = usePaidSetting('invisible').value;
-  const dismissedIds = useDismissalStore(useShallow(selectDismissedIds));
   const pendingDismissalIds = usePendingDismissalIds();
   const hasCards = cards.length > 0;
 
@@ -49,9 +46,7 @@ export function QuietPulse({ cards, hasFailed }: { cards: ScoredCard[]; hasFaile
       />
       <View className="gap-3 px-5">
         <NearbyAlertSwitch />
-        <PostedNearby
-          exceptUserIds={[...cards.map(({ card }) => card.userId), ...dismissedIds, ...pendingDismissalIds]}
-        />
+        <PostedNearby exceptUserIds={[...cards.map(({ card }) => card.userId), ...pendingDismissalIds]} />
         <Button
           variant="secondary"
           icon={MOMENT_ICON}

@@ -11,6 +11,8 @@ import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
 import { ownMomentList } from '../../services/moments/ownMoments';
 
+const EXPLAINER_TITLE = 'A Spark says “I’d like to talk”';
+
 async function sendReply(text) {
   await pressButton('Reply to Mira');
   fireEvent.changeText(screen.getByLabelText('Your reply'), text);
@@ -39,6 +41,18 @@ describe('replying', () => {
 
     await screen.findByText(/^Spark sent to Mira/);
     expect(await listSentSparks(viewer)).toMatchObject([{ toId: author.id, momentId: moment.id }]);
+  });
+
+  it('explains a Spark when its switch is turned on', async () => {
+    await seedMoment(author, { cell });
+    // Otherwise the quiet Pulse, which opens first, could list the Moment and show the explainer.
+    await callFunction('dismissUser', viewer, { userId: author.id });
+    await openMoments();
+    await pressButton('Reply to Mira');
+
+    fireEvent.press(screen.getByRole('switch', { name: 'Send a Spark with it' }));
+
+    expect(screen.getByText(EXPLAINER_TITLE)).toBeOnTheScreen();
   });
 
   it('shows the reply when its response is lost', async () => {
@@ -121,6 +135,16 @@ describe("the member's own Moment", () => {
     await app.goOnline();
 
     expect(await screen.findByText(MOMENT_TEXT)).toBeOnTheScreen();
+  });
+
+  it('explains a Spark above the replies', async () => {
+    const moment = await seedMoment(viewer, { cell });
+    await seedReply(moment, author);
+    await openMoments();
+
+    await pressButton('Show 1 reply');
+
+    expect(await screen.findByText(EXPLAINER_TITLE)).toBeOnTheScreen();
   });
 
   it('answers a reply with a Spark that carries the Moment', async () => {

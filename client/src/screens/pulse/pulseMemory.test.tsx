@@ -15,6 +15,7 @@ import {
   queryCard,
   waitUntilLoaded,
 } from '../../../test/pulse';
+import { renderApp } from '../../../test/renderApp';
 import { pressButton, waitForRoute } from '../../../test/steps';
 import { dismissalOutbox } from '../../services/pulse/dismissals';
 
@@ -96,6 +97,32 @@ describe('Not for me', () => {
 
     await waitUntilSent();
     expect(screen.queryByText('Swim at dawn')).toBeNull();
+  });
+
+  it('keeps the Moment of a user who was dismissed on another device out of a quiet Pulse', async () => {
+    const cell = getCellId(position);
+    const [user, mira] = await Promise.all([createUser(), createUser()]);
+    await seedMoment(mira, { cell, text: 'Swim at dawn' });
+    await seedMoment(await createUser(), { cell, text: 'Run at dusk' });
+    await callFunction('dismissUser', user, { userId: mira.id });
+
+    await renderApp({ user, position });
+
+    await screen.findByText('Run at dusk');
+    expect(screen.queryByText('Swim at dawn')).toBeNull();
+  });
+
+  it('restores the Moment in a quiet Pulse on Undo', async () => {
+    const author = await createUser({ profile: { displayName: 'Mira' } });
+    await seedMoment(author, { cell: getCellId(position), text: 'Swim at dawn' });
+    await openPulse();
+    await pressButton(/^Mira, /);
+    await pressButton('Not for me');
+    await waitUntilSent();
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('Swim at dawn')).toBeOnTheScreen();
   });
 
   it('restores the card on Undo', async () => {

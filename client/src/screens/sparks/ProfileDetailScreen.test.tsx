@@ -78,6 +78,23 @@ describe('Profile detail', () => {
     expect(await screen.findByText(`“${reply.text}”`)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['names the Moment', true],
+    ['names no Moment', false],
+  ])('shows the viewer’s reply when their Spark %s', async (_, hasMomentId) => {
+    const [user, mira] = await createUsers();
+    const moment = await seedMoment(mira);
+    const reply = await seedReply(moment, user);
+    const momentId = hasMomentId ? moment.id : null;
+    await createSpark(mira, user, { momentId });
+    const app = await renderApp({ user });
+
+    await app.navigate('ProfileDetail', { userId: mira.id, source: 'notification', band: 5, momentId });
+
+    expect(await screen.findByText(`“${reply.text}”`)).toBeOnTheScreen();
+    expect(screen.getByText('Your reply')).toBeOnTheScreen();
+  });
+
   it('shows no distance, and scores proximity 0, without a band', async () => {
     await openProfile(...(await createUsers()), null);
 

@@ -42,6 +42,20 @@ export const momentFeed = createPagedList<FeedMoment, string, MomentsCursor>({
   },
 });
 
+/** The Moments of a quiet Pulse, one of each author. The query is the viewer's cell. */
+export const pulseMomentList = createPagedList<FeedMoment, string, never>({
+  name: 'pulseMomentList',
+  itemSchema: feedMomentSchema,
+  getKey: ({ id }) => id,
+  getUserIds: ({ authorId }) => [authorId],
+  isSimilarQuery: isAdjacentCell,
+  findRemovedKeys: findUnavailableMomentIds,
+  async fetchPage(cell) {
+    const { moments } = await callApi('listPulseMoments', { cell });
+    return { items: moments, nextCursor: null };
+  },
+});
+
 /** The Moments on the profile that is open. */
 export const userMomentList = createPagedList<FeedMoment, { userId: string; cell: string }, MomentsCursor>({
   name: 'userMomentList',
@@ -55,7 +69,7 @@ export const userMomentList = createPagedList<FeedMoment, { userId: string; cell
 });
 
 export function storeViewerReply(momentId: string, viewerReply: string): void {
-  for (const list of [momentFeed, userMomentList]) {
+  for (const list of [momentFeed, pulseMomentList, userMomentList]) {
     list.updateItems((moments) =>
       moments.map((moment) => (moment.id === momentId ? { ...moment, viewerReply } : moment)),
     );

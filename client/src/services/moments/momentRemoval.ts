@@ -3,7 +3,7 @@ import { getNow, useClockStore } from '../../core/clock';
 import type { Unsubscribe } from '../../core/subscriptions';
 import { previewLookup, replyLookup } from '../../stores/moments/momentLookups';
 import { openingLookup } from '../../stores/sparks/openingLookup';
-import { momentFeed, userMomentList } from './momentFeed';
+import { momentFeed, pulseMomentList, userMomentList } from './momentFeed';
 import { ownMomentList, replyList } from './ownMoments';
 
 /** Removes the matching Moments, with their replies, from every list and store and their saved copies. */
@@ -11,6 +11,7 @@ export function removeMoments(shouldRemove: (moment: { id: string; expiresAt: nu
   const shouldRemoveReply = ({ momentId: id, expiresAt }: { momentId: string; expiresAt: number }) =>
     shouldRemove({ id, expiresAt });
   momentFeed.removeItems(shouldRemove);
+  pulseMomentList.removeItems(shouldRemove);
   userMomentList.removeItems(shouldRemove);
   ownMomentList.removeItems(shouldRemove);
   previewLookup.removeValues(shouldRemove);

@@ -5,7 +5,7 @@ import { getRejectionText } from '../../core/errorText';
 import { createOutbox } from '../../core/outbox';
 import type { OutboxState } from '../../core/outboxProcessor';
 import { showToast } from '../../core/toastStore';
-import { storeDismissal, useDismissalStore } from '../../stores/pulse/dismissalStore';
+import { pulseMomentList } from '../moments/momentFeed';
 import { removeSplitPairsOf, splitPairList } from '../split/splitPairs';
 import { splitUnlockList } from '../split/splitUnlocks';
 import { enqueuePresenceRequest } from './presenceQueue';
@@ -25,17 +25,15 @@ function callDismissalEndpoint(change: DismissalChange, requestId: string) {
 
 /** Applies a dismissal that the server has stored, which declining a Spark also does. */
 export function removeDismissedUser(userId: string): void {
-  storeDismissal(userId, true);
   pulseList.removeItems((card) => card.userId === userId);
+  pulseMomentList.removeItems((moment) => moment.authorId === userId);
   splitUnlockList.removeItems((card) => card.userId === userId);
   removeSplitPairsOf([userId]);
 }
 
 function updateLists(change: DismissalChange): void {
   if (change.action === 'dismiss') return removeDismissedUser(change.userId);
-  if (change.action === 'undo') storeDismissal(change.userId, false);
-  else useDismissalStore.setState({ dismissals: [] });
-  [pulseList, splitPairList, splitUnlockList].forEach((list) => list.invalidate());
+  [pulseList, pulseMomentList, splitPairList, splitUnlockList].forEach((list) => list.invalidate());
 }
 
 /** All entries share one order key, so an undo never overtakes its dismissal. */

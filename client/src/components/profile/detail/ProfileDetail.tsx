@@ -8,8 +8,6 @@ import { useProfileCardStore } from '../../../stores/profile/profileCardStore';
 import type { SparkStatus } from '../../../stores/sparks/sparkStatus';
 import type { SparkTarget } from '../../../stores/sparks/sparkTarget';
 import { SafetyButton } from '../../moderation/SafetyButton';
-import { MomentQuote } from '../../moments/MomentQuote';
-import { ProfileMoments } from '../../moments/ProfileMoments';
 import { DismissButton } from '../../pulse/DismissButton';
 import {
   BackButton,
@@ -23,11 +21,10 @@ import {
   useTopInset,
 } from '../../shared';
 import { SparkFooter } from '../../sparks/SparkFooter';
-import { SparkMoment } from '../../sparks/SparkMoment';
 import { UltraMessageCard } from '../../sparks/UltraMessage';
 import { MatchPill, MatchRow } from './matchButtons';
 import { ProfileIdentity } from './ProfileIdentity';
-import { ProfileReply } from './ProfileReply';
+import { ProfileMomentSection } from './ProfileMomentSection';
 import { ProfileTraits } from './ProfileTraits';
 
 const HEADER_BUTTON_HEIGHT = 44;
@@ -44,7 +41,7 @@ const MAX_LARGE_BIO_LENGTH = 120;
 
 export function ProfileDetail({ card, target }: { card: ProfileCard; target: SparkTarget }) {
   const { t } = useTranslation();
-  const { userId, band, source, momentId } = target;
+  const { userId, band } = target;
   const topInset = useTopInset();
   const { coverHeight } = useProfileHeaderSize();
   const isOffline = useIsOffline();
@@ -93,16 +90,7 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
             />
           )}
           {receivedMessage !== null && <UltraMessageCard label={t('sparks.action.ultra')} message={receivedMessage} />}
-          {momentId && isSelf && <MomentQuote momentId={momentId} label={t('profileDetail.openedMoment')} />}
-          {momentId && !isSelf && source !== 'moment' && <SparkMoment momentId={momentId} otherUserId={userId} />}
-          {momentId && !isSelf && <ProfileReply momentId={momentId} senderId={userId} />}
-          {!isSelf && (
-            <ProfileMoments
-              userId={userId}
-              openedMomentId={source === 'moment' ? momentId : null}
-              exceptMomentId={source === 'moment' ? null : momentId}
-            />
-          )}
+          <ProfileMomentSection target={target} status={status} />
           <ProfileTraits card={card} />
           {!isSelf && <MatchRow card={card} band={band} />}
         </View>
