@@ -39,7 +39,8 @@ export function subscribeToDocument<Data>(
     doc(getBackend().firestore, path),
     LISTEN_OPTIONS,
     (snapshot) => {
-      if (snapshot.metadata.fromCache) return;
+      // After a merge into a document that has not loaded yet, the pending snapshot holds only the written fields.
+      if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
       const data = snapshot.exists() ? parseDocument(snapshot, schema) : null;
       if (data !== undefined) onData(data);
     },

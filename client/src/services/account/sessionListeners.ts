@@ -9,8 +9,8 @@ import { getLocale, i18n } from '../../locales/i18n';
 import {
   getPreferencesPath,
   preferencesOutbox,
-  updatePreferences,
   storePreferences,
+  updatePreferences,
 } from '../../stores/account/preferencesOutbox';
 import { useSessionStore } from '../../stores/account/sessionStore';
 import { getServices } from '../services';
@@ -80,7 +80,8 @@ export function startActiveSessionListeners(userId: string): Unsubscribe {
     subscribeToDocument(`profiles/${userId}`, profileSchema, (profile) => useSessionStore.setState({ profile })),
     subscribeToDocument(`wallets/${userId}`, walletSchema, (wallet) => useSessionStore.setState({ wallet })),
     subscribeToDocument(getPreferencesPath(userId), preferencesSchema, (storedPreferences) => {
-      storePreferences(storedPreferences);
+      // The document is never deleted, but the emulator can report it as missing directly after its first write.
+      if (storedPreferences !== null) storePreferences(storedPreferences);
       // Only once: two devices with different languages would otherwise overwrite each other without end.
       if (!hasPreferences) syncLocale();
       hasPreferences = true;
