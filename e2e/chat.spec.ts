@@ -62,3 +62,21 @@ test('a chat opens at its first unread message, and the later ones stay unread u
   await app.page.getByRole('button', { name: /^Go to the newest message/ }).click();
   await expect.poll(getUnreadCount).toBe(0);
 });
+
+test('a chat opens at the first of 300 unread messages, and scrolls on from there', async ({ openApp }) => {
+  const { sender: tom, recipient: sam, chatId } = await createUsersWithChat(TOM);
+  await seedTexts(chatId, tom, 300);
+  const { page, navigate } = await openApp({ user: sam });
+  const getReadSequence = async () => (await getChatSummary(sam, chatId))?.readSequence;
+
+  await navigate('Conversation', { chatId });
+
+  await expect(page.getByText('Message 1', { exact: true })).toBeInViewport();
+  await expect.poll(getReadSequence).toBeGreaterThan(0);
+  expect(await getReadSequence()).toBeLessThan(25);
+  await page.getByText('Message 1', { exact: true }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    expect(await getReadSequence()).toBeGreaterThan(60);
+  }).toPass({ intervals: [500] });
+});

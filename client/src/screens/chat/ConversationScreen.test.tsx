@@ -313,3 +313,87 @@ describe('a conversation', () => {
     expect(renderSpy).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('a conversation with many unread messages', () => {
+  const getList = () => screen.getByTestId('message-list');
+  const getListedSequences = () => getList().props.data.map(({ item }) => item.sequence);
+
+  /** Message 6 is the first unread one. */
+  async function createUnreadChat(messageCount: number) {
+    const { sender, recipient, chatId } = await createUsersWithChat();
+    await seedTexts(chatId, sender, messageCount);
+    await callFunction('markChatRead', recipient, { chatId, sequence: 5 });
+    return { sender, recipient, chatId };
+  }
+
+  async function openAtFirstUnread(messageCount: number) {
+    const { recipient, chatId } = await createUnreadChat(messageCount);
+    await openConversation(recipient, chatId);
+    await waitFor(() => expect(getListedSequences()).toContain(6));
+    return { recipient, chatId };
+  }
+
+  /** Jest lays nothing out, so the list reports no row as viewable by itself. */
+  function showMessages(firstSequence: number, lastSequence: number) {
+    const viewableItems = getList()
+      .props.data.filter(({ item }) => item.sequence >= firstSequence && item.sequence <= lastSequence)
+      .map((item) => ({ item }));
+    fireEvent(getList(), 'viewableItemsChanged', { viewableItems });
+  }
+
+  it('opens at the first unread message without loading the 260 after it', async () => {
+    const scrollSpy = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+
+    await openAtFirstUnread(266);
+
+    expect(getListedSequences()).toHaveLength(35);
+    const index = getListedSequences().indexOf(6);
+    await waitFor(() => expect(scrollSpy).toHaveBeenCalledWith(expect.objectContaining({ index })));
+  });
+
+  it('marks only the messages that have been on screen as read', async () => {
+    const { recipient, chatId } = await openAtFirstUnread(100);
+
+    showMessages(6, 15);
+
+    await waitFor(async () => expect(await getChatSummary(recipient, chatId)).toMatchObject({ readSequence: 15 }));
+  });
+
+  it('loads later messages a page at a time', async () => {
+    await openAtFirstUnread(100);
+
+    showMessages(21, 30);
+
+    await waitFor(() => expect(getListedSequences()[0]).toBe(65));
+  });
+
+  it('goes to the newest page with the arrow, which counts every unread message', async () => {
+    await openAtFirstUnread(100);
+
+    await pressButton('Go to the newest message, 95 new');
+
+    expect(getListedSequences()).toEqual(Array.from({ length: 30 }, (_, index) => 100 - index));
+  });
+
+  it('goes to the newest page for a sent message', async () => {
+    await openAtFirstUnread(100);
+
+    await sendTypedText('Sorry, I was away');
+
+    expect(await screen.findByText('Sorry, I was away')).toBeOnTheScreen();
+  });
+
+  it('returns to the first of several messages that arrived in the background', async () => {
+    const { sender, recipient, chatId } = await createUnreadChat(5);
+    const app = await openConversation(recipient, chatId);
+    await app.moveToBackground();
+    await seedTexts(chatId, sender, 20);
+    await screen.findByText('Message 25');
+    const scrollSpy = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+
+    await app.moveToForeground();
+
+    // Index 0 is message 25.
+    await waitFor(() => expect(scrollSpy).toHaveBeenCalledWith(expect.objectContaining({ index: 19 })));
+  });
+});
