@@ -112,10 +112,11 @@ test('the permission offer, rejected', async ({ openApp }) => {
   const user = await createViewer();
   await createSpark(user, await createNamedUser('Mira'));
   const app = await openApp({ user, pushPermission: 'requestable' });
+  await app.navigate('Tabs', { screen: 'Chats' });
   await captureWhenVisible(app, 'Don’t miss their answer', 'permission-offer', { hasVariants: true });
   await app.page.evaluate(() => nearlight.fakes.push.store.setState({ promptResult: 'denied' }));
   await pressButton(app, 'Turn on notifications');
-  await pressButton(app, 'Notifications');
+  await app.navigate('Notifications');
   await captureWhenVisible(app, 'Open Settings', 'permission-denied');
 });
 

@@ -31,7 +31,7 @@ export function registerClosingSheet(): () => void {
   return () => useSheetStore.setState(({ closingCount }) => ({ closingCount: closingCount - 1 }));
 }
 
-/** Acts like each open sheet's close button. A sheet would cover a screen that is opened from outside it. */
+/** Calls each open sheet's onInterrupt, or else its onClose. A sheet would cover a screen that is opened from outside it. */
 export function closeAllSheets(): void {
   [...closeHandlersById.values()].forEach((closeSheet) => closeSheet());
 }

@@ -1,13 +1,22 @@
+import { createSpark } from '@nearlight/server/test/sparks';
 import { createUser } from '@nearlight/server/test/users';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { getStackRouteNames } from '../../test/push';
 import { renderApp } from '../../test/renderApp';
-import { waitForRoute } from '../../test/steps';
+import { pressButton, waitForRoute } from '../../test/steps';
+import { usePasskeyOfferStore } from '../stores/auth/passkeyOfferStore';
 import { openMomentComposer } from '../stores/moments/momentSheetStore';
+import { usePushHistoryStore } from '../stores/notifications/pushStore';
+import { useDatingPromptStore } from '../stores/profile/datingPromptStore';
 
 function setLaunchUrl(url: string | null) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+}
+
+function openLink(url: string) {
+  const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  act(() => handleUrl({ url }));
 }
 
 afterEach(() => setLaunchUrl(null));
@@ -40,12 +49,50 @@ it('closes an open sheet when a link opens a screen', async () => {
   await renderApp({ user: await createUser() });
   act(openMomentComposer);
   await screen.findByText('New Moment');
-  const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
 
-  act(() => handleUrl({ url: 'nearlight://sparks' }));
+  openLink('nearlight://sparks');
 
   await waitForRoute('Sparks');
   await waitFor(() => expect(screen.queryByText('New Moment')).toBeNull());
+});
+
+describe.each([
+  {
+    title: 'Two questions for Dating',
+    launchApp: async () =>
+      renderApp({ user: await createUser({ profile: { intentions: ['dating'], wasAskedDatingQuestions: false } }) }),
+    isAnswered: () => useDatingPromptStore.getState().isClosed,
+  },
+  {
+    title: 'Don’t miss their answer',
+    async launchApp() {
+      const user = await createUser();
+      await createSpark(user, await createUser());
+      const prepare = ({ fakes }) => fakes.push.store.setState({ permission: 'requestable' });
+      await (await renderApp({ user, prepare })).navigate('Sparks');
+    },
+    isAnswered: () => usePushHistoryStore.getState().hasAnsweredOffer,
+  },
+  {
+    title: 'Skip the code next time',
+    async launchApp() {
+      const prepare = ({ fakes }) => fakes.passkeyClient.setState({ isSupported: true });
+      await (await renderApp({ user: await createUser(), prepare })).restart();
+    },
+    isAnswered: () => usePasskeyOfferStore.getState().isOfferClosed,
+  },
+])('the one-time prompt "$title"', ({ title, launchApp, isAnswered }) => {
+  it('returns after a link has interrupted it', async () => {
+    await launchApp();
+    await screen.findByText(title);
+
+    openLink('nearlight://help');
+
+    await waitFor(() => expect(screen.queryByText(title, { includeHiddenElements: true })).toBeNull());
+    expect(isAnswered()).toBe(false);
+    await pressButton('Back');
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
 });
 
 if (Platform.OS === 'android') {

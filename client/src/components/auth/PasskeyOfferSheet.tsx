@@ -18,7 +18,7 @@ export function PasskeyOfferSheet() {
   // One prompt a visit is enough.
   const [hasOtherPrompt] = useState(useAreDatingQuestionsDue());
   const canOffer = isLaterVisit && !isOfferClosed && !hasOtherPrompt && arePasskeysSupported();
-  const isVisible = usePromptVisibility(canOffer && hasNoPasskey);
+  const { isVisible, postpone } = usePromptVisibility(canOffer && hasNoPasskey);
   const { run, isPending, errorText } = usePasskeyRegistration();
 
   // After a failure, the offer waits for the next launch.
@@ -30,6 +30,7 @@ export function PasskeyOfferSheet() {
     <Sheet
       isVisible={isVisible}
       onClose={closePasskeyOffer}
+      onInterrupt={postpone}
       title={t('auth.passkeys.offerTitle')}
       footer={
         <>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsPushOfferDue } from '../../hooks/notifications/useIsPushOfferDue';
+import { usePushOfferVisibility } from '../../hooks/notifications/usePushOfferVisibility';
 import { requestPushPermission } from '../../services/notifications/pushRegistration';
 import { usePushHistoryStore } from '../../stores/notifications/pushStore';
 import { Button, Illustration, Sheet, Text } from '../shared';
@@ -17,12 +17,13 @@ function acceptOffer(): void {
 /** Explains pushes before the system's prompt, which iOS shows only once. */
 export function PushPermissionSheet() {
   const { t } = useTranslation();
-  const isOfferDue = useIsPushOfferDue();
+  const { isVisible, postpone } = usePushOfferVisibility();
 
   return (
     <Sheet
-      isVisible={isOfferDue}
+      isVisible={isVisible}
       onClose={closeOffer}
+      onInterrupt={postpone}
       title={t('notifications.permission.offerTitle')}
       footer={
         <>

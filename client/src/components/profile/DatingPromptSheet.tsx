@@ -19,7 +19,7 @@ function skipQuestions(): void {
 
 export function DatingPromptSheet() {
   const { t } = useTranslation();
-  const isVisible = usePromptVisibility(useAreDatingQuestionsDue());
+  const { isVisible, postpone } = usePromptVisibility(useAreDatingQuestionsDue());
   const [answers, setAnswers] = useState<DatingChoices>({ gender: null, datingGenders: [] });
   const save = useAction(async () => {
     await saveProfile(answers);
@@ -31,6 +31,7 @@ export function DatingPromptSheet() {
     <Sheet
       isVisible={isVisible}
       onClose={skipQuestions}
+      onInterrupt={postpone}
       title={t('profile.setup.dating.title')}
       subtitle={t('profile.dating.promptSubtitle')}
       footer={

@@ -23,6 +23,8 @@ export interface SheetProps {
   isVisible: boolean;
   /** Called for the close button, a tap outside, a downward drag and Android's back button. */
   onClose: () => void;
+  /** Called in place of onClose when a push or a link opens a screen. Set it where onClose counts as an answer. */
+  onInterrupt?: () => void;
   title: string;
   subtitle?: string;
   children?: ReactNode;
@@ -122,8 +124,8 @@ function SheetModal({ sheetId, children, footer, ...headerProps }: OpenSheetProp
   );
 }
 
-function OpenSheet(props: OpenSheetProps) {
-  const { sheetId, isPresented } = useSheetPresentation(useIsSheetClosing(), props.onClose);
+function OpenSheet({ onInterrupt, ...props }: OpenSheetProps) {
+  const { sheetId, isPresented } = useSheetPresentation(useIsSheetClosing(), onInterrupt ?? props.onClose);
   return isPresented ? <SheetModal {...props} sheetId={sheetId} /> : null;
 }
 

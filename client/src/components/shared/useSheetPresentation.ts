@@ -5,10 +5,10 @@ import { registerClosingSheet, registerSheet, useSheetStore } from '../../core/s
  * Registers a sheet in the sheet store. `isPresented` turns true once no other sheet is sliding out, since iOS presents
  * one sibling modal at a time.
  */
-export function useSheetPresentation(isClosing: boolean, onClose: () => void) {
+export function useSheetPresentation(isClosing: boolean, onInterrupt: () => void) {
   const sheetId = useId();
   const [isPresented, setIsPresented] = useState(false);
-  const closeSheet = useEffectEvent(onClose);
+  const closeSheet = useEffectEvent(onInterrupt);
 
   // A layout effect, so that it precedes the check below of a sheet that opens in the same commit.
   useLayoutEffect(() => {

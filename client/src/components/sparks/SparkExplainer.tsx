@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsSparkExplained } from '../../hooks/sparks/useIsSparkExplained';
@@ -16,11 +17,13 @@ export function SparkExplainer({ isInitiallyVisible = false, className }: SparkE
   const { t } = useTranslation();
   const [isDue] = useState(!useIsSparkExplained());
   const wasExplainerShown = useSparksStore((state) => state.wasExplainerShown);
+  // A push or a link can cover a screen before its content has loaded.
+  const isFocused = useIsFocused();
   const count = useSparkBalance()?.dailyRemaining;
 
   useEffect(() => {
-    if (isDue && isInitiallyVisible) useSparksStore.setState({ wasExplainerShown: true });
-  }, [isDue, isInitiallyVisible]);
+    if (isDue && isInitiallyVisible && isFocused) useSparksStore.setState({ wasExplainerShown: true });
+  }, [isDue, isInitiallyVisible, isFocused]);
 
   if (!isDue || (wasExplainerShown && !isInitiallyVisible)) return null;
   const sentences = [t('sparks.explainer.message'), count ? t('sparks.explainer.allowance', { count }) : null];

@@ -13,12 +13,13 @@ function isPulseFocused(): boolean {
 /**
  * Whether to show a sheet that the user did not open. While isDue is true, it waits for Pulse, so that it interrupts no
  * chat, and for other sheets to close, because iOS never presents a modal that is mounted beside one.
+ * `postpone` hides it until that is so again.
  */
-export function usePromptVisibility(isDue: boolean): boolean {
+export function usePromptVisibility(isDue: boolean) {
   const isOnPulse = useSyncExternalStore(subscribeToNavigation, isPulseFocused);
   const isSheetOpen = useSheetStore(selectIsSheetOpen);
   const [isVisible, setIsVisible] = useState(false);
-  const shouldBeVisible = isDue && (isVisible || (isOnPulse && !isSheetOpen));
+  const shouldBeVisible = isDue && isOnPulse && (isVisible || !isSheetOpen);
   if (shouldBeVisible !== isVisible) setIsVisible(shouldBeVisible);
-  return shouldBeVisible;
+  return { isVisible: shouldBeVisible, postpone: () => setIsVisible(false) };
 }

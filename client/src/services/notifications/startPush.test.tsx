@@ -31,6 +31,7 @@ describe('the permission', () => {
       prepare: ({ fakes }) => fakes.push.store.setState({ permission: 'requestable', promptResult }),
     });
     await createSpark(user, await createUser());
+    await app.navigate('Sparks');
     await screen.findByText('Don’t miss their answer');
     return { app, user };
   }
@@ -49,6 +50,7 @@ describe('the permission', () => {
     await pressButton('Turn on notifications');
 
     await createReplyNotification(user, await createUser());
+    await pressButton('Back');
     await pressButton('Notifications, 1 new');
 
     await screen.findByText('“I have a spare racket. Saturday?”');
