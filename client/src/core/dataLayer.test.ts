@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { openAccountStores } from './accountStore';
 import { isUserAvailable, markUserUnavailable, useAvailabilityStore } from './availability';
 import { createOutbox } from './outbox';
+import { countUnsentItems } from './outboxRegistry';
 import { createPagedList } from './pagedList';
 
 let pendingRequests, closeStores;
@@ -134,6 +135,12 @@ describe('an unavailable user', () => {
 
     expect(getItems()).toEqual(['b']);
   });
+});
+
+it('counts the entries of any outbox as unsent by default', () => {
+  outbox.enqueue('payload');
+
+  expect(countUnsentItems()).toBe(1);
 });
 
 describe('saved state', () => {

@@ -11,6 +11,7 @@ import {
   type OutboxHandlers,
   type OutboxState,
 } from './outboxProcessor';
+import { registerOutbox, type UnsentKind } from './outboxRegistry';
 import { createLenientArraySchema } from './savedState';
 import { combineSubscriptions, type Unsubscribe } from './subscriptions';
 
@@ -19,10 +20,18 @@ interface OutboxOptions<Payload> extends OutboxHandlers<Payload> {
   payloadSchema: z.ZodType<Payload>;
   /** Drops the entries for that user without notice when they become unavailable. Omit it where that would be a loss. */
   getRecipientId?: (payload: Payload) => string;
+  /** The default is "changes". With null, a sign-out discards the entries without asking. */
+  unsentKind?: UnsentKind | null;
 }
 
 /** Creates a queue of requests that is saved per account, and retried until the server accepts or rejects each. */
-export function createOutbox<Payload>({ name, payloadSchema, getRecipientId, ...handlers }: OutboxOptions<Payload>) {
+export function createOutbox<Payload>({
+  name,
+  payloadSchema,
+  getRecipientId,
+  unsentKind = 'changes',
+  ...handlers
+}: OutboxOptions<Payload>) {
   // The saved field of `rejection` is `refusal`.
   const entrySchema = z
     .object({
@@ -45,6 +54,12 @@ export function createOutbox<Payload>({ name, payloadSchema, getRecipientId, ...
     }),
   });
   let processor: ReturnType<typeof startOutboxProcessor> | undefined;
+  registerOutbox(name, {
+    unsentKind,
+    countEntries: () => useStore.getState().entries.length,
+    subscribe: useStore.subscribe,
+    flush: () => processor?.flush(),
+  });
 
   return {
     useStore,

@@ -4,10 +4,10 @@ import { NetworkError } from './apiErrors';
 import { startOutboxProcessor } from './outboxProcessor';
 
 /** Each id is its order key followed by a number, such as "a1". */
-function startProcessor(ids: string[], send: jest.Mock) {
+function startProcessor(ids: string[], send: jest.Mock, getHoldMs?: () => number) {
   const entries = ids.map((id) => ({ id, payload: id, createdAt: 0, failedAttemptCount: 0, rejection: null }));
   const store = createStore(() => ({ entries }));
-  const processor = startOutboxProcessor(store, { send, getOrderKey: (payload: string) => payload[0] });
+  const processor = startOutboxProcessor(store, { send, getHoldMs, getOrderKey: (payload: string) => payload[0] });
   return { store, processor, getSentIds: () => send.mock.calls.map(([{ id }]) => id) };
 }
 
@@ -92,4 +92,42 @@ it('neither sends nor changes the store after it is stopped', async () => {
   await jest.runAllTimersAsync();
 
   expect([getSentIds(), store.getState().entries.length]).toEqual([['a1'], 2]);
+});
+
+it('sends a held entry when its hold ends, and not at a resume', async () => {
+  const { processor, getSentIds } = startProcessor(['a1'], jest.fn(), () => 5000);
+
+  processor.skipBackoff();
+  await jest.advanceTimersByTimeAsync(4999);
+  expect(getSentIds()).toEqual([]);
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(getSentIds()).toEqual(['a1']);
+});
+
+describe('flush', () => {
+  it('sends a held entry at once', async () => {
+    const { store, processor } = startProcessor(['a1'], jest.fn(), () => 5000);
+
+    await processor.flush();
+
+    expect(store.getState().entries).toEqual([]);
+  });
+
+  it('retries a failed entry, and waits for those behind it', async () => {
+    const { store, processor } = startProcessor(['a1', 'a2'], failOnce(new NetworkError()));
+    await jest.advanceTimersByTimeAsync(0);
+
+    await processor.flush();
+
+    expect(store.getState().entries).toEqual([]);
+  });
+
+  it('resolves when an entry fails again', async () => {
+    const { store, processor } = startProcessor(['a1'], jest.fn().mockRejectedValue(new NetworkError()));
+
+    await processor.flush();
+
+    expect(store.getState().entries).toMatchObject([{ id: 'a1' }]);
+  });
 });

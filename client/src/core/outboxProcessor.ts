@@ -25,11 +25,15 @@ export interface OutboxHandlers<Payload> {
   send: (entry: OutboxEntry<Payload>) => Promise<unknown>;
   /** Entries with the same key are sent one at a time, in order. By default all entries share one key. */
   getOrderKey?: (payload: Payload) => string;
+  /** Returns how long an entry waits before its first attempt. */
+  getHoldMs?: (entry: OutboxEntry<Payload>) => number;
   /** By default the server's `internal` error is retried. Set it where the user sees a rejected entry and can resend it. */
   rejectsInternalErrors?: boolean;
   /** Called after `rejection` is set. The entry stays until it is retried or removed. */
   onRejected?: (entry: OutboxEntry<Payload>, rejection: ErrorDetails) => void;
 }
+
+type DelayCause = 'hold' | 'backoff' | 'rateLimit';
 
 export function updateOutboxEntry<Payload>(
   store: StoreApi<OutboxState<Payload>>,
@@ -55,10 +59,18 @@ function calculateRetryDelay(error: unknown, failedAttemptCount: number): number
 /** Sends the entries of `store`, and those added later, until it is stopped. */
 export function startOutboxProcessor<Payload>(
   store: StoreApi<OutboxState<Payload>>,
-  { send, getOrderKey = () => '', rejectsInternalErrors = false, onRejected }: OutboxHandlers<Payload>,
+  {
+    send,
+    getOrderKey = () => '',
+    getHoldMs = () => 0,
+    rejectsInternalErrors = false,
+    onRejected,
+  }: OutboxHandlers<Payload>,
 ) {
   const sendingKeys = new Set<string>();
-  const delaysByEntryId = new Map<string, { timer: ReturnType<typeof setTimeout>; isRateLimit: boolean }>();
+  const delaysByEntryId = new Map<string, { timer: ReturnType<typeof setTimeout>; cause: DelayCause }>();
+  const heldEntryIds = new Set<string>();
+  const attempts = new Set<Promise<void>>();
   let isStopped = false;
 
   function endDelay(entryId: string) {
@@ -67,11 +79,19 @@ export function startOutboxProcessor<Payload>(
     sendNextEntries();
   }
 
+  function startDelay(entryId: string, delayMs: number, cause: DelayCause) {
+    delaysByEntryId.set(entryId, { timer: setTimeout(() => endDelay(entryId), delayMs), cause });
+  }
+
+  function endDelays(...causes: DelayCause[]) {
+    for (const [entryId, { cause }] of [...delaysByEntryId]) if (causes.includes(cause)) endDelay(entryId);
+  }
+
   function handleFailure(entry: OutboxEntry<Payload>, error: unknown) {
     const isRetriedInternalError = !rejectsInternalErrors && hasErrorReason(error, 'internal');
     if (isRetriedInternalError || isTransientError(error) || error instanceof SessionEndedError) {
-      const timer = setTimeout(() => endDelay(entry.id), calculateRetryDelay(error, entry.failedAttemptCount));
-      delaysByEntryId.set(entry.id, { timer, isRateLimit: hasErrorReason(error, 'rateLimited') });
+      const cause = hasErrorReason(error, 'rateLimited') ? 'rateLimit' : 'backoff';
+      startDelay(entry.id, calculateRetryDelay(error, entry.failedAttemptCount), cause);
       updateOutboxEntry(store, entry.id, { failedAttemptCount: entry.failedAttemptCount + 1 });
       return;
     }
@@ -94,6 +114,16 @@ export function startOutboxProcessor<Payload>(
     sendNextEntries();
   }
 
+  function holdOrSendEntry(entry: OutboxEntry<Payload>, orderKey: string) {
+    const holdMs = heldEntryIds.has(entry.id) ? 0 : getHoldMs(entry);
+    if (holdMs > 0) {
+      heldEntryIds.add(entry.id);
+      return startDelay(entry.id, holdMs, 'hold');
+    }
+    const attempt = sendEntry(entry, orderKey).finally(() => attempts.delete(attempt));
+    attempts.add(attempt);
+  }
+
   function sendNextEntries() {
     if (isStopped) return;
     const visitedKeys = new Set<string>();
@@ -101,7 +131,7 @@ export function startOutboxProcessor<Payload>(
       const orderKey = getOrderKey(entry.payload);
       if (entry.rejection || visitedKeys.has(orderKey)) continue;
       visitedKeys.add(orderKey);
-      if (!sendingKeys.has(orderKey) && !delaysByEntryId.has(entry.id)) void sendEntry(entry, orderKey);
+      if (!sendingKeys.has(orderKey) && !delaysByEntryId.has(entry.id)) holdOrSendEntry(entry, orderKey);
     }
   }
 
@@ -110,8 +140,11 @@ export function startOutboxProcessor<Payload>(
 
   return {
     /** Ends every backoff now. A delay that the server asked for continues. */
-    skipBackoff() {
-      for (const [entryId, { isRateLimit }] of [...delaysByEntryId]) if (!isRateLimit) endDelay(entryId);
+    skipBackoff: () => endDelays('backoff'),
+    /** Also ends every hold, and resolves when each entry has been sent, or waits after a failure. */
+    async flush(): Promise<void> {
+      endDelays('hold', 'backoff');
+      while (attempts.size > 0) await Promise.all(attempts);
     },
     stop() {
       isStopped = true;

@@ -1,21 +1,16 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAction } from '../../hooks/shared/useAction';
-import { signOut } from '../../services/account/signOut';
 import { Button, EmptyState, RowGroup, ScrollScreen } from '../shared';
 import { DeleteAccountRow } from './accountRows';
 import { ContactSupportRow } from './linkRows';
+import { useSignOutButton } from './useSignOutButton';
 
 /** The screen of an account that cannot use the app, with the actions that remain open to it. */
 export function RestrictedAccount(props: ComponentProps<typeof EmptyState>) {
-  const { t } = useTranslation();
-  const { run, isPending } = useAction(signOut);
+  const { buttonProps, sheet } = useSignOutButton();
 
   return (
-    <ScrollScreen
-      footer={<Button label={t('account.signOut.action')} variant="secondary" isLoading={isPending} onPress={run} />}
-    >
+    <ScrollScreen footer={<Button {...buttonProps} variant="secondary" />}>
       <View className="-mx-5 grow">
         <EmptyState {...props} />
       </View>
@@ -23,6 +18,7 @@ export function RestrictedAccount(props: ComponentProps<typeof EmptyState>) {
         <ContactSupportRow />
         <DeleteAccountRow />
       </RowGroup>
+      {sheet}
     </ScrollScreen>
   );
 }

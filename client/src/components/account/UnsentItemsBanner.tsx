@@ -1,29 +1,29 @@
 import { useTranslation } from 'react-i18next';
+import { useUnsentCount } from '../../hooks/account/useUnsentCount';
 import { formatList } from '../../locales/format';
-import { messageOutbox } from '../../services/chat/messageOutbox';
-import { blockOutbox } from '../../services/moderation/blocking';
-import { sparkOutbox } from '../../services/sparks/sparkOutbox';
 import { Banner } from '../shared';
 
-/** Names the outbox entries that a sign-out would discard. Renders nothing when there are none. */
-export function UnsentItemsBanner() {
+/** Names the outbox entries that a sign-out would send first, or else discard. Renders nothing when there are none. */
+export function UnsentItemsBanner({ canSend }: { canSend: boolean }) {
   const { t } = useTranslation();
+  const totalCount = useUnsentCount();
   const counts = [
-    ['messages', messageOutbox.useStore(({ entries }) => entries.length)],
-    ['sparks', sparkOutbox.useStore(({ entries }) => entries.length)],
-    ['blocks', blockOutbox.useStore(({ entries }) => entries.length)],
+    ['messages', useUnsentCount('messages')],
+    ['sparks', useUnsentCount('sparks')],
+    ['declines', useUnsentCount('declines')],
+    ['blocks', useUnsentCount('blocks')],
   ] as const;
+  if (totalCount === 0) return null;
+
   const items = counts
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => t(`account.signOut.unsent.${kind}`, { count }));
-  if (items.length === 0) return null;
-
   return (
     <Banner
-      variant="error"
+      variant={canSend ? 'info' : 'error'}
       icon="time-outline"
-      title={t('account.signOut.unsent.title', { items: formatList(items) })}
-      message={t('account.signOut.unsent.message')}
+      title={t('account.signOut.unsent.title', { items: formatList(items) || t('account.signOut.unsent.changes') })}
+      message={t(canSend ? 'account.signOut.unsent.sendingMessage' : 'account.signOut.unsent.message')}
     />
   );
 }

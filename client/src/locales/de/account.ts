@@ -34,15 +34,21 @@ export const account: typeof english = {
   },
   signOut: {
     action: 'Abmelden',
+    anyway: 'Trotzdem abmelden',
     title: 'Abmelden?',
     message: 'Dein Profil und deine Chats bleiben in deinem Konto. Entwürfe werden von diesem Handy entfernt.',
     unsent: {
       title: 'Noch nicht gesendet: {{items}}',
       message: 'Wenn du dich jetzt abmeldest, geht alles Ungesendete verloren.',
+      sendingMessage:
+        'Nearlight versucht, das vor dem Abmelden zu senden. Klappt es nicht, wirst du noch einmal gefragt.',
+      changes: 'deine letzten Änderungen',
       messages_one: '{{count}} Nachricht',
       messages_other: '{{count}} Nachrichten',
       sparks_one: '{{count}} Spark',
       sparks_other: '{{count}} Sparks',
+      declines_one: '{{count}} abgelehnter Spark',
+      declines_other: '{{count}} abgelehnte Sparks',
       blocks_one: '{{count}} Blockierung',
       blocks_other: '{{count}} Blockierungen',
     },

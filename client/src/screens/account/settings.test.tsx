@@ -1,12 +1,16 @@
+import { getUsers } from '@nearlight/server/src/account/collections';
 import { callFunction } from '@nearlight/server/test/context';
+import { database } from '@nearlight/server/test/database';
 import { readVoiceFixture, sendImage, sendVoice } from '@nearlight/server/test/media';
 import { getPresence } from '@nearlight/server/test/presence';
 import { createUsersWithChat, createUsersWithUnlockedChat, sendText } from '@nearlight/server/test/messages';
+import { createSpark, getSpark } from '@nearlight/server/test/sparks';
 import { createUser, getProfile, getUser } from '@nearlight/server/test/users';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { strFromU8, unzipSync } from 'fflate';
+import { openConversation, sendTypedText } from '../../../test/chat';
 import { renderApp } from '../../../test/renderApp';
 import { createEmailAddress, signInWithEmail } from '../../../test/signInSteps';
 import { pressButton, typeText } from '../../../test/steps';
@@ -138,6 +142,56 @@ it('leaves Pulse at sign-out', async () => {
 
   await screen.findByText('Continue with e-mail');
   expect((await getPresence(user.id))?.cell ?? null).toBeNull();
+});
+
+describe('a sign-out with a queued decline', () => {
+  async function declineAndConfirmSignOut(prepare?) {
+    const user = await createUser();
+    const sparkId = await createSpark(await createUser(), user);
+    const { navigate } = await renderApp({ user, prepare });
+    await navigate('Sparks');
+    await pressButton('Decline');
+    await navigate('Tabs', { screen: 'Profile' }, { pop: true });
+    await pressButton('Sign out');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+    return sparkId;
+  }
+  const failDeclines = ({ network }) => network.failRequests('declineSpark');
+
+  it('sends it first', async () => {
+    const sparkId = await declineAndConfirmSignOut();
+
+    await screen.findByText('Continue with e-mail');
+    expect(await getSpark(sparkId)).toMatchObject({ state: 'declined' });
+  });
+
+  it('asks again when it cannot be sent', async () => {
+    await declineAndConfirmSignOut(failDeclines);
+
+    await screen.findByRole('button', { name: 'Sign out anyway' });
+    expect(screen.getByText('Not sent yet: 1 declined Spark')).toBeOnTheScreen();
+  });
+
+  it('discards it after the second confirmation', async () => {
+    await declineAndConfirmSignOut(failDeclines);
+
+    await pressButton('Sign out anyway');
+
+    expect(await screen.findByText('Continue with e-mail')).toBeOnTheScreen();
+  });
+});
+
+it('names an unsent message before a suspended account signs out', async () => {
+  const { sender, chatId } = await createUsersWithChat();
+  const app = await openConversation(sender, chatId);
+  app.network.failRequests('sendMessage');
+  await sendTypedText('Still queued');
+  await getUsers(database).doc(sender.id).update({ status: 'suspended' });
+  await screen.findByText('Your account is suspended');
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Not sent yet: 1 message')).toBeOnTheScreen();
 });
 
 it('keeps the chosen language after a restart', async () => {

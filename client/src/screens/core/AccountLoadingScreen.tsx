@@ -2,11 +2,10 @@ import { SECOND_MS } from '@nearlight/common';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useSignOutButton } from '../../components/account/useSignOutButton';
 import { EmptyState, ScrollScreen } from '../../components/shared';
-import { useAction } from '../../hooks/shared/useAction';
 import { useColors } from '../../hooks/shared/useColors';
 import { useIsOffline } from '../../hooks/shared/useDevice';
-import { signOut } from '../../services/account/signOut';
 
 const LOADING_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -15,7 +14,7 @@ export function AccountLoadingScreen() {
   const { t } = useTranslation();
   const colors = useColors();
   const isOffline = useIsOffline();
-  const signOutAction = useAction(signOut);
+  const signOutButton = useSignOutButton();
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
   useEffect(() => {
@@ -36,12 +35,9 @@ export function AccountLoadingScreen() {
         illustration="offline"
         title={t('core.accountLoading.title')}
         message={t('core.accountLoading.body')}
-        secondaryAction={{
-          label: t('account.signOut.action'),
-          isLoading: signOutAction.isPending,
-          onPress: signOutAction.run,
-        }}
+        secondaryAction={signOutButton.buttonProps}
       />
+      {signOutButton.sheet}
     </ScrollScreen>
   );
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SignOutSheet } from '../../components/account/SignOutSheet';
-import { UnsentItemsBanner } from '../../components/account/UnsentItemsBanner';
 import { StoreLink } from '../../components/billing/StoreLink';
 import { OwnProfileCard } from '../../components/profile/OwnProfileCard';
 import { OwnProfileHeader } from '../../components/profile/OwnProfileHeader';
@@ -46,9 +45,7 @@ export function ProfileScreen() {
         isVisible={isSigningOut}
         onClose={() => setIsSigningOut(false)}
         message={t('account.signOut.message')}
-      >
-        <UnsentItemsBanner />
-      </SignOutSheet>
+      />
     </ScrollScreen>
   );
 }

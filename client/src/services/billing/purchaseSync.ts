@@ -80,6 +80,8 @@ function showDelay(purchase: UnsyncedPurchase): void {
 /** Purchases that the server has not confirmed yet. They are saved on the device and retried. */
 export const purchaseOutbox = createOutbox<UnsyncedPurchase>({
   name: 'purchaseOutbox',
+  // The store reports an unfinished transaction again after the next sign-in.
+  unsentKind: null,
   payloadSchema: unsyncedPurchaseSchema,
   getOrderKey: ({ transaction }) => transaction.storeTxId,
 

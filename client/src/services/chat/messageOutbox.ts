@@ -88,6 +88,7 @@ function discardPlanResponse({ id, payload }: MessageEntry, rejection: ErrorDeta
 
 export const messageOutbox = createOutbox({
   name: 'messageOutbox',
+  unsentKind: 'messages',
   payloadSchema: queuedMessageSchema,
   send: sendEntry,
   rejectsInternalErrors: true,

@@ -13,6 +13,7 @@ import { discardUnsentItems } from './discardUnsentItems';
 
 export const blockOutbox = createOutbox({
   name: 'blockOutbox',
+  unsentKind: 'blocks',
   payloadSchema: z.object({ userId: idSchema, name: z.string() }),
   getOrderKey: ({ userId }) => userId,
 

@@ -24,13 +24,12 @@ export function selectIsDeclined({ entries }: OutboxState<z.infer<typeof decline
 /** Holds each decline until its Undo has passed, so that the server, and with it the sender, learns nothing before. */
 export const declineOutbox = createOutbox<z.infer<typeof declineSchema>>({
   name: 'declineOutbox',
+  unsentKind: 'declines',
   payloadSchema: declineSchema,
   getOrderKey: ({ sparkId }) => sparkId,
+  getHoldMs: ({ createdAt }) => Math.min(createdAt + SEND_DELAY_MS - getNow(), SEND_DELAY_MS),
 
-  async send({ id, payload: { sparkId, fromId }, createdAt }): Promise<void> {
-    const delayMs = Math.min(createdAt + SEND_DELAY_MS - getNow(), SEND_DELAY_MS);
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
-    if (!declineOutbox.useStore.getState().entries.some((entry) => entry.id === id)) return; // Undone.
+  async send({ id, payload: { sparkId, fromId } }): Promise<void> {
     await callApi('declineSpark', { sparkId }, { requestId: id });
     removeReceivedSpark(sparkId);
     removeDismissedUser(fromId);

@@ -40,6 +40,7 @@ function publishDelay({ id, payload: spark }: OutboxEntry<OutgoingSpark>, error:
 /** Holds at most one entry for each recipient. A rejected entry waits in the inbox until it is resent or removed. */
 export const sparkOutbox = createOutbox<OutgoingSpark>({
   name: 'sparkOutbox',
+  unsentKind: 'sparks',
   payloadSchema: outgoingSparkSchema,
   getOrderKey: ({ target }) => target.userId,
   rejectsInternalErrors: true,
