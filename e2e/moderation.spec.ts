@@ -1,20 +1,24 @@
 import { getCellId, MAX_QUERY_LIMIT, SAFETY_LIST_PAGE_SIZE } from '@nearlight/common';
-import { getAuditLog } from '@nearlight/server/src/moderation/collections';
+import { getAuditLog, getReports } from '@nearlight/server/src/moderation/collections';
 import { revokeModeratorRole } from '@nearlight/server/src/moderation/moderator/moderatorRole';
 import { callFunction } from '@nearlight/server/test/context';
 import { database } from '@nearlight/server/test/database';
+import { PENDING_WORD } from '@nearlight/server/test/fixedModeration';
 import { createJpeg, readVoiceFixture } from '@nearlight/server/test/media';
 import { createUsersWithChat, listMessages, sendPlan, sendText } from '@nearlight/server/test/messages';
 import {
   callAsModerator,
   createModerator,
   fileReport,
+  listReports,
   reportAndReview,
   seedMediaMessage,
 } from '@nearlight/server/test/moderation';
-import { seedMoment } from '@nearlight/server/test/moments';
+import { seedMoment, seedReply } from '@nearlight/server/test/moments';
 import { createRandomPosition } from '@nearlight/server/test/positions';
+import { createSpark } from '@nearlight/server/test/sparks';
 import { createUser, getUser } from '@nearlight/server/test/users';
+import type { Route } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { expect } from './support/fixtures';
 import { createEmailAddress, enterSignInCode, getAccountId, signInAsModerator, test } from './support/openAdmin';
@@ -76,6 +80,74 @@ test('the second of two moderators is told that the item is resolved', async ({ 
   await page.keyboard.press('Enter');
 
   await expect(page.getByRole('alert')).toContainText('Another moderator has already dealt with this');
+});
+
+test('a dialog stays open while its decision is being sent, and shows the failure', async ({ page }) => {
+  await fileReport(await createUser(), { targetType: 'user', targetId: (await createUser()).id });
+  await signInAsModerator(page);
+  const pendingRoute = new Promise<Route>((resolve) => void page.route('**/hideContent', resolve));
+  await page.getByRole('button', { name: 'Hide' }).click();
+  await page.getByRole('button', { name: 'Spam or scam' }).click();
+  await page.keyboard.press('Enter');
+  const route = await pendingRoute;
+
+  await page.keyboard.press('Escape');
+  await route.abort();
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('couldn’t be reached');
+});
+
+test('a report that the page cannot parse shows an error instead of a stale queue', async ({ page }) => {
+  await signInAsModerator(page);
+  await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible();
+
+  await database.collection('reports').add({ state: 'open', isUnderage: false, createdAt: 0, authorId: randomUUID() });
+
+  await expect(page.getByRole('heading', { name: 'This didn’t load' })).toBeVisible();
+});
+
+test('the queue names an erased author as a deleted account', async ({ page }) => {
+  const author = await createUser();
+  await fileReport(await createUser(), { targetType: 'user', targetId: author.id });
+  await database.doc(`users/${author.id}`).delete();
+
+  await signInAsModerator(page);
+
+  await expect(page.getByRole('list', { name: 'Queue' })).toContainText('Deleted account');
+});
+
+test('the evidence of a Spark includes a reply that only a later report holds', async ({ page }) => {
+  const [sender, recipient] = await Promise.all([createUser(), createUser()]);
+  const target = { targetType: 'spark', targetId: await createSpark(sender, recipient) } as const;
+  await fileReport(recipient, target);
+  await seedReply(await seedMoment(recipient), sender, { text: 'A rude reply' });
+  await fileReport(recipient, target);
+
+  await signInAsModerator(page);
+
+  await expect(page.getByRole('region', { name: 'Review' })).toContainText('A rude reply');
+});
+
+test('a decision leaves open the reports that are older than a flag but not on screen', async ({ page }) => {
+  const author = await createUser();
+  await fileReport(await createUser(), { targetType: 'user', targetId: author.id });
+  const [report] = await listReports();
+  const batch = database.batch();
+  // A review shows the 50 oldest reports.
+  for (let index = 1; index <= 50; index += 1) {
+    const id = randomUUID();
+    batch.set(getReports(database).doc(id), { ...report, id, createdAt: report.createdAt - index });
+  }
+  await batch.commit();
+  await callFunction('saveProfile', author, { bio: PENDING_WORD });
+  await signInAsModerator(page);
+
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await page.getByRole('button', { name: 'Within the rules' }).click();
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('Dismissed, and added to the audit log')).toBeVisible();
+  expect((await listReports()).at(-1)).toMatchObject({ id: report.id, state: 'open' });
 });
 
 test('a report about a moderator stays out of their queue and their own page', async ({ page }) => {

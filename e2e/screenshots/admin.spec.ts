@@ -55,6 +55,16 @@ test('moderation', async ({ page }) => {
   await capturePage(page, 'hide-dialog');
   await page.keyboard.press('Escape');
 
+  await page.getByRole('button', { name: /^Ronny/ }).click();
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await capturePage(page, 'restore-profile-dialog');
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Hide' }).click();
+  await capturePage(page, 'reject-rewrite-dialog');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: /^Viktor/ }).click();
+  await expect(page.getByRole('heading', { name: 'Conversation' })).toBeVisible();
   await page.keyboard.press('s');
   await page.getByRole('button', { name: 'Harassing other members' }).click();
   await capturePage(page, 'suspend-dialog');

@@ -51,7 +51,7 @@ export const test = appTest.extend({
   locale: 'en-GB',
   timezoneId: 'Europe/Berlin',
   async page({ page }, use) {
-    const collections = ['reports', 'pendingContent', 'auditLog'];
+    const collections = ['reports', 'pendingContent', 'auditLog', 'evidenceHolds'];
     await Promise.all(collections.map((name) => database.recursiveDelete(database.collection(name))));
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.message));

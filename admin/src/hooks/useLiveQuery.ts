@@ -21,7 +21,12 @@ export function useLiveQuery<Model>(
         count,
         ({ snapshots, isFromCache }) => {
           // A snapshot from the cache can be partial or empty, which must not read as "nothing to review".
-          if (!isFromCache) documents = snapshots.map((snapshot) => schema.parse(snapshot.data()));
+          if (!isFromCache) {
+            const result = schema.array().safeParse(snapshots.map((snapshot) => snapshot.data()));
+            // A page that was opened before a deployment can meet a newer format.
+            if (!result.success) return next(result.error);
+            documents = result.data;
+          }
           if (documents !== undefined) next(null, { documents, isOffline: isFromCache });
         },
         next,

@@ -71,6 +71,8 @@ export function ActionDialog({ request, onComplete, onClose }: ActionDialogProps
     <dialog
       ref={dialogRef}
       aria-labelledby={`${id}-title`}
+      // A sent decision cannot be cancelled, and its failure must be seen.
+      onCancel={(event) => isPending && event.preventDefault()}
       onClose={onClose}
       className="w-full max-w-lg rounded-card bg-surface p-6 text-text shadow-floating backdrop:bg-scrim/60 max-sm:mb-0 max-sm:rounded-b-none"
     >
@@ -121,7 +123,7 @@ export function ActionDialog({ request, onComplete, onClose }: ActionDialogProps
         </div>
 
         <div className="mt-2 grid grid-cols-2 gap-3">
-          <Button variant="outline" label="Cancel" onClick={() => dialogRef.current?.close()} />
+          <Button variant="outline" label="Cancel" disabled={isPending} onClick={() => dialogRef.current?.close()} />
           <Button type="submit" variant={tone === 'danger' ? 'danger' : 'primary'} label={verb} isLoading={isPending} />
         </div>
       </form>

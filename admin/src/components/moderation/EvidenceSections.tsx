@@ -92,18 +92,26 @@ function ConversationSection({ report: { evidence } }: { report: Report }) {
   );
 }
 
+function listContentEntries({ target, reports, flag }: QueueGroup) {
+  // The reply that a Spark shows can change between two reports.
+  if (target.targetType === 'spark' && reports.length > 0) {
+    return removeDuplicates(reports.flatMap(({ evidence }) => evidence?.entries ?? []));
+  }
+  // Other content cannot be edited, so the oldest copy stands for all. A report's copy of media outlasts the original.
+  const flagEntries = flag ? [{ ...flag, kind: flag.mediaKey ? ('image' as const) : ('text' as const) }] : [];
+  return reports[0]?.evidence?.entries ?? flagEntries;
+}
+
 interface EvidenceSectionsProps {
   group: QueueGroup;
   user: ModeratedUser | null | undefined;
 }
 
 export function EvidenceSections({ group, user }: EvidenceSectionsProps) {
-  const { target, reports, flag } = group;
+  const { target } = group;
   if (target.targetType === 'user') return <UserEvidence group={group} user={user} />;
 
-  // Content cannot be edited, so the oldest copy stands for all. A report's copy of media outlasts the original.
-  const flagEntries = flag ? [{ ...flag, kind: flag.mediaKey ? ('image' as const) : ('text' as const) }] : [];
-  const entries = reports[0]?.evidence?.entries ?? flagEntries;
+  const entries = listContentEntries(group);
   return (
     <Section title={TARGET_TYPES[target.targetType].label} note={entries[0] && formatDateTime(entries[0].createdAt)}>
       {entries.map((entry, index) => (

@@ -20,7 +20,7 @@ function HiddenRow({ content }: { content: HiddenContent }) {
     openAction({
       action: 'restore',
       subject: `this ${noun}`,
-      note: targetType === 'user' ? 'The name and bio shown here replace any later rewrite.' : undefined,
+      note: targetType === 'user' ? 'It returns as it was hidden, and any rewrite is discarded.' : undefined,
       submit: (reason, requestId) => callApi('restoreContent', { targetType, targetId, reason }, requestId),
     });
   }

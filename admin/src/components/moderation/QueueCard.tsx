@@ -11,7 +11,7 @@ const OFFSETS_BY_KEY: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
 interface QueueCardProps {
   group: QueueGroup;
-  user: ModeratedUser | undefined;
+  user: ModeratedUser | null | undefined;
   isSelected: boolean;
   onOpen: () => void;
   onMove: (offset: number) => void;

@@ -1,9 +1,15 @@
-import { groupQueueItems, type ModerationTarget } from '@nearlight/common';
+import {
+  groupQueueItems,
+  type ModerationTarget,
+  type PendingContent,
+  type QueueGroup,
+  type Report,
+} from '@nearlight/common';
 import { IoChevronBack } from 'react-icons/io5';
 import { Link } from 'wouter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useModeratedUser } from '../../hooks/useModeratedUsers';
-import { queryFlagsOfTarget, queryOpenReportsOfTarget } from '../../services/queries';
+import { DETAIL_PAGE_SIZE, queryFlagsOfTarget, queryOpenReportsOfTarget } from '../../services/queries';
 import { Button } from '../shared/Button';
 import { ScrollPage } from '../shared/layout';
 import { ErrorState, SkeletonList } from '../shared/states';
@@ -14,12 +20,19 @@ import { HoldSection } from './HoldSection';
 import { ReportsSection } from './ReportsSection';
 import { getUserName, UserHeader } from './UserHeader';
 
+/** A decision covers every item up to the group's newest, so a flag after a full page of `reports` waits for a later one. */
+function createReviewGroup(reports: Report[], flags: PendingContent[]): QueueGroup | undefined {
+  const loadedUntil = reports[DETAIL_PAGE_SIZE - 1]?.createdAt ?? Infinity;
+  const coveredFlags = flags.filter(({ createdAt }) => createdAt <= loadedUntil);
+  return groupQueueItems(reports, coveredFlags)[0];
+}
+
 export function ReviewPanel({ target, onBack }: { target: ModerationTarget; onBack: () => void }) {
   const { authorId, targetId } = target;
   // The list holds only a page of the queue, which may lack some of this target's items.
   const reports = useLiveQuery(queryOpenReportsOfTarget(target));
   const flags = useLiveQuery(queryFlagsOfTarget(target));
-  const [group] = reports.documents && flags.documents ? groupQueueItems(reports.documents, flags.documents) : [];
+  const group = reports.documents && flags.documents && createReviewGroup(reports.documents, flags.documents);
   const { user } = useModeratedUser(authorId);
 
   const userLink = (

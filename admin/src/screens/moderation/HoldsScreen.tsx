@@ -33,7 +33,7 @@ export function HoldsScreen() {
           <UserRow
             key={authorId}
             userId={authorId}
-            user={users && (users[authorId] ?? null)}
+            user={users?.[authorId]}
             detail={`Since ${formatDate(createdAt)} · ${reason}`}
             action={<HoldButton userId={authorId} action="liftHold" />}
           />

@@ -61,42 +61,32 @@ describe('the documents that a moderator can read', () => {
 });
 
 describe('reporterAlias', () => {
-  async function countAliases(reports: [reporter: User, author: User][]): Promise<number> {
-    for (const [reporter, author] of reports) await fileReport(reporter, { targetType: 'user', targetId: author.id });
-    return new Set((await listReports()).map(({ reporterAlias }) => reporterAlias)).size;
-  }
+  let reporter: User, author: User;
 
-  let sam: User, mira: User, max: User;
+  const reportUser = (caller: User, { id }: User) => fileReport(caller, { targetType: 'user', targetId: id });
+  const countAliases = async () => new Set((await listReports()).map(({ reporterAlias }) => reporterAlias)).size;
 
   beforeEach(async () => {
-    [sam, mira, max] = await Promise.all([createUser(), createUser(), createUser()]);
+    [reporter, author] = await Promise.all([createUser(), createUser()]);
+    await reportUser(reporter, author);
   });
 
   it("is the same in one reporter's reports of one target", async () => {
-    expect(
-      await countAliases([
-        [sam, max],
-        [sam, max],
-      ]),
-    ).toBe(1);
+    await reportUser(reporter, author);
+
+    expect(await countAliases()).toBe(1);
   });
 
   it('differs between reporters', async () => {
-    expect(
-      await countAliases([
-        [sam, max],
-        [mira, max],
-      ]),
-    ).toBe(2);
+    await reportUser(await createUser(), author);
+
+    expect(await countAliases()).toBe(2);
   });
 
   it('differs between targets', async () => {
-    expect(
-      await countAliases([
-        [sam, max],
-        [sam, mira],
-      ]),
-    ).toBe(2);
+    await reportUser(reporter, await createUser());
+
+    expect(await countAliases()).toBe(2);
   });
 });
 
