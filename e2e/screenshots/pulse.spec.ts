@@ -158,6 +158,13 @@ test('Pro: invisible and settings', async ({ openApp }) => {
   await captureScreen('colour', { hasVariants: true });
 });
 
+test('a hidden profile', async ({ openApp }) => {
+  const profile = { ...VIEWER_PROFILE, moderationState: 'hidden' };
+  const { page, captureScreen } = await openApp(await createScene({ profile }));
+  await expect(findCard(page)).toBeVisible();
+  await captureScreen('hidden-profile', { hasVariants: true });
+});
+
 test('loading, error and empty', async ({ openApp }) => {
   const app = await openApp();
   const { page, captureScreen } = app;

@@ -4,8 +4,10 @@ import { FlatList, RefreshControl, View } from 'react-native';
 import { useIsPulseStale, usePulseQuery, type ScoredCard } from '../../hooks/pulse/usePulse';
 import { useAction } from '../../hooks/shared/useAction';
 import { useColors } from '../../hooks/shared/useColors';
+import { navigationRef } from '../../navigation/navigationRef';
 import { updateLocation } from '../../services/pulse/locationTracking';
 import { pulseList } from '../../services/pulse/pulseList';
+import { HiddenProfileBanner } from '../profile/HiddenProfileBanner';
 import { ListNotice, useTabBarInset } from '../shared';
 import { PulseCard } from './PulseCard';
 import { PulseListEnd } from './PulseListEnd';
@@ -34,6 +36,7 @@ export function PulseList({ cards }: { cards: ScoredCard[] }) {
     if (item !== 'notices') return <PulseCard {...item} isOnline={item.card.online && !isStale} />;
     return (
       <View className="pt-1">
+        <HiddenProfileBanner onEdit={() => navigationRef.navigate('EditProfile')} className="mx-5 mb-3" />
         <InvisibleNotice />
         {cards.length > 0 && <ListNotice list={pulseList} className="mx-5 mb-3" />}
       </View>

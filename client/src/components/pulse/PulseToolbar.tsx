@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
+import { useIsOwnProfileHidden } from '../../hooks/chat/useIsOwnProfileHidden';
 import { usePulseFilters } from '../../hooks/pulse/usePulse';
 import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { Chip, FontScaleLimit, SheetPresence } from '../shared';
@@ -33,6 +34,7 @@ export function PulseToolbar() {
   const { t } = useTranslation();
   const filters = usePulseFilters();
   const { isNarrow } = useWindowSize();
+  const isOwnProfileHidden = useIsOwnProfileHidden();
   const [isEditing, setIsEditing] = useState(false);
   const count = countActiveFilters(filters);
 
@@ -48,7 +50,7 @@ export function PulseToolbar() {
             isSelected={count > 0}
             onPress={() => setIsEditing(true)}
           />
-          <VisibilityChip hasIcon={!isNarrow} />
+          {!isOwnProfileHidden && <VisibilityChip hasIcon={!isNarrow} />}
         </View>
         <SparksLeftLabel />
       </FontScaleLimit>

@@ -12,9 +12,29 @@ import {
   queryCard,
   waitUntilLoaded,
 } from '../../../test/pulse';
-import { pressButton } from '../../../test/steps';
+import { pressButton, waitForRoute } from '../../../test/steps';
 import { navigationRef } from '../../navigation/navigationRef';
 import { usePulseStore } from '../../stores/pulse/pulseStore';
+
+describe('with a profile that a moderator has hidden', () => {
+  const hiddenUserOptions = { profile: { moderationState: 'hidden' } };
+
+  it('shows a notice that opens the profile editor', async () => {
+    await openPulse(hiddenUserOptions);
+    await screen.findByText('Your profile is hidden');
+
+    await pressButton('Edit profile');
+
+    await waitForRoute('EditProfile');
+  });
+
+  it('omits the Visible chip', async () => {
+    await openPulse(hiddenUserOptions);
+    await screen.findByRole('button', { name: 'Filters' });
+
+    expect(screen.queryByRole('button', { name: 'Go invisible' })).toBeNull();
+  });
+});
 
 describe('filters', () => {
   it('lets a Free user filter by intention', async () => {
