@@ -26,13 +26,15 @@ jest.mock('firebase/firestore', () => ({
   writeBatch: jest.fn(() => ({ update: jest.fn(), commit: async () => {} })),
 }));
 jest.mock('./core/callApi', () => ({ callApi: jest.fn() }));
-jest.mock('./core/pageListeners', () => ({ startPageListeners: jest.fn(() => ({ stop() {} })) }));
+jest.mock('./core/pageListeners', () => ({
+  startPageListeners: jest.fn(() => ({ stop() {}, addNextPage: jest.fn() })),
+}));
 
 let cleanupSteps;
 
 /** Delivers a snapshot to the list that was started last. */
-function emitSnapshot(items) {
-  startPageListeners.mock.lastCall[0].onItems(items, false);
+function emitSnapshot(items, hasMore = false) {
+  startPageListeners.mock.lastCall[0].onItems(items, hasMore);
 }
 
 beforeEach(async () => {
@@ -68,6 +70,16 @@ describe('an item that a response has removed from a live list', () => {
 
     expect(getItems()).toEqual(['a']);
   });
+});
+
+it("loads a live list's next page when its end was reached before the first snapshot", () => {
+  const list = createLiveList({ itemSchema: z.string(), pageSize: 1, createQuery() {} });
+  cleanupSteps.push(list.start());
+  list.loadMore();
+
+  emitSnapshot(['a'], true);
+
+  expect(startPageListeners.mock.results.at(-1).value.addNextPage).toHaveBeenCalledTimes(1);
 });
 
 it('keeps a confirmed like when a snapshot changes only another message', () => {

@@ -72,6 +72,16 @@ describe('a paged list', () => {
     expect(getItems()).toEqual(['a', 'b', 'c']);
   });
 
+  it('loads the next page when its end was reached during a refresh', async () => {
+    await loadFirstPage(['a'], 'cursor');
+    void list.refresh('first query');
+
+    void list.loadMore();
+    await sendPage(1, ['a'], 'cursor');
+
+    expect(list.useStore.getState().isLoadingMore).toBe(true);
+  });
+
   it('follows the cursor of an empty page', async () => {
     await loadFirstPage([], 'cursor');
 

@@ -25,6 +25,8 @@ export function createLiveList<Item>(options: LiveListOptions<Item>) {
   let unfilteredItems: Item[] = [];
   /** The items of removeItems that the listener still reports. */
   let removedItems: Item[] = [];
+  /** A list reports its end once for each content height, so a call of loadMore during a refresh must not be lost. */
+  let isNextPageDue = false;
   let listeners: ReturnType<typeof startPageListeners> | undefined;
 
   function filterItems(): Item[] {
@@ -52,6 +54,7 @@ export function createLiveList<Item>(options: LiveListOptions<Item>) {
     droppedIds.forEach(checkAvailability);
     checkUnavailableUsers();
     onSnapshot?.(items, previousItems);
+    if (isNextPageDue) loadMore();
   }
 
   function storeError(error: FirestoreError): void {
@@ -80,7 +83,8 @@ export function createLiveList<Item>(options: LiveListOptions<Item>) {
   }
 
   function loadMore(): void {
-    const { hasMore, isLoadingMore, error } = useStore.getState();
+    const { hasMore, isRefreshing, isLoadingMore, error } = useStore.getState();
+    isNextPageDue = isRefreshing;
     if (!hasMore || isLoadingMore || error !== null) return;
     useStore.setState({ isLoadingMore: true });
     listeners?.addNextPage();
@@ -96,6 +100,7 @@ export function createLiveList<Item>(options: LiveListOptions<Item>) {
   function start(): Unsubscribe {
     unfilteredItems = useStore.getState().items;
     removedItems = [];
+    isNextPageDue = false;
     refresh();
     return combineSubscriptions([
       () => listeners?.stop(),

@@ -30,7 +30,7 @@ export interface PagedListState<Item, Query, Cursor> extends ListState<Item> {
   /** True when the list needs a refresh whatever its age. */
   isOutdated: boolean;
   /** The only request whose response may be stored, with the local updates that its response may predate. */
-  request: { updates: ItemUpdate<Item>[] } | null;
+  request: { updates: ItemUpdate<Item>[]; isNextPageDue: boolean } | null;
 }
 
 export function isSameJson(first: unknown, second: unknown): boolean {
@@ -81,7 +81,7 @@ export function createPagedList<Item, Query, Cursor>(options: PagedListOptions<I
   /** Replaces the items, or with a `cursor` appends to them. It supersedes any earlier request. */
   async function loadItems(query: Query, cursor: Cursor | null, minItemCount: number): Promise<void> {
     const isRefreshing = cursor === null;
-    const request = { updates: new Array<ItemUpdate<Item>>() };
+    const request = { updates: new Array<ItemUpdate<Item>>(), isNextPageDue: false };
     const idleState = { request: null, isRefreshing: false, isLoadingMore: false };
     useStore.setState({ request, query, isRefreshing, isLoadingMore: !isRefreshing, error: null, loadMoreError: null });
     try {
@@ -95,6 +95,7 @@ export function createPagedList<Item, Query, Cursor>(options: PagedListOptions<I
         nextCursor,
         hasMore: nextCursor !== null,
       });
+      if (request.isNextPageDue) void loadMore();
     } catch (error) {
       if (useStore.getState().request !== request) return;
       useStore.setState({ ...idleState, ...(isRefreshing ? { error } : { loadMoreError: error }) });
@@ -115,7 +116,9 @@ export function createPagedList<Item, Query, Cursor>(options: PagedListOptions<I
   }
 
   async function loadMore(): Promise<void> {
-    const { query, nextCursor, request, error } = useStore.getState();
+    const { query, nextCursor, request, error, items, isRefreshing } = useStore.getState();
+    // A list reports its end once for each content height, which a refresh of the listed items may not change.
+    if (request !== null && isRefreshing && items.length > 0) request.isNextPageDue = true;
     if (query === undefined || nextCursor === null || request !== null || error !== null) return;
     await loadItems(query, nextCursor, 1);
   }
