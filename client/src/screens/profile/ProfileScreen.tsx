@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SignOutSheet } from '../../components/account/SignOutSheet';
 import { StoreLink } from '../../components/billing/StoreLink';
+import { HiddenProfileBanner } from '../../components/profile/HiddenProfileBanner';
 import { OwnProfileCard } from '../../components/profile/OwnProfileCard';
 import { OwnProfileHeader } from '../../components/profile/OwnProfileHeader';
-import { Banner, ListRow, OfflineBanner, RowGroup, ScrollScreen } from '../../components/shared';
+import { ListRow, OfflineBanner, RowGroup, ScrollScreen } from '../../components/shared';
 import { VerificationCard } from '../../components/verification/VerificationCard';
 import { useProfile } from '../../hooks/account/useSession';
 import { useIsOffline } from '../../hooks/shared/useDevice';
@@ -21,13 +22,7 @@ export function ProfileScreen() {
       <OwnProfileHeader />
       <View className="gap-3 px-5">
         {isOffline && <OfflineBanner />}
-        {profile.moderationState === 'hidden' && (
-          <Banner
-            variant={profile.isRewritePending ? 'info' : 'error'}
-            title={t('profile.own.hiddenTitle')}
-            message={t(profile.isRewritePending ? 'profile.own.rewritePendingMessage' : 'profile.own.hiddenMessage')}
-          />
-        )}
+        <HiddenProfileBanner />
         <VerificationCard />
         <StoreLink />
         <OwnProfileCard profile={profile} />
