@@ -26,6 +26,12 @@ describe('checkFace', () => {
     expect(await checkFrame(await transformFrontalFace((image) => image.linear(0.25, 0)))).toBeNull();
   });
 
+  it('passes a turned face that fills the frame', async () => {
+    const frame = sharp(await createPoseFrame('left')).extract({ left: 84, top: 112, width: 312, height: 416 });
+
+    expect(await checkFrame(await frame.toBuffer(), 'left')).toBeNull();
+  });
+
   it('applies the EXIF orientation', async () => {
     const frame = await transformFrontalFace((image) => image.rotate(270).withMetadata({ orientation: 6 }));
 

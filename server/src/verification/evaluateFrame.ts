@@ -13,9 +13,9 @@ export interface FaceMeasurement {
 
 const MIN_RELATIVE_WIDTH = 0.35;
 const MIN_BRIGHTNESS = 20;
-// The sharp fixtures measure 0.042 to 0.046, and 0.010 after a Gaussian blur of sigma 6.
+// The sharp fixtures measure 0.042 to 0.045, and 0.009 after a Gaussian blur of sigma 6.
 const MIN_SHARPNESS = 0.014;
-// A turned head measures about 36 degrees, and a sheared flat photo under 4.
+// A turned head measures about 37 degrees, and a sheared flat photo under 5.
 const MIN_TURN_DEGREES = 15;
 
 function getHeadPose(yawDegrees: number): HeadPose {

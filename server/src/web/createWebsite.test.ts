@@ -63,13 +63,19 @@ it("follows the browser's language", async () => {
   expect(await (await fetchPath('/privacy', { 'Accept-Language': 'de-AT' })).text()).toContain('<h1>Datenschutz');
 });
 
+it('declares the language of the text that it includes', async () => {
+  expect(await (await fetchPath('/privacy?lang=de')).text()).toContain('<noscript lang="de">');
+});
+
 it('lets a browser keep an asset', async () => {
   expect((await fetchPath('/assets/index-1.js')).headers.get('cache-control')).toContain('immutable');
 });
 
 it.each([
   ['/', 'https://nearlight.example/support'],
+  ['/?lang=de', 'https://nearlight.example/support?lang=de'],
   ['/terms/', '../terms'],
+  ['/terms/?lang=de', '../terms?lang=de'],
 ])('redirects %s to %s', async (requestPath, location) => {
   expect((await fetchPath(requestPath)).headers.get('location')).toBe(location);
 });

@@ -1,6 +1,6 @@
 import { findWebPage, localeSchema, WEB_PAGE_PATHS, type WebConfig } from '@nearlight/common';
 import compression from 'compression';
-import express, { type Express } from 'express';
+import express, { type Express, type Request } from 'express';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { renderPage } from './renderPage';
@@ -12,6 +12,10 @@ export interface WebsiteOptions {
   publicUrl: string;
   config: WebConfig;
   serviceOrigins: string[];
+}
+
+function getQueryString({ url }: Request): string {
+  return url.includes('?') ? url.slice(url.indexOf('?')) : '';
 }
 
 /** Returns the request handler of the moderator screen and the public pages. */
@@ -29,12 +33,15 @@ export function createWebsite({ directory, publicUrl, config, serviceOrigins }: 
     '/assets',
     express.static(path.join(directory, 'assets'), { immutable: true, maxAge: '1y', redirect: false }),
   );
-  website.get('/', (_request, response) => response.redirect(`${publicUrl}/${WEB_PAGE_PATHS.support}`));
+  website.get('/', (request, response) =>
+    response.redirect(`${publicUrl}/${WEB_PAGE_PATHS.support}${getQueryString(request)}`),
+  );
 
   website.get('/:pagePath', (request, response) => {
     const page = findWebPage(request.params.pagePath);
     // The page's relative links would not resolve under a trailing slash.
-    if (request.path.endsWith('/')) return response.redirect(`../${page ? WEB_PAGE_PATHS[page] : ''}`);
+    if (request.path.endsWith('/'))
+      return response.redirect(`../${page ? WEB_PAGE_PATHS[page] : ''}${getQueryString(request)}`);
 
     const locale = localeSchema.catch('en').parse(request.query.lang ?? request.acceptsLanguages(localeSchema.options));
     if (page === 'admin') response.set('X-Robots-Tag', 'noindex');

@@ -27,7 +27,9 @@ export function renderPage(indexHtml: string, page: WebPage | undefined, locale:
   const isLegalPage = page !== undefined && page !== 'admin' && page !== 'deleteAccount';
   const elements = [
     `<script type="application/json" id="${WEB_CONFIG_ELEMENT_ID}">${configJson}</script>`,
-    isLegalPage ? `<noscript>${renderDocument(getLegalDocument(page, locale, config))}</noscript>` : '',
+    isLegalPage
+      ? `<noscript lang="${locale}">${renderDocument(getLegalDocument(page, locale, config))}</noscript>`
+      : '',
   ];
   // A function, because a replacement string gives "$" a meaning.
   return indexHtml.replace('</body>', () => `${elements.join('')}</body>`);
