@@ -3,6 +3,7 @@ import { Stack, Tab } from '../navigation/navigators';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
+import { clearSetupDraft } from '../stores/profile/profileSetupStore';
 import type { Area } from './area';
 
 export const profileArea: Area = {
@@ -12,4 +13,9 @@ export const profileArea: Area = {
   },
   tab: <Tab.Screen name="Profile" component={ProfileScreen} />,
   overlay: <DatingPromptSheet />,
+  startListeners() {
+    // The draft holds the dating answers, which must not outlast their erasure from the profile.
+    clearSetupDraft();
+    return () => {};
+  },
 };

@@ -36,6 +36,7 @@ export function AgeGate({ header }: { header: ReactNode }) {
     >
       <BirthDateFields parts={parts} onChangeParts={setParts} />
       {input.status === 'invalid' && <FieldError message={t(`errors.${input.error}`)} />}
+      {!isConfirming && submit.errorText !== null && <FieldError message={submit.errorText} />}
       {input.status === 'incomplete' && <Note icon="calendar-outline" text={t('account.ageGate.incomplete')} />}
       <Note icon="lock-closed-outline" text={t('account.ageGate.note')} />
       {input.status === 'valid' && (

@@ -37,7 +37,7 @@ export function UserName({ user, variant = 'strong', ...textProps }: UserNamePro
   return (
     <Text
       {...textProps}
-      aria-label={textProps.role && verified ? `${label}, ${t('shared.verified')}` : undefined}
+      aria-label={verified ? `${label}, ${t('shared.verified')}` : undefined}
       variant={variant}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
     >

@@ -17,6 +17,7 @@ import { Text } from './Text';
 import { TextField } from './TextField';
 import { ToastHost } from './ToastHost';
 import { UserHeader } from './UserHeader';
+import { UserName } from './UserName';
 
 jest.mock('react-native/Libraries/Utilities/Appearance', () => ({
   getColorScheme: jest.fn(() => 'light'),
@@ -107,6 +108,12 @@ it('includes badgeCount in the label of a segment', () => {
   );
 
   expect(screen.getByLabelText('Sent, 2 new')).toBeOnTheScreen();
+});
+
+it('names the verified badge of a UserName without a role', () => {
+  render(<UserName user={{ displayName: 'Mira', verified: true }} />);
+
+  expect(screen.getByLabelText('Mira, Verified')).toBeOnTheScreen();
 });
 
 it('keeps a row mounted when an earlier row of its RowGroup is removed', () => {

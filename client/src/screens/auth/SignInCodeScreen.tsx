@@ -29,12 +29,14 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   });
   const error = signIn.error ?? resend.error;
   const needsNewCode = hasErrorReason(signIn.error, 'codeExpired', 'codeAttemptsExceeded');
+  const isCodeRejected = needsNewCode || hasErrorReason(signIn.error, 'codeInvalid');
   const isWaitingToResend = remainingSeconds > 0 && !needsNewCode;
 
   useEffect(() => navigation.addListener('beforeRemove', () => void savePendingSignIn(null)), [navigation]);
 
   function changeCode(nextCode: string) {
-    if (nextCode === code) return;
+    // The pending request's error would otherwise be shown for a different code.
+    if (nextCode === code || signIn.isPending) return;
     setCode(nextCode);
     signIn.clearError();
     resend.clearError();
@@ -49,9 +51,9 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
       subtitle={t('auth.code.subtitle', { email })}
       footer={
         <Button
-          label={t(signIn.error ? 'shared.retry' : 'auth.code.signIn')}
+          label={t(signIn.error && !isCodeRejected ? 'shared.retry' : 'auth.code.signIn')}
           isLoading={signIn.isPending}
-          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+          isDisabled={code.length < SIGN_IN_CODE_LENGTH || isCodeRejected}
           onPress={() => signIn.run(code)}
         />
       }

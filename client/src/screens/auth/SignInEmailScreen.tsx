@@ -13,7 +13,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>) {
   const [isInvalid, setIsInvalid] = useState(false);
   const request = useAction(async (email: string) => {
     await requestSignInCode(email);
-    navigation.navigate('SignInCode', { email });
+    if (navigation.isFocused()) navigation.navigate('SignInCode', { email });
   });
 
   function changeInput(text: string) {

@@ -1,10 +1,13 @@
 import { createUser } from '@nearlight/server/test/users';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
+import { createEmailAddress } from '../../../test/signInSteps';
 import { pressButton } from '../../../test/steps';
 import { signOut } from '../../services/account/signOut';
+import { requestSignInCode } from '../../services/auth/emailSignIn';
 import { passkeyList } from '../../services/auth/passkeys';
 import { getServices } from '../../services/services';
+import { usePendingSignInStore } from '../../stores/auth/pendingSignInStore';
 
 const OFFER_TITLE = 'Skip the code next time';
 
@@ -44,6 +47,18 @@ it('signs in with the passkey that was offered on the second visit', async () =>
 
   await screen.findByRole('tab', { name: /Pulse/ });
   expect(getServices().auth.currentUser.uid).toBe(user.id);
+});
+
+it('deletes the address of an unused code at a sign-in with a passkey', async () => {
+  await renderSecondVisit(await createUser());
+  await acceptOffer();
+  await signOut();
+  await screen.findByText('Continue with e-mail');
+  await requestSignInCode(createEmailAddress());
+
+  await pressButton('Sign in with a passkey');
+
+  await waitFor(() => expect(usePendingSignInStore.getState().pendingSignIn).toBeNull());
 });
 
 it('does not repeat a declined offer after a restart', async () => {

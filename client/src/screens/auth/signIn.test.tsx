@@ -1,13 +1,20 @@
 import { createUser } from '@nearlight/server/test/users';
 import { readSignInCode } from '@nearlight/dev/server/signIn';
-import { fireEvent, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../../../test/renderApp';
 import { createEmailAddress, requestCode, signInWithEmail } from '../../../test/signInSteps';
 import { pressButton, typeText } from '../../../test/steps';
+import { navigationRef } from '../../navigation/navigationRef';
 import { getServices } from '../../services/services';
+import { usePendingSignInStore } from '../../stores/auth/pendingSignInStore';
 
 function enterCode(code) {
   fireEvent.changeText(screen.getByLabelText('6-digit code'), code);
+}
+
+async function getWrongCode(email) {
+  return (await readSignInCode(email)) === '000000' ? '000001' : '000000';
 }
 
 it('accepts an address with spaces and capitals, and a code pasted with a space', async () => {
@@ -37,7 +44,7 @@ it('creates no session for a wrong code', async () => {
   await renderApp();
   await requestCode(email);
 
-  enterCode((await readSignInCode(email)) === '000000' ? '000001' : '000000');
+  enterCode(await getWrongCode(email));
 
   expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
   expect(getServices().auth.currentUser).toBeNull();
@@ -48,13 +55,52 @@ it('accepts a code that is pasted after a wrong one', async () => {
   await renderApp();
   await requestCode(email);
   const code = await readSignInCode(email);
-  const wrongCode = code === '000000' ? '000001' : '000000';
+  const wrongCode = await getWrongCode(email);
   enterCode(wrongCode);
   await screen.findByText(/That code isn’t right/);
 
   enterCode(`${wrongCode}${code}`);
 
   expect(await screen.findByText('When were you born?')).toBeOnTheScreen();
+});
+
+it('does not resubmit a rejected code, which would use up its attempts', async () => {
+  const email = createEmailAddress();
+  await renderApp();
+  await requestCode(email);
+
+  enterCode(await getWrongCode(email));
+
+  await screen.findByText(/That code isn’t right/);
+  expect(screen.getByRole('button', { name: /^(Sign in|Try again)$/ })).toBeDisabled();
+});
+
+it('shows a rejection beside the submitted code, despite an edit during the request', async () => {
+  const email = createEmailAddress();
+  await renderApp();
+  await requestCode(email);
+  const wrongCode = await getWrongCode(email);
+
+  enterCode(wrongCode);
+  enterCode(wrongCode.slice(0, -1));
+
+  await screen.findByText(/That code isn’t right/);
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(wrongCode);
+});
+
+it('stays on the welcome screen after Back during the request for a code', async () => {
+  const { network } = await renderApp();
+  const releaseRequests = network.holdRequests('requestSignInCode');
+  await pressButton('Continue with e-mail');
+  await typeText('E-mail address', createEmailAddress());
+  await pressButton('Send code');
+  await pressButton('Back');
+
+  releaseRequests();
+  await waitFor(() => expect(usePendingSignInStore.getState().pendingSignIn).not.toBeNull());
+  await act(() => AsyncStorage.getAllKeys());
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Welcome');
 });
 
 it('signs in on a retry after the server used the code and its response was lost', async () => {

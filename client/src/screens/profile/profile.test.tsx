@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, typeText } from '../../../test/steps';
-import { useProfileSetupStore } from '../../stores/profile/profileSetupStore';
+import { updateSetupDraft, useProfileSetupStore } from '../../stores/profile/profileSetupStore';
 
 const MODERATION_MESSAGE = "This content can't be posted";
 
@@ -59,6 +59,17 @@ describe('age gate', () => {
     await submitBirthDate('17', '5', '1996');
 
     expect(await screen.findByText(/Your app store.*under 18/)).toBeOnTheScreen();
+  });
+
+  it('shows a failure that follows the closing of the confirmation', async () => {
+    const { network, goOffline } = await renderApp({ user: await createOnboardingUser() });
+    network.holdRequests('submitBirthDate');
+    await submitBirthDate('17', '5', '1996');
+    await pressButton('Close');
+
+    await goOffline();
+
+    expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
   });
 
   it("accepts an adult's date typed in Arabic-Indic digits", async () => {
@@ -158,6 +169,18 @@ describe('setup', () => {
     await restart();
 
     expect(await screen.findByLabelText('Hiking')).toBeChecked();
+  });
+
+  it('deletes the draft, which holds the dating answers, once the account is active', async () => {
+    await renderSetup('review');
+    const traits = { interests: ['hiking', 'books', 'coffee'], intentions: ['dating'], languages: ['en'] };
+    act(() => updateSetupDraft({ ...traits, displayName: 'Sam', datingGenders: ['man'] }));
+
+    fireEvent.press(screen.getByLabelText('I accept the terms of use'));
+    await pressButton('Join Nearlight');
+
+    await screen.findByRole('tab', { name: 'Pulse' });
+    expect(useProfileSetupStore.getState()).toEqual(useProfileSetupStore.getInitialState());
   });
 
   it('names the limit at the eleventh interest', async () => {

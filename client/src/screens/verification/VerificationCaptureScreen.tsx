@@ -16,6 +16,7 @@ import { CaptureProblemState } from '../../components/verification/CaptureProble
 import { CaptureRing } from '../../components/verification/CaptureRing';
 import { HeadFigure } from '../../components/verification/HeadFigure';
 import { ShutterButton } from '../../components/verification/ShutterButton';
+import { useIosAnnouncement } from '../../hooks/shared/useIosAnnouncement';
 import { useSelfieCapture } from '../../hooks/verification/useSelfieCapture';
 import type { ScreenProps } from '../../navigation/routes';
 import { getServices } from '../../services/services';
@@ -27,6 +28,9 @@ export function VerificationCaptureScreen({ navigation }: ScreenProps<'Verificat
   const { capture, pose, problem, isCameraReady, shutter, previewProps, restartCapture } = useSelfieCapture(() =>
     navigation.popTo('Verification'),
   );
+  const isDepthMethod = capture?.challenge.method === 'depth';
+  const step = pose ?? (isDepthMethod ? 'depth' : 'waiting');
+  useIosAnnouncement(step === 'waiting' ? null : t(`verification.capture.${step}.title`));
 
   if (problem !== null) {
     return (
@@ -37,10 +41,8 @@ export function VerificationCaptureScreen({ navigation }: ScreenProps<'Verificat
   }
 
   const { Preview } = getServices().selfieCamera;
-  const isDepthMethod = capture?.challenge.method === 'depth';
   const stepCount = (capture?.challenge.poses.length ?? 0) + (isDepthMethod ? 1 : 0);
   const stepIndex = capture?.frames.length ?? 0;
-  const step = pose ?? (isDepthMethod ? 'depth' : 'waiting');
   const ringSize = Math.min(width - 40, height * 0.42);
 
   const header = (

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@nearlight/common';
 import { createUser, getUser } from '@nearlight/server/test/users';
 import { seedFailedVerification } from '@nearlight/server/test/verification';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/steps';
 import { useSessionStore } from '../../stores/account/sessionStore';
@@ -109,6 +110,27 @@ it('offers Settings when the camera permission is denied', async () => {
   await startCheck(({ fakes }) => fakes.selfieCamera.setState({ permission: 'denied' }));
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+it('starts the capture on return when the camera was allowed in Settings', async () => {
+  const app = await startCheck(({ fakes }) => fakes.selfieCamera.setState({ permission: 'denied' }));
+  await pressButton('Open Settings');
+
+  await app.moveToBackground();
+  app.fakes.selfieCamera.setState({ permission: 'granted' });
+  await app.moveToForeground();
+
+  expect(await screen.findByText('Step 1 of 4')).toBeOnTheScreen();
+});
+
+it('announces the pose on iOS, and leaves it to the live region on Android', async () => {
+  await startCheck();
+
+  await screen.findByText('Step 1 of 4');
+
+  const isAnnounced = () =>
+    AccessibilityInfo.announceForAccessibility.mock.calls.flat().includes('Look straight ahead');
+  await waitFor(() => expect(isAnnounced()).toBe(Platform.OS === 'ios'));
 });
 
 it('disables the retry after five retries in a day', async () => {

@@ -1,12 +1,11 @@
 import { SIGN_IN_CODE_LIFETIME_MS } from '@nearlight/common';
 import { randomUUID } from 'expo-crypto';
-import { signInWithCustomToken } from 'firebase/auth';
 import { callApi } from '../../core/callApi';
 import { getNow } from '../../core/clock';
 import { getTimeZone } from '../../core/timeZone';
 import { getLocale } from '../../locales/i18n';
 import { savePendingSignIn, usePendingSignInStore } from '../../stores/auth/pendingSignInStore';
-import { getServices } from '../services';
+import { completeSignIn } from './completeSignIn';
 
 function getRequesterId(): string {
   return usePendingSignInStore.getState().pendingSignIn?.requesterId ?? randomUUID();
@@ -23,6 +22,5 @@ export async function signInWithCode(email: string, code: string): Promise<void>
   const request = { email, code, timeZone: getTimeZone(), requesterId };
   // A used code is accepted again only with the same requestId, which lets a failed sign-in be retried.
   const { customToken } = await callApi('verifySignInCode', request, { requestId: requesterId });
-  await signInWithCustomToken(getServices().auth, customToken);
-  await savePendingSignIn(null);
+  await completeSignIn(customToken);
 }

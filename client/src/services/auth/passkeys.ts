@@ -1,9 +1,9 @@
 import { MAX_PASSKEY_COUNT, passkeySchema } from '@nearlight/common';
-import { signInWithCustomToken } from 'firebase/auth';
 import { callApi } from '../../core/callApi';
 import { createPagedList } from '../../core/pagedList';
 import { closePasskeyOffer } from '../../stores/auth/passkeyOfferStore';
 import { getServices } from '../services';
+import { completeSignIn } from './completeSignIn';
 
 export const passkeyList = createPagedList({
   name: 'passkeyList',
@@ -22,11 +22,10 @@ export function arePasskeysSupported(): boolean {
 }
 
 export async function signInWithPasskey(): Promise<void> {
-  const { auth, passkeyClient } = getServices();
   const options = await callApi('startPasskeySignIn', {});
-  const assertion = await passkeyClient.createAssertion(options);
+  const assertion = await getServices().passkeyClient.createAssertion(options);
   const { customToken } = await callApi('finishPasskeySignIn', { challenge: options.challenge, assertion });
-  await signInWithCustomToken(auth, customToken);
+  await completeSignIn(customToken);
 }
 
 export async function registerPasskey(): Promise<void> {

@@ -44,3 +44,7 @@ export function moveSetupStep(offset: 1 | -1): void {
     return { step: steps[steps.indexOf(step) + offset] ?? step };
   });
 }
+
+export function clearSetupDraft(): void {
+  useProfileSetupStore.setState(useProfileSetupStore.getInitialState());
+}
