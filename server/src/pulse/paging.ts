@@ -10,7 +10,7 @@ import { getPulseSearches, type PulseSearch } from './collections';
 import { fillWithCards, loadNearbyCards } from './nearbyCards';
 import { rankCandidates, type Candidate } from './ranking';
 import { PULSE_PAGE_RATE_LIMIT } from './rateLimits';
-import { runSearch } from './runSearch';
+import { runSearch, type SearchResult } from './runSearch';
 
 /** A search stores this many ranked ids, and as many again whenever paging nears their end. */
 export const RANKING_BATCH_SIZE = 10 * PULSE_PAGE_SIZE;
@@ -40,12 +40,12 @@ function requireSearch(search: PulseSearch | undefined, searchId: string | undef
 function extendRanking(
   { userId, now }: RequestContext,
   { rankedIds, hasUnrankedUsers, servedIds }: PulseSearch,
-  candidates: Candidate[],
+  listCandidates: SearchResult['listCandidates'],
   offset: number,
 ): Ranking {
   if (!hasUnrankedUsers || rankedIds.length - offset >= 2 * PULSE_PAGE_SIZE) return { rankedIds, hasUnrankedUsers };
   const listedIds = new Set([...rankedIds, ...servedIds]);
-  const unranked = candidates.filter((candidate) => !listedIds.has(candidate.userId));
+  const unranked = listCandidates().filter((candidate) => !listedIds.has(candidate.userId));
   const newIds = rankCandidates(unranked, RANKING_BATCH_SIZE, userId, now).map((candidate) => candidate.userId);
   return {
     rankedIds: [...rankedIds, ...newIds],
@@ -67,22 +67,20 @@ export async function getPulsePage(
   return runSearch(
     context,
     { cell, filters, rateLimit: PULSE_PAGE_RATE_LIMIT },
-    async (transaction, { criteria, candidates }) => {
+    async (transaction, { criteria, listCandidates }) => {
       const search = requireSearch((await transaction.get(reference)).data(), cursorParts?.searchId, now);
-      const ranking = extendRanking(context, search, candidates, offset);
+      const ranking = extendRanking(context, search, listCandidates, offset);
+      const remainingIds = ranking.rankedIds.slice(offset);
       const candidatesById = new Map<string | null, Candidate>(
-        candidates.map((candidate) => [candidate.userId, candidate]),
+        listCandidates(new Set(remainingIds)).map((candidate) => [candidate.userId, candidate]),
       );
-      const { cards, examinedCount } = await fillWithCards(
-        ranking.rankedIds.slice(offset),
-        PULSE_PAGE_SIZE,
-        (userIds) =>
-          loadNearbyCards(
-            context,
-            transaction,
-            criteria,
-            userIds.flatMap((id) => candidatesById.get(id) ?? []),
-          ),
+      const { cards, examinedCount } = await fillWithCards(remainingIds, PULSE_PAGE_SIZE, (userIds) =>
+        loadNearbyCards(
+          context,
+          transaction,
+          criteria,
+          userIds.flatMap((id) => candidatesById.get(id) ?? []),
+        ),
       );
 
       const servedIds = [...new Set([...search.servedIds, ...cards.map((card) => card.userId)])];

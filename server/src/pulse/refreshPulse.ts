@@ -3,7 +3,7 @@ import type { RequestContext } from '../core/context';
 import { getPulseFeeds, getPulseSearches } from './collections';
 import { fillWithCards, loadNearbyCards } from './nearbyCards';
 import { createNextCursor, RANKING_BATCH_SIZE } from './paging';
-import { rankCandidates } from './ranking';
+import { rankCandidates, type Candidate } from './ranking';
 import { PULSE_REFRESH_RATE_LIMIT } from './rateLimits';
 import { runSearch } from './runSearch';
 
@@ -11,6 +11,10 @@ import { runSearch } from './runSearch';
 function roundCountDown(count: number): number {
   const unit = 10 ** (String(count).length - 1);
   return Math.floor(count / unit) * unit;
+}
+
+function rankAndCount({ userId, now }: RequestContext, candidates: Candidate[]) {
+  return { ranking: rankCandidates(candidates, RANKING_BATCH_SIZE, userId, now), candidateCount: candidates.length };
 }
 
 export function refreshPulse(
@@ -22,8 +26,8 @@ export function refreshPulse(
   return runSearch(
     context,
     { cell, filters, rateLimit: PULSE_REFRESH_RATE_LIMIT },
-    async (transaction, { criteria, candidates, dismissedIds }) => {
-      const ranking = rankCandidates(candidates, RANKING_BATCH_SIZE, userId, now);
+    async (transaction, { criteria, listCandidates, dismissedIds }) => {
+      const { ranking, candidateCount } = rankAndCount(context, listCandidates());
       const { cards, examinedCount } = await fillWithCards(ranking, PULSE_PAGE_SIZE, (batch) =>
         loadNearbyCards(context, transaction, criteria, batch),
       );
@@ -34,15 +38,14 @@ export function refreshPulse(
         id: requestId,
         refreshedAt: now,
         rankedIds: ranking.map((candidate) => candidate.userId),
-        hasUnrankedUsers: candidates.length > ranking.length,
+        hasUnrankedUsers: candidateCount > ranking.length,
         servedIds: userIds,
         feedUserIds: userIds,
         openAreaIds: acceptsArrivals ? getNearbyAreaIds(cell, filters.maxBand) : [],
         excludedIds: acceptsArrivals ? [...dismissedIds] : [],
       };
       const nextCursor = createNextCursor(search, examinedCount);
-      const roundedCount =
-        nextCursor === null ? null : roundCountDown(cards.length + candidates.length - examinedCount);
+      const roundedCount = nextCursor === null ? null : roundCountDown(cards.length + candidateCount - examinedCount);
       const feed = { cards, userIds, nextCursor, roundedCount, refreshedAt: now };
 
       transaction.set(getPulseSearches(database).doc(userId), search);

@@ -11,8 +11,11 @@ import { readIndex } from './searchIndex/readIndex';
 
 export interface SearchResult {
   criteria: SearchCriteria;
-  /** Everyone in range who meets the criteria, according to the index. */
-  candidates: Candidate[];
+  /**
+   * Returns everyone in range who meets the criteria according to the index, or only those in `userIds`. In a large city
+   * the whole list takes megabytes, so reduce it before the next await.
+   */
+  listCandidates: (userIds?: ReadonlySet<string | null>) => Candidate[];
   dismissedIds: Set<string>;
 }
 
@@ -42,8 +45,11 @@ export async function runSearch<Response>(
     requireWithinRateLimit(context, usage);
 
     const criteria = { viewerId: user.id, viewer: createViewer(user, visit.profile), cell, filters };
-    const candidates = findCandidates(index.entries, criteria, excludedIds, now);
-    const response = await serveResult(transaction, { criteria, candidates, dismissedIds });
+    const listCandidates: SearchResult['listCandidates'] = (userIds) => {
+      const entries = userIds === undefined ? index.entries : index.entries.filter(({ userId }) => userIds.has(userId));
+      return findCandidates(entries, criteria, excludedIds, now);
+    };
+    const response = await serveResult(transaction, { criteria, listCandidates, dismissedIds });
     recordRateLimitUse(context, transaction, usage);
     writeVisit(context, transaction, visit, { lastSearch: { cell, searchedAt: now } });
     return { response, mergeBlocks: index.mergeBlocks };

@@ -48,13 +48,13 @@ async function readUnhandledCandidates(
 export async function drawSplitCards(
   context: RequestContext,
   transaction: Transaction,
-  { criteria, candidates }: SearchResult,
+  { criteria, listCandidates }: SearchResult,
   { servedPairs, dueIds }: Pick<SplitState, 'servedPairs'> & { dueIds: string[] },
 ): Promise<{ cards: NearbyCard[]; pickCounts: Record<string, number> }> {
   const servedBands = new Map(servedPairs.flatMap(({ bands }) => Object.entries(bands)));
   const countsByUserId = new Map<string, number>();
 
-  const { cards } = await fillWithCards(orderCandidates(candidates, dueIds), BATCH_USER_COUNT, async (batch) => {
+  const { cards } = await fillWithCards(orderCandidates(listCandidates(), dueIds), BATCH_USER_COUNT, async (batch) => {
     const unhandled = await readUnhandledCandidates(context, transaction, batch);
     for (const { candidate, pick } of unhandled) countsByUserId.set(candidate.userId, pick?.count ?? 0);
     // A pick makes a user return. With a current band, the caller could locate that user from other cells.

@@ -39,8 +39,9 @@ export function getSplitPairs(
 ): Promise<ApiResponse<'getSplitPairs'>> {
   return runSearch(context, { cell, filters, rateLimit: SPLIT_BATCH_RATE_LIMIT }, async (transaction, result) => {
     const { servedPairs, returningIds } = await readSplitState(context, transaction);
+    const returningCandidates = result.listCandidates(new Set(returningIds));
     const dueIds = returningIds
-      .filter((id) => result.candidates.some(({ userId }) => userId === id))
+      .filter((id) => returningCandidates.some(({ userId }) => userId === id))
       .slice(0, SPLIT_BATCH_PAIR_COUNT);
     const { cards, pickCounts } = await drawSplitCards(context, transaction, result, { servedPairs, dueIds });
     const pairs = createPairs(cards);

@@ -6,6 +6,7 @@ const UUID_LENGTH = 36;
 const VERSION_BYTE_COUNT = 6;
 const TIME_BYTE_COUNT = 4;
 const CELL_BYTE_COUNT = 2;
+const INITIAL_BYTE_COUNT = 128;
 
 /** The values that a block's entries refer to by index. A change to a catalog therefore leaves stored blocks valid. */
 const dictionarySchema = z.object({
@@ -21,14 +22,28 @@ export const packedEntriesSchema = z.object({ dictionary: dictionarySchema, byte
 type PackedEntries = z.infer<typeof packedEntriesSchema>;
 
 class ByteWriter {
-  readonly bytes: number[] = [];
+  private bytes = Buffer.alloc(INITIAL_BYTE_COUNT);
+  private length = 0;
+
+  /** Returns the offset of `byteCount` new bytes. */
+  private reserveBytes(byteCount: number): number {
+    this.length += byteCount;
+    if (this.length > this.bytes.length) this.bytes = Buffer.concat([this.bytes], 2 * this.length);
+    return this.length - byteCount;
+  }
+
+  getBytes(): Buffer<ArrayBuffer> {
+    return this.bytes.subarray(0, this.length);
+  }
 
   writeText(text: string): void {
-    this.bytes.push(...Buffer.from(text, 'latin1'));
+    const offset = this.reserveBytes(text.length);
+    this.bytes.write(text, offset, 'latin1');
   }
 
   writeInteger(value: number, byteCount = 1): void {
-    for (let index = 0; index < byteCount; index++) this.bytes.push(Math.floor(value / 256 ** index) % 256);
+    const offset = this.reserveBytes(byteCount);
+    for (let index = 0; index < byteCount; index++) this.bytes[offset + index] = Math.floor(value / 256 ** index) % 256;
   }
 
   /** Adds `value` to `dictionary` if it is new. */
@@ -101,7 +116,7 @@ export function packEntries(entries: IndexEntry[]): PackedEntries {
     writer.writeList(entry.gender === null ? [] : [entry.gender], dictionary.genders);
     writer.writeList(entry.datingGenders, dictionary.genders);
   }
-  return { dictionary, bytes: Buffer.from(writer.bytes) };
+  return { dictionary, bytes: writer.getBytes() };
 }
 
 export function unpackEntries({ dictionary, bytes }: PackedEntries): IndexEntry[] {

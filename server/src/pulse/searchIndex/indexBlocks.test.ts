@@ -47,6 +47,10 @@ async function listIndexedIds(): Promise<string[]> {
   return (await readIndex(createContext(), 'present', HOME_CELL, 1)).entries.map((entry) => entry.userId);
 }
 
+async function listBlockIds(): Promise<string[]> {
+  return (await region.get()).docs.map(({ id }) => id);
+}
+
 it('a block returns the largest possible entry unchanged', async () => {
   const entry = createEntry({
     age: 120,
@@ -71,6 +75,27 @@ it('a second heartbeat in the same minute writes no block', async () => {
   const user = await createUser();
   for (const now of [NOW, NOW + 1000]) await callFunction('sendHeartbeat', user, { cell: HOME_CELL }, { now });
   expect((await region.get()).size).toBe(1);
+});
+
+describe('concurrent searches', () => {
+  const readIndexes = () => Promise.all([1, 2, 3].map(() => readIndex(createContext(), 'present', HOME_CELL, 1)));
+
+  it('backfill a region once', async () => {
+    await readIndexes();
+    expect((await region.get()).size).toBe(1);
+  });
+
+  it('that have read the same blocks rewrite a region once', async () => {
+    const createEntries = () => Array.from({ length: LARGE_BLOCK_ENTRY_COUNT / 2 }, () => createEntry());
+    await storeBlocks(createEntries(), createEntries(), createEntries());
+    const [first, second] = await readIndexes();
+    await first.mergeBlocks();
+    const blockIds = await listBlockIds();
+
+    await second.mergeBlocks();
+
+    expect(await listBlockIds()).toEqual(blockIds);
+  });
 });
 
 describe('a merge', () => {

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../core/context';
 import { logError } from '../../core/errors';
 import { commitUnlessChanged } from '../commitUnlessChanged';
+import { createRunQueue } from './createRunQueue';
 import {
   containsBackfill,
   createBlocks,
@@ -34,53 +35,37 @@ export async function mergeRegion({ now }: ServerContext, region: RegionBlocks):
   );
 }
 
-async function mergeSmallBlocks(
-  context: ServerContext,
-  region: RegionBlocks,
-  snapshots: BlockSnapshot[],
-): Promise<void> {
-  if (snapshots.length < MERGE_THRESHOLD) return;
-  const entries = readLatestEntries(snapshots);
+async function mergeSmallBlocks(context: ServerContext, region: RegionBlocks): Promise<void> {
+  const { docs } = await region.where('isLarge', '==', false).get();
+  if (docs.length < MERGE_THRESHOLD) return;
+  const entries = readLatestEntries(docs);
   if (entries.length >= LARGE_BLOCK_ENTRY_COUNT) await mergeRegion(context, region);
-  else await replaceBlocks(region, snapshots, entries);
+  else await replaceBlocks(region, docs, entries);
 }
 
-/** By region path: the last merge that this process has queued, and whether it has started. */
-const queuedMerges = new Map<string, { promise: Promise<void>; hasStarted: boolean }>();
+const mergeQueue = createRunQueue<void>();
 
 /**
  * Merges the region's small blocks if there are enough, and never rejects. Concurrent callers share one run, so that a
  * crowd of arrivals reads each block about once.
  */
 export function mergeAfterWrite(context: ServerContext, region: RegionBlocks): Promise<void> {
-  const previousMerge = queuedMerges.get(region.path);
-  if (previousMerge?.hasStarted === false) return previousMerge.promise;
-
-  async function runMerge(): Promise<void> {
-    await previousMerge?.promise;
-    merge.hasStarted = true;
-    try {
-      await mergeSmallBlocks(context, region, (await region.where('isLarge', '==', false).get()).docs);
-    } catch (error) {
-      logError('mergeAfterWrite', error);
-    }
-    if (queuedMerges.get(region.path) === merge) queuedMerges.delete(region.path);
-  }
-
-  const merge = { promise: runMerge(), hasStarted: false };
-  queuedMerges.set(region.path, merge);
-  return merge.promise;
+  return mergeQueue.enqueueRun(region.path, () =>
+    mergeSmallBlocks(context, region).catch((error: unknown) => logError('mergeAfterWrite', error)),
+  );
 }
 
-/** The same for the blocks that a search has read, which costs no further read. */
+/** Merges the small blocks that a search has read, which costs no further read unless the region is rewritten. */
 export async function mergeAfterRead(
   context: ServerContext,
   region: RegionBlocks,
-  snapshots: BlockSnapshot[],
+  smallBlocks: BlockSnapshot[],
 ): Promise<void> {
-  if (queuedMerges.has(region.path)) return;
-  const smallBlocks = snapshots.filter((snapshot) => snapshot.get('isLarge') === false);
-  await mergeSmallBlocks(context, region, smallBlocks).catch((error: unknown) => logError('mergeAfterRead', error));
+  if (smallBlocks.length < MERGE_THRESHOLD || mergeQueue.hasRun(region.path)) return;
+  const entries = readLatestEntries(smallBlocks);
+  // A rewrite holds the whole region in memory, so it goes through the queue, which also skips a repeated one.
+  if (entries.length >= LARGE_BLOCK_ENTRY_COUNT) return mergeAfterWrite(context, region);
+  await replaceBlocks(region, smallBlocks, entries).catch((error: unknown) => logError('mergeAfterRead', error));
 }
 
 /** Erases expired entries and departures, together with the older entries of the same users. */

@@ -1,7 +1,8 @@
 import type { DistanceBand } from '@nearlight/common';
 import type { ServerContext } from '../../core/context';
 import { backfillRegion } from './backfillRegion';
-import { containsBackfill, getRegionBlocks } from './indexBlocks';
+import { createRunQueue } from './createRunQueue';
+import { containsBackfill, getRegionBlocks, type BlockSnapshot, type RegionBlocks } from './indexBlocks';
 import { selectLatestEntries, type IndexEntry, type IndexName } from './indexEntry';
 import { mergeAfterRead } from './mergeBlocks';
 import { readBlockEntries } from './readBlockEntries';
@@ -14,12 +15,23 @@ export interface IndexView {
   mergeBlocks: () => Promise<unknown>;
 }
 
-async function readRegion(context: ServerContext, indexName: IndexName, regionId: string) {
+interface RegionView {
+  region: RegionBlocks;
+  smallBlocks: BlockSnapshot[];
+  entryLists: IndexEntry[][];
+}
+
+/** Concurrent searches share a region's query and its backfill, which would otherwise be in memory once for each. */
+const readQueue = createRunQueue<RegionView>();
+
+function readRegion(context: ServerContext, indexName: IndexName, regionId: string): Promise<RegionView> {
   const region = getRegionBlocks(context.database, indexName, regionId);
-  const { docs } = await region.get();
-  const entryLists = docs.map(readBlockEntries);
-  if (!containsBackfill(docs)) entryLists.push(await backfillRegion(context, indexName, regionId));
-  return { region, docs, entryLists };
+  return readQueue.enqueueRun(region.path, async () => {
+    const { docs } = await region.get();
+    const entryLists = docs.map(readBlockEntries);
+    if (!containsBackfill(docs)) entryLists.push(await backfillRegion(context, indexName, regionId));
+    return { region, smallBlocks: docs.filter((snapshot) => snapshot.get('isLarge') === false), entryLists };
+  });
 }
 
 /** Reads every user up to `maxBand` from `cell`, with one query a region. It takes no lock. */
@@ -35,6 +47,7 @@ export async function readIndex(
   const latestEntries = selectLatestEntries(results.flatMap(({ entryLists }) => entryLists));
   return {
     entries: latestEntries.filter((entry) => entry.expiresAt > context.now),
-    mergeBlocks: () => Promise.all(results.map(({ region, docs }) => mergeAfterRead(context, region, docs))),
+    mergeBlocks: () =>
+      Promise.all(results.map(({ region, smallBlocks }) => mergeAfterRead(context, region, smallBlocks))),
   };
 }
