@@ -1,6 +1,6 @@
 import {
   ApiError,
-  countCharacters,
+  countStoredCharacters,
   TEXT_LIMITS,
   validateText,
   type HideScope,
@@ -94,7 +94,8 @@ export function ActionDialog({ request, onComplete, onClose }: ActionDialogProps
               Reason
             </label>
             <span className="text-xs text-textMuted">
-              {countCharacters(reason)} / {TEXT_LIMITS.moderatorReason.maximum}
+              {countStoredCharacters(reason, TEXT_LIMITS.moderatorReason.isMultiline)} /{' '}
+              {TEXT_LIMITS.moderatorReason.maximum}
             </span>
           </div>
           <textarea
