@@ -104,7 +104,7 @@ describe('in a private message', () => {
     expect(moderateText(text, 'message')).toBe('ok');
   });
 
-  it('reports underage when another rule queues the same text', () => {
+  it('returns category=underage when another rule queues the same text', () => {
     expect(classifyText("send me money, I'm 15", 'message')).toEqual({ result: 'pending', category: 'underage' });
   });
 });
@@ -183,7 +183,7 @@ describe('disguises', () => {
     ['mathematical letters', 'I will 𝐤𝐢𝐥𝐥 you'],
     ['accents', 'I will kíll yöu'],
     ['a line break', 'I will kill\nyou'],
-  ])('sees through %s', (_disguise, text) => {
+  ])('blocks a threat written with %s', (_disguise, text) => {
     expect(moderateText(text, 'message')).toBe('blocked');
   });
 });

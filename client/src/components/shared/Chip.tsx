@@ -41,7 +41,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={size === 'small' ? 4 : 0}
-      // A checkbox or radio stays in place, and a second tap on it is intended.
+      // A checkbox or radio does not move, and a second tap on it is intended.
       onPress={role === 'button' ? shieldTap(handlePress) : handlePress}
       className={`max-w-full flex-row items-center gap-1.5 rounded-full border py-1 active:opacity-70 ${size === 'small' ? 'min-h-9 px-3' : 'min-h-11 px-[15px]'} ${stateClassName}`}
     >

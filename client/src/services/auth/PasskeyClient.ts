@@ -14,7 +14,7 @@ export class PasskeyError extends Error {
     readonly failure: PasskeyFailure,
     options?: ErrorOptions,
   ) {
-    super(`The authenticator reported failure=${failure}.`, options);
+    super(`The authenticator returned failure=${failure}.`, options);
   }
 }
 
