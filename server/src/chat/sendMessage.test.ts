@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
+import { createChat } from '../../test/chats';
 import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
 import { BLOCKED_WORD, PENDING_WORD } from '../../test/fixedModeration';
-import { createUsersWithChat, getChatSummary, listMessages, sendText } from '../../test/messages';
+import { createUsersWithChat, getChatSummary, listMessages, seedMessages, sendText } from '../../test/messages';
 import { createUser } from '../../test/users';
 import { getRateLimits } from '../core/rateLimit';
 import { getPendingContent } from '../moderation/pendingContent';
@@ -62,6 +63,25 @@ it('stores a retried message once, and counts it once toward the image threshold
     lastSequence: 1,
     textCounts: { [sender.id]: 1 },
   });
+});
+
+it('returns a message that 2.0.0 stored under another id when its request is retried', async () => {
+  const { sender, chatId } = await createUsersWithChat();
+  const storedMessage = { id: randomUUID(), senderId: sender.id, requestId: randomUUID() };
+  await seedMessages(chatId, [storedMessage]);
+
+  expect(await sendText(sender, chatId, 'Hello', { requestId: storedMessage.requestId })).toMatchObject(storedMessage);
+});
+
+it('queues both flagged messages when one requestId is used in two chats', async () => {
+  const { sender, chatId } = await createUsersWithChat();
+  const otherChatId = await createChat(sender, await createUser());
+  const requestId = randomUUID();
+
+  await sendText(sender, chatId, PENDING_WORD, { requestId });
+  await sendText(sender, otherChatId, PENDING_WORD, { requestId });
+
+  expect((await getPendingContent(database).get()).size).toBe(2);
 });
 
 it('stores only the id of a quoted message', async () => {

@@ -1,4 +1,5 @@
 import { ApiError, getOtherUserId, MINUTE_MS, type ApiResponse, type ParsedRequest } from '@nearlight/common';
+import { v5 as createNameBasedUuid } from 'uuid';
 import { getUsers } from '../account/collections';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';
@@ -21,20 +22,22 @@ export function sendMessage(
 ): Promise<ApiResponse<'sendMessage'>> {
   const { database, userId, requestId, now } = context;
   const { chatId } = request;
-  const messageId = deriveDocumentId(context);
+  // Flags and reports name a message by id alone, so a requestId that is reused in another chat must yield another id.
+  const messageId = createNameBasedUuid(chatId, deriveDocumentId(context));
+  const retryQuery = getMessages(database, chatId).where('requestId', '==', requestId).where('senderId', '==', userId);
 
   return database.runTransaction(async (transaction) => {
     const chat = (await transaction.get(getChats(database).doc(chatId))).data();
     if (!isInOpenChat(chat, userId)) throw createChatUnavailableError(chatId);
 
     const recipientId = getOtherUserId(chat, userId);
-    const [messageSnapshot, recipientSnapshot, profileSnapshot, rateLimitUsage] = await Promise.all([
-      transaction.get(getMessages(database, chatId).doc(messageId)),
+    const [storedMessages, recipientSnapshot, profileSnapshot, rateLimitUsage] = await Promise.all([
+      transaction.get(retryQuery),
       transaction.get(getUsers(database).doc(recipientId)),
       transaction.get(getProfiles(database).doc(userId)),
       readRateLimitUsage(context, transaction, MESSAGE_RATE_LIMIT, userId),
     ]);
-    const storedMessage = messageSnapshot.data();
+    const storedMessage = storedMessages.docs[0]?.data();
     if (storedMessage) return { message: storedMessage }; // Retried request.
     // A block or an unmatch closes the chat in its own transaction, so only the recipient's status remains to check.
     if (recipientSnapshot.data()?.status !== 'active') throw createChatUnavailableError(chatId);
