@@ -5,6 +5,7 @@ import type { FlatList } from 'react-native';
 import type { Row } from '../../services/chat/buildRows';
 import { findFirstUnreadSequence } from '../../services/chat/findFirstUnreadSequence';
 import type { ChatMessageList } from '../../services/chat/messageList';
+import { markChatRead } from '../../services/chat/readOutbox';
 import { useIsForeground } from '../shared/useDevice';
 import { useConversationScope } from './useConversationScope';
 import { useMarkRead } from './useMarkRead';
@@ -63,10 +64,12 @@ export function useMessageScroll({ list, messages, rows, newestSequence, firstUn
     if (needsNewerPage) list.loadNewer();
   }, [needsNewerPage, lastSequence, list]);
 
-  function scrollToNewest() {
+  function scrollToNewest(): void {
     scrollToMessage(null);
-    if (newestSequence > lastSequence) list.closeExcerpt();
-    else listRef.current?.scrollToOffset({ offset: 0 });
+    if (newestSequence <= lastSequence) return listRef.current?.scrollToOffset({ offset: 0 });
+    // The jump counts as a scroll across the messages in between, which would otherwise keep the badge up.
+    markChatRead(address.chatId, newestSequence);
+    list.closeExcerpt();
   }
 
   return {

@@ -375,6 +375,14 @@ describe('a conversation with many unread messages', () => {
     expect(getListedSequences()).toEqual(Array.from({ length: 30 }, (_, index) => 100 - index));
   });
 
+  it('clears the unread count after a jump to the newest page', async () => {
+    const { recipient, chatId } = await openAtFirstUnread(100);
+
+    await pressButton('Go to the newest message, 95 new');
+
+    await waitFor(async () => expect(await getChatSummary(recipient, chatId)).toMatchObject({ unreadCount: 0 }));
+  });
+
   it('goes to the newest page for a sent message', async () => {
     await openAtFirstUnread(100);
 
