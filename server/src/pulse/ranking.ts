@@ -8,7 +8,7 @@ import {
   type DistanceBand,
   type PulseFilters,
 } from '@nearlight/common';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Viewer } from '../profile/viewer';
 import type { IndexEntry } from './searchIndex/indexEntry';
 
@@ -74,13 +74,12 @@ export function rankCandidates(candidates: Candidate[], limit: number, viewerId:
   // Only the candidates from this score up can be in the result, which spares hashing and sorting the others.
   const lowestScore = new Uint8Array(candidates.map(({ score }) => score)).sort().at(-limit) ?? 0;
   const day = Math.floor(now / DAY_MS);
-  const hashUserId = (userId: string) =>
-    createHash('sha256').update(`${viewerId}:${userId}:${day}`).digest().readUIntBE(0, 6);
+  const hashUserId = (userId: string) => parseInt(hash('sha256', `${viewerId}:${userId}:${day}`).slice(0, 12), 16);
 
   return candidates
     .filter(({ score }) => score >= lowestScore)
-    .map((candidate) => ({ candidate, hash: hashUserId(candidate.userId) }))
-    .sort((first, second) => second.candidate.score - first.candidate.score || first.hash - second.hash)
+    .map((candidate) => ({ candidate, tieBreaker: hashUserId(candidate.userId) }))
+    .sort((first, second) => second.candidate.score - first.candidate.score || first.tieBreaker - second.tieBreaker)
     .slice(0, limit)
     .map(({ candidate }) => candidate);
 }
