@@ -2,6 +2,7 @@ import { DAY_MS, getCellId, HOUR_MS, MINUTE_MS } from '@nearlight/common';
 import { BLOCKED_WORD } from '@nearlight/server/test/fixedModeration';
 import { seedMoment, seedReply } from '@nearlight/server/test/moments';
 import { createRandomPosition, offsetPosition } from '@nearlight/server/test/positions';
+import { createSpark } from '@nearlight/server/test/sparks';
 import { createNamedUser, createUser } from '@nearlight/server/test/users';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
@@ -151,6 +152,17 @@ test('own Moments', async ({ openApp }) => {
   await navigate('OwnMoment', { momentId: randomUUID() });
   await expect(page.getByText('This Moment is gone')).toBeVisible();
   await captureScreen('own-unavailable');
+});
+
+test('the profile behind a Spark that follows a reply', async ({ openApp }) => {
+  const [user, author] = await Promise.all([createUser(), createNamedUser('Tomás')]);
+  const moment = await seedMoment(author, { text: 'Easy 8 km run tonight at 7 from the harbour. Anyone?' });
+  await seedReply(moment, user, { text: 'I can only do 7:30. Meet at the lighthouse?' });
+  await createSpark(author, user, { band: 5, momentId: moment.id });
+  const { page, navigate, captureScreen } = await openApp({ user });
+  await navigate('ProfileDetail', { userId: author.id, band: 5, source: 'notification', momentId: moment.id });
+  await expect(page.getByText('Your reply', { exact: true })).toBeVisible();
+  await captureScreen('profile-own-reply', { hasVariants: true });
 });
 
 test('a hidden Moment and a long one', async ({ openApp }) => {

@@ -165,6 +165,16 @@ it('drops the pairs of a user who has become unavailable', async () => {
   expect(splitPairList.useStore.getState().items).toEqual([]);
 });
 
+it('explains a Spark above the first unlock', async () => {
+  const user = await createUser();
+  await seedSplitUnlocks(user, 1);
+  const app = await renderApp({ user });
+
+  await app.navigate('Tabs', { screen: 'Split' });
+
+  expect(await screen.findByText('A Spark says “I’d like to talk”')).toBeOnTheScreen();
+});
+
 it('loads earlier unlocks a page at a time', async () => {
   const user = await createUser();
   await seedSplitUnlocks(user, MAX_CARDS_PER_REQUEST + 1);
