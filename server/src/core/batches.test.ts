@@ -1,10 +1,16 @@
 import { database } from '../../test/database';
-import { processEachDocument } from './batches';
+import { deleteInBatches, processEachDocument } from './batches';
 
 const DOCUMENT_COUNT = 45;
 const items = database.collection('items');
 
 beforeEach(() => Promise.all(Array.from({ length: DOCUMENT_COUNT }, (_, index) => items.add({ index }))));
+
+it('deleteInBatches deletes the results of the query, and returns their count', async () => {
+  expect(await deleteInBatches(items.where('index', '>=', 1))).toBe(DOCUMENT_COUNT - 1);
+
+  expect((await items.get()).docs.map((snapshot) => snapshot.get('index'))).toEqual([0]);
+});
 
 describe('processEachDocument', () => {
   it('visits each result once, even when it stays in the results', async () => {

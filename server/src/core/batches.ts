@@ -1,7 +1,8 @@
-import type { Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
+import type { Firestore, Query, QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 
 // A commit is limited to 10 MiB, which includes the documents that it deletes. A message can have 80 KB.
 const BATCH_SIZE = 100;
+const REFERENCE_PAGE_SIZE = 5 * BATCH_SIZE;
 const CONCURRENT_DOCUMENT_COUNT = 20;
 
 /**
@@ -23,8 +24,24 @@ export async function writeInBatches<Model>(
   }
 }
 
-export function deleteInBatches<Model>(query: Query<Model>): Promise<number> {
-  return writeInBatches(query, (batch, snapshot) => batch.delete(snapshot.ref));
+function commitDeletions(database: Firestore, snapshots: QueryDocumentSnapshot[]): Promise<unknown> {
+  const batch = database.batch();
+  for (const { ref } of snapshots) batch.delete(ref);
+  return batch.commit();
+}
+
+/** Deletes every result of `query`, and returns the count. It reads only their references. */
+export async function deleteInBatches<Model>(query: Query<Model>): Promise<number> {
+  let documentCount = 0;
+  for (;;) {
+    const { docs, size } = await query.select().limit(REFERENCE_PAGE_SIZE).get();
+    const batches = Array.from({ length: Math.ceil(size / BATCH_SIZE) }, (_, index) =>
+      docs.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+    );
+    await Promise.all(batches.map((snapshots) => commitDeletions(query.firestore, snapshots)));
+    documentCount += size;
+    if (size < REFERENCE_PAGE_SIZE) return documentCount;
+  }
 }
 
 /**
