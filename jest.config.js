@@ -12,6 +12,9 @@ const ESBUILD_LIBRARIES = [
   'standard-navigation',
 ].join('|');
 
+// Each lookup of a global is slow in Jest's sandbox. No test replaces these, so each module can receive them as arguments.
+const INJECTED_GLOBALS = ['Array', 'Error', 'JSON', 'Math', 'Number', 'Object', 'Reflect', 'String'];
+
 function createNodeProject(workspace) {
   return {
     displayName: workspace,
@@ -20,8 +23,7 @@ function createNodeProject(workspace) {
     modulePathIgnorePatterns: [`<rootDir>/${workspace}/dist`],
     testEnvironment: '<rootDir>/dev/jest/nodeEnvironment.js',
     transform: { '\\.tsx?$': ESBUILD_TRANSFORMER },
-    // Each lookup of a global is slow in Jest's sandbox, and the grid's geometry makes millions.
-    sandboxInjectedGlobals: ['Math', 'Number'],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
   };
 }
 
@@ -38,6 +40,7 @@ function createPhoneProject(platform) {
     roots: ['<rootDir>/client', '<rootDir>/dev/client'],
     testMatch: ['**/*.test.ts?(x)'],
     testEnvironment: '<rootDir>/dev/jest/phoneEnvironment.js',
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFiles: [
       ...preset.setupFiles,
       '<rootDir>/client/test/setup/runtime.ts',

@@ -2,24 +2,30 @@ import { getCellId, getNearbyAreaIds, MAX_DISTANCE_BAND, type Position } from '@
 import { deleteInBatches } from '../src/core/batches';
 import { getMoments } from '../src/moments/collections';
 import { getPresences } from '../src/pulse/collections';
-import { getRegionBlocks } from '../src/pulse/searchIndex/indexBlocks';
+import { getAllIndexBlocks, getRegionBlocks } from '../src/pulse/searchIndex/indexBlocks';
 import { INDEX_NAMES } from '../src/pulse/searchIndex/indexEntry';
 import { getNearbyRegionIds } from '../src/pulse/searchIndex/regions';
 import { database } from './database';
 
-/**
- * Deletes the presences and Moments within 25 km. In a shared database they would appear in a later test that starts
- * nearby, and slow every later "in" query, which the emulator executes by scanning the collection.
- */
+/** Uses one query for all regions, since each query scans the emulator's whole database. */
+async function deleteIndexBlocks(cell: string): Promise<void> {
+  const regionPaths = getNearbyRegionIds(cell, MAX_DISTANCE_BAND).flatMap((regionId) =>
+    INDEX_NAMES.map((indexName) => getRegionBlocks(database, indexName, regionId).path),
+  );
+  const { docs } = await getAllIndexBlocks(database).select().get();
+  const batch = database.batch();
+  for (const { ref } of docs) if (regionPaths.includes(ref.parent.path)) batch.delete(ref);
+  await batch.commit();
+}
+
+/** Deletes the presences and Moments within 25 km, which would appear in a later test that starts nearby. */
 export async function clearRegion(position: Position): Promise<void> {
-  const areaIds = getNearbyAreaIds(getCellId(position));
+  const cell = getCellId(position);
+  const areaIds = getNearbyAreaIds(cell);
   await Promise.all([
     deleteInBatches(getPresences(database).where('areaId', 'in', areaIds)),
     deleteInBatches(getMoments(database).where('areaId', 'in', areaIds)),
   ]);
   // The next search rebuilds each region from the presences that remain.
-  const regions = getNearbyRegionIds(getCellId(position), MAX_DISTANCE_BAND).flatMap((regionId) =>
-    INDEX_NAMES.map((indexName) => getRegionBlocks(database, indexName, regionId)),
-  );
-  await Promise.all(regions.map((region) => deleteInBatches(region)));
+  await deleteIndexBlocks(cell);
 }

@@ -1,2 +1,5 @@
-// A project for each Jest worker keeps workers apart, and away from the triggers of the Functions emulator.
-process.env.GCLOUD_PROJECT = `demo-server-test-${process.env.JEST_WORKER_ID}`;
+import { randomBytes } from 'node:crypto';
+
+// The emulator's queries scan every document that their project has ever held, deleted ones included. A project for
+// each test file keeps them fast, keeps workers apart, and has none of the triggers of the Functions emulator.
+process.env.GCLOUD_PROJECT = `demo-test-${randomBytes(8).toString('hex')}`;

@@ -36,3 +36,6 @@ for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(re
   let value;
   if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
 }
+
+// The preset's performance.now is a jest.fn(Date.now), which would record each of React's calls.
+performance.now = Date.now;
