@@ -78,3 +78,22 @@ export async function startFirebaseEmulators(host: string): Promise<ChildProcess
   await waitUntilReady(child);
   return child;
 }
+
+async function sendRequest(method: string, port: number, requestPath: string): Promise<void> {
+  // The Firestore emulator resets connections that it has declared reusable.
+  const headers = { Connection: 'close' };
+  const response = await fetch(`http://${LOOPBACK_HOST}:${port}${requestPath}`, { method, headers });
+  if (!response.ok) throw new Error(`${method} ${requestPath} returned status=${response.status}.`);
+  await response.text();
+}
+
+/**
+ * Drops the documents and listeners of every project. A query scans each document that its project has held or read
+ * since the last reset, so deleting documents does not speed it up.
+ */
+export async function resetFirestoreEmulator(): Promise<void> {
+  await sendRequest('PUT', hub.port, '/functions/disableBackgroundTriggers');
+  await sendRequest('POST', firestore.port, '/reset');
+  // The reset keeps the rules but not the triggers, which this registers again.
+  await sendRequest('PUT', hub.port, '/functions/enableBackgroundTriggers');
+}

@@ -1,9 +1,9 @@
 import './environment';
-import { clearDatabase } from '@nearlight/server/test/database';
 import { mkdirSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { ensureTestBackend } from './backend';
 import { findPhoneTestFiles } from './findPhoneTestFiles';
+import { resetFirestoreEmulator } from './firebaseEmulators';
 import { runScript } from './processes';
 import {
   BROWSER_STEP,
@@ -23,31 +23,45 @@ const WORKER_OPTIONS = [`--maxWorkers=${WORKER_COUNT}`, '--workerIdleMemoryLimit
 // Both presets run the same JavaScript, so Android repeats only the acceptance checks, the entries and its own branches.
 const ANDROID_TEST_PATTERN = /acceptance \d+:|boots the|Android/i;
 
-/** Loads the app and runs no test. With an empty cache, each worker would otherwise compile all of it. */
-const COMPILE_STEP: Step = {
-  name: 'app compilation',
-  command: ['jest', 'client/src/createApp.test', '--testNamePattern=^$', '--selectProjects', 'ios'],
+// The phone tests share a database, whose queries slow down with each test. A reset between shards limits that.
+const PHONE_SHARD_COUNT = 3;
+
+const WEB_EXPORT_STEP: Step = {
+  name: 'web export',
+  command: ['tsx', 'e2e/support/exportWeb.ts'],
+  hasLowPriority: true,
 };
 
-const WEB_EXPORT_STEP: Step = { name: 'web export', command: ['tsx', 'e2e/support/exportWeb.ts'] };
-
-async function startEmptyBackend(): Promise<void> {
-  await ensureTestBackend();
-  // Emulators that were running already can hold an earlier run's data at the same seeded positions.
-  await clearDatabase();
+/** Loads the app and runs no test. With an empty cache, each worker would otherwise compile all of it. */
+function compileApp(platform: string): Promise<StepResult> {
+  return runStep({
+    name: `${platform} compilation`,
+    command: ['jest', 'client/src/createApp.test', '--testNamePattern=^$', '--selectProjects', platform],
+  });
 }
 
-async function runIosTests(backend: Promise<void>): Promise<StepResult[]> {
-  const [compilation] = await Promise.all([runStep(COMPILE_STEP), backend]);
-  return [compilation, await runStep(createJestStep('ios', ['ios'], WORKER_OPTIONS))];
-}
-
-async function runAndroidTests(backend: Promise<void>): Promise<StepResult> {
+function runPhoneShard(shardNumber: number): Promise<StepResult[]> {
+  const shardOption = `--shard=${shardNumber}/${PHONE_SHARD_COUNT}`;
   // Jest loads the app for a file even if it skips each of its tests.
-  const filePaths = findPhoneTestFiles(ANDROID_TEST_PATTERN);
-  const options = ['--runInBand', `--testNamePattern=${ANDROID_TEST_PATTERN.source}`];
-  await backend;
-  return runStep(createJestStep('android', ['android'], [...filePaths, ...options]));
+  const androidOptions = [
+    ...findPhoneTestFiles(ANDROID_TEST_PATTERN),
+    `--testNamePattern=${ANDROID_TEST_PATTERN.source}`,
+    '--runInBand',
+  ];
+  return Promise.all([
+    runStep(createJestStep(`ios-${shardNumber}`, ['ios'], [...WORKER_OPTIONS, shardOption])),
+    runStep(createJestStep(`android-${shardNumber}`, ['android'], [...androidOptions, shardOption])),
+  ]);
+}
+
+async function runPhoneTests(): Promise<StepResult[]> {
+  const [results] = await Promise.all([Promise.all(['ios', 'android'].map(compileApp)), ensureTestBackend()]);
+  for (let shardNumber = 1; shardNumber <= PHONE_SHARD_COUNT; shardNumber += 1) {
+    // Emulators that were running already can also hold an earlier run's data at the same seeded positions.
+    await resetFirestoreEmulator();
+    results.push(...(await runPhoneShard(shardNumber)));
+  }
+  return results;
 }
 
 async function runStaticChecks(): Promise<StepResult[]> {
@@ -64,11 +78,11 @@ runScript(async () => {
   // The JVM's optimizing compiler and default collector keep background threads of the Firestore emulator busy.
   process.env.JAVA_TOOL_OPTIONS ??= '-XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
-  const backend = startEmptyBackend();
   const webExport = runStep(WEB_EXPORT_STEP);
   const staticChecks = webExport.then(runStaticChecks);
-  const phoneResults = await Promise.all([runIosTests(backend), runAndroidTests(backend)]);
-  // The browser tests need the moderation queue to themselves. Each worker of the Node.js tests has its own database.
+  const phoneResults = await runPhoneTests();
+  await resetFirestoreEmulator();
+  // The browser tests need the moderation queue to themselves. Each Node.js test file has its own database.
   const otherResults = await Promise.all([
     webExport.then(() => runStep(BROWSER_STEP)),
     runStep(createJestStep('node', ['common', 'server', 'dev'], WORKER_OPTIONS)),

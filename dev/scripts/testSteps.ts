@@ -76,7 +76,9 @@ function readCounts({ report }: Step, hasPassed: boolean): Counts {
 }
 
 export async function runStep(step: Step): Promise<StepResult> {
-  const [command = '', ...commandArguments] = step.hasLowPriority ? ['nice', ...step.command] : step.command;
+  const [command = '', ...commandArguments] = step.hasLowPriority
+    ? ['nice', '-n', '19', ...step.command]
+    : step.command;
   const startTime = Date.now();
   console.log(`Running ${step.name}`);
   // Without a terminal the runners print whole lines, so concurrent steps do not overwrite each other's output.
