@@ -11,7 +11,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-worklets', () => {
+  const FRAME_DURATION_MS = 16;
+  const worklets = jest.requireActual('react-native-worklets/src/mock');
+  // That mock installs a requestAnimationFrame without delay, which would run the radar at 1,000 frames a second.
+  globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(performance.now()), FRAME_DURATION_MS);
+  return worklets;
+});
 
 jest.mock('@react-native-community/netinfo', () => ({
   ...jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
