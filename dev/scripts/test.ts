@@ -1,4 +1,5 @@
 import './environment';
+import { clearDatabase } from '@nearlight/server/test/database';
 import { mkdirSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { ensureTestBackend } from './backend';
@@ -23,45 +24,36 @@ const WORKER_OPTIONS = [`--maxWorkers=${WORKER_COUNT}`, '--workerIdleMemoryLimit
 // Both presets run the same JavaScript, so Android repeats only the acceptance checks, the entries and its own branches.
 const ANDROID_TEST_PATTERN = /acceptance \d+:|boots the|Android/i;
 
-// The phone tests share a database, whose queries slow down with each test. A reset between shards limits that.
-const PHONE_SHARD_COUNT = 3;
-
-const WEB_EXPORT_STEP: Step = {
-  name: 'web export',
-  command: ['tsx', 'e2e/support/exportWeb.ts'],
-  hasLowPriority: true,
+/** Loads the app and runs no test. With an empty cache, each worker would otherwise compile all of it. */
+const COMPILE_STEP: Step = {
+  name: 'app compilation',
+  command: ['jest', 'client/src/createApp.test', '--testNamePattern=^$', '--selectProjects', 'ios'],
 };
 
-/** Loads the app and runs no test. With an empty cache, each worker would otherwise compile all of it. */
-function compileApp(platform: string): Promise<StepResult> {
-  return runStep({
-    name: `${platform} compilation`,
-    command: ['jest', 'client/src/createApp.test', '--testNamePattern=^$', '--selectProjects', platform],
-  });
+const WEB_EXPORT_STEP: Step = { name: 'web export', command: ['tsx', 'e2e/support/exportWeb.ts'] };
+
+async function startEmptyBackend(): Promise<void> {
+  await ensureTestBackend();
+  // Emulators that were running already can hold an earlier run's data at the same seeded positions.
+  await resetFirestoreEmulator();
 }
 
-function runPhoneShard(shardNumber: number): Promise<StepResult[]> {
-  const shardOption = `--shard=${shardNumber}/${PHONE_SHARD_COUNT}`;
+function runIosShard(shardNumber: 1 | 2): Promise<StepResult> {
+  return runStep(createJestStep(`ios-${shardNumber}`, ['ios'], [...WORKER_OPTIONS, `--shard=${shardNumber}/2`]));
+}
+
+function runAndroidTests(): Promise<StepResult> {
   // Jest loads the app for a file even if it skips each of its tests.
-  const androidOptions = [
-    ...findPhoneTestFiles(ANDROID_TEST_PATTERN),
-    `--testNamePattern=${ANDROID_TEST_PATTERN.source}`,
-    '--runInBand',
-  ];
-  return Promise.all([
-    runStep(createJestStep(`ios-${shardNumber}`, ['ios'], [...WORKER_OPTIONS, shardOption])),
-    runStep(createJestStep(`android-${shardNumber}`, ['android'], [...androidOptions, shardOption])),
-  ]);
+  const filePaths = findPhoneTestFiles(ANDROID_TEST_PATTERN);
+  const options = ['--runInBand', `--testNamePattern=${ANDROID_TEST_PATTERN.source}`];
+  return runStep(createJestStep('android', ['android'], [...filePaths, ...options]));
 }
 
-async function runPhoneTests(): Promise<StepResult[]> {
-  const [results] = await Promise.all([Promise.all(['ios', 'android'].map(compileApp)), ensureTestBackend()]);
-  for (let shardNumber = 1; shardNumber <= PHONE_SHARD_COUNT; shardNumber += 1) {
-    // Emulators that were running already can also hold an earlier run's data at the same seeded positions.
-    await resetFirestoreEmulator();
-    results.push(...(await runPhoneShard(shardNumber)));
-  }
-  return results;
+/** The browser tests need the moderation queue to themselves, and leave users at random positions. */
+async function runBrowserTests(): Promise<StepResult> {
+  const result = await runStep(BROWSER_STEP);
+  await clearDatabase();
+  return result;
 }
 
 async function runStaticChecks(): Promise<StepResult[]> {
@@ -78,19 +70,31 @@ runScript(async () => {
   // The JVM's optimizing compiler and default collector keep background threads of the Firestore emulator busy.
   process.env.JAVA_TOOL_OPTIONS ??= '-XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
+  const backend = startEmptyBackend();
+  const compilation = runStep(COMPILE_STEP);
   const webExport = runStep(WEB_EXPORT_STEP);
   const staticChecks = webExport.then(runStaticChecks);
-  const phoneResults = await runPhoneTests();
-  await resetFirestoreEmulator();
-  // The browser tests need the moderation queue to themselves. Each Node.js test file has its own database.
-  const otherResults = await Promise.all([
-    webExport.then(() => runStep(BROWSER_STEP)),
-    runStep(createJestStep('node', ['common', 'server', 'dev'], WORKER_OPTIONS)),
+  const firstResults = await Promise.all([
+    compilation,
     webExport,
+    backend.then(runAndroidTests),
+    Promise.all([backend, compilation]).then(() => runIosShard(1)),
+  ]);
+
+  // The phone and browser tests share a database, which slows down with each test. A second reset would save less
+  // than the restart of the functions and the workers costs.
+  await resetFirestoreEmulator();
+
+  const browserTests = runBrowserTests();
+  const secondResults = await Promise.all([
+    // Each of these files has its own database.
+    runStep(createJestStep('node', ['common', 'server', 'dev'], WORKER_OPTIONS)),
+    browserTests,
+    browserTests.then(() => runIosShard(2)),
     staticChecks,
   ]);
 
-  const results = [...phoneResults, ...otherResults].flat();
+  const results = [...firstResults, ...secondResults].flat();
   const passedCount = results.reduce((sum, result) => sum + result.passedCount, 0);
   const failedCount = results.reduce((sum, result) => sum + result.failedCount, 0);
   const total = `${passedCount} passed, ${failedCount} failed in ${Math.round(process.uptime())} s`;
