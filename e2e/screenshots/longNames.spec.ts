@@ -34,6 +34,9 @@ test('Pulse, the profile and its sheets', async ({ openApp }) => {
   await app.page.getByText(BIO).click();
   await captureWhenVisible(app, 'Send Spark', 'profile', WITH_VARIANTS);
 
+  await app.page.getByText('Speaks', { exact: true }).evaluate((element) => element.scrollIntoView());
+  await app.captureScreen('profile-scrolled', WITH_VARIANTS);
+
   await pressButton(app, 'Ultra Spark');
   await captureWhenVisible(app, /for one Ultra Spark/, 'ultra-sheet', WITH_VARIANTS);
   await pressButton(app, 'Close');

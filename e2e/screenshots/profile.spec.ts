@@ -31,6 +31,8 @@ test('profile setup', async ({ openApp }) => {
 
   await page.getByLabel('Name').fill('Mira');
   await completeStep('setup-name');
+  await page.getByText('Stuck?').waitFor();
+  await captureScreen('setup-bio-empty', { hasVariants: true });
   await page.getByRole('button', { name: 'My ideal Sunday' }).click();
   await captureScreen('setup-bio-starter');
   await page.getByLabel('About you').fill(BIO);

@@ -176,6 +176,17 @@ test('a Spark that answers a reply, and Undo', async ({ openApp }) => {
   await captureWhenVisible(app, '36 h left', 'inbox-long-name', { hasVariants: true });
 });
 
+// A toast is translated when it is shown, so in a small-de variant it keeps the earlier language.
+test('a toast with an action on a small German phone', async ({ openApp }) => {
+  const viewer = await createViewer();
+  await createSpark(await createSparkSender('Maximiliane Sonnenschein-Weiss'), viewer);
+  const app = await openApp({ user: viewer, locale: 'de', phone: 'small' });
+  await extendToastDuration(app);
+  await app.navigate('Sparks');
+  await pressButton(app, 'Ablehnen');
+  await captureWhenVisible(app, 'Rückgängig', 'undo-german-device');
+});
+
 test('crossed Sparks', async ({ openApp }) => {
   const { app, viewer, mira } = await openMomentProfile(openApp);
   await app.page.route('**/sendSpark', async (route) => {

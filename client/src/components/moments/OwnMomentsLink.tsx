@@ -11,7 +11,7 @@ import { formatReplyCount } from './RepliesSummary';
 export function OwnMomentsLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isNarrow } = useWindowSize();
+  const { isNarrow, isExtremelyNarrow } = useWindowSize();
   const { items: moments, hasMore } = ownMomentList.useStore();
   if (moments.length === 0) return null;
 
@@ -25,7 +25,7 @@ export function OwnMomentsLink() {
       onPress={() => navigation.navigate('OwnMoments')}
       className="-my-2 min-h-11 flex-row items-center gap-2 px-1 py-2 active:opacity-60"
     >
-      <Icon name={MOMENT_ICON} size={15} color="primary" />
+      {!isExtremelyNarrow && <Icon name={MOMENT_ICON} size={15} color="primary" />}
       <Text variant="label" color="primary" className="flex-1">
         {t('moments.own.listTitle')}
         {!isNarrow && ` · ${moments.length}${hasMore ? '+' : ''}`}

@@ -11,25 +11,28 @@ export function PulseHero({ subtitle, children }: { subtitle: string; children?:
   const { t } = useTranslation();
   const paddingTop = useTopInset() - useSafeAreaInsets().top;
 
+  // The outer background hides PulseList's dark backdrop behind the rounded corners.
   return (
-    <View className="overflow-hidden rounded-b-[28px] border-b border-border" style={{ paddingTop }}>
-      <HeroBackground glowPosition={children ? 1 : 1.6} />
-      <View className={`z-10 ${children ? '-mb-1.5' : 'mb-2'}`}>
-        <FontScaleLimit>
-          <LargeHeader
-            isOnHero
-            title={t('core.tabs.Pulse')}
-            subtitle={subtitle}
-            actions={
-              <>
-                <SparksButton variant="onHero" />
-                <NotificationsButton variant="onHero" />
-              </>
-            }
-          />
-        </FontScaleLimit>
+    <View className="bg-background">
+      <View className="overflow-hidden rounded-b-[28px] border-b border-border" style={{ paddingTop }}>
+        <HeroBackground glowPosition={children ? 1 : 1.6} />
+        <View className={`z-10 ${children ? '-mb-1.5' : 'mb-2'}`}>
+          <FontScaleLimit>
+            <LargeHeader
+              isOnHero
+              title={t('core.tabs.Pulse')}
+              subtitle={subtitle}
+              actions={
+                <>
+                  <SparksButton variant="onHero" />
+                  <NotificationsButton variant="onHero" />
+                </>
+              }
+            />
+          </FontScaleLimit>
+        </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { MOMENT_ICON } from '../../constants/icons';
 import { usePaidSetting } from '../../hooks/billing/usePaidSetting';
 import { usePendingDismissalIds } from '../../hooks/pulse/usePendingDismissalIds';
 import type { ScoredCard } from '../../hooks/pulse/usePulse';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { setNotificationKindEnabled } from '../../services/notifications/setNotificationKindEnabled';
 import { pulseList } from '../../services/pulse/pulseList';
 import { useSessionStore } from '../../stores/account/sessionStore';
@@ -36,6 +37,17 @@ export function QuietPulse({ cards, hasFailed }: { cards: ScoredCard[]; hasFaile
   const isInvisible = usePaidSetting('invisible').value;
   const pendingDismissalIds = usePendingDismissalIds();
   const hasCards = cards.length > 0;
+  // In a short window, only what directly follows the message is above the tab bar.
+  const isButtonFirst = useWindowSize().isShort && !hasCards;
+  const shareButton = (
+    <Button
+      variant="secondary"
+      icon={MOMENT_ICON}
+      label={t('pulse.quiet.shareMoment')}
+      onPress={openMomentComposer}
+      className="self-center px-6"
+    />
+  );
 
   return (
     <View className={`gap-3 ${hasCards ? 'pt-2' : ''}`}>
@@ -45,15 +57,10 @@ export function QuietPulse({ cards, hasFailed }: { cards: ScoredCard[]; hasFaile
         message={t(isInvisible ? 'pulse.quiet.invisibleMessage' : 'pulse.quiet.message')}
       />
       <View className="gap-3 px-5">
+        {isButtonFirst && shareButton}
         <NearbyAlertSwitch />
         <PostedNearby exceptUserIds={[...cards.map(({ card }) => card.userId), ...pendingDismissalIds]} />
-        <Button
-          variant="secondary"
-          icon={MOMENT_ICON}
-          label={t('pulse.quiet.shareMoment')}
-          onPress={openMomentComposer}
-          className="self-center px-6"
-        />
+        {!isButtonFirst && shareButton}
       </View>
     </View>
   );

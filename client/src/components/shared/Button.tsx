@@ -58,12 +58,13 @@ export function Button({
   className = '',
 }: ButtonProps) {
   const colors = useColors();
-  const { maxBarFontScale } = useWindowSize();
+  const { maxBarFontScale, isExtremelyNarrow } = useWindowSize();
   const isGreyedOut = isDisabled && (variant === 'primary' || variant === 'danger');
   const { containerClassName, color } = isGreyedOut ? DISABLED_VARIANT : VARIANTS[variant];
   const isLarge = size === 'large';
   // A success or neutral button reports a status, so it stays legible while disabled.
   const isDimmed = isDisabled && !isGreyedOut && variant !== 'success' && variant !== 'neutral';
+  const hasIcon = icon !== undefined && !isLoading && !(isLarge && isExtremelyNarrow);
   const hasShadow = variant === 'primary' && isLarge && !isDisabled;
 
   return (
@@ -78,7 +79,7 @@ export function Button({
       style={hasShadow ? { boxShadow: SHADOWS.button } : undefined}
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
-      {!isLoading && icon !== undefined && <Icon name={icon} size={isLarge ? 19 : 16} color={color} />}
+      {hasIcon && <Icon name={icon} size={isLarge ? 19 : 16} color={color} />}
       <Text
         variant={isLarge ? 'strong' : 'label'}
         weight="bold"

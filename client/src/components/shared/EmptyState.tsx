@@ -27,18 +27,22 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps) {
-  const { isShort } = useWindowSize();
+  const { isShort, isExtremelyNarrow } = useWindowSize();
   const regularWidth = isCompact ? 150 : 240;
 
   return (
-    <View className={`grow items-center justify-center gap-2 px-5 ${isShort ? 'py-1' : 'py-4'}`}>
+    <View className={`grow items-center justify-center gap-2 px-5 ${isShort ? 'py-2.5' : 'py-4'}`}>
       <Entrance effect="pop">
         <Illustration name={illustration} width={isShort ? 128 : regularWidth} />
       </Entrance>
       <Text role="heading" variant="heading" className="mt-2 text-center">
         {title}
       </Text>
-      <Text color="textMuted" className={`text-center ${isShort ? 'max-w-full' : 'max-w-[320px]'}`}>
+      <Text
+        variant={isExtremelyNarrow ? 'caption' : 'body'}
+        color="textMuted"
+        className={`text-center ${isShort ? 'max-w-full' : 'max-w-[320px]'}`}
+      >
         {message}
       </Text>
       {children}

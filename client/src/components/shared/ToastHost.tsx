@@ -4,6 +4,7 @@ import { AccessibilityInfo, View, Pressable } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSheetStore } from '../../core/sheetStore';
 import { hideToast, useToastStore, type Toast } from '../../core/toastStore';
+import { useWindowSize } from '../../hooks/shared/useWindowSize';
 import { useBottomBarHeight } from './bottomBars';
 import { Entrance } from './Entrance';
 import { FontScaleLimit } from './FontScaleLimit';
@@ -21,6 +22,7 @@ type ToastEdge = 'top' | 'bottom';
 function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
   const top = useTopInset();
   const bottom = Math.max(useBottomInset(), useBottomBarHeight() + BOTTOM_BAR_GAP);
+  const { isNarrow } = useWindowSize();
   const { action } = toast;
   const isError = toast.tone === 'error';
 
@@ -42,24 +44,29 @@ function ToastView({ toast, edge }: { toast: Toast; edge: ToastEdge }) {
               size={19}
               color={isError ? 'heroDanger' : 'heroAccent'}
             />
-            <Text variant="label" color="onHero" className="flex-1">
-              {toast.message}
-            </Text>
-            {action && (
-              <Pressable
-                role="button"
-                hitSlop={14}
-                onPress={shieldTap(() => {
-                  hideToast();
-                  action.onPress();
-                })}
-                className="active:opacity-60"
-              >
-                <Text variant="label" weight="bold" color="heroAccent">
-                  {action.label}
-                </Text>
-              </Pressable>
-            )}
+            {/* In a narrow window, the action moves below a message that needs the whole width. */}
+            <View
+              className={`flex-1 flex-row items-center justify-end gap-x-2.5 gap-y-1.5 ${isNarrow ? 'flex-wrap' : ''}`}
+            >
+              <Text variant="label" color="onHero" className="shrink grow">
+                {toast.message}
+              </Text>
+              {action && (
+                <Pressable
+                  role="button"
+                  hitSlop={14}
+                  onPress={shieldTap(() => {
+                    hideToast();
+                    action.onPress();
+                  })}
+                  className="active:opacity-60"
+                >
+                  <Text variant="label" weight="bold" color="heroAccent">
+                    {action.label}
+                  </Text>
+                </Pressable>
+              )}
+            </View>
           </View>
         </Entrance>
       </KeyboardStickyView>

@@ -23,7 +23,7 @@ export function SparkFooter({ target, leading }: { target: SparkTarget; leading?
   const balance = useSparkBalance();
   const now = useNow();
   const isOffline = useIsOffline();
-  const { isNarrow, isVeryNarrow } = useWindowSize();
+  const { isNarrow } = useWindowSize();
 
   function getCaption(): string | null {
     if (status.kind === 'pending') {
@@ -81,9 +81,7 @@ export function SparkFooter({ target, leading }: { target: SparkTarget; leading?
       {status.kind !== 'received' && status.kind !== 'self' && (
         <View className="flex-row flex-wrap gap-2.5">
           {leading}
-          {secondaryAction && (
-            <Button {...secondaryAction} icon={isVeryNarrow ? undefined : secondaryAction.icon} className="grow" />
-          )}
+          {secondaryAction && <Button {...secondaryAction} className="grow" />}
           <Button
             {...action}
             label={hasShortLabel ? t('sparks.action.sendShort') : action.label}

@@ -65,14 +65,11 @@ export function SplitPairView({ pair }: { pair: SplitPair }) {
 export function SplitPairSkeleton() {
   const { coverHeight, avatarSize, minHeight } = useSplitLayout();
   return (
-    <SkeletonGroup className="-mx-1.5 mb-9 grow flex-row gap-2.5">
+    <SkeletonGroup className="-mx-1.5 flex-row gap-2.5">
       {['left', 'right'].map((side) => (
         <Card key={side} hasPadding={false} className="flex-1">
           <View className="-mx-0.5 -mt-0.5 rounded-t-card bg-border/70" style={{ height: coverHeight }} />
-          <View
-            className="grow gap-3 px-3 pb-3"
-            style={{ minHeight: minHeight - coverHeight, paddingTop: avatarSize / 2 }}
-          >
+          <View className="gap-3 px-3 pb-3" style={{ minHeight: minHeight - coverHeight, paddingTop: avatarSize / 2 }}>
             <Skeleton className="h-4 w-3/4" />
             <Skeleton className="h-3 w-1/2" />
             <Skeleton className="mt-2 h-3.5 w-full" />

@@ -19,7 +19,7 @@ const COMPACT_SIZES = {
 
 const STACKED_SIZES = { ...COMPACT_SIZES, maxLargeNameLength: 12, interestCount: 3 };
 /** Leaves the top of the second card in view. */
-const SHORT_STACKED_SIZES = { ...STACKED_SIZES, coverHeight: 48, bioLineCount: 2, interestCount: 0 };
+const SHORT_STACKED_SIZES = { ...STACKED_SIZES, bioLineCount: 2, interestCount: 0 };
 
 /** A name above maxLargeNameLength is set in smaller type. */
 export type SplitLayout = typeof REGULAR_SIZES & { isStacked: boolean };

@@ -85,7 +85,7 @@ export const pulse: typeof english = {
     off: { label: 'Sichtbar', action: 'Unsichtbar werden' },
     on: { label: 'Unsichtbar', action: 'Sichtbar werden' },
     title: 'Du bist unsichtbar',
-    message: 'Niemand sieht dich in Pulse oder Split.',
+    message: 'Niemand sieht dich in Pulse oder Split. Deine Moments bleiben sichtbar.',
     endingTitle: 'Nur noch unsichtbar bis {{date}}',
     endingMessage: 'Dein Pro-Abo läuft aus.',
     endingAction: 'Pro behalten',

@@ -81,7 +81,7 @@ export const pulse = {
     off: { label: 'Visible', action: 'Go invisible' },
     on: { label: 'Invisible', action: 'Become visible' },
     title: 'You’re invisible',
-    message: 'You don’t appear in anyone’s Pulse or Split.',
+    message: 'You don’t appear in anyone’s Pulse or Split. Your Moments stay visible.',
     endingTitle: 'Invisible ends on {{date}}',
     endingMessage: 'Your Pro plan won’t renew.',
     endingAction: 'Keep Pro',

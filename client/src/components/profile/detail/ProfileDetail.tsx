@@ -12,6 +12,7 @@ import { DismissButton } from '../../pulse/DismissButton';
 import {
   BackButton,
   ExpandableText,
+  isLongName,
   LightStatusBar,
   OfflineBanner,
   ProfileCover,
@@ -68,7 +69,13 @@ export function ProfileDetail({ card, target }: { card: ProfileCard; target: Spa
         style={{ paddingTop: topInset }}
       >
         <BackButton variant={buttonVariant} />
-        <Text aria-hidden variant="heading" numberOfLines={1} className="flex-1">
+        <Text
+          aria-hidden
+          variant={isLongName(card.displayName) ? 'label' : 'heading'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.1}
+          className="flex-1"
+        >
           {isCollapsed && card.displayName}
         </Text>
         {!isSelf && <SafetyButton target={{ userId, chatId }} name={card.displayName} variant={buttonVariant} />}
