@@ -53,7 +53,7 @@ export function createPrivacyPolicy({ operatorName, supportEmail }: Operator): L
       {
         heading: 'When you delete your account',
         paragraphs: [
-          'You disappear for everyone at once, and your data is erased within 30 days, except evidence under a child-safety hold. Until then we hold only your ended chats, content and records in moderation, the record that the account is being deleted, and what a new account with your address would inherit: other members’ blocks and unmatches, your waits before another Spark, and the day’s used Sparks. If someone has blocked you, their list keeps an entry with a random number and without your name, so that it does not show that you left. Erased data can remain in our database’s recovery copies for up to 7 days.',
+          'From then on nobody can find or contact you, and your data is erased within 30 days, except evidence under a child-safety hold. Until then we hold only your ended chats, content and records in moderation, the record that the account is being deleted, and what a new account with your address would inherit: other members’ blocks and unmatches, your waits before another Spark, and the day’s used Sparks. If someone has blocked you, their list keeps an entry with a random number and without your name, so that it does not show that you left. Erased data can remain in our database’s recovery copies for up to 7 days.',
           'The keyed hash of your e-mail address outlives the account, so that deleting it is no escape from a report or a ban. We keep it:',
         ],
         bullets: [
