@@ -4,3 +4,4 @@ export * from './matchScore';
 export * from './nearbyCells';
 export * from './pulseFeed';
 export * from './pulseFilters';
+export * from './scoreTarget';

@@ -1,10 +1,10 @@
-import type { NearbyCard } from '@nearlight/common';
+import { scoreTarget, type NearbyCard } from '@nearlight/common';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { RequestContext } from '../core/context';
 import { getActiveAccounts, type Account } from '../profile/availableAccounts';
 import { createProfileCard } from '../profile/createProfileCard';
 import { createViewer } from '../profile/viewer';
-import { scoreTarget, type Candidate, type SearchCriteria } from './ranking';
+import type { Candidate, SearchCriteria } from './ranking';
 
 /** Returns the account's card, or null if the account is invisible or does not meet `criteria`. */
 export function createNearbyCard(

@@ -1,13 +1,4 @@
-import {
-  calculateMatchScore,
-  canDiscoverEachOther,
-  DAY_MS,
-  getDistanceBand,
-  getVisibleIntentions,
-  matchesFilters,
-  type DistanceBand,
-  type PulseFilters,
-} from '@nearlight/common';
+import { DAY_MS, getDistanceBand, scoreTarget, type DistanceBand, type PulseFilters } from '@nearlight/common';
 import { hash } from 'node:crypto';
 import type { Viewer } from '../profile/viewer';
 import type { IndexEntry } from './searchIndex/indexEntry';
@@ -26,20 +17,6 @@ export interface Candidate {
   activeAt: number;
   /** It exists only in memory: a score is never stored, logged or sent. */
   score: number;
-}
-
-/** Returns the target's score, or null when Dating fit or a filter excludes the target. */
-export function scoreTarget(
-  { viewer, filters }: SearchCriteria,
-  target: Viewer & { age: number },
-  band: DistanceBand,
-): number | null {
-  if (!canDiscoverEachOther(viewer, target)) return null;
-  const { interests, languages, age, verified } = target;
-  const traits = { interests, intentions: getVisibleIntentions(viewer, target), languages, age, verified, band };
-  if (!matchesFilters(traits, filters)) return null;
-  const score = calculateMatchScore(viewer, traits, band);
-  return score >= filters.minMatch ? score : null;
 }
 
 /** Returns every visible user of `entries` who meets `criteria` and is not in `excludedIds`, in no particular order. */
