@@ -104,21 +104,25 @@ export async function prepareVisit(
   isSignedOut = false,
 ): Promise<Visit> {
   const { database, user, now } = context;
-  const [presenceSnapshot, profile] = await Promise.all([
-    transaction.get(getPresences(database).doc(user.id)),
-    readOwnProfile(context, transaction),
-  ]);
-  const previous = presenceSnapshot.data();
+  const previous = (await transaction.get(getPresences(database).doc(user.id))).data();
   if (previous === undefined) {
-    const acceptsNearbyAlerts = await readAcceptsNearbyAlerts(context, transaction, user.id);
+    const [profile, acceptsNearbyAlerts] = await Promise.all([
+      readOwnProfile(context, transaction),
+      readAcceptsNearbyAlerts(context, transaction, user.id),
+    ]);
     const presence = { ...buildPresence(user, profile, cell, now), acceptsNearbyAlerts, isSignedOut };
     return { profile, previous, presence, usages: [] };
   }
-  if (cell === null) return prepareWithdrawal(context, transaction, profile, previous, isSignedOut);
+  if (cell === null) {
+    return prepareWithdrawal(context, transaction, await readOwnProfile(context, transaction), previous, isSignedOut);
+  }
 
+  const [profile, usages] = await Promise.all([
+    readOwnProfile(context, transaction),
+    previous.cell === cell ? [] : readMoveUsages(context, transaction, previous, cell),
+  ]);
   const presence = continuePresence(context, profile, previous, cell);
-  if (previous.cell === cell) return { profile, previous, presence, usages: [] };
-  const usages = await readMoveUsages(context, transaction, previous, cell);
+  if (previous.cell === cell) return { profile, previous, presence, usages };
   // A departure from the range of the last search has been counted, and must not be counted at the next move again.
   const hasLeftRange = getVisibilityDeadline(previous, cell, now) !== null;
   return { profile, previous, presence: hasLeftRange ? { ...presence, lastSearch: null } : presence, usages };

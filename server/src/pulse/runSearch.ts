@@ -36,9 +36,10 @@ export async function runSearch<Response>(
   if (countAdvancedFilters(filters) > 0) requireFeature(context, 'advancedFilters');
 
   const { response, mergeBlocks } = await database.runTransaction(async (transaction) => {
-    const [usage, visit, { dismissedIds, excludedIds }, index] = await Promise.all([
-      readRateLimitUsage(context, transaction, rateLimit, user.id),
+    // The other reads wait for the first, which starts the transaction. Only prepareVisit has two dependent reads.
+    const [visit, usage, { dismissedIds, excludedIds }, index] = await Promise.all([
       prepareVisit(context, transaction, cell),
+      readRateLimitUsage(context, transaction, rateLimit, user.id),
       readExclusions(context, transaction),
       readIndex(context, 'present', cell, filters.maxBand),
     ]);
