@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@nearlight/common';
 import { randomUUID } from 'node:crypto';
+import { v5 as createNameBasedUuid } from 'uuid';
 import { createChat } from '../../test/chats';
 import { callFunction } from '../../test/context';
 import { database } from '../../test/database';
@@ -67,10 +68,11 @@ it('stores a retried message once, and counts it once toward the image threshold
 
 it('returns a message that 2.0.0 stored under another id when its request is retried', async () => {
   const { sender, chatId } = await createUsersWithChat();
-  const storedMessage = { id: randomUUID(), senderId: sender.id, requestId: randomUUID() };
+  const requestId = randomUUID();
+  const storedMessage = { id: createNameBasedUuid(requestId, sender.id), senderId: sender.id, requestId };
   await seedMessages(chatId, [storedMessage]);
 
-  expect(await sendText(sender, chatId, 'Hello', { requestId: storedMessage.requestId })).toMatchObject(storedMessage);
+  expect(await sendText(sender, chatId, 'Hello', { requestId })).toMatchObject(storedMessage);
 });
 
 it('queues both flagged messages when one requestId is used in two chats', async () => {

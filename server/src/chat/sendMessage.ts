@@ -1,6 +1,7 @@
 import { ApiError, getOtherUserId, MINUTE_MS, type ApiResponse, type ParsedRequest } from '@nearlight/common';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { getUsers } from '../account/collections';
+import { getDocumentsById } from '../core/collections';
 import type { RequestContext } from '../core/context';
 import { deriveDocumentId } from '../core/identifiers';
 import { readRateLimitUsage, recordRateLimitUse, type RateLimit } from '../core/rateLimit';
@@ -24,7 +25,8 @@ export function sendMessage(
   const { chatId } = request;
   // Flags and reports name a message by id alone, so a requestId that is reused in another chat must yield another id.
   const messageId = createNameBasedUuid(chatId, deriveDocumentId(context));
-  const retryQuery = getMessages(database, chatId).where('requestId', '==', requestId).where('senderId', '==', userId);
+  // The second is the id up to 2.0.0, whose request can be retried after an upgrade.
+  const retryIds = [messageId, deriveDocumentId(context)];
 
   return database.runTransaction(async (transaction) => {
     const chat = (await transaction.get(getChats(database).doc(chatId))).data();
@@ -32,12 +34,12 @@ export function sendMessage(
 
     const recipientId = getOtherUserId(chat, userId);
     const [storedMessages, recipientSnapshot, profileSnapshot, rateLimitUsage] = await Promise.all([
-      transaction.get(retryQuery),
+      getDocumentsById(transaction, getMessages(database, chatId), retryIds),
       transaction.get(getUsers(database).doc(recipientId)),
       transaction.get(getProfiles(database).doc(userId)),
       readRateLimitUsage(context, transaction, MESSAGE_RATE_LIMIT, userId),
     ]);
-    const storedMessage = storedMessages.docs[0]?.data();
+    const [storedMessage] = storedMessages.values();
     if (storedMessage) return { message: storedMessage }; // Retried request.
     // A block or an unmatch closes the chat in its own transaction, so only the recipient's status remains to check.
     if (recipientSnapshot.data()?.status !== 'active') throw createChatUnavailableError(chatId);
