@@ -16,8 +16,8 @@ import {
   type StepResult,
 } from './testSteps';
 
-// A worker waits for an emulator about half of the time. More than six only queue there.
-const WORKER_COUNT = Math.min(availableParallelism() + 1, 6);
+// The steps overlap, which fills the time that a worker waits for an emulator. More than six only queue there.
+const WORKER_COUNT = Math.min(availableParallelism(), 6);
 // A worker keeps about 100 MB of each file that it has run, so it restarts at the limit.
 const WORKER_OPTIONS = [`--maxWorkers=${WORKER_COUNT}`, '--workerIdleMemoryLimit=1500MB'];
 
