@@ -77,13 +77,13 @@ export interface DismissalChange {
 }
 
 /** Reads the viewer's dismissals, and returns the function that applies `change` to the entry for `userId`. */
-export async function prepareDismissalChange(
+export async function prepareEntryChange(
   context: ServerContext,
   transaction: Transaction,
   viewerId: string,
   userId: string,
   { dismissedUntil, waitUntil }: DismissalChange,
-): Promise<() => void> {
+): Promise<{ isActive: boolean; writeEntry: () => void }> {
   const entries = await readEntries(context.database, transaction, viewerId);
   const entry = {
     userId,
@@ -93,11 +93,26 @@ export async function prepareDismissalChange(
     ...(dismissedUntil !== undefined && { dismissedUntil: dismissedUntil ?? 0 }),
     ...(waitUntil !== undefined && { waitUntil: waitUntil ?? 0 }),
   };
-  const isActive = isActiveEntry(entry, context.now);
+  const otherEntries = entries.filter((other) => other.userId !== userId);
+  return {
+    isActive: isActiveEntry(entry, context.now),
+    writeEntry: () => writeEntries(context, transaction, viewerId, [...otherEntries, entry]),
+  };
+}
+
+/** Like prepareEntryChange. If the entry is active afterwards, the function also removes the user's card from the feed. */
+export async function prepareDismissalChange(
+  context: ServerContext,
+  transaction: Transaction,
+  viewerId: string,
+  userId: string,
+  change: DismissalChange,
+): Promise<() => void> {
+  const { isActive, writeEntry } = await prepareEntryChange(context, transaction, viewerId, userId, change);
   const removeCard = isActive ? await prepareCardRemoval(context, transaction, viewerId, userId) : null;
 
   return () => {
-    writeEntries(context, transaction, viewerId, [...entries.filter((other) => other.userId !== userId), entry]);
+    writeEntry();
     removeCard?.();
   };
 }

@@ -3,6 +3,7 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { processEachDocument } from '../core/batches';
 import type { ServerContext } from '../core/context';
 import { getPulseFeeds, getPulseSearches, type PulseSearch } from './collections';
+import { commitUnlessChanged } from './commitUnlessChanged';
 
 interface FeedState {
   viewerId: string;
@@ -53,6 +54,31 @@ export async function prepareCardRemoval(
     // The write also fails the precondition of an arrival that has already read the search.
     transaction.update(getPulseSearches(database).doc(viewerId), { excludedIds: FieldValue.arrayUnion(userId) });
   };
+}
+
+/**
+ * Does what prepareCardRemoval does, for a user whom the viewer's next search omits. It holds no lock between two
+ * operations, so it cannot deadlock with that search.
+ */
+export async function removeCardWithoutLock(
+  { database }: ServerContext,
+  viewerId: string,
+  userId: string,
+): Promise<void> {
+  const searchChange = { excludedIds: FieldValue.arrayUnion(userId), feedUserIds: FieldValue.arrayRemove(userId) };
+  await commitUnlessChanged(database.batch().update(getPulseSearches(database).doc(viewerId), searchChange));
+
+  for (;;) {
+    const snapshot = await getPulseFeeds(database).doc(viewerId).get();
+    const feed = snapshot.data();
+    if (!feed?.userIds.includes(userId)) return;
+    const feedChange = {
+      cards: feed.cards.filter((card) => card.userId !== userId),
+      userIds: FieldValue.arrayRemove(userId),
+    };
+    const batch = database.batch().update(snapshot.ref, feedChange, { lastUpdateTime: snapshot.updateTime });
+    if (await commitUnlessChanged(batch)) return;
+  }
 }
 
 /** Updates the user's band in every feed that has their card, and removes the card where `cell` is out of range. */
